@@ -1,0 +1,49 @@
+import { MINUTE_MS, dropSeconds, roundUpToQuarter, type Instant } from "../time/instant.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+export interface Stay {
+  arrival: Instant;
+  /** What to set the disc to, if one is needed before the car must move. */
+  discTime: Instant | null;
+  /** The first minute at which standing there is unlawful. The arrival itself during a ban. */
+  moveBy: Instant | null;
+  moveReason: "ban" | "limit" | null;
+  /** When the limit in force on arrival stops applying, if that comes before `moveBy`. */
+  limitEndsAt: Instant | null;
+  /** `limitEndsAt` or else `moveBy`. Null when nothing lies ahead, and when arriving in a ban. */
+  expiresAt: Instant | null;
+}
+
+export function planStay(timeline: Timeline, arrivedAt: Instant): Stay {
+  const arrival = dropSeconds(arrivedAt);
+  const limitedOnArrival = timeline.termsAt(arrival).maxMinutes !== null;
+  const rules = timeline.ruleSets.flatMap((ruleSet) => ruleSet.rules);
+  const limits = new Set(rules.flatMap((rule) => rule.maxMinutes ?? []));
+  // Each limit is counted over the unbroken stretch in which it, or a shorter one, is in force.
+  const deadlines = new Map<number, Instant>();
+  let discTime: Instant | null = null;
+  let limitEndsAt: Instant | null = null;
+  let move: Pick<Stay, "moveBy" | "moveReason"> = { moveBy: null, moveReason: null };
+
+  for (const { start, end, terms } of timeline.periods(arrival)) {
+    if (terms.status === "no_parking") {
+      move = { moveBy: start, moveReason: "ban" };
+      break;
+    }
+    const countedFrom = terms.discRequired ? roundUpToQuarter(start) : start;
+    for (const limit of limits) {
+      if (terms.maxMinutes === null || terms.maxMinutes > limit) deadlines.delete(limit);
+      else if (!deadlines.has(limit)) deadlines.set(limit, countedFrom + limit * MINUTE_MS);
+    }
+    const deadline = Math.min(...deadlines.values());
+    if (terms.discRequired && start < deadline) discTime ??= countedFrom;
+    if (limitedOnArrival && terms.maxMinutes === null) limitEndsAt ??= start;
+    if (deadline < end) {
+      move = { moveBy: deadline, moveReason: "limit" };
+      break;
+    }
+  }
+
+  const expiresAt = move.moveBy === arrival ? null : (limitEndsAt ?? move.moveBy);
+  return { arrival, discTime, ...move, limitEndsAt, expiresAt };
+}
