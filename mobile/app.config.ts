@@ -1,0 +1,73 @@
+import type { ExpoConfig } from "expo/config";
+
+const identifier = "dk.kvarter.app";
+const locationText = {
+  en: "Kvarter uses your position to show the parking rules where you are.",
+  da: "Kvarter bruger din position til at vise parkeringsreglerne, hvor du er.",
+};
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+
+const config: ExpoConfig = {
+  name: "Kvarter",
+  slug: "kvarter",
+  scheme: "kvarter",
+  version: "1.0.0",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: {
+    en: { ios: { NSLocationWhenInUseUsageDescription: locationText.en } },
+    da: { ios: { NSLocationWhenInUseUsageDescription: locationText.da } },
+  },
+  ios: {
+    bundleIdentifier: identifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
+  android: {
+    package: identifier,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-foreground.png",
+      backgroundColor: "#5E6AD2",
+    },
+    permissions: ["SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"],
+  },
+  web: { favicon: "./assets/favicon.png", output: "single" },
+  extra: {
+    serverUrl: process.env.KVARTER_SERVER_URL,
+    googleMapsOnIos: Boolean(iosGoogleMapsApiKey),
+  },
+  plugins: [
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: locationText.en,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification.png", color: "#5E6AD2", enableRemoteNotifications: false },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-localization", { supportedLocales: ["en", "da"] }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 112,
+        backgroundColor: "#E4E8F0",
+        dark: { backgroundColor: "#010102" },
+      },
+    ],
+  ],
+};
+
+export default config;

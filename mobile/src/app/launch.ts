@@ -1,0 +1,17 @@
+import { startAccount } from "@/features/account/start";
+import { startMap } from "@/features/map/start";
+import { startParking } from "@/features/parking/start";
+import { loadStoredState } from "@/services/stored-state";
+import { loadFonts } from "@/theme/fonts";
+
+/** Reads what the phone has stored and starts the background work, which runs until `signal` aborts. */
+export async function launch(signal: AbortSignal) {
+  startMap(signal);
+  // A font or a keychain that fails to load must not keep the rules from the driver.
+  await Promise.allSettled([
+    loadFonts(),
+    loadStoredState()
+      .then(() => startAccount(signal))
+      .finally(() => startParking(signal)),
+  ]);
+}

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { SignInPage } from "@/features/account/pages/sign-in-page";
+import { ChecklistPage } from "@/features/checklist/pages/checklist-page";
+import { OnboardingPage } from "@/features/onboarding/pages/onboarding-page";
+import { ParkHerePage } from "@/features/parking/pages/park-here-page";
+import { CarParkDetailPage } from "@/features/place/pages/car-park-detail-page";
+import { GeneralRulesPage } from "@/features/place/pages/general-rules-page";
+import { ZoneDetailPage } from "@/features/place/pages/zone-detail-page";
+import { PaywallPage } from "@/features/plan/pages/paywall-page";
+import { ReadSignPage } from "@/features/signs/pages/read-sign-page";
+import { VehicleFormPage } from "@/features/vehicles/pages/vehicle-form-page";
+import { usePreferences } from "@/services/preferences";
+import type { StackRoutes } from "./routes";
+import { Tabs } from "./tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Pages() {
+  const onboarded = usePreferences((preferences) => preferences.onboarded);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="ZoneDetail" component={ZoneDetailPage} />
+          <Stack.Screen name="CarParkDetail" component={CarParkDetailPage} />
+          <Stack.Screen name="GeneralRules" component={GeneralRulesPage} />
+          <Stack.Screen name="Checklist" component={ChecklistPage} />
+          <Stack.Screen name="ParkHere" component={ParkHerePage} />
+          <Stack.Screen name="ReadSign" component={ReadSignPage} />
+          <Stack.Screen name="VehicleForm" component={VehicleFormPage} />
+          <Stack.Screen name="Paywall" component={PaywallPage} />
+          <Stack.Screen name="SignIn" component={SignInPage} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingPage} />
+      )}
+    </Stack.Navigator>
+  );
+}

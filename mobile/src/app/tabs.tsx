@@ -1,0 +1,66 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { Icon } from "@/components/icon";
+import { Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { AccountPage } from "@/features/account/pages/account-page";
+import { MapPage } from "@/features/map/pages/map-page";
+import { ParkingPage } from "@/features/parking/pages/parking-page";
+import { VehiclesPage } from "@/features/vehicles/pages/vehicles-page";
+import { size, space } from "@/theme/tokens";
+import { paletteStyles } from "@/theme/use-palette";
+import type { TabRoutes } from "./routes";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const ICONS = { Map: "map", Parking: "timer", Vehicles: "car", Account: "person" } as const;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabRow {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Map" component={MapPage} />
+      <Tab.Screen name="Parking" component={ParkingPage} />
+      <Tab.Screen name="Vehicles" component={VehiclesPage} />
+      <Tab.Screen name="Account" component={AccountPage} />
+    </Tab.Navigator>
+  );
+}
+
+function TabRow({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useSheet();
+  const { t } = useTranslation();
+  return (
+    <Row role="tablist" gap="none" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
+        const current = index === state.index;
+        const ink = current ? "main" : "quiet";
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(`tabs.${name}`)}
+            aria-selected={current}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={current ? ICONS[name] : `${ICONS[name]}-outline`} size={24} ink={ink} />
+            <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.3}>
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  bar: { borderTopWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
+  tab: {
+    flex: 1,
+    minHeight: size.tabBar,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+  },
+}));

@@ -1,0 +1,47 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { View } from "react-native";
+import { corner, size as sizes, type ToneName } from "@/theme/tokens";
+import { usePalette } from "@/theme/use-palette";
+import { useInk, type Ink } from "./text";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Icons are decoration: the text or control beside them carries the meaning. */
+export function Icon({
+  name,
+  size = 20,
+  ink = "main",
+}: {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}) {
+  return <Ionicons aria-hidden name={name} size={size} color={useInk(ink)} />;
+}
+
+interface IconTileProps {
+  name: IconName;
+  tone?: ToneName;
+  large?: boolean;
+}
+
+export function IconTile({ name, tone = "accent", large }: IconTileProps) {
+  const { fill, outline } = usePalette().tones[tone];
+  const side = large ? 88 : sizes.tile;
+  return (
+    <View
+      style={{
+        width: side,
+        height: side,
+        borderRadius: large ? corner.hero : corner.control,
+        borderWidth: 1,
+        borderColor: outline,
+        backgroundColor: fill,
+        alignItems: "center",
+        justifyContent: "center",
+      }}
+    >
+      <Icon name={name} size={large ? 48 : 20} ink={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,133 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { corner, size, space } from "@/theme/tokens";
+import { paletteStyles } from "@/theme/use-palette";
+import { Button, RoundButton } from "./button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+
+interface OverlayProps {
+  title: string;
+  note?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+function Overlay({
+  title,
+  note,
+  onClose,
+  centred,
+  children,
+}: OverlayProps & { centred?: boolean }) {
+  const styles = useSheet();
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.panel,
+            centred ? styles.dialog : [styles.sheet, { paddingBottom: bottom }],
+          ]}
+        >
+          <Row style={styles.head}>
+            <Column fill gap="xs">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {note ? (
+                <Text variant="note" ink="quiet">
+                  {note}
+                </Text>
+              ) : null}
+            </Column>
+            <RoundButton icon="close" label={t("close")} onPress={onClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A panel from the bottom, as tall as its content. It is open for as long as it is rendered. */
+export function Sheet(props: OverlayProps) {
+  return <Overlay {...props} />;
+}
+
+interface QuestionProps extends OverlayProps {
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  onConfirm(): void;
+}
+
+/** Asks before something that cannot be undone. It is open for as long as it is rendered. */
+export function QuestionDialog(props: QuestionProps) {
+  const { t } = useTranslation();
+  return (
+    <Overlay centred title={props.title} note={props.note} onClose={props.onClose}>
+      <Text variant="small" ink="second">
+        {props.text}
+      </Text>
+      {props.children}
+      <Row wrap>
+        <Button fill look="soft" label={props.cancelLabel ?? t("cancel")} onPress={props.onClose} />
+        <Button
+          fill
+          look={props.destructive ? "destructive" : "solid"}
+          label={props.confirmLabel}
+          busy={props.busy}
+          onPress={props.onConfirm}
+        />
+      </Row>
+    </Overlay>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    backgroundColor: palette.scrim,
+  },
+  centred: { justifyContent: "center", paddingHorizontal: space.lg },
+  panel: {
+    width: "100%",
+    maxHeight: "92%",
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    boxShadow: palette.floatShadow,
+  },
+  sheet: {
+    maxWidth: size.column,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  dialog: { maxWidth: Math.min(size.popup, size.column - space.xxl), borderRadius: corner.control },
+  head: { paddingLeft: space.xl, paddingRight: space.lg, paddingTop: space.lg },
+  body: { gap: space.lg, padding: space.xl, paddingTop: space.lg },
+}));

@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function SignInPage() {
+  return (
+    <Page back title="Sign in">
+      {null}
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function ParkHerePage() {
+  return (
+    <Page back title="Park here">
+      {null}
+    </Page>
+  );
+}

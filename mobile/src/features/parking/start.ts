@@ -1,0 +1,1 @@
+export function startParking(_signal: AbortSignal) {}

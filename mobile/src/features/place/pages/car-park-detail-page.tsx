@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function CarParkDetailPage() {
+  return (
+    <Page back title="Car park">
+      {null}
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function ZoneDetailPage() {
+  return (
+    <Page back title="Zone">
+      {null}
+    </Page>
+  );
+}

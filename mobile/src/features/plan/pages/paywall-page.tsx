@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function PaywallPage() {
+  return (
+    <Page back title="Plan">
+      {null}
+    </Page>
+  );
+}

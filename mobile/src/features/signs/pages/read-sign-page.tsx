@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function ReadSignPage() {
+  return (
+    <Page back title="Read a sign">
+      {null}
+    </Page>
+  );
+}

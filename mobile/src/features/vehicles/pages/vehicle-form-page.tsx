@@ -1,0 +1,9 @@
+import { Page } from "@/components/page";
+
+export function VehicleFormPage() {
+  return (
+    <Page back title="Vehicle">
+      {null}
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+import type { checklist as english } from "../en/checklist";
+
+export const checklist: typeof english = {};

@@ -1,0 +1,3 @@
+import type { vehicles as english } from "../en/vehicles";
+
+export const vehicles: typeof english = {};

@@ -1,0 +1,10 @@
+export { account } from "./account";
+export { checklist } from "./checklist";
+export { common } from "./common";
+export { map } from "./map";
+export { onboarding } from "./onboarding";
+export { parking } from "./parking";
+export { place } from "./place";
+export { plan } from "./plan";
+export { signs } from "./signs";
+export { vehicles } from "./vehicles";

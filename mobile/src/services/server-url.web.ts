@@ -1,0 +1,2 @@
+/** In a browser, the API is the server that sent the page. */
+export const serverUrl = window.location.origin;

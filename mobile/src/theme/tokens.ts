@@ -1,0 +1,142 @@
+import { Platform, type TextStyle } from "react-native";
+
+/** Adds opacity to a six-digit colour. */
+export function faded(color: string, opacity: number): string {
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, "0")
+  );
+}
+
+export type ToneName = "accent" | "good" | "caution" | "bad" | "info" | "neutral";
+
+/** A state is always shown as a trio: text, fill and outline. `shape` colours areas and rings. */
+function tone(text: string, shape = text) {
+  return {
+    text,
+    shape,
+    wash: faded(shape, 0.08),
+    fill: faded(shape, 0.12),
+    outline: faded(shape, 0.35),
+  };
+}
+
+const shared = {
+  accent: "#5E6AD2",
+  onAccent: "#FFFFFF",
+  accentGlow: "0 6px 14px rgba(94, 106, 210, 0.4)",
+  focusGlow: "0 0 8px rgba(94, 106, 210, 0.35)",
+  cardShadow: "0 4px 12px rgba(0, 0, 0, 0.06)",
+  destructive: ["#B91C1C", "#C2410C"],
+};
+
+const dark = {
+  ...shared,
+  scheme: "dark" as "dark" | "light",
+  page: "#010102",
+  card: "#0F1011",
+  tile: "#141516",
+  track: "#18191A",
+  outline: "#23252A",
+  firmOutline: "#34343A",
+  scrim: "rgba(0, 0, 0, 0.55)",
+  floatShadow: "0 8px 24px rgba(0, 0, 0, 0.5)",
+  text: { main: "#F7F8F8", second: "#D0D6E0", quiet: "#8A8F98" },
+  tones: {
+    accent: tone("#828FFF"),
+    good: tone("#34D399"),
+    caution: tone("#FB923C"),
+    bad: tone("#F87171"),
+    info: tone("#60A5FA"),
+    neutral: tone("#D0D6E0", "#8A8F98"),
+  } satisfies Record<ToneName, unknown>,
+};
+
+export type Palette = typeof dark;
+
+const light: Palette = {
+  ...shared,
+  scheme: "light",
+  page: "#E4E8F0",
+  card: "#FFFFFF",
+  tile: "#F5F7FA",
+  track: "#EEF1F6",
+  outline: faded("#0F172A", 0.07),
+  firmOutline: faded("#0F172A", 0.11),
+  scrim: "rgba(0, 0, 0, 0.28)",
+  floatShadow: "0 8px 24px rgba(15, 23, 42, 0.16)",
+  text: { main: "#101318", second: "#202734", quiet: "#4B5563" },
+  tones: {
+    accent: tone("#4A56BB", "#5E6AD2"),
+    good: tone("#065F46", "#059669"),
+    caution: tone("#92400E", "#B45309"),
+    bad: tone("#B91C1C"),
+    info: tone("#1D4ED8", "#2563EB"),
+    neutral: tone("#202734", "#4B5563"),
+  },
+};
+
+export const palettes = { dark, light };
+
+/** Road signs and the parking disc look the same in both themes. */
+export const roadside = {
+  blue: "#0B4EA2",
+  red: "#C8102E",
+  white: "#FFFFFF",
+  black: "#111111",
+  yellow: "#FACC15",
+  pole: "#8A8F98",
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+
+export const corner = { chip: 6, control: 12, card: 16, sheet: 20, hero: 24, pill: 999 } as const;
+
+export const size = {
+  touch: 44,
+  control: 48,
+  emphatic: 56,
+  tile: 40,
+  tabBar: 64,
+  /** In a browser the app keeps to the width of a phone. */
+  column: Platform.OS === "web" ? 430 : 800,
+  popup: 440,
+} as const;
+
+export const motion = {
+  pressScale: 0.96,
+  spring: { damping: 16, stiffness: 280, mass: 1 },
+  fadeMs: 280,
+  staggerMs: 40,
+  toastMs: 3200,
+} as const;
+
+export const font = {
+  regular: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+  mono: "JetBrainsMono_500Medium",
+} as const;
+
+function face(fontSize: number, lineHeight: number, weight: keyof typeof font, letterSpacing = 0) {
+  return { fontSize, lineHeight, fontFamily: font[weight], letterSpacing };
+}
+
+export const typeface = {
+  display: face(34, 39, "semibold", -0.8),
+  figure: face(32, 35, "bold", -0.6),
+  clock: face(32, 38, "mono", -0.6),
+  pageTitle: face(26, 31, "semibold", -0.5),
+  title: face(20, 25, "semibold", -0.3),
+  lead: face(18, 24, "medium"),
+  body: face(16, 24, "regular"),
+  button: face(16, 19, "semibold"),
+  small: face(15, 22, "regular"),
+  mono: face(15, 21, "mono"),
+  note: face(13, 18, "regular"),
+  caption: face(12, 16, "medium"),
+  overline: { ...face(12, 16, "semibold", 0.8), textTransform: "uppercase" },
+} satisfies Record<string, TextStyle>;

@@ -1,0 +1,4 @@
+jest.mock("expo-notifications", () => ({
+  getPermissionsAsync: async () => ({ status: "granted" }),
+  requestPermissionsAsync: async () => ({ status: "granted" }),
+}));
