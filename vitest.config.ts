@@ -1,22 +1,21 @@
 import { defineConfig } from "vitest/config";
 
+const project = (name: string, include: string[], ...setups: string[]) => ({
+  test: {
+    name,
+    include: include.map((folder) => `${folder}/**/*.test.ts`),
+    globalSetup: ["test/support/scratch.ts", ...setups],
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+  },
+});
+
 export default defineConfig({
   test: {
-    testTimeout: 120_000,
-    hookTimeout: 180_000,
     projects: [
-      {
-        extends: true,
-        test: { name: "unit", include: ["{core,phrasebook,console,dev}/test/**/*.test.ts"] },
-      },
-      {
-        extends: true,
-        test: { name: "api", include: ["api/test/**/*.test.ts", "test/contract/**/*.test.ts"] },
-      },
-      {
-        extends: true,
-        test: { name: "browser", include: ["test/browser/**/*.test.ts"] },
-      },
+      project("unit", ["{core,phrasebook,console,dev}/test"]),
+      project("api", ["api/test", "test/contract"], "test/support/postgres.ts"),
+      project("browser", ["test/browser"], "test/browser/support/setup.ts"),
     ],
   },
 });

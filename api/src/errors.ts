@@ -1,0 +1,35 @@
+import type { ErrorBody } from "@kvarter/core";
+
+const STATUS_BY_CODE = {
+  invalid: 400,
+  signed_out: 401,
+  forbidden: 403,
+  plan_required: 403,
+  not_found: 404,
+  conflict: 409,
+  in_use: 409,
+  too_large: 413,
+  rate_limited: 429,
+  publisher_failed: 502,
+  unavailable: 503,
+} as const;
+
+/** Something that we will not do, with words fit to show to whoever asked. */
+export class Refusal extends Error {
+  readonly code: keyof typeof STATUS_BY_CODE;
+  readonly fields: ErrorBody["fields"];
+
+  constructor(code: Refusal["code"], message: string, fields?: ErrorBody["fields"]) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+  }
+
+  get status(): number {
+    return STATUS_BY_CODE[this.code];
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, ...(this.fields && { fields: this.fields }) };
+  }
+}
