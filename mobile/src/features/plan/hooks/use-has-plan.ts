@@ -1,0 +1,10 @@
+import { hasPlan } from "@kvarter/core";
+import { useUser } from "@/features/account/store";
+import { useNow } from "@/hooks/use-now";
+
+/** Follows the clock, so a trial ends on time without a word from the server. */
+export function useHasPlan(): boolean {
+  const user = useUser();
+  const now = useNow();
+  return user !== null && hasPlan(user, now);
+}

@@ -1,0 +1,22 @@
+import type { Vehicle } from "@kvarter/core";
+import { useUser } from "@/features/account/store";
+import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
+import { createStoredState } from "@/services/stored-state";
+
+/** Null until the server's list has arrived, which is not the same as having no vehicles. */
+export const useGarage = createStoredState<{ vehicles: Vehicle[] | null }>("vehicles", {
+  vehicles: null,
+});
+
+const NONE: Vehicle[] = [];
+
+export function useVehicles(): Vehicle[] {
+  return useGarage((garage) => garage.vehicles ?? NONE);
+}
+
+/** The vehicle that rules are tailored to. Without the plan there is none. */
+export function useActiveVehicle(): Vehicle | null {
+  const activeId = useUser()?.activeVehicleId;
+  const active = useVehicles().find(({ id }) => id === activeId);
+  return useHasPlan() && active ? active : null;
+}
