@@ -1,1 +1,3 @@
-export {};
+export * from "./mapping.ts";
+export * from "./report.ts";
+export * from "./sources.ts";

@@ -1,0 +1,78 @@
+import type { Gap } from "../model/catalogue.ts";
+import type { ImportSource } from "./sources.ts";
+
+/** Left out on purpose: the feature says nothing to a visiting driver. */
+export const OMISSION_REASONS = [
+  "not_for_visitors",
+  "not_in_force",
+  "no_rule_of_its_own",
+  "on_street",
+  "unnamed",
+  "already_known",
+] as const;
+
+/** Left out because something is wrong with it. The record that it had before stays. */
+export const FLAW_REASONS = [
+  "no_shape",
+  "bad_shape",
+  "outside_denmark",
+  "missing_value",
+  "bad_value",
+  "repeated_id",
+] as const;
+
+export type SkipReason = (typeof OMISSION_REASONS)[number] | (typeof FLAW_REASONS)[number];
+
+/** Why a whole file or download is refused. A refusal carries it as `fields.file`. */
+export type FileFault =
+  | "empty"
+  | "not_json"
+  | "truncated"
+  | "not_geojson"
+  | "wrong_layer"
+  | "unknown_projection"
+  | "swapped_axes"
+  | "nothing_usable"
+  | "too_many_features"
+  | "no_answer"
+  | "partial_download"
+  | "changed_since_review";
+
+export const MAX_LISTED_RECORDS = 200;
+
+/** How many there are, and the first `MAX_LISTED_RECORDS` of them. */
+export interface Listing<Item> {
+  count: number;
+  items: Item[];
+}
+
+export interface ImportedRecord {
+  type: "zone" | "carPark" | "operator" | "backdrop";
+  id: string;
+  name: string;
+}
+
+export interface SkippedFeature {
+  /** The feature's place in the file, from 1. In a CSV file, the row as a spreadsheet numbers it. */
+  position: number;
+  name: string | null;
+  /** The value or the field at fault. */
+  detail: string | null;
+}
+
+export interface ImportReport {
+  source: ImportSource;
+  /** False for a review, which changes nothing. */
+  applied: boolean;
+  /** Names what was read. Applying takes it back, so that only what was reviewed is applied. */
+  fingerprint: string;
+  added: Listing<ImportedRecord>;
+  changed: Listing<ImportedRecord>;
+  removed: Listing<ImportedRecord>;
+  /** Left as they are, because staff have edited or deleted them. */
+  kept: Listing<ImportedRecord>;
+  unchanged: number;
+  skipped: ({ reason: SkipReason } & Listing<SkippedFeature>)[];
+  /** Zones in the file that will tell the driver to check the sign. */
+  incomplete: Listing<{ id: string; name: string; gaps: Gap[] }>;
+}
