@@ -1,0 +1,102 @@
+export const STORED_LAYERS = ["districts", "blocks", "parks", "water", "streets"] as const;
+export type StoredLayer = (typeof STORED_LAYERS)[number];
+
+export const BACKDROP_LAYERS = ["coast", "names", ...STORED_LAYERS] as const;
+export type BackdropLayer = (typeof BACKDROP_LAYERS)[number];
+
+const COLORS = {
+  dark: {
+    water: "#050B16",
+    land: "#131519",
+    abroad: "#0C0E11",
+    block: "#20232A",
+    park: "#13251D",
+    street: "#2B2F37",
+    name: "#9BA1AB",
+  },
+  light: {
+    water: "#C9DCF3",
+    land: "#FAFBFD",
+    abroad: "#E4E8F0",
+    block: "#E7EAF0",
+    park: "#D7EADB",
+    street: "#D9DEE7",
+    name: "#4B5563",
+  },
+};
+
+export type MapTheme = keyof typeof COLORS;
+
+/** The style names no glyph server, so MapLibre sets text in whichever of these the page loaded. */
+const FONTS = ["Inter_500Medium", "Inter Variable"];
+
+const COAST_CREDIT = "© OpenStreetMap contributors";
+const CITY_CREDIT = "Københavns Kommune";
+
+/** A MapLibre style that draws the layers for which there is an address. */
+export function backdropStyle(theme: MapTheme, addresses: Partial<Record<BackdropLayer, string>>) {
+  const colors = COLORS[theme];
+  const area = (source: BackdropLayer, color: unknown, minzoom = 0) => ({
+    id: `backdrop-${source}`,
+    type: "fill",
+    source,
+    minzoom,
+    paint: { "fill-color": color },
+  });
+  const lettering = (layout: object) => ({
+    type: "symbol",
+    layout: { "text-field": ["get", "name"], "text-font": FONTS, "text-size": 12, ...layout },
+    paint: { "text-color": colors.name, "text-halo-color": colors.land, "text-halo-width": 1.2 },
+  });
+  const names = (rank: string, minzoom: number, maxzoom: number, layout: object) => ({
+    id: `backdrop-${rank}-names`,
+    source: "names",
+    filter: ["==", ["get", "rank"], rank],
+    minzoom,
+    maxzoom,
+    ...lettering(layout),
+  });
+
+  const layers = [
+    area("coast", ["match", ["get", "country"], "DNK", colors.land, colors.abroad]),
+    area("districts", colors.land, 10),
+    area("blocks", colors.block, 11),
+    area("parks", colors.park, 10),
+    area("water", colors.water, 10),
+    {
+      id: "backdrop-streets",
+      type: "line",
+      source: "streets",
+      minzoom: 10,
+      layout: { "line-cap": "round", "line-join": "round" },
+      paint: {
+        "line-color": colors.street,
+        "line-width": ["interpolate", ["exponential", 1.7], ["zoom"], 10, 1, 17, 26],
+      },
+    },
+    {
+      id: "backdrop-street-names",
+      source: "streets",
+      minzoom: 13,
+      ...lettering({ "symbol-placement": "line", "symbol-spacing": 400 }),
+    },
+    names("district", 10.5, 14.5, { "text-transform": "uppercase", "text-letter-spacing": 0.08 }),
+    names("town", 6.5, 14, {}),
+    names("city", 0, 10.5, { "text-size": 15 }),
+  ];
+
+  const attribution = addresses.blocks ? `${COAST_CREDIT} · ${CITY_CREDIT}` : COAST_CREDIT;
+  return {
+    version: 8,
+    sources: Object.fromEntries(
+      Object.entries(addresses).map(([name, data]) => [
+        name,
+        { type: "geojson", data, attribution },
+      ]),
+    ),
+    layers: [
+      { id: "backdrop-sea", type: "background", paint: { "background-color": colors.water } },
+      ...layers.filter(({ source }) => source in addresses),
+    ],
+  };
+}

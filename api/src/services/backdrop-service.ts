@@ -1,0 +1,59 @@
+import { hash } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import type { Feature } from "geojson";
+import { placeNames } from "../backdrop/place-names.ts";
+import {
+  backdropStyle,
+  type BackdropLayer,
+  type MapTheme,
+  type StoredLayer,
+} from "../backdrop/style.ts";
+import { Refusal } from "../errors.ts";
+import type { BackdropRepository } from "../repositories/backdrop-repository.ts";
+
+/** Five decimals are about a metre, which is all that a backdrop needs. */
+const toMetre = (_key: string, value: unknown) =>
+  typeof value === "number" ? Math.round(value * 1e5) / 1e5 : value;
+
+/** The plain map under the zones in a browser. Phones use the platform's own map. */
+export class BackdropService {
+  readonly #layers: BackdropRepository;
+
+  constructor({ backdropRepository }: { backdropRepository: BackdropRepository }) {
+    this.#layers = backdropRepository;
+  }
+
+  async style(theme: MapTheme) {
+    const stored = await this.#layers.digests();
+    return backdropStyle(theme, {
+      coast: "/map/layers/coast",
+      names: "/map/layers/names",
+      ...Object.fromEntries(
+        stored.map(({ name, digest }) => [name, `/map/layers/${name}?v=${digest}`]),
+      ),
+    });
+  }
+
+  async geojsonOf(layer: BackdropLayer): Promise<string> {
+    if (layer === "names") return JSON.stringify(placeNames);
+    if (layer === "coast")
+      return readFile(new URL("../backdrop/coast.geojson", import.meta.url), "utf8");
+    const geojson = await this.#layers.geojsonOf(layer);
+    if (!geojson) throw new Refusal("not_found", `The layer ${layer} has not been imported.`);
+    return geojson;
+  }
+
+  /** Keeps only each feature's shape and name. */
+  async replaceLayer(
+    name: StoredLayer,
+    features: readonly Pick<Feature, "geometry" | "properties">[],
+  ) {
+    const drawn = features.map(({ geometry, properties }) => ({
+      type: "Feature",
+      properties: { name: properties?.name },
+      geometry,
+    }));
+    const geojson = JSON.stringify({ type: "FeatureCollection", features: drawn }, toMetre);
+    await this.#layers.save({ name, geojson, digest: hash("sha256", geojson).slice(0, 16) });
+  }
+}
