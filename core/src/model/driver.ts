@@ -48,4 +48,10 @@ export interface ParkingSession {
   state: "active" | "expired" | "ended";
   /** When standing there becomes unlawful. Later than `expiresAt` when the limit's hours end first. */
   moveBy: string | null;
+  /** The first minute of the stay at which payment is due. */
+  paidFrom: string | null;
+  /** Aims the reminder at `moveBy` and not at `expiresAt`. */
+  remindAtMoveBy: boolean;
+  /** When "Park here" was pressed. It orders sessions, since `startedAt` can be put back. */
+  createdAt: string;
 }
