@@ -1,1 +1,33 @@
+import { cardPhrases } from "./card.ts";
+import { danish } from "./danish.ts";
+import { english, type Vocabulary } from "./english.ts";
+import { quantityPhrases } from "./quantities.ts";
+import { rulePhrases } from "./rules.ts";
+import { spotPhrases } from "./spot.ts";
+import { termsPhrases } from "./terms.ts";
+import { timePhrases } from "./times.ts";
+
+export type { CardWords, Remark } from "./card.ts";
+export type { RuleWords } from "./rules.ts";
+
 export type Language = "en" | "da";
+export type Phrases = ReturnType<typeof compile>;
+
+function compile(words: Vocabulary) {
+  return {
+    names: words.names,
+    ...quantityPhrases(words),
+    ...timePhrases(words),
+    ...termsPhrases(words),
+    ...rulePhrases(words),
+    ...cardPhrases(words),
+    ...spotPhrases(words),
+  };
+}
+
+const books = { en: compile(english), da: compile(danish) };
+
+/** Core's data in words. Times are Copenhagen's, whatever the device's time zone. */
+export function phrasebook(language: Language): Phrases {
+  return books[language];
+}

@@ -1,0 +1,48 @@
+import type { Gap, Zone } from "../model/catalogue.ts";
+import { calendarDate } from "../time/calendar.ts";
+import { wallClock } from "../time/copenhagen.ts";
+import type { Instant } from "../time/instant.ts";
+import { asksPayment, type RuleSet } from "../timeline/terms.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+/** A zone tells how far it can be trusted. A sign does not. */
+export type SourcedRuleSet = RuleSet & Pick<Zone, "gaps" | "source" | "accuracyMeters">;
+
+/** A reason to check the sign. */
+export interface Doubt extends Pick<Gap, "text"> {
+  reason: Gap["reason"] | "unspecified" | "no_rules" | "size_not_covered";
+}
+
+export interface Caveats {
+  doubts: Doubt[];
+  /** The year of the oldest prices here, if that year is past. */
+  pastPriceYear: number | null;
+  approximateOutline: boolean;
+}
+
+function doubtsAbout({ kind, rules, incomplete, gaps }: SourcedRuleSet): Doubt[] {
+  if (incomplete && gaps?.length) return gaps;
+  if (rules.length === 0 && kind !== "free" && kind !== "no_parking") {
+    return [{ reason: "no_rules" }];
+  }
+  return incomplete ? [{ reason: "unspecified" }] : [];
+}
+
+export function caveatsAt(timeline: Timeline, at: Instant): Caveats {
+  const ruleSets: readonly SourcedRuleSet[] = timeline.ruleSets;
+  const doubts = ruleSets.flatMap(doubtsAbout);
+  // Where the data is whole, only the size of the vehicle can leave the terms unknown.
+  if (doubts.length === 0 && timeline.termsAt(at).status === "unknown") {
+    doubts.push({ reason: "size_not_covered" });
+  }
+  const priceYear = Math.min(
+    ...ruleSets
+      .filter(({ rules }) => rules.some((rule) => asksPayment(rule) && !rule.priceUnknown))
+      .map(({ source }) => source?.priceYear ?? Infinity),
+  );
+  return {
+    doubts,
+    pastPriceYear: priceYear < calendarDate(wallClock(at).day).year ? priceYear : null,
+    approximateOutline: ruleSets.some(({ accuracyMeters }) => accuracyMeters),
+  };
+}

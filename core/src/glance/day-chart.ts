@@ -1,0 +1,62 @@
+import { holidayOn, type CalendarDay, type Holiday } from "../time/calendar.ts";
+import { wallClock } from "../time/copenhagen.ts";
+import { DAY_MINUTES } from "../time/instant.ts";
+import type { Terms } from "../timeline/terms.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+/** Minutes are the wall clock's, so every day is 1440 wide, also when the clocks change. */
+export interface DayBand {
+  startMinute: number;
+  endMinute: number;
+  terms: Terms;
+  /** The price as a share of the highest price at the place, from 0 to 1. */
+  dearness: number;
+}
+
+export interface DayChart {
+  day: CalendarDay;
+  holiday: Holiday | null;
+  bands: DayBand[];
+  /** The edges between bands that have room for their time on the narrowest phone. */
+  ticks: number[];
+}
+
+/** Half the width of "08" or "08:30", in minutes of the bar. */
+const tickReach = (minute: number) => (minute % 60 === 0 ? 55 : 120);
+
+function chooseTicks(bands: readonly DayBand[]): number[] {
+  const edges = bands.slice(1).map(({ startMinute, terms }, index) => {
+    const before = bands[index]!.terms;
+    const changed = (key: keyof Terms) => Number(terms[key] !== before[key]);
+    const weight = 2 * changed("status") + changed("maxMinutes") + changed("pricePerHourDkk");
+    return { minute: startMinute, weight };
+  });
+  const ticks: number[] = [];
+  for (const { minute } of edges.sort((a, b) => b.weight - a.weight)) {
+    const fits = (tick: number) => Math.abs(tick - minute) >= tickReach(tick) + tickReach(minute);
+    if (ticks.every(fits)) ticks.push(minute);
+  }
+  return ticks.sort((a, b) => a - b);
+}
+
+export function dayChart(timeline: Timeline, day: CalendarDay): DayChart {
+  const rules = timeline.ruleSets.flatMap((ruleSet) => ruleSet.rules);
+  const highestPrice = Math.max(1, ...rules.map((rule) => rule.pricePerHourDkk ?? 0));
+  const bands: DayBand[] = [];
+  for (const { end, terms } of timeline.periodsOn(day)) {
+    const startMinute = bands.at(-1)?.endMinute ?? 0;
+    const endMinute = wallClock(end).minute || DAY_MINUTES;
+    const dearness = terms.priceRule ? (terms.pricePerHourDkk ?? highestPrice) / highestPrice : 0;
+    // The hour that autumn repeats is drawn once.
+    if (endMinute > startMinute) bands.push({ startMinute, endMinute, terms, dearness });
+  }
+  return { day, holiday: holidayOn(day), bands, ticks: chooseTicks(bands) };
+}
+
+/** Seven days from `firstDay`, and the next holiday if none is among them. */
+export function weekChart(timeline: Timeline, firstDay: CalendarDay) {
+  const days = Array.from({ length: 7 }, (_, offset) => dayChart(timeline, firstDay + offset));
+  let holiday = firstDay;
+  while (!holidayOn(holiday)) holiday++;
+  return { days, nextHoliday: holiday < firstDay + 7 ? null : dayChart(timeline, holiday) };
+}

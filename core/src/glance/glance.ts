@@ -1,0 +1,76 @@
+import type { Rule } from "../model/catalogue.ts";
+import { planStay, type Stay } from "../stay/stay.ts";
+import { MINUTE_MS, type Instant } from "../time/instant.ts";
+import { asksPayment, type Terms } from "../timeline/terms.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+import { caveatsAt, type Caveats } from "./caveats.ts";
+
+/** Terms that begin later. */
+export interface ComingTerms {
+  start: Instant;
+  terms: Terms;
+}
+
+/** The one number that matters most. */
+export type KeyFigure =
+  { kind: "price"; rule: Rule } | { kind: "move_by"; at: Instant } | { kind: "no_charge" };
+
+/** All that the card says about a place at one time. */
+export interface Glance extends Caveats {
+  at: Instant;
+  terms: Terms;
+  stay: Stay;
+  figure: KeyFigure | null;
+  /** What follows, and until when. Null if nothing changes before the horizon. */
+  next: (ComingTerms & { end: Instant | null }) | null;
+  /** Outside payment hours: when they start, if that is after `next`. */
+  laterPayment: ComingTerms | null;
+  /** The ban or limit that will force a move, if it starts after `next`. */
+  laterRestriction: ComingTerms | null;
+}
+
+function keyFigure({ status, priceRule }: Terms, { moveBy }: Stay): KeyFigure | null {
+  // A large figure promises that it is the whole answer.
+  if (status !== "paid" && status !== "time_limited" && status !== "free") return null;
+  if (priceRule && !priceRule.priceUnknown) return { kind: "price", rule: priceRule };
+  if (moveBy !== null) return { kind: "move_by", at: moveBy };
+  return status === "free" ? { kind: "no_charge" } : null;
+}
+
+function firstPayment(timeline: Timeline, at: Instant): ComingTerms | null {
+  if (!timeline.ruleSets.some(({ rules }) => rules.some(asksPayment))) return null;
+  for (const period of timeline.periods(at)) {
+    if (period.terms.priceRule) return period;
+  }
+  return null;
+}
+
+function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): ComingTerms | null {
+  if (moveBy === null) return null;
+  return [...timeline.periods(arrival, moveBy + MINUTE_MS)].reduce((earlier, period) => {
+    const { status, maxMinutes } = period.terms;
+    return status !== "no_parking" && maxMinutes === earlier.terms.maxMinutes ? earlier : period;
+  });
+}
+
+export function glanceAt(timeline: Timeline, at: Instant): Glance {
+  const terms = timeline.termsAt(at);
+  const stay = planStay(timeline, at);
+  const start = timeline.nextChange(at);
+  const next =
+    start === null
+      ? null
+      : { start, terms: timeline.termsAt(start), end: timeline.nextChange(start) };
+  const afterNext = (coming: ComingTerms | null) =>
+    coming && next && coming.start > next.start ? coming : null;
+  return {
+    at: stay.arrival,
+    terms,
+    stay,
+    figure: keyFigure(terms, stay),
+    next,
+    laterPayment: terms.status === "no_parking" ? null : afterNext(firstPayment(timeline, at)),
+    laterRestriction: afterNext(forcingRestriction(timeline, stay)),
+    ...caveatsAt(timeline, at),
+  };
+}

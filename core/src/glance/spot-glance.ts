@@ -1,0 +1,48 @@
+import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
+import type { VehicleTraits } from "../model/driver.ts";
+import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
+import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
+import { carParkRuleSet } from "../place/car-park.ts";
+import type { Instant } from "../time/instant.ts";
+import { Timeline } from "../timeline/timeline.ts";
+import type { SourcedRuleSet } from "./caveats.ts";
+import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
+import { glanceAt, type Glance } from "./glance.ts";
+
+/** The card for a point on the map: its terms, and what lies around it. */
+export interface SpotGlance extends Glance {
+  /** Smallest first. The first names the place. */
+  zones: RuledZone[];
+  timeline: Timeline;
+  border: NearbyBorder | null;
+  carParks: NearbyCarPark[];
+  dieselTown: EnvironmentalTown | null;
+}
+
+export function glanceAtSpot(
+  atlas: Atlas,
+  spot: Spot,
+  at: Instant,
+  vehicle: VehicleTraits | null = null,
+): SpotGlance {
+  const zones = atlas.zonesAt(spot);
+  const timeline = new Timeline(zones, vehicle);
+  return {
+    ...glanceAt(timeline, at),
+    zones,
+    timeline,
+    border: nearbyBorder(atlas, spot, at, vehicle),
+    carParks: atlas.carParksNear(spot),
+    dieselTown: dieselTownAt(spot, vehicle),
+  };
+}
+
+export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {
+  // The gap counts only if the car park is incomplete, which a missing price alone makes it.
+  const ruleSet: SourcedRuleSet = {
+    ...carParkRuleSet(carPark),
+    source: carPark.source,
+    gaps: [{ reason: "fee_unknown" }],
+  };
+  return new Timeline([ruleSet], vehicle);
+}

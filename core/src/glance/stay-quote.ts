@@ -1,0 +1,18 @@
+import { estimateCost, type Cost } from "../stay/cost.ts";
+import { planStay } from "../stay/stay.ts";
+import { MINUTE_MS, type Instant } from "../time/instant.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+export interface StayQuote {
+  cost: Cost;
+  /** Set when the car must move before the stay is over. */
+  overstay: { moveBy: Instant; reason: "ban" | "limit" } | null;
+}
+
+export function quoteStay(timeline: Timeline, from: Instant, to: Instant): StayQuote {
+  const { arrival, moveBy, moveReason } = planStay(timeline, from);
+  return {
+    cost: estimateCost(timeline, arrival, (to - arrival) / MINUTE_MS),
+    overstay: moveReason && moveBy !== null && moveBy < to ? { moveBy, reason: moveReason } : null,
+  };
+}

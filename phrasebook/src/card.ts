@@ -1,0 +1,148 @@
+import { clockText, type Doubt, type Glance, type Instant, type Status } from "@kvarter/core";
+import type { Vocabulary } from "./english.ts";
+import { quantityPhrases } from "./quantities.ts";
+import { rulePhrases } from "./rules.ts";
+import { capitalised, dotted, present } from "./sentence.ts";
+import { termsFragments, termsPhrases } from "./terms.ts";
+import { timePhrases } from "./times.ts";
+
+export interface Remark {
+  /** Tells a screen which icon and colour to give it. */
+  kind: "price" | "limit" | "ban" | "doubt";
+  text: string;
+}
+
+export interface CardWords {
+  status: Status;
+  badge: string;
+  headline: string;
+  /** `status` is the one whose colour the figure takes. */
+  figure: { value: string; caption: string; status: Status } | null;
+  follows: string | null;
+  remarks: Remark[];
+  /** The quiet remarks: "2026 prices · approximate outline". */
+  footnote: string | null;
+}
+
+export function cardPhrases(words: Vocabulary) {
+  const { money } = quantityPhrases(words);
+  const { moment, dayUnlessSame } = timePhrases(words);
+  const { summary, price, limit, ban } = termsFragments(words);
+  const { status, change } = termsPhrases(words);
+  const { priceDetails } = rulePhrases(words);
+  const say = words.card;
+
+  const lasting = (text: string, end: Instant | null | undefined, from: Instant) =>
+    end == null ? text : `${text} ${words.time.until(moment(end, from))}`;
+
+  function headline({ at, terms, next }: Glance, previewing: boolean): string {
+    switch (terms.status) {
+      case "no_data":
+        return say.noData;
+      case "no_parking":
+        return lasting(ban(terms.reservedFor), terms.reservedFor ? null : next?.start, at);
+      case "paid":
+        return next ? lasting(words.terms.paid, next.start, at) : say.alwaysPaid;
+      case "free":
+        return previewing ? words.terms.free : say.freeNow;
+      default:
+        return summary(terms);
+    }
+  }
+
+  function follows({ at, terms, next }: Glance): string | null {
+    if (!next) return terms.status === "no_data" || terms.status === "unknown" ? null : say.steady;
+    if (terms.status === "free" || terms.reservedFor) {
+      return `${words.time.until(moment(next.start, at))}, ${say.then(summary(next.terms))}`;
+    }
+    // Only these two headlines have already said when the change comes.
+    if (terms.status === "paid" || terms.status === "no_parking") {
+      return lasting(
+        say.then(summary(next.terms)),
+        next.terms.status === "unknown" ? null : next.end,
+        at,
+      );
+    }
+    return change(next, at);
+  }
+
+  function figure({ at, figure }: Glance): CardWords["figure"] {
+    if (!figure) return null;
+    if (figure.kind === "no_charge")
+      return { value: money(0), caption: say.perHour, status: "free" };
+    if (figure.kind === "move_by") {
+      const caption = present([say.moveBy, dayUnlessSame(figure.at, at)]).join(" ");
+      return { value: clockText(figure.at), caption, status: "time_limited" };
+    }
+    const { pricePerHourDkk, priceSteps: [step] = [], freeMinutes } = figure.rule;
+    const stepCaption =
+      step?.afterMinutes === 60 && !freeMinutes ? words.terms.firstHour : say.perHourAtFirst;
+    return {
+      value: money(pricePerHourDkk ?? 0),
+      caption: step ? stepCaption : say.perHour,
+      status: "paid",
+    };
+  }
+
+  /** What to do about limit and disc, leaving out what the headline and the figure say. */
+  function stayRemarks({ at, terms, stay, figure, laterRestriction }: Glance): Remark[] {
+    if (terms.status === "no_parking") return [];
+    const limitIsHeadline = terms.status === "time_limited";
+    const disc = stay.discTime !== null && say.setDisc(clockText(stay.discTime));
+    const onArrival = [
+      limitIsHeadline && !terms.incomplete && say.noCharge,
+      !limitIsHeadline && terms.maxMinutes !== null && limit(terms.maxMinutes),
+      terms.discRequired && disc,
+    ];
+    const ahead = [
+      !terms.discRequired && disc,
+      stay.moveBy !== null &&
+        figure?.kind !== "move_by" &&
+        `${say.moveBy} ${moment(stay.moveBy, at)}`,
+    ];
+    if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
+    return [
+      { kind: "limit", text: dotted(...onArrival) },
+      { kind: stay.moveReason ?? "limit", text: dotted(change(laterRestriction, at), ...ahead) },
+    ];
+  }
+
+  function doubtText({ reason, text }: Doubt, { terms }: Glance): string {
+    const why = text ? `${words.doubts[reason]}: ${words.quoted(text)}` : words.doubts[reason];
+    return terms.status === "unknown" ? why : `${capitalised(words.terms.checkSign)}. ${why}`;
+  }
+
+  function remarks(glance: Glance): Remark[] {
+    const { at, terms, laterPayment, laterRestriction } = glance;
+    const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
+    if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
+      prices.unshift(dotted(words.terms.paid, price(terms.priceRule!)));
+    }
+    if (laterPayment && laterPayment.start !== laterRestriction?.start) {
+      prices.push(change(laterPayment, at));
+    }
+    const doubts = new Set(glance.doubts.map((doubt) => doubtText(doubt, glance)));
+    return [
+      ...[...doubts].map((text): Remark => ({ kind: "doubt", text })),
+      ...stayRemarks(glance).filter(({ text }) => text),
+      ...prices.map((text): Remark => ({ kind: "price", text })),
+    ];
+  }
+
+  return {
+    /** With `previewing`, nothing says "now". */
+    card: (glance: Glance, { previewing = false } = {}): CardWords => ({
+      status: glance.terms.status,
+      badge: status(glance.terms),
+      headline: capitalised(headline(glance, previewing)),
+      figure: figure(glance),
+      follows: follows(glance),
+      remarks: remarks(glance),
+      footnote:
+        dotted(
+          glance.pastPriceYear !== null && say.priceYear(glance.pastPriceYear),
+          glance.approximateOutline && say.approximateOutline,
+        ) || null,
+    }),
+  };
+}

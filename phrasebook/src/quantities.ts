@@ -1,0 +1,48 @@
+import { DAY_MINUTES } from "@kvarter/core";
+import { formatDuration } from "date-fns/formatDuration";
+import type { Vocabulary } from "./english.ts";
+import { present } from "./sentence.ts";
+
+/** Signs say "24 timer" and "72 timer", so hours give way to days only after that. */
+const LONGEST_IN_HOURS = 3 * DAY_MINUTES;
+
+function split(total: number) {
+  const days = total > LONGEST_IN_HOURS ? Math.floor(total / DAY_MINUTES) : 0;
+  return { days, hours: Math.floor(total / 60) - days * 24, minutes: total % 60 };
+}
+
+export function quantityPhrases({ locale, units }: Vocabulary) {
+  /** "1,150" or "1.150". Intl is slow on phones, so small whole numbers go round it. */
+  function number(value: number): string {
+    if (Number.isInteger(value) && value < 1000) return String(value);
+    const digits = Number.isInteger(value) ? 0 : 2;
+    const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    return value.toLocaleString(locale.code, options);
+  }
+
+  /** "45 kr", "12,50 kr." */
+  const money = (dkk: number) => `${number(dkk)} ${units.kroner}`;
+
+  return {
+    number,
+    money,
+    /** "45 kr/h" */
+    hourlyPrice: (dkk: number) => `${money(dkk)}/${units.hours}`,
+    /** "15 m" */
+    distance: (meters: number) => `${number(Math.max(1, Math.round(meters)))} m`,
+    /** "1 hour 30 minutes" */
+    duration(minutes: number): string {
+      const zero = minutes === 0;
+      return formatDuration(zero ? { minutes } : split(minutes), { locale, zero });
+    },
+    /** "1 h 30 min" */
+    shortDuration(total: number): string {
+      const { days, hours, minutes } = split(total);
+      return present([
+        days > 0 && `${days} ${units.days}`,
+        hours > 0 && `${hours} ${units.hours}`,
+        (minutes > 0 || total === 0) && `${minutes} ${units.minutes}`,
+      ]).join(" ");
+    },
+  };
+}

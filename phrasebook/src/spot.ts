@@ -1,0 +1,43 @@
+import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotGlance } from "@kvarter/core";
+import { cardPhrases } from "./card.ts";
+import type { Vocabulary } from "./english.ts";
+import { quantityPhrases } from "./quantities.ts";
+import { capitalised, present } from "./sentence.ts";
+import { termsFragments } from "./terms.ts";
+
+export function spotPhrases(words: Vocabulary) {
+  const { distance } = quantityPhrases(words);
+  const { summary } = termsFragments(words);
+  const { card } = cardPhrases(words);
+
+  /** "Gul zone, 17 kr/h, starts 15 m away" */
+  const border = ({ zone, terms, distanceMeters }: NearbyBorder) =>
+    words.spot.border(zone.name, summary({ ...terms, freeMinutes: 0 }), distance(distanceMeters));
+  /** "Israels Plads, 30 m away" */
+  const nearbyCarPark = ({ carPark, distanceMeters }: NearbyCarPark) =>
+    words.spot.carPark(carPark.name, distance(distanceMeters));
+  const dieselNotice = (town: EnvironmentalTown) => words.spot.diesel(words.towns[town]);
+
+  return {
+    border,
+    nearbyCarPark,
+    dieselNotice,
+    /** The whole card as lines of plain text. */
+    cardLines(glance: SpotGlance, options: { operator?: string; previewing?: boolean } = {}) {
+      const { headline, figure, follows, remarks, footnote } = card(glance, options);
+      const figureParts = figure ? [figure.value, figure.caption] : [];
+      if (glance.figure?.kind === "move_by") figureParts.reverse();
+      return present([
+        present([glance.zones[0]?.name, options.operator]).join(" · "),
+        headline,
+        follows,
+        capitalised(figureParts.join(" ")),
+        ...remarks.map(({ text }) => text),
+        glance.border && border(glance.border),
+        ...glance.carParks.map(nearbyCarPark),
+        glance.dieselTown && dieselNotice(glance.dieselTown),
+        footnote,
+      ]);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { ComingTerms, DayChart, Instant, RuleContent, Terms } from "@kvarter/core";
+import type { Vocabulary } from "./english.ts";
+import { quantityPhrases } from "./quantities.ts";
+import { capitalised, present } from "./sentence.ts";
+import { timePhrases } from "./times.ts";
+
+function priceRange(rule: RuleContent): [lowest: number, highest: number] {
+  const prices = [rule, ...(rule.priceSteps ?? [])].map((price) => price.pricePerHourDkk ?? 0);
+  return [Math.min(...prices), Math.max(...prices)];
+}
+
+/** Parts of sentences, uncapitalised, from which the other phrases are built. */
+export function termsFragments(words: Vocabulary) {
+  const { number, duration, hourlyPrice } = quantityPhrases(words);
+  const say = words.terms;
+
+  /** "45 kr/h", or "10–27 kr/h" where it changes during the stay. */
+  function price(rule: RuleContent): string {
+    if (rule.priceUnknown) return say.paid;
+    const [lowest, highest] = priceRange(rule);
+    return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
+  }
+
+  const limit = (minutes: number) => say.max(duration(minutes));
+  const first = (minutes: number) =>
+    minutes === 60 ? say.firstHour : say.first(duration(minutes));
+  const ban = (holder: Terms["reservedFor"] | undefined) =>
+    holder ? say.reserved(words.holders[holder]) : say.noParking;
+
+  function summary(terms: Terms): string {
+    if (terms.status === "no_parking") return ban(terms.reservedFor);
+    if (terms.status === "no_data") return say.noData;
+    if (terms.status === "unknown") return say.checkSign;
+    if (terms.status === "free") return terms.discRequired ? say.freeWithDisc : say.free;
+    return present([
+      terms.priceRule && price(terms.priceRule),
+      terms.freeMinutes > 0 && say.freeIfRegistered(first(terms.freeMinutes)),
+      terms.maxMinutes !== null && limit(terms.maxMinutes),
+    ]).join(", ");
+  }
+
+  return { price, limit, first, ban, summary };
+}
+
+export function termsPhrases(words: Vocabulary) {
+  const { duration, hourlyPrice, money, shortDuration } = quantityPhrases(words);
+  const { moment, window } = timePhrases(words);
+  const { summary } = termsFragments(words);
+
+  /** The word on the badge: "Paid", "Time limit", "Reserved". */
+  function status({ status, reservedFor }: Terms): string {
+    return reservedFor ? words.names.reserved : words.names.status[status];
+  }
+
+  function priceLabel(rule: RuleContent, amount: typeof money): string {
+    if (rule.priceUnknown) return words.names.status.paid;
+    const [lowest, highest] = priceRange(rule);
+    return lowest < highest ? words.terms.priceFrom(amount(lowest)) : amount(lowest);
+  }
+
+  function label(terms: Terms, amount: typeof money, length: typeof duration): string {
+    if (terms.status !== "paid" && terms.status !== "time_limited") return status(terms);
+    return present([
+      terms.priceRule && priceLabel(terms.priceRule, amount),
+      terms.maxMinutes !== null && length(terms.maxMinutes),
+    ]).join(" · ");
+  }
+
+  return {
+    status,
+    /** "45 kr/h, max 1 hour", "Free", "Reserved: taxis" */
+    terms: (terms: Terms) => capitalised(summary(terms)),
+    /** "Free from 17:00", as seen from `from`. */
+    change: ({ terms, start }: ComingTerms, from: Instant) =>
+      capitalised(`${summary(terms)} ${words.time.from(moment(start, from))}`),
+    /** "45 kr/h", "from 10 kr/h", "3 h" */
+    mapLabel: (terms: Terms) => label(terms, hourlyPrice, shortDuration),
+    /** Labels for a band of the day bar, longest first. Show the first that fits. */
+    bandLabels: (terms: Terms) => [
+      label(terms, money, duration),
+      label(terms, money, shortDuration),
+    ],
+    /** The day bar, for a screen reader. */
+    dayChart: ({ bands }: DayChart) =>
+      bands
+        .map(
+          ({ startMinute: start, endMinute: end, terms }) =>
+            `${window({ start, end })}: ${summary(terms)}`,
+        )
+        .join("; "),
+  };
+}
