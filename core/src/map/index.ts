@@ -1,1 +1,2 @@
-export {};
+export * from "./cells.ts";
+export * from "./view.ts";

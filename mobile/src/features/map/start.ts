@@ -1,1 +1,7 @@
-export function startMap(_signal: AbortSignal) {}
+import { startZoneCache } from "@/services/zone-cache/running-cache";
+import { followPosition } from "./focus-store";
+
+export function startMap(signal: AbortSignal) {
+  startZoneCache(signal);
+  followPosition(signal);
+}

@@ -1,0 +1,48 @@
+import { Atlas, cellsAround, type Operator, type Spot } from "@kvarter/core";
+import { useEffect, useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { zoneCache } from "@/services/zone-cache/running-cache";
+import { useCacheState, type Coverage } from "@/services/zone-cache/zone-cache";
+
+export interface Surroundings {
+  /** Empty unless the coverage is complete. */
+  atlas: Atlas;
+  operators: ReadonlyMap<string, Operator>;
+  coverage: Coverage;
+  retry(): void;
+}
+
+const READING: Coverage = { state: "reading" };
+const NOWHERE = new Atlas([]);
+
+const retry = () => void zoneCache().sync();
+
+/** What has been read so far of the named cells. It stays the same object while they do. */
+export function useCells(names: string[]) {
+  useEffect(() => zoneCache().hold(names), [names]);
+  const contents = useCacheState(
+    useShallow(({ cells }) => names.flatMap((name) => cells.get(name) ?? [])),
+  );
+  return useMemo(() => {
+    const zones = contents.flatMap((cell) => cell.zones);
+    const carParks = contents.flatMap((cell) => cell.privateCarParks);
+    const operators = contents.flatMap((cell) => cell.operators);
+    return {
+      atlas: new Atlas(zones, carParks),
+      operators: new Map(operators.map((operator) => [operator.id, operator])),
+    };
+  }, [contents]);
+}
+
+/** All that the phone knows at and near a spot. */
+export function useSurroundings({ lat, lng, accuracyMeters }: Spot): Surroundings {
+  const names = useMemo(
+    () => cellsAround({ lat, lng, accuracyMeters }),
+    [lat, lng, accuracyMeters],
+  );
+  const { atlas, operators } = useCells(names);
+  const coverage = useCacheState(({ cells, coverage }) =>
+    coverage.state === "complete" && !names.every((name) => cells.has(name)) ? READING : coverage,
+  );
+  return { atlas: coverage.state === "complete" ? atlas : NOWHERE, operators, coverage, retry };
+}

@@ -1,0 +1,39 @@
+/** A zone, operator or car park as JSON. With no cell and no body, it has been removed. */
+export type FiledRecord = [key: string, cell: string | null, body: string | null];
+
+/** Whether a run of pages is a whole new catalogue, or changes to the one that can be read. */
+type Effect = "replace" | "update";
+
+/** How far the phone has come in the server's catalogue. */
+export interface Bookmark {
+  catalogueId: string;
+  since: string;
+  /** The records that can be read make up a whole catalogue, though perhaps an old one. */
+  complete: boolean;
+  /** Set from the first page of several until the last. */
+  underWay: Effect | null;
+  /** How many zones those pages have brought. */
+  zones: number;
+}
+
+export interface Delivery {
+  records: FiledRecord[];
+  bookmark: Bookmark;
+  /** Drops any pages that were under way. */
+  first: boolean;
+  /** Set on the last page. */
+  finish: Effect | null;
+}
+
+/**
+ * Where the cache is kept. Pages are set aside until the last one has come, since half a change,
+ * such as old outlines gone and new ones missing, would give wrong answers.
+ */
+export interface Shelf {
+  readBookmark(): Promise<Bookmark | null>;
+  read(cells: string[]): Promise<{ key: string; cell: string; body: string }[]>;
+  /** Stores all of the page or none of it. */
+  store(delivery: Delivery): Promise<void>;
+  /** Throws away everything, the file included. */
+  destroy(): Promise<void>;
+}

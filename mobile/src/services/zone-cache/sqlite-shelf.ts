@@ -1,0 +1,60 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import type { Shelf } from "./shelf";
+
+const FILE = "zones.db";
+/** Raise it when the tables, the records or the cell names change. */
+const FORMAT = 1;
+
+const TABLES = `
+  CREATE TABLE IF NOT EXISTS bookmark (id INTEGER PRIMARY KEY, body TEXT NOT NULL);
+  CREATE TABLE IF NOT EXISTS records (key TEXT PRIMARY KEY, cell TEXT, body TEXT);
+  CREATE TABLE IF NOT EXISTS incoming (key TEXT PRIMARY KEY, cell TEXT, body TEXT);
+  CREATE INDEX IF NOT EXISTS records_by_cell ON records (cell);`;
+
+const FINISH = {
+  replace: `DROP TABLE records; ALTER TABLE incoming RENAME TO records; ${TABLES}`,
+  update: "REPLACE INTO records SELECT * FROM incoming; DELETE FROM incoming;",
+};
+
+/** Tells a file that will never work again from a passing fault, such as a full disk. */
+export function isDamage(error: unknown): boolean {
+  return /malformed|not a database|no such (table|column)/.test(String(error));
+}
+
+export async function openSqliteShelf(): Promise<Shelf> {
+  const db = await openDatabaseAsync(FILE);
+  return {
+    async readBookmark() {
+      const header = await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+      if (header?.user_version === 0) {
+        await db.execAsync(`${TABLES} PRAGMA user_version = ${FORMAT};`);
+      } else if (header?.user_version !== FORMAT) {
+        throw new Error("The zone cache is of another format.");
+      }
+      const row = await db.getFirstAsync<{ body: string }>("SELECT body FROM bookmark");
+      return row && JSON.parse(row.body);
+    },
+
+    read: (cells) =>
+      db.getAllAsync(
+        "SELECT key, cell, body FROM records WHERE cell IN (SELECT value FROM json_each(?))",
+        JSON.stringify(cells),
+      ),
+
+    store: ({ records, bookmark, first, finish }) =>
+      db.withTransactionAsync(async () => {
+        if (first) await db.execAsync("DELETE FROM incoming");
+        await db.runAsync(
+          "REPLACE INTO incoming SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)",
+          JSON.stringify(records),
+        );
+        if (finish) await db.execAsync(`${FINISH[finish]} DELETE FROM records WHERE cell IS NULL;`);
+        await db.runAsync("REPLACE INTO bookmark VALUES (1, ?)", JSON.stringify(bookmark));
+      }),
+
+    async destroy() {
+      await db.closeAsync();
+      await deleteDatabaseAsync(FILE);
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { create } from "zustand";
+import type { Api } from "../api";
+import { OutOfReach, downloadPage } from "./download";
+import { createMemoryShelf } from "./memory-shelf";
+import { readCells, type Cells } from "./records";
+import type { Bookmark, Delivery, Shelf } from "./shelf";
+import { isDamage, openSqliteShelf } from "./sqlite-shelf";
+
+/** Only a complete cache gives answers: in any other, a spot with no zone proves nothing. */
+export type Coverage =
+  | { state: "reading" | "complete" | "not_downloaded" | "failed" }
+  | { state: "downloading"; zones: number };
+
+const COMPLETE: Coverage = { state: "complete" };
+
+/** Past this many cells, those that no screen is using are let go. */
+const MOST_CELLS_IN_MEMORY = 8000;
+
+export const useCacheState = create<{ cells: Cells; coverage: Coverage }>(() => ({
+  cells: new Map(),
+  coverage: { state: "reading" },
+}));
+
+/** Keeps the catalogue on the phone, and the cells that screens need in `useCacheState`. */
+export class ZoneCache {
+  private readonly api: Api;
+  private readonly signal: AbortSignal;
+  private readonly held = new Set<string[]>();
+  private shelf: Shelf = createMemoryShelf();
+  private bookmark: Bookmark | null = null;
+  private rebuilt = false;
+  private syncing: Promise<boolean> | null = null;
+  private lastTurn: Promise<unknown>;
+
+  constructor(api: Api, signal: AbortSignal) {
+    this.api = api;
+    this.signal = signal;
+    this.lastTurn = this.open();
+  }
+
+  /** Reads the cells, and keeps them up to date until the returned function is called. */
+  hold(cells: string[]): () => void {
+    this.held.add(cells);
+    void this.load(cells);
+    return () => this.held.delete(cells);
+  }
+
+  /** Null if the cells are in memory already, so that the caller can go on in the same frame. */
+  load(names: string[]): Promise<void> | null {
+    const unread = () => names.filter((name) => !useCacheState.getState().cells.has(name));
+    if (unread().length === 0) return null;
+    return this.inTurn(async () => {
+      const { cells } = useCacheState.getState();
+      if (cells.size > MOST_CELLS_IN_MEMORY) await this.read([names, ...this.held].flat());
+      else if (unread().length > 0) await this.read(unread(), cells);
+    });
+  }
+
+  /** Resolves with whether the phone has caught up with the server. */
+  sync(): Promise<boolean> {
+    return (this.syncing ??= this.catchUp().finally(() => (this.syncing = null)));
+  }
+
+  private async catchUp(): Promise<boolean> {
+    await this.lastTurn;
+    try {
+      while (!this.signal.aborted) {
+        const from = this.bookmark;
+        this.reportGap({ state: "downloading", zones: from?.zones ?? 0 });
+        const delivery = await downloadPage(this.api, from);
+        // If the cache was rebuilt meanwhile, the page follows on from nothing.
+        await this.inTurn(async () => this.bookmark === from && this.store(delivery));
+        if (delivery.finish && this.bookmark) return true;
+      }
+    } catch (error) {
+      this.reportGap({ state: error instanceof OutOfReach ? "not_downloaded" : "failed" });
+    }
+    return false;
+  }
+
+  private async open() {
+    this.shelf = await openSqliteShelf().catch(createMemoryShelf);
+    try {
+      this.bookmark = await this.shelf.readBookmark();
+      this.publish(new Map());
+    } catch {
+      await this.rebuild();
+    }
+  }
+
+  private async read(names: string[], kept: Cells = new Map()) {
+    try {
+      this.publish(new Map([...kept, ...(await readCells(this.shelf, names))]));
+    } catch {
+      await this.rebuild();
+    }
+  }
+
+  private async store(delivery: Delivery) {
+    const unchanged = JSON.stringify(delivery.bookmark) === JSON.stringify(this.bookmark);
+    if (this.signal.aborted || (unchanged && delivery.records.length === 0)) return;
+    try {
+      await this.shelf.store(delivery);
+    } catch (error) {
+      if (isDamage(error)) return this.rebuild();
+      throw error;
+    }
+    this.bookmark = delivery.bookmark;
+    if (delivery.finish) await this.read([...this.held].flat());
+  }
+
+  /** Starts on a new file. If that one fails too, the storage is at fault and memory must do. */
+  private async rebuild() {
+    const destroying = this.shelf.destroy();
+    const firstTime = !this.rebuilt;
+    this.rebuilt = true;
+    this.bookmark = null;
+    this.shelf = createMemoryShelf();
+    this.reportGap({ state: "downloading", zones: 0 });
+    const [{ status }] = await Promise.allSettled([destroying]);
+    if (firstTime && status === "fulfilled") await this.open();
+    void this.sync();
+  }
+
+  private publish(cells: Cells) {
+    if (this.signal.aborted) return;
+    useCacheState.setState(this.bookmark?.complete ? { cells, coverage: COMPLETE } : { cells });
+  }
+
+  /** Says why there are no answers. A complete cache goes on answering whatever a sync meets. */
+  private reportGap(coverage: Coverage) {
+    if (!this.signal.aborted && !this.bookmark?.complete) useCacheState.setState({ coverage });
+  }
+
+  /** One task at a time, so that no read falls inside a page's transaction. */
+  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(task);
+    this.lastTurn = Promise.allSettled([turn]);
+    return turn;
+  }
+}

@@ -1,0 +1,41 @@
+// The part of expo-sqlite that the app uses, over real SQLite files that outlive a restart.
+import { randomUUID } from "node:crypto";
+import { mkdirSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { DatabaseSync } from "node:sqlite";
+
+const folder = path.join(tmpdir(), `kvarter-phone-${randomUUID()}`);
+
+export function databaseFile(name) {
+  mkdirSync(folder, { recursive: true });
+  return path.join(folder, name);
+}
+
+export function wipeDatabases() {
+  rmSync(folder, { recursive: true, force: true });
+}
+
+export async function openDatabaseAsync(name) {
+  const db = new DatabaseSync(databaseFile(name));
+  return {
+    execAsync: async (sql) => db.exec(sql),
+    runAsync: async (sql, ...values) => db.prepare(sql).run(...values),
+    getFirstAsync: async (sql, ...values) => db.prepare(sql).get(...values) ?? null,
+    getAllAsync: async (sql, ...values) => db.prepare(sql).all(...values),
+    closeAsync: async () => db.close(),
+    async withTransactionAsync(task) {
+      db.exec("BEGIN");
+      try {
+        await task();
+        db.exec("COMMIT");
+      } finally {
+        if (db.isTransaction) db.exec("ROLLBACK");
+      }
+    },
+  };
+}
+
+export async function deleteDatabaseAsync(name) {
+  rmSync(databaseFile(name));
+}
