@@ -2,6 +2,8 @@ import type { ErrorBody } from "@kvarter/core";
 
 const STATUS_BY_CODE = {
   invalid: 400,
+  wrong_code: 400,
+  code_spent: 400,
   signed_out: 401,
   forbidden: 403,
   plan_required: 403,
@@ -18,11 +20,19 @@ const STATUS_BY_CODE = {
 export class Refusal extends Error {
   readonly code: keyof typeof STATUS_BY_CODE;
   readonly fields: ErrorBody["fields"];
+  /** More keys for the body, such as the record that someone else saved first. */
+  readonly extra: object | undefined;
 
-  constructor(code: Refusal["code"], message: string, fields?: ErrorBody["fields"]) {
+  constructor(
+    code: Refusal["code"],
+    message: string,
+    fields?: ErrorBody["fields"],
+    extra?: object,
+  ) {
     super(message);
     this.code = code;
     this.fields = fields;
+    this.extra = extra;
   }
 
   get status(): number {
@@ -30,6 +40,7 @@ export class Refusal extends Error {
   }
 
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, ...(this.fields && { fields: this.fields }) };
+    const { code, message, fields } = this;
+    return { code, message, ...(fields && { fields }), ...this.extra };
   }
 }

@@ -1,3 +1,41 @@
-import type { Command } from "commander";
+import { emailProblem, tidyEmail } from "@kvarter/core";
+import { InvalidArgumentError, type Command } from "commander";
+import { withCradle } from "./with-cradle.ts";
 
-export function addServerVerbs(_program: Command) {}
+function readAddress(typed: string): string {
+  if (emailProblem(typed)) throw new InvalidArgumentError("It is not an e-mail address.");
+  return tidyEmail(typed);
+}
+
+export function addServerVerbs(program: Command) {
+  program
+    .command("serve")
+    .description("serve the API, the app and the console on PORT")
+    .action(async () => (await import("./serve.ts")).serve());
+
+  const staff = program.command("staff").description("say who may use the console");
+  staff
+    .command("add")
+    .description("let an address sign in to the console")
+    .argument("<email>", "the address", readAddress)
+    .action(async (email: string) => {
+      const isNew = await withCradle(({ staffRoster }) => staffRoster.add(email));
+      console.log(`${email} is ${isNew ? "now" : "already"} staff.`);
+    });
+  staff
+    .command("remove")
+    .description("shut an address out of the console, at once")
+    .argument("<email>", "the address", readAddress)
+    .action(async (email: string) => {
+      const wasStaff = await withCradle(({ staffRoster }) => staffRoster.remove(email));
+      if (!wasStaff) throw new Error(`${email} is not staff.`);
+      console.log(`${email} is no longer staff.`);
+    });
+  staff
+    .command("list")
+    .description("print the addresses of all staff")
+    .action(async () => {
+      for (const email of await withCradle(({ staffRoster }) => staffRoster.list()))
+        console.log(email);
+    });
+}

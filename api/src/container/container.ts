@@ -4,6 +4,7 @@ import { connect, type Db } from "../db/connect.ts";
 import { migrate } from "../db/migrate.ts";
 import type { Settings } from "../settings.ts";
 import { accountParts } from "./accounts.ts";
+import { backdropParts } from "./backdrop.ts";
 import { catalogueParts } from "./catalogue.ts";
 import { importParts } from "./imports.ts";
 
@@ -11,7 +12,7 @@ type Resolved<Parts> = { [Name in keyof Parts]: Parts[Name] extends Resolver<inf
 
 /** Everything that a service or controller can ask for by name. */
 export interface Cradle extends Resolved<
-  typeof catalogueParts & typeof importParts & typeof accountParts
+  typeof catalogueParts & typeof importParts & typeof accountParts & typeof backdropParts
 > {
   settings: Settings;
   db: Db;
@@ -32,6 +33,7 @@ export async function openContainer(settings: Settings, replacements: Partial<Cr
     ...catalogueParts,
     ...importParts,
     ...accountParts,
+    ...backdropParts,
   });
   for (const [name, part] of Object.entries(replacements)) container.register(name, asValue(part));
   try {

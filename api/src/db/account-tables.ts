@@ -1,1 +1,19 @@
-export type AccountTables = object;
+import type { ParkingSession, User, Vehicle } from "@kvarter/core";
+
+/** Times are ISO strings in UTC, which sort alike on both databases. Flags are 0 or 1. */
+export interface AccountTables {
+  users: Omit<User, "planStatus"> & { paidUntil: string | null };
+  staff: { email: string };
+  tokens: { digest: string; userId: string; expiresAt: string };
+  purchases: { id: string; userId: string };
+  /** Outlives a deleted vehicle or session, so that a replayed write cannot bring it back. */
+  takenIds: { id: string; userId: string };
+  vehicles: Vehicle;
+  sessions: Omit<ParkingSession, "state" | "remindAtMoveBy"> & {
+    ended: number;
+    remindAtMoveBy: number;
+  };
+  /** A `subject` is a keyed digest of an e-mail or network address, never the address itself. */
+  signInCodes: { subject: string; digest: string; triesLeft: number; expiresAt: string };
+  rateCounts: { subject: string; allowance: string; used: number; expiresAt: string };
+}

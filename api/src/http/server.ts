@@ -1,44 +1,55 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import compression from "compression";
-import express, { type ErrorRequestHandler } from "express";
+import express from "express";
 import type { Cradle } from "../container/container.ts";
-import { Refusal } from "../errors.ts";
-import type { Call } from "../routers/endpoint.ts";
+import { startExpiryJob } from "../jobs/expiry.ts";
 import { endpoints } from "../routers/endpoints.ts";
-import { validate } from "../validators/validate.ts";
+import { answerFailure, refuseUnknownAddress } from "./failures.ts";
+import { handlerFor } from "./handler.ts";
+import { referenceRoutes } from "./openapi.ts";
+import { browserPolicy } from "./policy.ts";
+import { requestLog } from "./request-log.ts";
+import { siteRoutes, type Sites } from "./sites.ts";
 
-/** Where the built app and console lie. */
-export interface Sites {
-  app: string;
-  console: string;
+const CLOSING_GRACE_MS = 10_000;
+
+function assemble(cradle: Cradle, sites: Sites | undefined) {
+  const { settings, log } = cradle;
+  const app = express().set("trust proxy", settings.proxyHops);
+  app.use(requestLog(log), browserPolicy(settings), compression());
+  for (const endpoint of endpoints)
+    app[endpoint.method](endpoint.path, handlerFor(cradle, endpoint));
+  app.use(referenceRoutes(endpoints));
+  if (sites) app.use(siteRoutes(sites));
+  return app.use(refuseUnknownAddress, answerFailure(log));
+}
+
+function urlOf({ address, family, port }: AddressInfo) {
+  if (address === "0.0.0.0" || address === "::") return `http://127.0.0.1:${port}`;
+  return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 }
 
 export async function listen(cradle: Cradle, sites?: Sites) {
-  const app = express().use(compression());
-  for (const route of endpoints) {
-    app[route.method](route.path, express.json(), async (request, response) => {
-      if (route.access !== "public") throw new Refusal("signed_out", "Sign in first.");
-      const answer = await route.controller(cradle, {
-        body: route.body && validate(route.body, request.body),
-        query: route.query && validate(route.query, request.query),
-        params: route.params && validate(route.params, request.params),
-      } as Call);
-      response.status(route.status ?? 200).json(answer);
-    });
-  }
-  if (sites) app.use(express.static(sites.app));
-  app.use(((error, _request, response, next) => {
-    if (error instanceof Refusal) response.status(error.status).json(error.body);
-    else next(error);
-  }) satisfies ErrorRequestHandler);
+  const { host, port } = cradle.settings;
+  const server = assemble(cradle, sites).listen(port, host);
+  await once(server, "listening").catch((cause: NodeJS.ErrnoException) => {
+    if (cause.code !== "EADDRINUSE") throw cause;
+    throw new Error(`Port ${port} is in use. Set PORT to another.`, { cause });
+  });
+  const stopExpiryJob = startExpiryJob(cradle);
 
-  const server = app.listen(cradle.settings.port, cradle.settings.host);
-  await once(server, "listening");
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: urlOf(server.address() as AddressInfo),
+
+    /** Takes no new requests, and gives those under way some time to finish. */
     async close() {
-      server.close().closeAllConnections();
+      const closed = once(server.close(), "close");
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE_MS);
+      await Promise.all([closed, stopExpiryJob()]);
+      clearInterval(sweep);
+      clearTimeout(deadline);
     },
   };
 }

@@ -1,3 +1,5 @@
-import type { Endpoint } from "./endpoint.ts";
+import { accountEndpoints } from "./account.ts";
+import { sessionEndpoints } from "./sessions.ts";
+import { vehicleEndpoints } from "./vehicles.ts";
 
-export const driverEndpoints: Endpoint[] = [];
+export const driverEndpoints = [...accountEndpoints, ...vehicleEndpoints, ...sessionEndpoints];

@@ -33,10 +33,22 @@ export interface Endpoint<Body = unknown, Query = unknown, Params = unknown> {
   answer?: Schema;
   /** 200 unless given, and 204 when the controller returns nothing. */
   status?: number;
+  /** Returns data to send as JSON, a `ReadyAnswer`, or a `File` to download. */
   controller(cradle: Cradle, call: Call<Body, Query, Params>): unknown;
 }
 
 /** Checks that a controller takes what the schemas give. */
 export function endpoint<Body, Query, Params>(described: Endpoint<Body, Query, Params>): Endpoint {
   return described;
+}
+
+/** JSON that is already text or bytes, with headers of its own such as Cache-Control. */
+export class ReadyAnswer {
+  readonly content: string | Buffer;
+  readonly headers: Record<string, string>;
+
+  constructor(content: string | Buffer, headers: Record<string, string> = {}) {
+    this.content = content;
+    this.headers = headers;
+  }
 }

@@ -1,4 +1,5 @@
 import { driverEndpoints } from "./driver.ts";
+import { healthEndpoints } from "./health.ts";
 import { importEndpoints } from "./imports.ts";
 import { staffEndpoints } from "./staff.ts";
 import { syncEndpoints } from "./sync.ts";
@@ -8,4 +9,5 @@ export const endpoints = [
   ...driverEndpoints,
   ...staffEndpoints,
   ...importEndpoints,
+  ...healthEndpoints,
 ];

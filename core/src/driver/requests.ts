@@ -24,13 +24,5 @@ export type VehicleRequest = VehicleFields & { id?: string };
 
 export type SessionFields = Omit<ParkingSession, "id" | "userId">;
 
-export interface SessionStart extends Partial<SessionFields> {
-  id?: string;
-  lat: number;
-  lng: number;
-  /**
-   * When "Park here" was pressed, which tells the newer of two starts. `startedAt` cannot, since
-   * the driver may put the arrival back, but it serves when this is left out.
-   */
-  pressedAt?: string;
-}
+/** `createdAt` tells the newer of two starts. `startedAt` cannot: the arrival may be put back. */
+export type SessionStart = Partial<SessionFields> & { id?: string; lat: number; lng: number };

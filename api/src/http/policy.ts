@@ -1,0 +1,25 @@
+import helmet from "helmet";
+import type { Settings } from "../settings.ts";
+
+/** The security headers. Those that presume TLS are kept for production. */
+export function browserPolicy({ production, mapStyleUrl }: Settings) {
+  const ours = mapStyleUrl ? ["'self'", new URL(mapStyleUrl).origin] : ["'self'"];
+  return helmet({
+    strictTransportSecurity: production,
+    crossOriginOpenerPolicy: production,
+    originAgentCluster: production,
+    contentSecurityPolicy: {
+      directives: {
+        // The zone cache is SQLite compiled to WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", "blob:"],
+        // react-native-web and Radix write their styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", "data:"],
+        imgSrc: [...ours, "data:", "blob:"],
+        connectSrc: ours,
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+}

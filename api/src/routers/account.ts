@@ -1,0 +1,70 @@
+import * as schemas from "../validators/driver.ts";
+import { endpoint } from "./endpoint.ts";
+
+export const accountEndpoints = [
+  endpoint({
+    method: "post",
+    path: "/auth/code",
+    summary: "Mail a one-time code",
+    access: "public",
+    body: schemas.codeRequest,
+    controller: ({ signInCodes }, call) => signInCodes.send(call.body, call.callerAddress),
+  }),
+  endpoint({
+    method: "post",
+    path: "/auth/verify",
+    summary: "Trade the code for a token. The first sign-in starts the trial",
+    access: "public",
+    body: schemas.codeAttempt,
+    answer: schemas.signedInAnswer,
+    controller: ({ signInCodes }, call) => signInCodes.verify(call.body, call.callerAddress),
+  }),
+  endpoint({
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "Give up this token",
+    access: "driver",
+    controller: ({ accounts }, { token }) => accounts.revoke(token!),
+  }),
+  endpoint({
+    method: "get",
+    path: "/account",
+    summary: "Read the account and its plan",
+    access: "driver",
+    answer: schemas.userAnswer,
+    controller: (_cradle, { user }) => user,
+  }),
+  endpoint({
+    method: "patch",
+    path: "/account",
+    summary: "Choose the active vehicle",
+    access: "subscriber",
+    body: schemas.vehicleChoice,
+    answer: schemas.userAnswer,
+    controller: ({ garage }, { user, body }) => garage.choose(user.id, body.activeVehicleId),
+  }),
+  endpoint({
+    method: "delete",
+    path: "/account",
+    summary: "Delete the account and everything about it",
+    access: "driver",
+    controller: ({ accounts }, { user }) => accounts.erase(user),
+  }),
+  endpoint({
+    method: "post",
+    path: "/account/receipt",
+    summary: "Start or renew the plan with a receipt from the store",
+    access: "driver",
+    body: schemas.receiptRequest,
+    answer: schemas.userAnswer,
+    controller: ({ plans }, { user, body }) => plans.redeem(user.id, body.receipt),
+  }),
+  endpoint({
+    method: "get",
+    path: "/staff/me",
+    summary: "Read the account, if it belongs to staff",
+    access: "staff",
+    answer: schemas.userAnswer,
+    controller: (_cradle, { user }) => user,
+  }),
+];

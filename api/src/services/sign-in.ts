@@ -1,0 +1,74 @@
+import { randomInt } from "node:crypto";
+import { CODE_DIGITS, CODE_MINUTES, MINUTE_MS } from "@kvarter/core";
+import type { CodeAttempt, CodeRequest, Instant, SignedIn } from "@kvarter/core";
+import { Refusal } from "../errors.ts";
+import type { RateCounts } from "../repositories/rate-counts.ts";
+import type { CodeRecords } from "../repositories/sign-in-codes.ts";
+import type { Settings } from "../settings.ts";
+import { keyedDigest, type Accounts } from "./accounts.ts";
+import type { SpendAllowance } from "./allowances.ts";
+import { codeMail } from "./code-mail.ts";
+import type { Mailer } from "./mailer.ts";
+
+const TRIES_PER_CODE = 5;
+
+const CODE_REFUSALS = {
+  wrong_code: "That code is not right.",
+  code_spent: "That code no longer works. Ask for a new one.",
+};
+
+function refuseCode(reason: keyof typeof CODE_REFUSALS): never {
+  throw new Refusal(reason, CODE_REFUSALS[reason], { code: CODE_REFUSALS[reason] });
+}
+
+interface Needs {
+  accounts: Accounts;
+  codeRecords: CodeRecords;
+  rateCounts: RateCounts;
+  spendAllowance: SpendAllowance;
+  mailer: Mailer;
+  settings: Settings;
+  now(): Instant;
+}
+
+/** Looks at no account until a code is proved, so no answer can tell whether one exists. */
+export function signInCodes(needs: Needs) {
+  const { accounts, codeRecords, rateCounts, spendAllowance, mailer, settings, now } = needs;
+  const digestOf = (...words: string[]) => keyedDigest(settings, words.join(" "));
+
+  return {
+    async send({ email, language = "en" }: CodeRequest, callerAddress: string) {
+      const subject = digestOf(email);
+      await spendAllowance("codesForCaller", digestOf(callerAddress));
+      await spendAllowance("codesToAddress", subject);
+      await spendAllowance("dailyCodesToAddress", subject);
+
+      const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+      try {
+        await mailer.send({ to: email, ...codeMail[language](code) });
+      } catch (error) {
+        await rateCounts.giveOneBack(subject);
+        throw error;
+      }
+      // Only now, so that a mail that failed does not spoil a code that arrived.
+      await codeRecords.replace({
+        subject,
+        digest: digestOf(email, code),
+        triesLeft: TRIES_PER_CODE,
+        expiresAt: new Date(now() + CODE_MINUTES * MINUTE_MS).toISOString(),
+      });
+    },
+
+    async verify({ email, code }: CodeAttempt, callerAddress: string): Promise<SignedIn> {
+      const subject = digestOf(email);
+      await spendAllowance("guessesByCaller", digestOf(callerAddress));
+      const attempt = await codeRecords.spendTry(subject, new Date(now()).toISOString());
+      if (!attempt) refuseCode("code_spent");
+      if (!(await codeRecords.redeem(subject, digestOf(email, code)))) {
+        refuseCode(attempt.triesLeft > 0 ? "wrong_code" : "code_spent");
+      }
+      await rateCounts.forget(subject);
+      return accounts.letIn(email);
+    },
+  };
+}

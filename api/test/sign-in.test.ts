@@ -1,0 +1,104 @@
+import { MINUTE_MS } from "@kvarter/core";
+import { beforeEach, expect, test } from "vitest";
+import { onBothDatabases } from "../../test/support/databases.ts";
+import { startExpiryJob } from "../src/jobs/expiry.ts";
+import { ALLOWANCES } from "../src/services/allowances.ts";
+import { everyRow, otherThan, times } from "./support/probes.ts";
+import { clientOf, serverForSuite } from "./support/server.ts";
+
+onBothDatabases("signing in", (engine) => {
+  let clock = Date.now();
+  const server = serverForSuite(engine, {
+    env: { KVARTER_PROXY_HOPS: "1" },
+    parts: { now: () => clock },
+  });
+  const email = "driver@example.com";
+  const ask = (address = email, client = server.anyone) =>
+    client.post("/auth/code", { email: address });
+  const verify = (code) => server.anyone.post("/auth/verify", { email, code });
+  const mailedCode = () => ask().then(() => server.mail.codeFor(email));
+  const calling = (from) => clientOf(server.url, null, { "X-Forwarded-For": from });
+  const letPass = (minutes) => void (clock += minutes * MINUTE_MS);
+  beforeEach(() => letPass(25 * 60));
+
+  test("a code lasts 10 minutes", async () => {
+    const inTime = await mailedCode();
+    letPass(9.99);
+    expect((await verify(inTime)).status).toBe(200);
+    const late = await mailedCode();
+    letPass(10);
+    expect((await verify(late)).body.code).toBe("code_spent");
+  });
+
+  test("simultaneous guesses get 5 tries between them", async () => {
+    const code = await mailedCode();
+    const replies = await times(40, () => verify(otherThan(code)));
+    // The fifth wrong guess is already told that the code is spent.
+    expect(replies.filter(({ body }) => body.code === "wrong_code")).toHaveLength(4);
+    expect((await everyRow(server.cradle.db)).signInCodes).toMatchObject([{ triesLeft: 0 }]);
+    expect((await verify(code)).body.code).toBe("code_spent");
+  });
+
+  test("a right code sent five times at once gives one token", async () => {
+    const code = await mailedCode();
+    const replies = await times(5, () => verify(code));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400, 400]);
+  });
+
+  test("the database holds no code, token or stranger's address", async () => {
+    const { token } = (await verify(await mailedCode())).body;
+    await ask("stranger@example.com", calling("192.0.2.7"));
+    const code = await server.mail.codeFor("stranger@example.com");
+    const stored = JSON.stringify(await everyRow(server.cradle.db));
+    for (const secret of [token, `"${code}"`, "stranger", "192.0.2.7"]) {
+      expect(stored).not.toContain(secret);
+    }
+  });
+
+  test("the mail is in the driver's language", async () => {
+    await server.anyone.post("/auth/code", { email, language: "da" });
+    expect(server.mail.mails[0].text).toContain("én gang inden for 10 minutter");
+  });
+
+  test("an address gets 10 codes in a quarter of an hour, and 30 in a day", async () => {
+    const granted = async () =>
+      (await times(11, () => ask())).filter(({ status }) => status === 204);
+    expect(await granted()).toHaveLength(10);
+    expect((await ask()).headers.get("Retry-After")).toBe("900");
+    for (const count of [10, 10, 0]) {
+      letPass(15);
+      expect(await granted()).toHaveLength(count);
+    }
+  });
+
+  test("a caller is limited across addresses, by what the trusted proxy saw", async () => {
+    const { uses } = ALLOWANCES.codesForCaller;
+    const replies = await times(uses + 3, (index) =>
+      ask(`many-${index}@example.com`, calling(`198.51.100.${index}, 2001:db8::${index}`)),
+    );
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(3);
+    expect((await ask(email, calling("2001:db8:1::1"))).status).toBe(204);
+  });
+
+  test("a caller's guesses are limited across addresses", async () => {
+    const replies = await times(ALLOWANCES.guessesByCaller.uses + 2, (index) =>
+      server.anyone.post("/auth/verify", { email: `guess-${index}@example.com`, code: "123456" }),
+    );
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(2);
+  });
+
+  test("the expiry job deletes what has run out, and nothing else", async () => {
+    const old = await server.driver();
+    await mailedCode();
+    letPass(366 * 24 * 60);
+    expect((await old.get("/account")).status).toBe(401);
+    const { user } = await server.driver();
+    const stop = startExpiryJob(server.cradle);
+    await stop();
+    expect(await everyRow(server.cradle.db)).toMatchObject({
+      signInCodes: [],
+      rateCounts: [],
+      tokens: [{ userId: user.id }],
+    });
+  });
+});
