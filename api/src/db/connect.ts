@@ -1,21 +1,27 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import Sqlite from "better-sqlite3";
-import { Kysely, PostgresDialect, SqliteDialect } from "kysely";
-import pg from "pg";
+import { Kysely } from "kysely";
 import type { Settings } from "../settings.ts";
+import { postgresDialect } from "./postgres-dialect.ts";
+import { sqliteDialect } from "./sqlite-dialect.ts";
 import type { Tables } from "./tables.ts";
 
 export type Db = Kysely<Tables>;
 
+/** How many rows go into one statement. Both engines limit its parameters. */
+export const BATCH_ROWS = 500;
+
 export function connect({ databaseUrl, home }: Settings): Db {
-  if (databaseUrl) {
-    const pool = new pg.Pool({ connectionString: databaseUrl });
-    return new Kysely({ dialect: new PostgresDialect({ pool }) });
-  }
+  if (databaseUrl) return new Kysely({ dialect: postgresDialect(databaseUrl) });
   mkdirSync(home, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(path.join(home, "kvarter.db"));
-  database.pragma("journal_mode = WAL");
-  database.pragma("synchronous = FULL");
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  return new Kysely({ dialect: sqliteDialect(path.join(home, "kvarter.db")) });
+}
+
+/** Runs several reads on the database as it was at one moment, without holding up any writer. */
+export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>) {
+  return db
+    .transaction()
+    .setAccessMode("read only")
+    .setIsolationLevel("repeatable read")
+    .execute(read);
 }

@@ -1,0 +1,107 @@
+import type { ChangeEntry, ChangeQuery, Paged, Paging, RecordRef } from "@kvarter/core";
+import type { Insertable } from "kysely";
+import type { ChangeItemRow, ChangeRow, Stamp } from "../../db/catalogue-tables.ts";
+import { BATCH_ROWS, type Db } from "../../db/connect.ts";
+import { isoOf } from "./records.ts";
+import { holdsWords, pageOf, searchTextOf } from "./search.ts";
+
+const entries = (db: Db) =>
+  db
+    .selectFrom("changes")
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom("changes as undo")
+        .select("undo.id")
+        .whereRef("undo.undoes", "=", "changes.id")
+        .as("undoneBy"),
+    );
+
+function entryOf(row: ChangeRow & Pick<ChangeEntry, "undoneBy">): ChangeEntry {
+  const { subjectType: type, subjectId: id, subjectName: name, searchText, ...entry } = row;
+  return { ...entry, at: isoOf(row.id), subject: { type, id, name } };
+}
+
+export async function findChange(db: Db, id: Stamp) {
+  const row = await entries(db).where("id", "=", id).executeTakeFirst();
+  return row && entryOf(row);
+}
+
+export async function pageOfChanges(db: Db, asked: ChangeQuery): Promise<Paged<ChangeEntry>> {
+  let query = entries(db).orderBy("id", "desc");
+  if (asked.q) query = query.where(holdsWords(asked.q));
+  if (asked.recordType && asked.recordId) {
+    const touching = db
+      .selectFrom("changeItems")
+      .select("changeId")
+      .where("type", "=", asked.recordType)
+      .where("id", "=", asked.recordId);
+    query = query.where("id", "in", touching);
+  }
+  const page = await pageOf(query, asked);
+  return { ...page, rows: page.rows.map(entryOf) };
+}
+
+/** What a change left is not stored twice: it is what the next change found, or else what is there. */
+const itemsOf = (db: Db, changeId: Stamp) =>
+  db
+    .selectFrom("changeItems as item")
+    .selectAll("item")
+    .select((eb) =>
+      eb
+        .case()
+        .when("item.effect", "<>", "removed")
+        .then(
+          eb.fn.coalesce(
+            eb
+              .selectFrom("changeItems as next")
+              .select("next.body")
+              .whereRef("next.type", "=", "item.type")
+              .whereRef("next.id", "=", "item.id")
+              .whereRef("next.changeId", ">", "item.changeId")
+              .orderBy("next.changeId")
+              .limit(1),
+            eb
+              .selectFrom("catalogueRecords as record")
+              .select("record.body")
+              .whereRef("record.type", "=", "item.type")
+              .whereRef("record.id", "=", "item.id"),
+          ),
+        )
+        .end()
+        .as("bodyAfter"),
+    )
+    .where("item.changeId", "=", changeId)
+    .orderBy("item.position");
+
+export function pageOfItems(db: Db, changeId: Stamp, paging: Paging) {
+  return pageOf(itemsOf(db, changeId), paging);
+}
+
+export async function* itemBatches(db: Db, { id, added, changed, removed }: ChangeEntry) {
+  for (let first = 0; first < added + changed + removed; first += BATCH_ROWS) {
+    yield await itemsOf(db, id)
+      .where("item.position", ">=", first)
+      .where("item.position", "<", first + BATCH_ROWS)
+      .execute();
+  }
+}
+
+export async function saveItems(trx: Db, items: ChangeItemRow[]) {
+  await trx.insertInto("changeItems").values(items).execute();
+}
+
+type NewChange = Omit<Insertable<ChangeRow>, "searchText" | `subject${string}`>;
+
+export async function saveChange(trx: Db, change: NewChange, subject: RecordRef) {
+  await trx
+    .insertInto("changes")
+    .values({
+      ...change,
+      subjectType: subject.type,
+      subjectId: subject.id,
+      subjectName: subject.name,
+      searchText: searchTextOf(change.actor, change.origin, subject.name),
+    })
+    .execute();
+}

@@ -1,0 +1,49 @@
+import { hash } from "node:crypto";
+import { ATTENTIONS, areaOf, boundsOf, pricedIn } from "@kvarter/core";
+import { rulesFingerprint, shortcomingsOf, type Attention, type RuleContent } from "@kvarter/core";
+import type { RecordRow } from "../../db/catalogue-tables.ts";
+import type { Db } from "../../db/connect.ts";
+import type { Content, Contents } from "./records.ts";
+import { searchTextOf, sortNameOf } from "./search.ts";
+
+export const attentionBit = (attention: Attention) => 1 << ATTENTIONS.indexOf(attention);
+
+export const rulesKeyOf = (rules: RuleContent[]) => hash("sha1", rulesFingerprint(rules), "base64");
+
+function zoneColumns(zone: Contents["zone"]) {
+  const [west, south, east, north] = boundsOf(zone.polygon);
+  const lacking: Partial<Record<Attention, boolean>> = shortcomingsOf(zone);
+  return {
+    searchText: searchTextOf(zone.name, zone.code, zone.municipality, zone.id),
+    municipality: zone.municipality,
+    kind: zone.kind,
+    west,
+    south,
+    east,
+    north,
+    area: areaOf(zone.polygon),
+    rulesKey: rulesKeyOf(zone.rules),
+    priceYear: pricedIn(zone),
+    shortcomings: ATTENTIONS.reduce((bits, it) => bits | (lacking[it] ? attentionBit(it) : 0), 0),
+  };
+}
+
+function listingOf({ type, id, stamp, origin }: RecordRow, place: Contents["zone" | "carPark"]) {
+  const { name, operatorId } = place;
+  const columns = "polygon" in place ? zoneColumns(place) : { searchText: searchTextOf(name, id) };
+  return { type, id, stamp, origin, name, operatorId, sortName: sortNameOf(name), ...columns };
+}
+
+/** Brings the listings into line with rows of one type and their contents. */
+export async function relist(trx: Db, rows: RecordRow[], contents: (Content | null)[]) {
+  const ids = rows.map((row) => row.id);
+  await trx
+    .deleteFrom("catalogueListings")
+    .where("type", "=", rows[0]!.type)
+    .where("id", "in", ids)
+    .execute();
+  const listings = contents.flatMap((content, index) =>
+    content && "operatorId" in content ? listingOf(rows[index]!, content) : [],
+  );
+  if (listings.length > 0) await trx.insertInto("catalogueListings").values(listings).execute();
+}

@@ -1,0 +1,119 @@
+import { ATTENTIONS } from "@kvarter/core";
+import type { Attention, Bounds, RecordType, SharingZone } from "@kvarter/core";
+import type { ZoneFilter, ZoneQuery, ZoneSummary } from "@kvarter/core";
+import { sql, type SqlBool } from "kysely";
+import type { Db } from "../../db/connect.ts";
+import { attentionBit, rulesKeyOf } from "./listing-rows.ts";
+import type { Contents } from "./records.ts";
+import { countOf, holdsWords, pageOf } from "./search.ts";
+
+const SORT_COLUMNS = {
+  name: "sortName",
+  municipality: "municipality",
+  kind: "kind",
+  area: "area",
+  updatedAt: "stamp",
+} as const;
+
+const listed = (db: Db, type: RecordType) =>
+  db.selectFrom("catalogueListings").where("type", "=", type);
+
+const listedRefs = (db: Db) => db.selectFrom("catalogueListings").select(["type", "id", "name"]);
+
+function needs(attention: Attention, thisYear: number) {
+  return attention === "old_prices"
+    ? sql<SqlBool>`"priceYear" < ${thisYear}`
+    : sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;
+}
+
+function matching(db: Db, type: RecordType, filter: ZoneFilter, thisYear: number) {
+  let query = listed(db, type);
+  for (const column of ["kind", "municipality", "operatorId"] as const) {
+    if (filter[column]) query = query.where(column, "=", filter[column]);
+  }
+  if (filter.q) query = query.where(holdsWords(filter.q));
+  if (filter.attention) query = query.where(needs(filter.attention, thisYear));
+  return query.select("id");
+}
+
+export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, thisYear: number) {
+  const sorted = matching(db, type, query, thisYear)
+    .orderBy(SORT_COLUMNS[query.sort ?? "name"], query.descending ? "desc" : "asc")
+    .orderBy("sortName")
+    .orderBy("id");
+  return pageOf(sorted, query);
+}
+
+export async function largestZonesIn(
+  db: Db,
+  { bounds: [west, south, east, north], ...filter }: ZoneFilter & { bounds: Bounds },
+  thisYear: number,
+  limit: number,
+) {
+  const inView = matching(db, "zone", filter, thisYear)
+    .where("east", ">=", west)
+    .where("west", "<=", east)
+    .where("north", ">=", south)
+    .where("south", "<=", north);
+  const rows = await inView.orderBy("area", "desc").orderBy("id").limit(limit).execute();
+  return { rows, total: await countOf(inView) };
+}
+
+export async function summariseZones(db: Db, thisYear: number): Promise<ZoneSummary> {
+  const { total, ...attention } = await listed(db, "zone")
+    .select((eb) => eb.fn.countAll<number>().as("total"))
+    .select((eb) =>
+      ATTENTIONS.map((it) => eb.fn.countAll<number>().filterWhere(needs(it, thisYear)).as(it)),
+    )
+    .executeTakeFirstOrThrow();
+  const towns = await listed(db, "zone").select("municipality").distinct().execute();
+  const municipalities = towns.map((row) => row.municipality!).sort(Intl.Collator("da").compare);
+  return { total, attention, municipalities };
+}
+
+/** The kind counts too, since the same rule is a ban in a no-parking zone. */
+export function zonesSharingRules(db: Db, { id, kind, rules }: Contents["zone"]) {
+  return listed(db, "zone")
+    .select(["id", "name", "municipality", "operatorId", "priceYear"])
+    .where("kind", "=", kind)
+    .where("rulesKey", "=", rulesKeyOf(rules))
+    .$if(rules.length === 0, (query) => query.where("id", "=", id))
+    .orderBy("sortName")
+    .orderBy("id")
+    .$castTo<SharingZone>()
+    .execute();
+}
+
+export function placesFrom(db: Db, origin: string) {
+  return listedRefs(db).select("municipality").where("origin", "=", origin).execute();
+}
+
+export function placesOf(db: Db, operatorId: string, limit: number) {
+  return listedRefs(db)
+    .where("operatorId", "=", operatorId)
+    .orderBy("sortName")
+    .limit(limit)
+    .execute();
+}
+
+export async function operatorUses(db: Db) {
+  const rows = await db
+    .selectFrom("catalogueListings")
+    .select((eb) => [
+      "operatorId",
+      eb.fn.countAll<number>().filterWhere("type", "=", "zone").as("zones"),
+      eb.fn.countAll<number>().filterWhere("type", "=", "carPark").as("carParks"),
+    ])
+    .groupBy("operatorId")
+    .execute();
+  return new Map(rows.map(({ operatorId, ...use }) => [operatorId, use]));
+}
+
+export function placeWithoutOperator(db: Db) {
+  const operatorIds = db
+    .selectFrom("catalogueRecords")
+    .select("id")
+    .where("type", "=", "operator")
+    .where("body", "is not", null);
+  return listedRefs(db).where("operatorId", "not in", operatorIds).limit(1).executeTakeFirst();
+}

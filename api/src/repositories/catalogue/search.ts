@@ -1,0 +1,55 @@
+// Text is folded here and not in SQL, where case and order depend on the engine and its locale.
+import type { Paged, Paging } from "@kvarter/core";
+import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
+
+const SPELT_OUT: Record<string, string> = { æ: "ae", ø: "oe", å: "aa" };
+const AFTER_Z: Record<string, string> = { æ: "zzx", ø: "zzy", å: "zzz" };
+
+function folded(text: string, danishLetters: Record<string, string>): string {
+  return text
+    .normalize("NFC")
+    .toLowerCase()
+    .replace(/[æøå]/g, (letter) => danishLetters[letter]!)
+    .normalize("NFD")
+    .replace(/\p{Mark}/gu, "");
+}
+
+/** "ÅRHUS" finds Aarhus, and "alle" finds Allé. */
+export function searchTextOf(...texts: (string | null | undefined)[]): string {
+  return folded(texts.join(" "), SPELT_OUT);
+}
+
+/** Danish order, with zone 9 before zone 10. */
+export function sortNameOf(name: string): string {
+  return folded(name, AFTER_Z).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+}
+
+/** Every word must occur in `searchText`. LIKE's wildcards are taken as text. */
+export function holdsWords(words: string) {
+  const tests = searchTextOf(words)
+    .split(/\s+/)
+    .map((word) => `%${word.replace(/[!%_]/g, "!$&")}%`)
+    .map((pattern) => sql`"searchText" like ${pattern} escape '!'`);
+  return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
+}
+
+export async function countOf<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+): Promise<number> {
+  const counting = query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql`count(*)`.as("total"));
+  return (await counting.$castTo<{ total: number }>().executeTakeFirstOrThrow()).total;
+}
+
+export async function pageOf<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { page = 1, pageSize = 25 }: Paging,
+): Promise<Paged<Row>> {
+  const rows = await query
+    .limit(pageSize)
+    .offset((page - 1) * pageSize)
+    .execute();
+  return { rows, total: await countOf(query), page, pageSize };
+}

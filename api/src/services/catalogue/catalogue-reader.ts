@@ -1,0 +1,79 @@
+import type { Catalogue, SyncPage } from "@kvarter/core";
+import type { RecordRow } from "../../db/catalogue-tables.ts";
+import { inSnapshot, type Db } from "../../db/connect.ts";
+import { readHead } from "../../repositories/catalogue/head.ts";
+import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
+import { recordsAfter, type Cursor } from "../../repositories/catalogue/records.ts";
+import { BEGINNING, WHOLE_WRITE, cursorText } from "./sync-cursor.ts";
+
+/** A phone parses and stores a page in one go, so pages are kept small in both respects. */
+const PAGE_ROWS = 1000;
+const PAGE_CHARACTERS = 1_000_000;
+
+const LISTS = { zone: "zones", carPark: "privateCarParks", operator: "operators" } as const;
+
+type Changes = Pick<SyncPage, keyof Catalogue | "removed">;
+
+const noChanges = (): Changes => ({
+  zones: [],
+  rules: [],
+  operators: [],
+  privateCarParks: [],
+  removed: { zones: [], operators: [], privateCarParks: [] },
+});
+
+function unpack(rows: RecordRow[], into = noChanges()): Changes {
+  for (const { type, id, stamp, body } of rows) {
+    if (body === null) into.removed[LISTS[type]].push(id);
+    else if (type !== "zone") into[LISTS[type]].push(JSON.parse(body));
+    else {
+      const { rules, ...zone } = JSON.parse(body);
+      zone.updatedAt = isoOf(stamp);
+      into.zones.push(zone);
+      into.rules.push(...rules);
+    }
+  }
+  return into;
+}
+
+function firstPageOf(rows: RecordRow[]): RecordRow[] {
+  let characters = 0;
+  return rows.slice(0, PAGE_ROWS).filter(({ body }) => {
+    const fits = characters < PAGE_CHARACTERS;
+    characters += body?.length ?? 0;
+    return fits;
+  });
+}
+
+export function createCatalogueReader({ db }: { db: Db }) {
+  return {
+    async changesSince(since: Cursor = BEGINNING): Promise<SyncPage> {
+      const { catalogueId, stamp } = await readHead(db);
+      const upToDate = since.position === WHOLE_WRITE && since.stamp >= stamp;
+      const found = upToDate ? [] : await recordsAfter(db, since, PAGE_ROWS + 1);
+      const rows = firstPageOf(found);
+      const last = rows.at(-1) ?? BEGINNING;
+      const more = rows.length < found.length;
+      // An operator that was written after its zones must not reach the phone after them.
+      if (more) rows.push(...(await operatorsAfter(db, last)));
+      const next = more ? cursorText(last) : isoOf(Math.max(stamp, last.stamp));
+      return { catalogueId, ...unpack(rows), next, more };
+    },
+
+    whole(): Promise<Catalogue> {
+      return inSnapshot(db, async (snapshot) => {
+        const everything = noChanges();
+        let rows: RecordRow[] = [];
+        do {
+          rows = await recordsAfter(snapshot, rows.at(-1) ?? BEGINNING, PAGE_ROWS);
+          unpack(rows, everything);
+        } while (rows.length === PAGE_ROWS);
+        const { removed, ...catalogue } = everything;
+        return catalogue;
+      });
+    },
+
+    carParks: () => readRecords(db, "carPark"),
+    operators: () => readRecords(db, "operator"),
+  };
+}
