@@ -24,46 +24,51 @@ export interface CardWords {
   footnote: string | null;
 }
 
+interface CardOptions {
+  /** Then nothing says "now". */
+  previewing?: boolean;
+  /** The vehicle that the glance is tailored to. */
+  vehicleName?: string;
+}
+
 export function cardPhrases(words: Vocabulary) {
   const { money } = quantityPhrases(words);
   const { moment, dayUnlessSame } = timePhrases(words);
-  const { summary, price, limit, ban } = termsFragments(words);
+  const { summary, price, limit } = termsFragments(words);
   const { status, change } = termsPhrases(words);
   const { priceDetails } = rulePhrases(words);
   const say = words.card;
 
-  const lasting = (text: string, end: Instant | null | undefined, from: Instant) =>
-    end == null ? text : `${text} ${words.time.until(moment(end, from))}`;
+  const until = (end: Instant | null, from: Instant) =>
+    end === null ? null : words.time.until(moment(end, from));
 
   function headline({ at, terms, next }: Glance, previewing: boolean): string {
     switch (terms.status) {
       case "no_data":
         return say.noData;
+      case "unknown":
+        return say.checkSign;
       case "no_parking":
-        return lasting(ban(terms.reservedFor), terms.reservedFor ? null : next?.start, at);
+        return summary(terms, next && !terms.reservedFor ? until(next.start, at) : null);
       case "paid":
-        return next ? lasting(words.terms.paid, next.start, at) : say.alwaysPaid;
+        return next ? `${words.terms.paid} ${until(next.start, at)}` : say.alwaysPaid;
+      case "time_limited":
+        return summary(terms);
       case "free":
         return previewing ? words.terms.free : say.freeNow;
-      default:
-        return summary(terms);
     }
   }
 
   function follows({ at, terms, next }: Glance): string | null {
     if (!next) return terms.status === "no_data" || terms.status === "unknown" ? null : say.steady;
     if (terms.status === "free" || terms.reservedFor) {
-      return `${words.time.until(moment(next.start, at))}, ${say.then(summary(next.terms))}`;
+      return `${until(next.start, at)}, ${say.thereafter(summary(next.terms))}`;
     }
     // Only these two headlines have already said when the change comes.
-    if (terms.status === "paid" || terms.status === "no_parking") {
-      return lasting(
-        say.then(summary(next.terms)),
-        next.terms.status === "unknown" ? null : next.end,
-        at,
-      );
-    }
-    return change(next, at);
+    if (terms.status !== "paid" && terms.status !== "no_parking") return change(next, at);
+    const sameFreeMinutes = next.terms.freeMinutes === terms.freeMinutes;
+    const news = sameFreeMinutes ? { ...next.terms, freeMinutes: 0 } : next.terms;
+    return say.thereafter(summary(news, until(next.end, at)));
   }
 
   function figure({ at, figure }: Glance): CardWords["figure"] {
@@ -109,7 +114,7 @@ export function cardPhrases(words: Vocabulary) {
 
   function doubtText({ reason, text }: Doubt, { terms }: Glance): string {
     const why = text ? `${words.doubts[reason]}: ${words.quoted(text)}` : words.doubts[reason];
-    return terms.status === "unknown" ? why : `${capitalised(words.terms.checkSign)}. ${why}`;
+    return terms.status === "unknown" ? why : `${say.checkSign}. ${why}`;
   }
 
   function remarks(glance: Glance): Remark[] {
@@ -130,8 +135,7 @@ export function cardPhrases(words: Vocabulary) {
   }
 
   return {
-    /** With `previewing`, nothing says "now". */
-    card: (glance: Glance, { previewing = false } = {}): CardWords => ({
+    card: (glance: Glance, { previewing = false, vehicleName }: CardOptions = {}): CardWords => ({
       status: glance.terms.status,
       badge: status(glance.terms),
       headline: capitalised(headline(glance, previewing)),
@@ -140,6 +144,7 @@ export function cardPhrases(words: Vocabulary) {
       remarks: remarks(glance),
       footnote:
         dotted(
+          vehicleName && say.forVehicle(vehicleName),
           glance.pastPriceYear !== null && say.priceYear(glance.pastPriceYear),
           glance.approximateOutline && say.approximateOutline,
         ) || null,

@@ -59,8 +59,8 @@ export function rulePhrases(words: Vocabulary) {
     };
   }
 
-  function duties({ rule, ban: banned }: RuleLine): string[] {
-    if (banned) return [capitalised(ban(rule.reservedFor))];
+  function duties({ rule, status }: RuleLine): string[] {
+    if (status === "no_parking") return [capitalised(ban(rule.reservedFor))];
     const paid = asksPayment(rule);
     return present([
       paid && capitalised(price(rule)),

@@ -1,3 +1,4 @@
+import { UNKNOWN_OPERATOR_ID, type Operator } from "@kvarter/core";
 import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotGlance } from "@kvarter/core";
 import { cardPhrases } from "./card.ts";
 import type { Vocabulary } from "./english.ts";
@@ -22,6 +23,10 @@ export function spotPhrases(words: Vocabulary) {
     border,
     nearbyCarPark,
     dieselNotice,
+    operatorName: (operator?: Pick<Operator, "id" | "name"> | null) =>
+      operator && operator.id !== UNKNOWN_OPERATOR_ID ? operator.name : words.operators.unknown,
+    /** Every other way to pay is a brand name. */
+    wayToPay: (method: string) => (method === "Pay machine" ? words.operators.payMachine : method),
     /** The whole card as lines of plain text. */
     cardLines(glance: SpotGlance, options: { operator?: string; previewing?: boolean } = {}) {
       const { headline, figure, follows, remarks, footnote } = card(glance, options);

@@ -27,16 +27,21 @@ export function termsFragments(words: Vocabulary) {
   const ban = (holder: Terms["reservedFor"] | undefined) =>
     holder ? say.reserved(words.holders[holder]) : say.noParking;
 
-  function summary(terms: Terms): string {
-    if (terms.status === "no_parking") return ban(terms.reservedFor);
-    if (terms.status === "no_data") return say.noData;
-    if (terms.status === "unknown") return say.checkSign;
-    if (terms.status === "free") return terms.discRequired ? say.freeWithDisc : say.free;
+  /** `lasting` goes after the main duty: "20 kr/h until 18:00, max 2 hours". */
+  function summary(terms: Terms, lasting?: string | null): string {
+    const [main, ...rest] = duties(terms);
+    return [present([main, lasting]).join(" "), ...rest].join(", ");
+  }
+
+  function duties(terms: Terms): string[] {
+    if (terms.status === "no_parking") return [ban(terms.reservedFor)];
+    if (terms.status === "no_data" || terms.status === "unknown") return [say.unknown];
+    if (terms.status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
     return present([
       terms.priceRule && price(terms.priceRule),
       terms.freeMinutes > 0 && say.freeIfRegistered(first(terms.freeMinutes)),
       terms.maxMinutes !== null && limit(terms.maxMinutes),
-    ]).join(", ");
+    ]);
   }
 
   return { price, limit, first, ban, summary };
@@ -72,7 +77,7 @@ export function termsPhrases(words: Vocabulary) {
     terms: (terms: Terms) => capitalised(summary(terms)),
     /** "Free from 17:00", as seen from `from`. */
     change: ({ terms, start }: ComingTerms, from: Instant) =>
-      capitalised(`${summary(terms)} ${words.time.from(moment(start, from))}`),
+      capitalised(summary(terms, words.time.from(moment(start, from)))),
     /** "45 kr/h", "from 10 kr/h", "3 h" */
     mapLabel: (terms: Terms) => label(terms, hourlyPrice, shortDuration),
     /** Labels for a band of the day bar, longest first. Show the first that fits. */

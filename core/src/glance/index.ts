@@ -5,3 +5,4 @@ export * from "./glance.ts";
 export * from "./rule-lines.ts";
 export * from "./spot-glance.ts";
 export * from "./stay-quote.ts";
+export * from "./timelines.ts";

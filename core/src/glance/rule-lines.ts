@@ -1,7 +1,7 @@
 import { RULE_DAYS, type Rule, type RuleDay } from "../model/catalogue.ts";
 import { VEHICLE_SIZES } from "../model/driver.ts";
 import { DAY_MINUTES, type Instant } from "../time/instant.ts";
-import { isBan, type RuleSet } from "../timeline/terms.ts";
+import { combineTerms, type RuleSet, type Status } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { windowOf, type RuleWindow } from "../timeline/window.ts";
 
@@ -11,7 +11,8 @@ export interface RuleLine {
   windows: RuleWindow[];
   /** Says what is asked. Its own days and window may be only a part of the line's. */
   rule: Rule;
-  ban: boolean;
+  /** What the line alone would make of the place. */
+  status: Status;
   /** The rules that the line stands for, cut into one for each day. */
   pieces: Rule[];
 }
@@ -86,7 +87,7 @@ export function ruleLines({ kind, rules }: RuleSet): RuleLine[] {
       days: daysOf(groups[0]),
       windows: groups.map(([{ start, end }]) => ({ start, end })),
       rule: alike[0],
-      ban: isBan(alike[0], kind),
+      status: combineTerms([{ kind, rules: [alike[0]] }], () => true, null).status,
       pieces: groups.flat().flatMap(({ pieces }) => pieces),
     }));
   });

@@ -1,11 +1,9 @@
-import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
+import type { RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
 import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
-import { carParkRuleSet } from "../place/car-park.ts";
 import type { Instant } from "../time/instant.ts";
 import { Timeline } from "../timeline/timeline.ts";
-import type { SourcedRuleSet } from "./caveats.ts";
 import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
 import { glanceAt, type Glance } from "./glance.ts";
 
@@ -35,14 +33,4 @@ export function glanceAtSpot(
     carParks: atlas.carParksNear(spot),
     dieselTown: dieselTownAt(spot, vehicle),
   };
-}
-
-export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {
-  // The gap counts only if the car park is incomplete, which a missing price alone makes it.
-  const ruleSet: SourcedRuleSet = {
-    ...carParkRuleSet(carPark),
-    source: carPark.source,
-    gaps: [{ reason: "fee_unknown" }],
-  };
-  return new Timeline([ruleSet], vehicle);
 }

@@ -1,0 +1,143 @@
+import { DAY_MINUTES, dayChart, wallClock } from "@kvarter/core";
+import type { DayBand, DayChart, Instant, Timeline } from "@kvarter/core";
+import { View, useWindowDimensions } from "react-native";
+import { Icon } from "@/components/icon";
+import { Text } from "@/components/text";
+import { statusLook } from "@/theme/status-look";
+import { corner, faded, size, space, typeface, type Palette } from "@/theme/tokens";
+import { paletteStyles, usePalette } from "@/theme/use-palette";
+import { usePhrases } from "../hooks/use-phrases";
+
+/** The widest that a caption's letters run on average. Measuring would cost a second render. */
+const LETTER_WIDTH = 6.4;
+const LARGEST_TEXT_SCALE = 1.3;
+const TICK_WIDTH = 56;
+
+const share = (minutes: number) => `${(minutes / DAY_MINUTES) * 100}%` as const;
+
+interface DayBarProps {
+  timeline: Timeline;
+  at: Instant;
+  /** How much of the screen's width lies to each side of the bar. By default, as in a card. */
+  inset?: number;
+}
+
+/** The day of `at` from midnight to midnight, with a needle at that time. */
+export function DayBar({ timeline, at, inset = space.xxl }: DayBarProps) {
+  const { day, minute } = wallClock(at);
+  const chart = dayChart(timeline, day);
+  return (
+    <View style={useSheet().bar}>
+      <DayTrack chart={chart} needle={minute} margins={2 * inset} />
+      <Ticks minutes={chart.ticks.length > 0 ? chart.ticks : QUARTERS_OF_THE_DAY} />
+    </View>
+  );
+}
+
+export const QUARTERS_OF_THE_DAY = [6 * 60, 12 * 60, 18 * 60];
+
+export function Ticks({ minutes }: { minutes: readonly number[] }) {
+  const styles = useSheet();
+  const phrases = usePhrases();
+  return (
+    <View aria-hidden style={styles.ticks}>
+      {minutes.map((minute, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          weight="mono"
+          ink="quiet"
+          align="center"
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          style={[styles.tick, { left: share(minute) }]}
+        >
+          {phrases.tick(minute)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function bandColor({ terms, dearness }: DayBand, { tones }: Palette): string {
+  if (terms.status === "unknown" || terms.status === "no_data") return tones.neutral.fill;
+  const { shape, fill } = tones[statusLook[terms.status].tone];
+  if (terms.status === "free") return fill;
+  return faded(shape, terms.status === "paid" ? 0.1 + 0.35 * dearness : 0.3);
+}
+
+interface DayTrackProps {
+  chart: DayChart;
+  needle?: number;
+  /** The width of the screen that the track does not get. */
+  margins: number;
+}
+
+export function DayTrack({ chart, needle, margins }: DayTrackProps) {
+  const styles = useSheet();
+  const palette = usePalette();
+  const phrases = usePhrases();
+  const { width, fontScale } = useWindowDimensions();
+  const letterWidth = LETTER_WIDTH * Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const lettersPerMinute = (Math.min(width, size.column) - margins) / letterWidth / DAY_MINUTES;
+  return (
+    <View accessible role="img" aria-label={phrases.dayChart(chart)} style={styles.track}>
+      {chart.bands.map((band, index) => {
+        const minutes = band.endMinute - band.startMinute;
+        const room = minutes * lettersPerMinute - 0.5;
+        const label = phrases.bandLabels(band.terms).find(({ length }) => length <= room);
+        return (
+          <View key={index} style={[styles.slot, { width: share(minutes) }]}>
+            <View style={[styles.band, { backgroundColor: bandColor(band, palette) }]}>
+              {label ? (
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+                >
+                  {label}
+                </Text>
+              ) : (
+                room > 3 && <Icon name={statusLook[band.terms.status].icon} size={14} />
+              )}
+              {band.terms.freeMinutes > 0 && <View style={styles.freeMinutes} />}
+            </View>
+          </View>
+        );
+      })}
+      {needle !== undefined && <View style={[styles.needle, { left: share(needle) }]} />}
+    </View>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  bar: { paddingTop: space.xs },
+  track: { flexDirection: "row", height: 28 },
+  slot: { paddingHorizontal: 1 },
+  band: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.chip,
+    overflow: "hidden",
+  },
+  freeMinutes: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    backgroundColor: palette.tones.good.shape,
+  },
+  needle: {
+    position: "absolute",
+    top: -space.xs,
+    bottom: -space.xs,
+    width: 2,
+    marginLeft: -1,
+    borderRadius: 1,
+    backgroundColor: palette.text.main,
+  },
+  ticks: { height: typeface.caption.lineHeight, marginTop: space.xs },
+  tick: { position: "absolute", width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
+}));
