@@ -1,1 +1,4 @@
-export {};
+export * from "./checklist.ts";
+export * from "./reminder.ts";
+export * from "./session.ts";
+export * from "./visit.ts";

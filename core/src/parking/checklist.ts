@@ -1,0 +1,91 @@
+import { planStay, type Stay } from "../stay/stay.ts";
+import type { Instant } from "../time/instant.ts";
+import type { Terms } from "../timeline/terms.ts";
+import type { Period, Timeline } from "../timeline/timeline.ts";
+
+export type ChecklistKind =
+  | "set_disc"
+  | "set_disc_ahead"
+  | "register"
+  | "pay"
+  | "check_sign"
+  | "free"
+  | "free_until"
+  | "free_after"
+  | "paid_from"
+  | "limit_ends"
+  | "limit_from"
+  | "move_for_limit"
+  | "move_for_ban"
+  | "look_around";
+
+/** A list holds each kind at most once. */
+export interface ChecklistItem {
+  kind: ChecklistKind;
+  /** The time that the item names, or else the arrival. */
+  at: Instant;
+  /** The terms that the item is about. */
+  terms: Terms;
+}
+
+export function isBannedAt(timeline: Timeline, at: Instant): boolean {
+  return timeline.termsAt(at).status === "no_parking";
+}
+
+/** The periods through which the car may stand. */
+export function lawfulPeriods(timeline: Timeline, { arrival, moveBy }: Stay): Period[] {
+  return [...timeline.periods(arrival, moveBy ?? undefined)];
+}
+
+/** What to do before walking away, then what lies ahead in order of time. Empty in a ban. */
+export function buildChecklist(timeline: Timeline, arrivedAt: Instant): ChecklistItem[] {
+  const stay = planStay(timeline, arrivedAt);
+  const periods = lawfulPeriods(timeline, stay);
+  const terms = periods[0]?.terms;
+  if (!terms) return [];
+
+  const items: ChecklistItem[] = [];
+  const add = (kind: ChecklistKind, at = stay.arrival) => items.push({ kind, at, terms });
+
+  if (stay.discTime !== null) add(terms.discRequired ? "set_disc" : "set_disc_ahead", stay.discTime);
+  if (terms.freeMinutes > 0) add("register");
+  if (terms.priceRule) add("pay");
+  if (periods.some((period) => isInDoubt(period.terms))) add("check_sign");
+  if (terms.status === "free") {
+    const until = periods.find((period) => period.terms.status !== "free")?.start ?? stay.moveBy;
+    if (until === null) add("free");
+    else add("free_until", until);
+  }
+  items.push(...changesAhead(stay, terms, periods));
+  if (stay.moveBy !== null) {
+    const kind = stay.moveReason === "ban" ? "move_for_ban" : "move_for_limit";
+    items.push({ kind, at: stay.moveBy, terms: timeline.termsAt(stay.moveBy) });
+  }
+  add("look_around");
+  return items;
+}
+
+export function isInDoubt({ status, incomplete }: Terms): boolean {
+  return incomplete || status === "unknown" || status === "no_data";
+}
+
+function changesAhead(stay: Stay, onArrival: Terms, periods: Period[]): ChecklistItem[] {
+  const firstAhead = (holds: (terms: Terms) => boolean) =>
+    holds(onArrival) ? undefined : periods.find(({ terms }) => holds(terms));
+  const free = firstAhead(({ status }) => status === "free");
+  const paid = firstAhead(({ priceRule }) => priceRule !== null);
+  const unlimited = firstAhead(({ maxMinutes }) => maxMinutes === null);
+
+  const limits = periods.map(({ terms }) => terms.maxMinutes ?? Infinity);
+  const tighter = periods.filter((_, index) => index > 0 && limits[index]! < limits[index - 1]!);
+
+  const changes: [ChecklistKind, Period | undefined][] = [
+    ["free_after", free],
+    ["paid_from", paid],
+    ["limit_ends", unlimited === free || unlimited === paid ? undefined : unlimited],
+    ["limit_from", tighter.at(stay.moveReason === "limit" ? -1 : 0)],
+  ];
+  return changes
+    .flatMap(([kind, period]) => (period ? { kind, at: period.start, terms: period.terms } : []))
+    .sort((a, b) => a.at - b.at);
+}
