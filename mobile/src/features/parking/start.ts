@@ -1,1 +1,46 @@
-export function startParking(_signal: AbortSignal) {}
+import { navigator } from "@/app/routes";
+import { followAccount } from "@/features/account/followers";
+import { useAccount } from "@/features/account/store";
+import { i18n } from "@/i18n/language";
+import { services } from "@/services/services";
+import { onWakeUp } from "@/services/wake-ups";
+import { reconcileReminder } from "./reconcile";
+import { receiveSessions } from "./session-actions";
+import { useParking } from "./store";
+
+function showSession() {
+  if (navigator.isReady()) return navigator.navigate("Tabs", { screen: "Parking" }, { pop: true });
+  const stopWaiting = navigator.addListener("ready", () => {
+    stopWaiting();
+    showSession();
+  });
+}
+
+export function startParking(signal: AbortSignal) {
+  if (signal.aborted) return;
+  const { reminders, clock } = services();
+  const reconcile = () => void reconcileReminder();
+
+  followAccount(signal, {
+    path: "/sessions",
+    receive: receiveSessions,
+    forget() {
+      useParking.setState({ session: null, visit: null, newestStart: 0 });
+      return reconcileReminder();
+    },
+  });
+
+  onWakeUp(signal, reconcile);
+  i18n.on("languageChanged", reconcile);
+  const stops = [
+    () => i18n.off("languageChanged", reconcile),
+    useParking.subscribe((now, before) => now.session !== before.session && reconcile()),
+    useAccount.subscribe(
+      (now, before) => now.user?.planStatus !== before.user?.planStatus && reconcile(),
+    ),
+    clock.onJump(reconcile),
+    reminders.onTap(showSession),
+  ];
+  signal.addEventListener("abort", () => stops.forEach((stop) => stop()));
+  reconcile();
+}

@@ -1,0 +1,79 @@
+import type { ParkingSession } from "@kvarter/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Icon } from "@/components/icon";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { useVehicles } from "@/features/vehicles/store";
+import { corner, space } from "@/theme/tokens";
+import { paletteStyles, usePalette } from "@/theme/use-palette";
+import { useCountdown } from "../hooks/use-countdown";
+import { useParking } from "../store";
+
+/** Floats on the map while the car is parked, and leads to the session. */
+export function SessionStrip() {
+  const session = useParking((parking) => parking.session);
+  return session && <Strip session={session} />;
+}
+
+function Strip({ session }: { session: ParkingSession }) {
+  const styles = useSheet();
+  const { t } = useTranslation("parking");
+  const navigation = useNavigation();
+  const { phase, tone, figure, note, spoken } = useCountdown(session);
+  const { wash, outline } = usePalette().tones[tone];
+  const plate = useVehicles().find(({ id }) => id === session.vehicleId)?.plate;
+  const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
+  return (
+    <Touchable
+      aria-label={`${state}. ${spoken}`}
+      onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
+      style={styles.backing}
+    >
+      <Row style={[styles.strip, { backgroundColor: wash, borderColor: outline }]}>
+        <Column fill gap="none">
+          <Row gap="sm" wrap style={styles.head}>
+            <Icon name="ellipse" size={8} ink={tone} />
+            <Text variant="small" weight="bold" ink={tone}>
+              {state}
+            </Text>
+            {plate ? (
+              <Text variant="note" weight="mono" ink="second">
+                {plate}
+              </Text>
+            ) : null}
+          </Row>
+          <Text variant="note" ink="second" numberOfLines={1}>
+            {session.placeLabel ?? t("unnamedPlace")}
+          </Text>
+        </Column>
+        <Column gap="none" align="flex-end" style={styles.clock}>
+          <Text variant="lead" weight="mono">
+            {figure}
+          </Text>
+          <Text variant="caption" ink="second" align="right">
+            {note}
+          </Text>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  backing: {
+    alignSelf: "stretch",
+    borderRadius: corner.control,
+    backgroundColor: palette.card,
+    boxShadow: palette.cardShadow,
+  },
+  strip: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: corner.control,
+    borderWidth: 1,
+  },
+  head: { rowGap: 0 },
+  clock: { maxWidth: "55%" },
+}));

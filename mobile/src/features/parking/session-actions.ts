@@ -1,0 +1,62 @@
+import { sessionAfterSync, storedTimes, visitFrom } from "@kvarter/core";
+import type { LatLng, ParkingSession, ParkingTimes, ReminderChoice } from "@kvarter/core";
+import { randomUUID } from "expo-crypto";
+import { services } from "@/services/services";
+import { queueWrite } from "@/services/write-queue";
+import { useParking } from "./store";
+
+interface NewParking extends Pick<ParkingSession, "userId" | "vehicleId" | "zoneId" | "placeLabel"> {
+  spot: LatLng;
+  times: ParkingTimes;
+  choice: ReminderChoice;
+  ticks: string[];
+}
+
+function queueChange({ id }: ParkingSession, body: Partial<ParkingSession>) {
+  queueWrite({ method: "PATCH", path: `/sessions/${id}`, body, ifPresent: true });
+}
+
+export function park({ userId, spot, times, choice, ticks, ...named }: NewParking) {
+  const { session: running, newestStart } = useParking.getState();
+  // Ended by a write of its own, which holds even if the server refuses the new start.
+  if (running) queueChange(running, { state: "ended" });
+  // The newest start wins on the server, so a clock that was set back must not make this one old.
+  const createdAt = Math.max(services().clock.now(), newestStart + 1);
+  const body = {
+    id: randomUUID(),
+    createdAt: new Date(createdAt).toISOString(),
+    lat: spot.lat,
+    lng: spot.lng,
+    ...named,
+    ...storedTimes(times),
+    ...choice,
+  };
+  queueWrite({ method: "POST", path: "/sessions", body });
+  useParking.setState({
+    session: { ...body, userId, notificationId: null, state: "active" },
+    visit: { ...visitFrom(spot, times.arrival, times.expiresAt), ticks },
+    newestStart: createdAt,
+  });
+}
+
+export function changeReminder(session: ParkingSession, choice: ReminderChoice) {
+  queueChange(session, choice);
+  useParking.setState({ session: { ...session, ...choice } });
+}
+
+export function leave(session: ParkingSession) {
+  queueChange(session, { state: "ended" });
+  useParking.setState({ session: null, visit: null });
+}
+
+export function receiveSessions(onServer: ParkingSession[]) {
+  useParking.setState(({ session: before, visit, newestStart }) => {
+    const session = sessionAfterSync(before, onServer);
+    const starts = onServer.map(({ createdAt }) => Date.parse(createdAt));
+    return {
+      session,
+      visit: before && before.id !== session?.id ? null : visit,
+      newestStart: Math.max(newestStart, ...starts),
+    };
+  });
+}
