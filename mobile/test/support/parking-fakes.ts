@@ -1,4 +1,3 @@
-jest.mock("expo-notifications", () => ({
-  getPermissionsAsync: async () => ({ status: "granted" }),
-  requestPermissionsAsync: async () => ({ status: "granted" }),
-}));
+jest.mock("expo-notifications", () => require("./fake-notifications").library);
+
+beforeEach(() => require("./fake-notifications").resetNotifications());
