@@ -1,7 +1,22 @@
 import { describe, expect, test } from "vitest";
 import {
-  Timeline, aimAhead, buildChecklist, copenhagenIso, countdownAt, deadlinesAhead, longestLeadLeft, movedBy,
-  planParking, planReminder, ruleContent, rulesOwnedBy, sessionAfterSync, storedTimes, timesOf, visitFrom, visitGoesOn,
+  Timeline,
+  aimAhead,
+  buildChecklist,
+  copenhagenIso,
+  countdownAt,
+  deadlinesAhead,
+  longestLeadLeft,
+  movedBy,
+  planParking,
+  planReminder,
+  ruleContent,
+  rulesOwnedBy,
+  sessionAfterSync,
+  storedTimes,
+  timesOf,
+  visitFrom,
+  visitGoesOn,
 } from "../src/index.ts";
 
 /** "13:05" is on Tuesday 12 January 2027, and "13T08:00" is the morning after. */
@@ -53,8 +68,13 @@ const capped = planParking(place(TWO_HOURS, PAID_EVENING), at("17:05"));
 const unlimited = planParking(place(PAID_DAY), at("07:00"));
 
 test("a session keeps when payment starts, and reads back as it was stored", () => {
-  expect([plain, capped, unlimited].map(({ paidFrom }) => paidFrom)).toEqual([null, at("18:00"), at("08:00")]);
-  for (const times of [plain, capped, unlimited]) expect(timesOf(storedTimes(times))).toEqual(times);
+  expect([plain, capped, unlimited].map(({ paidFrom }) => paidFrom)).toEqual([
+    null,
+    at("18:00"),
+    at("08:00"),
+  ]);
+  for (const times of [plain, capped, unlimited])
+    expect(timesOf(storedTimes(times))).toEqual(times);
 });
 
 describe("the reminder", () => {
@@ -85,7 +105,9 @@ describe("the reminder", () => {
   });
 
   test("offers the longest lead that does not fire at once", () => {
-    const leads = ["14:00", "14:45", "15:00", "15:10"].map((now) => longestLeadLeft(at("15:15"), at(now)));
+    const leads = ["14:00", "14:45", "15:00", "15:10"].map((now) =>
+      longestLeadLeft(at("15:15"), at(now)),
+    );
     expect(leads).toEqual([30, 15, 10, null]);
   });
 });
@@ -130,12 +152,21 @@ describe("an arrival", () => {
 });
 
 describe("after a sync the phone shows", () => {
-  const session = (id, time, state = "active") => ({ id, state, createdAt: copenhagenIso(at(time)) });
+  const session = (id, time, state = "active") => ({
+    id,
+    state,
+    createdAt: copenhagenIso(at(time)),
+  });
   const own = session("own", "13:05");
   const newer = session("newer", "14:00");
 
   test.each([
-    ["the server's copy of its session", own, [{ ...own, leadMinutes: 5 }], { ...own, leadMinutes: 5 }],
+    [
+      "the server's copy of its session",
+      own,
+      [{ ...own, leadMinutes: 5 }],
+      { ...own, leadMinutes: 5 },
+    ],
     ["an expired session", null, [{ ...own, state: "expired" }], { ...own, state: "expired" }],
     ["nothing once it was ended elsewhere", own, [{ ...own, state: "ended" }], null],
     ["a newer session from another phone", own, [newer, { ...own, state: "ended" }], newer],

@@ -47,7 +47,8 @@ export function buildChecklist(timeline: Timeline, arrivedAt: Instant): Checklis
   const items: ChecklistItem[] = [];
   const add = (kind: ChecklistKind, at = stay.arrival) => items.push({ kind, at, terms });
 
-  if (stay.discTime !== null) add(terms.discRequired ? "set_disc" : "set_disc_ahead", stay.discTime);
+  if (stay.discTime !== null)
+    add(terms.discRequired ? "set_disc" : "set_disc_ahead", stay.discTime);
   if (terms.freeMinutes > 0) add("register");
   if (terms.priceRule) add("pay");
   if (periods.some((period) => isInDoubt(period.terms))) add("check_sign");

@@ -49,13 +49,20 @@ export const library = {
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler: (handler) => (notifications.foregroundHandler = handler),
   setNotificationChannelAsync: async (id, channel) =>
-    (notifications.channel = { id, ...channel, ...(notifications.channelBlocked && { importance: 2 }) }),
+    (notifications.channel = {
+      id,
+      ...channel,
+      ...(notifications.channelBlocked && { importance: 2 }),
+    }),
   getPermissionsAsync,
   requestPermissionsAsync() {
-    if (notifications.permission === "undetermined") notifications.permission = notifications.answer;
+    if (notifications.permission === "undetermined")
+      notifications.permission = notifications.answer;
     return getPermissionsAsync();
   },
-  getExactAlarmPermissionsAsync: async () => ({ granted: notifications.exactAlarms || !onAndroid() }),
+  getExactAlarmPermissionsAsync: async () => ({
+    granted: notifications.exactAlarms || !onAndroid(),
+  }),
   requestExactAlarmPermissionsAsync: async () => ({ granted: (notifications.exactAlarms = true) }),
   async scheduleNotificationAsync(request) {
     if (notifications.broken) throw new Error("Failed to schedule the notification.");

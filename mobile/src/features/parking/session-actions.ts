@@ -5,7 +5,10 @@ import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
 import { useParking } from "./store";
 
-interface NewParking extends Pick<ParkingSession, "userId" | "vehicleId" | "zoneId" | "placeLabel"> {
+interface NewParking extends Pick<
+  ParkingSession,
+  "userId" | "vehicleId" | "zoneId" | "placeLabel"
+> {
   spot: LatLng;
   times: ParkingTimes;
   choice: ReminderChoice;

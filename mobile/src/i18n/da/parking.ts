@@ -75,15 +75,22 @@ export const parking: typeof english = {
     stopPaying: "Husk at stoppe betalingen, hvis du har startet en.",
     edit: "Ret påmindelse",
     lapsed: "Dit abonnement er udløbet",
-    lapsedNote: "Parkeringen fortsætter, og en påmindelse, der er sat, kommer stadig. Du kan ikke sætte en ny.",
+    lapsedNote:
+      "Parkeringen fortsætter, og en påmindelse, der er sat, kommer stadig. Du kan ikke sætte en ny.",
     seePlan: "Se abonnementet",
   },
   empty: {
     title: "Du holder ikke parkeret",
     hint: "Find din plads på kortet, og tryk på Parkér her.",
     how: "Sådan virker det",
-    disc: { title: "Den rigtige tid på p-skiven", note: "Rundet op til næste kvarter, som loven siger." },
-    countdown: { title: "Nedtælling, til bilen skal flyttes", note: "Også når et forbud begynder senere." },
+    disc: {
+      title: "Den rigtige tid på p-skiven",
+      note: "Rundet op til næste kvarter, som loven siger.",
+    },
+    countdown: {
+      title: "Nedtælling, til bilen skal flyttes",
+      note: "Også når et forbud begynder senere.",
+    },
     reminder: { title: "En påmindelse i god tid", note: "Den virker også uden dækning." },
   },
   ban: {

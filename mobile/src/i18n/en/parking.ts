@@ -73,15 +73,22 @@ export const parking = {
     stopPaying: "Remember to stop any payment you have started.",
     edit: "Edit reminder",
     lapsed: "Your plan has ended",
-    lapsedNote: "This parking keeps running, as does a reminder already set. No new one can be set.",
+    lapsedNote:
+      "This parking keeps running, as does a reminder already set. No new one can be set.",
     seePlan: "See the plan",
   },
   empty: {
     title: "You are not parked",
     hint: "Find your spot on the map and press Park here.",
     how: "How it works",
-    disc: { title: "The right time on the disc", note: "Rounded up to the quarter, as the law says." },
-    countdown: { title: "A countdown to when you must move", note: "Bans that start later count too." },
+    disc: {
+      title: "The right time on the disc",
+      note: "Rounded up to the quarter, as the law says.",
+    },
+    countdown: {
+      title: "A countdown to when you must move",
+      note: "Bans that start later count too.",
+    },
     reminder: { title: "A reminder in good time", note: "It needs no signal." },
   },
   ban: {

@@ -25,7 +25,11 @@ export function useReminderObstacle() {
 
 export function ReminderNotice({ obstacle }: { obstacle: Obstacle }) {
   const { t } = useTranslation(["parking", "common"]);
-  const off = { tone: "caution", icon: "notifications-off-outline", title: t("off.title") } as const;
+  const off = {
+    tone: "caution",
+    icon: "notifications-off-outline",
+    title: t("off.title"),
+  } as const;
   switch (obstacle) {
     case "undetermined":
       return (
