@@ -1,1 +1,2 @@
-export {};
+export * from "./duties.ts";
+export * from "./read-sign.ts";

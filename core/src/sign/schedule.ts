@@ -1,0 +1,100 @@
+import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
+import { DAY_MINUTES } from "../time/instant.ts";
+import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
+import { MONDAY_TO_FRIDAY } from "./time-words.ts";
+import { isOnlyDays, type Doubt, type Token } from "./token.ts";
+
+/** Minutes after midnight. If the end is not after the start, it runs into the next day. */
+export interface Span {
+  days: readonly RuleDay[];
+  start: number;
+  end: number;
+}
+
+export const ALWAYS: Span = { days: RULE_DAYS, start: 0, end: DAY_MINUTES };
+
+function spansOfPair({ head, body, bodyFirst }: Pair, inParentheses: boolean): Span[] {
+  const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
+  const hours = body.filter((token) => token.kind === "hours");
+  // In "8-18 10-14 søndag", the first hours may be the weekdays' or Sunday's.
+  if (bodyFirst && hours.length > 1 && named.every((day) => day > 5)) return [];
+  return hours.map(({ start, end, roundTheClock }) => {
+    const unnamed = inParentheses ? ([6] as const) : roundTheClock ? RULE_DAYS : MONDAY_TO_FRIDAY;
+    return { days: named.length > 0 ? named : unnamed, start, end };
+  });
+}
+
+/** The commas of "man, ons, fre 8-10" do not end a phrase. */
+function joinDayLists(phrases: Token[][]): Token[][] {
+  const lists = cutBefore(
+    phrases,
+    (phrase, previous) => !isOnlyDays(previous) || phrase[0]!.kind !== "days",
+  );
+  return lists.map((list) => list.flat());
+}
+
+/** Bare hours are Monday to Friday's, and those in parentheses Saturday's. */
+export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
+  const words = tokens.filter(({ kind }) => kind !== "break");
+  if (words.every((token) => token.kind === "days")) {
+    return words.map(({ days }) => ({ ...ALWAYS, days }));
+  }
+  const groups = cutBefore(
+    tokens,
+    (token, previous) => token.kind === "open" || previous.kind === "close",
+  );
+  return groups.flatMap((group) => {
+    const inParentheses =
+      group.length > 2 && group[0]!.kind === "open" && group.at(-1)!.kind === "close";
+    const inside = inParentheses ? group.slice(1, -1) : group;
+    if (inside.some(({ kind }) => kind === "open" || kind === "close" || kind === "other_times")) {
+      doubt(group);
+      return [];
+    }
+    return pairUp(joinDayLists(phrasesOf(inside)), ({ kind }) => kind === "days").flatMap(
+      (pair) => {
+        const spans = spansOfPair(pair, inParentheses);
+        if (spans.length === 0) doubt([...pair.head, ...pair.body]);
+        return spans;
+      },
+    );
+  });
+}
+
+/** The hours that `taken` leaves. A night's morning counts only if that night comes every day. */
+export function otherTimes(taken: Span[]): Span[] {
+  return RULE_DAYS.flatMap((day) => {
+    const today = taken.filter(({ days }) => days.includes(day)).flatMap(withinOneDay);
+    const left: Span[] = [];
+    let reached = 0;
+    for (const { start, end } of today.sort((a, b) => a.start - b.start)) {
+      if (start > reached) left.push({ days: [day], start: reached, end: start });
+      reached = Math.max(reached, end);
+    }
+    return reached < DAY_MINUTES
+      ? [...left, { days: [day], start: reached, end: DAY_MINUTES }]
+      : left;
+  });
+}
+
+/** The same hours, with those that overlap or touch joined. Nights are left as they are. */
+export function joined(spans: Span[]): Span[] {
+  const nights = spans.filter(({ start, end }) => end <= start);
+  return [...otherTimes(otherTimes(spans.filter(({ start, end }) => end > start))), ...nights];
+}
+
+/** Whether the morning after depends on which day came before, which a rule cannot express. */
+export function isOccasionalNight({ days, start, end }: Span): boolean {
+  return end <= start && new Set(days).size < RULE_DAYS.length;
+}
+
+function withinOneDay(span: Span): Span[] {
+  if (span.end > span.start) return [span];
+  const evening = { ...span, end: DAY_MINUTES };
+  return isOccasionalNight(span) ? [evening] : [{ ...span, start: 0 }, evening];
+}
+
+export function overlap(a: Span, b: Span): boolean {
+  const meet = (x: Span) => withinOneDay(b).some((y) => x.start < y.end && y.start < x.end);
+  return a.days.some((day) => b.days.includes(day)) && withinOneDay(a).some(meet);
+}
