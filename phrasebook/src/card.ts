@@ -1,4 +1,4 @@
-import { clockText, type Doubt, type Glance, type Instant, type Status } from "@kvarter/core";
+import { clockText, type Glance, type Instant, type Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { rulePhrases } from "./rules.ts";
@@ -66,9 +66,7 @@ export function cardPhrases(words: Vocabulary) {
     }
     // Only these two headlines have already said when the change comes.
     if (terms.status !== "paid" && terms.status !== "no_parking") return change(next, at);
-    const sameFreeMinutes = next.terms.freeMinutes === terms.freeMinutes;
-    const news = sameFreeMinutes ? { ...next.terms, freeMinutes: 0 } : next.terms;
-    return say.thereafter(summary(news, until(next.end, at)));
+    return say.thereafter(summary(next.terms, until(next.end, at), terms));
   }
 
   function figure({ at, figure }: Glance): CardWords["figure"] {
@@ -112,9 +110,12 @@ export function cardPhrases(words: Vocabulary) {
     ];
   }
 
-  function doubtText({ reason, text }: Doubt, { terms }: Glance): string {
-    const why = text ? `${words.doubts[reason]}: ${words.quoted(text)}` : words.doubts[reason];
-    return terms.status === "unknown" ? why : `${say.checkSign}. ${why}`;
+  /** Each reason to check the sign, with the publisher's words. */
+  function doubts(glance: Glance): string[] {
+    const texts = glance.doubts.map(({ reason, text }) =>
+      present([words.doubts[reason], text && words.quoted(text)]).join(": "),
+    );
+    return [...new Set(texts)];
   }
 
   function remarks(glance: Glance): Remark[] {
@@ -126,15 +127,19 @@ export function cardPhrases(words: Vocabulary) {
     if (laterPayment && laterPayment.start !== laterRestriction?.start) {
       prices.push(change(laterPayment, at));
     }
-    const doubts = new Set(glance.doubts.map((doubt) => doubtText(doubt, glance)));
+    const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;
     return [
-      ...[...doubts].map((text): Remark => ({ kind: "doubt", text })),
+      ...doubts(glance).map((text, index): Remark => ({
+        kind: "doubt",
+        text: index === 0 ? warning + text : text,
+      })),
       ...stayRemarks(glance).filter(({ text }) => text),
       ...prices.map((text): Remark => ({ kind: "price", text })),
     ];
   }
 
   return {
+    doubts,
     card: (glance: Glance, { previewing = false, vehicleName }: CardOptions = {}): CardWords => ({
       status: glance.terms.status,
       badge: status(glance.terms),

@@ -28,18 +28,20 @@ export function termsFragments(words: Vocabulary) {
     holder ? say.reserved(words.holders[holder]) : say.noParking;
 
   /** `lasting` goes after the main duty: "20 kr/h until 18:00, max 2 hours". */
-  function summary(terms: Terms, lasting?: string | null): string {
-    const [main, ...rest] = duties(terms);
+  function summary(terms: Terms, lasting?: string | null, current?: Terms): string {
+    const [main, ...rest] = duties(terms, current);
     return [present([main, lasting]).join(" "), ...rest].join(", ");
   }
 
-  function duties(terms: Terms): string[] {
+  function duties(terms: Terms, current?: Terms): string[] {
     if (terms.status === "no_parking") return [ban(terms.reservedFor)];
     if (terms.status === "no_data" || terms.status === "unknown") return [say.unknown];
     if (terms.status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
     return present([
       terms.priceRule && price(terms.priceRule),
-      terms.freeMinutes > 0 && say.freeIfRegistered(first(terms.freeMinutes)),
+      terms.freeMinutes > 0 &&
+        terms.freeMinutes !== current?.freeMinutes &&
+        say.freeIfRegistered(first(terms.freeMinutes)),
       terms.maxMinutes !== null && limit(terms.maxMinutes),
     ]);
   }
@@ -50,7 +52,7 @@ export function termsFragments(words: Vocabulary) {
 export function termsPhrases(words: Vocabulary) {
   const { duration, hourlyPrice, money, shortDuration } = quantityPhrases(words);
   const { moment, window } = timePhrases(words);
-  const { summary } = termsFragments(words);
+  const { price, summary } = termsFragments(words);
 
   /** The word on the badge: "Paid", "Time limit", "Reserved". */
   function status({ status, reservedFor }: Terms): string {
@@ -75,9 +77,16 @@ export function termsPhrases(words: Vocabulary) {
     status,
     /** "45 kr/h, max 1 hour", "Free", "Reserved: taxis" */
     terms: (terms: Terms) => capitalised(summary(terms)),
-    /** "Free from 17:00", as seen from `from`. */
-    change: ({ terms, start }: ComingTerms, from: Instant) =>
-      capitalised(summary(terms, words.time.from(moment(start, from)))),
+    /** "Free from 17:00", as seen from `from`. Free minutes that hold already are not repeated. */
+    change: ({ terms, start }: ComingTerms, from: Instant, current?: Terms) =>
+      capitalised(summary(terms, words.time.from(moment(start, from)), current)),
+    /** "30 kr/h" or "No charge". Null if that is not known. */
+    charge(terms: Terms): string | null {
+      if (terms.status === "no_parking") return status(terms);
+      if (terms.priceRule) return terms.priceRule.priceUnknown ? null : price(terms.priceRule);
+      const known = terms.status === "free" || terms.status === "time_limited";
+      return known && !terms.incomplete ? words.uncharged.no_charge : null;
+    },
     /** "45 kr/h", "from 10 kr/h", "3 h" */
     mapLabel: (terms: Terms) => label(terms, hourlyPrice, shortDuration),
     /** Labels for a band of the day bar, longest first. Show the first that fits. */

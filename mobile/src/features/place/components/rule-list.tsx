@@ -1,4 +1,4 @@
-import { lineInForce, ruleLines, type Instant, type RuleSet, type Timeline } from "@kvarter/core";
+import { Timeline, lineInForce, ruleLines, type Instant, type RuleSet } from "@kvarter/core";
 import type { RuleWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
@@ -18,10 +18,22 @@ interface RuleListProps {
 }
 
 export function RuleList({ ruleSet, timeline, at }: RuleListProps) {
+  const { t } = useTranslation("place");
   const phrases = usePhrases();
+  const lines = ruleLines(ruleSet);
+  if (lines.length === 0) {
+    const { status } = new Timeline([ruleSet]).termsAt(at);
+    return (
+      <Card>
+        <Text variant="small" ink="second">
+          {t(`rules.none.${status === "free" || status === "no_parking" ? status : "unknown"}`)}
+        </Text>
+      </Card>
+    );
+  }
   return (
     <Column role="list" gap="sm">
-      {ruleLines(ruleSet).map((line, index) => (
+      {lines.map((line, index) => (
         <RuleRow
           key={index}
           words={phrases.ruleLine(line, timeline.vehicle)}

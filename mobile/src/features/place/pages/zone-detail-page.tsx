@@ -1,9 +1,128 @@
-import { Page } from "@/components/page";
+import { asksPayment, type RuledZone, type Timeline } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Card } from "@/components/card";
+import { ValueLine } from "@/components/facts";
+import { Notice } from "@/components/notice";
+import { Section } from "@/components/section";
+import { Column } from "@/components/stack";
+import { Text } from "@/components/text";
+import { useSurroundings } from "@/features/map/hooks/use-surroundings";
+import { useActiveVehicle } from "@/features/vehicles/store";
+import { DetailFrame } from "../components/detail-frame";
+import { GeneralRulesLink } from "../components/general-rules-link";
+import { MissingPlace } from "../components/missing-place";
+import { HowToPay, SourceLines } from "../components/particulars";
+import { RuleList } from "../components/rule-list";
+import { usePhrases } from "../hooks/use-phrases";
+import { usePlace } from "../hooks/use-place";
+import { useViewedTime } from "../hooks/use-viewed-time";
 
-export function ZoneDetailPage() {
+export function ZoneDetailPage({ route }: PageProps<"ZoneDetail">) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  const placeRef = { kind: "spot", ...route.params } as const;
+  const place = usePlace(placeRef);
+  const { operators } = useSurroundings(placeRef.spot);
+  const vehicle = useActiveVehicle();
+  const zone = place?.zones[0];
+  if (!place || !zone) {
+    return <MissingPlace spot={placeRef.spot} title={t("zone.title")} text={t("zone.gone")} />;
+  }
+
+  // On a kerb inside a paid zone, it is the larger zone's code that a payment app asks for.
+  const charging = place.zones.find(
+    ({ kind, rules }) => kind === "paid" || rules.some(asksPayment),
+  );
   return (
-    <Page back title="Zone">
-      {null}
-    </Page>
+    <DetailFrame
+      placeRef={placeRef}
+      place={place}
+      title={zone.name}
+      facts={vehicle ? t("rules.forVehicle", { name: vehicle.name }) : undefined}
+      overline={
+        <>
+          {phrases.operatorName(place.operator)}
+          {" · "}
+          <Text variant="overline" weight="mono" ink="quiet">
+            {zone.code ?? zone.id}
+          </Text>
+        </>
+      }
+      rules={
+        <Column gap="xl">
+          {place.zones.map((each) => (
+            <ZoneRules key={each.id} zone={each} timeline={place.timeline} around={each !== zone} />
+          ))}
+        </Column>
+      }
+      about={
+        <Column>
+          {charging && (
+            <HowToPay operator={operators.get(charging.operatorId)}>
+              {charging.code ? (
+                <ValueLine mono label={t("about.zoneCode")} value={charging.code} />
+              ) : null}
+            </HowToPay>
+          )}
+          {place.zones.map((each) => (
+            <ZoneOrigin key={each.id} zone={each} />
+          ))}
+          <Notice
+            tone="neutral"
+            icon="information-circle-outline"
+            title={t("about.kerb")}
+            note={t("about.kerbNote")}
+          />
+          <GeneralRulesLink />
+        </Column>
+      }
+    />
+  );
+}
+
+/** `around` marks a larger zone whose rules hold together with those of the one that names the page. */
+function ZoneRules({
+  zone,
+  timeline,
+  around,
+}: {
+  zone: RuledZone;
+  timeline: Timeline;
+  around: boolean;
+}) {
+  const { t } = useTranslation("place");
+  const { at } = useViewedTime();
+  return (
+    <Section
+      overline={t(around ? "rules.alsoHere" : "rules.title")}
+      title={around ? zone.name : undefined}
+    >
+      <RuleList ruleSet={zone} timeline={timeline} at={at} />
+      {zone.note ? (
+        <Notice tone="neutral" icon="chatbox-outline" title={t("rules.note")} note={zone.note} />
+      ) : null}
+    </Section>
+  );
+}
+
+function ZoneOrigin({ zone: { name, municipality, source, accuracyMeters } }: { zone: RuledZone }) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  return (
+    <Card>
+      <Section overline={t("about.title", { name })}>
+        <Column gap="none">
+          <ValueLine label={t("about.municipality")} value={municipality} />
+          {source && <SourceLines source={source} />}
+          {accuracyMeters ? (
+            <ValueLine
+              label={t("about.outline")}
+              value={t("about.approximate", { distance: phrases.distance(accuracyMeters) })}
+            />
+          ) : null}
+        </Column>
+      </Section>
+    </Card>
   );
 }

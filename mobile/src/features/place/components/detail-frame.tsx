@@ -1,0 +1,85 @@
+import { dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { PlaceRef } from "@/app/routes";
+import { Notice } from "@/components/notice";
+import { Page } from "@/components/page";
+import { Column } from "@/components/stack";
+import { usePhrases } from "../hooks/use-phrases";
+import type { Place } from "../hooks/use-place";
+import { useViewedTime } from "../hooks/use-viewed-time";
+import { PlaceActions } from "./place-actions";
+import { PreviewStrip } from "./preview-strip";
+import { DaySchedule, NowAndNext } from "./schedule";
+import { StatusBadge } from "./status-badge";
+import { StayEstimate } from "./stay-estimate";
+import { WeekOverview } from "./week-overview";
+
+interface DetailFrameProps {
+  placeRef: PlaceRef;
+  place: Place;
+  overline: ReactNode;
+  title: string;
+  facts?: string;
+  /** Takes the place of "now" and "next change" for as long as the terms stay the same. */
+  lead?: ReactNode;
+  rules: ReactNode;
+  about: ReactNode;
+}
+
+const nothingIsKnown = ({ terms, next }: Glance) =>
+  terms.status === "unknown" && terms.rules.length === 0 && !next;
+
+/** What the pages of a zone and of a car park share. */
+export function DetailFrame({
+  placeRef,
+  place: { timeline },
+  lead,
+  rules,
+  about,
+  ...heading
+}: DetailFrameProps) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  const { at, previewing } = useViewedTime();
+  const glance = glanceAt(timeline, at);
+  const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
+  return (
+    <Page
+      back
+      {...heading}
+      aside={<StatusBadge terms={glance.terms} />}
+      dock={
+        <>
+          {previewing && <PreviewStrip at={at} />}
+          <PlaceActions place={placeRef} timeline={timeline} />
+        </>
+      }
+    >
+      <Column>
+        {lead}
+        {glance.doubts.length > 0 && (
+          <Notice tone="caution" title={t("checkSign")} note={phrases.doubts(glance).join("\n")} />
+        )}
+        {!nothingIsKnown(glance) && (
+          <>
+            {(!lead || glance.next) && <NowAndNext glance={glance} previewing={previewing} />}
+            <DaySchedule glance={glance} previewing={previewing} timeline={timeline} />
+            {glance.terms.status !== "no_parking" && <StayEstimate timeline={timeline} at={at} />}
+          </>
+        )}
+        {dieselTown && (
+          <Notice
+            tone="caution"
+            icon="leaf-outline"
+            title={phrases.dieselNotice(dieselTown)}
+            note={t("about.diesel")}
+          />
+        )}
+      </Column>
+      {rules}
+      {glance.next && <WeekOverview timeline={timeline} at={at} />}
+      {about}
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { holidayOn, wallClock, weekdayOf, type Glance, type Timeline } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/card";
+import { FactGrid } from "@/components/facts";
+import { Section } from "@/components/section";
+import { usePhrases } from "../hooks/use-phrases";
+import { DayBar } from "./day-bar";
+import { Remarks } from "./verdict";
+
+interface ScheduleProps {
+  glance: Glance;
+  previewing: boolean;
+}
+
+export function NowAndNext({ glance: { at, terms, next }, previewing }: ScheduleProps) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  return (
+    <FactGrid
+      facts={[
+        {
+          icon: terms.priceRule ? "cash-outline" : "time-outline",
+          label: previewing ? phrases.dayAndTime(at) : t("schedule.now"),
+          value: phrases.terms({ ...terms, freeMinutes: 0 }),
+        },
+        {
+          icon: "swap-horizontal-outline",
+          label: t("schedule.nextChange"),
+          value: next ? phrases.change(next, at, terms) : t("schedule.noChange"),
+          ink: next ? "main" : "quiet",
+        },
+      ]}
+    />
+  );
+}
+
+export function DaySchedule({
+  glance,
+  previewing,
+  timeline,
+}: ScheduleProps & { timeline: Timeline }) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  const { day } = wallClock(glance.at);
+  const holiday = holidayOn(day);
+  const name = holiday ? phrases.names.holiday[holiday] : phrases.dayName(weekdayOf(day), "wide");
+  // The page has no big figure to say when to move, and it gives doubts a notice of their own.
+  const { remarks } = phrases.card({ ...glance, figure: null, doubts: [] });
+  return (
+    <Card>
+      <Section
+        overline={`${previewing ? phrases.dayAndMonth(day) : t("schedule.today")} · ${name}`}
+      >
+        <DayBar timeline={timeline} at={glance.at} />
+        {remarks.length > 0 && <Remarks remarks={remarks} />}
+      </Section>
+    </Card>
+  );
+}

@@ -1,0 +1,94 @@
+import { wallClock, weekChart, weekdayOf } from "@kvarter/core";
+import type { DayChart, Instant, Timeline } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card, Divider } from "@/components/card";
+import { Section } from "@/components/section";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { corner, space } from "@/theme/tokens";
+import { paletteStyles } from "@/theme/use-palette";
+import { usePhrases } from "../hooks/use-phrases";
+import { DayTrack, QUARTERS_OF_THE_DAY, Ticks } from "./day-bar";
+
+const NAME_WIDTH = 44;
+
+export function WeekOverview({ timeline, at }: { timeline: Timeline; at: Instant }) {
+  const styles = useSheet();
+  const { t } = useTranslation("place");
+  const { day, minute } = wallClock(at);
+  const { days, nextHoliday } = weekChart(timeline, day);
+  const bands = [...days, nextHoliday].flatMap((chart) => chart?.bands ?? []);
+  return (
+    <Card testID="week">
+      <Section overline={t("week.title")}>
+        <Column gap="xs">
+          {days.map((chart) => (
+            <DayRow key={chart.day} chart={chart} needle={chart.day === day ? minute : undefined} />
+          ))}
+          <View style={styles.indented}>
+            <Ticks minutes={QUARTERS_OF_THE_DAY} />
+          </View>
+        </Column>
+        {nextHoliday && (
+          <>
+            <Divider />
+            <DayRow chart={nextHoliday} later />
+          </>
+        )}
+        {bands.some(({ terms }) => terms.freeMinutes > 0) && (
+          <Row gap="sm">
+            <View style={styles.swatch} />
+            <Text variant="note" ink="quiet">
+              {t("week.freeMinutes")}
+            </Text>
+          </Row>
+        )}
+      </Section>
+    </Card>
+  );
+}
+
+function DayRow({ chart, needle, later }: { chart: DayChart; needle?: number; later?: boolean }) {
+  const styles = useSheet();
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  const { day, holiday } = chart;
+  return (
+    <Column gap="xs">
+      <Row gap="none">
+        <Text
+          variant="note"
+          weight="semibold"
+          ink={holiday ? "bad" : needle === undefined ? "quiet" : "main"}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {phrases.dayName(weekdayOf(day))}
+        </Text>
+        <Column fill>
+          <DayTrack chart={chart} needle={needle} margins={2 * space.xxl + NAME_WIDTH} />
+        </Column>
+      </Row>
+      {holiday && (
+        <Text variant="caption" weight="regular" ink="quiet" style={styles.indented}>
+          {t(later ? "week.nextHoliday" : "week.holiday", {
+            name: phrases.names.holiday[holiday],
+            date: phrases.dayAndMonth(day),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  name: { width: NAME_WIDTH },
+  indented: { marginLeft: NAME_WIDTH },
+  swatch: {
+    width: space.lg,
+    height: 3,
+    borderRadius: corner.pill,
+    backgroundColor: palette.tones.good.shape,
+  },
+}));
