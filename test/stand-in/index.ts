@@ -1,0 +1,105 @@
+import { accountParts } from "@kvarter/api/container/accounts";
+import { up as createAccountTables } from "@kvarter/api/db/migrations/002-accounts";
+import { Refusal } from "@kvarter/api/errors";
+import { admit, perform } from "@kvarter/api/http/dispatch";
+import { driverEndpoints } from "@kvarter/api/routers/driver";
+import { readSettings } from "@kvarter/api/settings";
+import { asValue, createContainer } from "awilix";
+import Sqlite from "better-sqlite3";
+import Joi from "joi";
+import { Kysely, SqliteDialect } from "kysely";
+import { match } from "path-to-regexp";
+import { localReceipts } from "../../dev/server/local-receipts.ts";
+import { setPlan } from "../../dev/server/logins.ts";
+import { createZoneFeed } from "./zone-feed.ts";
+
+const overTheWire = (value) =>
+  value === undefined ? undefined : JSON.parse(JSON.stringify(value));
+
+/** The API's own account services, on a database that lives in memory. */
+function inMemoryCradle(mailer) {
+  const db = new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(":memory:") }) });
+  return createContainer().register({
+    ...accountParts,
+    db: asValue(db),
+    settings: asValue(readSettings({})),
+    now: asValue(() => Date.now()),
+    mailer: asValue(mailer),
+    receiptChecker: asValue(localReceipts),
+  }).cradle;
+}
+
+/** The app's `Api`, with no server, socket or file. It follows fake timers. */
+export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
+  const codes = new Map();
+  const cradle = inMemoryCradle({
+    async send({ to, text }) {
+      if (standIn.mailIsDown) throw new Refusal("unavailable", "The mail could not be sent.");
+      codes.set(to, text.match(/\d+/)[0]);
+    },
+  });
+  const tablesMade = createAccountTables(cradle.db);
+  const zones = createZoneFeed(catalogue, pageSize);
+  const zonesEndpoint = {
+    method: "get",
+    path: "/zones",
+    access: "public",
+    query: Joi.object({ since: Joi.string().isoDate().allow("") }),
+    controller: (_cradle, { query }) => zones.page(query.since),
+  };
+
+  async function route({ method, path, body, token }) {
+    const [pathname, search] = path.split("?");
+    for (const endpoint of [zonesEndpoint, ...driverEndpoints]) {
+      const found = endpoint.method === method.toLowerCase() && match(endpoint.path)(pathname);
+      if (!found) continue;
+      const { status, answer } = await perform(cradle, endpoint, {
+        user: await admit(cradle, endpoint.access, token),
+        token,
+        callerAddress: "stand-in",
+        params: found.params,
+        query: Object.fromEntries(new URLSearchParams(search)),
+        body: overTheWire(body),
+      });
+      return { status, body: overTheWire(answer) ?? null };
+    }
+    throw new Refusal("not_found", "There is nothing at this address.");
+  }
+
+  async function answer(call) {
+    await tablesMade;
+    return route(call).catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+      return { status: error.status, body: error.body };
+    });
+  }
+
+  const standIn = {
+    /** No call arrives. */
+    offline: false,
+    /** Calls arrive and take effect, but no answer comes back. */
+    losesAnswers: false,
+    delayMs: 0,
+    mailIsDown: false,
+    /** Every call that arrived by `send`. */
+    calls: [],
+    zones,
+
+    async send(call) {
+      if (standIn.delayMs) await new Promise((resolve) => setTimeout(resolve, standIn.delayMs));
+      if (standIn.offline) throw new TypeError("Network request failed");
+      standIn.calls.push(call);
+      const reply = await answer(call);
+      if (standIn.losesAnswers) throw new TypeError("Network request failed");
+      return reply;
+    },
+
+    /** A call from another phone, whose connection is always good. */
+    answer,
+    codeFor: (email) => codes.get(email),
+    setPlan: (email, status) => tablesMade.then(() => setPlan(cradle, email, status)),
+    /** Resolves with `{token, user}`, skipping the mailed code. */
+    letIn: (email) => tablesMade.then(() => cradle.accounts.letIn(email)),
+  };
+  return standIn;
+}
