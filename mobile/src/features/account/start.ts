@@ -1,1 +1,13 @@
-export function startAccount(_signal: AbortSignal) {}
+import { followVehicles } from "@/features/vehicles/garage";
+import { tokenStore } from "@/services/token-store";
+import { useAccount, useToken } from "./store";
+import { keepInSync } from "./sync-schedule";
+
+/** Waits for the keychain, never for the server. */
+export async function startAccount(signal: AbortSignal) {
+  followVehicles(signal);
+  keepInSync(signal);
+  // An iPhone's keychain outlives the app, so a token without a user is from an earlier install.
+  if (useAccount.getState().user) useToken.setState({ token: await tokenStore.read() });
+  else await tokenStore.erase();
+}

@@ -1,6 +1,7 @@
 import type { User } from "@kvarter/core";
 import { create } from "zustand";
 import { createStoredState } from "@/services/stored-state";
+import { useWriteQueue } from "@/services/write-queue";
 
 interface Account {
   /** Whose vehicles, parking and queued writes this phone holds. */
@@ -17,4 +18,19 @@ export const useToken = create<{ token: string | null }>(() => ({ token: null })
 /** The last known user, also while offline or waiting to sign in again. */
 export function useUser() {
   return useAccount((account) => account.user);
+}
+
+export function useMustSignInAgain(): boolean {
+  const hasToken = useToken(({ token }) => token !== null);
+  return useUser() !== null && !hasToken;
+}
+
+export function useHasUnsentChanges(): boolean {
+  const queued = useWriteQueue(({ writes }) => writes.length > 0);
+  return useAccount(({ receipt }) => receipt !== null) || queued;
+}
+
+/** Changes the phone's copy only. The next sync has the last word. */
+export function amendUser(change: Partial<User>) {
+  useAccount.setState(({ user }) => ({ user: user && { ...user, ...change } }));
 }

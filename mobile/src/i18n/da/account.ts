@@ -1,3 +1,101 @@
 import type { account as english } from "../en/account";
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: "Konto",
+  identity: "Din konto",
+  plan: "Abonnement",
+  notifications: "Notifikationer",
+  signIn: {
+    title: "Log ind",
+    why: "Med en konto får du påmindelser og regler, der passer til din bil.",
+    freeMonth: "Ny her? Den første måned er gratis",
+    freeMonthNote:
+      "Den starter, når du logger ind, kræver intet betalingskort og stopper af sig selv.",
+    again: "Log ind igen",
+    againNote: "Du er blevet logget ud. Din påmindelse og dine ændringer er gemt på telefonen.",
+    sameEmail: "Brug samme adresse for at beholde dem",
+    sameEmailNote: "Logger du ind på en anden konto, bliver de fjernet fra telefonen.",
+  },
+  email: {
+    title: "Log ind med din e-mail",
+    note: "Ingen adgangskode. Vi sender dig en kode.",
+    label: "E-mail",
+    example: "navn@example.com",
+    send: "Send kode",
+    problem: {
+      empty: "Skriv din e-mailadresse.",
+      malformed: "Skriv en adresse som navn@example.com.",
+    },
+    trouble: {
+      offline: "Vi kan ikke få kontakt til Kvarter. Tjek forbindelsen, og prøv igen.",
+      rateLimited: "Du har bedt om mange koder. Vent lidt, og prøv igen.",
+      serverDown: "Vi kan ikke sende mails lige nu. Prøv igen om et par minutter.",
+      refused: "Vi kan ikke sende til den adresse. Tjek, om den er stavet rigtigt.",
+    },
+  },
+  code: {
+    title: "Tjek din indbakke",
+    note: "Vi har sendt en kode til {{email}}",
+    label: "Kode",
+    hint: "Den gælder i {{minutes}} minutter. Ingen mail? Se i spam.",
+    length: "Skriv de {{digits}} cifre fra mailen.",
+    resend: "Ny kode",
+    resent: "En ny kode er på vej",
+    resentNote: "Brug koden i den nyeste mail.",
+    otherEmail: "Skift e-mail",
+    trouble: {
+      offline: "Vi kan ikke tjekke koden uden forbindelse. Prøv igen, når du er online.",
+      rateLimited: "For mange forsøg. Vent lidt, og bed så om en ny kode.",
+      serverDown: "Vi kan ikke tjekke koden lige nu. Prøv igen om lidt.",
+      wrong: "Koden er forkert. Tjek den i den nyeste mail.",
+      spent: "Koden virker ikke længere. Bed om en ny.",
+    },
+  },
+  sync: {
+    waiting: "Gemt på telefonen",
+    waitingNote: "Dine ændringer bliver sendt til din konto, så snart der er forbindelse.",
+    refused: {
+      vehicle: "En ændring af et køretøj blev ikke gemt",
+      parking: "Din parkering blev ikke gemt på din konto",
+    },
+    refusedNote: {
+      vehicle: "Ændringen blev afvist. Tjek dine køretøjer, og prøv igen.",
+      parking: "En påmindelse, der er sat på denne telefon, virker stadig.",
+    },
+    seen: "Forstået",
+  },
+  appearance: {
+    title: "Udseende",
+    theme: "Tema",
+    language: "Sprog",
+    system: "System",
+    dark: "Mørkt",
+    light: "Lyst",
+  },
+  credits: {
+    title: "Data",
+    text: "Zoner og priser kommer fra Københavns, Frederiksberg, Aarhus og Vejle Kommune. Visse parkeringsanlæg og kystlinjen: © OpenStreetMap-bidragydere. Det er altid skiltene på stedet, der gælder.",
+  },
+  signOut: {
+    action: "Log ud",
+    question: "Vil du logge ud?",
+    text: "Dine køretøjer og din parkering fjernes fra telefonen, og en eventuel påmindelse annulleres. Du beholder din konto.",
+    confirm: "Ja, log ud",
+    unsent: "Nogle ændringer er ikke sendt",
+    unsentNote: "De går tabt, hvis du logger ud nu. Gå online først, hvis du vil beholde dem.",
+    done: "Du er logget ud",
+  },
+  deletion: {
+    title: "Forlad Kvarter",
+    note: "Sletter din konto, dine køretøjer og dine parkeringer permanent.",
+    action: "Slet konto",
+    question: "Vil du slette din konto?",
+    text: "Din konto, dine køretøjer og dine parkeringer slettes, og en eventuel påmindelse annulleres. Det kan ikke fortrydes.",
+    confirm: "Slet",
+    store: "Husk at opsige dit abonnement",
+    storeNote: "Appbutikken trækker betaling, indtil du opsiger det der.",
+    unconfirmed: "Sletningen blev ikke bekræftet",
+    unconfirmedNote: "Din konto findes muligvis stadig. Tjek forbindelsen, og prøv igen.",
+    done: "Din konto er slettet",
+  },
+};

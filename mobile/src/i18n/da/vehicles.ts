@@ -1,3 +1,64 @@
 import type { vehicles as english } from "../en/vehicles";
 
-export const vehicles: typeof english = {};
+export const vehicles: typeof english = {
+  title: "Køretøjer",
+  add: "Tilføj køretøj",
+  empty: "Tilføj din bil for at se reglerne for den.",
+  emptyHint: "Det kræver kun et navn og et drivmiddel.",
+  fetching: "Henter dine køretøjer",
+  unfetched: "Vi kunne ikke hente dine køretøjer",
+  unfetchedText: "Tjek forbindelsen. Indtil videre viser kortet reglerne for alle køretøjer.",
+  tailoredTo: "Reglerne vises for {{name}}.",
+  untailored: "Intet køretøj er aktivt, så alle regler vises.",
+  active: "Aktivt",
+  activate: "Gør aktivt",
+  deactivate: "Jeg kører i noget andet",
+  resting: "Ikke i brug",
+  editNamed: "Rediger {{name}}",
+  full: "En konto kan have {{most}} køretøjer. Slet et først.",
+  locked: {
+    text: "Køretøjer er en del af Kvarter Plus sammen med påmindelser og skiltelæseren.",
+    tryFree: "Prøv gratis i en måned",
+    seePlan: "Se Kvarter Plus",
+    kept: "Dine køretøjer er gemt",
+    keptNote: "Med et abonnement bliver reglerne igen tilpasset dem.",
+  },
+  tailoring: {
+    title: "Derfor betyder det noget",
+    fuel: { title: "Undtagelser", note: "Nogle regler og pladser afhænger af drivmidlet." },
+    size: {
+      title: "Varebiler og motorcykler",
+      note: "Regler for andre køretøjer bliver nedtonet.",
+    },
+    diesel: { title: "Miljøzoner", note: "Dieselbiler får en advarsel i de byer." },
+  },
+  form: {
+    newTitle: "Nyt køretøj",
+    editTitle: "Rediger køretøj",
+    name: "Navn",
+    nameExample: "For eksempel Familiebilen",
+    nameProblem: {
+      empty: "Giv køretøjet et navn.",
+      too_long: "Brug højst {{most}} tegn.",
+    },
+    plate: "Nummerplade (valgfri)",
+    plateHint: "Bogstaver og tal, for eksempel AB12345.",
+    plateProblem: {
+      characters: "Brug kun bogstaver og tal.",
+      too_long: "En nummerplade har højst {{most}} bogstaver og tal.",
+    },
+    fuel: "Drivmiddel",
+    size: "Størrelse",
+    discardQuestion: "Vil du kassere ændringerne?",
+    discardText: "Det, du har indtastet, er ikke gemt.",
+    stay: "Rediger videre",
+    discard: "Kassér",
+  },
+  deletion: {
+    action: "Slet {{name}}",
+    question: "Vil du slette {{name}}?",
+    text: "Køretøjet bliver fjernet fra din konto.",
+    activeText: "Det er dit aktive køretøj. Alle regler vises, indtil du vælger et andet.",
+    confirm: "Slet",
+  },
+};

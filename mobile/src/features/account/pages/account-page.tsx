@@ -1,5 +1,38 @@
+import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
+import { Section } from "@/components/section";
+import { Text } from "@/components/text";
+import { PlanRow } from "@/features/plan/components/plan-row";
+import { AppearanceSettings } from "../components/appearance-settings";
+import { DeletionCard } from "../components/deletion-card";
+import { IdentityCard } from "../components/identity-card";
+import { SignInCard } from "../components/sign-in-card";
+import { SignOutButton } from "../components/sign-out-button";
+import { useSyncNotice } from "../hooks/use-sync-notice";
+import { useUser } from "../store";
 
 export function AccountPage() {
-  return <Page title="Account">{null}</Page>;
+  const { t } = useTranslation("account");
+  const user = useUser();
+  const syncNotice = useSyncNotice();
+  return (
+    // The key brings the page back to its top when the driver signs in or out.
+    <Page key={user?.id} title={t("title")} facts={user ? undefined : t("signIn.why")}>
+      {syncNotice}
+      {user ? <IdentityCard user={user} /> : <SignInCard />}
+      {user && (
+        <Section overline={t("plan")}>
+          <PlanRow />
+        </Section>
+      )}
+      <AppearanceSettings />
+      <Section overline={t("credits.title")}>
+        <Text variant="note" ink="quiet">
+          {t("credits.text")}
+        </Text>
+      </Section>
+      {user && <SignOutButton />}
+      {user && <DeletionCard />}
+    </Page>
+  );
 }

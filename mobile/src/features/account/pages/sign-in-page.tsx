@@ -1,9 +1,45 @@
+import { hasPlan } from "@kvarter/core";
+import { StackActions } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
+import { services } from "@/services/services";
+import { SignInCard } from "../components/sign-in-card";
+import { useAccount, useUser } from "../store";
 
-export function SignInPage() {
+export function SignInPage({ navigation, route }: PageProps<"SignIn">) {
+  const { t } = useTranslation("account");
+  const [returning] = useState(useUser() !== null);
+  const { next } = route.params;
+
+  function carryOn() {
+    // On a slow line the driver may have left this page before the answer came.
+    if (!navigation.isFocused()) return;
+    if (!next) navigation.goBack();
+    else if (hasPlan(useAccount.getState().user, services().clock.now())) {
+      navigation.dispatch(StackActions.replace(next.name, next.params));
+    } else navigation.replace("Paywall", { next });
+  }
+
   return (
-    <Page back title="Sign in">
-      {null}
+    <Page
+      back
+      title={t(returning ? "signIn.again" : "signIn.title")}
+      facts={t(returning ? "signIn.againNote" : "signIn.why")}
+    >
+      <SignInCard onSignedIn={carryOn} />
+      {returning ? (
+        <Notice tone="caution" title={t("signIn.sameEmail")} note={t("signIn.sameEmailNote")} />
+      ) : (
+        <Notice
+          tone="good"
+          icon="gift-outline"
+          title={t("signIn.freeMonth")}
+          note={t("signIn.freeMonthNote")}
+        />
+      )}
     </Page>
   );
 }

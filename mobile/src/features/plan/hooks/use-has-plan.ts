@@ -4,7 +4,5 @@ import { useNow } from "@/hooks/use-now";
 
 /** Follows the clock, so a trial ends on time without a word from the server. */
 export function useHasPlan(): boolean {
-  const user = useUser();
-  const now = useNow();
-  return user !== null && hasPlan(user, now);
+  return hasPlan(useUser(), useNow());
 }

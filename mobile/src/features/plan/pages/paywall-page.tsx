@@ -1,9 +1,92 @@
+import { StackActions } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Button } from "@/components/button";
+import { Divider } from "@/components/card";
 import { Page } from "@/components/page";
+import { Outcome } from "@/components/states";
+import { Text } from "@/components/text";
+import { TileRow } from "@/components/tile-row";
+import { toast } from "@/components/toast";
+import { useMustSignInAgain } from "@/features/account/store";
+import { services } from "@/services/services";
+import { Benefits } from "../components/benefits";
+import { Checkout } from "../components/checkout";
+import { PlanBadge } from "../components/plan-badge";
+import { PriceLine } from "../components/price-line";
+import { TrialCard } from "../components/trial-card";
+import { useStanding } from "../hooks/use-standing";
+import { useStoreOffer } from "../hooks/use-store-offer";
 
-export function PaywallPage() {
+export function PaywallPage({ navigation, route }: PageProps<"Paywall">) {
+  const { t } = useTranslation(["plan", "account", "common"]);
+  const { billing } = services();
+  const { stage } = useStanding();
+  const mustSignIn = useMustSignInAgain();
+  const { offer, askAgain } = useStoreOffer();
+  const { next } = route.params;
+
+  function carryOn() {
+    if (next) navigation.dispatch(StackActions.replace(next.name, next.params));
+    else navigation.goBack();
+  }
+
+  function welcome() {
+    // With nowhere to go on to, this page turns into the welcome.
+    if (!next) return;
+    toast({ tone: "good", title: t("standing.subscribed") });
+    if (navigation.isFocused()) carryOn();
+  }
+
+  function mainAction() {
+    if (stage === "subscribed") {
+      return <Button fill label={t(next ? "carryOn" : "common:done")} onPress={carryOn} />;
+    }
+    if (stage === "offer" || mustSignIn) {
+      return (
+        <Button
+          fill
+          look="emphatic"
+          icon={mustSignIn ? "key-outline" : "gift-outline"}
+          label={t(mustSignIn ? "account:signIn.again" : "startTrial")}
+          onPress={() => navigation.replace("SignIn", { next })}
+        />
+      );
+    }
+    if (billing) return <Checkout billing={billing} offer={offer} onSubscribed={welcome} />;
+    return <Button fill look="soft" label={t("common:close")} onPress={navigation.goBack} />;
+  }
+
   return (
-    <Page back title="Plan">
-      {null}
+    <Page back overline={t("overline")} title={t("name")} aside={<PlanBadge />} dock={mainAction()}>
+      {stage === "subscribed" ? (
+        <Outcome
+          tone="good"
+          icon="checkmark-circle-outline"
+          title={t("standing.subscribed")}
+          text={t("subscribedText")}
+        />
+      ) : (
+        <TrialCard>
+          <Divider />
+          {billing ? (
+            <PriceLine offer={offer} later={stage === "offer"} onRetry={askAgain} />
+          ) : (
+            <TileRow
+              icon="storefront-outline"
+              tone="neutral"
+              title={t("notOnSale")}
+              note={t("notOnSaleNote")}
+            />
+          )}
+        </TrialCard>
+      )}
+      <Benefits />
+      {stage !== "subscribed" && (
+        <Text variant="note" ink="quiet">
+          {t("alwaysFree")}
+        </Text>
+      )}
     </Page>
   );
 }

@@ -1,9 +1,60 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Button } from "@/components/button";
+import { QuestionDialog } from "@/components/overlay";
 import { Page } from "@/components/page";
+import { VehicleInputs, type VehicleDraft } from "../components/vehicle-inputs";
+import { addToGarage, amendVehicle } from "../garage";
+import { useVehicles } from "../store";
 
-export function VehicleFormPage() {
+// A petrol car has no exemptions, so a driver who leaves these alone is never told too little.
+const BLANK = { name: "", plate: null, fuel: "petrol", size: "car" } as const;
+
+export function VehicleFormPage({ navigation, route }: PageProps<"VehicleForm">) {
+  const { t } = useTranslation(["vehicles", "common"]);
+  const vehicle = useVehicles().find(({ id }) => id === route.params.vehicleId);
+  const { name, plate, fuel, size } = vehicle ?? BLANK;
+  const form = useForm<VehicleDraft>({ defaultValues: { name, plate: plate ?? "", fuel, size } });
+  const { isDirty, isSubmitting, isSubmitSuccessful: saved } = form.formState;
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !saved, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  const save = form.handleSubmit((draft) => {
+    const fields = { ...draft, name: draft.name.trim(), plate: draft.plate || null };
+    if (vehicle) amendVehicle(vehicle.id, fields);
+    else addToGarage(fields);
+  });
+
   return (
-    <Page back title="Vehicle">
-      {null}
+    <Page
+      back
+      overline={t("title")}
+      title={t(vehicle ? "form.editTitle" : "form.newTitle")}
+      dock={
+        <Button fill label={t("common:save")} busy={isSubmitting || saved} onPress={() => save()} />
+      }
+    >
+      <>
+        <VehicleInputs control={form.control} />
+        {leaving && (
+          <QuestionDialog
+            destructive
+            title={t("form.discardQuestion")}
+            text={t("form.discardText")}
+            cancelLabel={t("form.stay")}
+            confirmLabel={t("form.discard")}
+            onConfirm={() => navigation.dispatch(leaving)}
+            onClose={() => setLeaving(null)}
+          />
+        )}
+      </>
     </Page>
   );
 }

@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from "react";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { Card } from "@/components/card";
+import { motion, space } from "@/theme/tokens";
+import { useUser } from "../store";
+import { CodePane } from "./code-pane";
+import { EmailPane } from "./email-pane";
+
+const SLIDE = 160;
+/** The side that each step slides in from. */
+const SIDES = { email: 0, code: 1, otherEmail: -1 };
+
+export function SignInCard({ onSignedIn }: { onSignedIn?(): void }) {
+  const [email, setEmail] = useState(useUser()?.email ?? "");
+  const [step, setStep] = useState<keyof typeof SIDES>("email");
+
+  function awaitCode(address: string) {
+    setEmail(address);
+    setStep("code");
+  }
+
+  return (
+    <Card flush>
+      <SlidingPane key={step} side={SIDES[step]}>
+        {step === "code" ? (
+          <CodePane email={email} onOtherEmail={() => setStep("otherEmail")} onDone={onSignedIn} />
+        ) : (
+          <EmailPane email={email} autoFocus={step === "otherEmail"} onSent={awaitCode} />
+        )}
+      </SlidingPane>
+    </Card>
+  );
+}
+
+function SlidingPane({ side, children }: { side: number; children: ReactNode }) {
+  const away = useSharedValue(side);
+  useEffect(() => away.set(withTiming(0, { duration: motion.fadeMs })), [away]);
+  const sliding = useAnimatedStyle(() => ({
+    opacity: 1 - Math.abs(away.get()),
+    transform: [{ translateX: away.get() * SLIDE }],
+  }));
+  return (
+    <Animated.View style={[{ padding: space.lg, gap: space.lg }, sliding]}>
+      {children}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { User } from "@kvarter/core";
+import { toast } from "@/components/toast";
+import { deliverReceipt } from "@/features/plan/receipt";
+import { i18n } from "@/i18n/language";
+import { settleWrite, useWriteQueue, type Write } from "@/services/write-queue";
+import { callAsDriver } from "./call-as-driver";
+import { followers } from "./followers";
+import { interruptWith } from "./interrupt";
+import { amendUser, useAccount } from "./store";
+
+/** Sends what the phone has changed, then takes in what the server holds. Rejects if cut short. */
+export async function syncAccount(signal: AbortSignal) {
+  // The receipt goes first, since the writes may need the plan that it pays for.
+  if ((await deliverReceipt()) === "refused") {
+    toast({ tone: "bad", ...i18n.t("plan:trouble.refused", { returnObjects: true }) });
+  }
+  while (!signal.aborted) {
+    const [oldest] = useWriteQueue.getState().writes;
+    if (oldest) await deliverWrite(oldest);
+    else if (await pullAccount()) return;
+  }
+}
+
+export function subjectOf({ path }: Write) {
+  return path.startsWith("/sessions") ? "parking" : "vehicle";
+}
+
+async function deliverWrite(write: Write) {
+  const { status } = await callAsDriver(write);
+  if (status < 300 || (status === 404 && write.ifPresent)) return settleWrite(write, "accepted");
+  settleWrite(write, "refused");
+  toast({ tone: "bad", title: i18n.t(`account:sync.refused.${subjectOf(write)}`) });
+  if (status === 403) {
+    amendUser({ planStatus: "expired" });
+    interruptWith("Paywall");
+  }
+}
+
+/** Returns false, and changes nothing, if the driver changed something while it was under way. */
+async function pullAccount(): Promise<boolean> {
+  const before = useAccount.getState();
+  const parts = [
+    { path: "/account", receive: (user: unknown) => useAccount.setState({ user: user as User }) },
+    ...followers,
+  ];
+  const answers = await Promise.all(
+    parts.map(async (part) => ({
+      part,
+      reply: await callAsDriver({ method: "GET", path: part.path }),
+    })),
+  );
+  if (useAccount.getState() !== before || useWriteQueue.getState().writes.length > 0) return false;
+  for (const { part, reply } of answers) {
+    if (reply.status === 200) part.receive(reply.body);
+  }
+  return true;
+}

@@ -1,0 +1,77 @@
+import type { Vehicle } from "@kvarter/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/badge";
+import { RoundButton } from "@/components/button";
+import { Card, Divider } from "@/components/card";
+import { Pill } from "@/components/choice-pills";
+import { IconTile } from "@/components/icon";
+import { QuestionDialog } from "@/components/overlay";
+import { PlateChip } from "@/components/plate-chip";
+import { Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
+import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
+import { chooseActiveVehicle, removeFromGarage } from "../garage";
+import { FUEL_ICONS, SIZE_ICONS } from "../icons";
+
+export function VehicleEntry({ vehicle, active }: { vehicle: Vehicle; active: boolean }) {
+  const { t } = useTranslation("vehicles");
+  const { names } = usePhrases();
+  const entitled = useHasPlan();
+  const enter = useSubscriberDoor();
+  const [deleting, setDeleting] = useState(false);
+  const { id, name, fuel, size, plate } = vehicle;
+  return (
+    <Card role="listitem" aria-label={name} edge={active ? "good" : undefined}>
+      <Row>
+        <IconTile name={SIZE_ICONS[size]} tone={active ? "good" : "neutral"} />
+        <Text variant="title">{name}</Text>
+      </Row>
+      <Row wrap gap="sm">
+        {plate ? <PlateChip plate={plate} /> : null}
+        <Badge tone="neutral" icon={FUEL_ICONS[fuel]} label={names.fuel[fuel]} />
+        <Badge tone="neutral" label={names.size[size]} />
+      </Row>
+      <Divider />
+      <Row gap="sm">
+        <Row fill>
+          {active ? (
+            <Badge tone="good" icon="checkmark" label={t("active")} />
+          ) : entitled ? (
+            <Pill
+              label={t("activate")}
+              aria-label={`${t("activate")}: ${name}`}
+              onPress={() => chooseActiveVehicle(id)}
+            />
+          ) : (
+            <Text variant="note" ink="quiet">
+              {t("resting")}
+            </Text>
+          )}
+        </Row>
+        <RoundButton
+          icon="create-outline"
+          label={t("editNamed", { name })}
+          onPress={() => enter({ name: "VehicleForm", params: { vehicleId: id } })}
+        />
+        <RoundButton
+          icon="trash-outline"
+          label={t("deletion.action", { name })}
+          onPress={() => setDeleting(true)}
+        />
+      </Row>
+      {deleting && (
+        <QuestionDialog
+          destructive
+          title={t("deletion.question", { name })}
+          text={t(active ? "deletion.activeText" : "deletion.text")}
+          confirmLabel={t("deletion.confirm")}
+          onConfirm={() => removeFromGarage(id)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Card>
+  );
+}
