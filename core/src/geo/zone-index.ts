@@ -3,44 +3,58 @@ import type { Bounds, LatLng, Outline, OutlinePart } from "../model/geometry.ts"
 import { boundsOfRings, partsOf } from "./measure.ts";
 import { Shape } from "./shape.ts";
 
-const NODE_SIZE = 8;
+const NODE_SIZE = 4;
+/** About 300 m from south to north. */
+const LARGE_DEGREES = 0.003;
+
+interface Entry<Item> {
+  zone: Item;
+  part: OutlinePart;
+  shape: Shape | null;
+}
 
 /** Finds zones by position. Only boxes are built up front; a shape is prepared when first hit. */
 export class ZoneIndex<Item extends { polygon: Outline }> {
-  private readonly parts: OutlinePart[] = [];
-  private readonly owners: Item[] = [];
-  private readonly shapes: (Shape | null)[];
-  private readonly boxes: Flatbush | null;
+  /** Large parts have a tree of their own: among the kerbs, they would swell every node above them. */
+  private readonly trees: { boxes: Flatbush; entries: Entry<Item>[] }[] = [];
 
   constructor(zones: readonly Item[]) {
+    const small: [Entry<Item>, Bounds][] = [];
+    const large: typeof small = [];
     for (const zone of zones) {
       for (const part of partsOf(zone.polygon)) {
-        this.parts.push(part);
-        this.owners.push(zone);
+        const box = boundsOfRings(part);
+        const isLarge = Math.max(box[2] - box[0], box[3] - box[1]) > LARGE_DEGREES;
+        (isLarge ? large : small).push([{ zone, part, shape: null }, box]);
       }
     }
-    this.shapes = this.parts.map(() => null);
     // Flatbush refuses to be empty.
-    this.boxes = this.parts.length > 0 ? new Flatbush(this.parts.length, NODE_SIZE) : null;
-    for (const part of this.parts) this.boxes?.add(...boundsOfRings(part));
-    this.boxes?.finish();
+    for (const boxed of [small, large].filter(({ length }) => length > 0)) {
+      const boxes = new Flatbush(boxed.length, NODE_SIZE);
+      for (const [, box] of boxed) boxes.add(...box);
+      boxes.finish();
+      this.trees.push({ boxes, entries: boxed.map(([entry]) => entry) });
+    }
   }
 
   /** The zones that contain the point, in no order. */
   at({ lat, lng }: LatLng): Item[] {
     const found: Item[] = [];
-    const candidates = this.boxes?.search(lng, lat, lng, lat) ?? [];
-    for (let i = 0; i < candidates.length; i++) {
-      const part = candidates[i]!;
-      const shape = (this.shapes[part] ??= new Shape(this.parts[part]!));
-      const zone = this.owners[part]!;
-      if (shape.contains(lng, lat) && !found.includes(zone)) found.push(zone);
+    for (const { boxes, entries } of this.trees) {
+      for (const index of boxes.search(lng, lat, lng, lat)) {
+        const entry = entries[index]!;
+        entry.shape ??= new Shape(entry.part);
+        if (entry.shape.contains(lng, lat) && !found.includes(entry.zone)) found.push(entry.zone);
+      }
     }
     return found;
   }
 
   /** The zones with a part whose box meets `bounds`, in no order. */
   within(bounds: Bounds): Item[] {
-    return [...new Set(this.boxes?.search(...bounds).map((part) => this.owners[part]!))];
+    const zones = this.trees.flatMap(({ boxes, entries }) =>
+      boxes.search(...bounds).map((index) => entries[index]!.zone),
+    );
+    return [...new Set(zones)];
   }
 }
