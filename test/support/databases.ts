@@ -11,7 +11,13 @@ export function scratchFolder() {
 
 /** The environment variables that name a new, empty database. */
 export async function emptyDatabase(engine = "SQLite") {
-  const env = { KVARTER_HOME: scratchFolder(), DATABASE_URL: "", PORT: "0", LOG_LEVEL: "silent" };
+  const env = {
+    KVARTER_HOME: scratchFolder(),
+    DATABASE_URL: "",
+    PORT: "0",
+    LOG_LEVEL: "silent",
+    COPENHAGEN_WFS_URL: inject("absentPublisherUrl"),
+  };
   if (engine === "SQLite") return env;
   const name = `kvarter_${randomUUID().replaceAll("-", "")}`;
   const client = new pg.Client(inject("postgresUrl"));

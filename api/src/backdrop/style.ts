@@ -85,6 +85,9 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     names("city", 0, 10.5, { "text-size": 15 }),
   ];
 
+  // The gaps between blocks draw the streets better than lines do.
+  const isDrawn = (source: string) =>
+    source in addresses && !(source === "streets" && addresses.blocks);
   const attribution = addresses.blocks ? `${COAST_CREDIT} · ${CITY_CREDIT}` : COAST_CREDIT;
   return {
     version: 8,
@@ -96,7 +99,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     ),
     layers: [
       { id: "backdrop-sea", type: "background", paint: { "background-color": colors.water } },
-      ...layers.filter(({ source }) => source in addresses),
+      ...layers.filter(({ source }) => isDrawn(source)),
     ],
   };
 }

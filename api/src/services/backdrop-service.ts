@@ -47,13 +47,18 @@ export class BackdropService {
   async replaceLayer(
     name: StoredLayer,
     features: readonly Pick<Feature, "geometry" | "properties">[],
-  ) {
+    { dryRun = false } = {},
+  ): Promise<"added" | "changed" | "unchanged"> {
     const drawn = features.map(({ geometry, properties }) => ({
       type: "Feature",
       properties: { name: properties?.name },
       geometry,
     }));
     const geojson = JSON.stringify({ type: "FeatureCollection", features: drawn }, toMetre);
-    await this.#layers.save({ name, geojson, digest: hash("sha256", geojson).slice(0, 16) });
+    const digest = hash("sha256", geojson).slice(0, 16);
+    const before = (await this.#layers.digests()).find((layer) => layer.name === name);
+    if (before?.digest === digest) return "unchanged";
+    if (!dryRun) await this.#layers.save({ name, geojson, digest });
+    return before ? "changed" : "added";
   }
 }

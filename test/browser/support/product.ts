@@ -8,16 +8,18 @@ export const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
 
 /**
  * A suite with Chromium and a real server of its own. The server holds the starter set, or the
- * files in `openData` if that is given. `product.stack` is set once the tests run.
+ * files in `openData` if that is given. `env` is a function that gives further settings.
+ * `product.stack` is set once the tests run.
  */
-export function inChromium(title, suite, { openData = null } = {}) {
+export function inChromium(title, suite, { openData = null, env } = {}) {
   describe.skipIf(!inject("chromium"))(title, () => {
     const product = {
       openPhone: (options) => openPhone(product, options),
       openPage: (options) => openPage(product, options),
     };
     beforeAll(async () => {
-      product.stack = await startStack({ env: await emptyDatabase(), openData });
+      const settings = { ...(await emptyDatabase()), ...(await env?.()) };
+      product.stack = await startStack({ env: settings, openData });
       product.browser = await chromium.launch({ executablePath: inject("chromium") });
     });
     afterAll(async () => {
