@@ -14,6 +14,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     secret: env.KVARTER_SECRET || "",
     proxyHops: Number(env.KVARTER_PROXY_HOPS || 0),
     mapStyleUrl: env.KVARTER_MAP_STYLE_URL || undefined,
+    copenhagenWfsUrl: env.COPENHAGEN_WFS_URL || "https://wfs-kbhkort.kk.dk/k101/ows",
     host: env.HOST || "127.0.0.1",
     port: Number(env.PORT || 3000),
     logLevel: env.LOG_LEVEL || "info",

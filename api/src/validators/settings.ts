@@ -21,6 +21,7 @@ const anywhere = {
   KVARTER_MAIL_FROM: emailAddress.optional(),
   KVARTER_PROXY_HOPS: Joi.number().integer().min(0).max(5),
   KVARTER_MAP_STYLE_URL: address("https://", "http://"),
+  COPENHAGEN_WFS_URL: address("https://", "http://"),
 };
 
 const needed = (schema: Joi.Schema, purpose: string) =>
@@ -41,6 +42,7 @@ const inProduction = {
     "how many proxies stand before this server",
   ),
   KVARTER_MAP_STYLE_URL: address("https://"),
+  COPENHAGEN_WFS_URL: address("https://"),
   NODE_TLS_REJECT_UNAUTHORIZED: Joi.invalid("0").messages({
     "any.invalid": "{{#label}} must not switch off the checks of TLS",
   }),
