@@ -97,11 +97,10 @@ export function cardPhrases(words: Vocabulary) {
       !limitIsHeadline && terms.maxMinutes !== null && limit(terms.maxMinutes),
       terms.discRequired && disc,
     ];
+    const alreadySaid = figure?.kind === "move_by" || laterRestriction?.start === stay.moveBy;
     const ahead = [
       !terms.discRequired && disc,
-      stay.moveBy !== null &&
-        figure?.kind !== "move_by" &&
-        `${say.moveBy} ${moment(stay.moveBy, at)}`,
+      stay.moveBy !== null && !alreadySaid && `${say.moveBy} ${moment(stay.moveBy, at)}`,
     ];
     if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
     return [

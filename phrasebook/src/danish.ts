@@ -22,6 +22,7 @@ export const danish: Vocabulary = {
     freeWithDisc: "gratis med p-skive",
     noParking: "parkering forbudt",
     unknown: "ukendte regler",
+    restUnknown: "øvrige regler ukendte",
     firstHour: "første time",
     first: (duration) => `de første ${duration}`,
     freeIfRegistered: (first) => `${first} gratis ved registrering`,

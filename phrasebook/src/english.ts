@@ -22,6 +22,7 @@ export const english = {
     freeWithDisc: "free with a disc",
     noParking: "no parking",
     unknown: "rules not known",
+    restUnknown: "other rules not known",
     firstHour: "first hour",
     first: (duration: string) => `first ${duration}`,
     freeIfRegistered: (first: string) => `${first} free if registered`,

@@ -34,16 +34,17 @@ export function termsFragments(words: Vocabulary) {
   }
 
   function duties(terms: Terms, current?: Terms): string[] {
-    if (terms.status === "no_parking") return [ban(terms.reservedFor)];
-    if (terms.status === "no_data" || terms.status === "unknown") return [say.unknown];
-    if (terms.status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
-    return present([
-      terms.priceRule && price(terms.priceRule),
-      terms.freeMinutes > 0 &&
-        terms.freeMinutes !== current?.freeMinutes &&
-        say.freeIfRegistered(first(terms.freeMinutes)),
-      terms.maxMinutes !== null && limit(terms.maxMinutes),
+    const { status, priceRule, freeMinutes, maxMinutes } = terms;
+    if (status === "no_parking") return [ban(terms.reservedFor)];
+    if (status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
+    const newlyFree = freeMinutes > 0 && freeMinutes !== current?.freeMinutes;
+    const known = present([
+      priceRule && price(priceRule),
+      newlyFree && say.freeIfRegistered(first(freeMinutes)),
+      maxMinutes !== null && limit(maxMinutes),
     ]);
+    if (known.length === 0) return [say.unknown];
+    return status === "unknown" ? [...known, say.restUnknown] : known;
   }
 
   return { price, limit, first, ban, summary };

@@ -1,0 +1,107 @@
+import { Atlas, glanceAt, glanceAtSpot } from "@kvarter/core";
+import { describe, expect, test } from "vitest";
+import {
+  caseZones,
+  instantOf,
+  ruleSetOf,
+  timelineOf,
+} from "../../core/test/support/case-places.ts";
+import { phrasebook } from "../src/index.ts";
+
+function card(language, place, at, { vehicle, ...options } = {}) {
+  const glance = glanceAt(timelineOf(place, vehicle), instantOf(at));
+  const { headline, figure, follows, remarks, footnote } = phrasebook(language).card(
+    glance,
+    options,
+  );
+  const big = figure && `[${figure.value} ${figure.caption}]`;
+  const texts = remarks.map(({ text }) => text);
+  return [headline, big, follows, ...texts, footnote].filter(Boolean).join(" | ");
+}
+
+const dated = { ...caseZones.paid, source: { priceYear: 2026 }, accuracyMeters: 100 };
+const unread = { ...caseZones["half-known"], gaps: [{ reason: "unread_text", text: "juli" }] };
+
+describe("the card", () => {
+  // prettier-ignore
+  test.each([
+    ["city", "Tue 10:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00"],
+    ["city", "Tue 23:30", "Paid until Wed 08:00 | [6 kr per hour] | then 45 kr/h until Wed 18:00"],
+    ["city", "Sat 16:00", "Paid until 17:00 | [45 kr per hour] | then 45 kr/h until 18:00, first hour free if registered"],
+    ["city", "Sun 12:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00 | First hour free, but you must register"],
+    ["stepped", "Tue 10:00", "Paid until midnight | [10 kr first hour] | then free until Wed 07:00 | Hour by hour: 10, 15, 21, 26, then 27 kr · at most 130 kr a day"],
+    ["stepped", "Sun 10:00", "Free now | [0 kr per hour] | until Mon 07:00, then 10–27 kr/h"],
+    ["lot", "Tue 10:00", "Paid at all hours | [12 kr per hour] | No change in the next two weeks"],
+    ["unpriced", "Tue 10:00", "Paid until 17:00 | then free until Wed 09:00 | Price not known: see the sign or the payment app"],
+    ["overlap", "Tue 10:05", "Paid until 14:00 | [20 kr per hour] | then 20 kr/h until 18:00, max 2 hours | Max 1 hour · set disc to 10:15 · move by 11:15"],
+    [["city", "night-ban"], "Tue 10:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00 | No parking from Thu 22:00"],
+    [dated, "Tue 10:00", "Paid until 18:00 | [20 kr per hour] | then free until Wed 08:00 | 2026 prices · approximate outline"],
+    ["two-hours", "Tue 13:05", "Max 2 hours | [15:15 move by] | Free from 18:00 | No charge · set disc to 13:15"],
+    ["two-hours", "Fri 17:30", "Max 2 hours | [10:00 move by Mon] | Free from 18:00 | No charge · set disc to 17:30 | Max 2 hours from Mon 08:00"],
+    ["two-hours", "Tue 22:00", "Free now | [10:00 move by Wed] | until Wed 08:00, then max 2 hours | Set disc to 08:00"],
+    [["unpriced", "two-hours"], "Tue 07:00", "Free now | [10:00 move by] | until 08:00, then max 2 hours | Set disc to 08:00 | Paid from 09:00, max 2 hours"],
+    ["rush-ban", "Tue 14:20", "Max 2 hours | [15:00 move by] | No parking from 15:00 | No charge · set disc to 14:30"],
+    ["rush-ban", "Tue 16:00", "No parking until 18:00 | then free until Wed 08:00"],
+    ["charger", "Tue 10:00", "Reserved: electric cars | No change in the next two weeks"],
+    [ruleSetOf("no_parking", { reservedFor: "taxi", end: "12:00" }), "Tue 10:00", "Reserved: taxis | until 12:00, then free"],
+    [unread, "Tue 13:05", "Max 2 hours | [15:15 move by] | Rules not known from 18:00 | Check the sign. Some words were not understood: “juli” | Set disc to 13:15"],
+    [unread, "Tue 20:00", "Check the sign | Max 2 hours from Wed 08:00 | Some words were not understood: “juli” | Set disc to 08:00 · move by Wed 10:00"],
+    ["no-rules", "Tue 10:00", "Check the sign | The rules here are not known"],
+    [["no-rules", "city"], "Tue 10:00", "Check the sign | 18 kr/h from 18:00, other rules not known | The rules here are not known | Paid · 45 kr/h"],
+    [[], "Tue 10:00", "No rule data for this spot."],
+  ])("in English, case %#", (place, at, words) => expect(card("en", place, at)).toBe(words));
+
+  // prettier-ignore
+  test.each([
+    ["city", "Sun 12:00", "Betaling til 18:00 | [45 kr. pr. time] | derefter 18 kr./t til 23:00 | Første time er gratis, men skal registreres"],
+    ["two-hours", "Tue 13:05", "Maks. 2 timer | [15:15 flyt senest] | Gratis fra 18:00 | Ingen betaling · stil p-skiven på 13:15"],
+    ["paid", "Tue 22:00", "Gratis nu | [0 kr. pr. time] | til ons. 08:00, derefter 20 kr./t"],
+    ["rush-ban", "Tue 16:00", "Parkering forbudt til 18:00 | derefter gratis til ons. 08:00"],
+    ["charger", "Tue 10:00", "Forbeholdt elbiler | Uændret de næste to uger"],
+  ])("in Danish: %s at %s", (place, at, words) => expect(card("da", place, at)).toBe(words));
+
+  test("names the vehicle that it is tailored to", () => {
+    const options = { vehicle: { fuel: "electric", size: "car" }, vehicleName: "Family car" };
+    expect(card("en", "electric-exempt", "Tue 10:00", options)).toMatch(
+      /^Max 3 .* For Family car$/,
+    );
+  });
+
+  const everyHour = ["Tue", "Sun"].flatMap((day) =>
+    Array.from({ length: 24 }, (_, hour) => `${day} ${String(hour).padStart(2, "0")}:00`),
+  );
+
+  test.each([
+    ["en", /\bnow\b/i],
+    ["da", /\bnu\b/i],
+  ])("never says now in a preview (%s)", (language, now) => {
+    for (const zone of Object.keys(caseZones)) {
+      for (const at of everyHour)
+        expect(card(language, zone, at, { previewing: true })).not.toMatch(now);
+    }
+  });
+
+  test.each([
+    ["en", /free|no charge|\b0 kr/i],
+    ["da", /gratis|ingen betaling|\b0 kr/i],
+  ])("never calls an incomplete zone free (%s)", (language, free) => {
+    for (const zone of ["paid", "two-hours", "rush-ban", "night-ban", "free"]) {
+      const incomplete = { ...caseZones[zone], incomplete: true };
+      for (const at of everyHour) expect(card(language, incomplete, at)).not.toMatch(free);
+    }
+  });
+
+  test("as plain lines, tells of what lies around the spot too", () => {
+    const spot = { lat: 55.4, lng: 10.39 };
+    const atlas = new Atlas([], [{ id: "a", name: "P-hus", location: { ...spot, lat: 55.4002 } }]);
+    const glance = glanceAtSpot(atlas, spot, instantOf("Tue 10:00"), {
+      fuel: "diesel",
+      size: "car",
+    });
+    expect(phrasebook("en").cardLines(glance)).toEqual([
+      "No rule data for this spot.",
+      "P-hus, 22 m away",
+      "Environmental zone in Odense: a diesel needs a particle filter",
+    ]);
+  });
+});
