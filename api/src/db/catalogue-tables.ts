@@ -38,6 +38,7 @@ export interface ListingRow {
   north: number | null;
   area: number | null;
   rulesKey: string | null;
+  statesPrice: number | null;
   priceYear: number | null;
   /** One bit for each of `ATTENTIONS`. */
   shortcomings: number | null;

@@ -1,9 +1,14 @@
 import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
 import type { Checked, RecordType, RuleDraft } from "@kvarter/core";
+import { Refusal } from "../errors.ts";
 import type { Contents } from "../repositories/catalogue/records.ts";
 import { accepted, refusalOf } from "./staff-refusal.ts";
 
 export const TYPE_NAMES = { zone: "Zone", carPark: "Car park", operator: "Operator" };
+
+export function notFound(type: RecordType): Refusal {
+  return new Refusal("not_found", `There is no such ${TYPE_NAMES[type].toLowerCase()}.`);
+}
 
 type Check = (input: unknown) => Checked<{ id?: string; rules?: RuleDraft[] }>;
 

@@ -5,24 +5,15 @@ import { describeProblem } from "./problem-words.ts";
 type Cause = Omit<StaffErrorBody, "code" | "message">;
 
 /** Also gives its cause as data, for the console to put in the editor's language. */
-export class StaffRefusal extends Refusal {
-  private readonly details: Cause;
-
-  constructor(code: Refusal["code"], message: string, details: Cause) {
-    super(code, message, details.fields);
-    this.details = details;
-  }
-
-  override get body(): StaffErrorBody {
-    return { ...super.body, ...this.details };
-  }
+export function staffRefusal(code: Refusal["code"], message: string, { fields, ...extra }: Cause) {
+  return new Refusal(code, message, fields, extra);
 }
 
 /** `subject` opens the message, as in "Zone kk-12". */
 export function refusalOf(subject: string, problems: Problem[]): Refusal {
   const fields = Object.fromEntries(problems.map((it) => [it.path, describeProblem(it)]));
   const message = `${subject}: ${describeProblem(problems[0]!)}.`;
-  return new StaffRefusal("invalid", message, { fields, problems });
+  return staffRefusal("invalid", message, { fields, problems });
 }
 
 export function accepted<Value>(subject: string, { value, problems }: Checked<Value>): Value {

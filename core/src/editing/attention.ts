@@ -15,10 +15,13 @@ type ZoneFacts = Pick<
   "kind" | "rules" | "source" | "incomplete" | "gaps" | "accuracyMeters"
 >;
 
+export function statesPrice({ rules }: ZoneFacts): boolean {
+  return rules.some((rule) => asksPayment(rule) && !rule.priceUnknown);
+}
+
 /** The year of a zone's prices, if it states any. */
-export function pricedIn({ rules, source }: ZoneFacts): number | null {
-  const priced = rules.some((rule) => asksPayment(rule) && !rule.priceUnknown);
-  return priced ? (source?.priceYear ?? null) : null;
+export function pricedIn(zone: ZoneFacts): number | null {
+  return statesPrice(zone) ? (zone.source?.priceYear ?? null) : null;
 }
 
 /** What is missing from a zone. Unlike old prices, none of it depends on the date. */

@@ -6,7 +6,13 @@ import {
   OPERATOR_KINDS,
   ZONE_KINDS,
 } from "../model/catalogue.ts";
-import type { CarParkDraft, OperatorDraft, SharedRulesChange, ZoneDraft } from "./drafts.ts";
+import type {
+  CarParkDraft,
+  OperatorDraft,
+  RuleDraft,
+  SharedRulesChange,
+  ZoneDraft,
+} from "./drafts.ts";
 import * as field from "./fields.ts";
 import { locationSchema, outlineSchema } from "./outline-schema.ts";
 import { checkerOf, code } from "./problems.ts";
@@ -24,6 +30,10 @@ const source = v.object({
   outlineDate: v.optional(v.pipe(v.string(), v.regex(PARTIAL_DATE, code("not_date")))),
   priceYear: v.optional(field.priceYear),
 });
+
+export const checkRules = checkerOf<RuleDraft[]>(rulesSchema);
+
+export const checkOutline = checkerOf(outlineSchema);
 
 export const checkZone = checkerOf<ZoneDraft>(
   v.object({

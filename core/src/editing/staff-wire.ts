@@ -72,6 +72,18 @@ export interface SharingZone extends Pick<Zone, "id" | "name" | "municipality" |
   priceYear: number | null;
 }
 
+/** The zones that share one set of rules with a price. */
+export interface TariffRow extends Pick<RuledZone, "rules"> {
+  /** One of them. */
+  zoneId: string;
+  /** The first five distinct names. */
+  names: string[];
+  municipalities: string[];
+  zones: number;
+  /** The oldest among them. */
+  priceYear: number | null;
+}
+
 export type CarParkQuery = Pick<ZoneFilter, "q" | "operatorId"> & Paging;
 
 export interface OperatorUse {

@@ -42,9 +42,15 @@ export async function up(db: Kysely<{ catalogueHead: { catalogueId: string; stam
     .addColumn("north", "double precision")
     .addColumn("area", "double precision")
     .addColumn("rulesKey", "text")
+    .addColumn("statesPrice", "integer")
     .addColumn("priceYear", "integer")
     .addColumn("shortcomings", "integer")
     .addPrimaryKeyConstraint("catalogueListingsKey", ["id", "type"])
+    .execute();
+  await db.schema
+    .createIndex("listingsByRules")
+    .on("catalogueListings")
+    .column("rulesKey")
     .execute();
 
   await db.schema

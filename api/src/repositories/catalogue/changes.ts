@@ -5,6 +5,10 @@ import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { isoOf } from "./records.ts";
 import { holdsWords, pageOf, searchTextOf } from "./search.ts";
 
+export interface ChangeItem extends ChangeItemRow {
+  bodyAfter: string | null;
+}
+
 const entries = (db: Db) =>
   db
     .selectFrom("changes")
@@ -25,6 +29,12 @@ function entryOf(row: ChangeRow & Pick<ChangeEntry, "undoneBy">): ChangeEntry {
 export async function findChange(db: Db, id: Stamp) {
   const row = await entries(db).where("id", "=", id).executeTakeFirst();
   return row && entryOf(row);
+}
+
+/** Who last wrote a record, and when. */
+export async function authorshipOf(db: Db, { stamp }: { stamp: Stamp }) {
+  const { at, actor } = (await findChange(db, stamp))!;
+  return { updatedAt: at, updatedBy: actor };
 }
 
 export async function pageOfChanges(db: Db, asked: ChangeQuery): Promise<Paged<ChangeEntry>> {

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
-import { ATTENTIONS, areaOf, boundsOf, pricedIn } from "@kvarter/core";
-import { rulesFingerprint, shortcomingsOf, type Attention, type RuleContent } from "@kvarter/core";
+import { ATTENTIONS, areaOf, boundsOf, pricedIn, statesPrice } from "@kvarter/core";
+import { rulesFingerprint, shortcomingsOf, type Attention } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 import type { Content, Contents } from "./records.ts";
@@ -8,7 +8,10 @@ import { searchTextOf, sortNameOf } from "./search.ts";
 
 export const attentionBit = (attention: Attention) => 1 << ATTENTIONS.indexOf(attention);
 
-export const rulesKeyOf = (rules: RuleContent[]) => hash("sha1", rulesFingerprint(rules), "base64");
+/** The kind counts too, since the same rule is a ban in a no-parking zone. */
+export function rulesKeyOf({ kind, rules }: Contents["zone"]): string {
+  return hash("sha1", kind + rulesFingerprint(rules), "base64");
+}
 
 function zoneColumns(zone: Contents["zone"]) {
   const [west, south, east, north] = boundsOf(zone.polygon);
@@ -22,7 +25,8 @@ function zoneColumns(zone: Contents["zone"]) {
     east,
     north,
     area: areaOf(zone.polygon),
-    rulesKey: rulesKeyOf(zone.rules),
+    rulesKey: rulesKeyOf(zone),
+    statesPrice: Number(statesPrice(zone)),
     priceYear: pricedIn(zone),
     shortcomings: ATTENTIONS.reduce((bits, it) => bits | (lacking[it] ? attentionBit(it) : 0), 0),
   };

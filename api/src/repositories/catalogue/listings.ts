@@ -1,11 +1,10 @@
 import { ATTENTIONS } from "@kvarter/core";
-import type { Attention, Bounds, RecordType, SharingZone } from "@kvarter/core";
+import type { Attention, Bounds, RecordType } from "@kvarter/core";
 import type { ZoneFilter, ZoneQuery, ZoneSummary } from "@kvarter/core";
 import { sql, type SqlBool } from "kysely";
 import type { Db } from "../../db/connect.ts";
-import { attentionBit, rulesKeyOf } from "./listing-rows.ts";
-import type { Contents } from "./records.ts";
-import { countOf, holdsWords, pageOf } from "./search.ts";
+import { attentionBit } from "./listing-rows.ts";
+import { countOf, danishOrder, holdsWords, pageOf } from "./search.ts";
 
 const SORT_COLUMNS = {
   name: "sortName",
@@ -67,21 +66,8 @@ export async function summariseZones(db: Db, thisYear: number): Promise<ZoneSumm
     )
     .executeTakeFirstOrThrow();
   const towns = await listed(db, "zone").select("municipality").distinct().execute();
-  const municipalities = towns.map((row) => row.municipality!).sort(Intl.Collator("da").compare);
+  const municipalities = towns.map((row) => row.municipality!).sort(danishOrder);
   return { total, attention, municipalities };
-}
-
-/** The kind counts too, since the same rule is a ban in a no-parking zone. */
-export function zonesSharingRules(db: Db, { id, kind, rules }: Contents["zone"]) {
-  return listed(db, "zone")
-    .select(["id", "name", "municipality", "operatorId", "priceYear"])
-    .where("kind", "=", kind)
-    .where("rulesKey", "=", rulesKeyOf(rules))
-    .$if(rules.length === 0, (query) => query.where("id", "=", id))
-    .orderBy("sortName")
-    .orderBy("id")
-    .$castTo<SharingZone>()
-    .execute();
 }
 
 export function placesFrom(db: Db, origin: string) {

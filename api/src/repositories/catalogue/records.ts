@@ -18,7 +18,8 @@ const ofType = (db: Db, type: RecordType) =>
 
 /** Removed records are found too. */
 export async function findRecords(db: Db, type: RecordType, ids: string[]) {
-  const rows = await ofType(db, type).where("id", "in", ids).selectAll().execute();
+  const query = ofType(db, type).where("id", "in", ids).selectAll();
+  const rows = ids.length > 0 ? await query.execute() : [];
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -41,6 +42,17 @@ export async function readRecords<Type extends RecordType>(db: Db, type: Type, i
     updatedBy: actor,
     origin,
   }));
+}
+
+/** The records behind some listings, in the same order. */
+export async function recordsOf<Type extends RecordType>(
+  db: Db,
+  type: Type,
+  listed: { id: string }[],
+) {
+  const ids = listed.map((listing) => listing.id);
+  const byId = new Map((await readRecords(db, type, ids)).map((record) => [record.id, record]));
+  return ids.map((id) => byId.get(id)).filter((record) => record !== undefined);
 }
 
 /** In the order in which they were written. */

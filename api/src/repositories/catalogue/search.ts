@@ -19,6 +19,8 @@ export function searchTextOf(...texts: (string | null | undefined)[]): string {
   return folded(texts.join(" "), SPELT_OUT);
 }
 
+export const danishOrder = (a: string, b: string) => a.localeCompare(b, "da");
+
 /** Danish order, with zone 9 before zone 10. */
 export function sortNameOf(name: string): string {
   return folded(name, AFTER_Z).replace(/\d+/g, (digits) => digits.padStart(6, "0"));

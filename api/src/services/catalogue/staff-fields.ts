@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import { rulesFingerprint } from "@kvarter/core";
+import { rulesFingerprint, rulesOwnedBy } from "@kvarter/core";
+import type { RecordState } from "../../db/catalogue-tables.ts";
 import type { Content } from "../../repositories/catalogue/records.ts";
+import type { Revision } from "./journal.ts";
 
 /** Marks a record that staff made or deleted: an import may touch none of it. */
 export const EVERY_FIELD = "*";
@@ -37,10 +39,30 @@ export function differingFields(a: Content, b: Content): string[] {
   return fields.filter((field) => !isDeepStrictEqual(first[field], second[field]));
 }
 
-export function withStaffFields(staffFields: string, edited: string[]): string {
+function withStaffFields(staffFields: string, edited: string[]): string {
   if (staffFields === EVERY_FIELD) return staffFields;
   const grouped = edited.flatMap((field) => GROUPS.find((it) => it.includes(field)) ?? field);
   return [...new Set([...staffFields.split(" "), ...grouped])].join(" ").trim();
+}
+
+/** Rules from a form may be copies, so the ids that came with them are not kept. */
+export function withOwnRuleIds(content: Content): Content {
+  if (!("rules" in content)) return content;
+  return { ...content, rules: rulesOwnedBy(content.id, content.rules) };
+}
+
+/** Notes which fields staff have edited. Null if they edited none. */
+export function staffRevision(before: RecordState, edited: Content): Revision | null {
+  const stored = JSON.parse(before.body!);
+  const fields = differingFields(stored, edited);
+  if (fields.length === 0) return null;
+  return {
+    id: edited.id,
+    before,
+    content: fields.includes("rules") ? withOwnRuleIds(edited) : { ...edited, rules: stored.rules },
+    origin: before.origin,
+    staffFields: withStaffFields(before.staffFields, fields),
+  };
 }
 
 /** The publisher's record, with the stored values wherever staff have edited. It needs checking. */

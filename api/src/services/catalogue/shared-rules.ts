@@ -1,0 +1,93 @@
+import { checkSharedRulesChange, rulesFingerprint } from "@kvarter/core";
+import type { Operator, Paged, Paging, SharedRulesChange, TariffRow } from "@kvarter/core";
+import { chunk, uniq } from "es-toolkit/array";
+import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
+import { Refusal } from "../../errors.ts";
+import {
+  findRecords,
+  readRecords,
+  recordsOf,
+  type Contents,
+} from "../../repositories/catalogue/records.ts";
+import { pageOfPricedGroups, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
+import { checkedContent } from "../../validators/catalogue-records.ts";
+import { accepted } from "../../validators/staff-refusal.ts";
+import type { CatalogueBrowser } from "./catalogue-browser.ts";
+import type { Journal } from "./journal.ts";
+import { staffRevision } from "./staff-fields.ts";
+
+type StoredZone = Contents["zone"];
+
+const NAMES_SHOWN = 5;
+
+async function tariffOf(db: Db, zone: StoredZone): Promise<TariffRow> {
+  const sharing = await zonesSharingRules(db, zone);
+  const [oldestYear = null] = uniq(sharing.flatMap((it) => it.priceYear ?? [])).sort();
+  return {
+    zoneId: zone.id,
+    rules: zone.rules,
+    names: uniq(sharing.map((it) => it.name)).slice(0, NAMES_SHOWN),
+    municipalities: uniq(sharing.map((it) => it.municipality)),
+    zones: sharing.length,
+    priceYear: oldestYear,
+  };
+}
+
+/** A zone with no source gets its operator as one, since that is who sets the prices. */
+function withNewRules(zone: StoredZone, asked: SharedRulesChange, operators: Operator[]) {
+  const { rules, priceYear } = asked;
+  const publisher = operators.find((operator) => operator.id === zone.operatorId)?.name;
+  const source = priceYear ? { publisher, ...zone.source, priceYear } : zone.source;
+  return checkedContent("zone", { ...zone, rules, source });
+}
+
+interface Parts {
+  db: Db;
+  journal: Journal;
+  catalogueBrowser: CatalogueBrowser;
+}
+
+/** One change of rules for many zones, as when a town's prices rise. */
+export function createSharedRules({ db, journal, catalogueBrowser }: Parts) {
+  return {
+    tariffs(query: Paging & { q?: string }): Promise<Paged<TariffRow>> {
+      return inSnapshot(db, async (snapshot) => {
+        const page = await pageOfPricedGroups(snapshot, query);
+        const rows = [];
+        for (const zone of await recordsOf(snapshot, "zone", page.rows)) {
+          rows.push(await tariffOf(snapshot, zone));
+        }
+        return { ...page, rows };
+      });
+    },
+
+    async sharedWith(zoneId: string) {
+      return zonesSharingRules(db, await catalogueBrowser.record("zone", zoneId));
+    },
+
+    apply(actor: string, input: unknown) {
+      const asked = accepted("Shared rules", checkSharedRulesChange(input));
+      const expected = rulesFingerprint(asked.from);
+      return journal.record({ actor, action: "shared_rules" }, async (change) => {
+        const operators = await readRecords(change.trx, "operator");
+        for (const ids of chunk(uniq(asked.zoneIds), BATCH_ROWS)) {
+          const stored = await findRecords(change.trx, "zone", ids);
+          const revisions = ids.flatMap((id) => {
+            const before = stored.get(id);
+            if (!before?.body) throw new Refusal("conflict", `The zone "${id}" no longer exists.`);
+            const zone: StoredZone = JSON.parse(before.body);
+            if (rulesFingerprint(zone.rules) !== expected) {
+              throw new Refusal(
+                "conflict",
+                `${zone.name} no longer has the rules that you began with.`,
+              );
+            }
+            return staffRevision(before, withNewRules(zone, asked, operators)) ?? [];
+          });
+          await change.save("zone", revisions);
+        }
+        return { changed: change.counts.changed };
+      });
+    },
+  };
+}
