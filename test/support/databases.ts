@@ -14,6 +14,7 @@ export async function emptyDatabase(engine = "SQLite") {
   const env = {
     KVARTER_HOME: scratchFolder(),
     DATABASE_URL: "",
+    SMTP_URL: "",
     PORT: "0",
     LOG_LEVEL: "silent",
     COPENHAGEN_WFS_URL: inject("absentPublisherUrl"),

@@ -1,3 +1,4 @@
+import { backdropEndpoints } from "./backdrop.ts";
 import { driverEndpoints } from "./driver.ts";
 import { healthEndpoints } from "./health.ts";
 import { importEndpoints } from "./imports.ts";
@@ -9,5 +10,6 @@ export const endpoints = [
   ...driverEndpoints,
   ...staffEndpoints,
   ...importEndpoints,
+  ...backdropEndpoints,
   ...healthEndpoints,
 ];
