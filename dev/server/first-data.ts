@@ -1,0 +1,28 @@
+import type { Cradle } from "@kvarter/api/container/container";
+import type { Catalogue } from "@kvarter/core";
+import { EXAMPLE_CATALOGUE } from "../examples.ts";
+import { drawStarterBackdrop } from "./starter/backdrop.ts";
+import { starterCatalogue } from "./starter/catalogue.ts";
+
+const EXAMPLES_ORIGIN = "examples";
+
+/** Fills a new development database. Real files replace the sketches, town by town. */
+export async function loadFirstData(
+  cradle: Cradle,
+  openData: string | null,
+  onProgress: (step: string) => void,
+) {
+  const { db, catalogueReader, catalogueWriter, backdropRepository } = cradle;
+  const loadedBefore = db.selectFrom("changes").select("id").where("origin", "=", EXAMPLES_ORIGIN);
+  if (await loadedBefore.executeTakeFirst()) return;
+
+  const load = (origin: string, catalogue: Catalogue) =>
+    catalogueWriter.applyImport({ origin, catalogue, actor: "npm start" });
+
+  onProgress("Loading the starter set");
+  const { zones } = await catalogueReader.whole();
+  await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
+  if ((await backdropRepository.digests()).length === 0) await drawStarterBackdrop(cradle);
+  // Last, so that a first start that was cut short is begun again.
+  await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);
+}

@@ -1,0 +1,23 @@
+import type { Cradle } from "@kvarter/api/container/container";
+import { CITY_GROUND, PARKS, STREETS, WATER } from "./bearings.ts";
+import { sketchedLine, sketchedOutline } from "./sketch.ts";
+
+function features(
+  sketches: Record<string, string>,
+  draw: typeof sketchedLine | typeof sketchedOutline,
+) {
+  return Object.entries(sketches).map(([key, sketch]) => ({
+    properties: { name: key.split(",")[0] },
+    geometry: draw(sketch),
+  }));
+}
+
+export async function drawStarterBackdrop({ backdropService }: Cradle) {
+  await backdropService.replaceLayer(
+    "districts",
+    features({ København: CITY_GROUND }, sketchedOutline),
+  );
+  await backdropService.replaceLayer("water", features(WATER, sketchedOutline));
+  await backdropService.replaceLayer("parks", features(PARKS, sketchedOutline));
+  await backdropService.replaceLayer("streets", features(STREETS, sketchedLine));
+}
