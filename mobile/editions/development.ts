@@ -1,5 +1,16 @@
+import { createHttpApi } from "@/services/http-api";
+import { serverUrl } from "@/services/server-url";
 import type { Services } from "@/services/services";
 import { localBilling } from "../../dev/app/billing/local-billing";
-import { edition as release } from "./release";
+import { DevelopmentControl } from "../../dev/app/control/control";
+import { chosenClock, chosenPosition } from "../../dev/app/control/pretence";
+import { createDeviceReminders } from "../../dev/app/reminders/device-reminders";
 
-export const edition: Services = { ...release, billing: localBilling };
+export const edition: Services = {
+  api: createHttpApi(serverUrl),
+  billing: localBilling,
+  reminders: createDeviceReminders(chosenClock),
+  clock: chosenClock,
+  position: chosenPosition,
+  MapTool: DevelopmentControl,
+};

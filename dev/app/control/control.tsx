@@ -1,0 +1,149 @@
+import {
+  DAY_MS,
+  HORIZON_MS,
+  instantAt,
+  minuteOfText,
+  ruleDayOf,
+  wallClock,
+  type Instant,
+} from "@kvarter/core";
+import { useState } from "react";
+import { Button, RoundButton } from "@/components/button";
+import { Pill } from "@/components/choice-pills";
+import { Sheet } from "@/components/overlay";
+import { Section } from "@/components/section";
+import { Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { TimePicker } from "@/components/time-picker";
+import { refreshPosition, removePin, useFocus } from "@/features/map/focus-store";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useNow } from "@/hooks/use-now";
+import { useLanguage } from "@/i18n/language";
+import { EXAMPLE_SPOTS } from "../../examples";
+import { useLocalStore } from "../billing/local-billing";
+import { usePretence, type Pretence } from "./pretence";
+import { words } from "./words";
+
+const TUESDAY = 2;
+const TUESDAY_TIMES = ["10:00", "13:05", "14:59", "17:30"];
+
+const TOWN_SPOTS = {
+  Rådhuspladsen: { lat: 55.6761, lng: 12.5683 },
+  Nordvest: { lat: 55.703, lng: 12.53 },
+  Frederiksberg: { lat: 55.6786, lng: 12.5333 },
+  Aarhus: { lat: 56.1567, lng: 10.2084 },
+};
+
+// Also when the stored choice is read at launch, which is after the map has begun to look.
+usePretence.subscribe((now, before) => {
+  if (now.position === before.position) return;
+  removePin();
+  void refreshPosition();
+});
+
+const setClock = (at: Instant) => usePretence.setState({ clockOffsetMs: at - Date.now() });
+
+function nextWorkingTuesdayAt(time: string): Instant {
+  let { day } = wallClock(Date.now());
+  while (ruleDayOf(day) !== TUESDAY) day++;
+  return instantAt(day, minuteOfText(time));
+}
+
+export function DevelopmentControl() {
+  const text = words[useLanguage()];
+  const phrases = usePhrases();
+  const now = useNow();
+  const { clockOffsetMs, position } = usePretence();
+  const { refusesPurchases } = useLocalStore();
+  const [open, setOpen] = useState<"control" | "time" | null>(null);
+  const close = () => setOpen(null);
+  const pretending = clockOffsetMs !== 0 || position !== "device";
+
+  return (
+    <>
+      <RoundButton
+        icon={pretending ? "flask" : "flask-outline"}
+        ink={pretending ? "caution" : "quiet"}
+        label={text.title}
+        onPress={() => setOpen("control")}
+      />
+      {open === "time" && (
+        <TimePicker
+          title={text.clock}
+          value={now}
+          min={now - DAY_MS}
+          max={now + HORIZON_MS}
+          stepMinutes={5}
+          onPick={setClock}
+          onClose={close}
+        />
+      )}
+      {open === "control" && (
+        <Sheet title={text.title} note={text.note} onClose={close}>
+          <Section
+            overline={text.clock}
+            aside={<Text variant="mono">{phrases.dateAndTime(now)}</Text>}
+          >
+            <Row gap="sm" wrap>
+              <Pill
+                label={text.realTime}
+                disabled={clockOffsetMs === 0}
+                onPress={() => usePretence.setState({ clockOffsetMs: 0 })}
+              />
+              {TUESDAY_TIMES.map(nextWorkingTuesdayAt).map((at) => (
+                <Pill key={at} label={phrases.dayAndTime(at)} onPress={() => setClock(at)} />
+              ))}
+              <Pill label={text.otherTime} onPress={() => setOpen("time")} />
+            </Row>
+          </Section>
+          <PositionChoices />
+          <Section overline={text.store}>
+            <Row>
+              <Pill
+                role="checkbox"
+                label={text.refusePurchases}
+                chosen={refusesPurchases}
+                onPress={() => useLocalStore.setState({ refusesPurchases: !refusesPurchases })}
+              />
+            </Row>
+          </Section>
+          <Button label="OK" onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function PositionChoices() {
+  const text = words[useLanguage()];
+  const chosen = usePretence(({ position }) => JSON.stringify(position));
+  const pin = useFocus((focus) => focus.pin);
+  const examples = Object.entries(EXAMPLE_SPOTS).map(([name, spot]) => [
+    text.spots[name as keyof typeof EXAMPLE_SPOTS],
+    spot,
+  ]);
+  const groups: Record<string, Record<string, Pretence["position"]>> = {
+    [text.position]: {
+      [text.device]: "device",
+      [text.denied]: "denied",
+      ...(pin && { [text.atPin]: pin }),
+      ...TOWN_SPOTS,
+    },
+    [text.examples]: Object.fromEntries(examples),
+  };
+  return Object.entries(groups).map(([title, positions]) => (
+    <Section key={title} overline={title}>
+      <Row role="radiogroup" aria-label={title} gap="sm" wrap>
+        {Object.entries(positions).map(([label, position]) => (
+          <Pill
+            key={label}
+            role="radio"
+            label={label}
+            chosen={JSON.stringify(position) === chosen}
+            onPress={() => usePretence.setState({ position })}
+          />
+        ))}
+      </Row>
+    </Section>
+  ));
+}

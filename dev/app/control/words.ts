@@ -1,0 +1,51 @@
+const en = {
+  title: "Try a time and place",
+  note: "For development. Not in the released app.",
+  clock: "Clock",
+  realTime: "Real time",
+  otherTime: "Other…",
+  position: "Position",
+  examples: "Examples",
+  store: "Test store",
+  refusePurchases: "Refuse purchases",
+  device: "This device",
+  denied: "Location denied",
+  atPin: "At the pin",
+  spots: {
+    paid: "Paid",
+    twoHours: "2 hours",
+    electricExempt: "Electric exempt",
+    fifteenMinutes: "15 minutes",
+    free: "Free",
+    noParking: "No parking",
+    private: "Private",
+    carPark: "Car park",
+  },
+};
+
+const da: typeof en = {
+  title: "Prøv en tid og et sted",
+  note: "Til udvikling. Ikke med i den udgivne app.",
+  clock: "Ur",
+  realTime: "Rigtig tid",
+  otherTime: "Anden…",
+  position: "Position",
+  examples: "Eksempler",
+  store: "Testbutik",
+  refusePurchases: "Afvis køb",
+  device: "Denne enhed",
+  denied: "Placering afvist",
+  atPin: "Ved nålen",
+  spots: {
+    paid: "Betaling",
+    twoHours: "2 timer",
+    electricExempt: "Elbiler undtaget",
+    fifteenMinutes: "15 minutter",
+    free: "Gratis",
+    noParking: "P-forbud",
+    private: "Privat",
+    carPark: "P-hus",
+  },
+};
+
+export const words = { en, da };
