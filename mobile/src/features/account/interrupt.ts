@@ -1,13 +1,9 @@
 import { navigator } from "@/app/routes";
+import { whenNavigable } from "@/app/when-navigable";
 
-/** Opens a page over whatever is showing. At launch the server can answer before any page is. */
+/** Opens a page over whatever is showing. If it is open already, it keeps its `next`. */
 export function interruptWith(page: "SignIn" | "Paywall") {
-  if (!navigator.isReady()) {
-    const stopWaiting = navigator.addListener("ready", () => {
-      stopWaiting();
-      interruptWith(page);
-    });
-  } else if (navigator.getCurrentRoute()?.name !== page) {
-    navigator.navigate(page, {});
-  }
+  whenNavigable(() => {
+    if (navigator.getCurrentRoute()?.name !== page) navigator.navigate(page, {});
+  });
 }

@@ -11,8 +11,8 @@ export const onboarding = {
   },
   location: {
     overline: "Location",
-    title: "Right where you are",
-    text: "See the rules the moment you pull in. Your position stays on your phone until you press Park here.",
+    title: "Where you are",
+    text: "See the rules as you pull in. Your position is saved only when you press “Park here”.",
     action: "Allow location",
   },
   reminders: {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
+import { ReminderSettings } from "@/features/parking/components/reminder-settings";
 import { PlanRow } from "@/features/plan/components/plan-row";
 import { AppearanceSettings } from "../components/appearance-settings";
 import { DeletionCard } from "../components/deletion-card";
@@ -23,6 +24,11 @@ export function AccountPage() {
       {user && (
         <Section overline={t("plan")}>
           <PlanRow />
+        </Section>
+      )}
+      {user && (
+        <Section overline={t("notifications")}>
+          <ReminderSettings />
         </Section>
       )}
       <AppearanceSettings />

@@ -8,7 +8,7 @@ import { Text } from "@/components/text";
 import { refreshPosition } from "@/features/map/focus-store";
 import { usePreferences } from "@/services/preferences";
 import { services } from "@/services/services";
-import { corner, space } from "@/theme/tokens";
+import { corner, space, typeface } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Slides } from "../components/slides";
 import { WelcomeBar } from "../components/welcome-bar";
@@ -66,7 +66,7 @@ export function OnboardingPage() {
               <Text role="heading" variant="display" align="center" maxFontSizeMultiplier={1.3}>
                 {t(`${name}.title`)}
               </Text>
-              <Text ink="second" align="center">
+              <Text ink="second" align="center" style={styles.words}>
                 {t(`${name}.text`)}
               </Text>
             </Column>
@@ -99,5 +99,7 @@ const useSheet = paletteStyles((palette) => ({
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg },
   panel: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.lg },
   drawing: { flexGrow: 1, minHeight: 140, maxHeight: 350, marginBottom: space.md },
+  // Room for three lines keeps the drawings level from one panel to the next.
+  words: { minHeight: 3 * typeface.body.lineHeight, maxWidth: 330, alignSelf: "center" },
   actions: { padding: space.lg, paddingBottom: space.sm },
 }));

@@ -1,4 +1,4 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { StackActions, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,8 @@ export function VehicleFormPage({ navigation, route }: PageProps<"VehicleForm">)
 
   usePreventRemove(isDirty && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
-    if (saved) navigation.goBack();
+    // The target closes this page, not the one that a quick 401 or 403 has opened above it.
+    if (saved) navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
   }, [saved, navigation]);
 
   const save = form.handleSubmit((draft) => {

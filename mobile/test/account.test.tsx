@@ -1,0 +1,204 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
+import { createStandIn } from "./support/stand-in";
+import { launchApp, letTimePass, press, reconnect } from "./support/phone";
+import {
+  addVehicle,
+  EMAIL,
+  launchSignedIn,
+  signInAs,
+  storedText,
+  typeInto,
+} from "./support/signed-in";
+
+async function openSignIn(options) {
+  const api = createStandIn();
+  await launchApp({ api, ...options });
+  await press(/Account|Konto/, "tab");
+  return api;
+}
+
+async function expectNothingKept() {
+  await screen.findByLabelText("E-mail");
+  expect(await storedText()).not.toMatch(/example\.com|Family car|Runabout/);
+  expect(keychain.size).toBe(0);
+}
+
+describe("signing in", () => {
+  test("an address and a code are taken as people paste them, and the sign-in lasts", async () => {
+    const api = await openSignIn();
+    await typeInto("E-mail", " Driver@Example.com ");
+    await press("Send code");
+    expect(await screen.findByLabelText("Code")).toHaveProp("autoComplete", "one-time-code");
+    await typeInto("Code", api.codeFor(EMAIL).replace(/.../g, " $& "));
+    await screen.findByText("30 days left of your free month");
+
+    const [token] = keychain.values();
+    expect(await storedText()).not.toContain(token);
+    await launchApp({ api });
+    expect(api.calls.findLast(({ path }) => path === "/account").token).toBe(token);
+  });
+
+  test("each reason that no code came is told in the driver's language", async () => {
+    const api = await openSignIn({ preferences: { language: "da" } });
+    const expectTold = async (words) => {
+      await press("Send kode");
+      expect(await screen.findByText(words)).toBeOnTheScreen();
+    };
+    await expectTold("Skriv din e-mailadresse.");
+    await typeInto("E-mail", "driver@example");
+    await expectTold(/Skriv en adresse som/);
+
+    await typeInto("E-mail", EMAIL);
+    api.offline = true;
+    await expectTold(/Tjek forbindelsen/);
+    Object.assign(api, { offline: false, mailIsDown: true });
+    await expectTold(/kan ikke sende mails/);
+    expect(api.calls.findLast(({ method }) => method === "POST").body.language).toBe("da");
+
+    api.mailIsDown = false;
+    const ask = () => api.answer({ method: "POST", path: "/auth/code", body: { email: EMAIL } });
+    while ((await ask()).status < 300);
+    await expectTold(/bedt om mange koder/);
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
+  });
+
+  test("a mistyped address and a short, wrong or expired code can each be put right", async () => {
+    const api = await openSignIn();
+    await typeInto("E-mail", "drivre@example.com");
+    await press("Send code");
+    await press("Change e-mail");
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("drivre@example.com");
+    await typeInto("E-mail", EMAIL);
+    await press("Send code");
+
+    await typeInto("Code", "123");
+    await press("Sign in");
+    await screen.findByText("Enter the 6 digits from the mail.");
+    await typeInto("Code", api.codeFor(EMAIL) === "000000" ? "111111" : "000000");
+    await screen.findByText(/That code is not right/);
+    jest.setSystemTime(Date.now() + 11 * 60_000);
+    await typeInto("Code", api.codeFor(EMAIL));
+    await screen.findByText(/That code no longer works/);
+
+    await press("New code");
+    await screen.findByText("A new code is on its way");
+    api.offline = true;
+    await typeInto("Code", api.codeFor(EMAIL));
+    await screen.findByText(/without a connection/);
+    api.offline = false;
+    await press("Sign in");
+    expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  });
+
+  test("a token left in the keychain by an earlier install signs nobody in", async () => {
+    const { restart } = await launchSignedIn();
+    await AsyncStorage.clear();
+    await restart();
+    await press("Account", "tab");
+    await expectNothingKept();
+  });
+});
+
+describe("a 401", () => {
+  async function loseSignIn() {
+    const driver = await launchSignedIn({ vehicles: [{}] });
+    await driver.api.answer({ method: "POST", path: "/auth/sign-out", token: driver.token });
+    await addVehicle("Runabout");
+    await screen.findByRole("heading", { name: "Sign in again" });
+    return driver;
+  }
+
+  test("leads to sign-in, and the same account keeps what was waiting", async () => {
+    const { api, elsewhere, restart } = await loseSignIn();
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
+    await restart();
+    await press("Vehicles", "tab");
+    await press("Sign in");
+    await signInAs(api);
+
+    expect(await screen.findByText("Runabout")).toBeOnTheScreen();
+    expect(await elsewhere("GET", "/vehicles")).toHaveLength(2);
+  });
+
+  test("followed by another account's sign-in clears what was waiting", async () => {
+    const { api, elsewhere } = await loseSignIn();
+    await signInAs(api, "other@example.com");
+
+    await screen.findByText("Add your car to see rules for it.");
+    expect(await storedText()).not.toMatch(/driver@|Family car|Runabout/);
+    expect(await elsewhere("GET", "/vehicles")).toHaveLength(1);
+  });
+
+  test("that comes before the first page still leads to sign-in", async () => {
+    const { elsewhere, restart } = await launchSignedIn();
+    await elsewhere("DELETE", "/account");
+    await restart();
+    expect(await screen.findByRole("heading", { name: "Sign in again" })).toBeOnTheScreen();
+  });
+});
+
+describe("leaving", () => {
+  test("signing out clears the phone and gives up the token", async () => {
+    const { api, token } = await launchSignedIn({ vehicles: [{}] });
+    await press("Account", "tab");
+    await press("Sign out");
+    expect(screen.queryByText("Some changes have not been sent")).toBeNull();
+    await press("Yes, sign out");
+
+    await expectNothingKept();
+    expect((await api.answer({ method: "GET", path: "/account", token })).status).toBe(401);
+  });
+
+  test("signing out warns of unsent changes, and they reach no account", async () => {
+    const { api } = await launchSignedIn();
+    api.offline = true;
+    await addVehicle("Runabout");
+    await press("Account", "tab");
+    await press("Sign out");
+    await screen.findByText("Some changes have not been sent");
+    await press("Yes, sign out");
+    await expectNothingKept();
+
+    api.offline = false;
+    await signInAs(api);
+    expect(api.calls.filter(({ body }) => body?.name)).toEqual([]);
+  });
+
+  test("an answer that comes after signing out brings nothing back", async () => {
+    const { api } = await launchSignedIn({ vehicles: [{}] });
+    api.delayMs = 5000;
+    await reconnect();
+    await press("Account", "tab");
+    await press("Sign out");
+    await press("Yes, sign out");
+    await letTimePass(6000);
+    await expectNothingKept();
+  });
+
+  test("deletion counts only once the server confirms it", async () => {
+    const { api, elsewhere } = await launchSignedIn({ vehicles: [{}] });
+    await press("Account", "tab");
+    await press("Delete account");
+    await screen.findByText("Cancel your subscription too");
+    api.offline = true;
+    await press("Delete");
+    await screen.findByText("The deletion was not confirmed");
+    expect(await storedText()).toContain("Family car");
+
+    api.offline = false;
+    await press("Delete");
+    await screen.findByText("Your account is deleted");
+    await expectNothingKept();
+    expect(await elsewhere("GET", "/account")).toMatchObject({ code: "signed_out" });
+  });
+});
+
+test("theme and language are chosen without an account, and remembered", async () => {
+  await openSignIn();
+  await press("Light", "radio");
+  await press("Dansk", "radio");
+  await openSignIn();
+  expect(await screen.findByRole("radio", { name: "Lyst" })).toBeChecked();
+});
