@@ -1,2 +1,5 @@
 export * from "./cells.ts";
+export * from "./label-sites.ts";
+export * from "./marks.ts";
+export * from "./shapes.ts";
 export * from "./view.ts";

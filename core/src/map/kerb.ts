@@ -10,13 +10,20 @@ export const KERB_METERS_PER_POINT = 1.7;
 
 const pointOf = ([lng, lat]: Position): LatLng => ({ lat, lng });
 
-/** Whether the zone is, on average, no wider than a row of parked cars. */
-export function isKerb(zone: Zone): boolean {
+function meanWidthMeters(zone: Zone): number {
   let perimeter = 0;
   for (const ring of partsOf(zone.polygon).flat()) {
     for (let i = 1; i < ring.length; i++) {
       perimeter += metersBetween(pointOf(ring[i - 1]!), pointOf(ring[i]!));
     }
   }
-  return (2 * zoneArea(zone)) / perimeter <= WIDEST_KERB_METERS;
+  return (2 * zoneArea(zone)) / perimeter;
+}
+
+const verdicts = new WeakMap<Zone, boolean>();
+
+/** Whether the zone is no wider than a row of parked cars. */
+export function isKerb(zone: Zone): boolean {
+  if (!verdicts.has(zone)) verdicts.set(zone, meanWidthMeters(zone) <= WIDEST_KERB_METERS);
+  return verdicts.get(zone)!;
 }

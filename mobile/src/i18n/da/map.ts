@@ -1,3 +1,41 @@
 import type { map as english } from "../en/map";
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  map: "Kort over parkeringszoner",
+  miniMap: "Kort over stedet",
+  locate: "Find mig",
+  readSign: "Læs et skilt",
+  carPark: "P-anlæg: {{name}}",
+  showCard: "Vis reglerne",
+  hideCard: "Vis mere af kortet",
+  locationOff: "Slå lokalitet til for at se reglerne, hvor du er.",
+  abroad: "Kvarter dækker Danmark. Tag et kig på København.",
+  rough: "Din position kan være {{distance}} forkert. Tryk på kortet, hvor bilen holder.",
+  blocked: {
+    title: "Lokalitet er blokeret",
+    text: "Giv adgang i browserens indstillinger for siden.",
+  },
+  noSpot: {
+    searching: { title: "Finder din position…", text: "Eller tryk på kortet for at se reglerne." },
+    not_found: { title: "Ingen position endnu", text: "Tryk på kortet, hvor bilen holder." },
+    off: { title: "Hvor vil du parkere?", text: "Tryk på kortet for at se reglerne." },
+  },
+  legend: {
+    title: "Signaturforklaring",
+    note: "Farven viser zonens type. Mærkaten viser, hvad der gælder på det valgte tidspunkt.",
+    kinds: {
+      paid: "Du betaler i zonens tidsrum",
+      time_limited: "Begrænset tid, som regel med p-skive",
+      free: "Ingen betaling",
+      private: "Ejerens vilkår gælder",
+      no_parking: "Forbudt eller reserveret, altid eller til tider",
+    },
+    blank: { name: "Ingen farve", meaning: "Ingen data. Det betyder ikke gratis" },
+    kerb: {
+      name: "Kantsten med egen regel",
+      meaning: "Vises, når du zoomer ind. Ikke alle kendes",
+    },
+    carPark: { name: "P-anlæg", meaning: "Tryk for adgang, pris og åbningstid" },
+    generalRules: "Regler, der gælder overalt",
+  },
+};

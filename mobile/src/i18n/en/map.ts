@@ -1,1 +1,36 @@
-export const map = {};
+export const map = {
+  map: "Map of parking zones",
+  miniMap: "Map of the spot",
+  locate: "Locate me",
+  readSign: "Read a sign",
+  carPark: "Car park: {{name}}",
+  showCard: "Show the whole card",
+  hideCard: "Show more of the map",
+  locationOff: "Turn on location to see rules where you are.",
+  abroad: "Kvarter covers Denmark. Have a look at Copenhagen.",
+  rough: "Your position may be {{distance}} off. Tap the map where the car is.",
+  blocked: {
+    title: "Location is blocked",
+    text: "Allow it in the browser's settings for this site.",
+  },
+  noSpot: {
+    searching: { title: "Finding your position…", text: "Or tap the map to see the rules there." },
+    not_found: { title: "No position yet", text: "Tap the map where the car is." },
+    off: { title: "Where are you parking?", text: "Tap the map to see the rules there." },
+  },
+  legend: {
+    title: "Legend",
+    note: "Colours show the kind of zone. Labels show what applies at the chosen time.",
+    kinds: {
+      paid: "You pay during the zone's hours",
+      time_limited: "A longest stay, usually with a disc",
+      free: "No charge",
+      private: "The owner's terms apply",
+      no_parking: "Banned or reserved, always or at times",
+    },
+    blank: { name: "No colour", meaning: "No data. That does not mean free" },
+    kerb: { name: "Kerb with its own rule", meaning: "Shown when you zoom in. Not all are known" },
+    carPark: { name: "Car park", meaning: "Tap it for entry, price and hours" },
+    generalRules: "Rules that apply everywhere",
+  },
+};

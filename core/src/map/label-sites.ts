@@ -1,0 +1,67 @@
+import polylabel from "polylabel";
+import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, movedBy } from "../geo/measure.ts";
+import type { RuledZone } from "../model/catalogue.ts";
+import type { LatLng, OutlinePart, Position } from "../model/geometry.ts";
+import type { Atlas } from "../place/atlas.ts";
+import type { MapShape } from "./shapes.ts";
+import { toGround, type MapView } from "./view.ts";
+
+const SAMPLE_STEP_POINTS = 20;
+const POLE_PRECISION_METERS = 2;
+
+const poles = new WeakMap<OutlinePart, LatLng>();
+
+/** The point deepest inside a polygon. */
+function poleOf(rings: OutlinePart): LatLng {
+  if (!poles.has(rings)) {
+    const [lng, lat] = rings[0]![0]!;
+    const lngScale = metersPerDegreeLng(lat);
+    const inMeters = rings.map((ring) =>
+      ring.map(([x, y]): Position => [(x - lng) * lngScale, (y - lat) * METERS_PER_DEGREE_LAT]),
+    );
+    const [east, north] = polylabel(inMeters, POLE_PRECISION_METERS);
+    poles.set(rings, movedBy({ lat, lng }, east, north));
+  }
+  return poles.get(rings)!;
+}
+
+/** A grid over the view: the zone that names each point, and how many steps inside it that is. */
+function sampleView(atlas: Atlas, view: MapView) {
+  const columns = Math.ceil(view.width / SAMPLE_STEP_POINTS);
+  const rows = Math.ceil(view.height / SAMPLE_STEP_POINTS);
+  const samples = Array.from({ length: columns * rows }, (_, index) => {
+    const column = index % columns;
+    const row = Math.floor(index / columns);
+    const point = toGround(view, {
+      x: ((column + 0.5) * view.width) / columns,
+      y: ((row + 0.5) * view.height) / rows,
+    });
+    const depth = Math.min(column + 1, columns - column, row + 1, rows - row);
+    return { point, zone: atlas.zonesAt(point)[0], depth };
+  });
+  // One sweep from each corner carries the distance to the nearest border across the grid.
+  for (const sweep of [samples, [...samples].reverse()]) {
+    sweep.forEach((sample, index) => {
+      for (const behind of [1, columns - 1, columns, columns + 1]) {
+        const neighbour = sweep[index - behind];
+        const depth = neighbour && neighbour.zone === sample.zone ? neighbour.depth + 1 : 1;
+        sample.depth = Math.min(sample.depth, depth);
+      }
+    });
+  }
+  return samples;
+}
+
+/**
+ * Where each drawn zone's label could stand, best first. Its middle comes first, because a label
+ * there keeps still as the map moves. Then comes whatever can be seen of it, from the inside out.
+ */
+export function labelSites(atlas: Atlas, view: MapView, shapes: MapShape[]) {
+  const sites = new Map<RuledZone, LatLng[]>();
+  for (const { zone, rings } of shapes)
+    sites.set(zone, [...(sites.get(zone) ?? []), poleOf(rings)]);
+  for (const { zone, point } of sampleView(atlas, view).sort((a, b) => b.depth - a.depth)) {
+    if (zone) sites.get(zone)?.push(point);
+  }
+  return sites;
+}

@@ -1,0 +1,75 @@
+import simplify from "simplify-js";
+import {
+  METERS_PER_DEGREE_LAT,
+  boundsOfRings,
+  metersBetween,
+  metersPerDegreeLng,
+  partsOf,
+} from "../geo/measure.ts";
+import type { RuledZone } from "../model/catalogue.ts";
+import type { Bounds, OutlinePart, Position } from "../model/geometry.ts";
+import { zoneArea, type Atlas } from "../place/atlas.ts";
+import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
+import { centreOf, drawnBounds, type MapView } from "./view.ts";
+
+/** On a phone each shape is a native view, and a few hundred are all that stay smooth. */
+export const MOST_SHAPES = 250;
+
+const SMALLEST_SHAPE_POINTS = 3;
+
+/** One polygon of a zone, with no more corners than can be seen. */
+export interface MapShape {
+  key: string;
+  zone: RuledZone;
+  rings: OutlinePart;
+  kerb: boolean;
+}
+
+function metersAcross([west, south, east, north]: Bounds): number {
+  return metersBetween({ lat: south, lng: west }, { lat: north, lng: east });
+}
+
+function simplifyRing(ring: Position[], toleranceMeters: number): Position[] {
+  const lngScale = metersPerDegreeLng(ring[0]![1]);
+  const points = ring.map((position) => {
+    return { x: position[0] * lngScale, y: position[1] * METERS_PER_DEGREE_LAT, position };
+  });
+  return (simplify(points, toleranceMeters) as typeof points).map(({ position }) => position);
+}
+
+const lastSimplified = new WeakMap<OutlinePart, { tolerance: number; rings: OutlinePart }>();
+
+/** The tolerance moves in steps, so that a drag leaves the rings as they are and redraws nothing. */
+function simplified(part: OutlinePart, metersPerPoint: number): OutlinePart {
+  const tolerance = 2 ** Math.floor(Math.log2(metersPerPoint));
+  if (lastSimplified.get(part)?.tolerance !== tolerance) {
+    const rings = part.map((ring) => simplifyRing(ring, tolerance));
+    const visible = rings.filter((ring, index) => index === 0 || ring.length > 3);
+    lastSimplified.set(part, { tolerance, rings: visible });
+  }
+  return lastSimplified.get(part)!.rings;
+}
+
+/** Largest zone first. If there are too many, those that are small and far from the centre go. */
+export function shapesInView(atlas: Atlas, view: MapView): MapShape[] {
+  const { centre, metersPerPoint } = view;
+  const [west, south, east, north] = drawnBounds(view);
+  const candidates = atlas.zonesWithin([west, south, east, north]).flatMap((zone) => {
+    const kerb = isKerb(zone);
+    if (kerb && metersPerPoint > KERB_METERS_PER_POINT) return [];
+    return partsOf(zone.polygon).flatMap((rings, index) => {
+      const box = boundsOfRings(rings);
+      const meters = metersAcross(box);
+      const outside = box[0] > east || box[1] > north || box[2] < west || box[3] < south;
+      if (outside || meters < SMALLEST_SHAPE_POINTS * metersPerPoint) return [];
+      const distance = Math.max(0, metersBetween(centre, centreOf(box)) - meters / 2);
+      const key = `${zone.id}/${zone.updatedAt}/${index}`;
+      return { shape: { key, zone, rings, kerb }, remoteness: kerb ? distance : distance / meters };
+    });
+  });
+  return candidates
+    .sort((a, b) => a.remoteness - b.remoteness)
+    .slice(0, MOST_SHAPES)
+    .map(({ shape }) => ({ ...shape, rings: simplified(shape.rings, metersPerPoint) }))
+    .sort((a, b) => zoneArea(b.zone) - zoneArea(a.zone) || (a.key < b.key ? -1 : 1));
+}

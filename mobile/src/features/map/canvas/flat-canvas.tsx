@@ -1,0 +1,51 @@
+import { toGround, toScreen, type LatLng } from "@kvarter/core";
+import { useEffect } from "react";
+import { Touchable } from "@/components/touchable";
+import { viewThrough, type CanvasProps, type Mark } from "./drawing";
+
+export function MarkContent({ mark: { action, view } }: { mark: Mark }) {
+  if (!action) return view;
+  return (
+    <Touchable aria-label={action.label} onPress={action.onPress}>
+      {view}
+    </Touchable>
+  );
+}
+
+/** For a browser that cannot run MapLibre. It has no backdrop, and moves only with the camera. */
+export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: CanvasProps) {
+  useEffect(() => onSettle(camera), [camera, onSettle]);
+  const view = viewThrough(frame, camera);
+  const place = (point: LatLng) => {
+    const { x, y } = toScreen(view, point);
+    return [x, y + frame.top];
+  };
+  return (
+    <div style={{ position: "absolute", inset: 0, overflow: "hidden", isolation: "isolate" }}>
+      <svg
+        role="region"
+        aria-label={drawing.label}
+        width="100%"
+        height="100%"
+        onClick={({ nativeEvent: { offsetX, offsetY } }) =>
+          onTap(toGround(view, { x: offsetX, y: offsetY - frame.top }))
+        }
+      >
+        {[...drawing.zones, ...drawing.highlights].map(({ key: _key, rings, ...paint }, index) => {
+          const loops = rings.map((ring) => `M${ring.map(([lng, lat]) => place({ lat, lng }))}Z`);
+          return <path key={index} d={loops.join("")} fillRule="evenodd" {...paint} />;
+        })}
+      </svg>
+      {drawing.marks.map((mark) => {
+        const [left, top] = place(mark.point);
+        const pointerEvents = mark.action ? "auto" : "none";
+        const style = { left, top, translate: "-50% -50%", zIndex: mark.zIndex };
+        return (
+          <div key={mark.key} style={{ ...style, position: "absolute", pointerEvents }}>
+            <MarkContent mark={mark} />
+          </div>
+        );
+      })}
+    </div>
+  );
+}

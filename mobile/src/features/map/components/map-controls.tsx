@@ -1,0 +1,46 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { RoundButton } from "@/components/button";
+import { Row } from "@/components/stack";
+import { TimePill } from "@/features/place/components/time-pill";
+import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
+import { services } from "@/services/services";
+import { useCamera } from "../camera-store";
+import { useFocus } from "../focus-store";
+import { locateMe } from "../locate";
+import { LegendButton } from "./legend";
+
+export const TopBar = memo(function TopBar() {
+  const { t } = useTranslation("map");
+  const openForSubscriber = useSubscriberDoor();
+
+  function readSign() {
+    const { pin, fix } = useFocus.getState();
+    const spot = pin ?? fix ?? useCamera.getState().settled.centre;
+    openForSubscriber({ name: "ReadSign", params: { spot } });
+  }
+
+  return (
+    <Row spread gap="sm" align="flex-start" style={styles.row}>
+      <TimePill />
+      <Row gap="sm" style={styles.row}>
+        <RoundButton icon="reader-outline" label={t("readSign")} onPress={readSign} />
+        <LegendButton />
+      </Row>
+    </Row>
+  );
+});
+
+export const CornerButtons = memo(function CornerButtons() {
+  const { t } = useTranslation("map");
+  const { MapTool } = services();
+  return (
+    <>
+      {MapTool && <MapTool />}
+      <RoundButton icon="locate-outline" ink="accent" label={t("locate")} onPress={locateMe} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ row: { pointerEvents: "box-none" } });

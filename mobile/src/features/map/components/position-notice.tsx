@@ -1,0 +1,47 @@
+import { DENMARK_BOUNDS, boundsContain } from "@kvarter/core";
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { NoticeLine } from "@/components/notice";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { corner } from "@/theme/tokens";
+import { usePalette } from "@/theme/use-palette";
+import { COPENHAGEN, showPoint } from "../camera-store";
+import { placePin, useFocus } from "../focus-store";
+import { locateMe } from "../locate";
+
+/** Wider than a city block: the position may well be in another zone. */
+const ROUGH_METERS = 60;
+
+function showCopenhagen() {
+  placePin(COPENHAGEN.centre);
+  showPoint(COPENHAGEN.centre);
+}
+
+function useNotice(): ComponentProps<typeof NoticeLine> | null {
+  const { t } = useTranslation("map");
+  const { distance } = usePhrases();
+  const off = useFocus(({ search }) => search === "off");
+  const fix = useFocus(({ pin, fix }) => (pin ? null : fix));
+  if (off) {
+    return { tone: "caution", icon: "navigate-outline", text: t("locationOff"), onPress: locateMe };
+  }
+  if (fix && !boundsContain(DENMARK_BOUNDS, fix)) {
+    return { tone: "info", icon: "earth-outline", text: t("abroad"), onPress: showCopenhagen };
+  }
+  if (fix && fix.accuracyMeters > ROUGH_METERS) {
+    return { tone: "caution", text: t("rough", { distance: distance(fix.accuracyMeters) }) };
+  }
+  return null;
+}
+
+export function PositionNotice() {
+  const { card } = usePalette();
+  const notice = useNotice();
+  if (!notice) return null;
+  return (
+    <View style={{ borderRadius: corner.control, backgroundColor: card }}>
+      <NoticeLine {...notice} />
+    </View>
+  );
+}
