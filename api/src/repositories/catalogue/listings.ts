@@ -25,6 +25,10 @@ function needs(attention: Attention, thisYear: number) {
     : sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;
 }
 
+function meets([west, south, east, north]: Bounds) {
+  return sql<SqlBool>`east >= ${west} and west <= ${east} and north >= ${south} and south <= ${north}`;
+}
+
 function matching(db: Db, type: RecordType, filter: ZoneFilter, thisYear: number) {
   let query = listed(db, type);
   for (const column of ["kind", "municipality", "operatorId"] as const) {
@@ -43,17 +47,17 @@ export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, thisYear: 
   return pageOf(sorted, query);
 }
 
+export function zonesIn(db: Db, bounds: Bounds) {
+  return listed(db, "zone").select("id").where(meets(bounds)).execute();
+}
+
 export async function largestZonesIn(
   db: Db,
-  { bounds: [west, south, east, north], ...filter }: ZoneFilter & { bounds: Bounds },
+  { bounds, ...filter }: ZoneFilter & { bounds: Bounds },
   thisYear: number,
   limit: number,
 ) {
-  const inView = matching(db, "zone", filter, thisYear)
-    .where("east", ">=", west)
-    .where("west", "<=", east)
-    .where("north", ">=", south)
-    .where("south", "<=", north);
+  const inView = matching(db, "zone", filter, thisYear).where(meets(bounds));
   const rows = await inView.orderBy("area", "desc").orderBy("id").limit(limit).execute();
   return { rows, total: await countOf(inView) };
 }
@@ -72,6 +76,16 @@ export async function summariseZones(db: Db, thisYear: number): Promise<ZoneSumm
 
 export function placesFrom(db: Db, origin: string) {
   return listedRefs(db).select("municipality").where("origin", "=", origin).execute();
+}
+
+export async function zoneBoxesFrom(db: Db, origin: string) {
+  const rows = await listed(db, "zone")
+    .select(["id", "name", "west", "south", "east", "north"])
+    .where("origin", "=", origin)
+    .execute();
+  return rows.map(({ id, name, west, south, east, north }) => {
+    return { id, name, bounds: [west, south, east, north] as Bounds };
+  });
 }
 
 export function placesOf(db: Db, operatorId: string, limit: number) {

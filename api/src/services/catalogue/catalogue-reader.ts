@@ -1,9 +1,11 @@
-import type { Catalogue, SyncPage } from "@kvarter/core";
+import type { Bounds, Catalogue, SyncPage } from "@kvarter/core";
+import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
-import { inSnapshot, type Db } from "../../db/connect.ts";
+import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
 import { readHead } from "../../repositories/catalogue/head.ts";
+import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
 import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
-import { recordsAfter, type Cursor } from "../../repositories/catalogue/records.ts";
+import { recordsAfter, recordsOf, type Cursor } from "../../repositories/catalogue/records.ts";
 import { BEGINNING, WHOLE_WRITE, cursorText } from "./sync-cursor.ts";
 
 /** A phone parses and stores a page in one go, so pages are kept small in both respects. */
@@ -73,6 +75,12 @@ export function createCatalogueReader({ db }: { db: Db }) {
       });
     },
 
+    async zonesWithin(bounds: Bounds) {
+      const batches = chunk(await zonesIn(db, bounds), BATCH_ROWS);
+      return (await Promise.all(batches.map((batch) => recordsOf(db, "zone", batch)))).flat();
+    },
+
+    zonesFrom: (origin: string) => zoneBoxesFrom(db, origin),
     carParks: () => readRecords(db, "carPark"),
     operators: () => readRecords(db, "operator"),
   };

@@ -8,7 +8,7 @@ import type { ContentLists } from "../../validators/catalogue-file.ts";
 import { TYPE_NAMES, checkedContent } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
-import { keepStaffFields } from "./staff-fields.ts";
+import { EVERY_FIELD, keepStaffFields, staffRevision } from "./staff-fields.ts";
 
 /** The origin of approximate outlines that stand in until a town's real ones are imported. */
 const STARTER = "starter";
@@ -22,6 +22,8 @@ export interface ImportScope {
   retain?: readonly string[];
   /** Also removes the approximate outlines of the towns that the batch has zones in. */
   replacesStarter?: boolean;
+  /** The file is staff's own work, so what it changes counts as their edit. */
+  byStaff?: boolean;
 }
 
 const tally = (): RecordTally => ({ count: 0, records: [] });
@@ -97,9 +99,15 @@ export class ImportPlan {
     return { id: content.id, before, content, origin, staffFields: before.staffFields };
   }
 
+  private editTo(content: Content, before: RecordState): Revision | null {
+    if (before.body) return staffRevision(before, content);
+    return { id: content.id, before, content, origin: this.scope.origin, staffFields: EVERY_FIELD };
+  }
+
   private revisePlace(type: RecordType, published: Content, before: RecordState) {
-    const content = withStaffWork(type, published, before);
-    const revision = this.revisionTo(content, before);
+    const { byStaff } = this.scope;
+    const content = byStaff ? published : withStaffWork(type, published, before);
+    const revision = byStaff ? this.editTo(published, before) : this.revisionTo(content, before);
     const ref = { type, id: published.id, name: (content ?? published).name };
     const overruled =
       content !== published && JSON.stringify(content) !== JSON.stringify(published);
