@@ -15,6 +15,8 @@ function callerOf({ ip = "" }: Request): string {
 async function deliver(response: Response, answer: unknown) {
   if (answer instanceof ReadyAnswer) {
     response.type("json").set(answer.headers).send(answer.content);
+  } else if (answer instanceof URL) {
+    response.redirect(answer.href);
   } else if (answer instanceof File) {
     response
       .attachment(answer.name)
