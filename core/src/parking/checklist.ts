@@ -51,7 +51,8 @@ export function buildChecklist(timeline: Timeline, arrivedAt: Instant): Checklis
     add(terms.discRequired ? "set_disc" : "set_disc_ahead", stay.discTime);
   if (terms.freeMinutes > 0) add("register");
   if (terms.priceRule) add("pay");
-  if (periods.some((period) => isInDoubt(period.terms))) add("check_sign");
+  const doubtful = periods.find((period) => isInDoubt(period.terms));
+  if (doubtful) items.push({ kind: "check_sign", at: doubtful.start, terms: doubtful.terms });
   if (terms.status === "free") {
     const until = periods.find((period) => period.terms.status !== "free")?.start ?? stay.moveBy;
     if (until === null) add("free");

@@ -1,4 +1,5 @@
 import { navigator } from "@/app/routes";
+import { whenNavigable } from "@/app/when-navigable";
 import { followAccount } from "@/features/account/followers";
 import { useAccount } from "@/features/account/store";
 import { i18n } from "@/i18n/language";
@@ -9,11 +10,7 @@ import { receiveSessions } from "./session-actions";
 import { useParking } from "./store";
 
 function showSession() {
-  if (navigator.isReady()) return navigator.navigate("Tabs", { screen: "Parking" }, { pop: true });
-  const stopWaiting = navigator.addListener("ready", () => {
-    stopWaiting();
-    showSession();
-  });
+  whenNavigable(() => navigator.navigate("Tabs", { screen: "Parking" }, { pop: true }));
 }
 
 export function startParking(signal: AbortSignal) {

@@ -1,3 +1,37 @@
 import type { checklist as english } from "../en/checklist";
 
-export const checklist: typeof english = {};
+const setDisc = "Stil p-skiven på {{clock}}";
+const moveBy = "Flyt senest {{time}}";
+
+export const checklist: typeof english = {
+  title: "Tjekliste",
+  theOperator: "operatøren",
+  disc: { picture: "En p-skive, der står på {{time}}" },
+  items: {
+    set_disc: setDisc,
+    set_disc_ahead: setDisc,
+    register: "Registrér bilen, og få {{duration}} gratis",
+    pay: "Betal til {{operator}}",
+    check_sign: "Tjek skiltet",
+    free: "Gratis uden tidsbegrænsning",
+    free_until: "Gratis indtil {{time}}",
+    free_after: "Gratis efter {{time}}",
+    paid_from: "Betaling fra {{time}}",
+    limit_ends: "Tidsgrænsen gælder til {{time}}",
+    limit_from: "{{limit}} fra {{time}}",
+    move_for_limit: moveBy,
+    move_for_ban: moveBy,
+    look_around: "Se dig omkring, før du går",
+  },
+  notes: {
+    set_disc: "Din ankomst rundet op til næste kvarter.",
+    set_disc_ahead: "Stil den nu, hvis bilen stadig holder her til den tid.",
+    register: "Gør, som når du betaler. Ellers kan selv et kort stop give en afgift.",
+    limit_ends: "Derefter: {{terms}}",
+    look_around: "Skiltene på stedet går forud. Hold mindst 10 meter fra et vejkryds.",
+    payWith: "Sådan: {{ways}}",
+    payBySign: "Se på skiltet, hvordan du betaler.",
+    zoneCode: "Zonekode: {{code}}",
+    notFree: "Det betyder ikke, at det er gratis.",
+  },
+};

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
-import { IconTile } from "@/components/icon";
-import { Column, Row } from "@/components/stack";
-import { Text } from "@/components/text";
+import { Column } from "@/components/stack";
+import { TileRow } from "@/components/tile-row";
 import { usePreferences } from "@/services/preferences";
 import { useReminderHealth } from "../reconcile";
 import { LeadPills } from "./lead-pills";
@@ -16,15 +15,12 @@ export function ReminderSettings() {
   return (
     <Column>
       <Card>
-        <Row>
-          <IconTile name="notifications-outline" tone={allowed ? "good" : "accent"} />
-          <Column fill gap="none">
-            <Text weight="semibold">{t(allowed ? "settings.allowed" : "settings.title")}</Text>
-            <Text variant="note" ink="quiet">
-              {t("settings.note")}
-            </Text>
-          </Column>
-        </Row>
+        <TileRow
+          icon="notifications-outline"
+          tone={allowed ? "good" : "accent"}
+          title={t(allowed ? "settings.allowed" : "settings.title")}
+          note={t("settings.note")}
+        />
         <LeadPills
           value={usualLead}
           onChange={(leadMinutes) => usePreferences.setState({ leadMinutes })}

@@ -1,9 +1,133 @@
+import { isBannedAt, nearbyBorder, type Spot } from "@kvarter/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { NoticeLine } from "@/components/notice";
 import { Page } from "@/components/page";
+import { Column } from "@/components/stack";
+import { Text } from "@/components/text";
+import { useUser } from "@/features/account/store";
+import { MiniMap } from "@/features/map/components/mini-map";
+import { CoverageNotice } from "@/features/place/components/coverage-notice";
+import { StatusBadge } from "@/features/place/components/status-badge";
+import { RemarkLine } from "@/features/place/components/verdict";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
+import { useActiveVehicle } from "@/features/vehicles/store";
+import { useNow } from "@/hooks/use-now";
+import { ArrivalRow } from "../components/arrival-row";
+import { BanStop } from "../components/ban-stop";
+import { PositionOnlyNotice } from "../components/position-only-notice";
+import { ReminderForm } from "../components/reminder-form";
+import { ReminderNotice, useReminderObstacle } from "../components/reminder-notice";
+import { StayFacts } from "../components/stay-facts";
+import { TooLateNotice } from "../components/too-late-notice";
+import { useParkingDraft } from "../hooks/use-parking-draft";
+import { useParkingPlace } from "../hooks/use-parking-place";
+import { usePlaceLine } from "../hooks/use-place-line";
+import { askForReminders } from "../reconcile";
+import { park } from "../session-actions";
+import { useParking } from "../store";
 
-export function ParkHerePage() {
+export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
+  const { t } = useTranslation("parking");
+  const phrases = usePhrases();
+  const now = useNow();
+  const user = useUser();
+  const entitled = useHasPlan();
+  const vehicle = useActiveVehicle();
+  const obstacle = useReminderObstacle();
+  // Read once, or the page would speak of its own session as it slides away.
+  const [running] = useState(useParking.getState().session);
+  const [started, setStarted] = useState(false);
+  const [spot, setSpot] = useState<Spot>(route.params.place.spot);
+  const wanted = { ...route.params.place, spot };
+  const { place, surroundings, downloaded } = useParkingPlace(wanted);
+  const banned = place !== undefined && isBannedAt(place.timeline, now);
+  const draft = useParkingDraft(spot, banned ? undefined : place?.timeline, now);
+  const allowed = draft !== null && draft.terms.status !== "no_parking";
+  const border = wanted.kind === "spot" && nearbyBorder(surroundings.atlas, spot, now, vehicle);
+  const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
+
+  function start() {
+    if (!place || !draft) return;
+    if (!user || !entitled) {
+      return navigation.replace("Paywall", {
+        next: { name: "ParkHere", params: { place: wanted } },
+      });
+    }
+    setStarted(true);
+    const { times, choice, ticks, planned } = draft;
+    const names = { zoneId: place.zoneId, placeLabel: place.name, vehicleId: vehicle?.id ?? null };
+    park({ userId: user.id, spot, times, choice, ticks, ...names });
+    if (planned && obstacle === "undetermined") askForReminders();
+    navigation.popTo("Tabs", { screen: "Parking" });
+  }
+
   return (
-    <Page back title="Park here">
-      {null}
+    <Page
+      back
+      overline={usePlaceLine(place?.name, vehicle)}
+      title={t("start.title")}
+      aside={place && downloaded && <StatusBadge terms={place.timeline.termsAt(now)} />}
+      dock={
+        <Column fill gap="sm">
+          {running && allowed && (
+            <RemarkLine
+              tone="caution"
+              icon="swap-horizontal-outline"
+              text={t("start.replaces", { place: running.placeLabel ?? t("unnamedPlace") })}
+            />
+          )}
+          <Button
+            look="emphatic"
+            icon="timer-outline"
+            label={t("start.title")}
+            disabled={!allowed}
+            busy={started}
+            onPress={start}
+          />
+        </Column>
+      }
+    >
+      {obstacle !== "only_while_open" && reminderNotice}
+      <Column>
+        <Column gap="sm">
+          <MiniMap spot={spot} onMove={setSpot} />
+          <Text variant="note" ink="quiet">
+            {t("start.movePin")}
+          </Text>
+        </Column>
+        {border && (
+          <NoticeLine
+            tone="caution"
+            text={phrases.border(border)}
+            onPress={() => setSpot(border.across)}
+          />
+        )}
+        {place && !downloaded && (
+          <Card>
+            <CoverageNotice {...surroundings} />
+          </Card>
+        )}
+        {banned && <BanStop timeline={place.timeline} now={now} />}
+        {allowed && draft.terms.status !== "no_data" && <StayFacts {...draft} now={now} />}
+        {draft && (
+          <ArrivalRow arrival={draft.times.arrival} now={now} onChange={draft.setArrival} />
+        )}
+        {draft && <TooLateNotice times={draft.times} now={now} />}
+        {draft?.times.moveBy === null && !draft.planned && (
+          <PositionOnlyNotice terms={draft.terms} downloaded={downloaded} />
+        )}
+      </Column>
+      {draft?.planned && (
+        <Column>
+          <ReminderForm {...draft} planned={draft.planned} now={now} onChange={draft.setChoice} />
+          {obstacle === "only_while_open" && reminderNotice}
+        </Column>
+      )}
     </Page>
   );
 }

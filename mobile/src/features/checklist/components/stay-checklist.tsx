@@ -1,0 +1,45 @@
+import { planStay, type Instant, type Spot } from "@kvarter/core";
+import { Fragment } from "react";
+import { Card, Divider } from "@/components/card";
+import { Column } from "@/components/stack";
+import { ArrivalRow } from "@/features/parking/components/arrival-row";
+import { TooLateNotice } from "@/features/parking/components/too-late-notice";
+import type { Place } from "@/features/place/hooks/use-place";
+import { useItemWords } from "../hooks/use-item-words";
+import { useStayChecklist } from "../hooks/use-stay-checklist";
+import { ParkingDisc } from "./parking-disc";
+import { TickRow } from "./tick-row";
+
+export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; now: Instant }) {
+  const { arrival, items, isTicked, toggle, setArrival } = useStayChecklist(spot, place, now);
+  const wordsFor = useItemWords(place, now);
+  const stay = planStay(place.timeline, arrival);
+  return (
+    <Column gap="lg">
+      {stay.discTime !== null && (
+        <Column align="center">
+          <ParkingDisc time={stay.discTime} until={stay.expiresAt} />
+        </Column>
+      )}
+      <Column>
+        <TooLateNotice times={stay} now={now} />
+        {items.length > 0 && (
+          <Card flush>
+            {items.map((item, index) => (
+              <Fragment key={item.kind}>
+                {index > 0 && <Divider />}
+                <TickRow
+                  kind={item.kind}
+                  {...wordsFor(item)}
+                  ticked={isTicked(item)}
+                  onToggle={() => toggle(item)}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        )}
+        <ArrivalRow arrival={arrival} now={now} onChange={setArrival} />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,77 @@
+import { UNKNOWN_OPERATOR_ID, clockText, glanceAt } from "@kvarter/core";
+import type { ChecklistItem, Instant, Terms } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import type { Place } from "@/features/place/hooks/use-place";
+
+export interface ItemWords {
+  title: string;
+  notes: string[];
+}
+
+type Notes = (string | false | null | undefined)[];
+
+export function useItemWords({ operator, zones, carPark, timeline }: Place, now: Instant) {
+  const { t } = useTranslation("checklist");
+  const phrases = usePhrases();
+
+  const limitOf = (terms: Terms) =>
+    phrases.terms({ ...terms, status: "time_limited", priceRule: null, freeMinutes: 0 });
+
+  function payment(terms: Terms, freeMinutes: number): Notes {
+    const rule = terms.priceRule!;
+    // A kerb inside a paid zone is paid for under the zone's code.
+    const code = zones.find(({ id }) => id === rule.zoneId)?.code;
+    const ways = operator?.paymentMethods.map(phrases.wayToPay).join(", ");
+    return [
+      !rule.priceUnknown &&
+        phrases.terms({ ...terms, status: "paid", maxMinutes: null, freeMinutes: 0 }),
+      ...phrases.priceDetails({ ...rule, freeMinutes }),
+      carPark?.entryMethod && phrases.names.entryMethod[carPark.entryMethod],
+      ways ? t("notes.payWith", { ways }) : t("notes.payBySign"),
+      code && t("notes.zoneCode", { code }),
+    ];
+  }
+
+  function doubts({ at, terms }: ChecklistItem): Notes {
+    const { headline, remarks } = phrases.card(glanceAt(timeline, at));
+    if (terms.status === "no_data") return [headline, t("notes.notFree")];
+    return remarks.map(({ kind, text }) => kind === "doubt" && text);
+  }
+
+  function notes(item: ChecklistItem): Notes {
+    const { kind, terms } = item;
+    switch (kind) {
+      case "pay":
+        return payment(terms, 0);
+      case "paid_from":
+        return payment(terms, terms.freeMinutes);
+      case "check_sign":
+        return doubts(item);
+      case "move_for_limit":
+        return [limitOf(terms)];
+      case "move_for_ban":
+        return [phrases.terms(terms)];
+      case "limit_ends":
+        return [t("notes.limit_ends", { terms: phrases.terms(terms) })];
+      case "free":
+      case "free_until":
+      case "free_after":
+      case "limit_from":
+        return [];
+      default:
+        return [t(`notes.${kind}`)];
+    }
+  }
+
+  return (item: ChecklistItem): ItemWords => ({
+    title: t(`items.${item.kind}`, {
+      time: phrases.moment(item.at, now),
+      clock: clockText(item.at),
+      limit: limitOf(item.terms),
+      duration: phrases.duration(item.terms.freeMinutes),
+      operator: operator && operator.id !== UNKNOWN_OPERATOR_ID ? operator.name : t("theOperator"),
+    }),
+    notes: notes(item).filter((note): note is string => Boolean(note)),
+  });
+}

@@ -1,0 +1,69 @@
+import { EARLIEST_ARRIVAL_MS, MINUTE_MS, type Instant } from "@kvarter/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "@/components/card";
+import { Pill } from "@/components/choice-pills";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { TimePicker } from "@/components/time-picker";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { corner, space } from "@/theme/tokens";
+import { TimedText } from "./timed-text";
+
+interface ArrivalRowProps {
+  arrival: Instant;
+  now: Instant;
+  onChange(arrival: Instant): void;
+}
+
+export function ArrivalRow({ arrival, now, onChange }: ArrivalRowProps) {
+  const { t } = useTranslation("parking");
+  const { moment, shortDuration } = usePhrases();
+  const [picking, setPicking] = useState(false);
+  const minutesAgo = (now - arrival) / MINUTE_MS;
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm" wrap>
+        <Column gap="none" style={styles.words}>
+          <TimedText text={t("arrival.at", { time: moment(arrival, now) })} />
+          <Text variant="note" ink="quiet">
+            {minutesAgo > 0
+              ? t("arrival.ago", { duration: shortDuration(minutesAgo) })
+              : t("arrival.justNow")}
+          </Text>
+        </Column>
+        <Row gap="sm">
+          {minutesAgo > 0 && (
+            <Pill
+              label={t("arrival.now")}
+              aria-label={t("arrival.nowInFull")}
+              onPress={() => onChange(now)}
+            />
+          )}
+          <Pill
+            label={t("arrival.change")}
+            aria-label={t("arrival.changeInFull")}
+            onPress={() => setPicking(true)}
+          />
+        </Row>
+      </Row>
+      {picking && (
+        <TimePicker
+          title={t("arrival.pick")}
+          value={arrival}
+          min={now - EARLIEST_ARRIVAL_MS}
+          max={now}
+          stepMinutes={5}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.md, borderRadius: corner.control },
+  words: { flexGrow: 1 },
+});

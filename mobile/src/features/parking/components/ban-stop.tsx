@@ -1,0 +1,17 @@
+import { glanceAt, type Instant, type Timeline } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { Outcome } from "@/components/states";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+
+export function BanStop({ timeline, now }: { timeline: Timeline; now: Instant }) {
+  const { t } = useTranslation("parking");
+  const { headline } = usePhrases().card(glanceAt(timeline, now));
+  return (
+    <Outcome
+      tone="bad"
+      icon="ban-outline"
+      title={t("ban.title")}
+      text={t("ban.text", { headline })}
+    />
+  );
+}

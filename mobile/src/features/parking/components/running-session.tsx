@@ -1,0 +1,93 @@
+import { countdownAt, deadlinesAhead, timesOf, type ParkingSession } from "@kvarter/core";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { Notice, NoticeLine } from "@/components/notice";
+import { Page } from "@/components/page";
+import { Column } from "@/components/stack";
+import { toast } from "@/components/toast";
+import { MiniMap } from "@/features/map/components/mini-map";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
+import { useVehicles } from "@/features/vehicles/store";
+import { useNow } from "@/hooks/use-now";
+import { usePlaceLine } from "../hooks/use-place-line";
+import { leave } from "../session-actions";
+import { CountdownCard } from "./countdown-card";
+import { EditReminderSheet } from "./edit-reminder-sheet";
+import { ReminderNotice, useReminderObstacle } from "./reminder-notice";
+import { SessionFacts } from "./session-facts";
+
+export function RunningSession({ session }: { session: ParkingSession }) {
+  const { t } = useTranslation("parking");
+  const { moment } = usePhrases();
+  const navigation = useNavigation();
+  const now = useNow();
+  const entitled = useHasPlan();
+  const obstacle = useReminderObstacle();
+  const vehicle = useVehicles().find(({ id }) => id === session.vehicleId);
+  const [editing, setEditing] = useState(false);
+  const spot = useMemo(() => ({ lat: session.lat, lng: session.lng }), [session.lat, session.lng]);
+
+  const times = timesOf(session);
+  const { expiresAt, paidFrom } = times;
+  const overdue = countdownAt(times, session.leadMinutes, now).phase === "overdue";
+  const remindable = deadlinesAhead(times, now).length > 0;
+  const reminderNotice = remindable && obstacle && <ReminderNotice obstacle={obstacle} />;
+
+  function end() {
+    leave(session);
+    const text = paidFrom !== null && paidFrom <= now ? t("session.stopPaying") : undefined;
+    toast({ tone: "good", title: t("session.left"), text });
+  }
+
+  return (
+    <Page
+      overline={usePlaceLine(session.placeLabel, vehicle)}
+      title={t(overdue ? "session.timeUp" : "session.parked")}
+      dock={
+        <>
+          {remindable && (
+            <Button
+              fill
+              look="soft"
+              label={t("session.edit")}
+              onPress={() => (entitled ? setEditing(true) : navigation.navigate("Paywall", {}))}
+            />
+          )}
+          <Button fill label={t("session.leave")} onPress={end} />
+        </>
+      }
+    >
+      <Column>
+        <CountdownCard session={session} />
+        {overdue && (
+          <Notice tone="bad" title={t("session.moveNow")} note={t("session.moveNowNote")} />
+        )}
+        {!overdue && expiresAt !== null && expiresAt <= now && (
+          <NoticeLine
+            tone="good"
+            icon="checkmark-circle-outline"
+            text={t("session.limitEnded", { time: moment(expiresAt, now) })}
+          />
+        )}
+        {remindable && !entitled && (
+          <Notice
+            tone="accent"
+            icon="lock-closed-outline"
+            title={t("session.lapsed")}
+            note={t("session.lapsedNote")}
+          />
+        )}
+        {obstacle !== "only_while_open" && reminderNotice}
+        <SessionFacts times={times} now={now} />
+        <MiniMap spot={spot} />
+        {obstacle === "only_while_open" && reminderNotice}
+        {editing && remindable && entitled && (
+          <EditReminderSheet session={session} onClose={() => setEditing(false)} />
+        )}
+      </Column>
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { clockText, type Instant, type ParkingTimes } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { FactGrid, type Fact } from "@/components/facts";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useReminderHealth } from "../reconcile";
+import { useParking } from "../store";
+
+export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant }) {
+  const { arrival, discTime, expiresAt, moveBy, paidFrom } = times;
+  const { t } = useTranslation("parking");
+  const { moment } = usePhrases();
+  const fireAt = useParking(({ reminder }) => reminder?.fireAt);
+  const off = useReminderHealth(
+    ({ permission }) => permission !== null && permission !== "granted",
+  );
+
+  /** What the phone really holds, which is not always what the driver asked for. */
+  function reminder(): Pick<Fact, "value" | "ink"> {
+    if (off && expiresAt !== null) return { value: t("facts.reminderOff"), ink: "caution" };
+    if (fireAt === undefined) return { value: t("facts.none") };
+    const time = moment(fireAt, now);
+    return { value: fireAt > now ? time : t("facts.reminderPast") };
+  }
+
+  const facts: Fact[] = [];
+  if (discTime !== null) {
+    const value = t("facts.setTo", { time: clockText(discTime) });
+    facts.push({ icon: "time-outline", label: t("facts.disc"), value });
+  }
+  facts.push({ icon: "notifications-outline", label: t("facts.reminder"), ...reminder() });
+  if (paidFrom !== null) {
+    const value = t("facts.dueFrom", { time: moment(paidFrom, now) });
+    facts.push({ icon: "card-outline", label: t("facts.payment"), value, ink: "info" });
+  }
+  // Until the limit's hours end, the ring counts down to that and not to the move.
+  if (moveBy !== null && expiresAt !== null && now < expiresAt && expiresAt < moveBy) {
+    facts.push({ icon: "flag-outline", label: t("facts.moveBy"), value: moment(moveBy, now) });
+  }
+  if (facts.length % 2 === 1) {
+    facts.push({ icon: "enter-outline", label: t("facts.arrived"), value: moment(arrival, now) });
+  }
+  return <FactGrid facts={facts} />;
+}

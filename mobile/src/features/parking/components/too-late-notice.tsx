@@ -1,0 +1,24 @@
+import type { Instant, Stay } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/notice";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+
+interface TooLateNoticeProps {
+  times: Pick<Stay, "arrival" | "moveBy">;
+  now: Instant;
+}
+
+/** Speaks up if, counted from this arrival, the car should not be standing there any more. */
+export function TooLateNotice({ times: { arrival, moveBy }, now }: TooLateNoticeProps) {
+  const { t } = useTranslation("parking");
+  const { moment } = usePhrases();
+  if (moveBy === null || moveBy > now) return null;
+  const reason = moveBy === arrival ? "banned" : "ranOut";
+  return (
+    <Notice
+      tone="bad"
+      title={t(`arrival.${reason}.title`, { time: moment(moveBy, now) })}
+      note={t(`arrival.${reason}.note`)}
+    />
+  );
+}
