@@ -27,7 +27,7 @@ export const builds: Build[] = [
   {
     title: "the app",
     output: developmentSites.app,
-    inputs: ["mobile/*.{ts,js,json}", "mobile/{src,editions,assets,public}/**", "dev/app/**"],
+    inputs: ["mobile/*.{ts,js,json}", "mobile/{src,editions,assets}/**", "dev/app/**"],
     run: () =>
       inWorkspace("mobile", {
         ...offlineExpo,

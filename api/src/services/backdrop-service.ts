@@ -1,5 +1,4 @@
 import { hash } from "node:crypto";
-import { readFile } from "node:fs/promises";
 import type { Feature } from "geojson";
 import { placeNames } from "../backdrop/place-names.ts";
 import {
@@ -36,8 +35,10 @@ export class BackdropService {
 
   async geojsonOf(layer: BackdropLayer): Promise<string> {
     if (layer === "names") return JSON.stringify(placeNames);
-    if (layer === "coast")
-      return readFile(new URL("../backdrop/coast.geojson", import.meta.url), "utf8");
+    if (layer === "coast") {
+      const coast = await import("../backdrop/coast.json", { with: { type: "json" } });
+      return JSON.stringify(coast.default);
+    }
     const geojson = await this.#layers.geojsonOf(layer);
     if (!geojson) throw new Refusal("not_found", `The layer ${layer} has not been imported.`);
     return geojson;

@@ -73,7 +73,7 @@ export function Outcome({ tone, icon, title, text, children }: OutcomeProps) {
       <Text variant="small" ink="quiet" align="center">
         {text}
       </Text>
-      {children}
+      {children ? <Column style={{ marginTop: space.sm }}>{children}</Column> : null}
     </Card>
   );
 }

@@ -12,7 +12,11 @@ export function onWakeUp(signal: AbortSignal, listener: () => void) {
   const foreground = AppState.addEventListener("change", (state) => {
     if (state === "active") listener();
   });
-  const stopWatchingNetwork = NetInfo.addEventListener(() => listener());
+  // A new listener is first told the present state, which is no change.
+  let reports = 0;
+  const stopWatchingNetwork = NetInfo.addEventListener(() => {
+    if (reports++ > 0) listener();
+  });
   signal.addEventListener("abort", () => {
     foreground.remove();
     stopWatchingNetwork();

@@ -14,6 +14,7 @@ jest.mock("@react-native-community/netinfo", () => {
   const listeners = new Set();
   const addEventListener = (listener) => {
     listeners.add(listener);
+    listener({ isConnected: true });
     return () => listeners.delete(listener);
   };
   return { listeners, addEventListener, configure() {} };
