@@ -13,7 +13,8 @@ export function CardSheet({ layout, children }: { layout: SheetLayout; children:
   const styles = useSheet();
   const { t } = useTranslation("map");
   const focused = useIsFocused();
-  const { folded, fold } = layout;
+  const { folded, fold, foldedHeight, openHeight } = layout;
+  const snapPoints = useMemo(() => [foldedHeight, openHeight], [foldedHeight, openHeight]);
 
   const Handle = useCallback(
     () => (
@@ -42,10 +43,7 @@ export function CardSheet({ layout, children }: { layout: SheetLayout; children:
       animationConfigs={QUICK}
       enableDynamicSizing={false}
       enableOverDrag={false}
-      snapPoints={useMemo(
-        () => [layout.foldedHeight, layout.openHeight],
-        [layout.foldedHeight, layout.openHeight],
-      )}
+      snapPoints={snapPoints}
       index={folded ? 0 : 1}
       onChange={(index) => fold(index === 0)}
       handleComponent={Handle}
