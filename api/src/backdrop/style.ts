@@ -11,16 +11,16 @@ const COLORS = {
     abroad: "#0C0E11",
     block: "#20232A",
     park: "#13251D",
-    street: "#2B2F37",
+    street: "#30343D",
     name: "#9BA1AB",
   },
   light: {
-    water: "#C9DCF3",
+    water: "#B7D0F0",
     land: "#FAFBFD",
     abroad: "#E4E8F0",
     block: "#E7EAF0",
     park: "#D7EADB",
-    street: "#D9DEE7",
+    street: "#D3D9E3",
     name: "#4B5563",
   },
 };
@@ -71,7 +71,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
       layout: { "line-cap": "round", "line-join": "round" },
       paint: {
         "line-color": colors.street,
-        "line-width": ["interpolate", ["exponential", 1.7], ["zoom"], 10, 1, 17, 26],
+        "line-width": ["interpolate", ["exponential", 1.7], ["zoom"], 10, 0.7, 17, 22],
       },
     },
     {
@@ -80,7 +80,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
       minzoom: 13,
       ...lettering({ "symbol-placement": "line", "symbol-spacing": 400 }),
     },
-    names("district", 10.5, 14.5, { "text-transform": "uppercase", "text-letter-spacing": 0.08 }),
+    names("district", 10.5, 12.5, { "text-transform": "uppercase", "text-letter-spacing": 0.08 }),
     names("town", 6.5, 14, {}),
     names("city", 0, 10.5, { "text-size": 15 }),
   ];
