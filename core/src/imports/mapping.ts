@@ -1,3 +1,8 @@
+import * as v from "valibot";
+import * as field from "../editing/fields.ts";
+import { checkerOf, code } from "../editing/problems.ts";
+import { MAX_SIGN_LENGTH } from "../sign/read-sign.ts";
+
 export const MAX_LISTED_VALUES = 30;
 
 /** One property of a GeoJSON file, as staff see it when they choose a mapping. */
@@ -33,3 +38,33 @@ export interface ZoneMapping {
   priceYear?: number;
   licence?: string;
 }
+
+/** Short, because both become part of every zone's id. */
+const label = field.TEXT_LIMITS.code;
+const name = field.TEXT_LIMITS.name;
+
+export const checkZoneMapping = checkerOf<ZoneMapping>(
+  v.pipe(
+    v.object({
+      municipality: field.text(label),
+      layer: field.optionalText(label),
+      operatorId: field.optionalText(field.TEXT_LIMITS.id),
+      nameProperty: field.text(name),
+      idProperty: field.optionalText(name),
+      signTextProperty: field.optionalText(name),
+      tariffProperty: field.optionalText(name),
+      tariffTexts: v.optional(
+        v.record(v.string(), v.pipe(v.string(), v.maxLength(MAX_SIGN_LENGTH, code("too_long")))),
+      ),
+      priceYear: v.optional(field.priceYear),
+      licence: field.optionalText(name),
+    }),
+    v.forward(
+      v.check(
+        ({ signTextProperty, tariffProperty }) => Boolean(signTextProperty ?? tariffProperty),
+        code("required"),
+      ),
+      ["signTextProperty"],
+    ),
+  ),
+);

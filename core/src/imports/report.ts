@@ -26,10 +26,12 @@ export type SkipReason = (typeof OMISSION_REASONS)[number] | (typeof FLAW_REASON
 /** Why a whole file or download is refused. A refusal carries it as `fields.file`. */
 export type FileFault =
   | "empty"
+  | "not_utf8"
   | "not_json"
   | "truncated"
   | "not_geojson"
   | "wrong_layer"
+  | "no_header"
   | "unknown_projection"
   | "swapped_axes"
   | "nothing_usable"

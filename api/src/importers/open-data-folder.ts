@@ -1,0 +1,41 @@
+import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import type { ImportReport, ImportSource } from "@kvarter/core";
+import type { Cradle } from "../container/container.ts";
+import { Refusal } from "../errors.ts";
+import { reportTotals } from "./report-words.ts";
+
+const FILES: [ImportSource, string][] = [
+  ["copenhagen-zones", "copenhagen/zones.geojson"],
+  ["copenhagen-kerbs", "copenhagen/kerbs.geojson"],
+  ["copenhagen-car-parks", "copenhagen/car-parks.geojson"],
+  ["frederiksberg", "frederiksberg/zones.geojson"],
+  ["aarhus", "aarhus/zones.geojson"],
+  ["vejle", "vejle/zones.geojson"],
+  ["osm", "osm/car-parks.geojson"],
+  ["copenhagen-backdrop", "backdrop/blocks.geojson"],
+  ["copenhagen-backdrop", "backdrop/water.geojson"],
+  ["copenhagen-backdrop", "backdrop/parks.geojson"],
+  ["copenhagen-backdrop", "backdrop/districts.geojson"],
+];
+
+/** Imports whichever known files are there. One that is refused is named, and the rest go on. */
+export async function importOpenDataFolder(
+  { importService }: Pick<Cradle, "importService">,
+  folder: string,
+  onProgress: (message: string) => void = () => {},
+): Promise<ImportReport[]> {
+  const reports: ImportReport[] = [];
+  for (const [source, name] of FILES.filter(([, name]) => existsSync(path.join(folder, name)))) {
+    try {
+      const file = await readFile(path.join(folder, name));
+      reports.push(await importService.run({ source, file, actor: "open data" }));
+      onProgress(`${name}: ${reportTotals(reports.at(-1)!)}`);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      onProgress(`${name} was not imported. ${error.message}`);
+    }
+  }
+  return reports;
+}

@@ -1,0 +1,68 @@
+import { catalogueOf, checkPlace, type Place } from "./batch.ts";
+import type { Feature } from "./files/feature.ts";
+import type { Batch, Known } from "./importer.ts";
+import { Skip, fileRefusal } from "./refusals.ts";
+import { carParkMatcher, idsByShape } from "./same-place.ts";
+import { SkipList, isFlaw } from "./skip-list.ts";
+
+/** All that is particular to one publisher's GeoJSON. */
+export interface Layer {
+  /** Completes "The file is not …". */
+  title: string;
+  idPrefix: string;
+  /** Whether its zones take the place of the town's approximate outlines. */
+  replacesStarter?: boolean;
+  recognises(feature: Feature): boolean;
+  nameOf(feature: Feature): string | null;
+  /** The publisher's own id. Zones that have none are known by their shape. */
+  idOf?(feature: Feature): string;
+  /** Throws a `Skip` to leave the feature out. */
+  read(feature: Feature, known: Known): Place;
+}
+
+export async function readLayer(layer: Layer, features: Feature[], known: Known): Promise<Batch> {
+  if (!features.some(layer.recognises)) {
+    throw fileRefusal("wrong_layer", `The file is not ${layer.title}.`);
+  }
+  const knownElsewhere = carParkMatcher(
+    known.carParks.filter(({ origin }) => origin !== known.origin),
+  );
+  const skips = new SkipList();
+  const places = new Map<string, Place>();
+  const anonymous: Extract<Place, { zone: unknown }>[] = [];
+  const flawed: { id?: string; name: string | null }[] = [];
+
+  features.forEach((feature, index) => {
+    const name = layer.nameOf(feature);
+    let id: string | undefined;
+    const reason = skips.attempt(index + 1, name, () => {
+      id = layer.idOf && `${layer.idPrefix}-${layer.idOf(feature)}`;
+      const place = layer.read(feature, known);
+      checkPlace(place, id);
+      const double = "carPark" in place && knownElsewhere(place.carPark);
+      if (double) throw new Skip("already_known", double.name);
+      if (id && places.has(id)) throw new Skip("repeated_id", id);
+      if (id) places.set(id, place);
+      else if ("zone" in place) anonymous.push(place);
+    });
+    if (reason && isFlaw(reason)) flawed.push({ id, name });
+  });
+  const allKnown = skips.groups.some(({ reason }) => reason === "already_known");
+  if (places.size + anonymous.length === 0 && !allKnown) throw skips.nothingUsable("feature");
+
+  const unidentified = new Set(flawed.filter(({ id }) => !id).map(({ name }) => name));
+  const earlier = anonymous.length + unidentified.size > 0 ? await known.earlierZones() : [];
+  const ids = idsByShape(
+    layer.idPrefix,
+    anonymous.map(({ zone }) => zone.polygon),
+    earlier,
+  );
+  ids.forEach((id, at) => places.set(id, anonymous[at]!));
+
+  // A flawed feature with no id may have been any earlier record of its name.
+  const suspects = [...earlier, ...known.carParks].filter(
+    ({ name }) => unidentified.has(name) || unidentified.has(null),
+  );
+  const retain = [...flawed, ...suspects].flatMap(({ id }) => id ?? []);
+  return { catalogue: catalogueOf(places), skipped: skips.groups, retain };
+}

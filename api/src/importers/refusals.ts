@@ -1,0 +1,31 @@
+import type { FileFault, SkipReason } from "@kvarter/core";
+import { Refusal } from "../errors.ts";
+
+const CODES: Partial<Record<FileFault, Refusal["code"]>> = {
+  too_many_features: "too_large",
+  no_answer: "publisher_failed",
+  partial_download: "publisher_failed",
+  changed_since_review: "conflict",
+};
+
+/** Stops a whole import before anything is written. */
+export function fileRefusal(fault: FileFault, message: string): Refusal {
+  return new Refusal(CODES[fault] ?? "invalid", message, { file: fault });
+}
+
+export function refuseTooMany(count: number, limit = Infinity) {
+  if (count <= limit) return;
+  const [found, most] = [count, limit].map((number) => number.toLocaleString("en"));
+  throw fileRefusal("too_many_features", `There are ${found} records, and the limit is ${most}.`);
+}
+
+/** Thrown to leave out one feature or row. Not an Error: most kerbs are skipped, and stacks are slow. */
+export class Skip {
+  readonly reason: SkipReason;
+  readonly detail: string | null;
+
+  constructor(reason: SkipReason, detail: string | null = null) {
+    this.reason = reason;
+    this.detail = detail;
+  }
+}

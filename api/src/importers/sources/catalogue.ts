@@ -1,0 +1,21 @@
+import type { Catalogue } from "@kvarter/core";
+import { jsonOf } from "../files/text.ts";
+import type { Batch } from "../importer.ts";
+import { fileRefusal, refuseTooMany } from "../refusals.ts";
+
+const LISTS = ["zones", "rules", "operators", "privateCarParks"] as const;
+
+/** Our own export. The catalogue checks each record itself, and takes all of them or none. */
+export function readCatalogueFile(bytes: Uint8Array, limit?: number): Batch {
+  const catalogue: Catalogue = Object(jsonOf(bytes));
+  const missing = LISTS.find((list) => !Array.isArray(catalogue[list]));
+  if (missing)
+    throw fileRefusal(
+      "wrong_layer",
+      `The file is not a catalogue: it has no list named "${missing}".`,
+    );
+  if (LISTS.every((list) => catalogue[list].length === 0))
+    throw fileRefusal("empty", "The catalogue is empty.");
+  refuseTooMany(catalogue.zones.length + catalogue.privateCarParks.length, limit);
+  return { catalogue, skipped: [], retain: [] };
+}

@@ -1,0 +1,63 @@
+import { TEXT_LIMITS, asksPayment, readSign } from "@kvarter/core";
+import type { Duty, Gap, RuleContent, Source, ZoneDraft, ZoneKind } from "@kvarter/core";
+import type { Place } from "./batch.ts";
+import { PRICE_YEAR, type Town } from "./tariffs.ts";
+
+/** What is known of a zone's terms, and what is not. */
+export interface ZoneTerms {
+  rules: RuleContent[];
+  gaps: Gap[];
+}
+
+export function gap(reason: Gap["reason"], text?: string | null): Gap {
+  return { reason, ...(text && { text: text.slice(0, TEXT_LIMITS.note).toWellFormed() }) };
+}
+
+/** If any word is unread, the driver is shown the whole text. */
+export function termsOfSign(text: string | null, duty?: Duty): ZoneTerms {
+  const { rules, unread } = readSign(text ?? "", { duty });
+  return { rules, gaps: unread.length > 0 ? [gap("unread_text", text)] : [] };
+}
+
+export function tariffOf({ tariffs }: Town, code: string): RuleContent[] {
+  const known = Object.keys(tariffs).find((key) => key.toLowerCase() === code.toLowerCase());
+  return known ? tariffs[known]! : [];
+}
+
+export const holdsAlways = ({ days, start, end }: RuleContent) =>
+  days.length === 8 && start === "00:00" && end === "24:00";
+
+function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
+  if (rules.some(asksPayment)) return "paid";
+  if (rules.length > 0 && rules.every(({ noParking }) => noParking)) return "no_parking";
+  const restricts = rules.some(({ noParking, maxMinutes }) => noParking || maxMinutes);
+  return restricts || gaps.length > 0 ? "time_limited" : "free";
+}
+
+type TownZone = Pick<ZoneDraft, "name" | "polygon" | "rules" | "gaps" | "code" | "note"> & {
+  /** By default, whatever the rules make it. */
+  kind?: ZoneKind;
+  source?: Partial<Source>;
+};
+
+/** A zone that a town runs and publishes. */
+export function townZone(
+  { municipality, operator }: Town,
+  { gaps = [], ...zone }: TownZone,
+): Place {
+  const priced = zone.rules.some(({ pricePerHourDkk }) => pricePerHourDkk);
+  return {
+    operator,
+    zone: {
+      ...zone,
+      municipality,
+      kind: zone.kind ?? kindOf({ rules: zone.rules, gaps }),
+      source: {
+        publisher: operator.name,
+        ...(priced && { priceYear: PRICE_YEAR }),
+        ...zone.source,
+      },
+      ...(gaps.length > 0 && { incomplete: true, gaps }),
+    },
+  };
+}
