@@ -1,16 +1,6 @@
-import { Command } from "commander";
-import { addCatalogueVerbs } from "./catalogue-verbs.ts";
-import { addImportVerbs } from "./import-verbs.ts";
-import { addServerVerbs } from "./server-verbs.ts";
+import { enableCompileCache } from "node:module";
 
-const program = new Command("kvarter").description("Parking rules for Denmark.");
-addCatalogueVerbs(program);
-addImportVerbs(program);
-addServerVerbs(program);
-
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(`error: ${(error as Error).message}`);
-  process.exitCode = 1;
-}
+// Loading is most of a short verb's time. The cache helps only with what is imported after this.
+enableCompileCache();
+const { runProgram } = await import("./program.ts");
+await runProgram();

@@ -1,9 +1,13 @@
-import { openContainer, type Cradle } from "../container/container.ts";
+import type { Cradle } from "../container/container.ts";
 import { readSettings } from "../settings.ts";
 
-/** Opens the database for the length of one verb. */
+/** Opens the database for the length of one verb. Standard output is kept for results. */
 export async function withCradle<Result>(work: (cradle: Cradle) => Promise<Result>) {
-  const container = await openContainer(readSettings(process.env));
+  const { openContainer } = await import("../container/container.ts");
+  const { pino } = await import("pino");
+  const settings = readSettings(process.env);
+  const log = pino({ level: settings.logLevel }, process.stderr);
+  const container = await openContainer(settings, { log });
   try {
     return await work(container.cradle);
   } finally {

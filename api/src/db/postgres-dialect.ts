@@ -1,10 +1,10 @@
 import { PostgresDialect } from "kysely";
-import pg from "pg";
 import Cursor from "pg-cursor";
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export function postgresDialect(connectionString: string) {
+async function openPool(connectionString: string) {
+  const { default: pg } = await import("pg");
   // Our counts and millisecond stamps fit a number, which is also what SQLite gives.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -16,6 +16,9 @@ export function postgresDialect(connectionString: string) {
   });
   // A lost connection fails its own query and is replaced. Unheard, it would end the process.
   const carryOn = () => {};
-  pool.on("error", carryOn).on("connect", (client) => client.on("error", carryOn));
-  return new PostgresDialect({ pool, cursor: Cursor });
+  return pool.on("error", carryOn).on("connect", (client) => client.on("error", carryOn));
+}
+
+export function postgresDialect(connectionString: string) {
+  return new PostgresDialect({ pool: () => openPool(connectionString), cursor: Cursor });
 }

@@ -56,9 +56,3 @@ export function checkedContents(file: unknown): ContentLists {
   );
   return contents;
 }
-
-/** Refuses anything that is not a valid catalogue, naming the record and the cause. */
-export function checkedCatalogue(file: unknown): Catalogue {
-  checkedContents(file);
-  return file as Catalogue;
-}

@@ -22,6 +22,8 @@ const { TEXT_LIMITS } = field;
 const name = field.text(TEXT_LIMITS.name);
 const note = field.optionalText(TEXT_LIMITS.note);
 
+export const WORST_ACCURACY_METERS = 1000;
+
 const PARTIAL_DATE = /^\d{4}(-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01]))?)?$/;
 
 const source = v.object({
@@ -48,7 +50,7 @@ export const checkZone = checkerOf<ZoneDraft>(
     incomplete: v.optional(v.boolean()),
     gaps: v.optional(field.listOf(v.object({ reason: v.picklist(GAP_REASONS), text: note }), 20)),
     note,
-    accuracyMeters: v.optional(field.wholeNumber(0, 1000)),
+    accuracyMeters: v.optional(field.wholeNumber(0, WORST_ACCURACY_METERS)),
     polygon: outlineSchema,
     rules: v.optional(rulesSchema, []),
   }),
