@@ -16,6 +16,8 @@ export default defineConfig({
       project("unit", ["{core,phrasebook,console,dev}/test"]),
       project("api", ["api/test", "test/contract"], "test/support/postgres.ts"),
       project("browser", ["test/browser"], "test/browser/support/setup.ts"),
+      project("release", ["test/release"]),
+      project("install", ["test/install"]),
     ],
   },
 });

@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
 import { existsSync, globSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { releaseSites } from "@kvarter/api/release-sites";
 import { execa } from "execa";
+import { oraPromise } from "ora";
 import { checkout, developmentSites } from "./folders.ts";
 
 /** Keeps Expo's tools off the internet. */
@@ -23,24 +25,25 @@ const inWorkspace = (name: string, env = {}) =>
     env: { NODE_ENV: "production", ...env },
   });
 
-export const builds: Build[] = [
-  {
+export function appBuild(edition: "development" | "release"): Build {
+  const output = (edition === "release" ? releaseSites : developmentSites).app;
+  const inMobile = inWorkspace("mobile", { ...offlineExpo, KVARTER_EDITION: edition });
+  return {
     title: "the app",
-    output: developmentSites.app,
-    inputs: ["mobile/*.{ts,js,json}", "mobile/{src,editions,assets}/**", "dev/app/**"],
-    run: () =>
-      inWorkspace("mobile", {
-        ...offlineExpo,
-        KVARTER_EDITION: "development",
-      })`expo export --platform web --output-dir ${developmentSites.app}`,
-  },
-  {
-    title: "the console",
-    output: developmentSites.console,
-    inputs: ["console/*.{ts,html,json}", "console/src/**"],
-    run: () => inWorkspace("console")`vite build`,
-  },
-];
+    output,
+    inputs: ["mobile/*.{ts,js,json}", "mobile/{src,editions,assets}/**", "dev/{*.ts,app/**}"],
+    run: () => inMobile`expo export --platform web --output-dir ${output}`,
+  };
+}
+
+export const consoleBuild: Build = {
+  title: "the console",
+  output: releaseSites.console,
+  inputs: ["console/*.{ts,html,json}", "console/src/**"],
+  run: () => inWorkspace("console")`vite build`,
+};
+
+export const builds = [appBuild("development"), consoleBuild];
 
 function fingerprint({ inputs }: Build): string {
   const hash = createHash("sha256");
@@ -59,4 +62,14 @@ export async function buildIfStale(build: Build): Promise<boolean> {
   await build.run();
   writeFileSync(stampFile, stamp);
   return true;
+}
+
+export async function buildWithProgress(wanted: Build[]) {
+  for (const build of wanted) {
+    await oraPromise(buildIfStale(build), {
+      text: `Building ${build.title}, which can take a minute the first time`,
+      successText: (built) =>
+        built ? `Built ${build.title}` : `Nothing new to build for ${build.title}`,
+    });
+  }
 }

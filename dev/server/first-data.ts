@@ -1,4 +1,5 @@
 import type { Cradle } from "@kvarter/api/container/container";
+import { importOpenDataFolder } from "@kvarter/api/importers/open-data-folder";
 import type { Catalogue } from "@kvarter/core";
 import { EXAMPLE_CATALOGUE } from "../examples.ts";
 import { drawStarterBackdrop } from "./starter/backdrop.ts";
@@ -23,6 +24,7 @@ export async function loadFirstData(
   const { zones } = await catalogueReader.whole();
   await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
   if ((await backdropRepository.digests()).length === 0) await drawStarterBackdrop(cradle);
+  if (openData) await importOpenDataFolder(cradle, openData, onProgress);
   // Last, so that a first start that was cut short is begun again.
   await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);
 }

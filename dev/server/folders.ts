@@ -1,4 +1,5 @@
 import path from "node:path";
+import { releaseSites } from "@kvarter/api/release-sites";
 
 export const checkout = path.resolve(import.meta.dirname, "../..");
 
@@ -8,6 +9,6 @@ export const openDataFolder = path.resolve(
 );
 
 export const developmentSites = {
+  ...releaseSites,
   app: path.join(checkout, "mobile/dist/development"),
-  console: path.join(checkout, "console/dist"),
 };

@@ -1,18 +1,11 @@
 import { existsSync } from "node:fs";
-import { oraPromise } from "ora";
-import { buildIfStale, builds } from "./builds.ts";
+import { buildWithProgress, builds } from "./builds.ts";
 import { openDataFolder } from "./folders.ts";
 import { LOGINS } from "./logins.ts";
 import { startStack } from "./stack.ts";
 
 async function buildAndStart(env: NodeJS.ProcessEnv) {
-  for (const build of builds) {
-    await oraPromise(buildIfStale(build), {
-      text: `Building ${build.title}, which can take a minute the first time`,
-      successText: (built) =>
-        built ? `Built ${build.title}` : `Nothing new to build for ${build.title}`,
-    });
-  }
+  await buildWithProgress(builds);
   return startStack({
     env,
     openData: existsSync(openDataFolder) ? openDataFolder : null,
