@@ -27,14 +27,14 @@ function poleOf(rings: OutlinePart): LatLng {
 
 /** A grid over the view: the zone that names each point, and how many steps inside it that is. */
 function sampleView(atlas: Atlas, view: MapView) {
-  const columns = Math.ceil(view.width / SAMPLE_STEP_POINTS);
-  const rows = Math.ceil(view.height / SAMPLE_STEP_POINTS);
+  const columns = Math.round(view.width / SAMPLE_STEP_POINTS);
+  const rows = Math.round(view.height / SAMPLE_STEP_POINTS);
   const samples = Array.from({ length: columns * rows }, (_, index) => {
     const column = index % columns;
     const row = Math.floor(index / columns);
     const point = toGround(view, {
-      x: ((column + 0.5) * view.width) / columns,
-      y: ((row + 0.5) * view.height) / rows,
+      x: (column + 0.5) * SAMPLE_STEP_POINTS,
+      y: (row + 0.5) * SAMPLE_STEP_POINTS,
     });
     const depth = Math.min(column + 1, columns - column, row + 1, rows - row);
     return { point, zone: atlas.zonesAt(point)[0], depth };

@@ -1,17 +1,18 @@
 import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
-import type { Atlas } from "../place/atlas.ts";
+import { zoneArea, type Atlas } from "../place/atlas.ts";
 import type { Instant } from "../time/instant.ts";
 import type { Status, Terms } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
-import { isKerb } from "./kerb.ts";
 import { toScreen, viewBounds, type MapView, type ScreenPoint } from "./view.ts";
 
 export const MOST_LABELS = 24;
 export const MOST_CAR_PARKS = 10;
 
-const LABEL = { height: 26, padding: 22, letter: 7.5, gap: 4, kerbGap: 28 };
+const LABEL = { height: 26, padding: 22, letter: 7.5, gap: 4 };
+/** Kerbs and lots come in crowds, and are smaller than their labels. They get more air. */
+const SMALL_ZONE = { side: 30, gap: 24 };
 const CAR_PARK = { side: 26, gap: 4, gapToAnother: 40 };
 
 /** By its centre. */
@@ -55,8 +56,11 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
     Math.abs(box.y - view.height / 2) <= (view.height - box.height) / 2 &&
     isClear(box, taken, gap);
 
+  const isSmall = (zone: RuledZone) =>
+    zoneArea(zone) < (SMALL_ZONE.side * view.metersPerPoint) ** 2;
+
   function label(zone: RuledZone): ZoneLabel | null {
-    const gap = isKerb(zone) ? LABEL.kerbGap : LABEL.gap;
+    const gap = isSmall(zone) ? SMALL_ZONE.gap : LABEL.gap;
     for (const point of sites.get(zone)!) {
       const box = { ...toScreen(view, point), width: LABEL.padding, height: LABEL.height };
       const zones = fits(box, gap) ? atlas.zonesAt(point) : [];
@@ -96,8 +100,8 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
   }
 
   const zones = [...sites.keys()];
-  labelEach(zones.filter((zone) => !isKerb(zone)));
+  labelEach(zones.filter((zone) => !isSmall(zone)));
   const carParks = markCarParks();
-  labelEach(zones.filter(isKerb));
+  labelEach(zones.filter(isSmall));
   return { labels, carParks };
 }

@@ -42,6 +42,12 @@ export function viewBounds(view: MapView, margin = 0): Bounds {
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 }
 
+/** The same view with so many points added above and below. */
+export function heightened(view: MapView, above: number, below: number): MapView {
+  const centre = movedBy(view.centre, 0, ((above - below) / 2) * view.metersPerPoint);
+  return { ...view, centre, height: view.height + above + below };
+}
+
 export function drawnBounds(view: MapView): Bounds {
   return viewBounds(view, OVERDRAW_POINTS);
 }

@@ -1,8 +1,8 @@
 /** The MapLibre map on screen. The app does not expose it, so it is found through React's tree. */
 export function findMap(page) {
   return page.waitForFunction(() => {
-    const element = [...document.querySelectorAll(".maplibregl-map")].findLast((map) =>
-      map.checkVisibility(),
+    const element = [...document.querySelectorAll(".maplibregl-map")].findLast(
+      (map) => map.checkVisibility() && !map.closest("[aria-hidden=true]"),
     );
     const fiber = element?.[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
     for (let hook = fiber?.return.memoizedState; hook; hook = hook.next) {

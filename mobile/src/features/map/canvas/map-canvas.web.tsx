@@ -4,7 +4,7 @@ import { AttributionControl, Layer, Map, Marker, Source } from "@vis.gl/react-ma
 import type { ErrorEvent, MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
 import { memo, useEffect, useEffectEvent, useState } from "react";
 import { serverUrl } from "@/services/server-url";
-import { font, size, space, typeface } from "@/theme/tokens";
+import { corner, faded, font, size, space, typeface } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { GLIDE_MS, viewThrough, type Area, type CanvasProps } from "./drawing";
 import { FlatCanvas, MarkContent } from "./flat-canvas";
@@ -101,7 +101,8 @@ export function MapCanvas(props: CanvasProps) {
           margin: `0 ${size.touch + space.xl}px ${(props.creditsLift ?? 0) + space.xs}px ${space.sm}px`,
           font: `${typeface.caption.fontSize}px ${font.regular}`,
           color: palette.text.quiet,
-          background: "none",
+          background: faded(palette.card, 0.7),
+          borderRadius: `${corner.chip}px`,
           pointerEvents: "none",
         }}
       />

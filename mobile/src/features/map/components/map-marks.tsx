@@ -9,7 +9,7 @@ import { paletteStyles, usePalette } from "@/theme/use-palette";
 import type { Mark } from "../canvas/drawing";
 
 export const PIN = { width: 32, height: 42 };
-export const DOT_SIDE = 20;
+export const HALO_SIDE = 40;
 
 /** Text on the map keeps its size, as the map's own names do. The card says the same, and scales. */
 export const TermsLabel = memo(function TermsLabel(props: { text: string; status: Status }) {
@@ -36,7 +36,7 @@ export const CarParkSign = memo(function CarParkSign() {
   );
 });
 
-export function PositionDot() {
+function PositionDot() {
   const styles = useSheet();
   return (
     <View style={styles.halo}>
@@ -45,11 +45,11 @@ export function PositionDot() {
   );
 }
 
-/** When `planted`, it is padded below so that its tip is at its centre. */
-export function Pin({ planted }: { planted?: boolean }) {
+/** Padded below, so that its tip is at its centre. */
+function Pin() {
   const { accent, onAccent } = usePalette();
   return (
-    <Svg aria-hidden width={PIN.width} height={PIN.height * (planted ? 2 : 1)}>
+    <Svg aria-hidden width={PIN.width} height={PIN.height * 2}>
       <Path
         d="M16 41C12 32 2 26 2 16a14 14 0 0 1 28 0c0 10-10 16-14 25Z"
         fill={accent}
@@ -62,7 +62,7 @@ export function Pin({ planted }: { planted?: boolean }) {
   );
 }
 
-const PLANTED_PIN = <Pin planted />;
+const PLANTED_PIN = <Pin />;
 const POSITION_DOT = <PositionDot />;
 
 export function spotMarks(pin: LatLng | null, fix: LatLng | null = null): Mark[] {
@@ -93,7 +93,7 @@ const useSheet = paletteStyles((palette) => {
     },
     target: square(size.touch, 0),
     carPark: { ...square(24, corner.chip), ...solid, borderWidth: 1.5 },
-    halo: { ...square(size.tile, corner.pill), backgroundColor: faded(palette.accent, 0.3) },
-    dot: { ...square(DOT_SIDE, corner.pill), ...solid, borderWidth: 3 },
+    halo: { ...square(HALO_SIDE, corner.pill), backgroundColor: faded(palette.accent, 0.3) },
+    dot: { ...square(HALO_SIDE / 2, corner.pill), ...solid, borderWidth: 3 },
   };
 });

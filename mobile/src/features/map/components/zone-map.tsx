@@ -1,4 +1,4 @@
-import type { ScreenBox } from "@kvarter/core";
+import { heightened } from "@kvarter/core";
 import { memo, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { settleCamera, useCamera } from "../camera-store";
@@ -7,24 +7,32 @@ import { MapCanvas } from "../canvas/map-canvas";
 import { placePin, useFocus } from "../focus-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks } from "../hooks/use-map-marks";
+import type { Size } from "../hooks/use-size";
 import { useZoneAreas } from "../hooks/use-zone-areas";
 import { spotMarks } from "./map-marks";
 
 interface ZoneMapProps {
   frame: Frame;
-  covers: ScreenBox[];
-  sheetHeight: number;
+  /** How much is covered just now. The frame allows for the most that has been. */
+  top: number;
+  bottom: number;
+  /** The size of the buttons in the lower right corner. */
+  buttons: Size;
 }
 
-export const ZoneMap = memo(function ZoneMap({ frame, covers, sheetHeight }: ZoneMapProps) {
+export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: ZoneMapProps) {
   const { t } = useTranslation("map");
   const { aimed, settled } = useCamera();
   // The card is painted first, and the map catches up.
   const { pin, fix } = useDeferredValue(useFocus());
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
+  const uncovered = useMemo(
+    () => heightened(view, frame.top - top, frame.bottom - bottom),
+    [view, frame, top, bottom],
+  );
   const { atlas, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
-  const marks = useMapMarks({ atlas, view, shapes, pin, fix, covers });
-  useKeepInView(view, pin ?? fix);
+  const marks = useMapMarks({ atlas, view: uncovered, shapes, pin, fix, buttons });
+  useKeepInView(uncovered, pin ?? fix);
   return (
     <MapCanvas
       label={t("map")}
@@ -33,7 +41,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, covers, sheetHeight }: Zon
       zones={zones}
       highlights={highlights}
       marks={[...marks, ...spotMarks(pin, fix)]}
-      creditsLift={sheetHeight}
+      creditsLift={bottom}
       onTap={placePin}
       onSettle={settleCamera}
     />

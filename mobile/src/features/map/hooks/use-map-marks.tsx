@@ -6,8 +6,10 @@ import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { useViewedTime } from "@/features/place/hooks/use-viewed-time";
 import { useActiveVehicle } from "@/features/vehicles/store";
+import { space } from "@/theme/tokens";
 import type { Mark } from "../canvas/drawing";
-import { CarParkSign, DOT_SIDE, PIN, TermsLabel } from "../components/map-marks";
+import { CarParkSign, HALO_SIDE, PIN, TermsLabel } from "../components/map-marks";
+import type { Size } from "./use-size";
 
 interface Scene {
   atlas: Atlas;
@@ -15,12 +17,28 @@ interface Scene {
   shapes: MapShape[];
   pin: LatLng | null;
   fix: LatLng | null;
-  /** What floats over the view. */
-  covers: ScreenBox[];
+  buttons: Size;
+}
+
+function takenBoxes({ view, pin, fix, buttons }: Omit<Scene, "atlas" | "shapes">): ScreenBox[] {
+  const { width, height } = view;
+  const credits = { x: width / 2, y: height - space.sm, width, height: space.lg };
+  const corner = {
+    ...buttons,
+    x: width - space.lg - buttons.width / 2,
+    y: height - space.md - buttons.height / 2,
+  };
+  const taken = [credits, corner];
+  if (fix) taken.push({ ...toScreen(view, fix), width: HALO_SIDE, height: HALO_SIDE });
+  if (pin) {
+    const { x, y } = toScreen(view, pin);
+    taken.push({ x, y: y - PIN.height / 2, ...PIN });
+  }
+  return taken;
 }
 
 /** The labels and car parks in view, clear of the pin, the position and the controls. */
-export function useMapMarks({ atlas, view, shapes, pin, fix, covers }: Scene): Mark[] {
+export function useMapMarks({ atlas, view, shapes, pin, fix, buttons }: Scene): Mark[] {
   const { t } = useTranslation("map");
   const navigation = useNavigation();
   const { mapLabel } = usePhrases();
@@ -29,12 +47,7 @@ export function useMapMarks({ atlas, view, shapes, pin, fix, covers }: Scene): M
   const sites = useMemo(() => labelSites(atlas, view, shapes), [atlas, view, shapes]);
 
   return useMemo(() => {
-    const taken = [...covers];
-    if (fix) taken.push({ ...toScreen(view, fix), width: DOT_SIDE * 2, height: DOT_SIDE * 2 });
-    if (pin) {
-      const { x, y } = toScreen(view, pin);
-      taken.push({ x, y: y - PIN.height / 2, ...PIN });
-    }
+    const taken = takenBoxes({ view, pin, fix, buttons });
     const placed = placeMarks({ atlas, view, sites, at, vehicle, wording: mapLabel, taken });
     return [
       ...placed.labels.map(({ zone, point, text, status }) => ({
@@ -54,5 +67,5 @@ export function useMapMarks({ atlas, view, shapes, pin, fix, covers }: Scene): M
         },
       })),
     ];
-  }, [atlas, view, sites, at, vehicle, mapLabel, pin, fix, covers, t, navigation]);
+  }, [atlas, view, sites, at, vehicle, mapLabel, pin, fix, buttons, t, navigation]);
 }

@@ -9,7 +9,7 @@ const USUAL_CARD_HEIGHT = 264;
 /** The operator and the zone's name. */
 const CARD_HEADING_HEIGHT = 52;
 /** However tall the card is, this much of the map stays free to tap. The card scrolls instead. */
-const LEAST_MAP_HEIGHT = 76;
+export const LEAST_MAP_HEIGHT = 76;
 
 export type SheetLayout = ReturnType<typeof useSheetLayout>;
 
@@ -17,16 +17,13 @@ export type SheetLayout = ReturnType<typeof useSheetLayout>;
 export function useSheetLayout(room: number) {
   const { fontScale } = useWindowDimensions();
   const [card, measureCard] = useSize({ width: 0, height: USUAL_CARD_HEIGHT });
-  const [tallestCard, setTallestCard] = useState(USUAL_CARD_HEIGHT);
-  if (card.height > tallestCard) setTallestCard(card.height);
 
   const [folded, fold] = useState(false);
   useEffect(() => useFocus.subscribe((now, before) => now.pin !== before.pin && fold(false)), []);
 
   const foldedHeight = HANDLE_HEIGHT + CARD_HEADING_HEIGHT * Math.min(fontScale, 2);
-  const heightFor = (cardHeight: number) =>
-    Math.max(foldedHeight + 1, Math.min(HANDLE_HEIGHT + cardHeight, room - LEAST_MAP_HEIGHT));
-  const openHeight = heightFor(card.height);
+  const fitted = Math.min(HANDLE_HEIGHT + card.height, room - LEAST_MAP_HEIGHT);
+  const openHeight = Math.max(foldedHeight + 1, fitted);
   return {
     folded,
     fold,
@@ -34,7 +31,5 @@ export function useSheetLayout(room: number) {
     foldedHeight,
     openHeight,
     height: folded ? foldedHeight : openHeight,
-    /** A phone's map jumps when its padding changes, so it is padded for the tallest card so far. */
-    mapPadding: folded ? foldedHeight : heightFor(tallestCard),
   };
 }

@@ -2,7 +2,12 @@ import { useState } from "react";
 import { Dimensions, type LayoutChangeEvent } from "react-native";
 import { size as sizes } from "@/theme/tokens";
 
-function pageSize() {
+export interface Size {
+  width: number;
+  height: number;
+}
+
+function pageSize(): Size {
   const { width, height } = Dimensions.get("window");
   return { width: Math.min(width, sizes.column), height: height - sizes.tabBar };
 }

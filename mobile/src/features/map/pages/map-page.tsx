@@ -1,5 +1,3 @@
-import type { ScreenBox } from "@kvarter/core";
-import { useMemo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/stack";
@@ -13,6 +11,7 @@ import { CornerButtons, TopBar } from "../components/map-controls";
 import { PositionNotice } from "../components/position-notice";
 import { ZoneMap } from "../components/zone-map";
 import { useCardIsUp } from "../hooks/use-card-is-up";
+import { useFrame } from "../hooks/use-frame";
 import { useSheetLayout } from "../hooks/use-sheet-layout";
 import { useSize } from "../hooks/use-size";
 
@@ -25,30 +24,16 @@ export function MapPage() {
   const [page, measurePage] = useSize();
   const [bar, measureBar] = useSize(ONE_BUTTON);
   const [buttons, measureButtons] = useSize(ONE_BUTTON);
-  const room = page.height - barTop - bar.height;
+  const top = barTop + bar.height;
+  const room = page.height - top;
   const sheet = useSheetLayout(room);
+  const frame = useFrame(page, top, sheet.height);
   const cardIsUp = useCardIsUp();
-
-  const frame = useMemo(
-    () => ({ ...page, top: barTop + size.touch, bottom: sheet.mapPadding }),
-    [page, barTop, sheet.mapPadding],
-  );
-  // Each box is centred on an edge or a corner of the view, so half of it reaches in.
-  const covers = useMemo((): ScreenBox[] => {
-    const { width } = frame;
-    const bottom = frame.height - frame.top - frame.bottom;
-    const reach = (points: number) => 2 * (points + space.lg);
-    return [
-      { x: width / 2, y: 0, width, height: 2 * (bar.height - size.touch) },
-      { x: width / 2, y: bottom, width, height: reach(0) },
-      { x: width, y: bottom, width: reach(buttons.width), height: reach(buttons.height) },
-    ];
-  }, [frame, bar.height, buttons]);
 
   const flexDirection = room - sheet.height < STACKED_BUTTONS_HEIGHT ? "row" : "column";
   return (
     <View onLayout={measurePage} style={styles.page}>
-      {cardIsUp && <ZoneMap frame={frame} covers={covers} sheetHeight={sheet.height} />}
+      {cardIsUp && <ZoneMap frame={frame} top={top} bottom={sheet.height} buttons={buttons} />}
       <Column gap="sm" onLayout={measureBar} style={[styles.bar, { top: barTop }]}>
         <TopBar />
         <SessionStrip />

@@ -1,0 +1,21 @@
+import { useMemo, useState } from "react";
+import type { Frame } from "../canvas/drawing";
+import { LEAST_MAP_HEIGHT } from "./use-sheet-layout";
+import type { Size } from "./use-size";
+
+function useLargest(value: number): number {
+  const [largest, setLargest] = useState(value);
+  if (value > largest) setLargest(value);
+  return largest;
+}
+
+/** A phone's map jumps when its padding changes, so it is padded for the most that has covered it. */
+export function useFrame(
+  { width, height }: Size,
+  coveredTop: number,
+  coveredBottom: number,
+): Frame {
+  const top = useLargest(coveredTop);
+  const bottom = Math.min(useLargest(coveredBottom), Math.max(0, height - top - LEAST_MAP_HEIGHT));
+  return useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
+}
