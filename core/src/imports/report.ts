@@ -68,6 +68,8 @@ export interface ImportReport {
   applied: boolean;
   /** Names what was read. Applying takes it back, so that only what was reviewed is applied. */
   fingerprint: string;
+  /** For undoing. Null after a review, when nothing changed, and for the backdrop. */
+  changeId: number | null;
   added: Listing<ImportedRecord>;
   changed: Listing<ImportedRecord>;
   removed: Listing<ImportedRecord>;

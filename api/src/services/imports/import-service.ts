@@ -68,6 +68,7 @@ export function createImportService({
     const incomplete = zones.filter((zone) => zone.incomplete);
     return {
       fingerprint,
+      changeId: outcome.changeId,
       added: listingOf(outcome.added),
       changed: listingOf(outcome.changed),
       removed: listingOf(outcome.removed),
@@ -98,6 +99,7 @@ export function createImportService({
     }
     return {
       fingerprint,
+      changeId: null,
       added: listing(effects.added),
       changed: listing(effects.changed),
       removed: listing([]),
