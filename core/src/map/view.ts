@@ -15,8 +15,8 @@ export interface ScreenPoint {
   y: number;
 }
 
-/** Zones are drawn this far beyond the view: under the card, and where a drag leads first. */
-const OVERDRAW_POINTS = 300;
+/** Zones are also drawn where a drag leads first, and under the card, which may be folded away. */
+const OVERDRAW_POINTS = { around: 120, below: 280 };
 
 export function centreOf([west, south, east, north]: Bounds): LatLng {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
@@ -49,5 +49,5 @@ export function heightened(view: MapView, above: number, below: number): MapView
 }
 
 export function drawnBounds(view: MapView): Bounds {
-  return viewBounds(view, OVERDRAW_POINTS);
+  return viewBounds(heightened(view, 0, OVERDRAW_POINTS.below), OVERDRAW_POINTS.around);
 }

@@ -7,16 +7,20 @@ import { DatabaseSync } from "node:sqlite";
 
 const folder = path.join(tmpdir(), `kvarter-phone-${randomUUID()}`);
 
+export const disk = {};
+
 export function databaseFile(name) {
   mkdirSync(folder, { recursive: true });
   return path.join(folder, name);
 }
 
 export function wipeDatabases() {
+  Object.assign(disk, { locked: false, full: false });
   rmSync(folder, { recursive: true, force: true });
 }
 
 export async function openDatabaseAsync(name) {
+  if (disk.locked) throw new Error("The file is in use.");
   const db = new DatabaseSync(databaseFile(name));
   return {
     execAsync: async (sql) => db.exec(sql),
@@ -28,6 +32,7 @@ export async function openDatabaseAsync(name) {
       db.exec("BEGIN");
       try {
         await task();
+        if (disk.full) throw new Error("database or disk is full");
         db.exec("COMMIT");
       } finally {
         if (db.isTransaction) db.exec("ROLLBACK");
