@@ -1,0 +1,79 @@
+import { globSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { execa } from "execa";
+import { beforeAll, describe, expect, test } from "vitest";
+import { offlineExpo } from "../../dev/server/builds.ts";
+import { checkout } from "../../dev/server/folders.ts";
+import { scratchFolder } from "../support/databases.ts";
+import { developmentTracesIn } from "../support/development-traces.ts";
+
+const EXPORT_PATIENCE_MS = 20 * 60_000;
+
+const expo = (env) =>
+  execa({
+    cwd: path.join(checkout, "mobile"),
+    preferLocal: true,
+    env: {
+      ...offlineExpo,
+      NODE_ENV: "production",
+      KVARTER_SERVER_URL: "https://kvarter.example",
+      ...env,
+    },
+  });
+
+describe("the bundles that Expo exports by default", () => {
+  const output = scratchFolder();
+  beforeAll(() => expo()`expo export --output-dir ${output}`, EXPORT_PATIENCE_MS);
+
+  const bundleFor = (platform) =>
+    globSync(path.join(output, "_expo/static/js", platform, "*"))
+      .map((file) => readFileSync(file, "latin1"))
+      .join("");
+
+  test.each([
+    ["ios", "timeSensitive"],
+    ["android", "alarmClock"],
+    ["web", "new Notification("],
+  ])("for %s hold reminders and nothing from development", (platform, reminderCode) => {
+    const bundle = bundleFor(platform);
+    const missing = [reminderCode, "Your time runs out at"].filter(
+      (text) => !bundle.includes(text),
+    );
+    expect(missing).toEqual([]);
+    expect(developmentTracesIn(bundle)).toEqual([]);
+  });
+});
+
+test("the native projects get our identifiers and keys, and only the permissions that we use", async () => {
+  const keys = { GOOGLE_MAPS_ANDROID_KEY: "android-key", GOOGLE_MAPS_IOS_KEY: "ios-key" };
+  const config = JSON.parse((await expo(keys)`expo config --type introspect --json`).stdout);
+  const { ios, android } = config._internal.modResults;
+  const { manifest } = android.manifest;
+
+  expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
+    "dk.kvarter.app",
+    "dk.kvarter.app",
+  ]);
+  expect(config.extra.serverUrl).toBe("https://kvarter.example");
+  expect(ios.infoPlist.GMSApiKey).toBe("ios-key");
+  expect(JSON.stringify(manifest.application)).toContain("android-key");
+
+  const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
+  expect(reasons).toEqual(["NSLocationWhenInUseUsageDescription"]);
+  for (const language of ["en", "da"])
+    expect(Object.keys(config.locales[language].ios)).toEqual(reasons);
+  expect(ios.entitlements).toEqual({
+    "com.apple.developer.usernotifications.time-sensitive": true,
+  });
+
+  const asked = manifest["uses-permission"]
+    .filter(({ $ }) => $["tools:node"] !== "remove")
+    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+  expect(asked.sort()).toEqual([
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "INTERNET",
+    "SCHEDULE_EXACT_ALARM",
+    "VIBRATE",
+  ]);
+});
