@@ -1,21 +1,19 @@
 import type { OutlinePart } from "../model/geometry.ts";
 import { boundsOfRings } from "./measure.ts";
 
-/** Per edge: its southern and northern latitude, its southern longitude, its slope and its ring. */
+type Edge = [southLat: number, northLat: number, southLng: number, slope: number, ring: number];
 const EDGE_SIZE = 5;
-/** Bands are as thin as they can be while an edge lies in about this many, on average. */
-const BANDS_PER_EDGE = 3;
 
-/** A polygon whose edges are filed by latitude, so that a ray is tested against only a few. */
+/** A polygon whose edges are filed in bands of latitude, so that a ray is tested against only a few. */
 export class Shape {
-  private readonly edges: Float64Array;
-  private readonly bandStarts: Uint32Array;
-  private readonly bandEdges: Uint32Array;
+  /** Where each band begins, and then the bands' edges: one array, so one trip to memory. */
+  private readonly table: number[];
   private readonly south: number;
   private readonly bandsPerDegree: number;
+  private readonly bandCount: number;
 
   constructor(part: OutlinePart) {
-    const edges: number[] = [];
+    const edges: Edge[] = [];
     let climb = 0;
     part.forEach((ring, ringIndex) => {
       for (let i = 1; i < ring.length; i++) {
@@ -23,44 +21,40 @@ export class Shape {
         const low = ring[rising ? i - 1 : i]!;
         const high = ring[rising ? i : i - 1]!;
         const rise = high[1] - low[1];
-        if (rise > 0) edges.push(low[1], high[1], low[0], (high[0] - low[0]) / rise, ringIndex);
+        if (rise > 0) edges.push([low[1], high[1], low[0], (high[0] - low[0]) / rise, ringIndex]);
         climb += rise;
       }
     });
     const [, south, , north] = boundsOfRings(part);
-    this.edges = Float64Array.from(edges);
     this.south = south;
-    this.bandsPerDegree = climb > 0 ? (BANDS_PER_EDGE * edges.length) / EDGE_SIZE / climb : 0;
+    // A band is as high as the average edge, so the table stays in proportion to any outline.
+    this.bandsPerDegree = climb > 0 ? edges.length / Math.max(climb, north - south) : 0;
+    this.bandCount = this.bandOf(north) + 1;
 
-    const eachFiling = (file: (band: number, edge: number) => void) => {
-      for (let edge = 0; edge < edges.length; edge += EDGE_SIZE) {
-        const last = this.bandOf(edges[edge + 1]!);
-        for (let band = this.bandOf(edges[edge]!); band <= last; band++) file(band, edge);
-      }
-    };
-    const starts = new Uint32Array(this.bandOf(north) + 2);
-    eachFiling((band) => starts[band + 1]!++);
-    for (let band = 1; band < starts.length; band++) starts[band]! += starts[band - 1]!;
-    this.bandStarts = starts.slice();
-    this.bandEdges = new Uint32Array(starts[starts.length - 1]!);
-    eachFiling((band, edge) => (this.bandEdges[starts[band]!++] = edge));
+    const bands = Array.from({ length: this.bandCount }, (): number[] => []);
+    for (const edge of edges) {
+      const last = this.bandOf(edge[1]);
+      for (let band = this.bandOf(edge[0]); band <= last; band++) bands[band]!.push(...edge);
+    }
+    const starts = [bands.length + 1];
+    for (const band of bands) starts.push(starts.at(-1)! + band.length);
+    this.table = starts.concat(bands.flat());
   }
 
-  /** Inside the outer ring and inside no hole. Rings count singly, since real holes overlap. */
+  /** Inside the outer ring and inside no hole. Rings count singly, so holes may overlap. */
   contains(lng: number, lat: number): boolean {
-    const { edges, bandEdges, bandStarts } = this;
+    const { table } = this;
     const band = this.bandOf(lat);
-    if (!(band >= 0 && band < bandStarts.length - 1)) return false;
+    if (!(band >= 0 && band < this.bandCount)) return false;
     let ring = 0;
     let excluded = true;
-    for (let i = bandStarts[band]!, end = bandStarts[band + 1]!; i < end; i++) {
-      const edge = bandEdges[i]!;
-      const rise = lat - edges[edge]!;
-      if (rise < 0 || lat >= edges[edge + 1]!) continue;
-      if (lng >= edges[edge + 2]! + rise * edges[edge + 3]!) continue;
-      if (edges[edge + 4] !== ring) {
+    for (let edge = table[band]! | 0, end = table[band + 1]!; edge < end; edge += EDGE_SIZE) {
+      const rise = lat - table[edge]!;
+      if (rise < 0 || lat >= table[edge + 1]!) continue;
+      if (lng >= table[edge + 2]! + rise * table[edge + 3]!) continue;
+      if (table[edge + 4] !== ring) {
         if (excluded) return false;
-        ring = edges[edge + 4]!;
+        ring = table[edge + 4]!;
       }
       excluded = !excluded;
     }
