@@ -82,7 +82,7 @@ describe("the day bar", () => {
     ["city", "2027-03-28T12:00+02:00", "08:00 18:00 23:00 24:00", "08:00 18:00 23:00"],
     ["city", "2027-10-31T12:00+01:00", "08:00 18:00 23:00 24:00", "08:00 18:00 23:00"],
     ["night-ban", "Fri 10:00", "04:00 24:00", "04:00"],
-    ["free", "Tue 10:00", "24:00", ""],
+    ["free", "Tue 10:00", "24:00", "06:00 12:00 18:00"],
   ])("of %s on %s", (zone, at, ends, ticks) => {
     const chart = dayChart(timelineOf(zone), dayOf(at));
     expect(chart.bands.map(({ endMinute }) => textOfMinute(endMinute)).join(" ")).toBe(ends);

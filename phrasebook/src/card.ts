@@ -1,4 +1,5 @@
-import { clockText, type Glance, type Instant, type Status } from "@kvarter/core";
+import { clockText } from "@kvarter/core";
+import type { Glance, Instant, SpotGlance, Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { rulePhrases } from "./rules.ts";
@@ -8,7 +9,7 @@ import { timePhrases } from "./times.ts";
 
 export interface Remark {
   /** Tells a screen which icon and colour to give it. */
-  kind: "price" | "limit" | "ban" | "doubt";
+  kind: "price" | "limit" | "ban" | "doubt" | "diesel";
   text: string;
 }
 
@@ -117,7 +118,7 @@ export function cardPhrases(words: Vocabulary) {
     return [...new Set(texts)];
   }
 
-  function remarks(glance: Glance): Remark[] {
+  function remarks(glance: Glance & Partial<SpotGlance>): Remark[] {
     const { at, terms, laterPayment, laterRestriction } = glance;
     const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
     if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
@@ -134,6 +135,7 @@ export function cardPhrases(words: Vocabulary) {
       })),
       ...stayRemarks(glance).filter(({ text }) => text),
       ...prices.map((text): Remark => ({ kind: "price", text })),
+      ...(glance.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
     ];
   }
 
@@ -148,6 +150,7 @@ export function cardPhrases(words: Vocabulary) {
       remarks: remarks(glance),
       footnote:
         dotted(
+          glance.privateLand && say.privateLand,
           vehicleName && say.forVehicle(vehicleName),
           glance.pastPriceYear !== null && say.priceYear(glance.pastPriceYear),
           glance.approximateOutline && say.approximateOutline,

@@ -58,6 +58,8 @@ export const english = {
     moveBy: "move by",
     noCharge: "no charge",
     setDisc: (time: string) => `set disc to ${time}`,
+    diesel: "Diesel: mind the environmental zone",
+    privateLand: "private land",
     forVehicle: (name: string) => `for ${name}`,
     priceYear: (year: number) => `${year} prices`,
     approximateOutline: "approximate outline",

@@ -2,7 +2,7 @@ import { VEHICLE_SIZES, asksPayment, exemptionFrom } from "@kvarter/core";
 import type { BayHolder, CostLine, RuleContent, RuleLine, VehicleTraits } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { capitalised, dotted, listed, present } from "./sentence.ts";
+import { capitalised, listed, present } from "./sentence.ts";
 import { termsFragments } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
@@ -44,9 +44,10 @@ export function rulePhrases(words: Vocabulary) {
     const { freeMinutes = 0, dailyMaxDkk, priceUnknown } = rule;
     return present([
       priceUnknown && say.priceUnknown,
-      freeMinutes > 0 && capitalised(say.freeButRegister(first(freeMinutes))),
-      dotted(steps(rule), dailyMaxDkk !== undefined && say.dailyMax(money(dailyMaxDkk))),
-    ]);
+      freeMinutes > 0 && say.freeButRegister(first(freeMinutes)),
+      steps(rule),
+      dailyMaxDkk !== undefined && say.dailyMax(money(dailyMaxDkk)),
+    ]).map(capitalised);
   }
 
   function whoIsSpared({ exemptFuels, allowedSizes }: RuleContent) {

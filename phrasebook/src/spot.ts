@@ -37,7 +37,7 @@ export function spotPhrases(words: Vocabulary) {
         headline,
         follows,
         capitalised(figureParts.join(" ")),
-        ...remarks.map(({ text }) => text),
+        ...remarks.filter(({ kind }) => kind !== "diesel").map(({ text }) => text),
         glance.border && border(glance.border),
         ...glance.carParks.map(nearbyCarPark),
         glance.dieselTown && dieselNotice(glance.dieselTown),

@@ -51,7 +51,7 @@ export function termsFragments(words: Vocabulary) {
 }
 
 export function termsPhrases(words: Vocabulary) {
-  const { duration, hourlyPrice, money, shortDuration } = quantityPhrases(words);
+  const { duration, hourlyPrice, money, number, shortDuration } = quantityPhrases(words);
   const { moment, window } = timePhrases(words);
   const { price, summary } = termsFragments(words);
 
@@ -91,10 +91,14 @@ export function termsPhrases(words: Vocabulary) {
     /** "45 kr/h", "from 10 kr/h", "3 h" */
     mapLabel: (terms: Terms) => label(terms, hourlyPrice, shortDuration),
     /** Labels for a band of the day bar, longest first. Show the first that fits. */
-    bandLabels: (terms: Terms) => [
-      label(terms, money, duration),
-      label(terms, money, shortDuration),
-    ],
+    bandLabels(terms: Terms): string[] {
+      if (!terms.priceRule)
+        return [duration, shortDuration].map((each) => label(terms, money, each));
+      // "20 kr · 3 h" would read as the price of three hours.
+      const max = (minutes: number) => words.terms.max(shortDuration(minutes));
+      const priceAlone = [money, number].map((amount) => priceLabel(terms.priceRule!, amount));
+      return [label(terms, money, max), ...priceAlone];
+    },
     /** The day bar, for a screen reader. */
     dayChart: ({ bands }: DayChart) =>
       bands

@@ -1,5 +1,6 @@
 import {
   DAY_MINUTES,
+  DAY_MS,
   calendarDate,
   clockText,
   textOfMinute,
@@ -59,6 +60,12 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
       const { day, minute } = wallClock(at);
       if (minute === 0 && day === wallClock(from).day + 1) return time.midnight;
       return present([dayUnlessSame(at, from), clockText(at)]).join(" ");
+    },
+    /** "23:00–08:00" or "Wed 08:00–09:00", as seen from `from`. */
+    span(start: Instant, end: Instant, from: Instant): string {
+      const first = present([dayUnlessSame(start, from), clockText(start)]);
+      const last = present([end - start >= DAY_MS && dayUnlessSame(end, from), clockText(end)]);
+      return `${first.join(" ")}–${last.join(" ")}`;
     },
     /** "Tue 10:05" */
     dayAndTime: (at: Instant) => `${weekday(weekdayOf(wallClock(at).day))} ${clockText(at)}`,

@@ -29,9 +29,9 @@ describe("the card", () => {
     ["city", "Tue 23:30", "Paid until Wed 08:00 | [6 kr per hour] | then 45 kr/h until Wed 18:00"],
     ["city", "Sat 16:00", "Paid until 17:00 | [45 kr per hour] | then 45 kr/h until 18:00, first hour free if registered"],
     ["city", "Sun 12:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00 | First hour free, but you must register"],
-    ["stepped", "Tue 10:00", "Paid until midnight | [10 kr first hour] | then free until Wed 07:00 | Hour by hour: 10, 15, 21, 26, then 27 kr · at most 130 kr a day"],
+    ["stepped", "Tue 10:00", "Paid until midnight | [10 kr first hour] | then free until Wed 07:00 | Hour by hour: 10, 15, 21, 26, then 27 kr | At most 130 kr a day"],
     ["stepped", "Sun 10:00", "Free now | [0 kr per hour] | until Mon 07:00, then 10–27 kr/h"],
-    ["lot", "Tue 10:00", "Paid at all hours | [12 kr per hour] | No change in the next two weeks"],
+    ["lot", "Tue 10:00", "Paid at all hours | [12 kr per hour] | No change in the next two weeks | Private land"],
     ["unpriced", "Tue 10:00", "Paid until 17:00 | then free until Wed 09:00 | Price not known: see the sign or the payment app"],
     ["overlap", "Tue 10:05", "Paid until 14:00 | [20 kr per hour] | then 20 kr/h until 18:00, max 2 hours | Max 1 hour · set disc to 10:15 · move by 11:15"],
     [["city", "night-ban"], "Tue 10:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00 | No parking from Thu 22:00"],
@@ -53,7 +53,7 @@ describe("the card", () => {
 
   // prettier-ignore
   test.each([
-    ["city", "Sun 12:00", "Betaling til 18:00 | [45 kr. pr. time] | derefter 18 kr./t til 23:00 | Første time er gratis, men skal registreres"],
+    ["city", "Sun 12:00", "Betaling til 18:00 | [45 kr. pr. time] | derefter 18 kr./t til 23:00 | Første time gratis – kræver registrering"],
     ["two-hours", "Tue 13:05", "Maks. 2 timer | [15:15 flyt senest] | Gratis fra 18:00 | Ingen betaling · stil p-skiven på 13:15"],
     ["paid", "Tue 22:00", "Gratis nu | [0 kr. pr. time] | til ons. 08:00, derefter 20 kr./t"],
     ["rush-ban", "Tue 16:00", "Parkering forbudt til 18:00 | derefter gratis til ons. 08:00"],

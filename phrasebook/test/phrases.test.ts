@@ -63,6 +63,21 @@ test.each([
   expect(inBoth((phrases) => phrases.mapLabel(terms))).toEqual([english, danish]);
 });
 
+test.each([
+  ["tightens", ["3 hours", "3 h"]],
+  ["overlap", ["20 kr · max 1 h", "20 kr", "20"]],
+])("the day bar's labels for %s", (zone, labels) => {
+  const terms = timelineOf(zone).termsAt(instantOf("Tue 10:00"));
+  expect(phrasebook("en").bandLabels(terms)).toEqual(labels);
+});
+
+test.each([
+  ["Tue 23:00", "Wed 08:00", "23:00–08:00"],
+  ["Fri 18:00", "Sun 08:00", "Fri 18:00–Sun 08:00"],
+])("on Tuesday, the span from %s to %s", (start, end, words) => {
+  expect(phrasebook("en").span(...[start, end, "Tue 10:00"].map(instantOf))).toBe(words);
+});
+
 test("the day bar is read out in full", () => {
   const chart = dayChart(timelineOf("paid"), wallClock(instantOf("Tue 10:00")).day);
   expect(phrasebook("en").dayChart(chart)).toBe(

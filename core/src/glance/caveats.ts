@@ -18,6 +18,7 @@ export interface Caveats {
   /** The year of the oldest prices here, if that year is past. */
   pastPriceYear: number | null;
   approximateOutline: boolean;
+  privateLand: boolean;
 }
 
 function doubtsAbout({ kind, rules, incomplete, gaps }: SourcedRuleSet): Doubt[] {
@@ -43,6 +44,7 @@ export function caveatsAt(timeline: Timeline, at: Instant): Caveats {
   return {
     doubts,
     pastPriceYear: priceYear < calendarDate(wallClock(at).day).year ? priceYear : null,
+    privateLand: ruleSets.some(({ kind }) => kind === "private"),
     approximateOutline: ruleSets.some(({ accuracyMeters }) => accuracyMeters),
   };
 }

@@ -17,26 +17,32 @@ export interface DayChart {
   day: CalendarDay;
   holiday: Holiday | null;
   bands: DayBand[];
-  /** The edges between bands that have room for their time on the narrowest phone. */
+  /** The minutes to name under the bar. They have room on the narrowest phone. */
   ticks: number[];
 }
 
 /** Half the width of "08" or "08:30", in minutes of the bar. */
 const tickReach = (minute: number) => (minute % 60 === 0 ? 55 : 120);
 
-function chooseTicks(bands: readonly DayBand[]): number[] {
-  const edges = bands.slice(1).map(({ startMinute, terms }, index) => {
+const QUARTERS_OF_THE_DAY = [6 * 60, 12 * 60, 18 * 60];
+
+function edgesOf(bands: readonly DayBand[]) {
+  return bands.slice(1).map(({ startMinute, terms }, index) => {
     const before = bands[index]!.terms;
     const changed = (key: keyof Terms) => Number(terms[key] !== before[key]);
     const weight = 2 * changed("status") + changed("maxMinutes") + changed("pricePerHourDkk");
     return { minute: startMinute, weight };
   });
+}
+
+/** Where two edges are too close for both times to be shown, the weightier change keeps its own. */
+function chooseTicks(...days: DayBand[][]): number[] {
   const ticks: number[] = [];
-  for (const { minute } of edges.sort((a, b) => b.weight - a.weight)) {
+  for (const { minute } of days.flatMap(edgesOf).sort((a, b) => b.weight - a.weight)) {
     const fits = (tick: number) => Math.abs(tick - minute) >= tickReach(tick) + tickReach(minute);
     if (ticks.every(fits)) ticks.push(minute);
   }
-  return ticks.sort((a, b) => a - b);
+  return ticks.length > 0 ? ticks.sort((a, b) => a - b) : QUARTERS_OF_THE_DAY;
 }
 
 export function dayChart(timeline: Timeline, day: CalendarDay): DayChart {
@@ -58,5 +64,9 @@ export function weekChart(timeline: Timeline, firstDay: CalendarDay) {
   const days = Array.from({ length: 7 }, (_, offset) => dayChart(timeline, firstDay + offset));
   let holiday = firstDay;
   while (!holidayOn(holiday)) holiday++;
-  return { days, nextHoliday: holiday < firstDay + 7 ? null : dayChart(timeline, holiday) };
+  return {
+    days,
+    ticks: chooseTicks(...days.map(({ bands }) => bands)),
+    nextHoliday: holiday < firstDay + 7 ? null : dayChart(timeline, holiday),
+  };
 }

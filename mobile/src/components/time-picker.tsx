@@ -10,7 +10,7 @@ import type { CalendarDay, Instant } from "@kvarter/core";
 import { phrasebook } from "@kvarter/phrasebook";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, View, useWindowDimensions } from "react-native";
 import { useLanguage } from "@/i18n/language";
 import { corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
@@ -39,6 +39,7 @@ export function TimePicker(props: TimePickerProps) {
   const styles = useSheet();
   const { t } = useTranslation(["place", "common"]);
   const phrases = phrasebook(useLanguage());
+  const narrow = useWindowDimensions().width < 7 * size.touch + 2 * space.xl;
   const [wanted, setWanted] = useState(props.value);
   const at = Math.min(Math.max(wanted, min), max);
   const { day, minute } = wallClock(at);
@@ -62,7 +63,7 @@ export function TimePicker(props: TimePickerProps) {
       note={`${phrases.date(day, "wide")} · ${textOfMinute(minute)}`}
       onClose={props.onClose}
     >
-      <Column gap="sm" style={styles.grids}>
+      <Column gap="sm" style={narrow && styles.wide}>
         {firstDay < lastDay && (
           <Grid label={t("picker.day")}>
             {days.slice(0, 7).map((each) => (
@@ -169,8 +170,8 @@ function Cell({ columns, text, label = text, ink, chosen, disabled, onPress }: C
 const columnWidth = (columns: number) => `${99.9 / columns}%` as const;
 
 const useSheet = paletteStyles((palette) => ({
-  // Wider than the sheet's text, so that seven days each have room for a thumb.
-  grids: { marginHorizontal: -space.lg },
+  // Into the sheet's margins, so that seven days each have room for a thumb.
+  wide: { marginHorizontal: -space.lg },
   grid: { borderRadius: corner.card, backgroundColor: palette.track },
   weekday: { width: columnWidth(7), paddingTop: space.sm },
   cell: { height: size.touch, padding: space.xs },

@@ -35,8 +35,8 @@ export const place: typeof english = {
   picker: { day: "Dag", hour: "Time", minute: "Minut" },
   schedule: {
     now: "Nu",
-    nextChange: "Næste skift",
-    noChange: "Intet de næste to uger",
+    nextChange: "Derefter",
+    noChange: "Uændret de næste to uger",
     today: "I dag",
   },
   stay: {
@@ -70,6 +70,7 @@ export const place: typeof english = {
     title: "Ugen",
     holiday: "Helligdag: {{name}}, {{date}}",
     nextHoliday: "Næste helligdag: {{name}}, {{date}}",
+    alsoLimited: "Både betaling og tidsbegrænsning.",
     freeMinutes: "Den første tid er gratis, når du registrerer parkeringen.",
   },
   about: {

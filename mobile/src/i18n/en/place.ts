@@ -68,6 +68,7 @@ export const place = {
     title: "The week",
     holiday: "Holiday: {{name}}, {{date}}",
     nextHoliday: "Next holiday: {{name}}, {{date}}",
+    alsoLimited: "Paid, and with a time limit.",
     freeMinutes: "The start of a stay is free if you register it.",
   },
   about: {

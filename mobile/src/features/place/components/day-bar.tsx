@@ -1,16 +1,17 @@
 import { DAY_MINUTES, dayChart, wallClock } from "@kvarter/core";
-import type { DayBand, DayChart, Instant, Timeline } from "@kvarter/core";
+import type { DayBand, DayChart, Instant, Terms, Timeline } from "@kvarter/core";
 import { View, useWindowDimensions } from "react-native";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
-import { corner, faded, size, space, typeface, type Palette } from "@/theme/tokens";
+import { corner, faded, size, space, typeface, type Palette, type ToneName } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { usePhrases } from "../hooks/use-phrases";
 
 /** The widest that a caption's letters run on average. Measuring would cost a second render. */
 const LETTER_WIDTH = 6.4;
 const LARGEST_TEXT_SCALE = 1.3;
+const ICON_LETTERS = 2.5;
 const TICK_WIDTH = 56;
 
 const share = (minutes: number) => `${(minutes / DAY_MINUTES) * 100}%` as const;
@@ -29,12 +30,10 @@ export function DayBar({ timeline, at, inset = space.xxl }: DayBarProps) {
   return (
     <View style={useSheet().bar}>
       <DayTrack chart={chart} needle={minute} margins={2 * inset} />
-      <Ticks minutes={chart.ticks.length > 0 ? chart.ticks : QUARTERS_OF_THE_DAY} />
+      <Ticks minutes={chart.ticks} />
     </View>
   );
 }
-
-export const QUARTERS_OF_THE_DAY = [6 * 60, 12 * 60, 18 * 60];
 
 export function Ticks({ minutes }: { minutes: readonly number[] }) {
   const styles = useSheet();
@@ -65,6 +64,12 @@ function bandColor({ terms, dearness }: DayBand, { tones }: Palette): string {
   return faded(shape, terms.status === "paid" ? 0.1 + 0.35 * dearness : 0.3);
 }
 
+/** What a paid band's colour leaves unsaid: that it also has a limit, or free minutes. */
+export function underlineOf({ priceRule, maxMinutes, freeMinutes }: Terms): ToneName | null {
+  if (priceRule && maxMinutes !== null) return "caution";
+  return freeMinutes > 0 ? "good" : null;
+}
+
 interface DayTrackProps {
   chart: DayChart;
   needle?: number;
@@ -78,34 +83,50 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
   const phrases = usePhrases();
   const { width, fontScale } = useWindowDimensions();
   const letterWidth = LETTER_WIDTH * Math.min(fontScale, LARGEST_TEXT_SCALE);
-  const lettersPerMinute = (Math.min(width, size.column) - margins) / letterWidth / DAY_MINUTES;
+  const minutesPerLetter = (DAY_MINUTES * letterWidth) / (Math.min(width, size.column) - margins);
+  const bands = chart.bands.map((band) => {
+    const minutes = band.endMinute - band.startMinute;
+    const fits = (letters: number) => (letters + 1) * minutesPerLetter <= minutes;
+    const label = phrases.bandLabels(band.terms).find(({ length }) => fits(length));
+    const letters = label?.length ?? (fits(ICON_LETTERS) ? ICON_LETTERS : 0);
+    const fromNeedle = Math.abs(band.startMinute + minutes / 2 - (needle ?? Infinity));
+    const crossed = letters > 0 && fromNeedle < ((letters + 1) / 2) * minutesPerLetter;
+    return { ...band, minutes, label, letters, crossed, underline: underlineOf(band.terms) };
+  });
   return (
     <View accessible role="img" aria-label={phrases.dayChart(chart)} style={styles.track}>
-      {chart.bands.map((band, index) => {
-        const minutes = band.endMinute - band.startMinute;
-        const room = minutes * lettersPerMinute - 0.5;
-        const label = phrases.bandLabels(band.terms).find(({ length }) => length <= room);
-        return (
-          <View key={index} style={[styles.slot, { width: share(minutes) }]}>
-            <View style={[styles.band, { backgroundColor: bandColor(band, palette) }]}>
-              {label ? (
-                <Text
-                  variant="caption"
-                  weight="semibold"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-                >
-                  {label}
-                </Text>
-              ) : (
-                room > 3 && <Icon name={statusLook[band.terms.status].icon} size={14} />
-              )}
-              {band.terms.freeMinutes > 0 && <View style={styles.freeMinutes} />}
-            </View>
+      {bands.map(({ label, underline, ...band }, index) => (
+        <View key={index} style={[styles.slot, { width: share(band.minutes) }]}>
+          <View style={[styles.band, { backgroundColor: bandColor(band, palette) }]}>
+            {label ? (
+              <Text
+                variant="caption"
+                weight="semibold"
+                numberOfLines={1}
+                maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+              >
+                {label}
+              </Text>
+            ) : (
+              band.letters > 0 && <Icon name={statusLook[band.terms.status].icon} size={14} />
+            )}
+            {underline && (
+              <View
+                style={[styles.underline, { backgroundColor: palette.tones[underline].shape }]}
+              />
+            )}
           </View>
-        );
-      })}
-      {needle !== undefined && <View style={[styles.needle, { left: share(needle) }]} />}
+        </View>
+      ))}
+      {needle !== undefined && (
+        <View
+          style={[
+            styles.needle,
+            bands.some(({ crossed }) => crossed) && styles.parted,
+            { left: share(needle) },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -121,22 +142,21 @@ const useSheet = paletteStyles((palette) => ({
     borderRadius: corner.chip,
     overflow: "hidden",
   },
-  freeMinutes: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 3,
-    backgroundColor: palette.tones.good.shape,
-  },
+  underline: { position: "absolute", left: 0, right: 0, bottom: 0, height: 3 },
   needle: {
     position: "absolute",
     top: -space.xs,
     bottom: -space.xs,
     width: 2,
     marginLeft: -1,
-    borderRadius: 1,
     backgroundColor: palette.text.main,
+  },
+  // The needle leaves a gap for a label that it would strike through.
+  parted: {
+    backgroundColor: "transparent",
+    borderColor: palette.text.main,
+    borderTopWidth: 10,
+    borderBottomWidth: 10,
   },
   ticks: { height: typeface.caption.lineHeight, marginTop: space.xs },
   tick: { position: "absolute", width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },

@@ -1,34 +1,24 @@
-import {
-  glanceAtSpot,
-  type LatLng,
-  type Operator,
-  type Spot,
-  type SpotGlance,
-} from "@kvarter/core";
-import type { CardWords } from "@kvarter/phrasebook";
+import { glanceAtSpot, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
-import { Icon } from "@/components/icon";
 import { NoticeLine } from "@/components/notice";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useSurroundings } from "@/features/map/hooks/use-surroundings";
 import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { useActiveVehicle } from "@/features/vehicles/store";
-import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 import { usePhrases } from "../hooks/use-phrases";
 import { useViewedTime } from "../hooks/use-viewed-time";
 import { CoverageNotice } from "./coverage-notice";
-import { DayBar } from "./day-bar";
 import { GeneralRulesLink } from "./general-rules-link";
 import { PlaceActions } from "./place-actions";
 import { PreviewStrip } from "./preview-strip";
-import { StatusBadge } from "./status-badge";
-import { RemarkLine, Verdict } from "./verdict";
+import { Remarks } from "./verdict";
+import { ZoneSummary } from "./zone-summary";
 
 interface PlaceCardProps {
   spot: Spot;
@@ -49,7 +39,6 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
     zones: [zone],
     border,
     carParks,
-    dieselTown,
   } = glance;
   const words = phrases.card(glance, { previewing, vehicleName: vehicle?.name });
   return (
@@ -63,10 +52,7 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
           onPress={() => navigation.navigate("ZoneDetail", { spot })}
         />
       ) : (
-        <NoData headline={words.headline} />
-      )}
-      {dieselTown && (
-        <RemarkLine icon="leaf-outline" tone="caution" text={phrases.dieselNotice(dieselTown)} />
+        <NoData headline={words.headline} dieselTown={glance.dieselTown} />
       )}
       {border && (
         <NoticeLine
@@ -99,52 +85,15 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   );
 }
 
-interface ZoneSummaryProps {
-  glance: SpotGlance;
-  words: CardWords;
-  operator?: Operator;
-  onPress(): void;
-}
-
-function ZoneSummary({ glance, words, operator, onPress }: ZoneSummaryProps) {
+function NoData({
+  headline,
+  dieselTown,
+}: {
+  headline: string;
+  dieselTown: EnvironmentalTown | null;
+}) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  return (
-    <Pressable
-      role="button"
-      accessibilityHint={t("opensDetail")}
-      onPress={onPress}
-      style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-    >
-      <Row gap="sm">
-        <Column fill gap="none">
-          <Text variant="overline" ink="quiet">
-            {phrases.operatorName(operator)}
-          </Text>
-          <Row gap="xs">
-            <Text variant="title" numberOfLines={2}>
-              {glance.zones[0]?.name}
-            </Text>
-            <Icon name="chevron-forward" size={16} ink="quiet" />
-          </Row>
-        </Column>
-        <StatusBadge terms={glance.terms} />
-      </Row>
-      <Verdict words={words} />
-      <Column gap="xs">
-        <DayBar timeline={glance.timeline} at={glance.at} inset={space.lg} />
-        {words.footnote && (
-          <Text variant="caption" weight="regular" ink="quiet">
-            {words.footnote}
-          </Text>
-        )}
-      </Column>
-    </Pressable>
-  );
-}
-
-function NoData({ headline }: { headline: string }) {
-  const { t } = useTranslation("place");
   return (
     <Column gap="xs" style={styles.noData}>
       <Text role="heading" variant="title">
@@ -153,6 +102,9 @@ function NoData({ headline }: { headline: string }) {
       <Text variant="small" ink="quiet">
         {t("noData.hint")}
       </Text>
+      {dieselTown && (
+        <Remarks remarks={[{ kind: "diesel", text: phrases.dieselNotice(dieselTown) }]} />
+      )}
     </Column>
   );
 }
@@ -172,8 +124,4 @@ function WaysToFindOut({ spot }: { spot: Spot }) {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: space.sm },
-  pressed: { opacity: 0.7 },
-  noData: { marginBottom: space.xs },
-});
+const styles = StyleSheet.create({ noData: { marginBottom: space.xs } });

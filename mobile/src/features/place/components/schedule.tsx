@@ -12,6 +12,14 @@ interface ScheduleProps {
   previewing: boolean;
 }
 
+const LETTERS_IN_A_TILE = 16;
+
+/** Where a tile must wrap, it wraps between phrases: "18 kr/h" over "from 18:00". */
+function wellBroken(text: string): string {
+  if (text.length <= LETTERS_IN_A_TILE) return text;
+  return text.replaceAll(", ", ",\n").replace(/ (?=\d\d:)/, "\u00A0");
+}
+
 export function NowAndNext({ glance: { at, terms, next }, previewing }: ScheduleProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
@@ -21,12 +29,12 @@ export function NowAndNext({ glance: { at, terms, next }, previewing }: Schedule
         {
           icon: terms.priceRule ? "cash-outline" : "time-outline",
           label: previewing ? phrases.dayAndTime(at) : t("schedule.now"),
-          value: phrases.terms({ ...terms, freeMinutes: 0 }),
+          value: wellBroken(phrases.terms({ ...terms, freeMinutes: 0 })),
         },
         {
           icon: "swap-horizontal-outline",
           label: t("schedule.nextChange"),
-          value: next ? phrases.change(next, at, terms) : t("schedule.noChange"),
+          value: next ? wellBroken(phrases.change(next, at, terms)) : t("schedule.noChange"),
           ink: next ? "main" : "quiet",
         },
       ]}

@@ -98,7 +98,7 @@ function Breakdown({ lines, at }: { lines: readonly CostLine[]; at: Instant }) {
             </Text>
             {lines.length > 1 && (
               <Text variant="caption" weight="mono" ink="quiet">
-                {phrases.moment(line.start, at)}–{phrases.moment(line.end, line.start)}
+                {phrases.span(line.start, line.end, at)}
               </Text>
             )}
           </Column>

@@ -11,6 +11,7 @@ const REMARK_LOOKS: Record<Remark["kind"], { tone: ToneName; icon: IconName }> =
   limit: statusLook.time_limited,
   ban: statusLook.no_parking,
   doubt: statusLook.unknown,
+  diesel: { tone: "caution", icon: "leaf-outline" },
 };
 
 /** Inter's average letter, as a share of the type size. Measuring would cost a second render. */
@@ -56,20 +57,18 @@ export function Remarks({ remarks }: { remarks: readonly Remark[] }) {
   return (
     <Column gap="xs">
       {remarks.map(({ kind, text }, index) => (
-        <RemarkLine key={index} {...REMARK_LOOKS[kind]} text={text} />
+        <Row key={index} gap="sm" align="flex-start">
+          <Icon
+            name={REMARK_LOOKS[kind].icon}
+            size={typeface.note.lineHeight}
+            ink={REMARK_LOOKS[kind].tone}
+          />
+          <Text variant="note" weight="medium" ink="second">
+            {text}
+          </Text>
+        </Row>
       ))}
     </Column>
-  );
-}
-
-export function RemarkLine({ icon, tone, text }: { icon: IconName; tone: ToneName; text: string }) {
-  return (
-    <Row gap="sm" align="flex-start">
-      <Icon name={icon} size={16} ink={tone} />
-      <Text variant="note" weight="medium" ink="second">
-        {text}
-      </Text>
-    </Row>
   );
 }
 

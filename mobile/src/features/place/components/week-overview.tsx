@@ -1,24 +1,25 @@
 import { wallClock, weekChart, weekdayOf } from "@kvarter/core";
 import type { DayChart, Instant, Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card, Divider } from "@/components/card";
 import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { corner, space } from "@/theme/tokens";
-import { paletteStyles } from "@/theme/use-palette";
+import { usePalette } from "@/theme/use-palette";
 import { usePhrases } from "../hooks/use-phrases";
-import { DayTrack, QUARTERS_OF_THE_DAY, Ticks } from "./day-bar";
+import { DayTrack, Ticks, underlineOf } from "./day-bar";
 
 const NAME_WIDTH = 44;
 
 export function WeekOverview({ timeline, at }: { timeline: Timeline; at: Instant }) {
-  const styles = useSheet();
   const { t } = useTranslation("place");
+  const { tones } = usePalette();
   const { day, minute } = wallClock(at);
-  const { days, nextHoliday } = weekChart(timeline, day);
+  const { days, ticks, nextHoliday } = weekChart(timeline, day);
   const bands = [...days, nextHoliday].flatMap((chart) => chart?.bands ?? []);
+  const underlines = new Set(bands.flatMap(({ terms }) => underlineOf(terms) ?? []));
   return (
     <Card testID="week">
       <Section overline={t("week.title")}>
@@ -27,7 +28,7 @@ export function WeekOverview({ timeline, at }: { timeline: Timeline; at: Instant
             <DayRow key={chart.day} chart={chart} needle={chart.day === day ? minute : undefined} />
           ))}
           <View style={styles.indented}>
-            <Ticks minutes={QUARTERS_OF_THE_DAY} />
+            <Ticks minutes={ticks} />
           </View>
         </Column>
         {nextHoliday && (
@@ -36,21 +37,20 @@ export function WeekOverview({ timeline, at }: { timeline: Timeline; at: Instant
             <DayRow chart={nextHoliday} later />
           </>
         )}
-        {bands.some(({ terms }) => terms.freeMinutes > 0) && (
-          <Row gap="sm">
-            <View style={styles.swatch} />
+        {[...underlines].map((tone) => (
+          <Row key={tone} gap="sm">
+            <View style={[styles.swatch, { backgroundColor: tones[tone].shape }]} />
             <Text variant="note" ink="quiet">
-              {t("week.freeMinutes")}
+              {t(tone === "good" ? "week.freeMinutes" : "week.alsoLimited")}
             </Text>
           </Row>
-        )}
+        ))}
       </Section>
     </Card>
   );
 }
 
 function DayRow({ chart, needle, later }: { chart: DayChart; needle?: number; later?: boolean }) {
-  const styles = useSheet();
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { day, holiday } = chart;
@@ -82,13 +82,8 @@ function DayRow({ chart, needle, later }: { chart: DayChart; needle?: number; la
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const styles = StyleSheet.create({
   name: { width: NAME_WIDTH },
   indented: { marginLeft: NAME_WIDTH },
-  swatch: {
-    width: space.lg,
-    height: 3,
-    borderRadius: corner.pill,
-    backgroundColor: palette.tones.good.shape,
-  },
-}));
+  swatch: { width: space.lg, height: 3, borderRadius: corner.pill },
+});

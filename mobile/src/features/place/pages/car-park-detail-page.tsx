@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { PageProps } from "@/app/routes";
 import { Card } from "@/components/card";
 import { FactGrid, type Fact } from "@/components/facts";
-import { Notice, NoticeLine } from "@/components/notice";
+import { Notice } from "@/components/notice";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
 import { DetailFrame } from "../components/detail-frame";
@@ -74,7 +74,7 @@ function CarParkFacts({ carPark, terms }: { carPark: PrivateCarPark; terms: Term
   return (
     <>
       {access === "customers" && (
-        <NoticeLine tone="caution" icon="bag-handle-outline" text={names.access.customers} />
+        <Notice tone="caution" icon="bag-handle-outline" title={names.access.customers} />
       )}
       <FactGrid
         facts={[

@@ -10,7 +10,6 @@ import { Text } from "@/components/text";
 import { useSurroundings } from "@/features/map/hooks/use-surroundings";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { DetailFrame } from "../components/detail-frame";
-import { GeneralRulesLink } from "../components/general-rules-link";
 import { MissingPlace } from "../components/missing-place";
 import { HowToPay, SourceLines } from "../components/particulars";
 import { RuleList } from "../components/rule-list";
@@ -18,7 +17,7 @@ import { usePhrases } from "../hooks/use-phrases";
 import { usePlace } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
 
-export function ZoneDetailPage({ route }: PageProps<"ZoneDetail">) {
+export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const placeRef = { kind: "spot", ...route.params } as const;
@@ -73,8 +72,11 @@ export function ZoneDetailPage({ route }: PageProps<"ZoneDetail">) {
             icon="information-circle-outline"
             title={t("about.kerb")}
             note={t("about.kerbNote")}
+            action={{
+              label: t("general.title"),
+              onPress: () => navigation.navigate("GeneralRules"),
+            }}
           />
-          <GeneralRulesLink />
         </Column>
       }
     />

@@ -1,0 +1,70 @@
+import type { Operator, SpotGlance } from "@kvarter/core";
+import type { CardWords } from "@kvarter/phrasebook";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { Icon } from "@/components/icon";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { statusLook } from "@/theme/status-look";
+import { space } from "@/theme/tokens";
+import { usePhrases } from "../hooks/use-phrases";
+import { DayBar } from "./day-bar";
+import { StatusBadge } from "./status-badge";
+import { Verdict } from "./verdict";
+
+/** Below this the badge would squeeze the name, and the headline says the status anyway. */
+const NARROWEST_WITH_BADGE = 360;
+
+interface ZoneSummaryProps {
+  glance: SpotGlance;
+  words: CardWords;
+  operator?: Operator;
+  onPress(): void;
+}
+
+/** The part of the card that opens Zone detail. */
+export function ZoneSummary({ glance, words, operator, onPress }: ZoneSummaryProps) {
+  const { t } = useTranslation("place");
+  const phrases = usePhrases();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < NARROWEST_WITH_BADGE;
+  const look = statusLook[words.status];
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={t("opensDetail")}
+      onPress={onPress}
+      style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+    >
+      <Row gap="sm">
+        <Column fill gap="none">
+          <Text variant="overline" ink="quiet">
+            {phrases.operatorName(operator)}
+          </Text>
+          <Text variant="title" numberOfLines={2}>
+            {glance.zones[0]?.name}
+          </Text>
+        </Column>
+        <Row gap="xs">
+          {narrow ? (
+            <Icon name={look.icon} size={24} ink={look.tone} />
+          ) : (
+            <StatusBadge terms={glance.terms} />
+          )}
+          <Icon name="chevron-forward" size={16} ink="quiet" />
+        </Row>
+      </Row>
+      <Verdict words={words} />
+      <Column gap="xs">
+        <DayBar timeline={glance.timeline} at={glance.at} inset={space.lg} />
+        {words.footnote && (
+          <Text variant="caption" weight="regular" ink="quiet">
+            {words.footnote}
+          </Text>
+        )}
+      </Column>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: space.sm }, pressed: { opacity: 0.7 } });

@@ -1,0 +1,77 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { palettes } from "@/theme/tokens";
+import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
+import { setPosition } from "./support/fake-location";
+import { launchApp, letTimePass, press, reconnect } from "./support/phone";
+import { launchSignedIn } from "./support/signed-in";
+import { createStandIn } from "./support/stand-in";
+
+const { main, quiet } = palettes.dark.text;
+
+async function openExemptZone(options) {
+  await setPosition(EXAMPLE_SPOTS.electricExempt);
+  await launchSignedIn({ preferences: { theme: "dark" }, ...options });
+  await press(/Example electric exemption/);
+  return (await screen.findAllByRole("listitem")).map((rule) => within(rule));
+}
+
+async function launchAt(spot, api = createStandIn({ catalogue: EXAMPLE_CATALOGUE })) {
+  await setPosition(spot);
+  await launchApp({ api });
+  return api;
+}
+
+async function previewAt(hour) {
+  await press("Now · Tue 10:00");
+  await press(hour, "radio");
+  await press("Show this time");
+}
+
+test("acceptance check 8: a rule that exempts the active electric car is greyed out with the reason", async () => {
+  const [fee, limit] = await openExemptZone({ vehicles: [{ fuel: "electric" }] });
+  expect(fee.getByText("Electric vehicles exempt")).toBeOnTheScreen();
+  expect(fee.getByText("20 kr/h")).toHaveStyle({ color: quiet });
+  expect(fee.getByText("Mon–Fri")).toHaveStyle({ color: quiet });
+  expect(fee.queryByText("In force")).toBeNull();
+  expect(limit.getByText("Mon–Fri")).toHaveStyle({ color: main });
+  expect(limit.getByText("In force")).toBeOnTheScreen();
+});
+
+test.each([
+  ["a petrol car", { vehicles: [{ fuel: "petrol" }] }],
+  [
+    "an electric car once the plan has ended",
+    { vehicles: [{ fuel: "electric" }], plan: "expired" },
+  ],
+])("that rule binds %s", async (_, options) => {
+  const [fee] = await openExemptZone(options);
+  expect(fee.getByText("Mon–Fri")).toHaveStyle({ color: main });
+  expect(fee.getByText("In force")).toBeOnTheScreen();
+});
+
+test("a preview ends when the clock catches up with it", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await previewAt("10:15");
+  expect(screen.getByText("Preview · Tue 10:15")).toBeOnTheScreen();
+  await letTimePass(16 * 60_000);
+  expect(screen.getByText("Now · Tue 10:16")).toBeOnTheScreen();
+});
+
+test("a preview ends when the phone is put away", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await previewAt("20");
+  expect(screen.queryByText("Paid until 18:00")).toBeNull();
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener("background")));
+  expect(screen.getByText("Paid until 18:00")).toBeOnTheScreen();
+});
+
+test("Zone detail says so when a sync removes its zone", async () => {
+  const api = await launchAt(EXAMPLE_SPOTS.paid);
+  await press(/Example paid zone/);
+  await screen.findByText("All rules");
+  api.zones.remove({ zones: ["example-paid-zone"] });
+  await reconnect();
+  expect(await screen.findByText(/no longer listed/)).toBeOnTheScreen();
+});
