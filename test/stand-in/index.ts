@@ -1,5 +1,5 @@
 import { accountParts } from "@kvarter/api/container/accounts";
-import { up as createAccountTables } from "@kvarter/api/db/migrations/002-accounts";
+import { migrate } from "@kvarter/api/db/migrate";
 import { Refusal } from "@kvarter/api/errors";
 import { admit, perform } from "@kvarter/api/http/dispatch";
 import { driverEndpoints } from "@kvarter/api/routers/driver";
@@ -38,7 +38,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
       codes.set(to, text.match(/\d+/)[0]);
     },
   });
-  const tablesMade = createAccountTables(cradle.db);
+  const tablesMade = migrate(cradle.db);
   const zones = createZoneFeed(catalogue, pageSize);
   const zonesEndpoint = {
     method: "get",

@@ -1,5 +1,10 @@
+import { sql } from "kysely";
 import type { Db } from "../db/connect.ts";
 import type { Tables } from "../db/tables.ts";
+import { searchTextOf } from "./catalogue/search.ts";
+
+/** An editor's changes stay in the catalogue's history, under this name. */
+const FORMER_EDITOR = "deleted account";
 
 export type UserRecords = ReturnType<typeof userRecords>;
 
@@ -33,6 +38,14 @@ export function userRecords({ db }: { db: Db }) {
         await transaction.deleteFrom("staff").where("email", "=", email).execute();
         await transaction.deleteFrom("signInCodes").where("subject", "=", subject).execute();
         await transaction.deleteFrom("rateCounts").where("subject", "=", subject).execute();
+        await transaction
+          .updateTable("changes")
+          .set({
+            actor: FORMER_EDITOR,
+            searchText: sql`replace("searchText", ${searchTextOf(email)}, ${FORMER_EDITOR})`,
+          })
+          .where("actor", "=", email)
+          .execute();
       }),
   };
 }

@@ -33,7 +33,7 @@ export interface Endpoint<Body = unknown, Query = unknown, Params = unknown> {
   answer?: Schema;
   /** 200 unless given, and 204 when the controller returns nothing. */
   status?: number;
-  /** Returns data to send as JSON, a `ReadyAnswer`, or a `File` to download. */
+  /** Returns data to send as JSON, a `ReadyAnswer`, a `File` to download or a `URL` to go to. */
   controller(cradle: Cradle, call: Call<Body, Query, Params>): unknown;
 }
 

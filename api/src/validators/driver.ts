@@ -23,6 +23,7 @@ import type {
   VehicleRequest,
 } from "@kvarter/core";
 import Joi from "joi";
+import { readInstant } from "./instant.ts";
 
 /** Text that one of core's checks judges, as it does in the app's forms. */
 function checkedText(
@@ -40,11 +41,10 @@ function checkedText(
 
 const uuid = Joi.string().guid({ separator: "-", wrapper: false }).lowercase();
 
-const WITH_OFFSET = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/;
 const instant = checkedText(
-  "must be a time with its offset, such as 2027-01-12T13:05:00+01:00",
-  (typed) => !WITH_OFFSET.test(typed) || Number.isNaN(Date.parse(typed)),
-  (typed) => new Date(typed).toISOString(),
+  "must be a time such as 2027-01-12T13:05:00+01:00",
+  (typed) => readInstant(typed) === null,
+  (typed) => new Date(readInstant(typed)!).toISOString(),
 );
 
 /** Lets a client send back a record as it read it. */

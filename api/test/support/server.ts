@@ -8,12 +8,17 @@ import { openContainer } from "../../src/container/container.ts";
 import { listen } from "../../src/http/server.ts";
 import { readSettings } from "../../src/settings.ts";
 
+export function withVerbs(send) {
+  const verbs = ["get", "post", "put", "patch", "delete"];
+  return Object.fromEntries(verbs.map((verb) => [verb, send.bind(null, verb.toUpperCase())]));
+}
+
 /** `get`, `post` and so on resolve with `{status, body, headers}`. A Buffer is sent as it is. */
 export function clientOf(url, token, headers = {}) {
-  async function send(method, path, body) {
+  return withVerbs(async (method, path, body) => {
     const isJson = body !== undefined && !Buffer.isBuffer(body);
     const response = await fetch(url + path, {
-      method: method.toUpperCase(),
+      method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
         ...(isJson && { "Content-Type": "application/json" }),
@@ -25,9 +30,7 @@ export function clientOf(url, token, headers = {}) {
     const answersJson = text && response.headers.get("Content-Type")?.includes("json");
     const answer = answersJson ? JSON.parse(text) : text || null;
     return { status: response.status, body: answer, headers: response.headers };
-  }
-  const verbs = ["get", "post", "put", "patch", "delete"];
-  return Object.fromEntries(verbs.map((verb) => [verb, (path, body) => send(verb, path, body)]));
+  });
 }
 
 /** The real server on a new database, with real SMTP. `parts` replace those of its container. */
