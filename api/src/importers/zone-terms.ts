@@ -34,7 +34,9 @@ function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
   return restricts || gaps.length > 0 ? "time_limited" : "free";
 }
 
-type TownZone = Pick<ZoneDraft, "name" | "polygon" | "rules" | "gaps" | "code" | "note"> & {
+type TownZone = Pick<ZoneDraft, "polygon" | "rules" | "gaps" | "code" | "note"> & {
+  /** A zone with no name is named after the town. */
+  name: string | null;
   /** By default, whatever the rules make it. */
   kind?: ZoneKind;
   source?: Partial<Source>;
@@ -50,6 +52,7 @@ export function townZone(
     operator,
     zone: {
       ...zone,
+      name: zone.name ?? municipality,
       municipality,
       kind: zone.kind ?? kindOf({ rules: zone.rules, gaps }),
       source: {

@@ -14,7 +14,7 @@ export const aarhus: Layer = {
   read(feature) {
     const code = feature.required("navn");
     return townZone(TOWNS.aarhus, {
-      name: nameOf(feature)!,
+      name: nameOf(feature),
       code,
       kind: "paid",
       polygon: feature.outline(),

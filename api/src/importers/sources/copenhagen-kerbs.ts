@@ -64,7 +64,7 @@ function termsOfKerb(feature: Feature): ZoneTerms & { isPrivate: boolean } {
   return { rules, gaps, isPrivate: markings.some((marking) => marking.private) };
 }
 
-const nameOf = (feature: Feature) => feature.text("vejnavn") ?? TOWNS.copenhagen.municipality;
+const nameOf = (feature: Feature) => feature.text("vejnavn");
 
 export const copenhagenKerbs: Layer = {
   title: "Copenhagen's kerbs (the layer p_pladser)",

@@ -37,7 +37,7 @@ export const copenhagenZones: Layer = {
     }
     const code = feature.required("navn");
     return townZone(TOWNS.copenhagen, {
-      name: nameOf(feature)!,
+      name: nameOf(feature),
       code,
       kind,
       polygon: feature.outline(),

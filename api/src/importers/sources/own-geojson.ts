@@ -27,7 +27,7 @@ export function ownGeojson(mapping: ZoneMapping, known: Known): Layer {
   const chosen = [nameProperty, idProperty, tariffProperty, signTextProperty].flatMap(
     (name) => name ?? [],
   );
-  const nameOf = (feature: Feature) => feature.text(nameProperty) ?? town.municipality;
+  const nameOf = (feature: Feature) => feature.text(nameProperty);
 
   return {
     title: `a layer with the properties ${chosen.join(", ")}`,

@@ -49,7 +49,7 @@ function termsOfLot(feature: Feature): ZoneTerms {
   return { rules: [...paid, ...limited], gaps };
 }
 
-const nameOf = (feature: Feature) => feature.text("sted") ?? TOWNS.vejle.municipality;
+const nameOf = (feature: Feature) => feature.text("sted");
 
 /** The property `vtype` is not the town's, and calls unknown lots free, so it is not read. */
 export const vejle: Layer = {

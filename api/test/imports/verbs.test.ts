@@ -1,0 +1,49 @@
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { expect, test } from "vitest";
+import { emptyDatabase, scratchFolder } from "../../../test/support/databases.ts";
+import { copenhagenZones, fileOf } from "../../../test/support/publisher-files.ts";
+import { kvarter } from "../support/cli.ts";
+
+function saved(content) {
+  const file = path.join(scratchFolder(), "data");
+  writeFileSync(file, content);
+  return file;
+}
+
+test("import reports what it would do, what it did, and why it skipped", async () => {
+  const env = await emptyDatabase();
+  const features = copenhagenZones();
+  features[1].geometry = null;
+  const args = ["import", "copenhagen-zones", saved(fileOf(features))];
+  const dryRun = await kvarter(env, [...args, "--dry-run"]);
+  expect(dryRun.stdout).toContain("Skipped, no shape: 1\n  feature 2 (Blå zone)");
+  expect(dryRun.stdout).toContain("nothing was written");
+  expect((await kvarter(env, args)).stdout).toContain(
+    "5 added, 0 changed, 0 removed, 0 unchanged, 3 skipped",
+  );
+  expect((await kvarter(env, args)).stdout).toContain("0 added, 0 changed, 0 removed, 5 unchanged");
+});
+
+test.each([
+  ["truncated", () => ["import", "vejle", saved('{"type": "Feat')]],
+  ["not a catalogue", () => ["import", "catalogue", saved(fileOf(copenhagenZones()))]],
+  ["no such file", () => ["import", "vejle", path.join(scratchFolder(), "missing")]],
+  ["Allowed choices", () => ["import", "atlantis"]],
+  ["at most 500 characters", () => ["sign", "1 time ".repeat(100)]],
+])("a refusal is one line: %s", async (cause, args) => {
+  const { exitCode, stdout, stderr } = await kvarter(await emptyDatabase(), args());
+  expect([exitCode, stdout]).toEqual([1, ""]);
+  expect(stderr.split("\n")).toEqual([expect.stringContaining(cause)]);
+});
+
+test("sign answers in words or as JSON", async () => {
+  const args = ["sign", "3 timer 8-19 juli undtaget"];
+  expect((await kvarter({}, args)).stdout).toMatch(
+    /^Mon–Fri, 08:00–19:00: Max 3 hours.*\nNot understood: "juli undtaget"$/,
+  );
+  expect(JSON.parse((await kvarter({}, [...args, "--json"])).stdout)).toMatchObject({
+    rules: [{ maxMinutes: 180 }],
+    unread: ["juli undtaget"],
+  });
+});

@@ -1,0 +1,53 @@
+import { Atlas, answerQuestion, attachRules } from "@kvarter/core";
+import { onTestFinished } from "vitest";
+import { emptyDatabase } from "../../../test/support/databases.ts";
+import { fileOf } from "../../../test/support/publisher-files.ts";
+import { openContainer } from "../../src/container/container.ts";
+import { readSettings } from "../../src/settings.ts";
+
+export const tuesday = (time = "10:00") => Date.parse(`2027-01-12T${time}:00+01:00`);
+export const sunday = (time = "10:00") => Date.parse(`2027-01-17T${time}:00+01:00`);
+
+/** What a driver would be told by a catalogue. */
+export function driverView(catalogue) {
+  const atlas = new Atlas(attachRules(catalogue), catalogue.privateCarParks);
+  return (point, more) => ({
+    ...answerQuestion(atlas, { ...point, at: tuesday(), ...more }),
+    zone: atlas.zonesAt(point)[0],
+  });
+}
+
+export const skipCounts = ({ skipped }) =>
+  Object.fromEntries(skipped.map(({ reason, count }) => [reason, count]));
+
+/** Only the counts that are not zero. */
+export function effects({ added, changed, removed, kept, unchanged }) {
+  const counts = Object.entries({ added, changed, removed, kept, unchanged: { count: unchanged } });
+  return Object.fromEntries(
+    counts.flatMap(([effect, { count }]) => (count ? [[effect, count]] : [])),
+  );
+}
+
+/** A new database for one test. `run` takes features, text, bytes, or nothing for a download. */
+export async function importer(engine = "SQLite", { env, parts } = {}) {
+  const container = await openContainer(
+    readSettings({ ...(await emptyDatabase(engine)), ...env }),
+    parts,
+  );
+  onTestFinished(() => container.dispose());
+  const { cradle } = container;
+  const stored = () => cradle.catalogueReader.whole();
+  return {
+    cradle,
+    stored,
+    ask: async (point, more) => driverView(await stored())(point, more),
+    run(source, content, more) {
+      const file = Array.isArray(content)
+        ? fileOf(content)
+        : content === undefined
+          ? content
+          : Buffer.from(content);
+      return cradle.importService.run({ source, file, actor: "test", ...more });
+    },
+  };
+}
