@@ -10,6 +10,7 @@ import { Text } from "@/components/text";
 import { useSurroundings } from "@/features/map/hooks/use-surroundings";
 import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { useActiveVehicle } from "@/features/vehicles/store";
+import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 import { usePhrases } from "../hooks/use-phrases";
 import { useViewedTime } from "../hooks/use-viewed-time";

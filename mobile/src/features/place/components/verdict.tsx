@@ -57,18 +57,20 @@ export function Remarks({ remarks }: { remarks: readonly Remark[] }) {
   return (
     <Column gap="xs">
       {remarks.map(({ kind, text }, index) => (
-        <Row key={index} gap="sm" align="flex-start">
-          <Icon
-            name={REMARK_LOOKS[kind].icon}
-            size={typeface.note.lineHeight}
-            ink={REMARK_LOOKS[kind].tone}
-          />
-          <Text variant="note" weight="medium" ink="second">
-            {text}
-          </Text>
-        </Row>
+        <RemarkLine key={index} {...REMARK_LOOKS[kind]} text={text} />
       ))}
     </Column>
+  );
+}
+
+export function RemarkLine({ icon, tone, text }: { icon: IconName; tone: ToneName; text: string }) {
+  return (
+    <Row gap="sm" align="flex-start">
+      <Icon name={icon} size={typeface.note.lineHeight} ink={tone} />
+      <Text variant="note" weight="medium" ink="second">
+        {text}
+      </Text>
+    </Row>
   );
 }
 
