@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import {
   Timeline,
   aimAhead,
+  arrivalOfStay,
   buildChecklist,
   copenhagenIso,
   countdownAt,
@@ -40,9 +41,9 @@ describe("the checklist", () => {
     ["a motorcycle", new Timeline([zone([TWO_HOURS])], { fuel: "petrol", size: "motorcycle" }), "13:05", "move_for_limit 15:05"],
     ["a limit whose hours end first", place(TWO_HOURS), "17:05", "set_disc 17:15, free_after 18:00, limit_from 13T08:00, move_for_limit 13T10:00"],
     ["payment after the limit", place(TWO_HOURS, PAID_EVENING), "17:05", "set_disc 17:15, paid_from 18:00, free_after 23:00, limit_from 13T08:00, move_for_limit 13T10:00"],
-    ["payment that outlasts the limit", place(TWO_HOURS, PAID_DAY, PAID_EVENING), "17:05", "set_disc 17:15, pay 17:05, limit_ends 18:00, free_after 23:00, limit_from 13T08:00, move_for_limit 13T10:00"],
+    ["payment that outlasts the limit", place(TWO_HOURS, PAID_DAY, PAID_EVENING), "17:05", "set_disc 17:15, pay 17:05, limit_ends 18:00, free_after 23:00, paid_from 13T08:00, limit_from 13T08:00, move_for_limit 13T10:00"],
     ["the evening before", place(TWO_HOURS), "21:00", "set_disc_ahead 13T08:00, free_until 13T08:00, limit_from 13T08:00, move_for_limit 13T10:00"],
-    ["a paid zone", place(PAID_DAY), "10:00", "pay 10:00, free_after 18:00"],
+    ["a paid zone", place(PAID_DAY), "10:00", "pay 10:00, free_after 18:00, paid_from 13T08:00"],
     ["before payment starts", place(PAID_DAY), "07:00", "free_until 08:00, paid_from 08:00"],
     ["a free first hour", place(ruleContent({ pricePerHourDkk: 18, freeMinutes: 60 })), "10:00", "register 10:00, pay 10:00"],
     ["a ban ahead", place(RUSH_HOUR), "14:00", "free_until 15:00, move_for_ban 15:00"],
@@ -142,8 +143,9 @@ describe("an arrival", () => {
   });
 
   test("is remembered until expiry once the car is parked", () => {
-    const parked = visitFrom(spot, plain.arrival, plain.expiresAt);
-    expect([goesOn(parked, "15:14"), goesOn(parked, "15:15")]).toEqual([true, false]);
+    const parked = { visit: null, session: { ...spot, ...storedTimes(plain) } };
+    const arrivalAt = (now) => arrivalOfStay(parked, spot, place(TWO_HOURS), at(now));
+    expect([arrivalAt("15:14"), arrivalAt("15:15")]).toEqual([at("13:05"), null]);
   });
 
   test("is not taken from a time when parking there was banned", () => {

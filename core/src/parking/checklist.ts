@@ -58,7 +58,7 @@ export function buildChecklist(timeline: Timeline, arrivedAt: Instant): Checklis
     if (until === null) add("free");
     else add("free_until", until);
   }
-  items.push(...changesAhead(stay, terms, periods));
+  items.push(...changesAhead(stay, periods));
   if (stay.moveBy !== null) {
     const kind = stay.moveReason === "ban" ? "move_for_ban" : "move_for_limit";
     items.push({ kind, at: stay.moveBy, terms: timeline.termsAt(stay.moveBy) });
@@ -71,18 +71,20 @@ export function isInDoubt({ status, incomplete }: Terms): boolean {
   return incomplete || status === "unknown" || status === "no_data";
 }
 
-function changesAhead(stay: Stay, onArrival: Terms, periods: Period[]): ChecklistItem[] {
-  const firstAhead = (holds: (terms: Terms) => boolean) =>
-    holds(onArrival) ? undefined : periods.find(({ terms }) => holds(terms));
-  const free = firstAhead(({ status }) => status === "free");
-  const paid = firstAhead(({ priceRule }) => priceRule !== null);
-  const unlimited = firstAhead(({ maxMinutes }) => maxMinutes === null);
+function changesAhead(stay: Stay, periods: Period[]): ChecklistItem[] {
+  const turns = (turned: (terms: Terms, before: Terms) => boolean) =>
+    periods.filter(({ terms }, index) => index > 0 && turned(terms, periods[index - 1]!.terms));
+  const onset = (holds: (terms: Terms) => boolean) =>
+    turns((terms, before) => holds(terms) && !holds(before))[0];
+  const limitOf = ({ maxMinutes }: Terms) => maxMinutes ?? Infinity;
 
-  const limits = periods.map(({ terms }) => terms.maxMinutes ?? Infinity);
-  const tighter = periods.filter((_, index) => index > 0 && limits[index]! < limits[index - 1]!);
+  const free = onset(({ status }) => status === "free");
+  const paid = onset(({ priceRule }) => priceRule !== null);
+  const unlimited = periods.find(({ start }) => start === stay.limitEndsAt);
+  const tighter = turns((terms, before) => limitOf(terms) < limitOf(before));
 
   const changes: [ChecklistKind, Period | undefined][] = [
-    ["free_after", free],
+    ["free_after", periods[0]?.terms.status === "free" ? undefined : free],
     ["paid_from", paid],
     ["limit_ends", unlimited === free || unlimited === paid ? undefined : unlimited],
     ["limit_from", tighter.at(stay.moveReason === "limit" ? -1 : 0)],

@@ -47,7 +47,7 @@ async function matchSession() {
     if (given) await dropReminders(pending);
   }
   const { fireAt } = planned;
-  const result = await reminders.schedule(session.id, fireAt, reminderText(session, planned));
+  const result = await reminders.schedule(session.id, fireAt, reminderText(session, planned, now));
   if (result.status === "scheduled") {
     useParking.setState({ reminder: { id: result.id, sessionId: session.id, fireAt } });
   }

@@ -4,7 +4,11 @@ import { phrasebook, type Language } from "@kvarter/phrasebook";
 import { i18n } from "@/i18n/language";
 import type { ReminderText } from "@/services/reminders";
 
-export function reminderText(session: ParkingSession, planned: PlannedReminder): ReminderText {
+export function reminderText(
+  session: ParkingSession,
+  planned: PlannedReminder,
+  now: Instant,
+): ReminderText {
   const t = i18n.getFixedT(null, "parking");
   const { moment } = phrasebook(i18n.language as Language);
   const when = (at: Instant) => ({ time: moment(at, planned.fireAt) });
@@ -12,6 +16,9 @@ export function reminderText(session: ParkingSession, planned: PlannedReminder):
     [...parts, session.placeLabel].filter(Boolean).join(" · ");
   const time = clockText(planned.deadline);
 
+  if (planned.about === "move" && planned.deadline <= now) {
+    return { title: t("arrival.ranOut.title", { time }), body: body(t("session.moveNow")) };
+  }
   if (planned.about === "move") {
     return { title: t("notification.runsOut", { time }), body: body(t("notification.move")) };
   }

@@ -12,14 +12,15 @@ interface NewParking extends Pick<
   spot: LatLng;
   times: ParkingTimes;
   choice: ReminderChoice;
-  ticks: string[];
 }
+
+const NOT_PARKED = { session: null, visit: null, ticks: null };
 
 function queueChange({ id }: ParkingSession, body: Partial<ParkingSession>) {
   queueWrite({ method: "PATCH", path: `/sessions/${id}`, body, ifPresent: true });
 }
 
-export function park({ userId, spot, times, choice, ticks, ...named }: NewParking) {
+export function park({ userId, spot, times, choice, ...named }: NewParking) {
   const { session: running, newestStart } = useParking.getState();
   // Ended by a write of its own, which holds even if the server refuses the new start.
   if (running) queueChange(running, { state: "ended" });
@@ -37,7 +38,7 @@ export function park({ userId, spot, times, choice, ticks, ...named }: NewParkin
   queueWrite({ method: "POST", path: "/sessions", body });
   useParking.setState({
     session: { ...body, userId, notificationId: null, state: "active" },
-    visit: { ...visitFrom(spot, times.arrival, times.expiresAt), ticks },
+    visit: visitFrom(spot, times.arrival),
     newestStart: createdAt,
   });
 }
@@ -49,7 +50,11 @@ export function changeReminder(session: ParkingSession, choice: ReminderChoice) 
 
 export function leave(session: ParkingSession) {
   queueChange(session, { state: "ended" });
-  useParking.setState({ session: null, visit: null });
+  useParking.setState(NOT_PARKED);
+}
+
+export function forgetParking() {
+  useParking.setState({ ...NOT_PARKED, newestStart: 0 });
 }
 
 export function receiveSessions(onServer: ParkingSession[]) {

@@ -6,7 +6,7 @@ import { i18n } from "@/i18n/language";
 import { services } from "@/services/services";
 import { onWakeUp } from "@/services/wake-ups";
 import { reconcileReminder } from "./reconcile";
-import { receiveSessions } from "./session-actions";
+import { forgetParking, receiveSessions } from "./session-actions";
 import { useParking } from "./store";
 
 function showSession() {
@@ -22,7 +22,7 @@ export function startParking(signal: AbortSignal) {
     path: "/sessions",
     receive: receiveSessions,
     forget() {
-      useParking.setState({ session: null, visit: null, newestStart: 0 });
+      forgetParking();
       return reconcileReminder();
     },
   });

@@ -1,4 +1,4 @@
-import type { Instant, ParkingSession, Visit } from "@kvarter/core";
+import type { ChecklistKind, Instant, ParkingSession, Visit } from "@kvarter/core";
 import { createStoredState } from "@/services/stored-state";
 
 interface Parking {
@@ -6,8 +6,9 @@ interface Parking {
   session: ParkingSession | null;
   /** The reminder that this phone has been given. It is kept after it fires, so it fires once. */
   reminder: { id: string; sessionId: string; fireAt: Instant } | null;
-  /** The latest arrival, with what has been ticked on its checklist. */
-  visit: (Visit & { ticks: string[] }) | null;
+  visit: Visit | null;
+  /** What is ticked on the checklist of one stay, which is named by its place and arrival. */
+  ticks: { stay: string; kinds: ChecklistKind[] } | null;
   /** The `createdAt` of the account's newest session that this phone knows of. */
   newestStart: Instant;
 }
@@ -16,5 +17,6 @@ export const useParking = createStoredState<Parking>("parking", {
   session: null,
   reminder: null,
   visit: null,
+  ticks: null,
   newestStart: 0,
 });

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
 import { font, motion, roadside } from "@/theme/tokens";
 
-const SIDE = 184;
+const SIDE = 200;
 /** Drawn around the hub, so that every mark is a distance and an angle. */
 const frame = { width: SIDE, height: SIDE, viewBox: "-100 -100 200 200" };
 const plate = { x: -100, y: -100, width: 200, height: 200, rx: 20 };

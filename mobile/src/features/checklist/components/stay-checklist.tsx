@@ -11,8 +11,8 @@ import { ParkingDisc } from "./parking-disc";
 import { TickRow } from "./tick-row";
 
 export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; now: Instant }) {
-  const { arrival, items, isTicked, toggle, setArrival } = useStayChecklist(spot, place, now);
-  const wordsFor = useItemWords(place, now);
+  const { arrival, items, ticked, toggle, setArrival } = useStayChecklist(spot, place, now);
+  const wordsFor = useItemWords(place, arrival, now);
   const stay = planStay(place.timeline, arrival);
   return (
     <Column gap="lg">
@@ -31,8 +31,8 @@ export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; 
                 <TickRow
                   kind={item.kind}
                   {...wordsFor(item)}
-                  ticked={isTicked(item)}
-                  onToggle={() => toggle(item)}
+                  ticked={ticked.includes(item.kind)}
+                  onToggle={() => toggle(item.kind)}
                 />
               </Fragment>
             ))}

@@ -1,5 +1,5 @@
 import { UNKNOWN_OPERATOR_ID, clockText, glanceAt } from "@kvarter/core";
-import type { ChecklistItem, Instant, Terms } from "@kvarter/core";
+import type { ChecklistItem, Instant, Rule, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
 import type { Place } from "@/features/place/hooks/use-place";
@@ -11,22 +11,27 @@ export interface ItemWords {
 
 type Notes = (string | false | null | undefined)[];
 
-export function useItemWords({ operator, zones, carPark, timeline }: Place, now: Instant) {
+export function useItemWords(
+  { operator, zones, carPark, timeline }: Place,
+  arrival: Instant,
+  now: Instant,
+) {
   const { t } = useTranslation("checklist");
   const phrases = usePhrases();
 
   const limitOf = (terms: Terms) =>
     phrases.terms({ ...terms, status: "time_limited", priceRule: null, freeMinutes: 0 });
 
-  function payment(terms: Terms, freeMinutes: number): Notes {
-    const rule = terms.priceRule!;
+  const priceOf = (terms: Terms) =>
+    terms.pricePerHourDkk !== null &&
+    phrases.terms({ ...terms, status: "paid", maxMinutes: null, freeMinutes: 0 });
+
+  function howToPay(rule: Rule): Notes {
     // A kerb inside a paid zone is paid for under the zone's code.
     const code = zones.find(({ id }) => id === rule.zoneId)?.code;
     const ways = operator?.paymentMethods.map(phrases.wayToPay).join(", ");
     return [
-      !rule.priceUnknown &&
-        phrases.terms({ ...terms, status: "paid", maxMinutes: null, freeMinutes: 0 }),
-      ...phrases.priceDetails({ ...rule, freeMinutes }),
+      ...phrases.priceDetails(rule),
       carPark?.entryMethod && phrases.names.entryMethod[carPark.entryMethod],
       ways ? t("notes.payWith", { ways }) : t("notes.payBySign"),
       code && t("notes.zoneCode", { code }),
@@ -43,9 +48,11 @@ export function useItemWords({ operator, zones, carPark, timeline }: Place, now:
     const { kind, terms } = item;
     switch (kind) {
       case "pay":
-        return payment(terms, 0);
+        // Free minutes have an item of their own.
+        return [priceOf(terms), ...howToPay({ ...terms.priceRule!, freeMinutes: 0 })];
       case "paid_from":
-        return payment(terms, terms.freeMinutes);
+        if (timeline.termsAt(arrival).priceRule) return [priceOf(terms)];
+        return [priceOf(terms), ...howToPay(terms.priceRule!)];
       case "check_sign":
         return doubts(item);
       case "move_for_limit":
@@ -54,6 +61,11 @@ export function useItemWords({ operator, zones, carPark, timeline }: Place, now:
         return [phrases.terms(terms)];
       case "limit_ends":
         return [t("notes.limit_ends", { terms: phrases.terms(terms) })];
+      case "look_around":
+        return [
+          t("notes.look_around"),
+          carPark?.access === "customers" && phrases.names.access.customers,
+        ];
       case "free":
       case "free_until":
       case "free_after":

@@ -1,30 +1,30 @@
-import { buildChecklist, visitFrom, visitGoesOn } from "@kvarter/core";
-import type { ChecklistItem, Instant, Spot } from "@kvarter/core";
+import { arrivalOfStay, buildChecklist, visitFrom } from "@kvarter/core";
+import type { ChecklistKind, Instant, Spot } from "@kvarter/core";
 import { useEffect, useState } from "react";
 import { useParking } from "@/features/parking/store";
 import type { Place } from "@/features/place/hooks/use-place";
 
 /** The list for the stay that the driver is on, or for one that begins now. */
 export function useStayChecklist(spot: Spot, { name, timeline }: Place, now: Instant) {
-  const [visit, setVisit] = useState(() => {
-    const remembered = useParking.getState().visit;
-    if (remembered && visitGoesOn(remembered, spot, timeline, now)) return remembered;
-    return { ...visitFrom(spot, now), ticks: [] };
-  });
+  const [visit, setVisit] = useState(() =>
+    visitFrom(spot, arrivalOfStay(useParking.getState(), spot, timeline, now) ?? now),
+  );
   useEffect(() => void useParking.setState({ visit }), [visit]);
 
-  // A tick is for one time at one place: it does not stand for another disc time or the next zone.
-  const tickOf = ({ kind, at }: ChecklistItem) => `${name} ${kind} ${at}`;
-  const isTicked = (item: ChecklistItem) => visit.ticks.includes(tickOf(item));
+  const stay = `${name} ${visit.arrival}`;
+  const ticks = useParking((parking) => parking.ticks);
+  const ticked = ticks?.stay === stay ? ticks.kinds : [];
 
   return {
     arrival: visit.arrival,
     items: buildChecklist(timeline, visit.arrival),
-    isTicked,
-    toggle(item: ChecklistItem) {
-      const others = visit.ticks.filter((tick) => tick !== tickOf(item));
-      setVisit({ ...visit, ticks: isTicked(item) ? others : [...others, tickOf(item)] });
+    ticked,
+    toggle(kind: ChecklistKind) {
+      const kinds = ticked.includes(kind)
+        ? ticked.filter((other) => other !== kind)
+        : [...ticked, kind];
+      useParking.setState({ ticks: { stay, kinds } });
     },
-    setArrival: (arrival: Instant) => setVisit({ ...visit, ...visitFrom(spot, now), arrival }),
+    setArrival: (arrival: Instant) => setVisit({ ...visitFrom(spot, now), arrival }),
   };
 }

@@ -51,6 +51,7 @@ export function ArrivalRow({ arrival, now, onChange }: ArrivalRowProps) {
       {picking && (
         <TimePicker
           title={t("arrival.pick")}
+          confirmLabel={t("arrival.confirm")}
           value={arrival}
           min={now - EARLIEST_ARRIVAL_MS}
           max={now}

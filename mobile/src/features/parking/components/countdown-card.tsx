@@ -13,7 +13,7 @@ export function CountdownCard({ session }: { session: ParkingSession }) {
   const inRing = { align: "center", maxFontSizeMultiplier: LARGEST_SCALE } as const;
   return (
     <Card accessible role="timer" aria-label={spoken} edge={tone}>
-      <ProgressRing share={share || 1} tone={tone} diameter={208}>
+      <ProgressRing share={share || 1} tone={tone} diameter={220}>
         <Text {...inRing} variant="clock" ink={tone === "bad" ? "bad" : "main"}>
           {figure}
         </Text>

@@ -29,12 +29,37 @@ export function ReminderForm({ times, choice, planned, now, spent, onChange }: R
   return (
     <Section
       overline={t("reminder.title")}
-      aside={<TimedText ink={atOnce ? "caution" : "main"} text={t(firing, when(planned.fireAt))} />}
+      aside={
+        <TimedText
+          variant="note"
+          ink={atOnce ? "caution" : "second"}
+          text={t(firing, { ...when(planned.fireAt), lead: shortDuration(choice.leadMinutes) })}
+        />
+      }
     >
       <LeadPills
         value={choice.leadMinutes}
         onChange={(leadMinutes) => onChange({ ...choice, leadMinutes })}
       />
+      {atOnce && (
+        <Notice
+          tone="caution"
+          icon="flash-outline"
+          title={t("reminder.atOnce")}
+          note={t("reminder.atOnceNote", {
+            ...when(planned.deadline),
+            left: duration((planned.deadline - now) / MINUTE_MS),
+          })}
+          action={
+            shorter === null
+              ? undefined
+              : {
+                  label: t("reminder.shorten", { lead: shortDuration(shorter) }),
+                  onPress: () => onChange({ ...choice, leadMinutes: shorter }),
+                }
+          }
+        />
+      )}
       {limitEnd !== undefined && moveBy !== undefined && (
         <RadioList
           label={t("reminder.aim")}
@@ -44,22 +69,6 @@ export function ReminderForm({ times, choice, planned, now, spent, onChange }: R
           ]}
           value={choice.remindAtMoveBy}
           onChange={(remindAtMoveBy) => onChange({ ...choice, remindAtMoveBy })}
-        />
-      )}
-      {atOnce && (
-        <Notice
-          tone="caution"
-          icon="flash-outline"
-          title={t("reminder.atOnce")}
-          note={t("reminder.atOnceNote", { left: duration((planned.deadline - now) / MINUTE_MS) })}
-          action={
-            shorter === null
-              ? undefined
-              : {
-                  label: t("reminder.shorten", { lead: shortDuration(shorter) }),
-                  onPress: () => onChange({ ...choice, leadMinutes: shorter }),
-                }
-          }
         />
       )}
     </Section>

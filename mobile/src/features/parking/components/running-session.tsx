@@ -3,12 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Notice, NoticeLine } from "@/components/notice";
+import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { toast } from "@/components/toast";
 import { MiniMap } from "@/features/map/components/mini-map";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
 import { useVehicles } from "@/features/vehicles/store";
 import { useNow } from "@/hooks/use-now";
@@ -16,12 +15,12 @@ import { usePlaceLine } from "../hooks/use-place-line";
 import { leave } from "../session-actions";
 import { CountdownCard } from "./countdown-card";
 import { EditReminderSheet } from "./edit-reminder-sheet";
+import { LimitEndedNotice } from "./limit-ended-notice";
 import { ReminderNotice, useReminderObstacle } from "./reminder-notice";
 import { SessionFacts } from "./session-facts";
 
 export function RunningSession({ session }: { session: ParkingSession }) {
   const { t } = useTranslation("parking");
-  const { moment } = usePhrases();
   const navigation = useNavigation();
   const now = useNow();
   const entitled = useHasPlan();
@@ -31,14 +30,15 @@ export function RunningSession({ session }: { session: ParkingSession }) {
   const spot = useMemo(() => ({ lat: session.lat, lng: session.lng }), [session.lat, session.lng]);
 
   const times = timesOf(session);
-  const { expiresAt, paidFrom } = times;
   const overdue = countdownAt(times, session.leadMinutes, now).phase === "overdue";
   const remindable = deadlinesAhead(times, now).length > 0;
   const reminderNotice = remindable && obstacle && <ReminderNotice obstacle={obstacle} />;
 
+  const edit = () => (entitled ? setEditing(true) : navigation.navigate("Paywall", {}));
+
   function end() {
     leave(session);
-    const text = paidFrom !== null && paidFrom <= now ? t("session.stopPaying") : undefined;
+    const text = (times.paidFrom ?? Infinity) <= now ? t("session.stopPaying") : undefined;
     toast({ tone: "good", title: t("session.left"), text });
   }
 
@@ -48,14 +48,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
       title={t(overdue ? "session.timeUp" : "session.parked")}
       dock={
         <>
-          {remindable && (
-            <Button
-              fill
-              look="soft"
-              label={t("session.edit")}
-              onPress={() => (entitled ? setEditing(true) : navigation.navigate("Paywall", {}))}
-            />
-          )}
+          {remindable && <Button fill look="soft" label={t("session.edit")} onPress={edit} />}
           <Button fill label={t("session.leave")} onPress={end} />
         </>
       }
@@ -65,13 +58,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
         {overdue && (
           <Notice tone="bad" title={t("session.moveNow")} note={t("session.moveNowNote")} />
         )}
-        {!overdue && expiresAt !== null && expiresAt <= now && (
-          <NoticeLine
-            tone="good"
-            icon="checkmark-circle-outline"
-            text={t("session.limitEnded", { time: moment(expiresAt, now) })}
-          />
-        )}
+        {!overdue && <LimitEndedNotice session={session} now={now} onRemind={edit} />}
         {remindable && !entitled && (
           <Notice
             tone="accent"

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { usePreferences } from "@/services/preferences";
 import { useParking } from "../store";
 
-/** The arrival and reminder that "Park here" would start with. Null while the rules are being read. */
+/** The arrival and reminder that "Park here" would start with. Null without a timeline. */
 export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now: Instant) {
   const remembered = useParking(({ visit }) => visit);
   const leadMinutes = usePreferences((preferences) => preferences.leadMinutes);
@@ -14,7 +14,7 @@ export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now:
   const [openedAt] = useState(now);
   if (!timeline) return null;
 
-  const visit = [remembered, { ...visitFrom(spot, openedAt), ticks: [] }].find(
+  const visit = [remembered, visitFrom(spot, openedAt)].find(
     (candidate) => candidate && visitGoesOn(candidate, spot, timeline, now),
   );
   const times = planParking(timeline, statedArrival ?? visit?.arrival ?? now);
@@ -25,7 +25,6 @@ export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now:
     terms: timeline.termsAt(times.arrival),
     choice,
     planned: planned && planned.deadline > now ? planned : null,
-    ticks: visit?.ticks ?? [],
     setArrival,
     setChoice,
   };

@@ -59,9 +59,9 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
       });
     }
     setStarted(true);
-    const { times, choice, ticks, planned } = draft;
+    const { times, choice, planned } = draft;
     const names = { zoneId: place.zoneId, placeLabel: place.name, vehicleId: vehicle?.id ?? null };
-    park({ userId: user.id, spot, times, choice, ticks, ...names });
+    park({ userId: user.id, spot, times, choice, ...names });
     if (planned && obstacle === "undetermined") askForReminders();
     navigation.popTo("Tabs", { screen: "Parking" });
   }
@@ -80,6 +80,9 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
               icon="swap-horizontal-outline"
               text={t("start.replaces", { place: running.placeLabel ?? t("unnamedPlace") })}
             />
+          )}
+          {draft?.planned && draft.planned.fireAt <= now && (
+            <RemarkLine tone="caution" icon="flash-outline" text={t("start.atOnce")} />
           )}
           <Button
             look="emphatic"

@@ -1,0 +1,29 @@
+import { timesOf, type Instant, type ParkingSession } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/notice";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+
+interface LimitEndedNoticeProps {
+  session: ParkingSession;
+  now: Instant;
+  onRemind(): void;
+}
+
+/** For a session that has expired only because the limit's hours are over. */
+export function LimitEndedNotice({ session, now, onRemind }: LimitEndedNoticeProps) {
+  const { t } = useTranslation("parking");
+  const { moment } = usePhrases();
+  const { expiresAt, moveBy, paidFrom } = timesOf(session);
+  if (expiresAt === null || expiresAt > now) return null;
+  const paying = paidFrom !== null && paidFrom <= now;
+  const unreminded = moveBy !== null && !session.remindAtMoveBy;
+  return (
+    <Notice
+      tone={paying ? "info" : "good"}
+      icon={paying ? "card-outline" : "checkmark-circle-outline"}
+      title={t("limitEnded.title", { time: moment(expiresAt, now) })}
+      note={t(paying ? "limitEnded.paying" : "limitEnded.note")}
+      action={unreminded ? { label: t("limitEnded.remind"), onPress: onRemind } : undefined}
+    />
+  );
+}
