@@ -12,3 +12,11 @@ export function findProgram(title, names, moreFolders = []) {
   console.warn(`${title} was not found, so the suites that need it are skipped.`);
   return null;
 }
+
+export function findChromium() {
+  const { CHROMIUM } = process.env;
+  return findProgram(
+    "Chromium",
+    CHROMIUM ? [CHROMIUM] : ["chromium", "chromium-browser", "google-chrome"],
+  );
+}

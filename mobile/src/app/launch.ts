@@ -10,8 +10,10 @@ export async function launch(signal: AbortSignal) {
   // A font or a keychain that fails to load must not keep the rules from the driver.
   await Promise.allSettled([
     loadFonts(),
-    loadStoredState()
-      .then(() => startAccount(signal))
-      .finally(() => startParking(signal)),
+    loadStoredState().then(() => {
+      // Parking goes first, so that it takes part in the account's first sync.
+      startParking(signal);
+      return startAccount(signal);
+    }),
   ]);
 }
