@@ -1,6 +1,7 @@
 // A backup is gzipped lines of JSON: a heading, then batches of rows. Gzip's checksum and length
 // reveal a file that is damaged or cut short.
-import { createReadStream, createWriteStream, existsSync, statSync } from "node:fs";
+import assert from "node:assert/strict";
+import { createReadStream, createWriteStream, statSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
@@ -21,35 +22,50 @@ export interface Batch {
   rows: object[];
 }
 
-async function* entriesOf(file: string): AsyncGenerator<unknown> {
+/** Reads the file to its end, where the checksum is, and keeps only how it begins. */
+export async function verifiedHeading(file: string): Promise<Heading> {
   try {
-    const input = createReadStream(file).compose(createGunzip());
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    const opening = await pipeline(createReadStream(file), createGunzip(), async (chunks) => {
+      let first;
+      for await (const chunk of chunks) first ??= chunk;
+      return String(first);
+    });
+    const heading: Heading = JSON.parse(opening.split("\n", 1)[0]!);
+    assert.equal(heading.format, BACKUP_FORMAT);
+    return heading;
   } catch (cause) {
-    if ("syscall" in (cause as Error)) throw cause;
+    if ("path" in (cause as Error)) throw cause;
     throw new Error(`${file} is damaged, or is not a Kvarter backup.`, { cause });
   }
 }
 
-export async function openBackup(file: string) {
-  const entries = entriesOf(file);
-  const heading = (await entries.next()).value as Heading | undefined;
-  if (heading?.format !== BACKUP_FORMAT) throw new Error(`${file} is not a Kvarter backup.`);
-  return { heading, batches: entries as AsyncGenerator<Batch> };
+export async function* batchesOf(file: string): AsyncGenerator<Batch> {
+  for await (const line of createInterface({
+    input: createReadStream(file).pipe(createGunzip()),
+  })) {
+    const entry: Heading | Batch = JSON.parse(line);
+    if ("table" in entry) yield entry;
+  }
 }
 
 async function refuseToReplaceOtherFile(file: string) {
-  if (!existsSync(file) || (statSync(file).isFile() && statSync(file).size === 0)) return;
-  const earlier = statSync(file).isFile() && (await openBackup(file).catch(() => null));
-  if (!earlier) throw new Error(`${file} exists and is not a backup, so it was left alone.`);
-  await earlier.batches.return(undefined);
+  const found = statSync(file, { throwIfNoEntry: false });
+  if (!found) return;
+  if (found.isFile() && (found.size === 0 || (await verifiedHeading(file).catch(() => null))))
+    return;
+  throw new Error(`${file} exists and is not a backup, so it was left alone.`);
+}
+
+/** JSON leaves Unicode's own line breaks as they are, and readline would end a line at them. */
+function lineOf(entry: Heading | Batch): string {
+  return `${JSON.stringify(entry).replaceAll("\u2028", "\\u2028").replaceAll("\u2029", "\\u2029")}\n`;
 }
 
 /** An earlier backup is replaced only once the new one is whole and on the disk. */
 export async function saveBackup(file: string, entries: AsyncIterable<Heading | Batch>) {
   await refuseToReplaceOtherFile(file);
   async function* lines() {
-    for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
+    for await (const entry of entries) yield lineOf(entry);
   }
   const unfinished = `${file}.${process.pid}.part`;
   try {

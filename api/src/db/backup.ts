@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { advanceHead, readHead } from "../repositories/catalogue/head.ts";
-import { BACKUP_FORMAT, openBackup, saveBackup, type Batch, type Heading } from "./backup-file.ts";
+import {
+  BACKUP_FORMAT,
+  batchesOf,
+  saveBackup,
+  verifiedHeading,
+  type Batch,
+  type Heading,
+} from "./backup-file.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "./connect.ts";
 import { MIGRATION_NAMES } from "./migrate.ts";
 import type { Tables } from "./tables.ts";
@@ -10,7 +17,7 @@ import type { Tables } from "./tables.ts";
  * Each after those that it refers to. The head row is left out, since a restored catalogue must be
  * a new one to every phone.
  */
-const COPIED_TABLES: (keyof Tables)[] = [
+export const COPIED_TABLES: (keyof Tables)[] = [
   "catalogueRecords",
   "catalogueListings",
   "changes",
@@ -50,7 +57,7 @@ export function writeBackup(db: Db, file: string): Promise<number> {
 
 /** All or nothing. Returns the number of rows. */
 export async function restoreBackup(db: Db, file: string): Promise<number> {
-  const { heading, batches } = await openBackup(file);
+  const heading = await verifiedHeading(file);
   if (!isDeepStrictEqual(heading.migrations, MIGRATION_NAMES)) {
     throw new Error(
       `${file} has another database format. Restore it with the version that made it.`,
@@ -61,7 +68,7 @@ export async function restoreBackup(db: Db, file: string): Promise<number> {
     await trx.updateTable("catalogueHead").set({ catalogueId: randomUUID() }).execute();
     for (const table of COPIED_TABLES.toReversed()) await trx.deleteFrom(table).execute();
     let count = 0;
-    for await (const { table, rows } of batches) {
+    for await (const { table, rows } of batchesOf(file)) {
       await trx.insertInto(table).values(rows).execute();
       count += rows.length;
     }

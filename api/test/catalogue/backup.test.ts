@@ -1,0 +1,94 @@
+import { readFileSync, statSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { expect, test } from "vitest";
+import { onBothDatabases, onPostgres, scratchFolder } from "../../../test/support/databases.ts";
+import { COPIED_TABLES, restoreBackup, writeBackup } from "../../src/db/backup.ts";
+import { bodyOf, editingDesk, zone } from "../support/catalogue.ts";
+import { kvarter } from "../support/cli.ts";
+import { everyRow } from "../support/probes.ts";
+
+const newFile = () => path.join(scratchFolder(), "kvarter.backup");
+
+async function deskInUse(engine, name) {
+  const desk = await editingDesk(engine);
+  await desk.publish(Array.from({ length: 600 }, (_, n) => zone(`${name}-${n}`)));
+  const driver = await desk.server.driver();
+  const vehicle = await bodyOf(driver.post("/vehicles", { name, fuel: "gas", size: "van" }));
+  await bodyOf(driver.post("/sessions", { vehicleId: vehicle.id, lat: 56.0051, lng: 10.0049 }));
+  return { ...desk, lastEdit: await desk.edit(`zones/${name}-1`, { name: "Blå 🅿️\u2028zone" }) };
+}
+
+async function contentsOf({ server }) {
+  const { catalogueHead, ...tables } = await everyRow(server.cradle.db);
+  const rows = Object.entries(tables).flatMap(([name, all]) =>
+    all.map((row) => name + JSON.stringify(row)),
+  );
+  return { catalogueId: catalogueHead[0].catalogueId, rows: rows.sort() };
+}
+
+function testRestoring(fromEngine, toEngine) {
+  test(`from ${fromEngine} replaces everything in ${toEngine}, as a new catalogue`, async () => {
+    const [source, target] = [await deskInUse(fromEngine, "a"), await deskInUse(toEngine, "b")];
+    const [saved, replaced] = [await contentsOf(source), await contentsOf(target)];
+    const file = newFile();
+
+    expect((await kvarter(source.server.env, ["backup", file])).stderr).toBe("");
+    expect((await kvarter(target.server.env, ["restore", file])).stderr).toBe("");
+
+    const restored = await contentsOf(target);
+    expect(restored.rows).toEqual(saved.rows);
+    expect([saved.catalogueId, replaced.catalogueId]).not.toContain(restored.catalogueId);
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+    const editor = await target.server.staff();
+    await bodyOf(editor.post(`/staff/changes/${source.lastEdit.changeId}/undo`));
+  });
+}
+
+onPostgres("a backup across engines", () => {
+  testRestoring("SQLite", "PostgreSQL");
+  testRestoring("PostgreSQL", "SQLite");
+});
+
+onBothDatabases("a backup", (engine) => {
+  testRestoring(engine, engine);
+
+  test("covers every table", async () => {
+    const { server } = await editingDesk(engine);
+    const tables = Object.keys(await everyRow(server.cradle.db));
+    expect(new Set(["catalogueHead", ...COPIED_TABLES])).toEqual(new Set(tables));
+  });
+
+  test("that is damaged changes nothing", async () => {
+    const desk = await deskInUse(engine, "a");
+    const { db } = desk.server.cradle;
+    const file = newFile();
+    await writeBackup(db, file);
+    await desk.edit("zones/a-2", { name: "After the backup" });
+    const before = await contentsOf(desk);
+    const bytes = readFileSync(file);
+    const flipped = (at) => bytes.with(at, ~bytes.at(at));
+
+    for (const damaged of [
+      bytes.subarray(0, -4),
+      bytes.subarray(0, 2000),
+      flipped(3000),
+      flipped(-6),
+      "",
+      "{}",
+    ]) {
+      writeFileSync(file, damaged);
+      await expect(restoreBackup(db, file)).rejects.toThrow("not a Kvarter backup");
+    }
+    expect(await contentsOf(desk)).toEqual(before);
+  });
+
+  test("replaces an earlier backup, but no other file", async () => {
+    const { db } = (await editingDesk(engine)).server.cradle;
+    const file = newFile();
+    expect(await writeBackup(db, file)).toBe(await writeBackup(db, file));
+
+    writeFileSync(file, "Something else");
+    await expect(writeBackup(db, file)).rejects.toThrow("left alone");
+    expect(readFileSync(file, "utf8")).toBe("Something else");
+  });
+});

@@ -1,0 +1,118 @@
+import { readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { expect, test } from "vitest";
+import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
+import { questionOfArguments } from "../../src/cli/question.ts";
+import { editingDesk } from "../support/catalogue.ts";
+import { kvarter } from "../support/cli.ts";
+
+const caseFile = (name) => path.resolve(import.meta.dirname, "../../../core/test/cases", name);
+const linesOf = (text) =>
+  text
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+const catalogue = JSON.parse(readFileSync(caseFile("catalogue.json"), "utf8"));
+const cases = linesOf(readFileSync(caseFile("answers.jsonl"), "utf8"));
+
+const lookUp = async (args, options) =>
+  kvarter(
+    await emptyDatabase(),
+    ["lookup", "--catalogue", caseFile("catalogue.json"), ...args],
+    options,
+  );
+
+onBothDatabases("the command", (engine) => {
+  test("answers every case from the database, and from its export", async () => {
+    const { server, publish } = await editingDesk(engine);
+    await publish([], { catalogue });
+    const { stdout } = await kvarter({ ...server.env, LOG_LEVEL: "trace" }, ["export"]);
+    const zones = catalogue.zones.map((it) => ({ ...it, updatedAt: expect.any(String) }));
+    expect(JSON.parse(stdout)).toEqual({ ...catalogue, zones });
+
+    const exported = path.join(scratchFolder(), "saved-with-a-byte-order-mark.json");
+    writeFileSync(exported, `\ufeff${stdout}`);
+    const input = cases.map(({ question }) => JSON.stringify(question)).join("\n");
+    for (const source of [[], ["--catalogue", exported]]) {
+      const answers = await kvarter(server.env, ["lookup", "--batch", ...source], { input });
+      expect(linesOf(answers.stdout)).toMatchObject(cases.map(({ answer }) => answer));
+    }
+  });
+});
+
+test("lookup prints the card, with the cost of a stay", async () => {
+  const { stdout } = await lookUp(["56,0", "9,2", "--at", "2027-01-12 10:00", "--stay", "90"]);
+  expect(stdout).toMatch(/^paid · Test Kommune\nPaid until 18:00\n/);
+  expect(stdout).toMatch(/A stay of 1 hour 30 minutes: about 30\skr$/);
+});
+
+test("negative coordinates are numbers, and swapped ones get a hint", async () => {
+  const south = await lookUp(["-33,9", "-70.6", "--json"]);
+  expect([south.exitCode, JSON.parse(south.stdout).status]).toEqual([0, "no_data"]);
+  expect(await lookUp(["9.2", "56"])).toMatchObject({
+    stdout: "No rule data for this spot.",
+    stderr: "Latitude comes first. Did you mean 56 9.2?",
+  });
+});
+
+test.each([
+  [["95", "9"], "the latitude must be a number from -90 to 90"],
+  [["56", "9", "--jsn"], "unknown option '--jsn'"],
+  [["56", "9", "--catalogue", "missing.json"], "missing.json: no such file or directory"],
+])("lookup %j is refused in one line", async (args, cause) => {
+  expect(await lookUp(args)).toMatchObject({ exitCode: 1, stdout: "", stderr: `error: ${cause}` });
+});
+
+test("a bad line in a batch costs no other line its answer", async () => {
+  const good = JSON.stringify(cases[0].question);
+  const input = [`\ufeff${good}`, "{oops", "", "null", '{"lat":56}', JSON.stringify(cases[1])].join(
+    "\r\n",
+  );
+  const { stdout, stderr, exitCode } = await lookUp(["--batch"], { input });
+
+  expect(linesOf(stdout)).toMatchObject([
+    cases[0].answer,
+    { line: 2, error: "it is not valid JSON" },
+    { line: 4 },
+    { line: 5, error: expect.stringContaining("longitude") },
+    cases[1].answer,
+  ]);
+  expect([exitCode, stderr.split("\n").length]).toEqual([1, 3]);
+});
+
+test.each(["55.6 12.5", "55,6 12,5", "55.6, 12.5", "55.6,12.5", "55,6, 12,5", "55,6;12,5"])(
+  "%s is a position",
+  (typed) => {
+    expect(questionOfArguments(typed.split(" "), {})).toMatchObject({ lat: 55.6, lng: 12.5 });
+  },
+);
+
+test.each(["", "55,12", "55.6", "north 12", "1 2 3", "0x37 12", "NaN 12"])(
+  "'%s' is none",
+  (typed) => {
+    expect(() => questionOfArguments(typed.split(" "), {})).toThrow("a latitude and a longitude");
+  },
+);
+
+test.each([
+  ["2027-01-12T10:00", "2027-01-12T09:00Z"],
+  ["2027-07-12 10:00:30", "2027-07-12T08:00:30Z"],
+  ["2027-07-12", "2027-07-11T22:00Z"],
+  ["2027-07-12T10:00:00-04:00", "2027-07-12T14:00Z"],
+  ["2027-07-12t10:00z", "2027-07-12T10:00Z"],
+])("the time %s is %s", (at, meant) => {
+  expect(questionOfArguments(["56 9"], { at }).at).toBe(Date.parse(meant));
+});
+
+test.each([
+  [{ at: "2027-02-30T10:00" }, "the time"],
+  [{ at: "2027-01-12T25:00" }, "the time"],
+  [{ at: "12/01/2027" }, "the time"],
+  [{ at: "1066-10-14" }, "the time"],
+  [{ stay: "-5" }, "the stay"],
+  [{ stay: "999999999" }, "the stay"],
+  [{ fuel: "coal" }, "the fuel must be one of petrol"],
+  [{ size: "bus" }, "the size must be one of car"],
+])("%j is refused", (options, cause) => {
+  expect(() => questionOfArguments(["56 9"], options)).toThrow(cause);
+});
