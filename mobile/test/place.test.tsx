@@ -67,6 +67,16 @@ test("a preview ends when the phone is put away", async () => {
   expect(screen.getByText("Paid until 18:00")).toBeOnTheScreen();
 });
 
+test("the card of a parked car keeps the time by which it must move", async () => {
+  await setPosition(EXAMPLE_SPOTS.twoHours);
+  const { restart } = await launchSignedIn({ at: "2027-01-12T13:05+01:00" });
+  await press("Checklist");
+  await screen.findByRole("button", { name: "Done" });
+  await restart({ at: "2027-01-12T13:20+01:00" });
+  expect(await screen.findByText("15:15")).toBeOnTheScreen();
+  expect(screen.getByText("No charge · arrived 13:05 · disc at 13:15")).toBeOnTheScreen();
+});
+
 test("Zone detail says so when a sync removes its zone", async () => {
   const api = await launchAt(EXAMPLE_SPOTS.paid);
   await press(/Example paid zone/);

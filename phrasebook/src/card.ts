@@ -1,17 +1,10 @@
-import { clockText } from "@kvarter/core";
-import type { Glance, Instant, SpotGlance, Status } from "@kvarter/core";
+import { clockText, type Glance, type Instant, type Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { rulePhrases } from "./rules.ts";
+import { remarkPhrases, type Remark } from "./remarks.ts";
 import { capitalised, dotted, present } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
-
-export interface Remark {
-  /** Tells a screen which icon and colour to give it. */
-  kind: "price" | "limit" | "ban" | "doubt" | "diesel";
-  text: string;
-}
 
 export interface CardWords {
   status: Status;
@@ -35,9 +28,9 @@ interface CardOptions {
 export function cardPhrases(words: Vocabulary) {
   const { money } = quantityPhrases(words);
   const { moment, dayUnlessSame } = timePhrases(words);
-  const { summary, price, limit } = termsFragments(words);
+  const { summary, ban } = termsFragments(words);
   const { status, change } = termsPhrases(words);
-  const { priceDetails } = rulePhrases(words);
+  const { doubts, remarks } = remarkPhrases(words);
   const say = words.card;
 
   const until = (end: Instant | null, from: Instant) =>
@@ -50,7 +43,8 @@ export function cardPhrases(words: Vocabulary) {
       case "unknown":
         return say.checkSign;
       case "no_parking":
-        return summary(terms, next && !terms.reservedFor ? until(next.start, at) : null);
+        if (terms.reservedFor || !next) return ban(terms.reservedFor);
+        return summary(terms, until(next.start, at));
       case "paid":
         return next ? `${words.terms.paid} ${until(next.start, at)}` : say.alwaysPaid;
       case "time_limited":
@@ -66,7 +60,7 @@ export function cardPhrases(words: Vocabulary) {
       return `${until(next.start, at)}, ${say.thereafter(summary(next.terms))}`;
     }
     // Only these two headlines have already said when the change comes.
-    if (terms.status !== "paid" && terms.status !== "no_parking") return change(next, at);
+    if (terms.status !== "paid" && terms.status !== "no_parking") return change(next, at, terms);
     return say.thereafter(summary(next.terms, until(next.end, at), terms));
   }
 
@@ -86,57 +80,6 @@ export function cardPhrases(words: Vocabulary) {
       caption: step ? stepCaption : say.perHour,
       status: "paid",
     };
-  }
-
-  /** What to do about limit and disc, leaving out what the headline and the figure say. */
-  function stayRemarks({ at, terms, stay, figure, laterRestriction }: Glance): Remark[] {
-    if (terms.status === "no_parking") return [];
-    const limitIsHeadline = terms.status === "time_limited";
-    const disc = stay.discTime !== null && say.setDisc(clockText(stay.discTime));
-    const onArrival = [
-      limitIsHeadline && !terms.incomplete && say.noCharge,
-      !limitIsHeadline && terms.maxMinutes !== null && limit(terms.maxMinutes),
-      terms.discRequired && disc,
-    ];
-    const alreadySaid = figure?.kind === "move_by" || laterRestriction?.start === stay.moveBy;
-    const ahead = [
-      !terms.discRequired && disc,
-      stay.moveBy !== null && !alreadySaid && `${say.moveBy} ${moment(stay.moveBy, at)}`,
-    ];
-    if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
-    return [
-      { kind: "limit", text: dotted(...onArrival) },
-      { kind: stay.moveReason ?? "limit", text: dotted(change(laterRestriction, at), ...ahead) },
-    ];
-  }
-
-  /** Each reason to check the sign, with the publisher's words. */
-  function doubts(glance: Glance): string[] {
-    const texts = glance.doubts.map(({ reason, text }) =>
-      present([words.doubts[reason], text && words.quoted(text)]).join(": "),
-    );
-    return [...new Set(texts)];
-  }
-
-  function remarks(glance: Glance & Partial<SpotGlance>): Remark[] {
-    const { at, terms, laterPayment, laterRestriction } = glance;
-    const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
-    if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
-      prices.unshift(dotted(words.terms.paid, price(terms.priceRule!)));
-    }
-    if (laterPayment && laterPayment.start !== laterRestriction?.start) {
-      prices.push(change(laterPayment, at));
-    }
-    const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;
-    return [
-      ...doubts(glance).map((text, index): Remark => ({
-        kind: "doubt",
-        text: index === 0 ? warning + text : text,
-      })),
-      ...stayRemarks(glance).filter(({ text }) => text),
-      ...prices.map((text): Remark => ({ kind: "price", text })),
-      ...(glance.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
-    ];
   }
 
   return {

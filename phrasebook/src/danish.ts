@@ -28,6 +28,7 @@ export const danish: Vocabulary = {
     freeIfRegistered: (first) => `${first} gratis ved registrering`,
     priceFrom: (price) => `fra ${price}`,
     max: (duration) => `maks. ${duration}`,
+    reservedFor: (holder) => `forbeholdt ${holder}`,
     reserved: (holder) => `forbeholdt ${holder}`,
   },
   rules: {
@@ -57,6 +58,8 @@ export const danish: Vocabulary = {
     perHourAtFirst: "pr. time i starten",
     moveBy: "flyt senest",
     noCharge: "ingen betaling",
+    arrived: (time) => `ankomst ${time}`,
+    discAt: (time) => `p-skive på ${time}`,
     setDisc: (time) => `stil p-skiven på ${time}`,
     diesel: "Diesel: Husk byens miljøzone",
     privateLand: "privat område",

@@ -28,6 +28,7 @@ export const english = {
     freeIfRegistered: (first: string) => `${first} free if registered`,
     priceFrom: (price: string) => `from ${price}`,
     max: (duration: string) => `max ${duration}`,
+    reservedFor: (holder: string) => `reserved for ${holder}`,
     reserved: (holder: string) => `reserved: ${holder}`,
   },
   rules: {
@@ -57,6 +58,8 @@ export const english = {
     perHourAtFirst: "per hour at first",
     moveBy: "move by",
     noCharge: "no charge",
+    arrived: (time: string) => `arrived ${time}`,
+    discAt: (time: string) => `disc at ${time}`,
     setDisc: (time: string) => `set disc to ${time}`,
     diesel: "Diesel: mind the environmental zone",
     privateLand: "private land",

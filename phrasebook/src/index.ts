@@ -7,7 +7,8 @@ import { spotPhrases } from "./spot.ts";
 import { termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
-export type { CardWords, Remark } from "./card.ts";
+export type { CardWords } from "./card.ts";
+export type { Remark } from "./remarks.ts";
 export type { RuleWords } from "./rules.ts";
 
 export type Language = "en" | "da";

@@ -24,8 +24,8 @@ export function termsFragments(words: Vocabulary) {
   const limit = (minutes: number) => say.max(duration(minutes));
   const first = (minutes: number) =>
     minutes === 60 ? say.firstHour : say.first(duration(minutes));
-  const ban = (holder: Terms["reservedFor"] | undefined) =>
-    holder ? say.reserved(words.holders[holder]) : say.noParking;
+  const ban = (holder: Terms["reservedFor"] | undefined, reserved = say.reserved) =>
+    holder ? reserved(words.holders[holder]) : say.noParking;
 
   /** `lasting` goes after the main duty: "20 kr/h until 18:00, max 2 hours". */
   function summary(terms: Terms, lasting?: string | null, current?: Terms): string {
@@ -35,7 +35,7 @@ export function termsFragments(words: Vocabulary) {
 
   function duties(terms: Terms, current?: Terms): string[] {
     const { status, priceRule, freeMinutes, maxMinutes } = terms;
-    if (status === "no_parking") return [ban(terms.reservedFor)];
+    if (status === "no_parking") return [ban(terms.reservedFor, say.reservedFor)];
     if (status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
     const newlyFree = freeMinutes > 0 && freeMinutes !== current?.freeMinutes;
     const known = present([
@@ -44,7 +44,7 @@ export function termsFragments(words: Vocabulary) {
       maxMinutes !== null && limit(maxMinutes),
     ]);
     if (known.length === 0) return [say.unknown];
-    return status === "unknown" ? [...known, say.restUnknown] : known;
+    return status === "unknown" && current?.status !== status ? [...known, say.restUnknown] : known;
   }
 
   return { price, limit, first, ban, summary };
@@ -76,9 +76,9 @@ export function termsPhrases(words: Vocabulary) {
 
   return {
     status,
-    /** "45 kr/h, max 1 hour", "Free", "Reserved: taxis" */
+    /** "45 kr/h, max 1 hour", "Free", "Reserved for taxis" */
     terms: (terms: Terms) => capitalised(summary(terms)),
-    /** "Free from 17:00", as seen from `from`. Free minutes that hold already are not repeated. */
+    /** "Free from 17:00", as seen from `from`, without the asides that `current` shares. */
     change: ({ terms, start }: ComingTerms, from: Instant, current?: Terms) =>
       capitalised(summary(terms, words.time.from(moment(start, from)), current)),
     /** "30 kr/h" or "No charge". Null if that is not known. */

@@ -8,8 +8,8 @@ import {
 } from "../../core/test/support/case-places.ts";
 import { phrasebook } from "../src/index.ts";
 
-function card(language, place, at, { vehicle, ...options } = {}) {
-  const glance = glanceAt(timelineOf(place, vehicle), instantOf(at));
+function card(language, place, at, { vehicle, arrived = at, ...options } = {}) {
+  const glance = glanceAt(timelineOf(place, vehicle), instantOf(at), instantOf(arrived));
   const { headline, figure, follows, remarks, footnote } = phrasebook(language).card(
     glance,
     options,
@@ -35,6 +35,7 @@ describe("the card", () => {
     ["unpriced", "Tue 10:00", "Paid until 17:00 | then free until Wed 09:00 | Price not known: see the sign or the payment app"],
     ["overlap", "Tue 10:05", "Paid until 14:00 | [20 kr per hour] | then 20 kr/h until 18:00, max 2 hours | Max 1 hour · set disc to 10:15 · move by 11:15"],
     [["city", "night-ban"], "Tue 10:00", "Paid until 18:00 | [45 kr per hour] | then 18 kr/h until 23:00 | No parking from Thu 22:00"],
+    [["city", "two-hours"], "Tue 20:00", "Paid until 23:00 | [18 kr per hour] | then 6 kr/h until Wed 08:00 | Max 2 hours from Wed 08:00 · set disc to 08:00 · move by Wed 10:00"],
     [dated, "Tue 10:00", "Paid until 18:00 | [20 kr per hour] | then free until Wed 08:00 | 2026 prices · approximate outline"],
     ["two-hours", "Tue 13:05", "Max 2 hours | [15:15 move by] | Free from 18:00 | No charge · set disc to 13:15"],
     ["two-hours", "Fri 17:30", "Max 2 hours | [10:00 move by Mon] | Free from 18:00 | No charge · set disc to 17:30 | Max 2 hours from Mon 08:00"],
@@ -44,10 +45,11 @@ describe("the card", () => {
     ["rush-ban", "Tue 16:00", "No parking until 18:00 | then free until Wed 08:00"],
     ["charger", "Tue 10:00", "Reserved: electric cars | No change in the next two weeks"],
     [ruleSetOf("no_parking", { reservedFor: "taxi", end: "12:00" }), "Tue 10:00", "Reserved: taxis | until 12:00, then free"],
+    [ruleSetOf("no_parking", { reservedFor: "taxi", start: "12:00" }), "Tue 10:00", "Free now | [12:00 move by] | until 12:00, then reserved for taxis"],
     [unread, "Tue 13:05", "Max 2 hours | [15:15 move by] | Rules not known from 18:00 | Check the sign. Some words were not understood: “juli” | Set disc to 13:15"],
     [unread, "Tue 20:00", "Check the sign | Max 2 hours from Wed 08:00 | Some words were not understood: “juli” | Set disc to 08:00 · move by Wed 10:00"],
     ["no-rules", "Tue 10:00", "Check the sign | The rules here are not known"],
-    [["no-rules", "city"], "Tue 10:00", "Check the sign | 18 kr/h from 18:00, other rules not known | The rules here are not known | Paid · 45 kr/h"],
+    [["no-rules", "city"], "Tue 10:00", "Check the sign | 18 kr/h from 18:00 | The rules here are not known | Paid · 45 kr/h"],
     [[], "Tue 10:00", "No rule data for this spot."],
   ])("in English, case %#", (place, at, words) => expect(card("en", place, at)).toBe(words));
 
@@ -59,6 +61,12 @@ describe("the card", () => {
     ["rush-ban", "Tue 16:00", "Parkering forbudt til 18:00 | derefter gratis til ons. 08:00"],
     ["charger", "Tue 10:00", "Forbeholdt elbiler | Uændret de næste to uger"],
   ])("in Danish: %s at %s", (place, at, words) => expect(card("da", place, at)).toBe(words));
+
+  test("counts the limit from the arrival of a car that stands there already", () => {
+    expect(card("en", "two-hours", "Tue 14:00", { arrived: "Tue 13:05" })).toBe(
+      "Max 2 hours | [15:15 move by] | Free from 18:00 | No charge · arrived 13:05 · disc at 13:15",
+    );
+  });
 
   test("names the vehicle that it is tailored to", () => {
     const options = { vehicle: { fuel: "electric", size: "car" }, vehicleName: "Family car" };

@@ -1,6 +1,6 @@
 import type { Rule } from "../model/catalogue.ts";
 import { planStay, type Stay } from "../stay/stay.ts";
-import { MINUTE_MS, type Instant } from "../time/instant.ts";
+import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
 import { asksPayment, type Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { caveatsAt, type Caveats } from "./caveats.ts";
@@ -53,9 +53,10 @@ function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): Comi
   });
 }
 
-export function glanceAt(timeline: Timeline, at: Instant): Glance {
+/** Limit and disc count from `arrivedAt`, which is earlier for a car that stands there already. */
+export function glanceAt(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
   const terms = timeline.termsAt(at);
-  const stay = planStay(timeline, at);
+  const stay = planStay(timeline, arrivedAt);
   const start = timeline.nextChange(at);
   const next =
     start === null
@@ -64,7 +65,7 @@ export function glanceAt(timeline: Timeline, at: Instant): Glance {
   const afterNext = (coming: ComingTerms | null) =>
     coming && next && coming.start > next.start ? coming : null;
   return {
-    at: stay.arrival,
+    at: dropSeconds(at),
     terms,
     stay,
     figure: keyFigure(terms, stay),

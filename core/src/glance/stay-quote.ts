@@ -1,6 +1,6 @@
 import { estimateCost, type Cost } from "../stay/cost.ts";
 import { planStay } from "../stay/stay.ts";
-import { MINUTE_MS, type Instant } from "../time/instant.ts";
+import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
 export interface StayQuote {
@@ -9,10 +9,16 @@ export interface StayQuote {
   overstay: { moveBy: Instant; reason: "ban" | "limit" } | null;
 }
 
-export function quoteStay(timeline: Timeline, from: Instant, to: Instant): StayQuote {
-  const { arrival, moveBy, moveReason } = planStay(timeline, from);
+/** The limit counts from `arrivedAt`, which is earlier for a car that stands there already. */
+export function quoteStay(
+  timeline: Timeline,
+  from: Instant,
+  to: Instant,
+  arrivedAt = from,
+): StayQuote {
+  const { moveBy, moveReason } = planStay(timeline, arrivedAt);
   return {
-    cost: estimateCost(timeline, arrival, (to - arrival) / MINUTE_MS),
+    cost: estimateCost(timeline, from, (to - dropSeconds(from)) / MINUTE_MS),
     overstay: moveReason && moveBy !== null && moveBy < to ? { moveBy, reason: moveReason } : null,
   };
 }

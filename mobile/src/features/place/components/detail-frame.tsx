@@ -1,4 +1,4 @@
-import { dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
+import { arrivalAt, dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlaceRef } from "@/app/routes";
@@ -8,6 +8,7 @@ import { Column } from "@/components/stack";
 import { usePhrases } from "../hooks/use-phrases";
 import type { Place } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
+import { useViewedVisit } from "../hooks/use-viewed-visit";
 import { PlaceActions } from "./place-actions";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
@@ -42,7 +43,8 @@ export function DetailFrame({
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const glance = glanceAt(timeline, at);
+  const visit = useViewedVisit(previewing);
+  const glance = glanceAt(timeline, at, arrivalAt(placeRef.spot, timeline, at, visit));
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page
@@ -65,7 +67,9 @@ export function DetailFrame({
           <>
             {(!lead || glance.next) && <NowAndNext glance={glance} previewing={previewing} />}
             <DaySchedule glance={glance} previewing={previewing} timeline={timeline} />
-            {glance.terms.status !== "no_parking" && <StayEstimate timeline={timeline} at={at} />}
+            {glance.terms.status !== "no_parking" && (
+              <StayEstimate timeline={timeline} glance={glance} />
+            )}
           </>
         )}
         {dieselTown && (

@@ -14,6 +14,7 @@ import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 import { usePhrases } from "../hooks/use-phrases";
 import { useViewedTime } from "../hooks/use-viewed-time";
+import { useViewedVisit } from "../hooks/use-viewed-visit";
 import { CoverageNotice } from "./coverage-notice";
 import { GeneralRulesLink } from "./general-rules-link";
 import { PlaceActions } from "./place-actions";
@@ -33,7 +34,11 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { atlas, operators, coverage, retry } = useSurroundings(spot);
   const { at, previewing } = useViewedTime();
   const vehicle = useActiveVehicle();
-  const glance = useMemo(() => glanceAtSpot(atlas, spot, at, vehicle), [atlas, spot, at, vehicle]);
+  const visit = useViewedVisit(previewing);
+  const glance = useMemo(
+    () => glanceAtSpot(atlas, spot, at, vehicle, visit),
+    [atlas, spot, at, vehicle, visit],
+  );
   if (coverage.state !== "complete") return <CoverageNotice coverage={coverage} retry={retry} />;
 
   const {

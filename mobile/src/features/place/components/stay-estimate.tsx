@@ -1,5 +1,5 @@
 import { HORIZON_MS, MINUTE_MS, quoteStay } from "@kvarter/core";
-import type { CostLine, Instant, Timeline } from "@kvarter/core";
+import type { CostLine, Glance, Instant, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
@@ -13,19 +13,20 @@ import { usePhrases } from "../hooks/use-phrases";
 
 const STAY_MINUTES = [30, 60, 120, 240];
 
-export function StayEstimate({ timeline, at }: { timeline: Timeline; at: Instant }) {
+export function StayEstimate({ timeline, glance }: { timeline: Timeline; glance: Glance }) {
+  const { at, terms, stay } = glance;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   // Two hours to begin with, or the longest choice that the limit allows.
   const [minutes, setMinutes] = useState(() => {
-    const longest = Math.min(120, timeline.termsAt(at).maxMinutes ?? Infinity);
+    const longest = Math.min(120, terms.maxMinutes ?? Infinity);
     return STAY_MINUTES.findLast((choice) => choice <= longest) ?? 30;
   });
   const [chosenEnd, setChosenEnd] = useState<Instant | null>(null);
   const [picking, setPicking] = useState(false);
   const untilChosen = chosenEnd !== null && chosenEnd > at;
   const end = untilChosen ? chosenEnd : at + minutes * MINUTE_MS;
-  const { cost, overstay } = quoteStay(timeline, at, end);
+  const { cost, overstay } = quoteStay(timeline, at, end, stay.arrival);
 
   return (
     <Card testID="stay-estimate">

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/touchable";
 import { useNow } from "@/hooks/use-now";
 import { corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
+import { useNarrow } from "../hooks/use-narrow";
 import { usePhrases } from "../hooks/use-phrases";
 import { previewTime, returnToNow, useViewedTime } from "../hooks/use-viewed-time";
 import { previewLook } from "./preview-strip";
@@ -16,6 +17,7 @@ import { previewLook } from "./preview-strip";
 export function TimePill() {
   const styles = useSheet();
   const { t } = useTranslation("place");
+  const narrow = useNarrow();
   const now = useNow();
   const { at, previewing } = useViewedTime();
   const [picking, setPicking] = useState(false);
@@ -37,7 +39,7 @@ export function TimePill() {
         onPress={() => setPicking(true)}
         style={[styles.pill, previewing && previewLook.fill]}
       >
-        {!previewing && <Icon name="time-outline" />}
+        {!previewing && !narrow && <Icon name="time-outline" />}
         <Text variant="small" weight="semibold" style={previewing && previewLook.ink}>
           {label}
         </Text>

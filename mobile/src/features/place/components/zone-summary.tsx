@@ -1,19 +1,17 @@
 import type { Operator, SpotGlance } from "@kvarter/core";
 import type { CardWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
+import { useNarrow } from "../hooks/use-narrow";
 import { usePhrases } from "../hooks/use-phrases";
 import { DayBar } from "./day-bar";
 import { StatusBadge } from "./status-badge";
 import { Verdict } from "./verdict";
-
-/** Below this the badge would squeeze the name, and the headline says the status anyway. */
-const NARROWEST_WITH_BADGE = 360;
 
 interface ZoneSummaryProps {
   glance: SpotGlance;
@@ -26,8 +24,8 @@ interface ZoneSummaryProps {
 export function ZoneSummary({ glance, words, operator, onPress }: ZoneSummaryProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < NARROWEST_WITH_BADGE;
+  // There the badge would squeeze the name, and the headline says the status anyway.
+  const narrow = useNarrow();
   const look = statusLook[words.status];
   return (
     <Pressable

@@ -1,0 +1,77 @@
+import { clockText, type Glance, type SpotGlance } from "@kvarter/core";
+import type { Vocabulary } from "./english.ts";
+import { rulePhrases } from "./rules.ts";
+import { dotted, present } from "./sentence.ts";
+import { termsFragments, termsPhrases } from "./terms.ts";
+import { timePhrases } from "./times.ts";
+
+/** Something that a driver must know besides the card's headline. */
+export interface Remark {
+  /** Tells a screen which icon and colour to give it. */
+  kind: "price" | "limit" | "ban" | "doubt" | "diesel";
+  text: string;
+}
+
+export function remarkPhrases(words: Vocabulary) {
+  const { moment } = timePhrases(words);
+  const { price, limit } = termsFragments(words);
+  const { change } = termsPhrases(words);
+  const { priceDetails } = rulePhrases(words);
+  const say = words.card;
+
+  /** What to do about limit and disc, leaving out what the headline and the figure say. */
+  function stayRemarks({ at, terms, stay, figure, laterRestriction }: Glance): Remark[] {
+    if (terms.status === "no_parking") return [];
+    const limitIsHeadline = terms.status === "time_limited";
+    const parked = stay.arrival < at && (stay.discTime !== null || stay.moveReason === "limit");
+    const disc =
+      stay.discTime !== null && (parked ? say.discAt : say.setDisc)(clockText(stay.discTime));
+    const onArrival = [
+      limitIsHeadline && !terms.incomplete && say.noCharge,
+      !limitIsHeadline && terms.maxMinutes !== null && limit(terms.maxMinutes),
+      parked && say.arrived(moment(stay.arrival, at)),
+      terms.discRequired && disc,
+    ];
+    const alreadySaid = figure?.kind === "move_by" || laterRestriction?.start === stay.moveBy;
+    const ahead = [
+      !terms.discRequired && disc,
+      stay.moveBy !== null && !alreadySaid && `${say.moveBy} ${moment(stay.moveBy, at)}`,
+    ];
+    if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
+    const restriction = { ...laterRestriction.terms, priceRule: null, freeMinutes: 0 };
+    const cause = change({ ...laterRestriction, terms: restriction }, at, terms);
+    return [
+      { kind: "limit", text: dotted(...onArrival) },
+      { kind: stay.moveReason ?? "limit", text: dotted(cause, ...ahead) },
+    ];
+  }
+
+  /** Each reason to check the sign, with the publisher's words. */
+  function doubts(glance: Glance): string[] {
+    return [...new Set(glance.doubts.map(({ reason }) => reason))].map((reason) => {
+      const texts = present(glance.doubts.map((doubt) => doubt.reason === reason && doubt.text));
+      return present([words.doubts[reason], texts.map(words.quoted).join(", ")]).join(": ");
+    });
+  }
+
+  function remarks(glance: Glance & Partial<SpotGlance>): Remark[] {
+    const { at, terms, laterPayment } = glance;
+    const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
+    if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
+      prices.unshift(dotted(words.terms.paid, price(terms.priceRule!)));
+    }
+    if (laterPayment) prices.push(change(laterPayment, at));
+    const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;
+    return [
+      ...doubts(glance).map((text, index): Remark => ({
+        kind: "doubt",
+        text: index === 0 ? warning + text : text,
+      })),
+      ...stayRemarks(glance).filter(({ text }) => text),
+      ...prices.map((text): Remark => ({ kind: "price", text })),
+      ...(glance.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
+    ];
+  }
+
+  return { doubts, remarks };
+}
