@@ -10,10 +10,12 @@ import { toScreen, viewBounds, type MapView, type ScreenPoint } from "./view.ts"
 export const MOST_LABELS = 24;
 export const MOST_CAR_PARKS = 10;
 
-const LABEL = { height: 26, padding: 22, letter: 7.5, gap: 4 };
-/** Kerbs and lots come in crowds, and are smaller than their labels. They get more air. */
-const SMALL_ZONE = { side: 30, gap: 24 };
-const CAR_PARK = { side: 26, gap: 4, gapToAnother: 40 };
+/** In screen points. A callout stands on a stem. */
+export const LABEL = { height: 26, padding: 20, letter: 7.5, stem: 9 };
+const CAR_PARK_SIDE = 26;
+const SMALL_ZONE_SIDE = 32;
+/** Callouts and car parks come in crowds, so they keep further from their own kind. */
+const GAPS = { any: 4, callouts: 20, carParks: 40 };
 
 /** By its centre. */
 export interface ScreenBox extends ScreenPoint {
@@ -26,6 +28,8 @@ export interface ZoneLabel {
   point: LatLng;
   text: string;
   status: Status;
+  /** The label would hide so small a zone, so it stands above it and points to it. */
+  callout: boolean;
 }
 
 interface MarkRequest {
@@ -48,60 +52,60 @@ function isClear(box: ScreenBox, others: ScreenBox[], gap: number): boolean {
   );
 }
 
+function largestFirst(a: PrivateCarPark, b: PrivateCarPark): number {
+  return (b.capacity ?? 0) - (a.capacity ?? 0) || (a.id < b.id ? -1 : 1);
+}
+
 /** Chooses the labels and car parks that fit in the view without touching. */
 export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...request }: MarkRequest) {
   const taken = [...request.taken];
-  const fits = (box: ScreenBox, gap: number) =>
-    Math.abs(box.x - view.width / 2) <= (view.width - box.width) / 2 - LABEL.gap &&
-    Math.abs(box.y - view.height / 2) <= (view.height - box.height) / 2 &&
-    isClear(box, taken, gap);
+  const callouts: ScreenBox[] = [];
+  const signs: ScreenBox[] = [];
+  const labels: ZoneLabel[] = [];
+  const carParks: PrivateCarPark[] = [];
+  const fits = (box: ScreenBox) =>
+    Math.abs(box.x - view.width / 2) <= (view.width - box.width) / 2 - GAPS.any &&
+    Math.abs(box.y - view.height / 2) <= (view.height - box.height) / 2 - GAPS.any &&
+    isClear(box, taken, GAPS.any);
 
-  const isSmall = (zone: RuledZone) =>
-    zoneArea(zone) < (SMALL_ZONE.side * view.metersPerPoint) ** 2;
-
-  function label(zone: RuledZone): ZoneLabel | null {
-    const gap = isSmall(zone) ? SMALL_ZONE.gap : LABEL.gap;
+  function label(zone: RuledZone, callout: boolean) {
+    if (labels.length === MOST_LABELS) return;
+    const hasRoom = (box: ScreenBox) => fits(box) && isClear(box, callouts, GAPS.callouts);
     for (const point of sites.get(zone)!) {
-      const box = { ...toScreen(view, point), width: LABEL.padding, height: LABEL.height };
-      const zones = fits(box, gap) ? atlas.zonesAt(point) : [];
+      const { x, y } = toScreen(view, point);
+      const rise = callout ? LABEL.stem + LABEL.height / 2 : 0;
+      const box = { x, y: y - rise, width: LABEL.padding, height: LABEL.height };
+      const zones = hasRoom(box) ? atlas.zonesAt(point) : [];
       if (zones[0] !== zone) continue;
       // The zones around it count too, so that the label says what a tap on that point would.
       const terms = new Timeline(zones, vehicle).termsAt(at);
       const text = wording(terms);
       box.width += text.length * LABEL.letter;
-      if (!fits(box, gap)) continue;
+      if (!hasRoom(box)) continue;
       taken.push(box);
-      return { zone, point, text, status: terms.status };
-    }
-    return null;
-  }
-
-  const labels: ZoneLabel[] = [];
-  function labelEach(zones: RuledZone[]) {
-    for (const zone of zones) {
-      const placed = labels.length < MOST_LABELS && label(zone);
-      if (placed) labels.push(placed);
+      if (callout) callouts.push(box);
+      labels.push({ zone, point, text, status: terms.status, callout });
+      return;
     }
   }
 
-  function markCarParks(): PrivateCarPark[] {
-    const marked: ScreenBox[] = [];
-    return atlas
-      .carParksWithin(viewBounds(view))
-      .sort((a, b) => (b.capacity ?? 0) - (a.capacity ?? 0) || (a.id < b.id ? -1 : 1))
-      .filter(({ location }) => {
-        const box = { ...toScreen(view, location), width: CAR_PARK.side, height: CAR_PARK.side };
-        const roomy = fits(box, CAR_PARK.gap) && isClear(box, marked, CAR_PARK.gapToAnother);
-        if (!roomy || marked.length === MOST_CAR_PARKS) return false;
-        marked.push(box);
-        taken.push(box);
-        return true;
-      });
+  function signpost(carPark: PrivateCarPark) {
+    const box = {
+      ...toScreen(view, carPark.location),
+      width: CAR_PARK_SIDE,
+      height: CAR_PARK_SIDE,
+    };
+    if (carParks.length === MOST_CAR_PARKS) return;
+    if (!fits(box) || !isClear(box, signs, GAPS.carParks)) return;
+    taken.push(box);
+    signs.push(box);
+    carParks.push(carPark);
   }
 
-  const zones = [...sites.keys()];
-  labelEach(zones.filter((zone) => !isSmall(zone)));
-  const carParks = markCarParks();
-  labelEach(zones.filter(isSmall));
+  const isSmall = (zone: RuledZone) =>
+    zoneArea(zone) < (SMALL_ZONE_SIDE * view.metersPerPoint) ** 2;
+  for (const zone of sites.keys()) if (!isSmall(zone)) label(zone, false);
+  atlas.carParksWithin(viewBounds(view)).sort(largestFirst).forEach(signpost);
+  for (const zone of sites.keys()) if (isSmall(zone)) label(zone, true);
   return { labels, carParks };
 }

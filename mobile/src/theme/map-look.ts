@@ -39,7 +39,7 @@ export function zonePaint({ tones }: Palette, kind: ZoneKind, kerb: boolean): Ar
 /** Drawn over the zone that the card is about. */
 export function emphasisPaint({ tones }: Palette, kind: ZoneKind): AreaPaint {
   const color = tones[statusLook[kind].tone].shape;
-  return { fill: faded(color, 0.13), stroke: color, strokeWidth: 2.5 };
+  return { fill: faded(color, 0.1), stroke: color, strokeWidth: 2.5 };
 }
 
 export function accuracyPaint({ accent }: Palette): AreaPaint {

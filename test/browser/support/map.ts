@@ -58,3 +58,8 @@ export async function drawnZones(page, layer = "zones") {
   );
   return ids.jsonValue();
 }
+
+export async function expectCard(page, ...texts) {
+  const card = page.getByTestId("place-card");
+  for (const text of texts) await card.getByText(text, { exact: true }).first().waitFor();
+}

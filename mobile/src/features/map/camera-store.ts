@@ -1,10 +1,14 @@
-import type { LatLng } from "@kvarter/core";
+import { cellsAround, zoneArea, type LatLng } from "@kvarter/core";
 import { create } from "zustand";
+import { combine, contentsOf } from "@/services/zone-cache/records";
+import { useCacheState } from "@/services/zone-cache/zone-cache";
 import type { Camera } from "./canvas/drawing";
 
 /** In metres for each screen point. */
 export const STREET_SCALE = 1.2;
 const NEIGHBOURHOOD_SCALE = 7;
+/** How wide a zone is shown, so that its neighbours are seen too. */
+const ZONE_POINTS = 100;
 
 export const COPENHAGEN: Camera = {
   centre: { lat: 55.6786, lng: 12.5745 },
@@ -28,7 +32,10 @@ export function aimCamera(
   useCamera.setState({ aimed, settled: aimed });
 }
 
-/** Centres on a point, and zooms in if the map is too far out to tell its zone. */
-export function showPoint(point: LatLng) {
-  aimCamera(point, Math.min(useCamera.getState().settled.metersPerPoint, NEIGHBOURHOOD_SCALE));
+/** Centres on a point, at a scale that suits its zone: a lot is shown closer than a district. */
+export function showPoint(point: LatLng, widest = Infinity) {
+  const { atlas } = combine(contentsOf(useCacheState.getState().cells, cellsAround(point)));
+  const zone = atlas.zonesAt(point).at(-1);
+  const fitting = zone ? Math.max(Math.sqrt(zoneArea(zone)) / ZONE_POINTS, STREET_SCALE) : Infinity;
+  aimCamera(point, Math.min(fitting, NEIGHBOURHOOD_SCALE, widest));
 }

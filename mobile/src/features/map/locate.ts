@@ -2,7 +2,7 @@ import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { services } from "@/services/services";
 import { openSystemSettings } from "@/services/system-settings";
-import { showPoint } from "./camera-store";
+import { showPoint, useCamera } from "./camera-store";
 import { refreshPosition, removePin, useFocus } from "./focus-store";
 
 /** Returns to the position. Once the phone has stopped asking for it, only its settings can help. */
@@ -10,7 +10,7 @@ export async function locateMe() {
   const { fix } = useFocus.getState();
   if (fix) {
     removePin();
-    showPoint(fix);
+    showPoint(fix, useCamera.getState().settled.metersPerPoint);
   } else if ((await services().position.requestPermission()) === "granted") {
     removePin();
     await refreshPosition();

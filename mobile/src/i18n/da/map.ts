@@ -36,6 +36,5 @@ export const map: typeof english = {
       meaning: "Vises, når du zoomer ind. Ikke alle kendes",
     },
     carPark: { name: "P-anlæg", meaning: "Tryk for adgang, pris og åbningstid" },
-    generalRules: "Regler, der gælder overalt",
   },
 };

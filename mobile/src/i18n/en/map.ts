@@ -31,6 +31,5 @@ export const map = {
     blank: { name: "No colour", meaning: "No data. That does not mean free" },
     kerb: { name: "Kerb with its own rule", meaning: "Shown when you zoom in. Not all are known" },
     carPark: { name: "Car park", meaning: "Tap it for entry, price and hours" },
-    generalRules: "Rules that apply everywhere",
   },
 };

@@ -1,4 +1,4 @@
-import { NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
+import { Atlas, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
 import type { Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
 import type { FiledRecord, Shelf } from "./shelf";
 
@@ -37,4 +37,18 @@ export async function readCells(shelf: Shelf, names: string[]): Promise<Cells> {
     cells.set(cell, content);
   }
   return cells;
+}
+
+export function contentsOf(cells: Cells, names: string[]): CellContent[] {
+  return names.map((name) => cells.get(name)).filter((content) => content != null);
+}
+
+export function combine(contents: CellContent[]) {
+  const zones = contents.flatMap((cell) => cell.zones);
+  const carParks = contents.flatMap((cell) => cell.privateCarParks);
+  const operators = contents.flatMap((cell) => cell.operators);
+  return {
+    atlas: new Atlas(zones, carParks),
+    operators: new Map(operators.map((operator) => [operator.id, operator])),
+  };
 }

@@ -4,7 +4,7 @@ import { AttributionControl, Layer, Map, Marker, Source } from "@vis.gl/react-ma
 import type { ErrorEvent, MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
 import { memo, useEffect, useEffectEvent, useState } from "react";
 import { serverUrl } from "@/services/server-url";
-import { corner, faded, font, size, space, typeface } from "@/theme/tokens";
+import { font, space, typeface } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { GLIDE_MS, viewThrough, type Area, type CanvasProps } from "./drawing";
 import { FlatCanvas, MarkContent } from "./flat-canvas";
@@ -98,11 +98,13 @@ export function MapCanvas(props: CanvasProps) {
         compact={false}
         position="bottom-left"
         style={{
-          margin: `0 ${size.touch + space.xl}px ${(props.creditsLift ?? 0) + space.xs}px ${space.sm}px`,
+          marginBottom: `${(props.creditsLift ?? 0) + space.xs}px`,
+          padding: `0 ${space.sm}px`,
           font: `${typeface.caption.fontSize}px ${font.regular}`,
+          letterSpacing: "-0.03em",
           color: palette.text.quiet,
-          background: faded(palette.card, 0.7),
-          borderRadius: `${corner.chip}px`,
+          textShadow: `0 0 2px ${palette.card}, 0 0 4px ${palette.card}`,
+          background: "none",
           pointerEvents: "none",
         }}
       />

@@ -30,6 +30,7 @@ export function LegendButton() {
 function Legend({ onClose }: { onClose(): void }) {
   const styles = useSheet();
   const { t } = useTranslation("map", { keyPrefix: "legend" });
+  const generalRules = useTranslation("place").t("general.title");
   const { names } = usePhrases();
   const navigation = useNavigation();
   return (
@@ -54,7 +55,7 @@ function Legend({ onClose }: { onClose(): void }) {
       <Button
         look="soft"
         icon="book-outline"
-        label={t("generalRules")}
+        label={generalRules}
         onPress={() => {
           onClose();
           navigation.navigate("GeneralRules");

@@ -1,7 +1,8 @@
 import { boundsContain, metersBetween, viewBounds } from "@kvarter/core";
 import type { MapView, Spot } from "@kvarter/core";
 import { useEffectEvent, useLayoutEffect, useRef } from "react";
-import { aimCamera } from "../camera-store";
+import { useCacheState } from "@/services/zone-cache/zone-cache";
+import { aimCamera, showPoint } from "../camera-store";
 
 const PIN_MARGIN_POINTS = 12;
 const POSITION_MARGIN_POINTS = 36;
@@ -10,6 +11,7 @@ const LEAP_METERS = 300;
 
 /** Moves the map when the spot nears its edge, unless the driver has dragged it away on purpose. */
 export function useKeepInView(view: MapView, spot: Spot | null) {
+  const zonesKnown = useCacheState(({ coverage }) => coverage.state === "complete");
   const previous = useRef<Spot | null>(null);
 
   const follow = useEffectEvent((to: Spot, from: Spot | null) => {
@@ -18,11 +20,13 @@ export function useKeepInView(view: MapView, spot: Spot | null) {
     const leaving = !boundsContain(viewBounds(view, -margin), to);
     const watched = pinned || (from !== null && boundsContain(viewBounds(view), from));
     const leapt = !pinned && (from === null || metersBetween(from, to) > LEAP_METERS);
-    if ((leaving && watched) || leapt) aimCamera(to);
+    if (leapt) showPoint(to);
+    else if (leaving && watched) aimCamera(to);
   });
 
   useLayoutEffect(() => {
     if (spot) follow(spot, previous.current);
-    previous.current = spot;
-  }, [spot, view.height]);
+    // The scale depends on the zone, so the position counts as new until the zones have come.
+    previous.current = zonesKnown ? spot : null;
+  }, [spot, view.height, zonesKnown]);
 }

@@ -26,7 +26,7 @@ function takenBoxes({ view, pin, fix, buttons }: Omit<Scene, "atlas" | "shapes">
   const corner = {
     ...buttons,
     x: width - space.lg - buttons.width / 2,
-    y: height - space.md - buttons.height / 2,
+    y: height - space.xl - buttons.height / 2,
   };
   const taken = [credits, corner];
   if (fix) taken.push({ ...toScreen(view, fix), width: HALO_SIDE, height: HALO_SIDE });
@@ -50,10 +50,10 @@ export function useMapMarks({ atlas, view, shapes, pin, fix, buttons }: Scene): 
     const taken = takenBoxes({ view, pin, fix, buttons });
     const placed = placeMarks({ atlas, view, sites, at, vehicle, wording: mapLabel, taken });
     return [
-      ...placed.labels.map(({ zone, point, text, status }) => ({
-        key: `label/${zone.id}/${status}/${text}`,
+      ...placed.labels.map(({ zone, point, ...look }) => ({
+        key: `label/${zone.id}/${Object.values(look)}`,
         point,
-        view: <TermsLabel text={text} status={status} />,
+        view: <TermsLabel {...look} />,
         zIndex: 1,
       })),
       ...placed.carParks.map(({ id, name, location }) => ({

@@ -1,6 +1,7 @@
 import { Atlas, cellsAround, type Operator, type Spot } from "@kvarter/core";
 import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
+import { combine, contentsOf } from "@/services/zone-cache/records";
 import { zoneCache } from "@/services/zone-cache/running-cache";
 import { useCacheState, type Coverage } from "@/services/zone-cache/zone-cache";
 
@@ -20,18 +21,8 @@ const retry = () => void zoneCache().sync();
 /** What has been read so far of the named cells. It stays the same object while they do. */
 export function useCells(names: string[]) {
   useEffect(() => zoneCache().hold(names), [names]);
-  const contents = useCacheState(
-    useShallow(({ cells }) => names.flatMap((name) => cells.get(name) ?? [])),
-  );
-  return useMemo(() => {
-    const zones = contents.flatMap((cell) => cell.zones);
-    const carParks = contents.flatMap((cell) => cell.privateCarParks);
-    const operators = contents.flatMap((cell) => cell.operators);
-    return {
-      atlas: new Atlas(zones, carParks),
-      operators: new Map(operators.map((operator) => [operator.id, operator])),
-    };
-  }, [contents]);
+  const contents = useCacheState(useShallow(({ cells }) => contentsOf(cells, names)));
+  return useMemo(() => combine(contents), [contents]);
 }
 
 /** All that the phone knows at and near a spot. */

@@ -16,7 +16,7 @@ import { useSheetLayout } from "../hooks/use-sheet-layout";
 import { useSize } from "../hooks/use-size";
 
 const ONE_BUTTON = { width: size.touch, height: size.touch };
-const STACKED_BUTTONS_HEIGHT = 2 * size.touch + space.xl;
+const STACKED_BUTTONS_HEIGHT = 2 * size.touch + space.huge;
 
 export function MapPage() {
   const styles = useSheet();
@@ -41,7 +41,7 @@ export function MapPage() {
       </Column>
       <View
         onLayout={measureButtons}
-        style={[styles.buttons, { flexDirection, bottom: sheet.height + space.md }]}
+        style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
       >
         <CornerButtons />
       </View>
