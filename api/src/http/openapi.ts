@@ -85,9 +85,8 @@ function describeApi(endpoints: Endpoint[]) {
 export function referenceRoutes(endpoints: Endpoint[]) {
   const page = swagger.setup(undefined, {
     customSiteTitle: "Kvarter API",
-    customCss: ".topbar { display: none }",
-    // Swagger UI would otherwise send our address to its makers' validator.
-    swaggerOptions: { url: "/openapi.json", validatorUrl: null },
+    // The default layout sends our address to an outside validator.
+    swaggerOptions: { url: "/openapi.json", layout: "BaseLayout", tagsSorter: "alpha" },
   });
   let description: object | undefined;
   return Router()

@@ -1,11 +1,16 @@
 import helmet from "helmet";
 import type { Settings } from "../settings.ts";
 
-/** The security headers. Those that presume TLS are kept for production. */
-export function browserPolicy({ production, mapStyleUrl }: Settings) {
+/** All that JSON needs. A page's headers would outweigh the answer to most of a phone's syncs. */
+export function basicPolicy({ production }: Settings) {
+  return [helmet.xContentTypeOptions(), ...(production ? [helmet.strictTransportSecurity()] : [])];
+}
+
+/** The headers that presume TLS are kept for production. */
+export function pagePolicy({ production, mapStyleUrl }: Settings) {
   const ours = mapStyleUrl ? ["'self'", new URL(mapStyleUrl).origin] : ["'self'"];
   return helmet({
-    strictTransportSecurity: production,
+    strictTransportSecurity: false,
     crossOriginOpenerPolicy: production,
     originAgentCluster: production,
     contentSecurityPolicy: {

@@ -8,7 +8,7 @@ import { endpoints } from "../routers/endpoints.ts";
 import { answerFailure, refuseUnknownAddress } from "./failures.ts";
 import { handlerFor } from "./handler.ts";
 import { referenceRoutes } from "./openapi.ts";
-import { browserPolicy } from "./policy.ts";
+import { basicPolicy, pagePolicy } from "./policy.ts";
 import { requestLog } from "./request-log.ts";
 import { siteRoutes, type Sites } from "./sites.ts";
 
@@ -16,11 +16,12 @@ const CLOSING_GRACE_MS = 10_000;
 
 function assemble(cradle: Cradle, sites: Sites | undefined) {
   const { settings, log } = cradle;
-  const app = express().set("trust proxy", settings.proxyHops);
-  app.use(requestLog(log), browserPolicy(settings), compression());
-  for (const endpoint of endpoints)
+  const app = express().disable("x-powered-by").set("trust proxy", settings.proxyHops);
+  app.use(requestLog(log), basicPolicy(settings), compression());
+  for (const endpoint of endpoints) {
     app[endpoint.method](endpoint.path, handlerFor(cradle, endpoint));
-  app.use(referenceRoutes(endpoints));
+  }
+  app.use(pagePolicy(settings), referenceRoutes(endpoints));
   if (sites) app.use(siteRoutes(sites));
   return app.use(refuseUnknownAddress, answerFailure(log));
 }
