@@ -68,7 +68,7 @@ test.each([
   [
     "a car park",
     { kind: "car_park", spot: EXAMPLE_SPOTS.carPark, carParkId: "example-car-park" },
-    ["Pay Example Parking", "30 kr/h", "Plate camera"],
+    ["Pay Example Parking", "30 kr/h", "Entry: Plate camera"],
   ],
   [
     "a spot with no data",

@@ -29,6 +29,7 @@ export const checklist: typeof english = {
     register: "Gør, som når du betaler. Ellers kan selv et kort stop give en afgift.",
     limit_ends: "Derefter: {{terms}}",
     look_around: "Skiltene på stedet går forud. Hold mindst 10 meter fra et vejkryds.",
+    entry: "Indkørsel: {{method}}",
     payWith: "Betal via: {{ways}}",
     payBySign: "Se på skiltet, hvordan du betaler.",
     zoneCode: "Zonekode: {{code}}",

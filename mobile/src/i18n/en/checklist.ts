@@ -27,6 +27,7 @@ export const checklist = {
     register: "Do it as if paying, or you can be fined even for a short stop.",
     limit_ends: "After that: {{terms}}",
     look_around: "Signs on the spot come first. Keep 10 metres from a junction.",
+    entry: "Entry: {{method}}",
     payWith: "Pay by: {{ways}}",
     payBySign: "The sign says how to pay.",
     zoneCode: "Zone code: {{code}}",

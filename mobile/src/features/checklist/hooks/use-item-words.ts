@@ -32,7 +32,8 @@ export function useItemWords(
     const ways = operator?.paymentMethods.map(phrases.wayToPay).join(", ");
     return [
       ...phrases.priceDetails(rule),
-      carPark?.entryMethod && phrases.names.entryMethod[carPark.entryMethod],
+      carPark?.entryMethod &&
+        t("notes.entry", { method: phrases.names.entryMethod[carPark.entryMethod] }),
       ways ? t("notes.payWith", { ways }) : t("notes.payBySign"),
       code && t("notes.zoneCode", { code }),
     ];
