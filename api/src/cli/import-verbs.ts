@@ -6,12 +6,14 @@ import { Argument, type Command } from "commander";
 import { Refusal } from "../errors.ts";
 import { withCradle } from "./with-cradle.ts";
 
-async function runImport(
+async function importSource(
   source: ImportSource,
   path: string | undefined,
   options: { dryRun?: boolean; mapping?: string },
 ) {
+  // Loaded here, so that the other verbs start quickly.
   const { reportLines } = await import("../importers/report-words.ts");
+  const { runImport } = await import("../services/imports/run-import.ts");
   const { checkedMapping } = await import("../validators/zone-mapping.ts");
   const request = {
     source,
@@ -21,7 +23,7 @@ async function runImport(
     actor: "command line",
     onProgress: console.error,
   };
-  const report = await withCradle(({ importService }) => importService.run(request));
+  const report = await withCradle((cradle) => runImport(cradle, request));
   console.log(reportLines(report).join("\n"));
 }
 
@@ -38,7 +40,7 @@ function signLines({ rules, unread }: SignReading): string[] {
   return lines.length > 0 ? lines : ["The text states no limit, price or ban."];
 }
 
-function runSign(words: string[], options: { json?: boolean }) {
+function printSign(words: string[], options: { json?: boolean }) {
   const text = words.join(" ");
   if (text.length > MAX_SIGN_LENGTH) {
     throw new Refusal("too_large", `A sign's text may have at most ${MAX_SIGN_LENGTH} characters.`);
@@ -55,12 +57,12 @@ export function addImportVerbs(program: Command) {
     .argument("[file]", "without one, Copenhagen's layers are downloaded from the city")
     .option("--dry-run", "report, but change nothing")
     .option("--mapping <json>", "for the source geojson: which properties to read")
-    .action(runImport);
+    .action(importSource);
 
   program
     .command("sign")
     .description("read the text of a Danish parking sign")
     .argument("<text...>", 'such as "2 timer 8-18 (8-14)"')
     .option("--json", "print {rules, unread}")
-    .action(runSign);
+    .action(printSign);
 }

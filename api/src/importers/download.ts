@@ -1,5 +1,5 @@
-import pRetry, { AbortError } from "p-retry";
 import { MAX_UPLOAD_FEATURES } from "@kvarter/core";
+import pRetry, { AbortError } from "p-retry";
 import { fileRefusal, refuseTooMany } from "./refusals.ts";
 
 export const DOWNLOAD_POLICY = {
@@ -9,7 +9,7 @@ export const DOWNLOAD_POLICY = {
   firstPauseMs: 1000,
 };
 
-interface Download {
+export interface Download {
   /** The publisher's WFS service. */
   address: string;
   policy: typeof DOWNLOAD_POLICY;

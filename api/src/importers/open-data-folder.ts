@@ -4,6 +4,7 @@ import path from "node:path";
 import type { ImportReport, ImportSource } from "@kvarter/core";
 import type { Cradle } from "../container/container.ts";
 import { Refusal } from "../errors.ts";
+import { runImport } from "../services/imports/run-import.ts";
 import { reportTotals } from "./report-words.ts";
 
 const FILES: [ImportSource, string][] = [
@@ -22,7 +23,7 @@ const FILES: [ImportSource, string][] = [
 
 /** Imports whichever known files are there. One that is refused is named, and the rest go on. */
 export async function importOpenDataFolder(
-  { importService }: Pick<Cradle, "importService">,
+  cradle: Cradle,
   folder: string,
   onProgress: (message: string) => void = () => {},
 ): Promise<ImportReport[]> {
@@ -30,7 +31,7 @@ export async function importOpenDataFolder(
   for (const [source, name] of FILES.filter(([, name]) => existsSync(path.join(folder, name)))) {
     try {
       const file = await readFile(path.join(folder, name));
-      reports.push(await importService.run({ source, file, actor: "open data" }));
+      reports.push(await runImport(cradle, { source, file, actor: "open data" }));
       onProgress(`${name}: ${reportTotals(reports.at(-1)!)}`);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS, asksPayment, readSign } from "@kvarter/core";
 import type { Duty, Gap, RuleContent, Source, ZoneDraft, ZoneKind } from "@kvarter/core";
+import { memoize } from "es-toolkit/function";
 import type { Place } from "./batch.ts";
 import { PRICE_YEAR, type Town } from "./tariffs.ts";
 
@@ -13,10 +14,15 @@ export function gap(reason: Gap["reason"], text?: string | null): Gap {
   return { reason, ...(text && { text: text.slice(0, TEXT_LIMITS.note).toWellFormed() }) };
 }
 
+/** Thousands of kerbs share a few dozen texts. */
+const readOnce = memoize(([text, duty]: [string, Duty?]) => readSign(text, { duty }), {
+  getCacheKey: (sign) => JSON.stringify(sign),
+});
+
 /** If any word is unread, the driver is shown the whole text. */
 export function termsOfSign(text: string | null, duty?: Duty): ZoneTerms {
-  const { rules, unread } = readSign(text ?? "", { duty });
-  return { rules, gaps: unread.length > 0 ? [gap("unread_text", text)] : [] };
+  const { rules, unread } = readOnce([text ?? "", duty]);
+  return { rules: [...rules], gaps: unread.length > 0 ? [gap("unread_text", text)] : [] };
 }
 
 export function tariffOf({ tariffs }: Town, code: string): RuleContent[] {

@@ -74,9 +74,9 @@ describe("a sheet of car parks", () => {
 
   test.each([
     "name,lat,lng,operator,entry method,price per hour,capacity\nP-hus Søen,55.68251,12.5684,Q-Park,camera,24.5,1150",
-    "\ufeffP-huse, januar;;\r\n\r\n NAVN ;Breddegrad;Længdegrad;Operatør;Indkørsel;Pris pr. time;Pladser;Note;\r\n;;;;;;\r\nP-hus Søen;55,68251;12,5684;q-park;Kamera;24,50 kr.;1.150;ny;\r\n;;;;;;\r\n",
+    "\ufeffP-huse, januar;;\r\n\r\n NAVN ;Breddegrad;Længdegrad;Operatør;Indkørsel;Pris pr. time (kr.);Pladser;Note;\r\n;;;;;;\r\nP-hus Søen;55,68251;12,5684;q-park;Kamera;24,50 kr.;1.150;ny;\r\n;;;;;;\r\n",
     'sep=,\ncapacity,price,lng,lat,entry,operator,name\n"1,150","24,5","12,5684","55,68251",CAMERA,Q Park,"P-hus Søen"\n',
-    "name\tlat\tlng\toperator\tentry_method\tprice\tcapacity\rP-hus Søen\t55,68251\t12,5684\tQ-Park\tcamera\tkr. 24,50\t1 150\r",
+    "name\tlat\tlng\toperator\tentry_method\tprice\tcapacity\rP-hus Søen\t5,568251E+01\t12,5684\tQ-Park\tcamera\tkr. 24,50\t1 150\r",
   ])("is read the same way from %j", async (text) => {
     const { run, stored } = await importer();
     expect(await run("car-parks", text)).toMatchObject({ skipped: [] });

@@ -9,6 +9,7 @@ import { onBothDatabases } from "../../../test/support/databases.ts";
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
 import { startMockPublisher } from "../../../test/support/mock-publisher.ts";
 import { copenhagenZones, fileOf, samplesBySource } from "../../../test/support/publisher-files.ts";
+import { runImport } from "../../src/services/imports/run-import.ts";
 import { serverProcess } from "../support/cli.ts";
 import { effects } from "../support/importing.ts";
 import { clientOf, openServer, serverForSuite } from "../support/server.ts";
@@ -89,7 +90,7 @@ onBothDatabases("staff imports", (engine) => {
   test("drivers are answered during a large import, and a server killed then leaves none of it", async () => {
     const server = await serverForTest(engine);
     const file = Buffer.from(JSON.stringify(generateCatalogue({ kerbs: 60_000 }).catalogue));
-    const { fingerprint } = await server.cradle.importService.run({
+    const { fingerprint } = await runImport(server.cradle, {
       source: "catalogue",
       file,
       dryRun: true,

@@ -3,6 +3,7 @@ import { onTestFinished } from "vitest";
 import { emptyDatabase } from "../../../test/support/databases.ts";
 import { fileOf } from "../../../test/support/publisher-files.ts";
 import { openContainer } from "../../src/container/container.ts";
+import { runImport } from "../../src/services/imports/run-import.ts";
 import { readSettings } from "../../src/settings.ts";
 
 export const tuesday = (time = "10:00") => Date.parse(`2027-01-12T${time}:00+01:00`);
@@ -47,7 +48,7 @@ export async function importer(engine = "SQLite", { env, parts } = {}) {
         : content === undefined
           ? content
           : Buffer.from(content);
-      return cradle.importService.run({ source, file, actor: "test", ...more });
+      return runImport(cradle, { source, file, actor: "test", ...more });
     },
   };
 }

@@ -76,7 +76,7 @@ export const DUTY_WORDS = [
     duty("free_minutes", { freeMinutes: 60 }),
   ),
   wording(
-    String.raw`(?:(?:ma(?:x|ks)(?:imalt|imum)?|højst)[.:]? ?)?${DURATION}`,
+    String.raw`(?:tilladt (?:i )?)?(?:(?:ma(?:x|ks)(?:imalt|imum)?|højst)[.:]? ?)?${DURATION}`,
     withDuration((minutes) => duty("limit", timeLimit(minutes))),
   ),
   wording(

@@ -42,10 +42,18 @@ function strayDays(phrase: Token[], index: number, phrases: Token[][]): Token[] 
     .flat();
 }
 
+/** In "betaling 8-18 20 kr/time 18-23 10 kr/time", the last hours may be either price's. */
+function strayDuty(phrase: Token[]): Token[] {
+  const [before, last] = phrase.filter((token) => token.kind === "duty").slice(-2);
+  const encloses =
+    phrase[0]!.kind === "duty" && last === phrase.at(-1) && isAboutTime(phrase.at(-2));
+  return last && encloses && last.aspect === before!.aspect && last.aspect !== "ban" ? [last] : [];
+}
+
 /** Cuts duties and times into the phrases within which they belong together. */
 export function dutyPhrases(tokens: Token[], doubt: Doubt): Token[][] {
   const lines = phrasesOf(tokens).flatMap((phrase) => cutBefore(phrase, opensNextDuty));
   const phrases = joinHeadings(lines).map(dutyBeforeDays);
-  doubt(phrases.flatMap(strayDays));
+  doubt([...phrases.flatMap(strayDays), ...phrases.flatMap(strayDuty)]);
   return phrases;
 }

@@ -2,7 +2,7 @@ import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
 import { MONDAY_TO_FRIDAY } from "./time-words.ts";
-import { isOnlyDays, type Doubt, type Token } from "./token.ts";
+import { isAboutTime, isOnlyDays, type Doubt, type Token } from "./token.ts";
 
 /** Minutes after midnight. If the end is not after the start, it runs into the next day. */
 export interface Span {
@@ -13,15 +13,28 @@ export interface Span {
 
 export const ALWAYS: Span = { days: RULE_DAYS, start: 0, end: DAY_MINUTES };
 
-function spansOfPair({ head, body, bodyFirst }: Pair, inParentheses: boolean): Span[] {
+/** With no `unnamed` days to fall back on, hours must name their own. */
+function spansOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): Span[] {
   const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
+  const days = named.length > 0 ? named : unnamed;
   const hours = body.filter((token) => token.kind === "hours");
   // In "8-18 10-14 søndag", the first hours may be the weekdays' or Sunday's.
-  if (bodyFirst && hours.length > 1 && named.every((day) => day > 5)) return [];
+  if (days.length === 0 || (bodyFirst && hours.length > 1 && days.every((day) => day > 5)))
+    return [];
   return hours.map(({ start, end, roundTheClock }) => {
-    const unnamed = inParentheses ? ([6] as const) : roundTheClock ? RULE_DAYS : MONDAY_TO_FRIDAY;
-    return { days: named.length > 0 ? named : unnamed, start, end };
+    const everyDay = roundTheClock && named.length === 0 && unnamed === MONDAY_TO_FRIDAY;
+    return { days: everyDay ? RULE_DAYS : days, start, end };
   });
+}
+
+const inParentheses = (group: Token[] = []) =>
+  group.length > 2 && group[0]!.kind === "open" && group.at(-1)!.kind === "close";
+
+/** Hours that follow Saturday's may have been red on the sign, and text does not show that. */
+function unnamedDays(groups: Token[][], at: number): RuleDay[] {
+  const afterSaturday = inParentheses(groups[at - 1]);
+  if (inParentheses(groups[at])) return afterSaturday ? [] : [6];
+  return afterSaturday && at === groups.length - 1 ? [] : MONDAY_TO_FRIDAY;
 }
 
 /** The commas of "man, ons, fre 8-10" do not end a phrase. */
@@ -35,25 +48,23 @@ function joinDayLists(phrases: Token[][]): Token[][] {
 
 /** Bare hours are Monday to Friday's, and those in parentheses Saturday's. */
 export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
-  const words = tokens.filter(({ kind }) => kind !== "break");
+  const words = tokens.filter(isAboutTime);
   if (words.every((token) => token.kind === "days")) {
     return words.map(({ days }) => ({ ...ALWAYS, days }));
   }
   const groups = cutBefore(
     tokens,
     (token, previous) => token.kind === "open" || previous.kind === "close",
-  );
-  return groups.flatMap((group) => {
-    const inParentheses =
-      group.length > 2 && group[0]!.kind === "open" && group.at(-1)!.kind === "close";
-    const inside = inParentheses ? group.slice(1, -1) : group;
+  ).filter((group) => group.some(isAboutTime));
+  return groups.flatMap((group, at) => {
+    const inside = inParentheses(group) ? group.slice(1, -1) : group;
     if (inside.some(({ kind }) => kind === "open" || kind === "close" || kind === "other_times")) {
       doubt(group);
       return [];
     }
     return pairUp(joinDayLists(phrasesOf(inside)), ({ kind }) => kind === "days").flatMap(
       (pair) => {
-        const spans = spansOfPair(pair, inParentheses);
+        const spans = spansOfPair(pair, unnamedDays(groups, at));
         if (spans.length === 0) doubt([...pair.head, ...pair.body]);
         return spans;
       },

@@ -27,7 +27,9 @@ export class Feature {
   text(property: string): string | null {
     const value = this.has(property) ? this.properties[property] : null;
     if (value === null) return null;
-    return typeof value === "object" ? "{…}" : String(value).normalize("NFC").trim() || null;
+    return typeof value === "object"
+      ? "{…}"
+      : String(value).normalize("NFC").replaceAll("\u00a0", " ").trim() || null;
   }
 
   required(property: string): string {
@@ -87,7 +89,8 @@ export class Feature {
 
   #position(position: unknown): Position {
     const [x, y] = listIn(position);
-    if (typeof x !== "number" || typeof y !== "number") throw new Skip("bad_shape");
+    if (typeof x !== "number" || typeof y !== "number")
+      throw new Skip("bad_shape", "a coordinate is not a number");
     const inDenmark = this.#project(x, y);
     if (!inDenmark) throw new Skip("outside_denmark", `${x}, ${y}`);
     return inDenmark;

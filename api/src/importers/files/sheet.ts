@@ -6,6 +6,9 @@ import { textOf } from "./text.ts";
 const SEPARATORS = [";", ",", "\t", "|"];
 const MOST_ROWS_ABOVE_HEADER = 20;
 
+/** As in "Pris (kr.)". */
+const UNIT = /\([^()]*\)/;
+
 /** A spreadsheet runs a cell that begins like this. Our own guard, the apostrophe, is guarded too. */
 const FORMULA = /^[=+\-@\t\r']/;
 
@@ -48,7 +51,7 @@ export function readSheet<Key extends string>(
   const text = textOf(bytes).replace(/\r\n?/g, "\n");
   const keyOf = (heading: string) =>
     (Object.keys(columns) as Key[]).find((key) =>
-      columns[key].some((name) => comparable(name) === comparable(heading)),
+      columns[key].some((name) => comparable(name) === comparable(heading.replace(UNIT, ""))),
     );
 
   for (const delimiter of SEPARATORS) {

@@ -38,6 +38,8 @@ const ACCESS_WORDS: Record<string, CarParkAccess> = {
   kunder: "customers",
 };
 
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d+$/i;
+
 const NUMBERS = {
   lat: /^(-?\d+(?:[.,]\d+)?)$/,
   lng: /^(-?\d+(?:[.,]\d+)?)$/,
@@ -48,6 +50,7 @@ const NUMBERS = {
 
 function numberIn(cells: Cells, column: keyof typeof NUMBERS): number | null {
   if (!cells[column]) return null;
+  if (SCIENTIFIC.test(cells[column])) return Number(cells[column].replace(",", "."));
   const digits = cells[column].replace(/\s/g, "").match(NUMBERS[column])?.[1];
   if (!digits)
     throw new Skip("bad_value", `${COLUMNS[column][0]} "${cells[column]}" is not a clear number`);

@@ -17,7 +17,7 @@ export interface JobOrder {
 
 export type JobOutcome = { result: unknown } | { refusal: ConstructorParameters<typeof Refusal> };
 
-/** The same extension as this file: .ts in a checkout, and .js in a release. */
+/** The same extension as this file: TypeScript in a checkout, and JavaScript in a release. */
 const WORKER_FILE = path.join(
   import.meta.dirname,
   `import-worker${path.extname(import.meta.filename)}`,
