@@ -3,9 +3,12 @@
   <head>
     <meta charset="UTF-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Kvarter console</title>
+    <meta name="robots" content="noindex" />
+    <link rel="icon" href="/src/assets/mark.svg" />
+    <title>Kvarter</title>
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

@@ -1,0 +1,23 @@
+import { currentPhrases } from "@/i18n/language";
+import { readClock, readDate, readKroner, readMinutes } from "./typed-text";
+
+type Amount = number | null | undefined;
+
+export const plainText = (value: Amount) => String(value ?? "");
+export const kronerText = (dkk: Amount) => (dkk == null ? "" : currentPhrases().number(dkk));
+export const minutesText = (minutes: Amount) =>
+  minutes == null ? "" : currentPhrases().shortDuration(minutes);
+
+const rewritten =
+  (read: (typed: string) => Amount, write: (value: Amount) => string) => (typed: string) =>
+    Number.isNaN(read(typed)) ? typed : write(read(typed));
+
+/** The keypad for each kind of value, and how its text is rewritten to show what was understood. */
+export const FORMATS = {
+  text: { inputMode: "text", tidy: String },
+  number: { inputMode: "decimal", tidy: String },
+  kroner: { inputMode: "decimal", tidy: rewritten(readKroner, kronerText) },
+  minutes: { inputMode: "text", tidy: rewritten(readMinutes, minutesText) },
+  clock: { inputMode: "decimal", tidy: readClock },
+  date: { inputMode: "text", tidy: (typed: string) => readDate(typed) ?? "" },
+} as const;

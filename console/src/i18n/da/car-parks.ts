@@ -1,0 +1,18 @@
+import type { carParks as english } from "../en/car-parks";
+
+export const carParks: typeof english = {
+  title: "P-anlæg",
+  about: "Private p-anlæg, som bilisterne ser på kortet, og når de holder tæt på.",
+  search: "Søg i p-anlæg",
+  price: "Pris",
+  none: {
+    title: "Ingen p-anlæg endnu",
+    hint: "Placér det første på kortet, eller importér et regneark.",
+    import: "Importér p-anlæg",
+  },
+  detailsAbout: "Lad det stå tomt, du ikke ved, så får bilisterne det at vide.",
+  priceHint: "Gælder, hvis ingen regel har en pris.",
+  locationAbout: "Klik på indkørslen på kortet, eller skriv dens koordinater.",
+  latitude: "Breddegrad",
+  longitude: "Længdegrad",
+};

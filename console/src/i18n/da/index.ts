@@ -1,0 +1,12 @@
+export { carParks } from "./car-parks";
+export { common } from "./common";
+export { history } from "./history";
+export { imports } from "./imports";
+export { operators } from "./operators";
+export { outline } from "./outline";
+export { prices } from "./prices";
+export { problems } from "./problems";
+export { record } from "./record";
+export { rules } from "./rules";
+export { signIn } from "./sign-in";
+export { zones } from "./zones";

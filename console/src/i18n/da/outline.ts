@@ -1,0 +1,38 @@
+import type { outline as english } from "../en/outline";
+
+export const outline: typeof english = {
+  title: "Omrids",
+  none: "Ikke tegnet endnu",
+  parts_one: "{{count, number}} del",
+  parts_other: "{{count, number}} dele",
+  holes_one: "{{count, number}} hul",
+  holes_other: "{{count, number}} huller",
+  corners_one: "{{count, number}} hjørne",
+  corners_other: "{{count, number}} hjørner",
+  draw: "Tegn omridset",
+  addPart: "Tilføj del",
+  cutHole: "Klip hul",
+  stopDrawing: "Stop med at tegne",
+  reshape: "Tilpas",
+  done: "Færdig",
+  undo: "Fortryd seneste ændring af omridset",
+  ring: "Del eller hul",
+  partName: "Del {{part}}",
+  holeName: "Del {{part}}, hul {{hole}}",
+  removePart: "Fjern del",
+  removeHole: "Fjern hul",
+  drawingHelp: "Klik på hvert hjørne og til sidst på det første igen.",
+  reshapingHelp:
+    "Træk i et hjørne for at flytte det eller i en lille prik for at tilføje et. Højreklik fjerner et.",
+  strayHole: "Hullet blev ikke klippet. Det skal ligge helt inden for omridset.",
+  typed: {
+    open: "Koordinater",
+    title: "Omridset som koordinater",
+    about: "Skriv bredde- og længdegrad med ét hjørne på hver linje, eller indsæt GeoJSON.",
+    label: "Hjørner",
+    hint: "En tom linje begynder en ny del. En linje med ordet »hul« begynder et hul.",
+    holeWord: "hul",
+    badLine: "Linje {{line}} er ikke et hjørne som 55.6761, 12.5683.",
+    take: "Brug dette omrids",
+  },
+};

@@ -1,0 +1,52 @@
+import type { zones as english } from "../en/zones";
+
+export const zones: typeof english = {
+  title: "Zoner",
+  about: "Omrids og regler bag hvert svar, som bilisterne får.",
+  search: "Søg på navn, kode eller id",
+  allMunicipalities: "Alle kommuner",
+  allKinds: "Alle typer",
+  order: "Rækkefølge",
+  sorts: {
+    name: "Efter navn",
+    municipality: "Efter kommune",
+    kind: "Efter type",
+    area: "Største først",
+    updatedAt: "Senest ændret",
+  },
+  needsAttention: "Det, der kræver opmærksomhed",
+  attention: {
+    no_rules: "Ingen regler",
+    unknown_price: "Ukendt pris",
+    old_prices: "Sidste års priser",
+    incomplete: "Ufuldstændig",
+    approximate: "Omtrentligt omrids",
+  },
+  crowded: "De {{shown, number}} største af {{total, number}}. Zoom ind for at se resten.",
+  none: {
+    title: "Ingen zoner endnu",
+    hint: "Tegn den første, eller importér en kommunes fil.",
+    import: "Importér zoner",
+  },
+  changeShared: "Ret fælles regler",
+  overrides: { usual: "{{usual}} (standard)", false: "Gælder også", true: "Gælder ikke" },
+  certainty: {
+    title: "Bemærkninger og forbehold",
+    about: "Skriv, hvad du er i tvivl om, så får bilisterne det også at vide.",
+    accuracyHint: "Kun hvis omridset er omtrentligt.",
+    incompleteHint: "Kortet siger »Tjek skiltet«, og zonen vises aldrig som gratis.",
+    reason: "Årsag",
+    quote: "Tekst, der vises",
+    add: "Tilføj en årsag",
+    remove: "Fjern årsagen",
+  },
+  gaps: {
+    unread_text: "Skiltetekst ikke forstået",
+    fee_unknown: "Betaling ukendt",
+    limit_unknown: "Tidsgrænse ukendt",
+    duty_unknown: "Tidsrum uden angivet regel",
+    hours_conflict: "Kilderne er uenige om tidsrummet",
+    reserved_hours: "Reserveret en del af dagen",
+    residents: "Måske kun for beboere",
+  },
+};

@@ -1,0 +1,46 @@
+import type { FileFault, Problem, UndoObstacle } from "@kvarter/core";
+import { Refused } from "@/services/http";
+import { problems } from "./en";
+import { currentPhrases, i18n } from "./language";
+import { timeText } from "./time-text";
+
+const t = i18n.getFixedT(null, "problems");
+
+const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
+  Object.hasOwn(table, key as string);
+
+export function problemText({ path, code, limit = 0 }: Problem): string {
+  const field = path.split(".").at(-1)!;
+  const [inKroner, inMinutes] = [field.endsWith("Dkk"), field.endsWith("Minutes")];
+  const { money, duration } = currentPhrases();
+  const particular = `${field}_${code}`;
+  if (isKeyOf(problems.particular, particular)) return t(`particular.${particular}`);
+  if (code === "invalid" && (inKroner || inMinutes))
+    return t(inKroner ? "notKroner" : "notMinutes");
+  return t(`field.${code}`, {
+    limit: inKroner ? money(limit) : inMinutes ? duration(limit) : limit,
+    step: Number(field) + 1,
+  });
+}
+
+function obstacleText(obstacle: UndoObstacle): string {
+  if (obstacle.reason === "already_undone") return t("undo.already_undone");
+  const { name } = obstacle.record;
+  if (obstacle.reason === "operator_needed") return t("undo.operator_needed", { name });
+  return t("undo.changed_since", {
+    name,
+    who: obstacle.updatedBy,
+    when: timeText(obstacle.updatedAt),
+  });
+}
+
+/** Why a call to the server failed, in the editor's language. */
+export function failureText(error: unknown): string {
+  if (!(error instanceof Refused)) return t("unreachable");
+  const { code, message, fields, obstacle, problems: [problem] = [] } = error.body;
+  if (obstacle) return obstacleText(obstacle);
+  if (isKeyOf(problems.file, fields?.file)) return t(`file.${fields.file satisfies FileFault}`);
+  if (problem) return problemText(problem);
+  if (isKeyOf(problems.refusal, code)) return t(`refusal.${code}`);
+  return error.status < 500 && message ? message : t("serverFault");
+}

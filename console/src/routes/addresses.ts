@@ -1,0 +1,35 @@
+// What each page keeps in its address. A value that makes no sense is dropped.
+import {
+  ATTENTIONS,
+  IMPORT_SOURCES,
+  RECORD_TYPES,
+  ZONE_KINDS,
+  ZONE_SORTS,
+  type ImportSource,
+} from "@kvarter/core";
+import * as v from "valibot";
+
+const maybe = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.fallback(v.optional(schema), undefined);
+
+const text = maybe(
+  v.pipe(v.union([v.pipe(v.string(), v.nonEmpty()), v.number()]), v.transform(String)),
+);
+
+const list = { q: text, page: maybe(v.pipe(v.number(), v.integer(), v.minValue(1))) };
+
+export const addresses = {
+  signIn: v.object({ next: maybe(v.pipe(v.string(), v.regex(/^\/\w/))) }),
+  list: v.object(list),
+  zones: v.object({
+    ...list,
+    kind: maybe(v.picklist(ZONE_KINDS)),
+    municipality: text,
+    operatorId: text,
+    attention: maybe(v.picklist(ATTENTIONS)),
+    sort: maybe(v.picklist(ZONE_SORTS)),
+  }),
+  carParks: v.object({ ...list, operatorId: text }),
+  import: v.object({ source: maybe(v.picklist(Object.keys(IMPORT_SOURCES) as ImportSource[])) }),
+  history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),
+};

@@ -1,0 +1,38 @@
+import {
+  IMPORT_SOURCES,
+  type ChangeEffect,
+  type ChangeEntry,
+  type ImportSource,
+} from "@kvarter/core";
+import type { Tone } from "@/components/tones";
+import { i18n } from "@/i18n/language";
+
+const t = i18n.getFixedT(null, ["history", "imports", "record"]);
+
+export const EFFECT_TONES = { added: "good", changed: "info", removed: "bad" } satisfies Record<
+  ChangeEffect,
+  Tone
+>;
+
+/** A publisher's own file has its data set after a colon. */
+function originName(origin: string) {
+  const [source = "", dataSet] = origin.split(":");
+  if (!(source in IMPORT_SOURCES)) return origin;
+  const name = t(`imports:sources.${source as ImportSource}.name`);
+  return dataSet ? `${name} (${dataSet})` : name;
+}
+
+/** "Deleted Blå zone" */
+export function changeTitle({ action, subject, origin }: ChangeEntry): string {
+  return t(`actions.${action}`, { name: origin ? originName(origin) : subject.name });
+}
+
+/** "Zone" for one record, and "3 added, 1 removed" for more. */
+export function changeExtent(entry: ChangeEntry): string {
+  if (entry.added + entry.changed + entry.removed === 1 && !entry.origin)
+    return t(`record:${entry.subject.type}.one`);
+  return (Object.keys(EFFECT_TONES) as ChangeEffect[])
+    .filter((effect) => entry[effect] > 0)
+    .map((effect) => t(`tally.${effect}`, { number: entry[effect] }))
+    .join(", ");
+}

@@ -1,0 +1,117 @@
+import type { ChangeEntry } from "@kvarter/core";
+import { useQuery } from "@tanstack/react-query";
+import { useSearch } from "@tanstack/react-router";
+import { ArrowDownToLine, Banknote, History, Pencil, Plus, Trash2, Undo2 } from "lucide-react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge, IconTile } from "@/components/badge";
+import { Button } from "@/components/button";
+import { FilterTag } from "@/components/filters";
+import { Page } from "@/components/page";
+import { FilterBar, Surface } from "@/components/panel";
+import { SearchBox } from "@/components/search-box";
+import { Blank } from "@/components/states";
+import { Aside, Cell, Row, Table } from "@/components/table";
+import { timeText } from "@/i18n/time-text";
+import { PagedRows } from "@/routes/paged-rows";
+import { useListAddress } from "@/routes/use-list-address";
+import { lists } from "@/services/lists";
+import { ChangeDialog } from "./change-dialog";
+import { changeExtent, changeTitle } from "./change-words";
+
+const ACTION_LOOK = {
+  create: { tone: "good", icon: Plus },
+  edit: { tone: "info", icon: Pencil },
+  delete: { tone: "bad", icon: Trash2 },
+  shared_rules: { tone: "caution", icon: Banknote },
+  import: { tone: "accent", icon: ArrowDownToLine },
+  undo: { tone: "neutral", icon: Undo2 },
+} as const;
+
+function ChangeRow({ entry, onOpen }: { entry: ChangeEntry; onOpen(): void }) {
+  const { t } = useTranslation(["history", "common"]);
+  return (
+    <Row>
+      <Cell>
+        <div className="flex items-center gap-3">
+          <span className="max-sm:hidden">
+            <IconTile {...ACTION_LOOK[entry.action]} />
+          </span>
+          <div>
+            <button
+              type="button"
+              onClick={onOpen}
+              className="rounded text-left font-semibold wrap-anywhere after:absolute after:inset-0"
+            >
+              {changeTitle(entry)}
+            </button>
+            <Aside>
+              {changeExtent(entry)}
+              <span className="lg:hidden">
+                {" "}
+                · {entry.actor} · {timeText(entry.at)}
+              </span>
+            </Aside>
+          </div>
+        </div>
+      </Cell>
+      <Cell className="wrap-anywhere max-lg:hidden">{entry.actor}</Cell>
+      <Cell className="font-mono text-[13px] text-muted-foreground max-lg:hidden">
+        {timeText(entry.at)}
+      </Cell>
+      <Cell className="text-right">
+        {entry.undoneBy ? (
+          <Badge tone="neutral">{t("undone")}</Badge>
+        ) : (
+          <Button size="small" icon={Undo2} className="relative" onClick={onOpen}>
+            {t("common:undo")}
+          </Button>
+        )}
+      </Cell>
+    </Row>
+  );
+}
+
+export function HistoryPage() {
+  const { t } = useTranslation(["history", "record", "common"]);
+  const { q, page, recordType, recordId } = useSearch({ from: "/staff/history" });
+  const { narrow, search } = useListAddress();
+  const record = recordType && recordId ? { recordType, recordId } : undefined;
+  const changes = useQuery(lists.changes({ q, page, ...record }));
+  const [opened, setOpened] = useState<ChangeEntry>();
+  const columns = [
+    { label: t("what") },
+    { label: t("who"), className: "w-1/5 max-lg:hidden" },
+    { label: t("when"), className: "w-1/5 max-lg:hidden" },
+    { label: t("common:undo"), className: "w-32", unseen: true },
+  ];
+  return (
+    <Page title={t("title")} about={t("about")}>
+      <Surface>
+        <FilterBar count={changes.data && t("count", { count: changes.data.total })}>
+          {record && (
+            <FilterTag
+              label={`${t(`record:${record.recordType}.one`)} ${recordId}`}
+              onLift={() => narrow({ recordType: undefined, recordId: undefined })}
+            />
+          )}
+          <SearchBox label={t("search")} value={q} onSearch={search} />
+        </FilterBar>
+        <PagedRows
+          query={changes}
+          filter={{ q, record }}
+          none={<Blank icon={History} title={t("none.title")} hint={t("none.hint")} />}
+        >
+          {(rows) => (
+            <Table label={t("title")} columns={columns}>
+              {rows.map((entry) => (
+                <ChangeRow key={entry.id} entry={entry} onOpen={() => setOpened(entry)} />
+              ))}
+            </Table>
+          )}
+        </PagedRows>
+      </Surface>
+      {opened && <ChangeDialog entry={opened} onClose={() => setOpened(undefined)} />}
+    </Page>
+  );
+}

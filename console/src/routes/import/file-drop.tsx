@@ -1,0 +1,58 @@
+import { MAX_UPLOAD_BYTES } from "@kvarter/core";
+import { FileCheck, Upload } from "lucide-react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconTile } from "@/components/badge";
+import { Complaint } from "@/components/field";
+
+const ENDINGS = { geojson: ".geojson,.json", json: ".json", csv: ".csv,.txt" };
+
+const megabytes = (bytes: number) => Math.ceil(bytes / 2 ** 20);
+
+interface Props {
+  format: keyof typeof ENDINGS;
+  file: File | undefined;
+  /** Called with nothing when the file is too large to be sent at all. */
+  onFile(file?: File): void;
+}
+
+export function FileDrop({ format, file, onFile }: Props) {
+  const { t } = useTranslation("imports");
+  const [refused, setRefused] = useState<File>();
+  const limit = megabytes(MAX_UPLOAD_BYTES);
+
+  function take(input: HTMLInputElement) {
+    const chosen = input.files?.[0];
+    if (!chosen) return;
+    // Otherwise the same file could not be chosen again once it has been mended.
+    input.value = "";
+    const fits = chosen.size <= MAX_UPLOAD_BYTES;
+    setRefused(fits ? undefined : chosen);
+    onFile(fits ? chosen : undefined);
+  }
+
+  return (
+    <>
+      <div className="relative flex flex-col items-center gap-1 rounded-row border border-dashed border-input px-6 py-7 text-center outline-accent transition-colors hover:border-accent hover:bg-primary/8 has-focus-visible:outline-2">
+        <IconTile tone="accent" icon={file ? FileCheck : Upload} />
+        <p className="mt-2 text-base font-semibold wrap-anywhere">{file?.name ?? t("drop")}</p>
+        <p className="text-[13px] text-muted-foreground">
+          {file ? t("dropAnother") : t("fileHint", { format: t(`formats.${format}`), limit })}
+        </p>
+        <input
+          type="file"
+          title=""
+          aria-label={t("file")}
+          accept={ENDINGS[format]}
+          onChange={({ target }) => take(target)}
+          className="absolute inset-0 size-full cursor-pointer opacity-0"
+        />
+      </div>
+      {refused && (
+        <Complaint>
+          {t("tooLarge", { name: refused.name, size: megabytes(refused.size), limit })}
+        </Complaint>
+      )}
+    </>
+  );
+}

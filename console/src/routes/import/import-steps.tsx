@@ -1,0 +1,118 @@
+import { IMPORT_SOURCES, type ImportSource } from "@kvarter/core";
+import { useMutation } from "@tanstack/react-query";
+import { CloudDownload } from "lucide-react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { Notice } from "@/components/notice";
+import { Panel, Surface } from "@/components/panel";
+import { Waiting } from "@/components/states";
+import { failureText } from "@/i18n/failure-text";
+import { announceChange } from "@/services/changes";
+import { Refused } from "@/services/http";
+import { runImport, summariseFile, type ImportOrder } from "@/services/imports";
+import { DownloadButton } from "./download-button";
+import { FileDrop } from "./file-drop";
+import { MappingForm } from "./mapping-form";
+import { Review } from "./review";
+
+const bringIntoView = (element: HTMLElement | null) =>
+  void element?.scrollIntoView({ block: "nearest" });
+
+export function ImportSteps({ source }: { source: ImportSource }) {
+  const { t } = useTranslation("imports");
+  const { format, downloadable } = IMPORT_SOURCES[source];
+  const [file, setFile] = useState<File>();
+  const summary = useMutation({ mutationFn: summariseFile });
+  const review = useMutation({ mutationFn: (order: ImportOrder) => runImport(order) });
+  const applying = useMutation({
+    mutationFn: () => runImport(review.variables!, review.data!.fingerprint),
+    onSuccess: (report) => report.changeId !== null && announceChange(t("applied"), report),
+  });
+  const report = applying.data ?? review.data;
+  const error = summary.error ?? review.error;
+
+  function dropReview() {
+    review.reset();
+    applying.reset();
+  }
+
+  function takeFile(chosen?: File) {
+    dropReview();
+    summary.reset();
+    setFile(chosen);
+    if (chosen && source === "geojson") summary.mutate(chosen);
+    else if (chosen) review.mutate({ source, file: chosen });
+  }
+
+  function askPublisher() {
+    takeFile();
+    review.mutate({ source });
+  }
+
+  return (
+    <div className="flex flex-col gap-5">
+      <Panel
+        title={t(`sources.${source}.name`)}
+        about={t(`sources.${source}.about`)}
+        actions={
+          downloadable ? (
+            <Button
+              kind={report ? "plain" : "main"}
+              icon={CloudDownload}
+              busy={review.isPending && !file}
+              onClick={askPublisher}
+            >
+              {t("fromPublisher")}
+            </Button>
+          ) : (
+            format === "csv" && (
+              <DownloadButton name="car-parks-template.csv">{t("template")}</DownloadButton>
+            )
+          )
+        }
+      >
+        <FileDrop format={format} file={file} onFile={takeFile} />
+      </Panel>
+      {summary.data && (
+        <MappingForm
+          summary={summary.data}
+          applied={applying.isSuccess}
+          onEdit={dropReview}
+          onReady={(mapping) => {
+            dropReview();
+            review.mutate({ source, file, mapping });
+          }}
+        />
+      )}
+      {(summary.isPending || review.isPending) && (
+        <Surface ref={bringIntoView}>
+          <Waiting label={t(file ? "reading" : "downloading")} />
+        </Surface>
+      )}
+      {error && (
+        <div ref={bringIntoView}>
+          <Notice tone="bad" title={t("refused")}>
+            <p>{failureText(error)}</p>
+            {error instanceof Refused && error.body.fields?.file && (
+              <details className="mt-1">
+                <summary className="w-fit rounded text-muted-foreground">{t("details")}</summary>
+                <p lang="en">{error.message}</p>
+              </details>
+            )}
+          </Notice>
+        </div>
+      )}
+      {report && (
+        <div ref={bringIntoView}>
+          <Review
+            report={report}
+            busy={applying.isPending}
+            error={applying.error}
+            onApply={() => applying.mutate()}
+          />
+        </div>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  FLAW_REASONS,
+  IMPORT_SOURCES,
+  type ImportedRecord,
+  type ImportReport,
+  type Listing,
+  type SkipReason,
+} from "@kvarter/core";
+import { ChevronDown } from "lucide-react";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/badge";
+import type { Tone } from "@/components/tones";
+import { usePhrases } from "@/i18n/language";
+
+export const isFlaw = ({ reason }: { reason: SkipReason }) =>
+  FLAW_REASONS.some((flaw) => flaw === reason);
+
+interface LinesProps<Item> {
+  listing: Listing<Item>;
+  lineOf(item: Item): [name: string, detail: string | null];
+}
+
+function Lines<Item>({ listing: { count, items }, lineOf }: LinesProps<Item>) {
+  const { t } = useTranslation("imports");
+  return (
+    <ul tabIndex={0} className="max-h-72 divide-y overflow-y-auto rounded-[inherit]">
+      {items.map(lineOf).map(([name, detail], index) => (
+        <li
+          key={index}
+          className="flex flex-wrap items-baseline justify-between gap-x-4 px-4 py-2 wrap-anywhere"
+        >
+          <span className="font-medium">{name}</span>
+          <span className="font-mono text-xs text-muted-foreground">{detail}</span>
+        </li>
+      ))}
+      {count > items.length && (
+        <li className="px-4 py-2 text-muted-foreground">
+          {t("andMore", { count: count - items.length })}
+        </li>
+      )}
+    </ul>
+  );
+}
+
+interface FoldProps {
+  title: string;
+  count: number;
+  tone: Tone;
+  children: ReactNode;
+}
+
+function Fold({ title, count, tone, children }: FoldProps) {
+  return (
+    <details open={tone === "bad"} className="group rounded-row border bg-muted">
+      <summary className="flex items-center gap-3 rounded-row px-4 py-2.5 font-medium">
+        <span className="flex-1">{title}</span>
+        <Badge tone={tone}>{usePhrases().number(count)}</Badge>
+        <ChevronDown className="text-muted-foreground group-open:rotate-180" />
+      </summary>
+      <div className="rounded-b-row border-t">{children}</div>
+    </details>
+  );
+}
+
+export function RecordNames({ listing }: { listing: Listing<ImportedRecord> }) {
+  if (listing.count === 0) return null;
+  return (
+    <div className="rounded-row border bg-muted">
+      <Lines listing={listing} lineOf={({ name, id }) => [name, id]} />
+    </div>
+  );
+}
+
+export function SkippedFeatures({ report: { source, skipped } }: { report: ImportReport }) {
+  const { t } = useTranslation("imports");
+  const place = IMPORT_SOURCES[source].format === "csv" ? "row" : "feature";
+  return (
+    <div className="flex flex-col gap-2 empty:hidden">
+      {skipped.map((group) => (
+        <Fold
+          key={group.reason}
+          title={t(`skipReasons.${group.reason}`)}
+          count={group.count}
+          tone={isFlaw(group) ? "bad" : "neutral"}
+        >
+          <Lines
+            listing={group}
+            lineOf={({ position, name, detail }) => [
+              [t(place, { position }), name].filter(Boolean).join(" · "),
+              detail,
+            ]}
+          />
+        </Fold>
+      ))}
+    </div>
+  );
+}
+
+export function IncompleteZones({ listing }: { listing: ImportReport["incomplete"] }) {
+  const { t } = useTranslation(["imports", "zones"]);
+  return (
+    <Fold title={t("incomplete")} count={listing.count} tone="caution">
+      <Lines
+        listing={listing}
+        lineOf={({ name, gaps }) => [
+          name,
+          gaps
+            .map(({ reason, text }) => [t(`zones:gaps.${reason}`), text].filter(Boolean).join(": "))
+            .join(" · "),
+        ]}
+      />
+    </Fold>
+  );
+}

@@ -1,0 +1,103 @@
+import type { OperatorRow, Paged } from "@kvarter/core";
+import { useQuery } from "@tanstack/react-query";
+import { Link, useSearch } from "@tanstack/react-router";
+import { Building2, Landmark, Plus } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/badge";
+import { Button } from "@/components/button";
+import { Page } from "@/components/page";
+import { FilterBar, Surface } from "@/components/panel";
+import { DeleteAction } from "@/components/record/delete-action";
+import { OperatorUses } from "@/components/record/operator-uses";
+import { SearchBox } from "@/components/search-box";
+import { Blank } from "@/components/states";
+import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { usePhrases } from "@/i18n/language";
+import { PagedRows } from "@/routes/paged-rows";
+import { useListAddress } from "@/routes/use-list-address";
+import { lists } from "@/services/lists";
+
+const OPERATOR_LOOK = {
+  municipal: { tone: "info", icon: Landmark },
+  private: { tone: "accent", icon: Building2 },
+} as const;
+
+/** There are few enough operators for the server to send them all. */
+function pageOf(
+  operators: OperatorRow[],
+  q: string,
+  page: number,
+  pageSize = 25,
+): Paged<OperatorRow> {
+  const found = operators.filter(({ name }) => name.toLowerCase().includes(q.trim().toLowerCase()));
+  return {
+    rows: found.slice((page - 1) * pageSize, page * pageSize),
+    total: found.length,
+    page,
+    pageSize,
+  };
+}
+
+export function OperatorsPage() {
+  const { t } = useTranslation(["operators", "record"]);
+  const { q = "", page = 1 } = useSearch({ from: "/staff/operators" });
+  const { wayToPay } = usePhrases();
+  const { search } = useListAddress();
+  const operators = useQuery({ ...lists.operators(), select: (all) => pageOf(all, q, page) });
+  const columns = [
+    { label: t("record:operator.one") },
+    { label: t("record:fields.kind"), className: "w-1/5 max-sm:hidden" },
+    { label: t("runs"), className: "w-28 sm:w-1/4" },
+    { label: t("record:delete.label"), className: "w-14", unseen: true },
+  ];
+  return (
+    <Page
+      title={t("title")}
+      about={t("about")}
+      actions={
+        <Button asChild kind="main" icon={Plus}>
+          <Link to="/operators/new">{t("record:operator.new")}</Link>
+        </Button>
+      }
+    >
+      <Surface>
+        <FilterBar
+          count={operators.data && t("record:operator.count", { count: operators.data.total })}
+        >
+          <SearchBox label={t("search")} value={q} onSearch={search} />
+        </FilterBar>
+        <PagedRows
+          query={operators}
+          filter={{ q }}
+          none={<Blank icon={Landmark} title={t("none.title")} hint={t("none.hint")} />}
+        >
+          {(rows) => (
+            <Table label={t("title")} columns={columns}>
+              {rows.map((operator) => (
+                <Row key={operator.id}>
+                  <Cell>
+                    <RowLink to="/operators/$id" params={{ id: operator.id }}>
+                      {operator.name}
+                    </RowLink>
+                    <Aside>
+                      {operator.paymentMethods.map(wayToPay).join(", ") || t("noPaymentMethods")}
+                    </Aside>
+                  </Cell>
+                  <Cell className="max-sm:hidden">
+                    <Badge {...OPERATOR_LOOK[operator.kind]}>{t(`kinds.${operator.kind}`)}</Badge>
+                  </Cell>
+                  <Cell>
+                    <OperatorUses operator={operator} />
+                  </Cell>
+                  <Cell className="pl-0">
+                    <DeleteAction type="operator" record={operator} />
+                  </Cell>
+                </Row>
+              ))}
+            </Table>
+          )}
+        </PagedRows>
+      </Surface>
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import { ruleContent, type RuleContent } from "@kvarter/core";
+import { ArrowRight } from "lucide-react";
+import { useId } from "react";
+import { useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Complaint } from "@/components/field";
+import { BoundInput, useComplaint } from "@/components/form/bound-fields";
+import { wordsOfRules } from "@/components/rules/rule-words";
+import { usePhrases } from "@/i18n/language";
+import { priceSlots, type PriceSlot } from "./price-slots";
+
+function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: PriceSlot }) {
+  const { t } = useTranslation("prices");
+  const phrases = usePhrases();
+  const { setValue } = useFormContext();
+  const id = useId();
+  const name = uses[0]!.field;
+  const hours = uses.map(({ rule: { days, start, end } }) => ruleContent({ days, start, end }));
+  const old = phrases.money(amount);
+  return (
+    <li className="flex flex-wrap items-center justify-end gap-x-4 gap-y-2 px-4 py-3.5 sm:px-5">
+      <div id={id} className="min-w-0 flex-1 basis-56">
+        <p className="caps mb-0.5 text-muted-foreground">
+          {t(`slots.${kind}`, { after: phrases.duration(afterMinutes) })}
+        </p>
+        {wordsOfRules(phrases, hours).map(({ days, windows }) => (
+          <p key={days}>
+            <span className="mr-1.5 font-semibold">{days}</span>{" "}
+            <span className="font-mono text-[13px] text-muted-foreground">
+              {windows.join(", ")}
+            </span>
+          </p>
+        ))}
+      </div>
+      <div className="flex items-center gap-2.5 text-muted-foreground">
+        <span className="text-base tabular-nums">{old}</span>
+        <ArrowRight />
+        <BoundInput
+          name={name}
+          format="kroner"
+          aria-label={t("inPlaceOf", { old })}
+          aria-describedby={`${id} ${id}-complaint`}
+          className="h-11 w-24 text-right text-lg font-semibold tabular-nums"
+          onFocus={({ target }) => target.select()}
+          onChange={({ target }) =>
+            uses.forEach(({ field }) => setValue(field, target.value, { shouldDirty: true }))
+          }
+        />
+        {t("kroner")}
+      </div>
+      <div className="w-full text-right empty:hidden">
+        <Complaint id={`${id}-complaint`}>{useComplaint(name)}</Complaint>
+      </div>
+    </li>
+  );
+}
+
+/** Each price once. Typing a new one writes it into every rule of the form that has it. */
+export function PriceList({ rules }: { rules: RuleContent[] }) {
+  return (
+    <ul className="divide-y">
+      {priceSlots(rules).map((slot) => (
+        <PriceLine key={slot.uses[0]!.field} slot={slot} />
+      ))}
+    </ul>
+  );
+}

@@ -1,0 +1,61 @@
+import { DAY_MINUTES, windowOf, type RuleContent } from "@kvarter/core";
+import { groupBy, partition } from "es-toolkit";
+
+/** One amount on the price list, however many rules repeat it. */
+export interface PriceSlot {
+  kind: "hourly" | "step" | "cap";
+  amount: number;
+  afterMinutes?: number;
+  /** Each rule that has it, and where it stands in the form. */
+  uses: { rule: RuleContent; field: string }[];
+}
+
+function amountsIn(rule: RuleContent, index: number) {
+  const at = (field: string) => ({ rule, field: `rules.${index}.${field}` });
+  return [
+    { kind: "hourly" as const, amount: rule.pricePerHourDkk, use: at("pricePerHourDkk") },
+    ...(rule.priceSteps ?? []).map(({ afterMinutes, pricePerHourDkk }, step) => ({
+      kind: "step" as const,
+      amount: pricePerHourDkk,
+      afterMinutes,
+      use: at(`priceSteps.${step}.pricePerHourDkk`),
+    })),
+    { kind: "cap" as const, amount: rule.dailyMaxDkk, use: at("dailyMaxDkk") },
+  ].flatMap(({ amount, use, ...rest }): PriceSlot[] =>
+    amount == null ? [] : [{ ...rest, amount, uses: [use] }],
+  );
+}
+
+/** Whatever their days, the windows overlap on the clock or meet at midnight. */
+function sameTimeOfDay(one: RuleContent, other: RuleContent): boolean {
+  const [early, late] = [windowOf(one), windowOf(other)].sort((a, b) => a.start - b.start);
+  const pastMidnight = late!.end - DAY_MINUTES;
+  return (
+    late!.start < early!.end ||
+    early!.start < pastMidnight ||
+    (early!.start === 0 && pastMidnight === 0)
+  );
+}
+
+/** A day price and an evening price that happen to be equal stay apart, so each can change alone. */
+function joinByTimeOfDay(equal: PriceSlot[]): PriceSlot[] {
+  return equal.reduce<PriceSlot[]>((slots, slot) => {
+    const belongs = ({ uses }: PriceSlot) =>
+      slot.kind === "cap" || uses.some(({ rule }) => sameTimeOfDay(rule, slot.uses[0]!.rule));
+    const [joined, apart] = partition(slots, belongs);
+    return [...apart, { ...slot, uses: [...joined, slot].flatMap(({ uses }) => uses) }];
+  }, []);
+}
+
+/** In the order in which the rules first name them. */
+export function priceSlots(rules: readonly RuleContent[]): PriceSlot[] {
+  const amounts = rules.flatMap(amountsIn);
+  const place = (slot: PriceSlot) => amounts.findIndex(({ uses }) => uses[0] === slot.uses[0]);
+  const equal = groupBy(
+    amounts,
+    ({ kind, amount, afterMinutes }) => `${kind} ${amount} ${afterMinutes}`,
+  );
+  return Object.values(equal)
+    .flatMap(joinByTimeOfDay)
+    .sort((a, b) => place(a) - place(b));
+}

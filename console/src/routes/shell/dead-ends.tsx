@@ -1,0 +1,35 @@
+import { Link } from "@tanstack/react-router";
+import { Compass, RotateCw, TriangleAlert } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { Page } from "@/components/page";
+import { Surface } from "@/components/panel";
+import { Blank } from "@/components/states";
+
+export function MissingPage() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t("missing.heading")}>
+      <Surface>
+        <Blank icon={Compass} title={t("missing.title")} hint={t("missing.hint")}>
+          <Button asChild kind="main">
+            <Link to="/zones">{t("missing.home")}</Link>
+          </Button>
+        </Blank>
+      </Surface>
+    </Page>
+  );
+}
+
+export function CrashPage() {
+  const { t } = useTranslation();
+  return (
+    <Surface>
+      <Blank icon={TriangleAlert} title={t("crash.title")} hint={t("crash.hint")}>
+        <Button icon={RotateCw} onClick={() => location.reload()}>
+          {t("retry")}
+        </Button>
+      </Blank>
+    </Surface>
+  );
+}

@@ -1,0 +1,70 @@
+import { GAP_REASONS } from "@kvarter/core";
+import { Plus, X } from "lucide-react";
+import { useFieldArray, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button, IconButton } from "@/components/button";
+import { Complaint } from "@/components/field";
+import { SelectEntry, TextEntry, TickEntry, useComplaint } from "@/components/form/bound-fields";
+import { choicesOf } from "@/components/inputs";
+import { Panel } from "@/components/panel";
+import type { ZoneValues } from "./zone-values";
+
+function Reasons() {
+  const { t } = useTranslation("zones");
+  const { fields, append, remove } = useFieldArray<ZoneValues, "gaps">({ name: "gaps" });
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <div key={id} className="flex items-start gap-2">
+          <div className="grid min-w-0 flex-1 grid-cols-1 gap-4 @lg:grid-cols-2">
+            <SelectEntry
+              name={`gaps.${index}.reason`}
+              label={t("certainty.reason")}
+              choices={choicesOf(GAP_REASONS, (reason) => t(`gaps.${reason}`))}
+            />
+            <TextEntry name={`gaps.${index}.text`} label={t("certainty.quote")} />
+          </div>
+          <IconButton
+            label={t("certainty.remove")}
+            icon={X}
+            className="mt-6"
+            onClick={() => remove(index)}
+          />
+        </div>
+      ))}
+      <Complaint>{useComplaint("gaps")}</Complaint>
+      <Button
+        size="small"
+        icon={Plus}
+        className="self-start"
+        onClick={() => append({ reason: "fee_unknown", text: "" })}
+      >
+        {t("certainty.add")}
+      </Button>
+    </>
+  );
+}
+
+export function CertaintyPanel() {
+  const { t } = useTranslation(["zones", "record"]);
+  const incomplete = useWatch<ZoneValues, "incomplete">({ name: "incomplete" });
+  return (
+    <Panel title={t("certainty.title")} about={t("certainty.about")}>
+      <div className="grid grid-cols-1 gap-4 @lg:grid-cols-[3fr_2fr]">
+        <TextEntry name="note" label={t("record:fields.note")} />
+        <TextEntry
+          name="accuracyMeters"
+          label={t("record:fields.accuracyMeters")}
+          hint={t("certainty.accuracyHint")}
+          format="number"
+        />
+      </div>
+      <TickEntry
+        name="incomplete"
+        label={t("record:fields.incomplete")}
+        hint={t("certainty.incompleteHint")}
+      />
+      {incomplete && <Reasons />}
+    </Panel>
+  );
+}

@@ -1,0 +1,44 @@
+import { ZONE_KINDS, hidesLargerZones, type ZoneKind } from "@kvarter/core";
+import { useQuery } from "@tanstack/react-query";
+import { useId } from "react";
+import { useTranslation } from "react-i18next";
+import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
+import { choicesOf } from "@/components/inputs";
+import { Panel } from "@/components/panel";
+import { OperatorEntry } from "@/components/record/operator-entry";
+import { usePhrases } from "@/i18n/language";
+import { lists } from "@/services/lists";
+
+export function ZoneFacts({ kind }: { kind: ZoneKind }) {
+  const { t } = useTranslation(["record", "zones"]);
+  const { names } = usePhrases();
+  const municipalities = useQuery(lists.zoneSummary()).data?.municipalities;
+  const listId = useId();
+  const usual = t(`zones:overrides.${hidesLargerZones({ kind })}`);
+  return (
+    <Panel title={t("details")}>
+      <div className="grid grid-cols-1 gap-4 @sm:grid-cols-2 @2xl:grid-cols-3">
+        <TextEntry name="name" label={t("fields.name")} />
+        <TextEntry name="municipality" label={t("fields.municipality")} list={listId} />
+        <TextEntry name="code" label={t("fields.code")} />
+        <SelectEntry
+          name="kind"
+          label={t("fields.kind")}
+          choices={choicesOf(ZONE_KINDS, (kind) => names.zoneKind[kind])}
+        />
+        <OperatorEntry />
+        <SelectEntry
+          name="overrides"
+          label={t("fields.overrides")}
+          blank={t("zones:overrides.usual", { usual })}
+          choices={choicesOf(["false", "true"] as const, (hides) => t(`zones:overrides.${hides}`))}
+        />
+      </div>
+      <datalist id={listId}>
+        {municipalities?.map((name) => (
+          <option key={name} value={name} />
+        ))}
+      </datalist>
+    </Panel>
+  );
+}

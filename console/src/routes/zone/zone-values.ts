@@ -1,0 +1,45 @@
+import { checkZone, type Gap, type StaffZone, type ZoneDraft } from "@kvarter/core";
+import type { Editing } from "@/components/record/use-record-form";
+import { plainText } from "@/forms/formats";
+import { ruleValues, uncheckedRule } from "@/forms/rule-values";
+import { sourceValues, uncheckedSource } from "@/forms/source-values";
+import { readNumber } from "@/forms/typed-text";
+import { records } from "@/services/records";
+
+function valuesOf(zone?: StaffZone) {
+  return {
+    name: zone?.name ?? "",
+    code: zone?.code ?? "",
+    municipality: zone?.municipality ?? "",
+    kind: zone?.kind ?? "paid",
+    operatorId: zone?.operatorId ?? "",
+    overrides: String(zone?.overrides ?? ""),
+    note: zone?.note ?? "",
+    polygon: zone?.polygon ?? null,
+    rules: zone?.rules.map(ruleValues) ?? [],
+    accuracyMeters: plainText(zone?.accuracyMeters),
+    incomplete: zone?.incomplete ?? false,
+    gaps: zone?.gaps?.map((gap): Required<Gap> => ({ text: "", ...gap })) ?? [],
+    source: sourceValues(zone?.source),
+  };
+}
+
+export type ZoneValues = ReturnType<typeof valuesOf>;
+
+function check(values: ZoneValues) {
+  return checkZone({
+    ...values,
+    overrides: values.overrides ? values.overrides === "true" : undefined,
+    rules: values.rules.map(uncheckedRule),
+    accuracyMeters: readNumber(values.accuracyMeters),
+    incomplete: values.incomplete || undefined,
+    gaps: values.incomplete && values.gaps.length > 0 ? values.gaps : undefined,
+    source: uncheckedSource(values.source),
+  } satisfies Record<Exclude<keyof ZoneDraft, "id">, unknown>);
+}
+
+export const ZONE_EDITING: Editing<StaffZone, ZoneValues, ZoneDraft> = {
+  records: records.zone,
+  valuesOf,
+  check,
+};

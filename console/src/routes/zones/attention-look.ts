@@ -1,0 +1,18 @@
+import type { Attention } from "@kvarter/core";
+import {
+  CalendarClock,
+  CircleDashed,
+  CircleHelp,
+  ListX,
+  SquareDashed,
+  type LucideIcon,
+} from "lucide-react";
+import type { Tone } from "@/components/tones";
+
+export const ATTENTION_LOOK: Record<Attention, { tone: Tone; icon: LucideIcon }> = {
+  no_rules: { tone: "bad", icon: ListX },
+  unknown_price: { tone: "info", icon: CircleHelp },
+  old_prices: { tone: "caution", icon: CalendarClock },
+  incomplete: { tone: "accent", icon: CircleDashed },
+  approximate: { tone: "good", icon: SquareDashed },
+};

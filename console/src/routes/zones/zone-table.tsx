@@ -1,0 +1,83 @@
+import type { ZoneRow } from "@kvarter/core";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/badge";
+import { DeleteAction } from "@/components/record/delete-action";
+import { mainDuty } from "@/components/rules/rule-words";
+import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { KIND_LOOK } from "@/components/tones";
+import { usePhrases } from "@/i18n/language";
+import { ATTENTION_LOOK } from "./attention-look";
+
+const WIDE_ONLY = "@max-lg:hidden";
+
+function AttentionMarks({ attention }: Pick<ZoneRow, "attention">) {
+  const { t } = useTranslation("zones");
+  return attention.map((need) => {
+    const { tone, icon: Icon } = ATTENTION_LOOK[need];
+    const label = t(`attention.${need}`);
+    return (
+      <span
+        key={need}
+        role="img"
+        aria-label={label}
+        title={label}
+        data-tone={tone}
+        className="relative ml-1.5 inline-block align-[-2px] text-tone"
+      >
+        <Icon className="size-3.5" />
+      </span>
+    );
+  });
+}
+
+interface Props {
+  rows: ZoneRow[];
+  onMark(zoneId?: string): void;
+}
+
+export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
+  const { t } = useTranslation(["record", "rules", "common"]);
+  const phrases = usePhrases();
+  return (
+    <Table
+      label={t("common:tabs.zones")}
+      columns={[
+        { label: t("zone.one") },
+        { label: t("fields.kind"), className: `w-42 ${WIDE_ONLY}` },
+        { label: t("fields.rules"), className: "w-28 @2xl:w-44" },
+        { label: t("delete.label"), className: "w-14", unseen: true },
+      ]}
+    >
+      {rows.map((zone) => (
+        <Row key={zone.id} onMark={(marked) => onMark(marked ? zone.id : undefined)}>
+          <Cell>
+            <RowLink to="/zones/$id" params={{ id: zone.id }}>
+              {zone.name}
+            </RowLink>
+            <AttentionMarks attention={zone.attention} />
+            <Aside>
+              {zone.municipality}
+              {zone.code && (
+                <>
+                  {" "}
+                  · <span className="font-mono">{zone.code}</span>
+                </>
+              )}
+            </Aside>
+          </Cell>
+          <Cell className={WIDE_ONLY}>
+            <Badge {...KIND_LOOK[zone.kind]}>{phrases.names.zoneKind[zone.kind]}</Badge>
+          </Cell>
+          <Cell>
+            <span className="font-medium wrap-anywhere">{mainDuty(phrases, zone)}</span>
+            <Aside>{t("rules:count", { count: zone.rules.length })}</Aside>
+          </Cell>
+          <Cell className="pl-0">
+            <DeleteAction type="zone" record={zone} />
+          </Cell>
+        </Row>
+      ))}
+    </Table>
+  );
+});

@@ -1,0 +1,110 @@
+import { ATTENTIONS, ZONE_KINDS, ZONE_SORTS } from "@kvarter/core";
+import { useQuery } from "@tanstack/react-query";
+import { Link, useSearch } from "@tanstack/react-router";
+import { Map, Plus } from "lucide-react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { FigureTile } from "@/components/figure-tile";
+import { FilterSelect, FilterTag } from "@/components/filters";
+import { choicesOf } from "@/components/inputs";
+import { ListBesideMap } from "@/components/map/list-beside-map";
+import { Page } from "@/components/page";
+import { FilterBar, Surface } from "@/components/panel";
+import { useOperatorName } from "@/components/record/operator-entry";
+import { SearchBox } from "@/components/search-box";
+import { Blank } from "@/components/states";
+import { usePhrases } from "@/i18n/language";
+import { PagedRows } from "@/routes/paged-rows";
+import { useListAddress } from "@/routes/use-list-address";
+import { lists } from "@/services/lists";
+import { ATTENTION_LOOK } from "./attention-look";
+import { ZoneTable } from "./zone-table";
+import { ZonesMap } from "./zones-map";
+
+export function ZonesPage() {
+  const { t } = useTranslation(["zones", "record"]);
+  const { names } = usePhrases();
+  const { page, sort = "area", ...filter } = useSearch({ from: "/staff/zones" });
+  const { narrow, search } = useListAddress();
+  const descending = sort === "area" || sort === "updatedAt";
+  const zones = useQuery(lists.zones({ ...filter, page, sort, descending }));
+  const summary = useQuery(lists.zoneSummary()).data;
+  const operatorName = useOperatorName();
+  const [markedId, setMarkedId] = useState<string>();
+
+  return (
+    <Page
+      title={t("title")}
+      about={t("about")}
+      actions={
+        <Button asChild kind="main" icon={Plus}>
+          <Link to="/zones/new">{t("record:zone.new")}</Link>
+        </Button>
+      }
+    >
+      <div role="group" aria-label={t("needsAttention")} className="flex flex-wrap gap-3">
+        {ATTENTIONS.map((attention) => (
+          <FigureTile
+            key={attention}
+            {...ATTENTION_LOOK[attention]}
+            label={t(`attention.${attention}`)}
+            count={summary?.attention[attention]}
+            chosen={filter.attention === attention}
+            onChoose={() =>
+              narrow({ attention: filter.attention === attention ? undefined : attention })
+            }
+          />
+        ))}
+      </div>
+      <Surface className="flex flex-1 flex-col">
+        <FilterBar count={zones.data && t("record:zone.count", { count: zones.data.total })}>
+          {filter.operatorId && (
+            <FilterTag
+              label={operatorName(filter.operatorId) ?? filter.operatorId}
+              onLift={() => narrow({ operatorId: undefined })}
+            />
+          )}
+          <SearchBox label={t("search")} value={filter.q} onSearch={search} />
+          <FilterSelect
+            label={t("record:fields.municipality")}
+            blank={t("allMunicipalities")}
+            value={filter.municipality}
+            choices={choicesOf(summary?.municipalities ?? [], String)}
+            onChoose={(municipality) => narrow({ municipality })}
+          />
+          <FilterSelect
+            label={t("record:fields.kind")}
+            blank={t("allKinds")}
+            value={filter.kind}
+            choices={choicesOf(ZONE_KINDS, (kind) => names.zoneKind[kind])}
+            onChoose={(kind) => narrow({ kind })}
+          />
+          <FilterSelect
+            label={t("order")}
+            value={sort}
+            choices={choicesOf(ZONE_SORTS, (sort) => t(`sorts.${sort}`))}
+            onChoose={(sort) => narrow({ sort })}
+          />
+        </FilterBar>
+        <ListBesideMap
+          map={<ZonesMap filter={filter} rows={zones.data?.rows} markedId={markedId} />}
+        >
+          <PagedRows
+            query={zones}
+            filter={filter}
+            none={
+              <Blank icon={Map} title={t("none.title")} hint={t("none.hint")}>
+                <Button asChild>
+                  <Link to="/import">{t("none.import")}</Link>
+                </Button>
+              </Blank>
+            }
+          >
+            {(rows) => <ZoneTable rows={rows} onMark={setMarkedId} />}
+          </PagedRows>
+        </ListBesideMap>
+      </Surface>
+    </Page>
+  );
+}

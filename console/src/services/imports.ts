@@ -1,0 +1,31 @@
+import type { FileSummary, ImportReport, ImportSource, ZoneMapping } from "@kvarter/core";
+import { askStaffApi, sendAsStaff } from "./http";
+
+export interface ImportOrder {
+  source: ImportSource;
+  /** Without one, the server downloads from the publisher. */
+  file?: File;
+  mapping?: ZoneMapping;
+}
+
+/** Only reviews, unless given the fingerprint of a review to apply. */
+export function runImport({ source, file, mapping }: ImportOrder, apply?: string) {
+  return askStaffApi<ImportReport>(`/imports/${source}/${file ? "file" : "publisher"}`, {
+    method: "POST",
+    body: file,
+    query: { apply, mapping: JSON.stringify(mapping) },
+  });
+}
+
+export function summariseFile(body: File) {
+  return askStaffApi<FileSummary>("/imports/geojson/properties", { method: "POST", body });
+}
+
+export type ExportName = "catalogue.json" | "car-parks.csv" | "car-parks-template.csv";
+
+/** A plain link would not carry the token. */
+export async function downloadExport(name: ExportName) {
+  const href = URL.createObjectURL(await (await sendAsStaff(`/exports/${name}`)).blob());
+  Object.assign(document.createElement("a"), { href, download: `kvarter-${name}` }).click();
+  URL.revokeObjectURL(href);
+}

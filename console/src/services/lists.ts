@@ -1,0 +1,44 @@
+import type {
+  CarParkQuery,
+  ChangedRecord,
+  ChangeEntry,
+  ChangeQuery,
+  OperatorRow,
+  Paged,
+  Paging,
+  StaffCarPark,
+  TariffRow,
+} from "@kvarter/core";
+import type {
+  Bounds,
+  ZoneFilter,
+  ZoneOutlines,
+  ZoneQuery,
+  ZoneRow,
+  ZoneSummary,
+} from "@kvarter/core";
+import { keepPreviousData, queryOptions } from "@tanstack/react-query";
+import { askStaffApi } from "./http";
+
+/** Follows other editors' work, and keeps its rows on show while the next ones load. */
+function live<Answer>(path: string, query?: object) {
+  return queryOptions<Answer>({
+    queryKey: [path, query],
+    queryFn: ({ signal }) => askStaffApi(path, { query, signal }),
+    refetchInterval: 30_000,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export const lists = {
+  zones: (query: ZoneQuery) => live<Paged<ZoneRow>>("/zones", query),
+  zoneSummary: () => live<ZoneSummary>("/zone-summary"),
+  zoneOutlines: (bounds: Bounds, filter?: ZoneFilter) =>
+    live<ZoneOutlines>("/zone-outlines", { ...filter, bounds }),
+  tariffs: (query: Pick<ZoneFilter, "q"> & Paging) => live<Paged<TariffRow>>("/tariffs", query),
+  carParks: (query: CarParkQuery) => live<Paged<StaffCarPark>>("/car-parks", query),
+  operators: () => live<OperatorRow[]>("/operators"),
+  changes: (query: ChangeQuery) => live<Paged<ChangeEntry>>("/changes", query),
+  changedRecords: (changeId: number, query: Paging) =>
+    live<Paged<ChangedRecord>>(`/changes/${changeId}/records`, query),
+};
