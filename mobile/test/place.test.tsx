@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { palettes } from "@/theme/tokens";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
+import { tapMap } from "./support/fake-maps";
 import { launchApp, letTimePass, press, reconnect } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
@@ -75,6 +76,15 @@ test("the card of a parked car keeps the time by which it must move", async () =
   await restart({ at: "2027-01-12T13:20+01:00" });
   expect(await screen.findByText("15:15")).toBeOnTheScreen();
   expect(screen.getByText("No charge · arrived 13:05 · disc at 13:15")).toBeOnTheScreen();
+});
+
+test("the card's buttons follow the pin", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await screen.findByText("Paid until 18:00");
+  await tapMap(EXAMPLE_SPOTS.twoHours);
+  await screen.findByText("Max 2 hours");
+  await press("Checklist");
+  expect(await screen.findByText("Move by 12:00")).toBeOnTheScreen();
 });
 
 test("Zone detail says so when a sync removes its zone", async () => {

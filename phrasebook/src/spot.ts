@@ -28,12 +28,12 @@ export function spotPhrases(words: Vocabulary) {
     /** Every other way to pay is a brand name. */
     wayToPay: (method: string) => (method === "Pay machine" ? words.operators.payMachine : method),
     /** The whole card as lines of plain text. */
-    cardLines(glance: SpotGlance, options: { operator?: string; previewing?: boolean } = {}) {
-      const { headline, figure, follows, remarks, footnote } = card(glance, options);
+    cardLines(glance: SpotGlance, { operator }: { operator?: string } = {}) {
+      const { headline, figure, follows, remarks, footnote } = card(glance);
       const figureParts = figure ? [figure.value, figure.caption] : [];
       if (glance.figure?.kind === "move_by") figureParts.reverse();
       return present([
-        present([glance.zones[0]?.name, options.operator]).join(" · "),
+        present([glance.zones[0]?.name, operator]).join(" · "),
         headline,
         follows,
         capitalised(figureParts.join(" ")),

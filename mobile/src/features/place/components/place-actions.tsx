@@ -1,5 +1,6 @@
-import type { Timeline } from "@kvarter/core";
+import { isBannedAt, type Timeline } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
+import { memo, useLayoutEffect, useRef, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlaceRef } from "@/app/routes";
 import { Button } from "@/components/button";
@@ -9,10 +10,23 @@ import { returnToNow } from "../hooks/use-viewed-time";
 
 /** Checklist and Park here. Both are about the present, so each ends a preview. */
 export function PlaceActions({ place, timeline }: { place: PlaceRef; timeline: Timeline }) {
+  // Read only on a press, so that a tap on the map does not render the animated buttons again.
+  const latestPlace = useRef(place);
+  useLayoutEffect(() => {
+    latestPlace.current = place;
+  });
+  return <ActionButtons place={latestPlace} banned={isBannedAt(timeline, useNow())} />;
+}
+
+interface ActionButtonsProps {
+  place: RefObject<PlaceRef>;
+  banned: boolean;
+}
+
+const ActionButtons = memo(function ActionButtons({ place, banned }: ActionButtonsProps) {
   const { t } = useTranslation("place");
   const navigation = useNavigation();
   const openWithPlan = useSubscriberDoor();
-  const banned = timeline.termsAt(useNow()).status === "no_parking";
   return (
     <>
       <Button
@@ -22,7 +36,7 @@ export function PlaceActions({ place, timeline }: { place: PlaceRef; timeline: T
         label={t("checklist")}
         onPress={() => {
           returnToNow();
-          navigation.navigate("Checklist", { place });
+          navigation.navigate("Checklist", { place: place.current });
         }}
       />
       {!banned && (
@@ -32,10 +46,10 @@ export function PlaceActions({ place, timeline }: { place: PlaceRef; timeline: T
           label={t("parkHere")}
           onPress={() => {
             returnToNow();
-            openWithPlan({ name: "ParkHere", params: { place } });
+            openWithPlan({ name: "ParkHere", params: { place: place.current } });
           }}
         />
       )}
     </>
   );
-}
+});
