@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
+import { EXAMPLE_SPOTS } from "../../dev/examples";
+import { setPosition } from "./support/fake-location";
+import { notifications } from "./support/fake-notifications";
 import { createStandIn } from "./support/stand-in";
 import { launchApp, letTimePass, press, reconnect } from "./support/phone";
 import {
@@ -19,10 +22,22 @@ async function openSignIn(options) {
   return api;
 }
 
+async function launchParked() {
+  await setPosition(EXAMPLE_SPOTS.twoHours);
+  const driver = await launchSignedIn({ vehicles: [{}] });
+  await press("Park here");
+  await screen.findByRole("heading", { name: "Park here" });
+  await press("Park here");
+  await letTimePass(100);
+  expect(notifications.waiting()).toHaveLength(1);
+  return driver;
+}
+
 async function expectNothingKept() {
   await screen.findByLabelText("E-mail");
   expect(await storedText()).not.toMatch(/example\.com|Family car|Runabout/);
   expect(keychain.size).toBe(0);
+  expect(notifications.waiting()).toEqual([]);
 }
 
 describe("signing in", () => {
@@ -103,7 +118,7 @@ describe("signing in", () => {
 
 describe("a 401", () => {
   async function loseSignIn() {
-    const driver = await launchSignedIn({ vehicles: [{}] });
+    const driver = await launchParked();
     await driver.api.answer({ method: "POST", path: "/auth/sign-out", token: driver.token });
     await addVehicle("Runabout");
     await screen.findByRole("heading", { name: "Sign in again" });
@@ -120,6 +135,7 @@ describe("a 401", () => {
 
     expect(await screen.findByText("Runabout")).toBeOnTheScreen();
     expect(await elsewhere("GET", "/vehicles")).toHaveLength(2);
+    expect(notifications.waiting()).toHaveLength(1);
   });
 
   test("followed by another account's sign-in clears what was waiting", async () => {
@@ -129,9 +145,10 @@ describe("a 401", () => {
     await screen.findByText("Add your car to see rules for it.");
     expect(await storedText()).not.toMatch(/driver@|Family car|Runabout/);
     expect(await elsewhere("GET", "/vehicles")).toHaveLength(1);
+    expect(notifications.waiting()).toEqual([]);
   });
 
-  test("that comes before the first page still leads to sign-in", async () => {
+  test("at launch, after deletion on another phone, leads to sign-in", async () => {
     const { elsewhere, restart } = await launchSignedIn();
     await elsewhere("DELETE", "/account");
     await restart();
@@ -141,7 +158,7 @@ describe("a 401", () => {
 
 describe("leaving", () => {
   test("signing out clears the phone and gives up the token", async () => {
-    const { api, token } = await launchSignedIn({ vehicles: [{}] });
+    const { api, token } = await launchParked();
     await press("Account", "tab");
     await press("Sign out");
     expect(screen.queryByText("Some changes have not been sent")).toBeNull();
@@ -178,7 +195,7 @@ describe("leaving", () => {
   });
 
   test("deletion counts only once the server confirms it", async () => {
-    const { api, elsewhere } = await launchSignedIn({ vehicles: [{}] });
+    const { api, elsewhere } = await launchParked();
     await press("Account", "tab");
     await press("Delete account");
     await screen.findByText("Cancel your subscription too");

@@ -97,6 +97,8 @@ test("a list that could not be fetched is not shown as empty", async () => {
   await screen.findByText("We could not fetch your vehicles");
   expect(screen.queryByText(EMPTY)).toBeNull();
 
+  await press("Try again");
+  await screen.findByText("We still can't reach Kvarter");
   api.offline = false;
   await press("Try again");
   expect(await screen.findByText("Family car")).toBeOnTheScreen();

@@ -118,6 +118,12 @@ test("an API that never answers holds up neither the launch nor a save", async (
   expect(screen.getByText("Runabout")).toBeOnTheScreen();
 });
 
+test("a launch fetches each part of the account once", async () => {
+  const { api } = await launchSignedIn();
+  const paths = api.calls.filter(({ token }) => token).map(({ path }) => path);
+  expect(paths).toEqual(["/account", "/vehicles", "/sessions"]);
+});
+
 test("a change on another phone arrives at the next sync", async () => {
   const { elsewhere } = await launchSignedIn();
   await press("Vehicles", "tab");

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from "@kvarter/core";
 import { create } from "zustand";
+import { toast } from "@/components/toast";
+import { i18n } from "@/i18n/language";
 import { onWakeUp } from "@/services/wake-ups";
 import { useWriteQueue } from "@/services/write-queue";
 import { useToken } from "./store";
@@ -8,10 +10,16 @@ import { syncAccount } from "./sync";
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 2 * MINUTE_MS;
 
-const useSchedule = create(() => ({ requests: 0, failuresInARow: 0 }));
+const useSchedule = create(() => ({ requests: 0, failuresInARow: 0, watched: false }));
 
 export function requestSync() {
   useSchedule.setState(({ requests }) => ({ requests: requests + 1 }));
+}
+
+/** For a "Try again" button: the driver is waiting, so a failure is not kept quiet. */
+export function retrySync() {
+  useSchedule.setState({ watched: true });
+  requestSync();
 }
 
 /** Whether the latest sync failed to get through. */
@@ -26,6 +34,7 @@ function retryDelay(failures: number): number {
 
 /** Syncs now and whenever there is reason to, one sync at a time, until `signal` aborts. */
 export function keepInSync(signal: AbortSignal) {
+  if (signal.aborted) return;
   let running = false;
   let wanted = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -34,11 +43,12 @@ export function keepInSync(signal: AbortSignal) {
     clearTimeout(retry);
     try {
       if (useToken.getState().token) await syncAccount(signal);
-      useSchedule.setState({ failuresInARow: 0 });
+      useSchedule.setState({ failuresInARow: 0, watched: false });
     } catch {
       if (signal.aborted) return;
-      const { failuresInARow } = useSchedule.getState();
-      useSchedule.setState({ failuresInARow: failuresInARow + 1 });
+      const { failuresInARow, watched } = useSchedule.getState();
+      if (watched) toast({ tone: "caution", title: i18n.t("account:sync.stillAway") });
+      useSchedule.setState({ failuresInARow: failuresInARow + 1, watched: false });
       retry = setTimeout(run, retryDelay(failuresInARow));
     }
   }

@@ -13,8 +13,9 @@ export const account: typeof english = {
       "Den starter, når du logger ind, kræver intet betalingskort og stopper af sig selv.",
     again: "Log ind igen",
     againNote: "Du er blevet logget ud. Din påmindelse og dine ændringer er gemt på telefonen.",
-    sameEmail: "Brug samme adresse for at beholde dem",
-    sameEmailNote: "Logger du ind på en anden konto, bliver de fjernet fra telefonen.",
+    sameEmail: "Brug samme adresse som før",
+    sameEmailNote:
+      "Logger du ind på en anden konto, forsvinder din påmindelse og de ændringer, der ikke er sendt.",
   },
   email: {
     title: "Log ind med din e-mail",
@@ -47,7 +48,7 @@ export const account: typeof english = {
       offline: "Vi kan ikke tjekke koden uden forbindelse. Prøv igen, når du er online.",
       rateLimited: "For mange forsøg. Vent lidt, og bed så om en ny kode.",
       serverDown: "Vi kan ikke tjekke koden lige nu. Prøv igen om lidt.",
-      wrong: "Koden er forkert. Tjek den i den nyeste mail.",
+      wrong: "Koden er forkert. Tjek den nyeste mail.",
       spent: "Koden virker ikke længere. Bed om en ny.",
     },
   },
@@ -62,6 +63,7 @@ export const account: typeof english = {
       vehicle: "Ændringen blev afvist. Tjek dine køretøjer, og prøv igen.",
       parking: "En påmindelse, der er sat på denne telefon, virker stadig.",
     },
+    stillAway: "Stadig ingen kontakt til Kvarter",
     seen: "Forstået",
   },
   appearance: {
@@ -74,7 +76,7 @@ export const account: typeof english = {
   },
   credits: {
     title: "Data",
-    text: "Zoner og priser kommer fra Københavns, Frederiksberg, Aarhus og Vejle Kommune. Visse parkeringsanlæg og kystlinjen: © OpenStreetMap-bidragydere. Det er altid skiltene på stedet, der gælder.",
+    text: "Zoner og priser kommer fra kommunerne København, Frederiksberg, Aarhus og Vejle. Visse parkeringsanlæg og kystlinjen: ©\u00a0OpenStreetMap-bidragydere. Det er altid skiltene på stedet, der gælder.",
   },
   signOut: {
     action: "Log ud",

@@ -25,7 +25,7 @@ export const plan: typeof english = {
   price: {
     perMonth: "om måneden",
     now: { title: "Ingen binding", note: "Fornyes hver måned" },
-    later: { title: "Derefter", note: "Kun hvis du selv vælger det" },
+    later: { title: "Derefter", note: "Kun hvis du siger ja" },
     failed: { title: "Ingen pris endnu", note: "Appbutikken svarede ikke." },
   },
   benefits: {
@@ -36,10 +36,10 @@ export const plan: typeof english = {
   },
   alwaysFree: "Kortet, priserne og tjeklisten er altid gratis.",
   startTrial: "Start gratis måned",
-  subscribe: "Abonner",
+  subscribe: "Abonnér",
   restore: "Gendan køb",
   carryOn: "Fortsæt",
-  alreadyBought: "Du har allerede et abonnement i appbutikken. Gendan det for at bruge det her.",
+  alreadyBought: "Du har allerede betalt i appbutikken. Gendan dit køb.",
   paid: "Dit køb er gemt",
   paidNote:
     "Vi kan ikke få kontakt til Kvarter lige nu. Abonnementet starter, så snart det lykkes.",

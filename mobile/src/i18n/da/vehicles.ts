@@ -24,13 +24,13 @@ export const vehicles: typeof english = {
     keptNote: "Med et abonnement bliver reglerne igen tilpasset dem.",
   },
   tailoring: {
-    title: "Derfor betyder det noget",
+    title: "Det gør en forskel",
     fuel: { title: "Undtagelser", note: "Nogle regler og pladser afhænger af drivmidlet." },
     size: {
       title: "Varebiler og motorcykler",
       note: "Regler for andre køretøjer bliver nedtonet.",
     },
-    diesel: { title: "Miljøzoner", note: "Dieselbiler får en advarsel i de byer." },
+    diesel: { title: "Miljøzoner", note: "Kører du på diesel, ser du, hvor de gælder." },
   },
   form: {
     newTitle: "Nyt køretøj",

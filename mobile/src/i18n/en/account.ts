@@ -10,8 +10,8 @@ export const account = {
     freeMonthNote: "It starts when you sign in. You need no card, and it ends by itself.",
     again: "Sign in again",
     againNote: "Your sign-in has ended. Your reminder and your changes are safe on this phone.",
-    sameEmail: "Use the same address to keep them",
-    sameEmailNote: "Signing in to another account clears them from this phone.",
+    sameEmail: "Use the same address as before",
+    sameEmailNote: "Signing in to another account clears this phone's reminder and unsent changes.",
   },
   email: {
     title: "Sign in with your e-mail",
@@ -44,7 +44,7 @@ export const account = {
       offline: "We can't check the code without a connection. Try again when you are online.",
       rateLimited: "Too many tries. Wait a while, then ask for a new code.",
       serverDown: "We can't check the code right now. Try again in a moment.",
-      wrong: "That code is not right. Check it against the latest mail.",
+      wrong: "That code is not right. Check the latest mail.",
       spent: "That code no longer works. Ask for a new one.",
     },
   },
@@ -59,6 +59,7 @@ export const account = {
       vehicle: "Your account did not accept it. Check your vehicles and make the change again.",
       parking: "A reminder that is running on this phone still works.",
     },
+    stillAway: "We still can't reach Kvarter",
     seen: "Got it",
   },
   appearance: {
@@ -71,7 +72,7 @@ export const account = {
   },
   credits: {
     title: "Data",
-    text: "Zones and prices come from the municipalities of Copenhagen, Frederiksberg, Aarhus and Vejle. Some car parks and the coastline: © OpenStreetMap contributors. The signs on the spot always come first.",
+    text: "Zones and prices come from the municipalities of Copenhagen, Frederiksberg, Aarhus and Vejle. Some car parks and the coastline: ©\u00a0OpenStreetMap contributors. The signs on the spot always come first.",
   },
   signOut: {
     action: "Sign out",

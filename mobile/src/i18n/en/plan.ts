@@ -19,8 +19,7 @@ export const plan = {
   until: "until {{day}}",
   trialLeft_one: "{{count}} day left of your free month",
   trialLeft_other: "{{count}} days left of your free month",
-  subscribedText:
-    "Thank you. You can change or cancel the subscription in the store where you bought it.",
+  subscribedText: "Thank you. You can change or cancel it in the store where you bought it.",
   price: {
     perMonth: "per month",
     now: { title: "Renews monthly", note: "Cancel whenever you like" },
@@ -38,7 +37,7 @@ export const plan = {
   subscribe: "Subscribe",
   restore: "Restore purchase",
   carryOn: "Continue",
-  alreadyBought: "The store already has your subscription. Restore it to use it here.",
+  alreadyBought: "You have already paid in the store. Restore your purchase.",
   paid: "Your purchase is safe",
   paidNote: "We can't reach Kvarter right now. Your subscription starts as soon as we can.",
   notOnSale: "Not on sale yet",

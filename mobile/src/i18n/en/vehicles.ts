@@ -25,7 +25,7 @@ export const vehicles = {
     title: "Why it matters",
     fuel: { title: "Exemptions", note: "Some rules and bays depend on your fuel." },
     size: { title: "Vans and motorcycles", note: "Rules for other vehicles are greyed out." },
-    diesel: { title: "Environmental zones", note: "Diesels get a warning in those towns." },
+    diesel: { title: "Environmental zones", note: "With a diesel, you are told where they apply." },
   },
   form: {
     newTitle: "New vehicle",

@@ -4,7 +4,7 @@ import { Notice } from "@/components/notice";
 import { useWriteQueue } from "@/services/write-queue";
 import { useHasUnsentChanges, useMustSignInAgain } from "../store";
 import { subjectOf } from "../sync";
-import { requestSync, useOutOfReach } from "../sync-schedule";
+import { retrySync, useOutOfReach } from "../sync-schedule";
 
 /** A page's block about what has not reached the server, or null when all is well. */
 export function useSyncNotice() {
@@ -43,7 +43,7 @@ export function useSyncNotice() {
       icon="cloud-offline-outline"
       title={t("sync.waiting")}
       note={t("sync.waitingNote")}
-      action={{ label: t("common:retry"), onPress: requestSync }}
+      action={{ label: t("common:retry"), onPress: retrySync }}
     />
   );
 }

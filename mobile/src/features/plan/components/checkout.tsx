@@ -4,7 +4,7 @@ import { Button } from "@/components/button";
 import { Notice, NoticeLine } from "@/components/notice";
 import { Column } from "@/components/stack";
 import { useAccount } from "@/features/account/store";
-import { requestSync } from "@/features/account/sync-schedule";
+import { retrySync } from "@/features/account/sync-schedule";
 import type { Billing } from "@/services/billing";
 import { space } from "@/theme/tokens";
 import type { StoreOffer } from "../hooks/use-store-offer";
@@ -39,12 +39,7 @@ export function Checkout({ billing, offer, onSubscribed }: CheckoutProps) {
     return (
       <Column fill>
         <Notice tone="info" icon="receipt-outline" title={t("paid")} note={t("paidNote")} />
-        <Button
-          look="soft"
-          icon="refresh-outline"
-          label={t("common:retry")}
-          onPress={requestSync}
-        />
+        <Button look="soft" icon="refresh-outline" label={t("common:retry")} onPress={retrySync} />
       </Column>
     );
   }

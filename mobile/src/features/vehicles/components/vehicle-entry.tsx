@@ -8,7 +8,7 @@ import { Pill } from "@/components/choice-pills";
 import { IconTile } from "@/components/icon";
 import { QuestionDialog } from "@/components/overlay";
 import { PlateChip } from "@/components/plate-chip";
-import { Row } from "@/components/stack";
+import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
@@ -27,12 +27,16 @@ export function VehicleEntry({ vehicle, active }: { vehicle: Vehicle; active: bo
     <Card role="listitem" aria-label={name} edge={active ? "good" : undefined}>
       <Row>
         <IconTile name={SIZE_ICONS[size]} tone={active ? "good" : "neutral"} />
-        <Text variant="title">{name}</Text>
+        <Column fill gap="none">
+          <Text variant="title">{name}</Text>
+          <Text variant="note" ink="quiet">
+            {names.size[size]}
+          </Text>
+        </Column>
       </Row>
       <Row wrap gap="sm">
         {plate ? <PlateChip plate={plate} /> : null}
         <Badge tone="neutral" icon={FUEL_ICONS[fuel]} label={names.fuel[fuel]} />
-        <Badge tone="neutral" label={names.size[size]} />
       </Row>
       <Divider />
       <Row gap="sm">

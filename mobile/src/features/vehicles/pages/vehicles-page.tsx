@@ -9,7 +9,7 @@ import { EmptyCard, FailedLoad, Loader, Outcome } from "@/components/states";
 import { toast } from "@/components/toast";
 import { useSyncNotice } from "@/features/account/hooks/use-sync-notice";
 import { useMustSignInAgain, useUser } from "@/features/account/store";
-import { requestSync, useOutOfReach } from "@/features/account/sync-schedule";
+import { retrySync, useOutOfReach } from "@/features/account/sync-schedule";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
 import { Tailoring } from "../components/tailoring";
 import { VehicleEntry } from "../components/vehicle-entry";
@@ -23,6 +23,8 @@ export function VehiclesPage() {
   const vehicles = useVehicles();
   const active = useActiveVehicle();
   const syncNotice = useSyncNotice();
+  const fetched = useGarage((garage) => garage.vehicles !== null);
+  const mustSignIn = useMustSignInAgain();
   const any = vehicles.length > 0;
   const summary = active ? t("tailoredTo", { name: active.name }) : t("untailored");
 
@@ -53,12 +55,14 @@ export function VehiclesPage() {
             <VehicleEntry key={vehicle.id} vehicle={vehicle} active={vehicle === active} />
           ))}
         </Column>
-      ) : entitled ? (
-        <NoVehicles onAdd={add} />
-      ) : (
+      ) : !entitled ? (
         <Invitation />
+      ) : fetched ? (
+        <EmptyCard icon="car-outline" title={t("empty")} hint={t("emptyHint")} onPress={add} />
+      ) : (
+        !mustSignIn && <Fetching />
       )}
-      {!any && <Tailoring />}
+      {!any && (fetched || !entitled) && <Tailoring />}
       {active && (
         <Button look="plain" label={t("deactivate")} onPress={() => chooseActiveVehicle(null)} />
       )}
@@ -66,18 +70,11 @@ export function VehiclesPage() {
   );
 }
 
-function NoVehicles({ onAdd }: { onAdd(): void }) {
+function Fetching() {
   const { t } = useTranslation("vehicles");
-  const known = useGarage(({ vehicles }) => vehicles !== null);
-  const mustSignIn = useMustSignInAgain();
   const outOfReach = useOutOfReach();
-  if (known || mustSignIn) {
-    return (
-      <EmptyCard icon="car-outline" title={t("empty")} hint={t("emptyHint")} onPress={onAdd} />
-    );
-  }
   if (!outOfReach) return <Loader note={t("fetching")} />;
-  return <FailedLoad title={t("unfetched")} text={t("unfetchedText")} onRetry={requestSync} />;
+  return <FailedLoad title={t("unfetched")} text={t("unfetchedText")} onRetry={retrySync} />;
 }
 
 function Invitation() {

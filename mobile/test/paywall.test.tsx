@@ -1,0 +1,142 @@
+import { screen } from "@testing-library/react-native";
+import { localBilling } from "../../dev/app/billing/local-billing";
+import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
+import { createStandIn } from "./support/stand-in";
+import { setPosition } from "./support/fake-location";
+import { launchApp, letTimePass, press } from "./support/phone";
+import { addVehicle, EMAIL, launchSignedIn, signInAs } from "./support/signed-in";
+
+const heading = (name) => screen.findByRole("heading", { name });
+const onParkHere = () => heading("Park here");
+const planOnServer = async ({ elsewhere }) => (await elsewhere("GET", "/account")).planStatus;
+
+async function openPaywall(options) {
+  const driver = await launchSignedIn({ plan: "expired", ...options });
+  await press("Account", "tab");
+  await press(/Kvarter Plus/);
+  await heading("Kvarter Plus");
+  return driver;
+}
+
+async function parkSignedOut(api) {
+  await launchApp({ api });
+  await press("Park here");
+  await screen.findByText("Try it all for a month");
+  await press("Start free month");
+  await signInAs(api);
+}
+
+beforeEach(() => setPosition(EXAMPLE_SPOTS.twoHours));
+
+test("acceptance check 5: Park here opens the Paywall once the trial has expired", async () => {
+  await launchSignedIn({ plan: "expired" });
+  await press("Park here");
+  await heading("Kvarter Plus");
+  expect(screen.getByText("Your free month has ended")).toBeOnTheScreen();
+  expect(await screen.findByText("29 kr")).toBeOnTheScreen();
+});
+
+test("subscribing leads on to what the driver was doing", async () => {
+  const driver = await launchSignedIn({ plan: "expired" });
+  await press("Park here");
+  await press("Subscribe");
+  await onParkHere();
+  expect(await planOnServer(driver)).toBe("active");
+});
+
+test("a driver who is not signed in gets the free month and carries on", async () => {
+  await parkSignedOut(createStandIn({ catalogue: EXAMPLE_CATALOGUE }));
+  await onParkHere();
+  await press("Back");
+  expect(await screen.findByRole("tab", { name: "Map" })).toBeSelected();
+});
+
+test("signing in gives no second free month", async () => {
+  const api = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
+  await api.setPlan(EMAIL, "expired");
+  await parkSignedOut(api);
+  await screen.findByText("Your free month has ended");
+  await press("Subscribe");
+  expect(await onParkHere()).toBeOnTheScreen();
+});
+
+test("a trial counts down and ends by the clock, offline too", async () => {
+  const { api, user, restart } = await launchSignedIn({ plan: "trial", vehicles: [{}] });
+  api.offline = true;
+  await restart({ at: Date.parse(user.trialEndsAt) - 30_000 });
+  await press("Account", "tab");
+  await screen.findByText("1 day left of your free month");
+  await press("Vehicles", "tab");
+  await screen.findByText("Rules are shown for Family car.");
+
+  await letTimePass(30_000);
+  expect(screen.getByText("No vehicle is active, so all rules are shown.")).toBeOnTheScreen();
+  await press("Edit Family car");
+  await heading("Kvarter Plus");
+});
+
+test.each([
+  ["fails", () => Promise.reject(new Error("Declined")), "The purchase did not go through"],
+  ["is not confirmed by the server", async () => "unknown", "We could not confirm the purchase"],
+])("a purchase that %s shows an error and changes nothing", async (_, subscribe, words) => {
+  const driver = await openPaywall({ billing: { ...localBilling, subscribe } });
+  await press("Subscribe");
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(screen.getByText("Your free month has ended")).toBeOnTheScreen();
+  expect(await planOnServer(driver)).toBe("expired");
+});
+
+test("backing out of the store is no error", async () => {
+  await openPaywall({ billing: { ...localBilling, subscribe: async () => null } });
+  await press("Subscribe");
+  expect(screen.queryByText(/[Tt]he purchase/)).toBeNull();
+  expect(screen.getByRole("button", { name: "Subscribe" })).not.toBeBusy();
+});
+
+test("an earlier purchase is restored, and the lack of one is said", async () => {
+  const driver = await openPaywall();
+  await press("Restore purchase");
+  await screen.findByText("No purchase to restore");
+
+  await localBilling.subscribe();
+  await press("Restore purchase");
+  await heading("You are subscribed");
+  expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+  expect(await planOnServer(driver)).toBe("active");
+});
+
+test("an undelivered receipt survives a restart and goes ahead of the writes that need it", async () => {
+  const driver = await launchSignedIn({ plan: "trial" });
+  driver.api.offline = true;
+  await addVehicle("Runabout");
+  await press("Account", "tab");
+  await press(/Kvarter Plus/);
+  await press("Subscribe");
+  await screen.findByText("Your purchase is safe");
+  expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+
+  await driver.api.setPlan(EMAIL, "expired");
+  driver.api.offline = false;
+  await driver.restart();
+  expect(await planOnServer(driver)).toBe("active");
+  expect(await driver.elsewhere("GET", "/vehicles")).toMatchObject([{ name: "Runabout" }]);
+});
+
+test("nothing is sold until the store has given its price", async () => {
+  const getPlan = jest
+    .fn(async () => ({ priceText: "35 kr", status: "none" }))
+    .mockRejectedValueOnce(new Error("No answer"));
+  await openPaywall({ billing: { ...localBilling, getPlan } });
+  await screen.findByText("No price yet");
+  expect(screen.getByRole("button", { name: "Subscribe" })).toBeDisabled();
+  await press("Try again");
+  await screen.findByText("35 kr");
+  expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
+});
+
+test("a build with no Billing shows the trial and sells nothing", async () => {
+  await openPaywall({ plan: "trial", billing: null });
+  expect(screen.getByText("30")).toBeOnTheScreen();
+  expect(screen.getByText("Not on sale yet")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Subscribe|Restore/ })).toBeNull();
+});
