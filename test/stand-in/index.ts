@@ -56,7 +56,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
       const { status, answer } = await perform(cradle, endpoint, {
         user: await admit(cradle, endpoint.access, token),
         token,
-        callerAddress: "stand-in",
+        callerAddress: () => "stand-in",
         params: found.params,
         query: Object.fromEntries(new URLSearchParams(search)),
         body: overTheWire(body),

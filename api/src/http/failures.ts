@@ -13,10 +13,10 @@ export const refuseUnknownAddress: RequestHandler = () => {
 
 /** The last handler. Only a Refusal's words reach the caller. */
 export function answerFailure(log: Logger): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
+  return (error, request, response, _next) => {
     // Express gives its own refusals a status too, as for a broken escape in an address.
     const isRefused = error instanceof Refusal || error?.status < 500;
-    if (!isRefused) log.error(traceOf(error), "request failed");
+    if (!isRefused) log.error({ route: request.route?.path, ...traceOf(error) }, "request failed");
     if (response.headersSent) return void response.destroy();
 
     response.type("json").set("Cache-Control", "no-store");

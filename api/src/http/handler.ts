@@ -24,7 +24,9 @@ async function deliver(response: Response, answer: unknown) {
       .send(await answer.bytes());
   } else {
     // Not `json()`, which would hash an ETag for what no cache may keep.
-    response.type("json").end(JSON.stringify(answer));
+    response
+      .setHeader("Content-Type", "application/json; charset=utf-8")
+      .end(JSON.stringify(answer));
   }
 }
 
@@ -36,7 +38,7 @@ export function handlerFor(cradle: Cradle, endpoint: Endpoint): RequestHandler {
     const { status, answer } = await perform(cradle, endpoint, {
       user,
       token,
-      callerAddress: callerOf(request),
+      callerAddress: () => callerOf(request),
       params: request.params,
       query: request.query,
       body: await readBody?.(request, response),

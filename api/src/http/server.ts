@@ -6,13 +6,15 @@ import type { Cradle } from "../container/container.ts";
 import { startExpiryJob } from "../jobs/expiry.ts";
 import { endpoints } from "../routers/endpoints.ts";
 import { answerFailure, refuseUnknownAddress } from "./failures.ts";
+import { gracefulClose } from "./graceful-close.ts";
 import { handlerFor } from "./handler.ts";
 import { referenceRoutes } from "./openapi.ts";
 import { basicPolicy, pagePolicy } from "./policy.ts";
 import { requestLog } from "./request-log.ts";
 import { siteRoutes, type Sites } from "./sites.ts";
 
-const CLOSING_GRACE_MS = 10_000;
+/** Outlasts a proxy's usual minute, or it would reuse connections just as we close them. */
+const KEEP_ALIVE_MS = 75_000;
 
 function assemble(cradle: Cradle, sites: Sites | undefined) {
   const { settings, log } = cradle;
@@ -38,19 +40,14 @@ export async function listen(cradle: Cradle, sites?: Sites) {
     if (cause.code !== "EADDRINUSE") throw cause;
     throw new Error(`Port ${port} is in use. Set PORT to another.`, { cause });
   });
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  const closeServer = gracefulClose(server);
   const stopExpiryJob = startExpiryJob(cradle);
 
   return {
     url: urlOf(server.address() as AddressInfo),
-
-    /** Takes no new requests, and gives those under way some time to finish. */
     async close() {
-      const closed = once(server.close(), "close");
-      const sweep = setInterval(() => server.closeIdleConnections(), 50);
-      const deadline = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE_MS);
-      await Promise.all([closed, stopExpiryJob()]);
-      clearInterval(sweep);
-      clearTimeout(deadline);
+      await Promise.all([closeServer(), stopExpiryJob()]);
     },
   };
 }

@@ -8,7 +8,7 @@ export const accountEndpoints = [
     summary: "Mail a one-time code",
     access: "public",
     body: schemas.codeRequest,
-    controller: ({ signInCodes }, call) => signInCodes.send(call.body, call.callerAddress),
+    controller: ({ signInCodes }, call) => signInCodes.send(call.body, call.callerAddress()),
   }),
   endpoint({
     method: "post",
@@ -17,7 +17,7 @@ export const accountEndpoints = [
     access: "public",
     body: schemas.codeAttempt,
     answer: schemas.signedInAnswer,
-    controller: ({ signInCodes }, call) => signInCodes.verify(call.body, call.callerAddress),
+    controller: ({ signInCodes }, call) => signInCodes.verify(call.body, call.callerAddress()),
   }),
   endpoint({
     method: "post",

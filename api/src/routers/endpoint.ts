@@ -12,7 +12,7 @@ export interface Call<Body = unknown, Query = unknown, Params = unknown> {
   /** Not set on public endpoints. */
   user: User;
   token: string | undefined;
-  callerAddress: string;
+  callerAddress(): string;
 }
 
 /** One route, described once for Express, for OpenAPI and for the tests. */
