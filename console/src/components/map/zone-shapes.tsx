@@ -1,14 +1,18 @@
 import type { ZoneFilter } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { Layer, Source, useMap } from "@vis.gl/react-maplibre";
-import type { FilterSpecification } from "maplibre-gl";
-import { useMemo } from "react";
+import type { ExpressionSpecification, FilterSpecification } from "maplibre-gl";
+import { useLayoutEffect, useMemo } from "react";
 import { lists } from "@/services/lists";
 import { useViewBounds } from "./backdrop-map";
 import { collectionOf } from "./features";
 import { colorByKind } from "./map-colors";
 
 export const ZONE_LAYER = "zone-fills";
+
+function ifMarked(marked: number, other: number): ExpressionSpecification {
+  return ["case", ["boolean", ["feature-state", "marked"], false], marked, other];
+}
 
 export function useZonesInView(filter?: ZoneFilter) {
   return useQuery(lists.zoneOutlines(useViewBounds(), filter)).data;
@@ -22,7 +26,7 @@ interface Props {
   faint?: boolean;
 }
 
-export function ZoneShapes({ filter, markedId = "", hiddenId = "", faint }: Props) {
+export function ZoneShapes({ filter, markedId, hiddenId = "", faint }: Props) {
   const zones = useZonesInView(filter)?.zones;
   const data = useMemo(
     () =>
@@ -36,36 +40,34 @@ export function ZoneShapes({ filter, markedId = "", hiddenId = "", faint }: Prop
   const labels = map.getLayersOrder().find((id) => map.getLayer(id)?.type === "symbol");
   const color = colorByKind();
   const shown: FilterSpecification = ["!=", ["get", "id"], hiddenId];
-  const marked: FilterSpecification = ["==", ["get", "id"], markedId];
+
+  // A feature's state changes without the shapes being cut into tiles again, unlike a filter.
+  useLayoutEffect(() => {
+    if (!markedId || !map.getSource("zones")) return;
+    const feature = { source: "zones", id: markedId };
+    map.setFeatureState(feature, { marked: true });
+    return () => void map.setFeatureState(feature, { marked: false });
+  }, [map, markedId]);
+
   return (
-    <Source id="zones" type="geojson" data={data}>
+    <Source id="zones" type="geojson" data={data} promoteId="id">
       <Layer
-        beforeId={labels}
         id={ZONE_LAYER}
         type="fill"
+        beforeId={labels}
         filter={shown}
-        paint={{ "fill-color": color, "fill-opacity": faint ? 0.04 : 0.12 }}
+        paint={{ "fill-color": color, "fill-opacity": ifMarked(0.32, faint ? 0.04 : 0.12) }}
       />
       <Layer
-        beforeId={labels}
         id="zone-lines"
         type="line"
+        beforeId={labels}
         filter={shown}
-        paint={{ "line-color": color, "line-opacity": faint ? 0.35 : 0.8 }}
-      />
-      <Layer
-        beforeId={labels}
-        id="marked-fill"
-        type="fill"
-        filter={marked}
-        paint={{ "fill-color": color, "fill-opacity": 0.22 }}
-      />
-      <Layer
-        beforeId={labels}
-        id="marked-line"
-        type="line"
-        filter={marked}
-        paint={{ "line-color": color, "line-width": 2.5 }}
+        paint={{
+          "line-color": color,
+          "line-opacity": faint ? 0.35 : 0.85,
+          "line-width": ifMarked(2.5, 1),
+        }}
       />
     </Source>
   );

@@ -2,7 +2,7 @@ import { areaOf, boundsOf, type ZoneKind } from "@kvarter/core";
 import type { MapLayerMouseEvent } from "@vis.gl/react-maplibre";
 import { minBy, sumBy } from "es-toolkit";
 import { Check, Keyboard, PenTool, Scissors, Spline, Trash2, Undo2, X } from "lucide-react";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "@/components/button";
 import { Complaint } from "@/components/field";
@@ -21,6 +21,9 @@ export function OutlinePanel({ zoneId, kind }: { zoneId?: string; kind: ZoneKind
   const [typing, setTyping] = useState(false);
   const [timesTyped, setTimesTyped] = useState(0);
 
+  // The click that closes a ring arrives once drawing is over, and must not pick that ring.
+  const pressPicks = useRef(false);
+
   const holes = rings.filter(({ ring }) => ring > 0).length;
   const facts = [
     t("parts", { count: rings.length - holes }),
@@ -35,7 +38,7 @@ export function OutlinePanel({ zoneId, kind }: { zoneId?: string; kind: ZoneKind
       features.some(({ properties }) => properties.part === part && properties.ring === ring),
     );
     const smallest = minBy(clicked, ({ corners }) => areaOf(outlineOf([[corners]])!));
-    if (smallest) pick(smallest);
+    if (smallest && pressPicks.current) pick(smallest);
   }
 
   const tools = reshaping ? (
@@ -109,22 +112,24 @@ export function OutlinePanel({ zoneId, kind }: { zoneId?: string; kind: ZoneKind
           <Complaint>{editor.complaint}</Complaint>
         </div>
       )}
-      <BackdropMap
-        className="h-104"
-        frame={outline ? boundsOf(outline) : undefined}
-        follow={timesTyped}
-        interactiveLayerIds={[RING_LAYER]}
-        onClick={drawing || reshaping ? undefined : pickClicked}
-      >
-        <ZoneShapes faint hiddenId={zoneId} />
-        <OutlineShape outline={outline} kind={kind} />
-        {(drawing || reshaping) && (
-          <>
-            <Pen key={drawing} ring={reshaping?.corners} onRing={editor.takeRing} />
-            <MapNote>{t(drawing ? "drawingHelp" : "reshapingHelp")}</MapNote>
-          </>
-        )}
-      </BackdropMap>
+      <div onPointerDownCapture={() => (pressPicks.current = !drawing && !reshaping)}>
+        <BackdropMap
+          className="h-104"
+          frame={outline ? boundsOf(outline) : undefined}
+          follow={timesTyped}
+          interactiveLayerIds={[RING_LAYER]}
+          onClick={pickClicked}
+        >
+          <ZoneShapes faint hiddenId={zoneId} />
+          <OutlineShape outline={outline} kind={kind} />
+          {(drawing || reshaping) && (
+            <>
+              <Pen key={drawing} ring={reshaping?.corners} onRing={editor.takeRing} />
+              <MapNote>{t(drawing ? "drawingHelp" : "reshapingHelp")}</MapNote>
+            </>
+          )}
+        </BackdropMap>
+      </div>
       {typing && (
         <CornersDialog
           outline={outline}

@@ -20,7 +20,7 @@ function Band({ band: { startMinute, endMinute, terms, dearness } }: { band: Day
     >
       {/* A label that is too wide wraps to a second line, which is out of sight. */}
       <span className="flex h-full items-center text-xs font-medium whitespace-nowrap">
-        {phrases.bandLabels(terms).at(-1)}
+        {phrases.bandLabels(terms)[0]}
       </span>
     </div>
   );

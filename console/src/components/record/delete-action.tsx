@@ -21,6 +21,9 @@ interface Props {
   onItsPage?: boolean;
 }
 
+/** A phone has no room for the bins. There, a record is deleted from its page. */
+export const BIN_COLUMN = "w-14 pl-0 max-sm:hidden";
+
 export function DeleteAction(props: Props) {
   const { t } = useTranslation("record");
   const [asking, setAsking] = useState(false);

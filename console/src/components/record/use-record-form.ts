@@ -4,6 +4,7 @@ import { useNavigate } from "@tanstack/react-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { toast } from "sonner";
 import { fieldsThatDiffer, replayEdits } from "@/forms/replay-edits";
 import { useCheckedForm } from "@/forms/use-checked-form";
 import { announceChange } from "@/services/changes";
@@ -69,6 +70,8 @@ export function useRecordForm<
       announceChange(t("saved", { name: saved.name }), saved);
     },
     onError(error) {
+      // An earlier "saved" would cover the notice, and contradict it.
+      toast.dismiss();
       if (!isRefused(error, 409) || !error.body.conflict) return;
       const { current, ...stamp } = error.body.conflict;
       setClash({

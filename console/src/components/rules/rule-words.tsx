@@ -21,7 +21,9 @@ export function wordsOfRules(
 
 /** Stands for all the rules in a table: their range of prices, or what the dearest asks. */
 export function mainDuty(phrases: Phrases, { rules, kind }: RuleSet): string | undefined {
-  const prices = rules.flatMap(({ pricePerHourDkk }) => pricePerHourDkk ?? []);
+  const prices = rules
+    .flatMap((rule) => [rule, ...(rule.priceSteps ?? [])])
+    .flatMap(({ pricePerHourDkk }) => pricePerHourDkk ?? []);
   const [lowest, highest] = [Math.min(...prices), Math.max(...prices)];
   if (lowest < highest) return `${phrases.number(lowest)}–${phrases.hourlyPrice(highest)}`;
   return wordsOfRules(phrases, rules.toSorted(dearestFirst).slice(0, 1), kind)[0]?.duty;

@@ -10,7 +10,7 @@ export const carParks: typeof english = {
     hint: "Placér det første på kortet, eller importér et regneark.",
     import: "Importér p-anlæg",
   },
-  detailsAbout: "Lad det stå tomt, du ikke ved, så får bilisterne det at vide.",
+  detailsAbout: "Tomme felter vises for bilisterne som ukendte.",
   priceHint: "Gælder, hvis ingen regel har en pris.",
   locationAbout: "Klik på indkørslen på kortet, eller skriv dens koordinater.",
   latitude: "Breddegrad",

@@ -3,7 +3,7 @@ import type { history as english } from "../en/history";
 export const history: typeof english = {
   title: "Historik",
   about: "Hvem der ændrede hvad og hvornår. Alle ændringer kan fortrydes.",
-  search: "Søg på navn eller redaktør",
+  search: "Navn eller redaktør",
   count_one: "{{count, number}} ændring",
   count_other: "{{count, number}} ændringer",
   what: "Hvad",

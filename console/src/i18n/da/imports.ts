@@ -2,7 +2,7 @@ import type { imports as english } from "../en/imports";
 
 export const imports: typeof english = {
   title: "Import og eksport",
-  about: "Du gennemser hver import først, og ingen overskriver det, medarbejdere har rettet.",
+  about: "Du gennemser hver import først, og jeres rettelser overskrives aldrig.",
   source: "Kilde",
   sources: {
     "copenhagen-zones": {

@@ -4,7 +4,7 @@ export const operators: typeof english = {
   title: "Operatører",
   about: "Hvem der driver zoner og p-anlæg, og hvordan bilisterne betaler.",
   search: "Søg i operatører",
-  runs: "Driver",
+  runs: "Står for",
   kinds: { municipal: "Kommunal", private: "Privat" },
   noPaymentMethods: "Ingen betalingsmåder angivet",
   paymentHint: "Med komma imellem, fx »EasyPark, OK«. »Pay machine« vises som P-automat.",

@@ -4,7 +4,7 @@ export const prices: typeof english = {
   title: "Priser",
   about: "Zoner med samme regler deler en prisliste. Ret den én gang, så følger de alle med.",
   all: "Alle priser",
-  search: "Søg på zone eller kommune",
+  search: "Zone eller kommune",
   count_one: "{{count, number}} prisliste",
   count_other: "{{count, number}} prislister",
   zones: "Zoner",

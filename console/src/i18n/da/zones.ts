@@ -3,7 +3,7 @@ import type { zones as english } from "../en/zones";
 export const zones: typeof english = {
   title: "Zoner",
   about: "Omrids og regler bag hvert svar, som bilisterne får.",
-  search: "Søg på navn, kode eller id",
+  search: "Navn, kode eller id",
   allMunicipalities: "Alle kommuner",
   allKinds: "Alle typer",
   order: "Rækkefølge",

@@ -1,7 +1,7 @@
 export const history = {
   title: "History",
   about: "Who changed what, and when. Every change can be undone.",
-  search: "Search name or editor",
+  search: "Name or editor",
   count_one: "{{count, number}} change",
   count_other: "{{count, number}} changes",
   what: "What",

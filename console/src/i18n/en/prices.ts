@@ -2,7 +2,7 @@ export const prices = {
   title: "Prices",
   about: "Zones with the same rules share a price list. Change it once, and they all follow.",
   all: "All prices",
-  search: "Search zone or town",
+  search: "Zone or town",
   count_one: "{{count, number}} price list",
   count_other: "{{count, number}} price lists",
   zones: "Zones",

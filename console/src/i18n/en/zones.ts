@@ -1,7 +1,7 @@
 export const zones = {
   title: "Zones",
   about: "The outlines and rules behind every answer that a driver gets.",
-  search: "Search name, code or id",
+  search: "Name, code or id",
   allMunicipalities: "All municipalities",
   allKinds: "All kinds",
   order: "Order",

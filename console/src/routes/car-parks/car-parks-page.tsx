@@ -1,7 +1,7 @@
 import { boundsAround, carParkRuleSet, type StaffCarPark } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { Link, useNavigate, useSearch } from "@tanstack/react-router";
-import { Plus, SquareParking } from "lucide-react";
+import { SquareParking } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -11,7 +11,8 @@ import { busiestTown } from "@/components/map/features";
 import { ListBesideMap } from "@/components/map/list-beside-map";
 import { Page } from "@/components/page";
 import { FilterBar, Surface } from "@/components/panel";
-import { DeleteAction } from "@/components/record/delete-action";
+import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
+import { NewRecordButton } from "@/components/record/new-record-button";
 import { useOperatorChoices, useOperatorName } from "@/components/record/operator-entry";
 import { mainDuty } from "@/components/rules/rule-words";
 import { SearchBox } from "@/components/search-box";
@@ -35,7 +36,7 @@ function CarParkTable({ rows, onMark }: { rows: StaffCarPark[]; onMark(id?: stri
         { label: t("carPark.one") },
         { label: t("carParks:price"), className: "w-26 @2xl:w-36" },
         { label: t("fields.capacity"), className: "w-26 @max-md:hidden" },
-        { label: t("delete.label"), className: "w-14", unseen: true },
+        { label: t("delete.label"), className: BIN_COLUMN, unseen: true },
       ]}
     >
       {rows.map((carPark) => {
@@ -53,7 +54,7 @@ function CarParkTable({ rows, onMark }: { rows: StaffCarPark[]; onMark(id?: stri
             <Cell className="tabular-nums @max-md:hidden">
               {capacity === null ? notKnown : phrases.number(capacity)}
             </Cell>
-            <Cell className="pl-0">
+            <Cell className={BIN_COLUMN}>
               <DeleteAction type="carPark" record={carPark} />
             </Cell>
           </Row>
@@ -90,15 +91,7 @@ export function CarParksPage() {
   );
 
   return (
-    <Page
-      title={t("title")}
-      about={t("about")}
-      actions={
-        <Button asChild kind="main" icon={Plus}>
-          <Link to="/car-parks/new">{t("record:carPark.new")}</Link>
-        </Button>
-      }
-    >
+    <Page title={t("title")} about={t("about")} actions={<NewRecordButton type="carPark" />}>
       <Surface className="flex flex-1 flex-col">
         <FilterBar
           count={carParks.data && t("record:carPark.count", { count: carParks.data.total })}

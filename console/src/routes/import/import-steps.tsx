@@ -1,4 +1,4 @@
-import { IMPORT_SOURCES, type ImportSource } from "@kvarter/core";
+import { IMPORT_SOURCES, type ImportSource, type ZoneMapping } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
 import { CloudDownload } from "lucide-react";
 import { useState } from "react";
@@ -23,6 +23,7 @@ export function ImportSteps({ source }: { source: ImportSource }) {
   const { t } = useTranslation("imports");
   const { format, downloadable } = IMPORT_SOURCES[source];
   const [file, setFile] = useState<File>();
+  const [lastMapping, setLastMapping] = useState<ZoneMapping>();
   const summary = useMutation({ mutationFn: summariseFile });
   const review = useMutation({ mutationFn: (order: ImportOrder) => runImport(order) });
   const applying = useMutation({
@@ -43,6 +44,12 @@ export function ImportSteps({ source }: { source: ImportSource }) {
     setFile(chosen);
     if (chosen && source === "geojson") summary.mutate(chosen);
     else if (chosen) review.mutate({ source, file: chosen });
+  }
+
+  function takeMapping(mapping: ZoneMapping) {
+    dropReview();
+    setLastMapping(mapping);
+    review.mutate({ source, file, mapping });
   }
 
   function askPublisher() {
@@ -77,12 +84,10 @@ export function ImportSteps({ source }: { source: ImportSource }) {
       {summary.data && (
         <MappingForm
           summary={summary.data}
+          earlier={lastMapping}
           applied={applying.isSuccess}
           onEdit={dropReview}
-          onReady={(mapping) => {
-            dropReview();
-            review.mutate({ source, file, mapping });
-          }}
+          onReady={takeMapping}
         />
       )}
       {(summary.isPending || review.isPending) && (

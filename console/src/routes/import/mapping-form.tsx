@@ -15,6 +15,7 @@ import { LeaveGuard } from "@/components/form/leave-guard";
 import { Panel } from "@/components/panel";
 import { OperatorEntry } from "@/components/record/operator-entry";
 import { wordsOfRules } from "@/components/rules/rule-words";
+import { plainText } from "@/forms/formats";
 import { readNumber } from "@/forms/typed-text";
 import { useCheckedForm } from "@/forms/use-checked-form";
 import { usePhrases } from "@/i18n/language";
@@ -26,22 +27,27 @@ const PROPERTY_FIELDS = [
   "tariffProperty",
 ] as const;
 
-/** `terms` goes by position, since a property or a code may hold characters that a field's name cannot. */
-const blankValues = ({ properties }: FileSummary) => ({
-  municipality: "",
-  layer: "",
-  operatorId: "",
-  nameProperty: "",
-  idProperty: "",
-  signTextProperty: "",
-  tariffProperty: "",
-  priceYear: "",
-  licence: "",
-  terms: properties.map(({ values }) => values.map(() => "")),
-});
+function valuesOf({ properties }: FileSummary, mapping?: ZoneMapping) {
+  const ifInFile = (property?: string) =>
+    properties.find(({ name }) => name === property)?.name ?? "";
+  const tariffTexts = new Map(Object.entries(mapping?.tariffTexts ?? {}));
+  return {
+    municipality: mapping?.municipality ?? "",
+    layer: mapping?.layer ?? "",
+    operatorId: mapping?.operatorId ?? "",
+    nameProperty: ifInFile(mapping?.nameProperty),
+    idProperty: ifInFile(mapping?.idProperty),
+    signTextProperty: ifInFile(mapping?.signTextProperty),
+    tariffProperty: ifInFile(mapping?.tariffProperty),
+    priceYear: plainText(mapping?.priceYear),
+    licence: mapping?.licence ?? "",
+    // By position, since a property or a code may hold characters that a field's name cannot.
+    terms: properties.map(({ values }) => values.map(({ value }) => tariffTexts.get(value) ?? "")),
+  };
+}
 
 function check(
-  { terms, priceYear, ...texts }: ReturnType<typeof blankValues>,
+  { terms, priceYear, ...texts }: ReturnType<typeof valuesOf>,
   { properties }: FileSummary,
 ) {
   const tariff = properties.findIndex(({ name }) => name === texts.tariffProperty);
@@ -75,14 +81,16 @@ function CodeTerms({ name, value, count }: { name: string } & PropertySummary["v
 
 interface Props {
   summary: FileSummary;
+  /** What was chosen for the file before, so that a mended file needs no retyping. */
+  earlier: ZoneMapping | undefined;
   applied: boolean;
   onEdit(): void;
   onReady(mapping: ZoneMapping): void;
 }
 
-export function MappingForm({ summary, applied, onEdit, onReady }: Props) {
+export function MappingForm({ summary, earlier, applied, onEdit, onReady }: Props) {
   const { t } = useTranslation(["imports", "record", "common"]);
-  const form = useCheckedForm(blankValues(summary), (values) => check(values, summary));
+  const form = useCheckedForm(valuesOf(summary, earlier), (values) => check(values, summary));
   const tariffProperty = useWatch({ control: form.control, name: "tariffProperty" });
   const tariff = summary.properties.findIndex(({ name }) => name === tariffProperty);
   const choices = summary.properties.map(({ name, values }) => ({

@@ -1,13 +1,13 @@
 import type { OperatorRow, Paged } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
-import { Link, useSearch } from "@tanstack/react-router";
-import { Building2, Landmark, Plus } from "lucide-react";
+import { useSearch } from "@tanstack/react-router";
+import { Building2, Landmark } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
-import { Button } from "@/components/button";
 import { Page } from "@/components/page";
 import { FilterBar, Surface } from "@/components/panel";
-import { DeleteAction } from "@/components/record/delete-action";
+import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
+import { NewRecordButton } from "@/components/record/new-record-button";
 import { OperatorUses } from "@/components/record/operator-uses";
 import { SearchBox } from "@/components/search-box";
 import { Blank } from "@/components/states";
@@ -48,18 +48,10 @@ export function OperatorsPage() {
     { label: t("record:operator.one") },
     { label: t("record:fields.kind"), className: "w-1/5 max-sm:hidden" },
     { label: t("runs"), className: "w-28 sm:w-1/4" },
-    { label: t("record:delete.label"), className: "w-14", unseen: true },
+    { label: t("record:delete.label"), className: BIN_COLUMN, unseen: true },
   ];
   return (
-    <Page
-      title={t("title")}
-      about={t("about")}
-      actions={
-        <Button asChild kind="main" icon={Plus}>
-          <Link to="/operators/new">{t("record:operator.new")}</Link>
-        </Button>
-      }
-    >
+    <Page title={t("title")} about={t("about")} actions={<NewRecordButton type="operator" />}>
       <Surface>
         <FilterBar
           count={operators.data && t("record:operator.count", { count: operators.data.total })}
@@ -89,7 +81,7 @@ export function OperatorsPage() {
                   <Cell>
                     <OperatorUses operator={operator} />
                   </Cell>
-                  <Cell className="pl-0">
+                  <Cell className={BIN_COLUMN}>
                     <DeleteAction type="operator" record={operator} />
                   </Cell>
                 </Row>

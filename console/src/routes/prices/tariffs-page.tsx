@@ -5,6 +5,7 @@ import { ChevronRight, Banknote } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
 import { FilterBar, Surface } from "@/components/panel";
+import { mainDuty } from "@/components/rules/rule-words";
 import { SearchBox } from "@/components/search-box";
 import { Blank } from "@/components/states";
 import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
@@ -17,7 +18,7 @@ import { PriceYear } from "./price-year";
 
 function TariffLine({ tariff }: { tariff: TariffRow }) {
   const { t } = useTranslation("record");
-  const { money } = usePhrases();
+  const phrases = usePhrases();
   const hourly = priceSlots(tariff.rules).filter(({ kind }) => kind !== "cap");
   return (
     <Row>
@@ -28,15 +29,18 @@ function TariffLine({ tariff }: { tariff: TariffRow }) {
         <Aside>
           {[...tariff.municipalities, t("zone.count", { count: tariff.zones })].join(" · ")}
         </Aside>
+        <span className="text-[13px] font-semibold text-info sm:hidden">
+          {mainDuty(phrases, { ...tariff, kind: "paid" })}
+        </span>
       </Cell>
-      <Cell>
+      <Cell className="max-sm:hidden">
         <span className="flex flex-wrap gap-1.5">
           {hourly.map(({ amount }, index) => (
             <span
               key={index}
               className="rounded-lg bg-info/10 px-2 py-1 text-[13px] font-semibold whitespace-nowrap text-info tabular-nums"
             >
-              {money(amount)}
+              {phrases.money(amount)}
             </span>
           ))}
         </span>
@@ -58,7 +62,7 @@ export function TariffsPage() {
   const tariffs = useQuery(lists.tariffs({ q, page }));
   const columns = [
     { label: t("zones") },
-    { label: t("perHour"), className: "w-22 sm:w-[36%]" },
+    { label: t("perHour"), className: "w-[36%] max-sm:hidden" },
     { label: t("year"), className: "w-27 sm:w-48" },
   ];
   return (

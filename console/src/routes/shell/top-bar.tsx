@@ -11,7 +11,9 @@ export function TopBar({ tabs, account }: { tabs?: ReactNode; account?: ReactNod
         <p className="flex h-14 items-center gap-2 text-[13px] font-semibold whitespace-nowrap">
           <img src={mark} alt="" className="size-6" />
           Kvarter
-          <span className="caps font-mono font-normal text-muted-foreground">/ {t("console")}</span>
+          <span className="caps font-mono font-normal text-muted-foreground max-[22rem]:hidden">
+            / {t("console")}
+          </span>
         </p>
         <div className="max-lg:order-last max-lg:col-span-2">{tabs}</div>
         <div className="flex items-center justify-end gap-1">

@@ -2,7 +2,7 @@ import type { ZoneRow } from "@kvarter/core";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
-import { DeleteAction } from "@/components/record/delete-action";
+import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { mainDuty } from "@/components/rules/rule-words";
 import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
 import { KIND_LOOK } from "@/components/tones";
@@ -45,8 +45,8 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
       columns={[
         { label: t("zone.one") },
         { label: t("fields.kind"), className: `w-42 ${WIDE_ONLY}` },
-        { label: t("fields.rules"), className: "w-28 @2xl:w-44" },
-        { label: t("delete.label"), className: "w-14", unseen: true },
+        { label: t("fields.rules"), className: "w-30 @2xl:w-44" },
+        { label: t("delete.label"), className: BIN_COLUMN, unseen: true },
       ]}
     >
       {rows.map((zone) => (
@@ -73,7 +73,7 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
             <span className="font-medium wrap-anywhere">{mainDuty(phrases, zone)}</span>
             <Aside>{t("rules:count", { count: zone.rules.length })}</Aside>
           </Cell>
-          <Cell className="pl-0">
+          <Cell className={BIN_COLUMN}>
             <DeleteAction type="zone" record={zone} />
           </Cell>
         </Row>

@@ -1,4 +1,4 @@
-import { centreOf, type ZoneFilter, type ZoneRow } from "@kvarter/core";
+import { centreOf, metersBetween, type Bounds, type ZoneFilter, type ZoneRow } from "@kvarter/core";
 import { useNavigate } from "@tanstack/react-router";
 import { Marker, type MapLayerMouseEvent } from "@vis.gl/react-maplibre";
 import { useState } from "react";
@@ -10,6 +10,12 @@ import { ZONE_LAYER, ZoneShapes, useZonesInView } from "@/components/map/zone-sh
 /** The smallest zone is drawn last, so it comes first. */
 const zoneUnder = ({ features }: MapLayerMouseEvent) =>
   features?.[0]?.properties as Pick<ZoneRow, "id" | "name"> | undefined;
+
+/** The middle of a zone that is too small to be found by its outline alone, such as a kerb. */
+function speckAt(bounds: Bounds) {
+  const centre = centreOf(bounds);
+  return metersBetween(centre, { lng: bounds[0], lat: bounds[1] }) < 200 ? centre : undefined;
+}
 
 function CrowdingNote({ filter }: { filter: ZoneFilter }) {
   const { t } = useTranslation("zones");
@@ -27,7 +33,7 @@ export function ZonesMap({ filter, rows = [], markedId }: Props) {
   const navigate = useNavigate();
   const [hovered, setHovered] = useState<ReturnType<typeof zoneUnder>>();
   const marked = rows.find(({ id }) => id === markedId);
-  const spot = marked && centreOf(marked.bounds);
+  const spot = marked && speckAt(marked.bounds);
   return (
     <BackdropMap
       frame={busiestTown(rows.map(({ bounds }) => bounds))}
@@ -42,7 +48,7 @@ export function ZonesMap({ filter, rows = [], markedId }: Props) {
       }}
     >
       <ZoneShapes filter={filter} markedId={hovered?.id ?? markedId} />
-      {/* A kerb is too small to be found by its outline alone. */}
+
       {spot && (
         <Marker latitude={spot.lat} longitude={spot.lng} style={{ pointerEvents: "none" }}>
           <span className="block size-7 rounded-full border-2 border-accent bg-primary/20" />

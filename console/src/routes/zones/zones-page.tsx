@@ -1,7 +1,7 @@
 import { ATTENTIONS, ZONE_KINDS, ZONE_SORTS } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { Link, useSearch } from "@tanstack/react-router";
-import { Map, Plus } from "lucide-react";
+import { Map } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -11,6 +11,7 @@ import { choicesOf } from "@/components/inputs";
 import { ListBesideMap } from "@/components/map/list-beside-map";
 import { Page } from "@/components/page";
 import { FilterBar, Surface } from "@/components/panel";
+import { NewRecordButton } from "@/components/record/new-record-button";
 import { useOperatorName } from "@/components/record/operator-entry";
 import { SearchBox } from "@/components/search-box";
 import { Blank } from "@/components/states";
@@ -34,16 +35,8 @@ export function ZonesPage() {
   const [markedId, setMarkedId] = useState<string>();
 
   return (
-    <Page
-      title={t("title")}
-      about={t("about")}
-      actions={
-        <Button asChild kind="main" icon={Plus}>
-          <Link to="/zones/new">{t("record:zone.new")}</Link>
-        </Button>
-      }
-    >
-      <div role="group" aria-label={t("needsAttention")} className="flex flex-wrap gap-3">
+    <Page title={t("title")} about={t("about")} actions={<NewRecordButton type="zone" />}>
+      <div role="group" aria-label={t("needsAttention")} className="flex flex-wrap gap-2 sm:gap-3">
         {ATTENTIONS.map((attention) => (
           <FigureTile
             key={attention}
