@@ -30,8 +30,11 @@ export function tariffOf({ tariffs }: Town, code: string): RuleContent[] {
   return known ? tariffs[known]! : [];
 }
 
-export const holdsAlways = ({ days, start, end }: RuleContent) =>
-  days.length === 8 && start === "00:00" && end === "24:00";
+/** Whether a text makes sense only once something else says what its hours are for. */
+export function hasBareHours(text: string | null): boolean {
+  const isRead = (duty?: Duty) => termsOfSign(text, duty).gaps.length === 0;
+  return !isRead() && isRead({ noParking: true });
+}
 
 function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
   if (rules.some(asksPayment)) return "paid";

@@ -119,6 +119,7 @@ describe("a lot in Vejle", () => {
     [{ afgift: null }, "unknown", "unknown", ["fee_unknown"]],
     [{ limit: null }, "unknown", "unknown", ["limit_unknown"]],
     [{ afgift: "Se automat" }, "unknown", "unknown", ["unread_text"]],
+    [{ afgift: "Kræver P-tilladelse" }, "no_parking", "no_parking", []],
     [{ periode }, "unknown", "unknown", ["duty_unknown"]],
     [{ note: "Beboer/Zonekort" }, "unknown", "unknown", ["residents"]],
     [{ afgift: "P-afgift", periode }, "paid", "free", []],

@@ -2,14 +2,13 @@ import type { Gap } from "../model/catalogue.ts";
 import type { ImportSource } from "./sources.ts";
 
 /** Left out on purpose: the feature says nothing to a visiting driver. */
-export const OMISSION_REASONS = [
-  "not_for_visitors",
-  "not_in_force",
-  "no_rule_of_its_own",
-  "on_street",
-  "unnamed",
-  "already_known",
-] as const;
+type OmissionReason =
+  | "not_for_visitors"
+  | "not_in_force"
+  | "no_rule_of_its_own"
+  | "on_street"
+  | "unnamed"
+  | "already_known";
 
 /** Left out because something is wrong with it. The record that it had before stays. */
 export const FLAW_REASONS = [
@@ -21,7 +20,7 @@ export const FLAW_REASONS = [
   "repeated_id",
 ] as const;
 
-export type SkipReason = (typeof OMISSION_REASONS)[number] | (typeof FLAW_REASONS)[number];
+export type SkipReason = OmissionReason | (typeof FLAW_REASONS)[number];
 
 /** Why a whole file or download is refused. A refusal carries it as `fields.file`. */
 export type FileFault =

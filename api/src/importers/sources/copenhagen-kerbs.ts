@@ -6,7 +6,7 @@ import { OPERATORS } from "../operators.ts";
 import type { Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
 import { TOWNS } from "../tariffs.ts";
-import { gap, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
+import { gap, hasBareHours, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
 
 /** What a value of `p_ordning` or `restriktionstype` says, or leaves to the sign text. */
 interface Marking {
@@ -43,8 +43,7 @@ function termsOfKerb(feature: Feature): ZoneTerms & { isPrivate: boolean } {
   const { rules, gaps } = termsOfSign(text, timed);
   rules.push(...constant.map(ruleContent));
 
-  const reservedHours =
-    timed?.reservedFor && gaps.length === 0 && termsOfSign(text).gaps.length > 0;
+  const reservedHours = timed?.reservedFor && hasBareHours(text);
   const awaits = (what: Marking["textStates"]) =>
     markings.some(({ textStates }) => textStates === what);
   if (reservedHours) gaps.push(gap("reserved_hours", text));

@@ -1,21 +1,17 @@
-import { asksPayment, rulesFingerprint, timeLimit } from "@kvarter/core";
+import { asksPayment, rulesFingerprint } from "@kvarter/core";
 import type { Gap, RuleContent } from "@kvarter/core";
 import type { Feature } from "../files/feature.ts";
 import type { Layer } from "../pipeline.ts";
 import { TOWNS } from "../tariffs.ts";
-import { gap, holdsAlways, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
+import { gap, hasBareHours, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
 
-/** `periode` is mostly bare hours, but now and then a limit or a remark. */
-function isBareHours(period: string | null): boolean {
-  const readsUnder = (minutes?: number) =>
-    termsOfSign(period, minutes ? timeLimit(minutes) : undefined).gaps.length === 0;
-  return !readsUnder() && readsUnder(1);
-}
+const holdsAlways = ({ days, start, end }: RuleContent) =>
+  days.length === 8 && start === "00:00" && end === "24:00";
 
 function termsOfLot(feature: Feature): ZoneTerms {
   const [fee, limit, note] = [feature.text("afgift"), feature.text("limit"), feature.text("note")];
   const period = feature.text("periode");
-  const hours = isBareHours(period) ? period : null;
+  const hours = hasBareHours(period) ? period : null;
   const gaps: Gap[] = [];
 
   function rulesOf(text: string | null): RuleContent[] {
@@ -34,7 +30,10 @@ function termsOfLot(feature: Feature): ZoneTerms {
   }
 
   const forResidents = /^Beboerparkering$/i.test(fee ?? "");
-  const payment = forResidents ? [] : rulesOf(fee).filter(asksPayment);
+  // Of a fee that is only partly read, nothing but the duty to pay is certain.
+  const payment = rulesOf(forResidents ? null : fee)
+    .filter((rule) => gaps.length === 0 || asksPayment(rule))
+    .filter(({ pricePerHourDkk }) => pricePerHourDkk !== 0);
   const paid = payment.some(holdsAlways)
     ? termsOfSign(hours, payment[0]).rules
     : widened(fee, payment);
