@@ -4,6 +4,7 @@ import { palettes } from "@/theme/tokens";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
+import { arrive, parkFromMap, tuesday } from "./support/parking";
 import { launchApp, letTimePass, press, reconnect } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
@@ -69,11 +70,9 @@ test("a preview ends when the phone is put away", async () => {
 });
 
 test("the card of a parked car keeps the time by which it must move", async () => {
-  await setPosition(EXAMPLE_SPOTS.twoHours);
-  const { restart } = await launchSignedIn({ at: "2027-01-12T13:05+01:00" });
-  await press("Checklist");
-  await screen.findByRole("button", { name: "Done" });
-  await restart({ at: "2027-01-12T13:20+01:00" });
+  const { restart } = await arrive({ time: "13:05" });
+  await parkFromMap();
+  await restart({ at: tuesday("14:30") });
   expect(await screen.findByText("15:15")).toBeOnTheScreen();
   expect(screen.getByText("No charge · arrived 13:05 · disc at 13:15")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
-import { visitGoesOn, type Visit } from "../parking/visit.ts";
+import { arrivalOfStay } from "../parking/visit.ts";
 import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
 import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
 import type { Instant } from "../time/instant.ts";
@@ -18,27 +18,20 @@ export interface SpotGlance extends Glance {
   dieselTown: EnvironmentalTown | null;
 }
 
-/** When the driver came to the spot: at the start of the visit if it goes on, and else just now. */
-export function arrivalAt(
-  spot: Spot,
-  timeline: Timeline,
-  at: Instant,
-  visit: Visit | null,
-): Instant {
-  return visit && visitGoesOn(visit, spot, timeline, at) ? visit.arrival : at;
-}
+export type Arrivals = Parameters<typeof arrivalOfStay>[0];
+export const NO_ARRIVALS: Arrivals = { visit: null, session: null };
 
 export function glanceAtSpot(
   atlas: Atlas,
   spot: Spot,
   at: Instant,
   vehicle: VehicleTraits | null = null,
-  visit: Visit | null = null,
+  arrivals = NO_ARRIVALS,
 ): SpotGlance {
   const zones = atlas.zonesAt(spot);
   const timeline = new Timeline(zones, vehicle);
   return {
-    ...glanceAt(timeline, at, arrivalAt(spot, timeline, at, visit)),
+    ...glanceAt(timeline, at, arrivalOfStay(arrivals, spot, timeline, at) ?? at),
     zones,
     timeline,
     border: nearbyBorder(atlas, spot, at, vehicle),

@@ -1,14 +1,14 @@
-import { arrivalAt, dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
+import { arrivalOfStay, dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlaceRef } from "@/app/routes";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
+import { useArrivals } from "../hooks/use-arrivals";
 import { usePhrases } from "../hooks/use-phrases";
 import type { Place } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
-import { useViewedVisit } from "../hooks/use-viewed-visit";
 import { PlaceActions } from "./place-actions";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
@@ -43,8 +43,9 @@ export function DetailFrame({
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const visit = useViewedVisit(previewing);
-  const glance = glanceAt(timeline, at, arrivalAt(placeRef.spot, timeline, at, visit));
+  const arrivals = useArrivals(previewing);
+  const arrival = arrivalOfStay(arrivals, placeRef.spot, timeline, at);
+  const glance = glanceAt(timeline, at, arrival ?? at);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page

@@ -12,9 +12,9 @@ import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
+import { useArrivals } from "../hooks/use-arrivals";
 import { usePhrases } from "../hooks/use-phrases";
 import { useViewedTime } from "../hooks/use-viewed-time";
-import { useViewedVisit } from "../hooks/use-viewed-visit";
 import { CoverageNotice } from "./coverage-notice";
 import { GeneralRulesLink } from "./general-rules-link";
 import { PlaceActions } from "./place-actions";
@@ -34,10 +34,10 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { atlas, operators, coverage, retry } = useSurroundings(spot);
   const { at, previewing } = useViewedTime();
   const vehicle = useActiveVehicle();
-  const visit = useViewedVisit(previewing);
+  const arrivals = useArrivals(previewing);
   const glance = useMemo(
-    () => glanceAtSpot(atlas, spot, at, vehicle, visit),
-    [atlas, spot, at, vehicle, visit],
+    () => glanceAtSpot(atlas, spot, at, vehicle, arrivals),
+    [atlas, spot, at, vehicle, arrivals],
   );
   if (coverage.state !== "complete") return <CoverageNotice coverage={coverage} retry={retry} />;
 
