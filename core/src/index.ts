@@ -16,6 +16,7 @@ export * from "./place/atlas.ts";
 export * from "./place/border.ts";
 export * from "./place/car-park.ts";
 export * from "./sign/index.ts";
+export * from "./signpost/index.ts";
 export * from "./stay/cost.ts";
 export * from "./stay/stay.ts";
 export * from "./time/calendar.ts";

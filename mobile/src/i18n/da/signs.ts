@@ -1,3 +1,120 @@
 import type { signs as english } from "../en/signs";
 
-export const signs: typeof english = {};
+export const signs: typeof english = {
+  overline: "Overalt i Danmark",
+  title: "Læs et skilt",
+  startOver: "Start forfra",
+  pole: {
+    pick: "Hvilket skilt ser du?",
+    empty: "En tom stander",
+    drawn: "Skiltet, som du har tastet det: {{text}}",
+    signs: "Skilte på standeren",
+    numbered: "Skilt {{number}}",
+    add: "Tilføj endnu et skilt",
+  },
+  guide: {
+    pick: { title: "Vælg skiltet", note: "Er der flere på standeren, så tag dem et ad gangen." },
+    copy: { title: "Skriv undertavlen af", note: "Vælg eller skriv det, du ser." },
+    answer: {
+      title: "Få svaret",
+      note: "Om du må parkere, hvor længe, og hvad p-skiven skal stå på.",
+    },
+  },
+  faces: {
+    parking: { name: "Parkering", means: "Du må parkere på de vilkår, der står på undertavlen." },
+    no_parking: {
+      name: "Parkering forbudt",
+      means: "Du må standse kort, men ikke parkere. Uden klokkeslæt gælder det altid.",
+    },
+    no_stopping: {
+      name: "Standsning forbudt",
+      means: "Du må ikke engang standse. Uden klokkeslæt gælder det altid.",
+    },
+    zone: {
+      name: "Parkeringszone",
+      means:
+        "Gælder på alle veje, til zonen ophører. Har zonetavlen en rød ring, så vælg det skilt i stedet.",
+    },
+    private: {
+      name: "Privat parkering",
+      means: "Privat grund. Ejeren fastsætter vilkårene, så læs også det med småt.",
+    },
+  },
+  parts: { label: "Undertavlens dele", text: "Tekst", hours: "Tidsrum", symbols: "Symboler" },
+  text: {
+    limit: "Tidsbegrænsning",
+    words: "Anden tekst",
+    example: "Skriv, hvad der står",
+    letters: "Skift linje, hvor skiltet gør det.",
+    common: "Typiske tekster",
+    commonNote: "Markér dem, der står på undertavlen.",
+  },
+  hours: {
+    black: "Sort",
+    bracketed: "Parentes",
+    red: "Rød",
+    days: { black: "Man.–fre.", bracketed: "Lørdag", red: "Søn-/helligdag" },
+    problem: {
+      unfinished: "Skriv fra og til, fx 8-18",
+      not_hours: "Brug to tider fra 0 til 24, fx 8-18",
+      bracketed: "Skriv dem under Parentes",
+    },
+  },
+  symbols: {
+    scope: "Hvad undertavlen siger om køretøjerne",
+    only: "Kun",
+    except: "Undtagen",
+    hint: "Står symbolet alene, betyder det Kun. “Gælder ikke” er det samme som Undtagen.",
+    names: {
+      car: "Personbil",
+      van: "Varebil",
+      motorcycle: "Motorcykel",
+      electric: "Elbil",
+      disabled: "Handicapkort",
+      taxi: "Taxi",
+      bus: "Bus",
+      lorry: "Lastbil",
+    },
+    effect: {
+      reserved: "Kun de må parkere.",
+      banned: "De må ikke parkere.",
+      let_off_ban: "Forbuddet gælder ikke for dem.",
+      let_off_duty: "Tidsbegrænsning eller betaling gælder ikke for dem.",
+      unclear: "Tæller ikke med i svaret.",
+    },
+    carCoversVans: "Bilen dækker også varebiler op til 3.500 kg.",
+  },
+  puzzles: {
+    scope_missing: "Vælg Kun eller Undtagen til symbolerne.",
+    only_under_ban:
+      "Et forbud gælder sjældent kun de køretøjer. Se efter “undtagen” eller “gælder ikke”, og vælg Undtagen.",
+    duty_under_ban:
+      "Tidsbegrænsning og betaling hører til et P. Er der et på standeren, så tilføj det som endnu et skilt.",
+    duty_missing: "Hvad gælder i tidsrummet? Tilføj tidsbegrænsningen eller teksten over det.",
+    terms_missing:
+      "Den slags skilt har altid vilkår. Tilføj tidsbegrænsningen eller teksten på det.",
+  },
+  verdict: {
+    anyVehicle: "Intet køretøj · alle regler gælder",
+    addVehicle: "Tilføj dit køretøj, og se, hvad det er undtaget fra",
+  },
+  payment: {
+    question: "Er der tegn på betaling i nærheden?",
+    why: "Betalingszoner er kun skiltet ved grænsen. Se efter en p-automat eller ordet “betaling”.",
+    none: "Nej, ingen",
+    due: "Ja",
+    answered: "Du så ingen tegn på betaling. Ret svaret",
+  },
+  lines: {
+    title: "Linje for linje",
+    remove: "Fjern {{line}}",
+    unread: "Ikke forstået",
+    otherTimes: "På alle andre tidspunkter",
+    noCharge: "Ingen betaling",
+    noLimit: "Ingen tidsbegrænsning",
+    payment: "Du skal betale",
+    freeMinutes: "{{duration}} gratis",
+    someExempt: "Gælder ikke for dem, der har tilladelse eller en anden særlig ret",
+  },
+  rules: { sign: "Skiltets regler", around: "Gælder også her" },
+};

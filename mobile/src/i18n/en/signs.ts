@@ -1,1 +1,120 @@
-export const signs = {};
+export const signs = {
+  overline: "Anywhere in Denmark",
+  title: "Read a sign",
+  startOver: "Start over",
+  pole: {
+    pick: "Which sign do you see?",
+    empty: "An empty pole",
+    drawn: "The sign as entered: {{text}}",
+    signs: "Signs on the pole",
+    numbered: "Sign {{number}}",
+    add: "Add another sign",
+  },
+  guide: {
+    pick: { title: "Pick the sign", note: "If the pole has several, add them one at a time." },
+    copy: {
+      title: "Copy the plate under it",
+      note: "Tap or type what you see. You need no Danish.",
+    },
+    answer: {
+      title: "Get your answer",
+      note: "Whether you may park, until when, and how to set the disc.",
+    },
+  },
+  faces: {
+    parking: { name: "Parking", means: "You may park, on the terms of the plate." },
+    no_parking: {
+      name: "No parking",
+      means: "You may stop briefly, but not park. With no hours, it always applies.",
+    },
+    no_stopping: {
+      name: "No stopping",
+      means: "You may not even stop. With no hours, it always applies.",
+    },
+    zone: {
+      name: "Parking zone",
+      means:
+        "Applies in every street until the zone ends. If the zone sign has a red ring, pick that sign instead.",
+    },
+    private: {
+      name: "Private parking",
+      means: "Private land. The owner sets the terms, so read the small print too.",
+    },
+  },
+  parts: { label: "Parts of the plate", text: "Text", hours: "Hours", symbols: "Symbols" },
+  text: {
+    limit: "Time limit",
+    words: "Other words",
+    example: "Type what it says",
+    letters: "No æ, ø or å? Type ae, o and a.",
+    common: "Common words",
+    commonNote: "Tick the ones that are on the plate.",
+  },
+  hours: {
+    black: "Black",
+    bracketed: "Brackets",
+    red: "Red",
+    days: { black: "Mon–Fri", bracketed: "Saturday", red: "Sun, holidays" },
+    problem: {
+      unfinished: "Write from and to, as in 8-18",
+      not_hours: "Use two times from 0 to 24, as in 8-18",
+      bracketed: "These go under Brackets",
+    },
+  },
+  symbols: {
+    scope: "What the plate says about these vehicles",
+    only: "Only",
+    except: "Except",
+    hint: "A symbol alone or with “kun” is Only. “Undtagen” or “gælder ikke” is Except.",
+    names: {
+      car: "Car",
+      van: "Van",
+      motorcycle: "Motorcycle",
+      electric: "Electric car",
+      disabled: "Disabled badge",
+      taxi: "Taxi",
+      bus: "Bus",
+      lorry: "Lorry",
+    },
+    effect: {
+      reserved: "Only these may park.",
+      banned: "These may not park.",
+      let_off_ban: "The ban does not apply to these.",
+      let_off_duty: "The limit or payment does not apply to these.",
+      unclear: "Not counted in the answer.",
+    },
+    carCoversVans: "The car also stands for vans up to 3,500 kg.",
+  },
+  puzzles: {
+    scope_missing: "Choose Only or Except for the symbols.",
+    only_under_ban:
+      "A ban on these vehicles alone is rare. Look for “undtagen” or “gælder ikke”, and choose Except.",
+    duty_under_ban:
+      "A limit or payment belongs to a P. If the pole has one, add it as another sign.",
+    duty_missing: "What applies in these hours? Add the limit or the words above them.",
+    terms_missing: "This kind of sign comes with terms. Add the limit or the words on it.",
+  },
+  verdict: {
+    anyVehicle: "No vehicle · every rule counts",
+    addVehicle: "Add your vehicle to see its exemptions",
+  },
+  payment: {
+    question: "Any sign of payment nearby?",
+    why: "Paid zones are marked only at their border. Look for a pay machine or the word “betaling”.",
+    none: "No, none",
+    due: "Yes",
+    answered: "You saw no sign of payment. Change that",
+  },
+  lines: {
+    title: "Line by line",
+    remove: "Remove {{line}}",
+    unread: "Not understood",
+    otherTimes: "At all other times",
+    noCharge: "No charge",
+    noLimit: "No time limit",
+    payment: "Payment is due",
+    freeMinutes: "{{duration}} free",
+    someExempt: "Does not apply to those with a permit or another special right",
+  },
+  rules: { sign: "The sign’s rules", around: "Also applies here" },
+};

@@ -1,9 +1,89 @@
+import { useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "@/app/routes";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
 import { Page } from "@/components/page";
+import { Section } from "@/components/section";
+import { Column } from "@/components/stack";
+import { TileRow } from "@/components/tile-row";
+import { GeneralRulesLink } from "@/features/place/components/general-rules-link";
+import { RuleList } from "@/features/place/components/rule-list";
+import { StatusBadge } from "@/features/place/components/status-badge";
+import { services } from "@/services/services";
+import { LineByLine } from "../components/line-by-line";
+import { PlateEditor } from "../components/plate-editor";
+import { PoleStage } from "../components/pole-stage";
+import { VerdictCard } from "../components/verdict-card";
+import { VerdictDock } from "../components/verdict-dock";
+import { useSignVerdict, type SignVerdict } from "../hooks/use-sign-verdict";
+import { clearPole, usePole, walkUpTo } from "../store";
 
-export function ReadSignPage() {
+const STEPS = [
+  { name: "pick", icon: "hand-left-outline", tone: "accent" },
+  { name: "copy", icon: "create-outline", tone: "info" },
+  { name: "answer", icon: "checkmark-circle-outline", tone: "good" },
+] as const;
+
+export function ReadSignPage({ route }: PageProps<"ReadSign">) {
+  const { t } = useTranslation("signs");
+  const { spot } = route.params;
+  useLayoutEffect(() => walkUpTo(spot, services().clock.now()), [spot]);
+  const { signs, current } = usePole();
+  const { text, verdict } = useSignVerdict(spot);
+  const sign = signs[current];
   return (
-    <Page back title="Read a sign">
-      {null}
+    <Page
+      back
+      overline={verdict?.place.name ?? t("overline")}
+      title={t("title")}
+      aside={verdict && <StatusBadge terms={verdict.glance.terms} />}
+      dock={verdict && <VerdictDock {...verdict} />}
+    >
+      <Column>
+        <Card flush>
+          <PoleStage text={text} />
+          {sign && <PlateEditor sign={sign} />}
+        </Card>
+        {verdict && <VerdictCard {...verdict} />}
+      </Column>
+      {signs.length === 0 && (
+        <Column gap="lg">
+          {STEPS.map(({ name, ...look }) => (
+            <TileRow key={name} {...look} {...t(`guide.${name}`, { returnObjects: true })} />
+          ))}
+        </Column>
+      )}
+      {verdict && (
+        <Section overline={t("lines.title")}>
+          {verdict.plates.map((plate, index) => (
+            <LineByLine key={index} sign={signs[index]!} plate={plate} index={index} />
+          ))}
+          <Button
+            compact
+            look="outline"
+            icon="refresh-outline"
+            label={t("startOver")}
+            onPress={clearPole}
+          />
+        </Section>
+      )}
+      {verdict &&
+        ruleLists(verdict).map(({ key, ruleSet }) => (
+          <Section key={key} overline={t(`rules.${key}`)}>
+            <RuleList ruleSet={ruleSet} timeline={verdict.place.timeline} at={verdict.glance.at} />
+          </Section>
+        ))}
+      <GeneralRulesLink />
     </Page>
   );
+}
+
+function ruleLists({ ruleSet, place }: SignVerdict) {
+  const around = place.timeline.ruleSets.flatMap((each) => (each === ruleSet ? [] : each.rules));
+  const lists = [
+    { key: "sign", ruleSet },
+    { key: "around", ruleSet: { kind: "free", rules: around } },
+  ] as const;
+  return lists.filter((list) => list.ruleSet.rules.length > 0);
 }

@@ -1,0 +1,16 @@
+import { glanceAt, type Glance } from "../glance/glance.ts";
+import type { Instant } from "../time/instant.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+/**
+ * The verdict on a sign. What was not understood may forbid parking altogether, so it turns even
+ * a known limit or price into "check the sign". An unknown fee forbids nothing.
+ */
+export function glanceAtSign(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
+  const glance = glanceAt(timeline, at, arrivedAt);
+  const grave = glance.doubts.filter(({ reason }) => reason !== "fee_unknown");
+  if (glance.terms.status === "no_parking")
+    return glance.next ? glance : { ...glance, doubts: grave };
+  if (grave.every(({ reason }) => reason === "unspecified")) return glance;
+  return { ...glance, terms: { ...glance.terms, status: "unknown" }, figure: null };
+}

@@ -1,0 +1,26 @@
+const STAND_INS: Record<string, string> = { æ: "ae|[äae]", ø: "oe|[öo]", å: "aa|a" };
+
+/** Short words count only when they stand alone, and stems wherever they stand in a word. */
+const WORDS = ["lør", "søn", "på"];
+const STEMS = "lørdag søndag påkrævet kræver øvrig gælder højst døgn første begræns køretøj";
+
+const SPELLINGS = [...WORDS, ...STEMS.split(" ")].map((danish) => {
+  const typed = danish.replace(/[æøå]/g, (letter) => `(?:${letter}|${STAND_INS[letter]})`);
+  const source = WORDS.includes(danish) ? `\\b${typed}(?![a-zæøå])` : typed;
+  return { danish, pattern: new RegExp(source, "gi") };
+});
+
+function casedLike(typed: string, word: string): string {
+  if (typed === typed.toLowerCase()) return word;
+  return typed === typed.toUpperCase()
+    ? word.toUpperCase()
+    : word[0]!.toUpperCase() + word.slice(1);
+}
+
+/** Gives sign words their æ, ø and å back: "lordag" and "loerdag" are "lørdag". */
+export function withDanishLetters(text: string): string {
+  return SPELLINGS.reduce(
+    (mended, { danish, pattern }) => mended.replace(pattern, (typed) => casedLike(typed, danish)),
+    text,
+  );
+}

@@ -1,0 +1,58 @@
+import { bareSign, plateLines, withoutLine, type PostedSign } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/button";
+import { Icon } from "@/components/icon";
+import { Sheet } from "@/components/overlay";
+import { Column } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { size, space } from "@/theme/tokens";
+import { useLineMeaning } from "../hooks/use-line-meaning";
+import { amendSign } from "../store";
+import { COMMON_WORDS } from "../wordings";
+
+const OFFERED = plateLines({ ...bareSign("parking"), words: COMMON_WORDS.join("\n") });
+
+/** Danish sign words with what they mean, to tick rather than spell. */
+export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(): void }) {
+  const { t } = useTranslation(["signs", "common"]);
+  const meaningOf = useLineMeaning();
+  const lines = plateLines(sign);
+  return (
+    <Sheet title={t("text.common")} note={t("text.commonNote")} onClose={onClose}>
+      <Column gap="sm">
+        {OFFERED.map((offer) => {
+          const entered = lines.find(({ text }) => text.toLowerCase() === offer.text.toLowerCase());
+          const words = `${sign.words.trim()}\n${offer.text}`.trim();
+          return (
+            <Touchable
+              key={offer.text}
+              role="checkbox"
+              aria-checked={Boolean(entered)}
+              onPress={() => amendSign(entered ? withoutLine(sign, entered) : { words })}
+              style={styles.offer}
+            >
+              <Column fill gap="none">
+                <Text weight="semibold">{offer.text}</Text>
+                <Text variant="note" ink="quiet">
+                  {meaningOf(offer)}
+                </Text>
+              </Column>
+              <Icon
+                name={entered ? "checkmark-circle" : "ellipse-outline"}
+                size={26}
+                ink={entered ? "accent" : "quiet"}
+              />
+            </Touchable>
+          );
+        })}
+      </Column>
+      <Button label={t("common:done")} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { flexDirection: "row", alignItems: "center", gap: space.md, minHeight: size.control },
+});

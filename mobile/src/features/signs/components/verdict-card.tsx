@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/card";
+import { NoticeLine } from "@/components/notice";
+import { Column } from "@/components/stack";
+import { Text } from "@/components/text";
+import { DayBar } from "@/features/place/components/day-bar";
+import { Verdict } from "@/features/place/components/verdict";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
+import { useActiveVehicle } from "@/features/vehicles/store";
+import { statusLook } from "@/theme/status-look";
+import type { SignVerdict } from "../hooks/use-sign-verdict";
+import { answerPayment, usePole } from "../store";
+import { PaymentQuestion } from "./payment-question";
+
+export function VerdictCard({ glance, place, plates, paymentUnstated }: SignVerdict) {
+  const { t } = useTranslation("signs");
+  const phrases = usePhrases();
+  const openWithPlan = useSubscriberDoor();
+  const vehicle = useActiveVehicle();
+  const noPaymentSeen = usePole((pole) => pole.noPaymentSeen);
+
+  // The question and the puzzles say more than these two doubts do, and what to do about them.
+  const feeOpen = glance.doubts.some(({ reason }) => reason === "fee_unknown");
+  const doubts = glance.doubts.filter(
+    ({ reason }) => reason !== "fee_unknown" && reason !== "duty_unknown",
+  );
+  const words = phrases.card({ ...glance, doubts });
+  const puzzles = [...new Set(plates.flatMap(({ puzzle }) => puzzle ?? []))].map(
+    (puzzle) => ({ kind: "doubt", text: t(`puzzles.${puzzle}`) }) as const,
+  );
+  const { size, fuel } = phrases.names;
+  return (
+    <Card testID="sign-verdict" edge={statusLook[words.status].tone}>
+      <Column gap="xs" aria-live="polite">
+        <Text variant="overline" ink="quiet">
+          {vehicle
+            ? [vehicle.name, size[vehicle.size], fuel[vehicle.fuel]].join(" · ")
+            : t("verdict.anyVehicle")}
+        </Text>
+        <Verdict words={{ ...words, remarks: [...puzzles, ...words.remarks] }} />
+      </Column>
+      {feeOpen && <PaymentQuestion privateLand={glance.privateLand} />}
+      <DayBar timeline={place.timeline} at={glance.at} />
+      {paymentUnstated && noPaymentSeen && (
+        <NoticeLine
+          tone="neutral"
+          icon="card-outline"
+          text={t("payment.answered")}
+          onPress={() => answerPayment(false)}
+        />
+      )}
+      {!vehicle && (
+        <NoticeLine
+          tone="accent"
+          icon="car-outline"
+          text={t("verdict.addVehicle")}
+          onPress={() => openWithPlan({ name: "VehicleForm", params: {} })}
+        />
+      )}
+    </Card>
+  );
+}

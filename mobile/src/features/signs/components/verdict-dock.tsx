@@ -1,0 +1,40 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Icon } from "@/components/icon";
+import { Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { PlaceActions } from "@/features/place/components/place-actions";
+import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { statusLook } from "@/theme/status-look";
+import { useKeyboardIsUp } from "../hooks/use-keyboard-is-up";
+import type { SignVerdict } from "../hooks/use-sign-verdict";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** What the page needs to show one sign, its controls and the verdict's headline at once. */
+const ROOM_FOR_ALL = 760;
+
+/** The way on. Where the verdict card lies out of sight of the controls, its headline stands here. */
+export function VerdictDock({ glance, place, placeRef, plates }: SignVerdict) {
+  const { headline, figure, status } = usePhrases().card(glance);
+  const typing = useKeyboardIsUp();
+  const { top, bottom } = useSafeAreaInsets();
+  const cramped = useWindowDimensions().height - top - bottom < ROOM_FOR_ALL || plates.length > 1;
+  const { icon, tone } = statusLook[status];
+  return (
+    <>
+      {(typing || cramped) && (
+        <Row aria-hidden gap="sm" style={styles.gist}>
+          <Icon name={icon} ink={tone} />
+          <Text variant="small" weight="semibold">
+            {headline}
+            {figure && glance.figure?.kind === "move_by" && (
+              <Text variant="small" ink="quiet">{` · ${figure.caption} ${figure.value}`}</Text>
+            )}
+          </Text>
+        </Row>
+      )}
+      {!typing && <PlaceActions place={placeRef} timeline={place.timeline} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ gist: { width: "100%" } });

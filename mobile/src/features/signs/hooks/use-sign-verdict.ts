@@ -1,0 +1,38 @@
+import { arrivalOfStay, glanceAtSign, readSignpost, type Spot } from "@kvarter/core";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useSurroundings } from "@/features/map/hooks/use-surroundings";
+import { useParking } from "@/features/parking/store";
+import { usePlace } from "@/features/place/hooks/use-place";
+import { useNow } from "@/hooks/use-now";
+import { usePole } from "../store";
+
+/** What the pole at `spot` means right now. There is no verdict until it has a sign. */
+export function useSignVerdict(spot: Spot) {
+  const { t } = useTranslation("signs");
+  const now = useNow();
+  const parking = useParking();
+  const { signs, noPaymentSeen } = usePole();
+  const { atlas } = useSurroundings(spot);
+  const reading = useMemo(
+    () => readSignpost({ signs, noPaymentSeen }, atlas.zonesAt(spot)),
+    [signs, noPaymentSeen, atlas, spot],
+  );
+  const text = signs
+    .flatMap(({ face, symbols, scope }, at) => [
+      t(`faces.${face}.name`),
+      ...reading.plates[at]!.lines.map((line) => line.text),
+      ...(scope && symbols.length > 0 ? [t(`symbols.${scope}`)] : []),
+      ...symbols.map((symbol) => t(`symbols.names.${symbol}`)),
+    ])
+    .join(", ");
+  const placeRef = { kind: "sign", spot, sign: reading.ruleSet, text } as const;
+  const place = usePlace(placeRef);
+  if (!place || signs.length === 0) return { text, verdict: null };
+
+  const arrival = arrivalOfStay(parking, spot, place.timeline, now) ?? now;
+  const glance = glanceAtSign(place.timeline, now, arrival);
+  return { text, verdict: { ...reading, placeRef, place, glance } };
+}
+
+export type SignVerdict = NonNullable<ReturnType<typeof useSignVerdict>["verdict"]>;

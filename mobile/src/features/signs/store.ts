@@ -1,0 +1,46 @@
+import { Timeline, bareSign, visitFrom, visitGoesOn } from "@kvarter/core";
+import type { Instant, PostedSign, SignFace, Signpost, Spot, Visit } from "@kvarter/core";
+import { create } from "zustand";
+
+interface PoleDraft extends Signpost {
+  /** The sign that the controls change. One past the last while its face is being picked. */
+  current: number;
+  visit: Visit | null;
+}
+
+const BLANK = { signs: [], noPaymentSeen: false, current: 0 };
+
+export const usePole = create<PoleDraft>(() => ({ ...BLANK, visit: null }));
+
+export const clearPole = () => usePole.setState(BLANK);
+
+/** What was entered is kept for a driver who comes back to the same pole, and for no other. */
+export function walkUpTo(spot: Spot, now: Instant) {
+  const { visit } = usePole.getState();
+  if (visit && visitGoesOn(visit, spot, new Timeline([]), now)) return;
+  usePole.setState({ ...BLANK, visit: visitFrom(spot, now) });
+}
+
+export const turnTo = (current: number) => usePole.setState({ current });
+
+export const answerPayment = (noPaymentSeen: boolean) => usePole.setState({ noPaymentSeen });
+
+export function addSign(sign: PostedSign) {
+  usePole.setState(({ signs }) => ({ signs: [...signs, sign], current: signs.length }));
+}
+
+export function amendSign(changes: Partial<PostedSign>, index = usePole.getState().current) {
+  usePole.setState(({ signs }) => ({
+    signs: signs.map((sign, at) => (at === index ? { ...sign, ...changes } : sign)),
+  }));
+}
+
+export function pickFace(face: SignFace) {
+  const { signs, current } = usePole.getState();
+  if (signs[current]) amendSign({ face });
+  else addSign(bareSign(face));
+}
+
+export function removeSign(index: number) {
+  usePole.setState(({ signs }) => ({ signs: signs.filter((_, at) => at !== index), current: 0 }));
+}
