@@ -1,7 +1,7 @@
 import { RULE_DAYS, type Rule, type RuleWarning, type ZoneKind } from "@kvarter/core";
 import { ChevronDown, Copy, Trash2 } from "lucide-react";
-import { useId, useState, type ReactNode } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useId, useState, type ChangeEvent, type ReactNode } from "react";
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { twMerge } from "tailwind-merge";
 import { IconButton } from "@/components/button";
@@ -29,7 +29,7 @@ export function RuleHeads() {
   return (
     <div
       aria-hidden
-      className={`caps hidden gap-x-2 px-5 py-2.5 text-muted-foreground @3xl:grid ${ONE_LINE}`}
+      className={`caps hidden whitespace-nowrap gap-x-2 px-5 py-2.5 text-muted-foreground @3xl:grid ${ONE_LINE}`}
     >
       <span />
       {IN_THE_ROW.map((field) => (
@@ -68,9 +68,18 @@ export function RuleRow({ index, kind, rule, warnings, onCopy, onRemove }: Props
   const title = t("numbered", { number: index + 1 });
   const errors = useFormState<HasRules>({ name }).errors.rules?.[index] ?? {};
   const priceUnknown = useWatch<HasRules>({ name: `${name}.priceUnknown` });
+  const { getValues, setValue } = useFormContext<HasRules>();
   const [open, setOpen] = useState(false);
   const complaints = IN_THE_ROW.filter((field) => errors[field]);
   if (!open && Object.keys(errors).length > complaints.length) setOpen(true);
+
+  /** As on a sign, the disc comes and goes with the limit. It can still be unticked. */
+  function typeLimit({ target }: ChangeEvent<HTMLInputElement>) {
+    const limited = target.value !== "";
+    if (limited !== (getValues(name).maxMinutes !== ""))
+      setValue(`${name}.discRequired`, limited, { shouldDirty: true });
+    setValue(`${name}.maxMinutes`, target.value, { shouldDirty: true });
+  }
 
   const described = (field: (typeof IN_THE_ROW)[number]) => ({
     name: `${name}.${field}`,
@@ -103,6 +112,7 @@ export function RuleRow({ index, kind, rule, warnings, onCopy, onRemove }: Props
           <Headed key={field} head={t(`heads.${field}`)}>
             <BoundInput
               {...described(field)}
+              {...(field === "maxMinutes" && { onChange: typeLimit })}
               format={format}
               placeholder={field === "pricePerHourDkk" && priceUnknown ? "?" : "–"}
               className={twMerge(

@@ -12,7 +12,7 @@ import { RuleWordsList, wordsOfRules } from "./rule-words";
 interface Props {
   kind: ZoneKind;
   hasRules: boolean;
-  /** Whether drivers will be shown a text that was not wholly understood. */
+  /** Whether drivers can be shown a text that was not wholly understood. If not, it is refused. */
   keepsUnread: boolean;
   onTake(rules: RuleContent[], how: "add" | "replace", unreadText: string | null): void;
   onClose(): void;
@@ -27,7 +27,7 @@ export function SignDialog({ kind, hasRules, keepsUnread, onTake, onClose }: Pro
     kind === "no_parking" ? { duty: { noParking: true } } : {},
   );
   const taking = (how: "add" | "replace") => ({
-    disabled: rules.length === 0,
+    disabled: rules.length === 0 || (unread.length > 0 && !keepsUnread),
     onClick: () => onTake(rules, how, unread.length > 0 ? text.replace(/\s+/g, " ") : null),
   });
   return (
@@ -59,7 +59,7 @@ export function SignDialog({ kind, hasRules, keepsUnread, onTake, onClose }: Pro
       )}
       {unread.length > 0 && (
         <Notice tone="caution" title={t("sign.unread", { words: unread.join(", ") })}>
-          {t(keepsUnread ? "sign.unreadKept" : "sign.unreadLost")}
+          {t(keepsUnread ? "sign.unreadKept" : "sign.unreadRefused")}
         </Notice>
       )}
     </Dialog>

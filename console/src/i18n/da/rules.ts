@@ -68,7 +68,7 @@ export const rules: typeof english = {
     unread: "Ikke forstået: {{words}}",
     unreadKept:
       "Bruger du reglerne, som de er, markeres zonen som ufuldstændig, og bilisterne får vist skiltets tekst.",
-    unreadLost: "De ord er ikke med i nogen regel. Tilføj selv, hvad de betyder.",
+    unreadRefused: "Fjern de ord for at fortsætte, og tilføj selv, hvad de betyder.",
   },
   preview: {
     title: "Det ser bilisten",

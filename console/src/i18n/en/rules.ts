@@ -66,7 +66,7 @@ export const rules = {
     unread: "Not understood: {{words}}",
     unreadKept:
       "If you take the rules as they are, the zone is marked as incomplete and drivers are shown the sign's text.",
-    unreadLost: "Those words are in no rule. Add what they mean by hand.",
+    unreadRefused: "Remove those words to go on, and add what they mean by hand.",
   },
   preview: {
     title: "What the driver sees",
