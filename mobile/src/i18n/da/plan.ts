@@ -32,7 +32,7 @@ export const plan: typeof english = {
     title: "Det får du",
     reminder: { title: "Påmindelse i god tid", note: "Før tiden udløber, også uden net." },
     vehicle: { title: "Regler for din bil", note: "Tilpasset drivmiddel og størrelse." },
-    signs: { title: "Forstå ethvert skilt", note: "Tast det ind, og se, om du må parkere." },
+    signs: { title: "Få skiltet forklaret", note: "Tast det ind, og se, om du må parkere." },
   },
   alwaysFree: "Kortet, priserne og tjeklisten er altid gratis.",
   startTrial: "Start gratis måned",

@@ -30,7 +30,7 @@ export const plan = {
     title: "What you get",
     reminder: { title: "A reminder in time", note: "Before your time runs out, even offline." },
     vehicle: { title: "Rules for your car", note: "Tailored to its fuel and size." },
-    signs: { title: "Any sign explained", note: "Tap it in and see if you may park." },
+    signs: { title: "Signs explained", note: "Tap it in and see if you may park." },
   },
   alwaysFree: "The map, the prices and the checklist are always free.",
   startTrial: "Start free month",

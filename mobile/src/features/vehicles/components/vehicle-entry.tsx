@@ -1,5 +1,5 @@
 import type { Vehicle } from "@kvarter/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { RoundButton } from "@/components/button";
@@ -16,7 +16,12 @@ import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { chooseActiveVehicle, removeFromGarage } from "../garage";
 import { FUEL_ICONS, SIZE_ICONS } from "../icons";
 
-export function VehicleEntry({ vehicle, active }: { vehicle: Vehicle; active: boolean }) {
+interface VehicleEntryProps {
+  vehicle: Vehicle;
+  active: boolean;
+}
+
+export const VehicleEntry = memo(function VehicleEntry({ vehicle, active }: VehicleEntryProps) {
   const { t } = useTranslation("vehicles");
   const { names } = usePhrases();
   const entitled = useHasPlan();
@@ -78,4 +83,4 @@ export function VehicleEntry({ vehicle, active }: { vehicle: Vehicle; active: bo
       )}
     </Card>
   );
-}
+});
