@@ -122,6 +122,16 @@ describe("the sites", () => {
   });
 });
 
+test.each([
+  ["/health", null, "no-store"],
+  ["/map/layers/land", "gzip", "public, max-age=86400"],
+])("%s comes with the encoding %s and the caching %s", async (address, encoding, caching) => {
+  const { headers } = await clientOf(server.url, null, { "Accept-Encoding": "gzip" }).get(address);
+  expect(headers.get("Content-Encoding")).toBe(encoding);
+  expect(headers.get("Cache-Control")).toBe(caching);
+  expect(headers.get("X-Content-Type-Options")).toBe("nosniff");
+});
+
 test("OpenAPI describes every endpoint from its schemas", async () => {
   const { paths } = (await server.anyone.get("/openapi.json")).body;
   expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(endpoints.length);

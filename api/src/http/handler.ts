@@ -1,8 +1,9 @@
-import type { Request, RequestHandler, Response } from "express";
+import type { Request, RequestHandler } from "express";
 import ipaddr from "ipaddr.js";
 import type { Cradle } from "../container/container.ts";
-import { ReadyAnswer, type Endpoint } from "../routers/endpoint.ts";
+import type { Endpoint } from "../routers/endpoint.ts";
 import { bodyReader } from "./body.ts";
+import { deliver } from "./deliver.ts";
 import { admit, perform } from "./dispatch.ts";
 
 /** One IPv6 subscriber holds a whole /64, so that counts as one caller. */
@@ -10,24 +11,6 @@ function callerOf({ ip = "" }: Request): string {
   if (!ip.includes(":") || !ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();
-}
-
-async function deliver(response: Response, answer: unknown) {
-  if (answer instanceof ReadyAnswer) {
-    response.type("json").set(answer.headers).send(answer.content);
-  } else if (answer instanceof URL) {
-    response.redirect(answer.href);
-  } else if (answer instanceof File) {
-    response
-      .attachment(answer.name)
-      .type(answer.type)
-      .send(await answer.bytes());
-  } else {
-    // Not `json()`, which would hash an ETag for what no cache may keep.
-    response
-      .setHeader("Content-Type", "application/json; charset=utf-8")
-      .end(JSON.stringify(answer));
-  }
 }
 
 export function handlerFor(cradle: Cradle, endpoint: Endpoint): RequestHandler {

@@ -19,11 +19,11 @@ const KEEP_ALIVE_MS = 75_000;
 function assemble(cradle: Cradle, sites: Sites | undefined) {
   const { settings, log } = cradle;
   const app = express().disable("x-powered-by").set("trust proxy", settings.proxyHops);
-  app.use(requestLog(log), basicPolicy(settings), compression());
+  app.use(requestLog(log), basicPolicy(settings));
   for (const endpoint of endpoints) {
     app[endpoint.method](endpoint.path, handlerFor(cradle, endpoint));
   }
-  app.use(pagePolicy(settings), referenceRoutes(endpoints));
+  app.use(pagePolicy(settings), compression(), referenceRoutes(endpoints));
   if (sites) app.use(siteRoutes(sites));
   return app.use(refuseUnknownAddress, answerFailure(log));
 }
