@@ -9,21 +9,23 @@ const GRACE_MS = 10_000;
  */
 export function gracefulClose(server: Server) {
   let underWay = 0;
-  function hangUpIfDone() {
-    if (!server.listening && underWay === 0) server.closeAllConnections();
+  function hangUpIfClosing() {
+    if (server.listening) return;
+    if (underWay === 0) server.closeAllConnections();
+    else server.closeIdleConnections();
   }
   server.on("request", (_request, response) => {
     underWay++;
     response.on("close", () => {
       underWay--;
-      hangUpIfDone();
+      hangUpIfClosing();
     });
   });
 
   return async () => {
     const closed = once(server.close(), "close");
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-    hangUpIfDone();
+    hangUpIfClosing();
     await closed;
     clearTimeout(deadline);
   };
