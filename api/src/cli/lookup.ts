@@ -43,9 +43,10 @@ function storedWithin(bounds: Bounds): Promise<Known> {
 
 function stayLine(timeline: Timeline, at: number, minutes: number): string {
   const { cost, overstay } = quoteStay(timeline, at, dropSeconds(at) + minutes * MINUTE_MS);
-  const price = cost.totalDkk === null ? "no estimate" : `about ${phrases.money(cost.totalDkk)}`;
-  const warning = overstay ? `; the car must move by ${phrases.moment(overstay.moveBy, at)}` : "";
-  return `A stay of ${phrases.duration(minutes)}: ${price}${warning}`;
+  const stay = `A stay of ${phrases.duration(minutes)}`;
+  if (overstay) return `${stay}: ${overstay.reason === "ban" ? "not allowed" : "over the limit"}`;
+  if (cost.totalDkk === null) return `${stay}: the cost is not known`;
+  return `${stay}: ${cost.totalDkk > 0 ? "about " : ""}${phrases.money(cost.totalDkk)}`;
 }
 
 function inWords({ atlas, operators }: Known, question: Question): string {

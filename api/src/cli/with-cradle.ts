@@ -4,7 +4,7 @@ import { readSettings } from "../settings.ts";
 /** Opens the database for the length of one verb. Standard output is kept for results. */
 export async function withCradle<Result>(work: (cradle: Cradle) => Promise<Result>) {
   const { openContainer } = await import("../container/container.ts");
-  const { pino } = await import("pino");
+  const { default: pino } = await import("pino");
   const settings = readSettings(process.env);
   const log = pino({ level: settings.logLevel }, process.stderr);
   const container = await openContainer(settings, { log });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { advanceHead, readHead } from "../repositories/catalogue/head.ts";
+import { advanceHead, headReader } from "../repositories/catalogue/head.ts";
 import {
   BACKUP_FORMAT,
   batchesOf,
@@ -37,9 +37,10 @@ export const COPIED_TABLES: (keyof Tables)[] = [
 /** Returns the number of rows. */
 export function writeBackup(db: Db, file: string): Promise<number> {
   return inSnapshot(db, async (snapshot) => {
+    const readHead = headReader(snapshot);
+    const { stamp } = await readHead();
     let count = 0;
     async function* entries(): AsyncGenerator<Heading | Batch> {
-      const { stamp } = await readHead(snapshot);
       yield { format: BACKUP_FORMAT, migrations: MIGRATION_NAMES, stamp };
       for (const table of COPIED_TABLES) {
         const rows: object[] = [];

@@ -68,7 +68,8 @@ export interface ChangeItemRow extends RecordState {
 
 export interface CatalogueTables {
   catalogueHead: { catalogueId: string; stamp: Stamp };
-  catalogueRecords: RecordRow;
+  /** `key` joins type and id. Keyed by two columns, PostgreSQL scans the table as it first fills. */
+  catalogueRecords: RecordRow & { key: string };
   catalogueListings: ListingRow;
   changes: ChangeRow;
   changeItems: ChangeItemRow;

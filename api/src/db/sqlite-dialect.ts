@@ -4,9 +4,17 @@ import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
 import { CompiledQuery, SelectQueryNode, SqliteAdapter, SqliteDriver } from "kysely";
 import { SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import type { DatabaseConnection, Dialect, Driver, TransactionSettings } from "kysely";
+import type {
+  DatabaseConnection,
+  Dialect,
+  Driver,
+  SqliteDatabase,
+  TransactionSettings,
+} from "kysely";
+import QuickLRU from "quick-lru";
 
 const LONGEST_PAUSE_MS = 50;
+const STATEMENTS_KEPT = 50;
 const LOG_BYTES_KEPT = 16 * 1024 * 1024;
 
 async function whenUnlocked<Result>(attempt: () => Result): Promise<Awaited<Result>> {
@@ -21,6 +29,21 @@ async function whenUnlocked<Result>(attempt: () => Result): Promise<Awaited<Resu
   }
 }
 
+/** Kysely prepares a statement anew each time, which costs more than running a small one. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const prepared = new QuickLRU<string, Sqlite.Statement>({ maxSize: STATEMENTS_KEPT });
+  return {
+    prepare(sql) {
+      if (!prepared.has(sql)) prepared.set(sql, database.prepare(sql));
+      return prepared.get(sql)!;
+    },
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+}
+
 /** One connection, which Kysely's own driver lends to one caller at a time. */
 function lane(file: string) {
   return new SqliteDriver({
@@ -31,7 +54,7 @@ function lane(file: string) {
         database.pragma("synchronous = FULL");
         database.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`);
       });
-      return database;
+      return reusingStatements(database);
     },
   });
 }

@@ -8,7 +8,8 @@ export function readInstant(text: string): Instant | null {
   const [, date, time = "00:00", offset] = ISO_TIME.exec(text.trim().toUpperCase()) ?? [];
   const at = Date.parse(`${date}T${time}${offset ?? "Z"}`);
   // Date.parse lets 30 February roll over into March.
-  if (!date || Number.isNaN(at) || !new Date(date).toISOString().startsWith(date)) return null;
+  if (!date || Number.isNaN(at) || new Date(date).getUTCDate() !== Number(date.slice(8)))
+    return null;
   if (offset) return at;
   const day = Math.floor(at / DAY_MS);
   return Math.round(instantAt(day, (at - day * DAY_MS) / MINUTE_MS));

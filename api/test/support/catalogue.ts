@@ -36,7 +36,7 @@ export const carPark = (id, more = {}) => ({
   ...more,
 });
 
-export function catalogueOf(zones, { operators = [TOWN], privateCarParks = [] } = {}) {
+function catalogueOf(zones, { operators = [TOWN], privateCarParks = [] } = {}) {
   return {
     zones: zones.map(({ rules, ...rest }) => rest),
     rules: zones.flatMap(({ id, rules }) => rulesOwnedBy(id, rules)),

@@ -13,6 +13,7 @@ export async function up(db: Kysely<{ catalogueHead: { catalogueId: string; stam
 
   await db.schema
     .createTable("catalogueRecords")
+    .addColumn("key", "text", (column) => column.primaryKey())
     .addColumn("type", "text", notNull)
     .addColumn("id", "text", notNull)
     .addColumn("stamp", "bigint", notNull)
@@ -20,9 +21,9 @@ export async function up(db: Kysely<{ catalogueHead: { catalogueId: string; stam
     .addColumn("origin", "text")
     .addColumn("staffFields", "text", notNull)
     .addColumn("body", "text")
-    .addPrimaryKeyConstraint("catalogueRecordsKey", ["type", "id"])
     .addUniqueConstraint("catalogueRecordsOrder", ["stamp", "position"])
     .execute();
+  await db.schema.createIndex("recordsByType").on("catalogueRecords").column("type").execute();
 
   await db.schema
     .createTable("catalogueListings")

@@ -1,5 +1,5 @@
 import type { ChangeEntry, ChangeQuery, Paged, Paging, RecordRef } from "@kvarter/core";
-import type { Insertable } from "kysely";
+import { sql, type Insertable } from "kysely";
 import type { ChangeItemRow, ChangeRow, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { isoOf } from "./records.ts";
@@ -74,8 +74,7 @@ const itemsOf = (db: Db, changeId: Stamp) =>
             eb
               .selectFrom("catalogueRecords as record")
               .select("record.body")
-              .whereRef("record.type", "=", "item.type")
-              .whereRef("record.id", "=", "item.id"),
+              .where("record.key", "=", sql<string>`item.type || '/' || item.id`),
           ),
         )
         .end()

@@ -2,8 +2,10 @@ import { sql } from "kysely";
 import type { Stamp } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 
-export function readHead(db: Db) {
-  return db.selectFrom("catalogueHead").selectAll().executeTakeFirstOrThrow();
+/** Compiled once, since most syncs need no other query. */
+export function headReader(db: Db) {
+  const query = db.selectFrom("catalogueHead").selectAll().compile();
+  return async () => (await db.executeQuery(query)).rows[0]!;
 }
 
 /**

@@ -13,13 +13,17 @@ export type Cursor = Pick<RecordRow, "stamp" | "position">;
 
 export const isoOf = (stamp: Stamp) => new Date(stamp).toISOString();
 
-const ofType = (db: Db, type: RecordType) =>
-  db.selectFrom("catalogueRecords as record").where("record.type", "=", type);
+const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
+
+function ofType(db: Db, type: RecordType, ids?: string[]) {
+  const records = db.selectFrom("catalogueRecords as record");
+  const keys = ids?.map((id) => keyOf(type, id));
+  return keys ? records.where("key", "in", keys) : records.where("type", "=", type);
+}
 
 /** Removed records are found too. */
 export async function findRecords(db: Db, type: RecordType, ids: string[]) {
-  const query = ofType(db, type).where("id", "in", ids).selectAll();
-  const rows = ids.length > 0 ? await query.execute() : [];
+  const rows = ids.length > 0 ? await ofType(db, type, ids).selectAll().execute() : [];
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -30,11 +34,10 @@ export async function findRecord(db: Db, type: RecordType, id: string) {
 /** The records of a type that exist, or those of them with the given ids. */
 export async function readRecords<Type extends RecordType>(db: Db, type: Type, ids?: string[]) {
   if (ids?.length === 0) return [];
-  const rows = await ofType(db, type)
+  const rows = await ofType(db, type, ids)
     .innerJoin("changes", "changes.id", "record.stamp")
     .select(["body", "stamp", "actor", "record.origin"])
     .where("body", "is not", null)
-    .$if(ids !== undefined, (query) => query.where("record.id", "in", ids!))
     .execute();
   return rows.map(({ body, stamp, actor, origin }): Contents[Type] & Provenance => ({
     ...JSON.parse(body!),
@@ -78,9 +81,9 @@ export function operatorsAfter(db: Db, { stamp, position }: Cursor) {
 export async function saveRecords(trx: Db, rows: RecordRow[]) {
   await trx
     .insertInto("catalogueRecords")
-    .values(rows)
+    .values(rows.map((row) => ({ ...row, key: keyOf(row.type, row.id) })))
     .onConflict((conflict) =>
-      conflict.columns(["type", "id"]).doUpdateSet((eb) => ({
+      conflict.column("key").doUpdateSet((eb) => ({
         stamp: eb.ref("excluded.stamp"),
         position: eb.ref("excluded.position"),
         origin: eb.ref("excluded.origin"),

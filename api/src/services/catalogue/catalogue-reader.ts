@@ -2,7 +2,7 @@ import type { Bounds, Catalogue, SyncPage } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
-import { readHead } from "../../repositories/catalogue/head.ts";
+import { headReader } from "../../repositories/catalogue/head.ts";
 import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
 import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
 import { recordsAfter, recordsOf, type Cursor } from "../../repositories/catalogue/records.ts";
@@ -48,9 +48,10 @@ function firstPageOf(rows: RecordRow[]): RecordRow[] {
 }
 
 export function createCatalogueReader({ db }: { db: Db }) {
+  const readHead = headReader(db);
   return {
     async changesSince(since: Cursor = BEGINNING): Promise<SyncPage> {
-      const { catalogueId, stamp } = await readHead(db);
+      const { catalogueId, stamp } = await readHead();
       const upToDate = since.position === WHOLE_WRITE && since.stamp >= stamp;
       const found = upToDate ? [] : await recordsAfter(db, since, PAGE_ROWS + 1);
       const rows = firstPageOf(found);

@@ -40,7 +40,7 @@ export class ImportPlan {
   };
   private readonly published: ContentLists;
   private readonly scope: ImportScope;
-  /** Each operator that a written record names, with the first such record. */
+  /** Each operator that a written record names, with one such record. */
   private readonly neededOperators = new Map<string, RecordRef>();
 
   constructor(published: ContentLists, scope: ImportScope) {
