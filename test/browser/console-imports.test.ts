@@ -1,0 +1,153 @@
+import { mkdtempDisposable, readFile, truncate, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { MAX_UPLOAD_BYTES } from "@kvarter/core";
+import { afterAll, expect, test } from "vitest";
+import { startMockPublisher } from "../support/mock-publisher.ts";
+import { copenhagenZones, feature, fileOf, spot, square } from "../support/publisher-files.ts";
+import { choose, openConsole, panel } from "./support/console.ts";
+import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { field } from "./support/sign-in.ts";
+
+let publisher;
+
+async function env() {
+  publisher = await startMockPublisher();
+  return { COPENHAGEN_WFS_URL: publisher.url };
+}
+
+const upload = (page, name, buffer) =>
+  page.getByLabel("File to import").setInputFiles({ name, buffer, mimeType: "text/plain" });
+
+async function applyImport(page) {
+  await press(page, "Apply the import");
+  await expectText(page, "What was imported");
+}
+
+async function download(page, button) {
+  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
+  return readFile(await file.path(), "utf8");
+}
+
+function suite(product) {
+  afterAll(() => publisher?.close());
+
+  test("the Blå day price is changed once, three zones follow, and a re-import keeps it", async () => {
+    const { page, call } = await openConsole(product, "/import");
+    const bluePrices = async () => {
+      const { rows } = await call("GET", "/zones?q=Blå&municipality=København");
+      return rows.map(({ rules, source }) => [
+        source.priceYear,
+        ...new Set(rules.map((rule) => rule.pricePerHourDkk)),
+      ]);
+    };
+    await upload(page, "zones.geojson", fileOf(copenhagenZones()));
+    await press(page, "Added 6");
+    await expectAccessible(page);
+    await applyImport(page);
+
+    await press(page, "Prices", "link");
+    await press(page, "Blå zone", "link");
+    await field(page, "New price in place of 26 kr").fill("");
+    await press(page, "Apply to 3 zones");
+    await expectText(page, "Fill this in.");
+    await field(page, "New price in place of 26 kr").fill("29,-");
+    await field(page, "Price year").fill("2027");
+    await expectText(panel(page, "What changes"), "29 kr/h");
+    await expectAccessible(page);
+    await press(page, "Apply to 3 zones");
+    await expectText(page, "3 zones are updated");
+    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6]));
+
+    publisher.layers.p_zoner_kbh = copenhagenZones();
+    publisher.layers.p_zoner_kbh[1].geometry = square(spot(1), 230);
+    await press(page, "Import", "link");
+    await press(page, "Update from the publisher");
+    await press(page, "Changed 1");
+    await press(page, "Kept 3");
+    await applyImport(page);
+    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6]));
+
+    const phone = await product.openPhone({ position: spot(1) });
+    await expectText(phone, "Blå zone");
+    await expectText(phone, "29 kr");
+  });
+
+  test("a publisher that sends half its rows changes nothing, and staff are told why", async () => {
+    const { page, call } = await openConsole(product, "/import");
+    const before = await call("GET", "/changes");
+    publisher.layers.p_zoner_kbh = copenhagenZones().slice(0, 4);
+    publisher.tamper = (sent) => ({ ...sent, totalFeatures: 8 });
+    await press(page, "Update from the publisher");
+    await expectText(page, /^The publisher sent only part of its data/);
+    publisher.tamper = (sent) => sent;
+
+    await upload(page, "cut.geojson", fileOf(copenhagenZones()).subarray(0, 500));
+    await expectText(page, /^The file is cut off/);
+
+    await using folder = await mkdtempDisposable(path.join(tmpdir(), "kvarter-"));
+    const huge = path.join(folder.path, "huge.geojson");
+    await writeFile(huge, "");
+    await truncate(huge, MAX_UPLOAD_BYTES + 1);
+    await page.getByLabel("File to import").setInputFiles(huge);
+    await expectText(page, "huge.geojson is 51 MB. A file can be at most 50 MB.");
+    expect(await call("GET", "/changes")).toEqual(before);
+  });
+
+  test("a town's own file is read by its properties, and a zone is left out of a price change", async () => {
+    const { page, call } = await openConsole(product, "/import?source=geojson");
+    const lots = ["Nord", "Syd"].map((sted, n) =>
+      feature({ sted, "takst.kode": "A.1" }, square({ lat: 57.05 - n / 100, lng: 9.92 })),
+    );
+    await upload(page, "aalborg.geojson", fileOf(lots));
+    await field(page, "Municipality").fill("Aalborg");
+    await page.getByLabel("Property with the name").selectOption("sted");
+    await press(page, "Review the import");
+    await expectText(page, "Choose a sign text, a tariff code or both.");
+    await choose(page, "Property with a tariff code", "takst.kode (A.1)");
+    await field(page, "A.1 · 2 zones").fill("20 kr/time 8-18");
+    await press(page, "Review the import");
+    await press(page, "Added 2");
+    await upload(page, "aalborg-mended.geojson", fileOf(lots));
+    await press(page, "Review the import");
+    await applyImport(page);
+    await expectAccessible(page);
+
+    await press(page, "Prices", "link");
+    await page
+      .getByRole("row", { name: /Aalborg/ })
+      .getByRole("link")
+      .click();
+    await field(page, "New price in place of 20 kr").fill("22");
+    await press(page, "Syd", "checkbox");
+    await press(page, "Apply to 1 zone");
+    await expectText(page, "1 zone is updated");
+    expect((await call("GET", "/zones?municipality=Aalborg&sort=name")).rows).toMatchObject([
+      { name: "Nord", rules: [{ pricePerHourDkk: 22 }] },
+      { name: "Syd", rules: [{ pricePerHourDkk: 20 }] },
+    ]);
+  });
+
+  test("car parks come from a filled-in template, and a bad row is named by its number", async () => {
+    const { page } = await openConsole(product, "/import?source=car-parks");
+    const [headings] = (await download(page, "Download template")).split("\r\n");
+    const row = (cells) =>
+      headings
+        .trim()
+        .split(";")
+        .map((heading) => cells[heading] ?? "")
+        .join(";");
+    const place = { lat: "55,4", lng: "10,38", operator: "Q-Park" };
+    const rows = [
+      row({ ...place, name: "=Kælderen" }),
+      row({ ...place, name: "Loftet", lat: "nord" }),
+    ];
+    await upload(page, "p-huse.csv", Buffer.from([headings, ...rows].join("\r\n")));
+    await expectText(page, "Row 3 · Loftet");
+    await press(page, "Added 1");
+    await applyImport(page);
+    expect(await download(page, "Export car parks (CSV)")).toContain("'=Kælderen");
+  });
+}
+
+inChromium("Prices and imports in the console", suite, { env });
