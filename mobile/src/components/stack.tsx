@@ -1,16 +1,18 @@
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { mapValues } from "es-toolkit/object";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { space } from "@/theme/tokens";
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof space | "none";
-  align?: ViewStyle["alignItems"];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof alignments;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
 }
 
 export function Column({ gap = "md", align, fill, style, ...rest }: StackProps) {
-  const layout = { gap: gap === "none" ? 0 : space[gap], alignItems: align };
-  return <View {...rest} style={[layout, fill && { flex: 1 }, style]} />;
+  return (
+    <View {...rest} style={[gaps[gap], align && alignments[align], fill && styles.fill, style]} />
+  );
 }
 
 interface RowProps extends StackProps {
@@ -20,10 +22,28 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ align = "center", spread, wrap, style, ...rest }: RowProps) {
-  const layout: ViewStyle = {
-    flexDirection: "row",
-    flexWrap: wrap ? "wrap" : "nowrap",
-    justifyContent: spread ? "space-between" : "flex-start",
-  };
-  return <Column {...rest} align={align} style={[layout, style]} />;
+  return (
+    <Column
+      {...rest}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
 }
+
+const gaps = StyleSheet.create(mapValues({ none: 0, ...space }, (gap) => ({ gap })));
+
+const alignments = StyleSheet.create({
+  "flex-start": { alignItems: "flex-start" },
+  "flex-end": { alignItems: "flex-end" },
+  center: { alignItems: "center" },
+  baseline: { alignItems: "baseline" },
+  stretch: { alignItems: "stretch" },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+});

@@ -1,13 +1,12 @@
-import { Text as PlainText, type TextProps as PlainTextProps } from "react-native";
+import { mapValues } from "es-toolkit/object";
+import { Text as PlainText, StyleSheet, type TextProps as PlainTextProps } from "react-native";
 import { font, typeface, type Palette, type ToneName } from "@/theme/tokens";
-import { usePalette } from "@/theme/use-palette";
+import { paletteStyles } from "@/theme/use-palette";
 
 export type Ink = keyof Palette["text"] | ToneName | "onAccent";
 
 export function useInk(ink: Ink): string {
-  const { text, tones, onAccent } = usePalette();
-  if (ink === "onAccent") return onAccent;
-  return ink === "main" || ink === "second" || ink === "quiet" ? text[ink] : tones[ink].text;
+  return useInks()[ink].color;
 }
 
 interface TextProps extends PlainTextProps {
@@ -18,17 +17,31 @@ interface TextProps extends PlainTextProps {
 }
 
 export function Text({ variant = "body", ink = "main", weight, align, style, ...rest }: TextProps) {
-  const color = useInk(ink);
+  const inks = useInks();
   return (
     <PlainText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        typeface[variant],
-        { color, textAlign: align, flexShrink: 1 },
-        weight && { fontFamily: font[weight] },
+        faces[variant],
+        inks[ink],
+        weight && weights[weight],
+        align && alignments[align],
         style,
       ]}
     />
   );
 }
+
+const faces = StyleSheet.create(mapValues(typeface, (face) => ({ ...face, flexShrink: 1 })));
+const weights = StyleSheet.create(mapValues(font, (fontFamily) => ({ fontFamily })));
+const alignments = StyleSheet.create({
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
+
+const useInks = paletteStyles(({ text, tones, onAccent }) =>
+  mapValues({ ...text, ...mapValues(tones, (tone) => tone.text), onAccent }, (color) => ({
+    color,
+  })),
+);

@@ -40,7 +40,12 @@ export function TimePill() {
         style={[styles.pill, previewing && previewLook.fill]}
       >
         {!previewing && !narrow && <Icon name="time-outline" />}
-        <Text variant="small" weight="semibold" style={previewing && previewLook.ink}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          variant="small"
+          weight="semibold"
+          style={previewing && previewLook.ink}
+        >
           {label}
         </Text>
         {!previewing && <Icon name="chevron-down" size={14} />}
