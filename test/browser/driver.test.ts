@@ -78,7 +78,11 @@ inChromium("the driver's account", (product) => {
   });
 
   test("a vehicle added offline outlasts a reload and arrives, and deletion removes it all", async () => {
-    const { page, elsewhere } = await openSignedIn(product, { vehicles: [{}] });
+    const { page, elsewhere } = await openSignedIn(product, {
+      vehicles: [{}],
+      // As on a plain-http address.
+      before: (blank) => blank.addInitScript(() => delete Crypto.prototype.randomUUID),
+    });
     await page.route(ACCOUNT_CALLS, (call) => call.abort());
     await press(page, "Vehicles", "tab");
     await press(page, "Add vehicle");

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import type { Billing } from "@/services/billing";
+import { newId } from "@/services/new-id";
 
 const RECEIPT_KEY = "kvarter.local-billing";
 
@@ -15,7 +15,7 @@ export const localBilling: Billing = {
   },
   async subscribe() {
     if (useLocalStore.getState().refusesPurchases) throw new Error("The purchase was refused.");
-    const receipt = `local-receipt:${randomUUID()}`;
+    const receipt = `local-receipt:${newId()}`;
     await AsyncStorage.setItem(RECEIPT_KEY, receipt);
     return receipt;
   },

@@ -6,12 +6,8 @@ import { keepInSync } from "./sync-schedule";
 /** Waits for the keychain, never for the server. */
 export async function startAccount(signal: AbortSignal) {
   followVehicles(signal);
-  try {
-    // An iPhone's keychain outlives the app, so a token without a user is from an earlier install.
-    if (useAccount.getState().user) useToken.setState({ token: await tokenStore.read() });
-    else await tokenStore.erase();
-  } finally {
-    // Put off until the launch has let every feature follow the account.
-    setTimeout(() => keepInSync(signal));
-  }
+  keepInSync(signal);
+  // An iPhone's keychain outlives the app, so a token without a user is from an earlier install.
+  if (useAccount.getState().user) useToken.setState({ token: await tokenStore.read() });
+  else await tokenStore.erase();
 }

@@ -1,7 +1,7 @@
 import type { Vehicle, VehicleFields } from "@kvarter/core";
-import { randomUUID } from "expo-crypto";
 import { followAccount } from "@/features/account/followers";
 import { amendUser, useAccount } from "@/features/account/store";
+import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
 import { useGarage } from "./store";
@@ -22,7 +22,7 @@ function changeList(change: (vehicles: Vehicle[]) => Vehicle[]) {
 export function addToGarage(fields: VehicleFields) {
   const { user } = useAccount.getState();
   if (!user) return;
-  const id = randomUUID();
+  const id = newId();
   const createdAt = new Date(services().clock.now()).toISOString();
   queueWrite({ method: "POST", path: "/vehicles", body: { id, ...fields } });
   changeList((vehicles) => [...vehicles, { id, userId: user.id, createdAt, ...fields }]);
