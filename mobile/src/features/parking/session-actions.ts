@@ -1,6 +1,6 @@
 import { sessionAfterSync, storedTimes, visitFrom } from "@kvarter/core";
 import type { LatLng, ParkingSession, ParkingTimes, ReminderChoice } from "@kvarter/core";
-import { randomUUID } from "expo-crypto";
+import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
 import { useParking } from "./store";
@@ -27,7 +27,7 @@ export function park({ userId, spot, times, choice, ...named }: NewParking) {
   // The newest start wins on the server, so a clock that was set back must not make this one old.
   const createdAt = Math.max(services().clock.now(), newestStart + 1);
   const body = {
-    id: randomUUID(),
+    id: newId(),
     createdAt: new Date(createdAt).toISOString(),
     lat: spot.lat,
     lng: spot.lng,
