@@ -1,10 +1,12 @@
 import type { ExpoConfig } from "expo/config";
+import { withDangerousMod } from "expo/config-plugins";
 
 const identifier = "dk.kvarter.app";
 const locationText = {
   en: "Kvarter uses your position to show the parking rules where you are.",
   da: "Kvarter bruger din position til at vise parkeringsreglerne, hvor du er.",
 };
+const serverUrl = process.env.KVARTER_SERVER_URL?.replace(/\/$/, "");
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
@@ -38,7 +40,7 @@ const config: ExpoConfig = {
   },
   web: { favicon: "./assets/favicon.png", output: "single" },
   extra: {
-    serverUrl: process.env.KVARTER_SERVER_URL,
+    serverUrl,
     googleMapsOnIos: Boolean(iosGoogleMapsApiKey),
   },
   plugins: [
@@ -70,4 +72,20 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Runs only when a native project is made, so that bundles can be exported without settings. */
+function withSettingsCheck(base: ExpoConfig, platform: "ios" | "android") {
+  return withDangerousMod(base, [
+    platform,
+    (project) => {
+      if (process.env.KVARTER_EDITION !== "development" && !serverUrl?.startsWith("https://")) {
+        throw new Error("Set KVARTER_SERVER_URL to the https address of the Kvarter server.");
+      }
+      if (platform === "android" && !androidGoogleMapsApiKey) {
+        throw new Error("Set GOOGLE_MAPS_ANDROID_KEY. Android shows no map without it.");
+      }
+      return project;
+    },
+  ]);
+}
+
+export default withSettingsCheck(withSettingsCheck(config, "ios"), "android");
