@@ -1,7 +1,7 @@
 import { MOST_SHAPES, metersBetween, movedBy } from "@kvarter/core";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";
@@ -26,7 +26,13 @@ const becomes = (state) =>
     }
   });
 
-beforeEach(() => jest.clearAllMocks());
+const setTextSize = (fontScale) =>
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setTextSize(1);
+});
 
 test("acceptance check 1: the card shows the zone under the driver, with operator and price", async () => {
   await launchAt(EXAMPLE_SPOTS.paid);
@@ -39,7 +45,7 @@ test("acceptance check 2: a tap moves the pin to another zone, and the card foll
   const tapped = movedBy(EXAMPLE_SPOTS.twoHours, 30, 30);
   await tapMap(tapped);
   await expectCard("Example 2-hour zone", "Max 2 hours");
-  expect(markersAt(tapped)).toHaveLength(1);
+  await waitFor(() => expect(markersAt(tapped)).toHaveLength(1));
 });
 
 test("acceptance check 3: a point in another country has no rule data", async () => {
@@ -57,6 +63,15 @@ test("acceptance check 11: without location there is a banner, and a tap shows r
   await expectCard("Paid until 18:00");
   await press(BANNER);
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("with large text, the banner gives way to the card", async () => {
+  setTextSize(2);
+  await launchAt(null);
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+  await tapMap(EXAMPLE_SPOTS.paid);
+  await expectCard("Paid until 18:00");
+  expect(screen.queryByText(BANNER)).toBeNull();
 });
 
 describe("taps", () => {
@@ -111,7 +126,11 @@ describe("the position", () => {
     expect(mapCentre()).toEqual(EXAMPLE_SPOTS.paid);
   });
 
-  test("can be turned on from the banner by a driver who skipped it", async () => {
+  test.each([
+    ["was skipped", {}],
+    ["is off for the whole phone", { permission: "granted", switchedOn: false }],
+  ])("can be turned on from the banner if it %s", async (_why, state) => {
+    Object.assign(location, state);
     await launchAt(null);
     await press(BANNER);
     await setPosition(EXAMPLE_SPOTS.paid);
@@ -144,12 +163,13 @@ describe("the position", () => {
     expect(metersBetween(mapCentre(), GENERATED_CENTRE)).toBeLessThan(1000);
   });
 
-  test("is forgotten during a drive with the app in the background", async () => {
+  test("and the pin are forgotten during a drive with the app in the background", async () => {
     await launchAt(EXAMPLE_SPOTS.free);
+    await tapMap(EXAMPLE_SPOTS.free);
     await expectCard("Free now");
     await becomes("background");
     location.coords = null;
-    jest.setSystemTime(Date.now() + 600_000);
+    jest.setSystemTime(Date.now() + 20 * 60_000);
     await becomes("active");
     expect(screen.queryByText("Free now")).toBeNull();
     expect(screen.getByText("Finding your position…")).toBeOnTheScreen();

@@ -182,3 +182,9 @@ test("a full disk keeps what the phone has, and the change comes once there is r
   await reconnect();
   await expectCard(NO_DATA);
 });
+
+test("a phone with no room for a first download answers from memory", async () => {
+  disk.full = true;
+  await launchAt(here);
+  await expectCard("Example paid zone");
+});

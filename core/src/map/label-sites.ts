@@ -25,7 +25,7 @@ function poleOf(rings: OutlinePart): LatLng {
   return poles.get(rings)!;
 }
 
-/** A grid over the view: the zone that names each point, and how many steps inside it that is. */
+/** A grid of points over the view, each with the zone that names it. The deepest come first. */
 function sampleView(atlas: Atlas, view: MapView) {
   const columns = Math.round(view.width / SAMPLE_STEP_POINTS);
   const rows = Math.round(view.height / SAMPLE_STEP_POINTS);
@@ -37,7 +37,8 @@ function sampleView(atlas: Atlas, view: MapView) {
       y: (row + 0.5) * SAMPLE_STEP_POINTS,
     });
     const depth = Math.min(column + 1, columns - column, row + 1, rows - row);
-    return { point, zone: atlas.zonesAt(point)[0], depth };
+    const offCentre = Math.hypot(column + 0.5 - columns / 2, row + 0.5 - rows / 2);
+    return { point, zone: atlas.zonesAt(point)[0], depth, offCentre };
   });
   // One sweep from each corner carries the distance to the nearest border across the grid.
   for (const sweep of [samples, [...samples].reverse()]) {
@@ -49,7 +50,7 @@ function sampleView(atlas: Atlas, view: MapView) {
       }
     });
   }
-  return samples;
+  return samples.sort((a, b) => b.depth - a.depth || a.offCentre - b.offCentre);
 }
 
 /**
@@ -60,7 +61,7 @@ export function labelSites(atlas: Atlas, view: MapView, shapes: MapShape[]) {
   const sites = new Map<RuledZone, LatLng[]>();
   for (const { zone, rings } of shapes)
     sites.set(zone, [...(sites.get(zone) ?? []), poleOf(rings)]);
-  for (const { zone, point } of sampleView(atlas, view).sort((a, b) => b.depth - a.depth)) {
+  for (const { zone, point } of sampleView(atlas, view)) {
     if (zone) sites.get(zone)?.push(point);
   }
   return sites;

@@ -7,7 +7,12 @@ export const location = {};
 
 export function resetLocation() {
   watchers.clear();
-  Object.assign(location, { permission: "undetermined", answer: "granted", coords: null });
+  Object.assign(location, {
+    permission: "undetermined",
+    answer: "granted",
+    coords: null,
+    switchedOn: true,
+  });
 }
 
 /** Grants the permission and moves the phone. It works before launch as well as after. */
@@ -26,6 +31,14 @@ export async function getForegroundPermissionsAsync() {
 export async function requestForegroundPermissionsAsync() {
   if (location.permission === "undetermined") location.permission = location.answer;
   return { status: location.permission };
+}
+
+export async function hasServicesEnabledAsync() {
+  return location.switchedOn;
+}
+
+export async function enableNetworkProviderAsync() {
+  location.switchedOn = true;
 }
 
 export async function watchPositionAsync(_options, watcher) {

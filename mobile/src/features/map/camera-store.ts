@@ -1,4 +1,4 @@
-import { cellsAround, zoneArea, type LatLng } from "@kvarter/core";
+import { boundsAround, cellsAround, zoneArea, type LatLng } from "@kvarter/core";
 import { create } from "zustand";
 import { combine, contentsOf } from "@/services/zone-cache/records";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
@@ -9,6 +9,7 @@ export const STREET_SCALE = 1.2;
 const NEIGHBOURHOOD_SCALE = 7;
 /** How wide a zone is shown, so that its neighbours are seen too. */
 const ZONE_POINTS = 100;
+const NEARBY_METERS = 200;
 
 export const COPENHAGEN: Camera = {
   centre: { lat: 55.6786, lng: 12.5745 },
@@ -32,10 +33,11 @@ export function aimCamera(
   useCamera.setState({ aimed, settled: aimed });
 }
 
-/** Centres on a point, at a scale that suits its zone: a lot is shown closer than a district. */
+/** Centres on a point, at a scale that suits the zones there: a lot is shown closer than a district. */
 export function showPoint(point: LatLng, widest = Infinity) {
   const { atlas } = combine(contentsOf(useCacheState.getState().cells, cellsAround(point)));
-  const zone = atlas.zonesAt(point).at(-1);
+  const nearby = atlas.zonesWithin(boundsAround(point, NEARBY_METERS));
+  const zone = atlas.zonesAt(point).at(-1) ?? nearby.sort((a, b) => zoneArea(b) - zoneArea(a))[0];
   const fitting = zone ? Math.max(Math.sqrt(zoneArea(zone)) / ZONE_POINTS, STREET_SCALE) : Infinity;
   aimCamera(point, Math.min(fitting, NEIGHBOURHOOD_SCALE, widest));
 }

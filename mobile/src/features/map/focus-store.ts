@@ -6,8 +6,8 @@ import { services } from "@/services/services";
 import { zoneCache } from "@/services/zone-cache/running-cache";
 
 const PATIENCE_MS = 10_000;
-/** After this long in the background, the last position may be streets away. */
-const STALE_AFTER_MS = MINUTE_MS;
+/** After this long in the background, the driver may be streets away from either mark. */
+const STALE_AFTER_MS = { fix: MINUTE_MS, pin: 10 * MINUTE_MS };
 
 interface Focus {
   pin: LatLng | null;
@@ -23,13 +23,17 @@ export function useFocusedSpot(): Spot | null {
   return useFocus(({ pin, fix }) => pin ?? fix);
 }
 
+export function readAround(spot: Spot) {
+  return zoneCache().load(cellsAround(spot));
+}
+
 const latest: Pick<Focus, "pin" | "fix"> = { pin: null, fix: null };
 
 /** Reads the zones at the spot first, so that its mark and its card change in the same frame. */
 function move<Mark extends keyof typeof latest>(mark: Mark, spot: (typeof latest)[Mark]) {
   latest[mark] = spot;
   const show = () => latest[mark] === spot && useFocus.setState({ [mark]: spot });
-  const reading = spot && zoneCache().load(cellsAround(spot));
+  const reading = spot && readAround(spot);
   if (reading) void reading.then(show);
   else show();
 }
@@ -72,7 +76,9 @@ export function followPosition(signal: AbortSignal) {
   const subscription = AppState.addEventListener("change", (state) => {
     if (state === "background") leftAt = Date.now();
     if (state !== "active") return;
-    if (Date.now() - leftAt > STALE_AFTER_MS) move("fix", null);
+    for (const mark of ["fix", "pin"] as const) {
+      if (Date.now() - leftAt > STALE_AFTER_MS[mark]) move(mark, null);
+    }
     leftAt = Infinity;
     void refreshPosition();
   });

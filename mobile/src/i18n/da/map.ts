@@ -22,10 +22,10 @@ export const map: typeof english = {
   },
   legend: {
     title: "Signaturforklaring",
-    note: "Farven viser zonens type. Mærkaten viser, hvad der gælder på det valgte tidspunkt.",
+    note: "Priser og tider gælder på det valgte tidspunkt.",
     kinds: {
       paid: "Du betaler i zonens tidsrum",
-      time_limited: "Begrænset tid, som regel med p-skive",
+      time_limited: "Oftest med p-skive",
       free: "Ingen betaling",
       private: "Ejerens vilkår gælder",
       no_parking: "Forbudt eller reserveret, altid eller til tider",

@@ -20,7 +20,7 @@ export const map = {
   },
   legend: {
     title: "Legend",
-    note: "Colours show the kind of zone. Labels show what applies at the chosen time.",
+    note: "Labels show what applies at the chosen time.",
     kinds: {
       paid: "You pay during the zone's hours",
       time_limited: "A longest stay, usually with a disc",

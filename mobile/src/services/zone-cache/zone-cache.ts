@@ -102,7 +102,8 @@ export class ZoneCache {
     try {
       await this.shelf.store(delivery);
     } catch (error) {
-      if (isDamage(error)) return this.rebuild();
+      // A complete cache on a full disk is worth more than an empty one.
+      if (isDamage(error) || !this.bookmark?.complete) return this.rebuild();
       throw error;
     }
     this.bookmark = delivery.bookmark;

@@ -1,20 +1,38 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useMemo, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, Pressable, View } from "react-native";
+import { Platform, Pressable, View, useWindowDimensions } from "react-native";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
+import { useFocus } from "../focus-store";
 import { HANDLE_HEIGHT, type SheetLayout } from "../hooks/use-sheet-layout";
 
 const QUICK = { duration: 140 };
+/** A drag with a mouse ends in a click, which would open whatever on the card it began on. */
+const DRAGS_BY_CARD = Platform.OS !== "web" || matchMedia("(pointer: coarse)").matches;
 
 export function CardSheet({ layout, children }: { layout: SheetLayout; children: ReactNode }) {
   const styles = useSheet();
   const { t } = useTranslation("map");
+  const windowHeight = useWindowDimensions().height;
   const focused = useIsFocused();
-  const { folded, fold, foldedHeight, openHeight } = layout;
+  const { folded, fold, foldedHeight, openHeight, overflows } = layout;
   const snapPoints = useMemo(() => [foldedHeight, openHeight], [foldedHeight, openHeight]);
+
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(
+    () =>
+      useFocus.subscribe(({ pin }, before) => {
+        if (pin === before.pin) return;
+        if (folded) fold(false);
+        if (overflows) scroller.current?.scrollTo({ y: 0, animated: false });
+      }),
+    [folded, fold, overflows],
+  );
 
   const Handle = useCallback(
     () => (
@@ -35,13 +53,18 @@ export function CardSheet({ layout, children }: { layout: SheetLayout; children:
   if (Platform.OS === "web" && !focused) return null;
   return (
     <BottomSheet
+      // A sheet that is moving when the window is resized stops in the wrong place.
+      key={windowHeight}
       // Left accessible, the sheet would be read out as one slider and hide the card.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      // Leaves the clipping to the page.
+      detached
       animateOnMount={false}
       animationConfigs={QUICK}
       enableDynamicSizing={false}
+      enableContentPanningGesture={DRAGS_BY_CARD}
       enableOverDrag={false}
       snapPoints={snapPoints}
       index={folded ? 0 : 1}
@@ -50,7 +73,7 @@ export function CardSheet({ layout, children }: { layout: SheetLayout; children:
       backgroundComponent={null}
       style={styles.sheet}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scroller}>
         <View onLayout={layout.measureCard} style={styles.card}>
           {children}
         </View>

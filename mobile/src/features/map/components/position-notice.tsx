@@ -1,7 +1,7 @@
 import { DENMARK_BOUNDS, boundsContain } from "@kvarter/core";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { NoticeLine } from "@/components/notice";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { corner } from "@/theme/tokens";
@@ -12,6 +12,8 @@ import { locateMe } from "../locate";
 
 /** Wider than a city block: the position may well be in another zone. */
 const ROUGH_METERS = 60;
+/** Above this text size the banner gives way to the card, once there is one. */
+const LARGE_TEXT = 1.3;
 
 function showCopenhagen() {
   placePin(COPENHAGEN.centre);
@@ -21,7 +23,8 @@ function showCopenhagen() {
 function useNotice(): ComponentProps<typeof NoticeLine> | null {
   const { t } = useTranslation("map");
   const { distance } = usePhrases();
-  const off = useFocus(({ search }) => search === "off");
+  const cramped = useWindowDimensions().fontScale > LARGE_TEXT;
+  const off = useFocus(({ search, pin }) => search === "off" && !(pin && cramped));
   const fix = useFocus(({ pin, fix }) => (pin ? null : fix));
   if (off) {
     return { tone: "caution", icon: "navigate-outline", text: t("locationOff"), onPress: locateMe };

@@ -1,12 +1,13 @@
 import { heightened } from "@kvarter/core";
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { settleCamera, useCamera } from "../camera-store";
 import { viewThrough, type Frame } from "../canvas/drawing";
 import { MapCanvas } from "../canvas/map-canvas";
-import { placePin, useFocus } from "../focus-store";
+import { placePin, readAround } from "../focus-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks } from "../hooks/use-map-marks";
+import { usePaintedFocus } from "../hooks/use-painted-focus";
 import type { Size } from "../hooks/use-size";
 import { useZoneAreas } from "../hooks/use-zone-areas";
 import { spotMarks } from "./map-marks";
@@ -23,8 +24,7 @@ interface ZoneMapProps {
 export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: ZoneMapProps) {
   const { t } = useTranslation("map");
   const { aimed, settled } = useCamera();
-  // The card is painted first, and the map catches up.
-  const { pin, fix } = useDeferredValue(useFocus());
+  const { pin, fix } = usePaintedFocus();
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
   const uncovered = useMemo(
     () => heightened(view, frame.top - top, frame.bottom - bottom),
@@ -42,6 +42,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
       highlights={highlights}
       marks={[...marks, ...spotMarks(pin, fix)]}
       creditsLift={bottom}
+      onTouch={readAround}
       onTap={placePin}
       onSettle={settleCamera}
     />

@@ -1,6 +1,5 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { useFocus } from "../focus-store";
 import { useSize } from "./use-size";
 
 export const HANDLE_HEIGHT = 20;
@@ -19,7 +18,6 @@ export function useSheetLayout(room: number) {
   const [card, measureCard] = useSize({ width: 0, height: USUAL_CARD_HEIGHT });
 
   const [folded, fold] = useState(false);
-  useEffect(() => useFocus.subscribe((now, before) => now.pin !== before.pin && fold(false)), []);
 
   const foldedHeight = HANDLE_HEIGHT + CARD_HEADING_HEIGHT * Math.min(fontScale, 2);
   const fitted = Math.min(HANDLE_HEIGHT + card.height, room - LEAST_MAP_HEIGHT);
@@ -30,6 +28,7 @@ export function useSheetLayout(room: number) {
     measureCard,
     foldedHeight,
     openHeight,
+    overflows: HANDLE_HEIGHT + card.height > openHeight,
     height: folded ? foldedHeight : openHeight,
   };
 }

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/stack";
 import { SessionStrip } from "@/features/parking/components/session-strip";
@@ -10,13 +10,15 @@ import { FocusCard } from "../components/focus-card";
 import { CornerButtons, TopBar } from "../components/map-controls";
 import { PositionNotice } from "../components/position-notice";
 import { ZoneMap } from "../components/zone-map";
-import { useCardIsUp } from "../hooks/use-card-is-up";
 import { useFrame } from "../hooks/use-frame";
+import { useMapStarted } from "../hooks/use-map-started";
 import { useSheetLayout } from "../hooks/use-sheet-layout";
 import { useSize } from "../hooks/use-size";
 
 const ONE_BUTTON = { width: size.touch, height: size.touch };
 const STACKED_BUTTONS_HEIGHT = 2 * size.touch + space.huge;
+/** A browser scrolls a box whose overflow is only hidden, to reach a button in the folded sheet. */
+const CLIP = Platform.select({ web: "clip", default: "hidden" }) as "hidden";
 
 export function MapPage() {
   const styles = useSheet();
@@ -28,12 +30,12 @@ export function MapPage() {
   const room = page.height - top;
   const sheet = useSheetLayout(room);
   const frame = useFrame(page, top, sheet.height);
-  const cardIsUp = useCardIsUp();
+  const started = useMapStarted();
 
   const flexDirection = room - sheet.height < STACKED_BUTTONS_HEIGHT ? "row" : "column";
   return (
     <View onLayout={measurePage} style={styles.page}>
-      {cardIsUp && <ZoneMap frame={frame} top={top} bottom={sheet.height} buttons={buttons} />}
+      {started && <ZoneMap frame={frame} top={top} bottom={sheet.height} buttons={buttons} />}
       <Column gap="sm" onLayout={measureBar} style={[styles.bar, { top: barTop }]}>
         <TopBar />
         <SessionStrip />
@@ -55,7 +57,7 @@ export function MapPage() {
 const useSheet = paletteStyles((palette) => {
   const floating = { position: "absolute", right: space.lg, pointerEvents: "box-none" } as const;
   return {
-    page: { flex: 1, overflow: "hidden", backgroundColor: ground[palette.scheme].land },
+    page: { flex: 1, overflow: CLIP, backgroundColor: ground[palette.scheme].land },
     bar: { ...floating, left: space.lg },
     buttons: { ...floating, gap: space.sm },
   };
