@@ -4,7 +4,7 @@ import { ZoneIndex } from "../geo/zone-index.ts";
 import type { PrivateCarPark, RuledZone, Zone } from "../model/catalogue.ts";
 import type { Bounds, LatLng } from "../model/geometry.ts";
 
-export const CAR_PARK_REACH_METERS = 50;
+const CAR_PARK_REACH_METERS = 50;
 
 export interface NearbyCarPark {
   carPark: PrivateCarPark;

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, inject, onTestFinished } from "v
 import { startStack } from "../../../dev/server/stack.ts";
 import { emptyDatabase } from "../../support/databases.ts";
 
-export const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
+const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
 
 /**
  * A suite with Chromium and a real server of its own. The server holds the starter set, or the
