@@ -1,7 +1,6 @@
-import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
+import type { PrivateCarPark } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { carParkRuleSet } from "../place/car-park.ts";
-import { asksPayment, type RuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import type { SourcedRuleSet } from "./caveats.ts";
 
@@ -13,22 +12,4 @@ export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits 
     gaps: [{ reason: "fee_unknown" }],
   };
   return new Timeline([ruleSet], vehicle);
-}
-
-/**
- * A sign on the spot overrides the zones around it. But a paid zone is signed only at its border,
- * so its price still holds under a sign that is silent about payment, except on private land.
- */
-export function signTimeline(
-  sign: RuleSet,
-  zones: readonly RuledZone[],
-  vehicle: VehicleTraits | null = null,
-) {
-  const tariffs = zones.flatMap(({ rules, source }): SourcedRuleSet[] => {
-    const prices = rules
-      .filter(asksPayment)
-      .map((rule) => ({ ...rule, maxMinutes: null, discRequired: false }));
-    return prices.length > 0 ? [{ kind: "paid", rules: prices, source }] : [];
-  });
-  return new Timeline(sign.kind === "private" ? [sign] : [sign, ...tariffs], vehicle);
 }

@@ -1,7 +1,8 @@
 import type { Meaning } from "../sign/token.ts";
 import { tidyText, tokenise } from "../sign/tokenise.ts";
 import { bareHours, hoursProblem } from "./hours.ts";
-import { HOUR_PRINTS, type HourPrint, type PostedSign } from "./signpost.ts";
+import { placeForHours, placeForLimit } from "./line-order.ts";
+import { HOUR_PRINTS, forbids, type HourPrint, type PostedSign } from "./signpost.ts";
 import { withDanishLetters } from "./spelling.ts";
 
 export type WordMeaning = Meaning;
@@ -11,42 +12,64 @@ export interface PlateLine {
   source: "limit" | HourPrint | number;
   /** As it stands on the plate. */
   text: string;
-  /** The same for a reader that sees no colour. Null for hours that make no sense. */
-  plainText: string | null;
+  /** The same, with the days that its colour or brackets stand for. */
+  plainText: string;
   meanings: WordMeaning[];
+  /** Hours that make no sense. They narrow nothing, so the duty holds all through their days. */
+  mistyped?: boolean;
 }
 
-function line(source: PlateLine["source"], text: string, plainText: string | null = text) {
-  const meanings = tokenise(plainText ?? "").filter(({ kind }) => kind !== "break");
-  return { source, text, plainText, meanings };
+/** It stands on every private sign, and says no more than the black P does. */
+export const PRIVATE_HEADING = "Privat område";
+
+const DAYS_OF: Record<HourPrint, string> = {
+  black: "hverdage",
+  bracketed: "lørdag",
+  red: "søndag",
+};
+
+const meaningsOf = (text: string) => tokenise(text).filter(({ kind }) => kind !== "break");
+
+function wordsLine(typed: string, source: "limit" | number): PlateLine {
+  const text = withDanishLetters(tidyText(typed).trim());
+  return { source, text, plainText: text, meanings: meaningsOf(text) };
 }
 
-function hoursLine(typed: string, print: HourPrint): PlateLine {
+function hoursLine(typed: string, print: HourPrint, daysNamed: boolean): PlateLine {
+  const mistyped = hoursProblem(typed, print) !== null;
   const hours = bareHours(typed, print);
-  const text = hours && print === "bracketed" ? `(${hours})` : hours;
-  if (hoursProblem(typed, print)) return line(print, text, null);
-  return line(print, text, print === "red" ? `søndag ${text}` : text);
+  const days = daysNamed && print === "black" ? "" : `${DAYS_OF[print]} `;
+  return {
+    source: print,
+    text: hours && print === "bracketed" ? `(${hours})` : hours,
+    plainText: days + (mistyped ? "0-24" : hours),
+    meanings: meaningsOf(days + hours),
+    mistyped,
+  };
 }
 
-/** Hours go to the duty just above them, so a ban that stands first is never cut short by mistake. */
-const ORDER = ["ban", "duty", "days", "hours", "rest"] as const;
+export const isHours = ({ source }: PlateLine) => HOUR_PRINTS.some((print) => print === source);
 
-function partOf({ source, meanings }: PlateLine): (typeof ORDER)[number] {
-  if (source !== "limit" && typeof source === "string") return "hours";
-  if (meanings.some(({ kind }) => kind !== "duty" && kind !== "days")) return "rest";
-  if (meanings.some(({ kind }) => kind === "days")) return "days";
-  return meanings.some((word) => word.kind === "duty" && word.aspect === "ban") ? "ban" : "duty";
+/** Days that have no hours yet take the black hours under them: "Torsdag" above "8-10". */
+function daysAwaitHours(above: PlateLine[]): boolean {
+  const kinds = above.flatMap(({ meanings }) => meanings.map(({ kind }) => kind));
+  return kinds.includes("days") && !kinds.includes("hours");
 }
 
-/** The plate from the top, laid out as Danish plates are: what is asked, when, and then the rest. */
-export function plateLines({ limit, words, hours }: PostedSign): PlateLine[] {
-  return [
-    line("limit", limit),
-    ...words.split("\n").map((typed, at) => line(at, withDanishLetters(tidyText(typed).trim()))),
-    ...HOUR_PRINTS.map((print) => hoursLine(hours[print], print)),
-  ]
-    .filter(({ text }) => text)
-    .sort((a, b) => ORDER.indexOf(partOf(a)) - ORDER.indexOf(partOf(b)));
+/** The plate from the top. Typed lines keep their order, since it decides what belongs together. */
+export function plateLines({ face, limit, words, hours }: PostedSign): PlateLine[] {
+  const heading = face === "private" ? PRIVATE_HEADING.toLowerCase() : "";
+  const lines = words
+    .split("\n")
+    .map(wordsLine)
+    .filter(({ text }) => text && text.toLowerCase() !== heading);
+  if (limit) lines.splice(placeForLimit(lines), 0, wordsLine(limit, "limit"));
+
+  const at = placeForHours(lines, forbids(face));
+  const daysNamed = daysAwaitHours(lines.slice(0, at));
+  const timed = HOUR_PRINTS.map((print) => hoursLine(hours[print], print, daysNamed));
+  lines.splice(at, 0, ...timed.filter(({ text }) => text));
+  return lines;
 }
 
 export function withoutLine(sign: PostedSign, { source }: PlateLine): PostedSign {

@@ -1,7 +1,8 @@
 import type { RuleContent } from "../model/catalogue.ts";
 import { ruleContent } from "../model/rules.ts";
 import { readSign } from "../sign/read-sign.ts";
-import { plateLines, type PlateLine } from "./plate-lines.ts";
+import type { Aspect } from "../sign/token.ts";
+import { isHours, plateLines, type PlateLine } from "./plate-lines.ts";
 import { forbids, type PostedSign, type SignFace, type VehicleSymbol } from "./signpost.ts";
 import { binding, reservation, sparing } from "./symbols.ts";
 
@@ -28,7 +29,7 @@ const FAVOURED: VehicleSymbol[] = ["electric", "disabled", "taxi"];
 /** Unlike a plain P, these only announce the terms that are written on them. */
 const NEED_TERMS: SignFace[] = ["zone", "private"];
 
-const namesDuty = (lines: PlateLine[], aspects: string[]) =>
+const namesDuty = (lines: PlateLine[], aspects: Aspect[]) =>
   lines.some(({ meanings }) =>
     meanings.some((word) => word.kind === "duty" && aspects.includes(word.aspect)),
   );
@@ -61,37 +62,42 @@ function readWithSymbols({ face, symbols }: PostedSign, text: string, effect: Sy
   return { rules: tailored, unread };
 }
 
+const isTyped = ({ source }: PlateLine) => typeof source === "number";
+
+/** Each doubted run of words as the driver sees it on the plate, with the line that it is in. */
+function locate(doubted: string[], lines: PlateLine[]) {
+  const pieces = doubted.flatMap((words) => words.split("\n")).filter(Boolean);
+  return pieces.map((piece) => {
+    const holders = lines.filter(({ plainText }) => plainText.includes(piece));
+    const line = holders.findLast(isTyped) ?? holders[0];
+    return { line, text: line && !isTyped(line) ? line.text : piece };
+  });
+}
+
 export function readPlate(sign: PostedSign): PlateReading {
   const lines = plateLines(sign);
-  const text = lines.flatMap(({ plainText }) => plainText ?? []).join("\n");
+  const text = lines.map(({ plainText }) => plainText).join("\n");
   const symbolEffect = effectOf(sign, text);
   const { rules, unread: doubted } = readWithSymbols(sign, text, symbolEffect);
 
   // With nothing asked, readSign doubts the hours. They are clear; it is the duty that is missing.
-  const allTimes = lines.every(({ source }) => typeof source === "string" && source !== "limit");
-  const pieces = allTimes ? [] : doubted.flatMap((words) => words.split("\n")).filter(Boolean);
-  const unreadIn = ({ source, text, plainText }: PlateLine) => {
-    const found = plainText === null ? [text] : pieces.filter((piece) => plainText.includes(piece));
-    return typeof source === "string" && found.length > 0 ? [text] : found;
-  };
-  // A text that is too long is doubted as a whole, and so in none of its lines.
-  const named = lines.flatMap(unreadIn);
-  const unread = [...new Set(named.length > 0 ? named : pieces)];
-
+  const onlyHours = lines.every(isHours);
+  const unread = [
+    ...lines.filter(({ mistyped }) => mistyped).map((line) => ({ line, text: line.text })),
+    ...locate(onlyHours ? [] : doubted, lines),
+  ];
+  const leadsWithDuty = namesDuty(lines.slice(0, 1), ["limit", "price"]);
   const puzzles: [Puzzle, boolean][] = [
     [sign.scope ? "only_under_ban" : "scope_missing", symbolEffect === "unclear"],
-    ["duty_missing", allTimes && doubted.length > 0],
+    ["duty_missing", onlyHours && doubted.length > 0],
     ["terms_missing", NEED_TERMS.includes(sign.face) && rules.length + unread.length === 0],
-    [
-      "duty_under_ban",
-      forbids(sign.face) && !symbolEffect && namesDuty(lines.slice(0, 1), ["limit", "price"]),
-    ],
+    ["duty_under_ban", forbids(sign.face) && !symbolEffect && leadsWithDuty],
   ];
   return {
-    lines: lines.map((line) => ({ ...line, understood: unreadIn(line).length === 0 })),
+    lines: lines.map((line) => ({ ...line, understood: !unread.some((run) => run.line === line) })),
     symbolEffect,
     rules,
-    unread,
+    unread: [...new Set(unread.map((run) => run.text))],
     puzzle: puzzles.find(([, holds]) => holds)?.[0] ?? null,
   };
 }

@@ -1,6 +1,7 @@
 import { glanceAt, type Glance } from "../glance/glance.ts";
+import { planStay } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
-import type { Timeline } from "../timeline/timeline.ts";
+import { Timeline } from "../timeline/timeline.ts";
 
 /**
  * The verdict on a sign. What was not understood may forbid parking altogether, so it turns even
@@ -12,5 +13,9 @@ export function glanceAtSign(timeline: Timeline, at: Instant, arrivedAt = at): G
   if (glance.terms.status === "no_parking")
     return glance.next ? glance : { ...glance, doubts: grave };
   if (grave.every(({ reason }) => reason === "unspecified")) return glance;
-  return { ...glance, terms: { ...glance.terms, status: "unknown" }, figure: null };
+  // A time far ahead would read as leave to stay until then.
+  const { arrival } = glance.stay;
+  const stay = glance.terms.maxMinutes === null ? planStay(new Timeline([]), arrival) : glance.stay;
+  const unpromised = { figure: null, next: null, laterPayment: null, laterRestriction: null };
+  return { ...glance, ...unpromised, stay, terms: { ...glance.terms, status: "unknown" } };
 }

@@ -2,7 +2,7 @@ const STAND_INS: Record<string, string> = { æ: "ae|[äae]", ø: "oe|[öo]", å:
 
 /** Short words count only when they stand alone, and stems wherever they stand in a word. */
 const WORDS = ["lør", "søn", "på"];
-const STEMS = "lørdag søndag påkrævet kræver øvrig gælder højst døgn første begræns køretøj";
+const STEMS = "lørdag søndag påkrævet kræver øvrig gælder højst døgn første begræns køretøj område";
 
 const SPELLINGS = [...WORDS, ...STEMS.split(" ")].map((danish) => {
   const typed = danish.replace(/[æøå]/g, (letter) => `(?:${letter}|${STAND_INS[letter]})`);

@@ -12,11 +12,12 @@ export const COMMON_HOURS: Record<HourPrint, string[]> = {
 
 export const PAYMENT_WORDS = "Mod betaling";
 
+/** In the order in which they stand on a plate. */
 export const COMMON_WORDS = [
+  "Reserveret",
+  "P-tilladelse påkrævet",
   PAYMENT_WORDS,
   "Gratis",
-  "P-tilladelse påkrævet",
-  "Reserveret",
   "Alle dage",
   "Hverdage",
   "Øvrig tid P-forbud",

@@ -4,6 +4,8 @@ export const signs: typeof english = {
   overline: "Overalt i Danmark",
   title: "Læs et skilt",
   startOver: "Start forfra",
+  spotAssumed:
+    "Vi kender ikke din position og bruger midten af kortet. Tryk på kortet, hvor skiltet står.",
   pole: {
     pick: "Hvilket skilt ser du?",
     empty: "En tom stander",
@@ -13,7 +15,7 @@ export const signs: typeof english = {
     add: "Tilføj endnu et skilt",
   },
   guide: {
-    pick: { title: "Vælg skiltet", note: "Er der flere på standeren, så tag dem et ad gangen." },
+    pick: { title: "Vælg skiltet", note: "Er der flere på standeren, så tilføj det næste med +." },
     copy: { title: "Skriv undertavlen af", note: "Vælg eller skriv det, du ser." },
     answer: {
       title: "Få svaret",
@@ -21,7 +23,7 @@ export const signs: typeof english = {
     },
   },
   faces: {
-    parking: { name: "Parkering", means: "Du må parkere på de vilkår, der står på undertavlen." },
+    parking: { name: "Parkering", means: "Du må parkere på undertavlens vilkår." },
     no_parking: {
       name: "Parkering forbudt",
       means: "Du må standse kort, men ikke parkere. Uden klokkeslæt gælder det altid.",
@@ -53,7 +55,7 @@ export const signs: typeof english = {
     black: "Sort",
     bracketed: "Parentes",
     red: "Rød",
-    days: { black: "Man.–fre.", bracketed: "Lørdag", red: "Søn-/helligdag" },
+    days: { black: "Man.–fre.", bracketed: "Lørdag", red: "Søndag" },
     problem: {
       unfinished: "Skriv fra og til, fx 8-18",
       not_hours: "Brug to tider fra 0 til 24, fx 8-18",
@@ -64,7 +66,7 @@ export const signs: typeof english = {
     scope: "Hvad undertavlen siger om køretøjerne",
     only: "Kun",
     except: "Undtagen",
-    hint: "Står symbolet alene, betyder det Kun. “Gælder ikke” er det samme som Undtagen.",
+    hint: "Står symbolet alene, betyder det Kun. »Gælder ikke« er det samme som Undtagen.",
     names: {
       car: "Personbil",
       van: "Varebil",
@@ -87,7 +89,7 @@ export const signs: typeof english = {
   puzzles: {
     scope_missing: "Vælg Kun eller Undtagen til symbolerne.",
     only_under_ban:
-      "Et forbud gælder sjældent kun de køretøjer. Se efter “undtagen” eller “gælder ikke”, og vælg Undtagen.",
+      "Et forbud gælder sjældent kun de køretøjer. Se efter »undtagen« eller »gælder ikke«, og vælg Undtagen.",
     duty_under_ban:
       "Tidsbegrænsning og betaling hører til et P. Er der et på standeren, så tilføj det som endnu et skilt.",
     duty_missing: "Hvad gælder i tidsrummet? Tilføj tidsbegrænsningen eller teksten over det.",
@@ -95,15 +97,20 @@ export const signs: typeof english = {
       "Den slags skilt har altid vilkår. Tilføj tidsbegrænsningen eller teksten på det.",
   },
   verdict: {
-    anyVehicle: "Intet køretøj · alle regler gælder",
-    addVehicle: "Tilføj dit køretøj, og se, hvad det er undtaget fra",
+    anyVehicle: "Intet køretøj valgt",
+    for: {
+      car: "For {{name}} · {{fuel}}",
+      van: "For {{name}} · varebil, {{fuel}}",
+      motorcycle: "For {{name}} · motorcykel, {{fuel}}",
+    },
+    addVehicle: "Tilføj dit køretøj. Indtil da tæller alle regler med.",
   },
   payment: {
-    question: "Er der tegn på betaling i nærheden?",
-    why: "Betalingszoner er kun skiltet ved grænsen. Se efter en p-automat eller ordet “betaling”.",
+    question: "Ser du tegn på betaling?",
+    why: "Betalingszoner er kun skiltet ved grænsen. Se efter en p-automat eller ordet »betaling«.",
     none: "Nej, ingen",
     due: "Ja",
-    answered: "Du så ingen tegn på betaling. Ret svaret",
+    answered: "Du så ingen tegn på betaling. Ret",
   },
   lines: {
     title: "Linje for linje",
@@ -114,7 +121,7 @@ export const signs: typeof english = {
     noLimit: "Ingen tidsbegrænsning",
     payment: "Du skal betale",
     freeMinutes: "{{duration}} gratis",
-    someExempt: "Gælder ikke for dem, der har tilladelse eller en anden særlig ret",
+    someExempt: "Gælder ikke, hvis du har tilladelse eller særlig ret",
   },
   rules: { sign: "Skiltets regler", around: "Gælder også her" },
 };

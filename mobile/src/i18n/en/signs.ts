@@ -2,6 +2,8 @@ export const signs = {
   overline: "Anywhere in Denmark",
   title: "Read a sign",
   startOver: "Start over",
+  spotAssumed:
+    "Your position is not known, so the middle of the map is used. Tap the map where the sign is.",
   pole: {
     pick: "Which sign do you see?",
     empty: "An empty pole",
@@ -11,7 +13,7 @@ export const signs = {
     add: "Add another sign",
   },
   guide: {
-    pick: { title: "Pick the sign", note: "If the pole has several, add them one at a time." },
+    pick: { title: "Pick the sign", note: "If the pole has several, add the next with +." },
     copy: {
       title: "Copy the plate under it",
       note: "Tap or type what you see. You need no Danish.",
@@ -22,7 +24,7 @@ export const signs = {
     },
   },
   faces: {
-    parking: { name: "Parking", means: "You may park, on the terms of the plate." },
+    parking: { name: "Parking", means: "You may park on the terms below." },
     no_parking: {
       name: "No parking",
       means: "You may stop briefly, but not park. With no hours, it always applies.",
@@ -54,7 +56,7 @@ export const signs = {
     black: "Black",
     bracketed: "Brackets",
     red: "Red",
-    days: { black: "Mon–Fri", bracketed: "Saturday", red: "Sun, holidays" },
+    days: { black: "Mon–Fri", bracketed: "Saturday", red: "Sunday" },
     problem: {
       unfinished: "Write from and to, as in 8-18",
       not_hours: "Use two times from 0 to 24, as in 8-18",
@@ -95,15 +97,20 @@ export const signs = {
     terms_missing: "This kind of sign comes with terms. Add the limit or the words on it.",
   },
   verdict: {
-    anyVehicle: "No vehicle · every rule counts",
-    addVehicle: "Add your vehicle to see its exemptions",
+    anyVehicle: "No vehicle chosen",
+    for: {
+      car: "For {{name}} · {{fuel}}",
+      van: "For {{name}} · {{fuel}} van",
+      motorcycle: "For {{name}} · {{fuel}} motorcycle",
+    },
+    addVehicle: "Add your vehicle. Until then, every rule counts.",
   },
   payment: {
     question: "Any sign of payment nearby?",
     why: "Paid zones are marked only at their border. Look for a pay machine or the word “betaling”.",
     none: "No, none",
     due: "Yes",
-    answered: "You saw no sign of payment. Change that",
+    answered: "You saw no sign of payment. Change",
   },
   lines: {
     title: "Line by line",
@@ -114,7 +121,7 @@ export const signs = {
     noLimit: "No time limit",
     payment: "Payment is due",
     freeMinutes: "{{duration}} free",
-    someExempt: "Does not apply to those with a permit or another special right",
+    someExempt: "Except with a permit or special right",
   },
   rules: { sign: "The sign’s rules", around: "Also applies here" },
 };

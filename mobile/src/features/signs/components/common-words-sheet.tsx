@@ -14,6 +14,14 @@ import { COMMON_WORDS } from "../wordings";
 
 const OFFERED = plateLines({ ...bareSign("parking"), words: COMMON_WORDS.join("\n") });
 
+/** The order of ticking does not matter. */
+function withLine(words: string, line: string): string {
+  const lines = words.split("\n").filter(Boolean);
+  const at = lines.findIndex((other) => COMMON_WORDS.indexOf(other) > COMMON_WORDS.indexOf(line));
+  lines.splice(at === -1 ? lines.length : at, 0, line);
+  return lines.join("\n");
+}
+
 /** Danish sign words with what they mean, to tick rather than spell. */
 export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(): void }) {
   const { t } = useTranslation(["signs", "common"]);
@@ -24,7 +32,7 @@ export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(
       <Column gap="sm">
         {OFFERED.map((offer) => {
           const entered = lines.find(({ text }) => text.toLowerCase() === offer.text.toLowerCase());
-          const words = `${sign.words.trim()}\n${offer.text}`.trim();
+          const words = withLine(sign.words, offer.text);
           return (
             <Touchable
               key={offer.text}

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from "react-native";
 import { Column, Row } from "@/components/stack";
 import { Text, useInk } from "@/components/text";
 import { TextField } from "@/components/text-field";
+import { useNarrow } from "@/features/place/hooks/use-narrow";
 import { space } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_HOURS } from "../wordings";
@@ -38,6 +39,7 @@ function HoursField({ print, typed, onChange }: HoursFieldProps) {
   const [typing, setTyping] = useState(false);
   const ink = print === "red" ? "bad" : "main";
   const color = useInk(ink);
+  const offered = COMMON_HOURS[print].slice(0, useNarrow() ? 1 : 2);
   const problem = hoursProblem(typed, print);
   const tooEarly = typing && problem === "unfinished";
   return (
@@ -60,7 +62,7 @@ function HoursField({ print, typed, onChange }: HoursFieldProps) {
         style={[styles.field, { color }]}
       />
       <Row gap="xs" wrap>
-        {COMMON_HOURS[print].map((common) => (
+        {offered.map((common) => (
           <OptionTile
             key={common}
             role="checkbox"

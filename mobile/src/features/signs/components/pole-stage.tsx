@@ -19,7 +19,7 @@ export function PoleStage({ text }: { text: string }) {
   const styles = useSheet();
   const { t } = useTranslation("signs");
   const { signs, current } = usePole();
-  const side = useNarrow() ? space.xxl : size.tile;
+  const narrow = useNarrow();
   const sign = signs[current];
   const places = signs.length + (sign ? 0 : 1);
   return (
@@ -37,7 +37,7 @@ export function PoleStage({ text }: { text: string }) {
         <Text variant="small" weight="semibold">
           {sign ? t(`faces.${sign.face}.name`) : t("pole.pick")}
         </Text>
-        <Row wrap gap="sm">
+        <Row wrap gap={narrow ? "xs" : "sm"}>
           {SIGN_FACES.map((face) => (
             <OptionTile
               key={face}
@@ -47,7 +47,7 @@ export function PoleStage({ text }: { text: string }) {
               onPress={() => pickFace(face)}
               style={styles.face}
             >
-              <FacePicture face={face} side={side} />
+              <FacePicture face={face} side={narrow ? space.xxl : size.tile} />
             </OptionTile>
           ))}
           <OptionTile
@@ -67,7 +67,7 @@ export function PoleStage({ text }: { text: string }) {
 function SignSwitch({ places, current }: { places: number; current: number }) {
   const { t } = useTranslation("signs");
   return (
-    <Row role="radiogroup" aria-label={t("pole.signs")} gap="sm" wrap style={useSheet().switch}>
+    <Row role="radiogroup" aria-label={t("pole.signs")} gap="xs" wrap style={useSheet().switch}>
       {Array.from({ length: places }, (_, at) => {
         const label = t("pole.numbered", { number: at + 1 });
         return (

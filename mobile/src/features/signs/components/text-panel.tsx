@@ -6,6 +6,7 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
+import { useNarrow } from "@/features/place/hooks/use-narrow";
 import { size, space, typeface } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_LIMITS } from "../wordings";
@@ -14,6 +15,7 @@ import { OptionTile } from "./option-tile";
 
 export function TextPanel({ sign }: { sign: PostedSign }) {
   const { t } = useTranslation("signs");
+  const narrow = useNarrow();
   const [browsing, setBrowsing] = useState(false);
   return (
     <>
@@ -26,7 +28,7 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
             chosen={limit === sign.limit}
             onPress={() => amendSign({ limit: limit === sign.limit ? "" : limit })}
           >
-            <Text variant="note" weight="semibold">
+            <Text variant={narrow ? "caption" : "note"} weight="semibold">
               {limit}
             </Text>
           </OptionTile>

@@ -13,35 +13,45 @@ import type { SignVerdict } from "../hooks/use-sign-verdict";
 import { answerPayment, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
-export function VerdictCard({ glance, place, plates, paymentUnstated }: SignVerdict) {
+export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
   const { t } = useTranslation("signs");
   const phrases = usePhrases();
   const openWithPlan = useSubscriberDoor();
   const vehicle = useActiveVehicle();
   const noPaymentSeen = usePole((pole) => pole.noPaymentSeen);
 
-  // The question and the puzzles say more than these two doubts do, and what to do about them.
-  const feeOpen = glance.doubts.some(({ reason }) => reason === "fee_unknown");
-  const doubts = glance.doubts.filter(
-    ({ reason }) => reason !== "fee_unknown" && reason !== "duty_unknown",
+  // The question and the puzzles say more than these doubts do, and what to do about them.
+  const explained = ruleSet.gaps?.filter(({ reason }) => reason !== "unread_text") ?? [];
+  const doubts = glance.doubts.filter((doubt) => !explained.some((gap) => gap === doubt));
+  const feeOpen = explained.some(
+    (gap) => gap.reason === "fee_unknown" && glance.doubts.includes(gap),
   );
   const words = phrases.card({ ...glance, doubts });
   const puzzles = [...new Set(plates.flatMap(({ puzzle }) => puzzle ?? []))].map(
     (puzzle) => ({ kind: "doubt", text: t(`puzzles.${puzzle}`) }) as const,
   );
-  const { size, fuel } = phrases.names;
   return (
     <Card testID="sign-verdict" edge={statusLook[words.status].tone}>
       <Column gap="xs" aria-live="polite">
         <Text variant="overline" ink="quiet">
           {vehicle
-            ? [vehicle.name, size[vehicle.size], fuel[vehicle.fuel]].join(" · ")
+            ? t(`verdict.for.${vehicle.size}`, {
+                name: vehicle.name,
+                fuel: phrases.names.fuel[vehicle.fuel],
+              })
             : t("verdict.anyVehicle")}
         </Text>
         <Verdict words={{ ...words, remarks: [...puzzles, ...words.remarks] }} />
       </Column>
       {feeOpen && <PaymentQuestion privateLand={glance.privateLand} />}
-      <DayBar timeline={place.timeline} at={glance.at} />
+      <Column gap="xs">
+        <DayBar timeline={place.timeline} at={glance.at} />
+        {words.footnote && (
+          <Text variant="note" ink="quiet">
+            {words.footnote}
+          </Text>
+        )}
+      </Column>
       {paymentUnstated && noPaymentSeen && (
         <NoticeLine
           tone="neutral"

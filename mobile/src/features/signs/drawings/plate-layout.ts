@@ -1,4 +1,4 @@
-import { plateLines, type PostedSign, type VehicleSymbol } from "@kvarter/core";
+import { PRIVATE_HEADING, plateLines, type PostedSign, type VehicleSymbol } from "@kvarter/core";
 import { SCOPE_WORDS } from "../wordings";
 import { PICTOGRAM } from "./pictogram";
 
@@ -26,7 +26,7 @@ function typeSize(text: string): number {
 /** The rows of a plate, and the height that they take together. */
 export function layOutPlate(sign: PostedSign) {
   const lines = plateLines(sign).map(({ text, source }) => ({ text, red: source === "red" }));
-  if (sign.face === "private") lines.unshift({ text: "Privat område", red: false });
+  if (sign.face === "private") lines.unshift({ text: PRIVATE_HEADING, red: false });
   if (sign.scope && sign.symbols.length > 0)
     lines.push({ text: SCOPE_WORDS[sign.scope], red: false });
 

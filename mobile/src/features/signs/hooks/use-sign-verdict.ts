@@ -1,4 +1,4 @@
-import { arrivalOfStay, glanceAtSign, readSignpost, type Spot } from "@kvarter/core";
+import { arrivalOfStay, dieselTownAt, glanceAtSign, readSignpost, type Spot } from "@kvarter/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSurroundings } from "@/features/map/hooks/use-surroundings";
@@ -31,7 +31,8 @@ export function useSignVerdict(spot: Spot) {
   if (!place || signs.length === 0) return { text, verdict: null };
 
   const arrival = arrivalOfStay(parking, spot, place.timeline, now) ?? now;
-  const glance = glanceAtSign(place.timeline, now, arrival);
+  const dieselTown = dieselTownAt(spot, place.timeline.vehicle);
+  const glance = { ...glanceAtSign(place.timeline, now, arrival), dieselTown };
   return { text, verdict: { ...reading, placeRef, place, glance } };
 }
 

@@ -1,8 +1,8 @@
-import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "@/app/routes";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { NoticeLine } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
@@ -10,14 +10,14 @@ import { TileRow } from "@/components/tile-row";
 import { GeneralRulesLink } from "@/features/place/components/general-rules-link";
 import { RuleList } from "@/features/place/components/rule-list";
 import { StatusBadge } from "@/features/place/components/status-badge";
-import { services } from "@/services/services";
 import { LineByLine } from "../components/line-by-line";
 import { PlateEditor } from "../components/plate-editor";
 import { PoleStage } from "../components/pole-stage";
 import { VerdictCard } from "../components/verdict-card";
 import { VerdictDock } from "../components/verdict-dock";
+import { usePoleSpot } from "../hooks/use-pole-spot";
 import { useSignVerdict, type SignVerdict } from "../hooks/use-sign-verdict";
-import { clearPole, usePole, walkUpTo } from "../store";
+import { clearPole, usePole } from "../store";
 
 const STEPS = [
   { name: "pick", icon: "hand-left-outline", tone: "accent" },
@@ -25,10 +25,9 @@ const STEPS = [
   { name: "answer", icon: "checkmark-circle-outline", tone: "good" },
 ] as const;
 
-export function ReadSignPage({ route }: PageProps<"ReadSign">) {
+export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
   const { t } = useTranslation("signs");
-  const { spot } = route.params;
-  useLayoutEffect(() => walkUpTo(spot, services().clock.now()), [spot]);
+  const { spot, assumed } = usePoleSpot(route.params.spot);
   const { signs, current } = usePole();
   const { text, verdict } = useSignVerdict(spot);
   const sign = signs[current];
@@ -41,6 +40,14 @@ export function ReadSignPage({ route }: PageProps<"ReadSign">) {
       dock={verdict && <VerdictDock {...verdict} />}
     >
       <Column>
+        {assumed && (
+          <NoticeLine
+            tone="caution"
+            icon="location-outline"
+            text={t("spotAssumed")}
+            onPress={navigation.goBack}
+          />
+        )}
         <Card flush>
           <PoleStage text={text} />
           {sign && <PlateEditor sign={sign} />}

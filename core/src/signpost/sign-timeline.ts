@@ -1,0 +1,44 @@
+import type { SourcedRuleSet } from "../glance/caveats.ts";
+import type { Rule, RuledZone } from "../model/catalogue.ts";
+import type { VehicleTraits } from "../model/driver.ts";
+import { asksPayment, isBan, type RuleSet } from "../timeline/terms.ts";
+import { Timeline } from "../timeline/timeline.ts";
+import { windowOf } from "../timeline/window.ts";
+
+function outlasts(signed: Rule, zoned: Rule): boolean {
+  const [outer, inner] = [windowOf(signed), windowOf(zoned)];
+  const longer = (signed.maxMinutes ?? 0) > (zoned.maxMinutes ?? Infinity);
+  return longer && outer.start <= inner.start && inner.end <= outer.end;
+}
+
+/**
+ * A zone is signed only at its border, so its price and limit hold under a P that is silent about
+ * them. A limit gives way only on the days on which the sign allows longer for all of its hours.
+ */
+function stillHolding({ kind, rules, source }: RuledZone, sign: RuleSet): SourcedRuleSet[] {
+  const kept = rules
+    .filter((rule) => !isBan(rule, kind))
+    .flatMap((rule) => {
+      const lifted = sign.rules.filter((own) => outlasts(own, rule)).flatMap(({ days }) => days);
+      const on = (wanted: boolean) => rule.days.filter((day) => lifted.includes(day) === wanted);
+      return [
+        { ...rule, days: on(false) },
+        { ...rule, days: on(true), maxMinutes: null, discRequired: false },
+      ];
+    })
+    .filter((rule) => rule.days.length > 0 && (asksPayment(rule) || rule.maxMinutes !== null));
+  return kept.length > 0 ? [{ kind, rules: kept, source }] : [];
+}
+
+/** A sign and the zones that it stands in. A ban only adds to them, and private land has none. */
+export function signTimeline(
+  sign: RuleSet,
+  zones: readonly RuledZone[],
+  vehicle: VehicleTraits | null = null,
+) {
+  if (sign.kind === "private") return new Timeline([sign], vehicle);
+  const onlyBans =
+    sign.rules.length > 0 && sign.rules.every((rule) => rule.noParking && !rule.reservedFor);
+  const around = onlyBans ? zones : zones.flatMap((zone) => stillHolding(zone, sign));
+  return new Timeline([sign, ...around], vehicle);
+}

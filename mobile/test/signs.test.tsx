@@ -1,0 +1,159 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { refreshPosition } from "@/features/map/focus-store";
+import { previewTime } from "@/features/place/hooks/use-viewed-time";
+import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
+import { setPosition } from "./support/fake-location";
+import { tapMap } from "./support/fake-maps";
+import { arrive, confirmParking, expectShown, remindersDue } from "./support/parking";
+import { skipTo, tuesday } from "./support/parking";
+import { letTimePass, press, unreachableApi } from "./support/phone";
+import { launchSignedIn, typeInto } from "./support/signed-in";
+import { createStandIn } from "./support/stand-in";
+
+const ODENSE = { lat: 55.4, lng: 10.39 };
+
+async function standAt(face, options) {
+  const driver = await arrive({ spot: ODENSE, vehicles: [{}], ...options });
+  await press("Read a sign");
+  await press(face, "radio");
+  return driver;
+}
+
+async function enterTwoHours() {
+  await press("2 timer", "checkbox");
+  await press("Hours", "tab");
+  await press("Black 8-18", "checkbox");
+}
+
+const verdict = () => within(screen.getByTestId("sign-verdict"));
+const drawing = () => screen.getByRole("img", { name: /sign as entered|empty pole/ });
+
+function expectVerdict(...texts) {
+  for (const text of texts) expect(verdict().getAllByText(text)[0]).toBeOnTheScreen();
+}
+
+test("with nothing downloaded and no server, a sign leads to the checklist and a reminder", async () => {
+  const api = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
+  const send = (call) => (call.path.startsWith("/zones") ? unreachableApi : api).send(call);
+  const { restart } = await arrive({ spot: ODENSE, vehicles: [{}], api: { ...api, send } });
+  await restart({ api: unreachableApi });
+  await expectShown("Not downloaded yet");
+  await press("Read a sign");
+  await press("Parking", "radio");
+  await enterTwoHours();
+  await press("No, none");
+  expectVerdict("For Family car · Petrol", "Max 2 hours", "15:15", /set disc to 13:15/);
+  await expectShown("Mon–Fri · 08:00–18:00");
+
+  await press("Checklist");
+  await expectShown("Set disc to 13:15", "Move by 15:15");
+  await press("Done");
+  expect(drawing()).toHaveAccessibleName("The sign as entered: Parking, 2 timer, 8-18");
+  await press("Park here");
+  await screen.findByRole("button", { name: "Edit arrival" });
+  await confirmParking();
+  expect(remindersDue()).toEqual([tuesday("15:00")]);
+});
+
+test("a bare P is free only once the driver has looked for payment", async () => {
+  await standAt("Parking");
+  expectVerdict("Check the sign", "Any sign of payment nearby?");
+  await press("No, none");
+  expectVerdict("Free now");
+  await press(/You saw no sign of payment/);
+  await press("Yes");
+  expectVerdict("Paid at all hours");
+  expect(drawing()).toHaveAccessibleName(/Parking, Parking zone, Mod betaling/);
+});
+
+test("the verdict keeps a paid zone's price, and follows the clock rather than a preview", async () => {
+  await standAt("Parking", { spot: EXAMPLE_SPOTS.paid });
+  await act(async () => previewTime(Date.parse(tuesday("22:00"))));
+  await enterTwoHours();
+  expectVerdict("Paid until 18:00", "20 kr", /Max 2 hours/);
+  await skipTo(tuesday("18:00"));
+  expectVerdict("Free now");
+});
+
+test("unread words and bad hours are named, kept, and can be mended", async () => {
+  await standAt("Parking", { spot: EXAMPLE_SPOTS.free });
+  await typeInto("Other words", "hojst 1 time\nkun for kunder");
+  expectVerdict("Check the sign", /not understood: “kun for kunder”/);
+  await press("Remove kun for kunder");
+  expectVerdict("Max 1 hour");
+
+  await press("Hours", "tab");
+  await typeInto("Black", "8-27");
+  expect(screen.getByRole("alert")).toHaveTextContent(/from 0 to 24/);
+  expect(screen.getByLabelText("Black")).toHaveDisplayValue("8-27");
+  expectVerdict("Check the sign", /“8-27”/);
+  await typeInto("Black", "8-12");
+  expectVerdict("Free now");
+});
+
+test("common words are ticked on and off", async () => {
+  await standAt("Parking");
+  await press("Common words");
+  await press(/P-tilladelse påkrævet/, "checkbox");
+  await press(/Gratis/, "checkbox");
+  await press(/Gratis/, "checkbox");
+  await press("Done");
+  expect(screen.getByLabelText("Other words")).toHaveDisplayValue("P-tilladelse påkrævet");
+  expectVerdict("Reserved: permit holders");
+});
+
+test("a bay for electric cars opens once the driver has added one", async () => {
+  await standAt("Parking", { vehicles: [] });
+  await press("3 timer", "checkbox");
+  await press("Symbols", "tab");
+  await press("Electric car", "checkbox");
+  expectVerdict("Check the sign", /Choose Only or Except/);
+  await press("Only", "radio");
+  expectVerdict("No vehicle chosen", "Reserved: electric cars");
+  expect(screen.queryByRole("button", { name: "Park here" })).toBeNull();
+
+  await press(/Add your vehicle/);
+  await typeInto("Name", "Zoe");
+  await press("Electric", "radio");
+  await press("Save");
+  await letTimePass(100);
+  expectVerdict("For Zoe · Electric", "Max 3 hours");
+});
+
+test("a sign is remembered at its own pole, and at no other", async () => {
+  await standAt("No stopping");
+  await press("Back");
+  await press("Read a sign");
+  expect(drawing()).toHaveAccessibleName(/No stopping/);
+  await press("Back");
+  await tapMap(EXAMPLE_SPOTS.free);
+  await expectShown("Example free zone");
+  await press("Read a sign");
+  expect(drawing()).toHaveAccessibleName("An empty pole");
+  expect(screen.queryByTestId("sign-verdict")).toBeNull();
+});
+
+test("without a position it says where it takes the pole to be, until one arrives", async () => {
+  await launchSignedIn();
+  await press("Read a sign");
+  await press("Parking", "radio");
+  await expectShown(/the middle of the map is used/);
+  await setPosition(EXAMPLE_SPOTS.paid);
+  await act(refreshPosition);
+  await letTimePass(100);
+  expectVerdict("Paid until 18:00");
+  expect(screen.queryByText(/the middle of the map is used/)).toBeNull();
+});
+
+test("above the keyboard, the buttons give way to the verdict", async () => {
+  const keyboard = (event) =>
+    act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300 } }));
+  await standAt("Parking");
+  await enterTwoHours();
+  await keyboard("keyboardDidShow");
+  expect(screen.getByText("Max 2 hours · move by 15:15", { hidden: true })).toBeTruthy();
+  expect(screen.queryByRole("button", { name: "Park here" })).toBeNull();
+  await keyboard("keyboardDidHide");
+  expect(screen.getByRole("button", { name: "Park here" })).toBeOnTheScreen();
+});
