@@ -1,7 +1,12 @@
 import { toGround, toScreen, type LatLng } from "@kvarter/core";
-import { useEffect } from "react";
+import { useEffect, type CSSProperties } from "react";
 import { Touchable } from "@/components/touchable";
 import { viewThrough, type CanvasProps, type Mark } from "./drawing";
+
+/** A mark that inherited the map's cursor would be styled anew at every press and release. */
+export function markStyle({ zIndex, action }: Mark): CSSProperties {
+  return { zIndex, cursor: "pointer", pointerEvents: action ? "auto" : "none" };
+}
 
 export function MarkContent({ mark: { action, view } }: { mark: Mark }) {
   if (!action) return view;
@@ -38,10 +43,9 @@ export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: Canva
       </svg>
       {drawing.marks.map((mark) => {
         const [left, top] = place(mark.point);
-        const pointerEvents = mark.action ? "auto" : "none";
-        const style = { left, top, translate: "-50% -50%", zIndex: mark.zIndex };
+        const style = { left, top, translate: "-50% -50%", ...markStyle(mark) };
         return (
-          <div key={mark.key} style={{ ...style, position: "absolute", pointerEvents }}>
+          <div key={mark.key} style={{ ...style, position: "absolute" }}>
             <MarkContent mark={mark} />
           </div>
         );

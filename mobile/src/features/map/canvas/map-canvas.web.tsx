@@ -7,7 +7,7 @@ import { serverUrl } from "@/services/server-url";
 import { font, space, typeface } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { GLIDE_MS, viewThrough, type Area, type CanvasProps } from "./drawing";
-import { FlatCanvas, MarkContent } from "./flat-canvas";
+import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
 
 /** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
 const WORKER_URL = "/dist/maplibre-gl-worker.mjs";
@@ -87,7 +87,7 @@ export function MapCanvas(props: CanvasProps) {
           key={mark.key}
           latitude={mark.point.lat}
           longitude={mark.point.lng}
-          style={{ zIndex: mark.zIndex, pointerEvents: mark.action ? "auto" : "none" }}
+          style={markStyle(mark)}
           onClick={({ originalEvent }) => {
             originalEvent.stopPropagation();
             mark.action?.onPress();
