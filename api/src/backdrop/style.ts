@@ -9,7 +9,7 @@ const COLORS = {
     water: "#050B16",
     land: "#131519",
     abroad: "#0C0E11",
-    block: "#20232A",
+    block: "#262A32",
     park: "#13251D",
     street: "#30343D",
     name: "#9BA1AB",
@@ -18,7 +18,7 @@ const COLORS = {
     water: "#B7D0F0",
     land: "#FAFBFD",
     abroad: "#E4E8F0",
-    block: "#E7EAF0",
+    block: "#E3E7EE",
     park: "#D7EADB",
     street: "#D3D9E3",
     name: "#4B5563",
@@ -29,6 +29,19 @@ export type MapTheme = keyof typeof COLORS;
 
 /** The style names no glyph server, so MapLibre sets text in whichever of these the page loaded. */
 const FONTS = ["Inter_500Medium", "Inter Variable"];
+
+const GREATER_COPENHAGEN = {
+  type: "Polygon",
+  coordinates: [
+    [
+      [12, 55.4],
+      [13, 55.4],
+      [13, 56],
+      [12, 56],
+      [12, 55.4],
+    ],
+  ],
+};
 
 const COAST_CREDIT = "© OpenStreetMap contributors";
 const CITY_CREDIT = "Københavns Kommune";
@@ -57,6 +70,12 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     ...lettering(layout),
   });
 
+  // The gaps between the city's blocks draw its streets better than lines do.
+  const streets = {
+    source: "streets",
+    filter: addresses.blocks ? ["!", ["within", GREATER_COPENHAGEN]] : true,
+  };
+
   const layers = [
     area("coast", ["match", ["get", "country"], "DNK", colors.land, colors.abroad]),
     area("districts", colors.land, 10),
@@ -66,7 +85,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     {
       id: "backdrop-streets",
       type: "line",
-      source: "streets",
+      ...streets,
       minzoom: 10,
       layout: { "line-cap": "round", "line-join": "round" },
       paint: {
@@ -76,7 +95,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     },
     {
       id: "backdrop-street-names",
-      source: "streets",
+      ...streets,
       minzoom: 13,
       ...lettering({ "symbol-placement": "line", "symbol-spacing": 400 }),
     },
@@ -85,9 +104,6 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     names("city", 0, 10.5, { "text-size": 15 }),
   ];
 
-  // The gaps between blocks draw the streets better than lines do.
-  const isDrawn = (source: string) =>
-    source in addresses && !(source === "streets" && addresses.blocks);
   const attribution = addresses.blocks ? `${COAST_CREDIT} · ${CITY_CREDIT}` : COAST_CREDIT;
   return {
     version: 8,
@@ -99,7 +115,7 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
     ),
     layers: [
       { id: "backdrop-sea", type: "background", paint: { "background-color": colors.water } },
-      ...layers.filter(({ source }) => isDrawn(source)),
+      ...layers.filter(({ source }) => source in addresses),
     ],
   };
 }
