@@ -121,6 +121,16 @@ test("a bay for electric cars opens once the driver has added one", async () => 
   expectVerdict("For Zoe · Electric", "Max 3 hours");
 });
 
+test("hours beside an exception count once the driver has said where they stand", async () => {
+  await standAt("No parking", { spot: EXAMPLE_SPOTS.free });
+  await typeInto("Other words", "undtagen taxi");
+  await press("Hours", "tab");
+  await typeInto("Black", "7-11");
+  expectVerdict("Check the sign", /Where do the hours stand/);
+  await press("The hours stand above it");
+  expectVerdict("Free now", "07:00");
+});
+
 test("a sign is remembered at its own pole, and at no other", async () => {
   await standAt("No stopping");
   await press("Back");

@@ -11,7 +11,12 @@ type SymbolEffect = "reserved" | "banned" | "let_off_ban" | "let_off_duty" | "un
 
 /** Why a sign whose words were all understood still gives no clear answer. */
 type Puzzle =
-  "scope_missing" | "only_under_ban" | "duty_under_ban" | "duty_missing" | "terms_missing";
+  | "scope_missing"
+  | "only_under_ban"
+  | "duty_under_ban"
+  | "duty_missing"
+  | "terms_missing"
+  | "whose_hours";
 
 export interface PlateReading {
   lines: (PlateLine & { understood: boolean })[];
@@ -62,6 +67,15 @@ function readWithSymbols({ face, symbols }: PostedSign, text: string, effect: Sy
   return { rules: tailored, unread };
 }
 
+/** Hours that take their days from above run on in that line: "alle dage", "1 time 8-18". */
+function runningText(lines: PlateLine[]): string {
+  const runsOn = (line: PlateLine) => isHours(line) && line.plainText === line.text;
+  return lines
+    .map((line) => (runsOn(line) ? " " : "\n") + line.plainText)
+    .join("")
+    .trim();
+}
+
 const isTyped = ({ source }: PlateLine) => typeof source === "number";
 
 /** Each doubted run of words as the driver sees it on the plate, with the line that it is in. */
@@ -76,7 +90,7 @@ function locate(doubted: string[], lines: PlateLine[]) {
 
 export function readPlate(sign: PostedSign): PlateReading {
   const lines = plateLines(sign);
-  const text = lines.map(({ plainText }) => plainText).join("\n");
+  const text = runningText(lines);
   const symbolEffect = effectOf(sign, text);
   const { rules, unread: doubted } = readWithSymbols(sign, text, symbolEffect);
 
@@ -87,11 +101,15 @@ export function readPlate(sign: PostedSign): PlateReading {
     ...locate(onlyHours ? [] : doubted, lines),
   ];
   const leadsWithDuty = namesDuty(lines.slice(0, 1), ["limit", "price"]);
+  const excepts =
+    symbolEffect?.startsWith("let_off") ||
+    lines.some(({ meanings }) => meanings.some(({ kind }) => kind === "exception"));
   const puzzles: [Puzzle, boolean][] = [
     [sign.scope ? "only_under_ban" : "scope_missing", symbolEffect === "unclear"],
     ["duty_missing", onlyHours && doubted.length > 0],
     ["terms_missing", NEED_TERMS.includes(sign.face) && rules.length + unread.length === 0],
     ["duty_under_ban", forbids(sign.face) && !symbolEffect && leadsWithDuty],
+    ["whose_hours", excepts && lines.some(isHours) && !sign.hoursAboveException],
   ];
   return {
     lines: lines.map((line) => ({ ...line, understood: !unread.some((run) => run.line === line) })),

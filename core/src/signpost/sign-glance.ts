@@ -10,8 +10,9 @@ import { Timeline } from "../timeline/timeline.ts";
 export function glanceAtSign(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
   const glance = glanceAt(timeline, at, arrivedAt);
   const grave = glance.doubts.filter(({ reason }) => reason !== "fee_unknown");
-  if (glance.terms.status === "no_parking")
+  if (glance.terms.status === "no_parking") {
     return glance.next ? glance : { ...glance, doubts: grave };
+  }
   if (grave.every(({ reason }) => reason === "unspecified")) return glance;
   // A time far ahead would read as leave to stay until then.
   const { arrival } = glance.stay;

@@ -30,6 +30,8 @@ export interface PostedSign {
   symbols: VehicleSymbol[];
   /** The two are opposites, so neither is assumed. */
   scope: SymbolScope | null;
+  /** The driver has seen that the hours stand above the exception. Below it, they would be its own. */
+  hoursAboveException?: boolean;
 }
 
 export interface Signpost {

@@ -4,8 +4,7 @@ export const signs: typeof english = {
   overline: "Overalt i Danmark",
   title: "Læs et skilt",
   startOver: "Start forfra",
-  spotAssumed:
-    "Vi kender ikke din position og bruger midten af kortet. Tryk på kortet, hvor skiltet står.",
+  spotAssumed: "Uden position bruger vi kortets midte. Tryk på kortet, hvor skiltet står.",
   pole: {
     pick: "Hvilket skilt ser du?",
     empty: "En tom stander",
@@ -78,7 +77,7 @@ export const signs: typeof english = {
       lorry: "Lastbil",
     },
     effect: {
-      reserved: "Kun de må parkere.",
+      reserved: "Andre må ikke parkere.",
       banned: "De må ikke parkere.",
       let_off_ban: "Forbuddet gælder ikke for dem.",
       let_off_duty: "Tidsbegrænsning eller betaling gælder ikke for dem.",
@@ -87,9 +86,11 @@ export const signs: typeof english = {
     carCoversVans: "Bilen dækker også varebiler op til 3.500 kg.",
   },
   puzzles: {
+    whose_hours:
+      "Hvor står tidsrummet? Under »undtagen« hører det til undtagelsen, og så gælder selve reglen altid.",
     scope_missing: "Vælg Kun eller Undtagen til symbolerne.",
     only_under_ban:
-      "Et forbud gælder sjældent kun de køretøjer. Se efter »undtagen« eller »gælder ikke«, og vælg Undtagen.",
+      "Et forbud gælder sjældent kun disse køretøjer. Se efter »undtagen« eller »gælder ikke«, og vælg Undtagen.",
     duty_under_ban:
       "Tidsbegrænsning og betaling hører til et P. Er der et på standeren, så tilføj det som endnu et skilt.",
     duty_missing: "Hvad gælder i tidsrummet? Tilføj tidsbegrænsningen eller teksten over det.",
@@ -97,6 +98,7 @@ export const signs: typeof english = {
       "Den slags skilt har altid vilkår. Tilføj tidsbegrænsningen eller teksten på det.",
   },
   verdict: {
+    hoursAbove: "Tidsrummet står ovenover",
     anyVehicle: "Intet køretøj valgt",
     for: {
       car: "For {{name}} · {{fuel}}",

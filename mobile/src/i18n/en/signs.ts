@@ -2,8 +2,7 @@ export const signs = {
   overline: "Anywhere in Denmark",
   title: "Read a sign",
   startOver: "Start over",
-  spotAssumed:
-    "Your position is not known, so the middle of the map is used. Tap the map where the sign is.",
+  spotAssumed: "No position, so the middle of the map is used. Tap the right spot on the map.",
   pole: {
     pick: "Which sign do you see?",
     empty: "An empty pole",
@@ -88,6 +87,8 @@ export const signs = {
     carCoversVans: "The car also stands for vans up to 3,500 kg.",
   },
   puzzles: {
+    whose_hours:
+      "Where do the hours stand? Below “undtagen”, they belong to the exception, and the rule itself always applies.",
     scope_missing: "Choose Only or Except for the symbols.",
     only_under_ban:
       "A ban on these vehicles alone is rare. Look for “undtagen” or “gælder ikke”, and choose Except.",
@@ -97,6 +98,7 @@ export const signs = {
     terms_missing: "This kind of sign comes with terms. Add the limit or the words on it.",
   },
   verdict: {
+    hoursAbove: "The hours stand above it",
     anyVehicle: "No vehicle chosen",
     for: {
       car: "For {{name}} · {{fuel}}",

@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
 import { useNarrow } from "@/features/place/hooks/use-narrow";
-import { size, space, typeface } from "@/theme/tokens";
+import { space, typeface } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_LIMITS } from "../wordings";
 import { CommonWordsSheet } from "./common-words-sheet";
@@ -47,7 +47,7 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
             autoComplete="off"
             autoCorrect={false}
             spellCheck={false}
-            style={styles.field}
+            style={[styles.field, { minHeight: fieldHeight(sign.words.split("\n").length) }]}
           />
         </Column>
         <OptionTile
@@ -66,14 +66,16 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
   );
 }
 
-const TWO_LINES = size.control + space.xl;
+/** A browser's field does not grow with its text by itself. */
+const fieldHeight = (lines: number) =>
+  Math.min(Math.max(lines, 2), 5) * typeface.body.lineHeight + 2 * space.md;
 
 const styles = StyleSheet.create({
-  field: { minHeight: TWO_LINES, maxHeight: 2 * TWO_LINES, textAlignVertical: "top" },
+  field: { maxHeight: fieldHeight(Infinity), textAlignVertical: "top" },
   common: {
     flexGrow: 0,
-    width: TWO_LINES,
-    minHeight: TWO_LINES,
+    width: fieldHeight(2),
+    minHeight: fieldHeight(2),
     marginTop: typeface.overline.lineHeight + space.sm,
   },
 });

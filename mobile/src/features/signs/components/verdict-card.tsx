@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { NoticeLine } from "@/components/notice";
 import { Column } from "@/components/stack";
@@ -10,7 +11,7 @@ import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { statusLook } from "@/theme/status-look";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
-import { answerPayment, usePole } from "../store";
+import { amendSign, answerPayment, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
 export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
@@ -30,6 +31,7 @@ export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }:
   const puzzles = [...new Set(plates.flatMap(({ puzzle }) => puzzle ?? []))].map(
     (puzzle) => ({ kind: "doubt", text: t(`puzzles.${puzzle}`) }) as const,
   );
+  const unplaced = plates.findIndex(({ puzzle }) => puzzle === "whose_hours");
   return (
     <Card testID="sign-verdict" edge={statusLook[words.status].tone}>
       <Column gap="xs" aria-live="polite">
@@ -43,6 +45,14 @@ export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }:
         </Text>
         <Verdict words={{ ...words, remarks: [...puzzles, ...words.remarks] }} />
       </Column>
+      {unplaced >= 0 && (
+        <Button
+          compact
+          look="soft"
+          label={t("verdict.hoursAbove")}
+          onPress={() => amendSign({ hoursAboveException: true }, unplaced)}
+        />
+      )}
       {feeOpen && <PaymentQuestion privateLand={glance.privateLand} />}
       <Column gap="xs">
         <DayBar timeline={place.timeline} at={glance.at} />
