@@ -31,8 +31,6 @@ function starterZone([town, code, name, sketch]: Sketched, index: number): Ruled
     polygon: sketchedOutline(sketch),
     accuracyMeters: ACCURACY_METERS,
     source: { publisher: "Kvarter", ...(paid && { priceYear: PRICE_YEAR }) },
-    // Den Hvide Kødby lies within Grøn, but is not part of it.
-    ...(code === "HK" && { overrides: true }),
     updatedAt: "2027-01-01T00:00:00Z",
   };
 }

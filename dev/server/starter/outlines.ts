@@ -37,10 +37,8 @@ export const COPENHAGEN_PAID = {
     12.5088,55.6611 12.5075,55.6642 12.5045,55.6660`,
 };
 
-/** By "code/name". */
+/** By "code/name". Den Hvide Kødby is a few lanes within Grøn, too narrow to sketch safely. */
 export const COPENHAGEN_LIMITED = {
-  "HK/Den Hvide Kødby": `12.5575,55.6685 12.5588,55.6691 12.5618,55.6675
-    12.5600,55.6665 12.5582,55.6664`,
   "NV/Nordvest": `12.5350,55.7130 12.5417,55.7067 12.5390,55.7040
     12.5362,55.6975 12.5260,55.6966 12.5200,55.7018 12.5222,55.7070`,
   "BB/Bispebjerg": `12.5160,55.7105 12.5315,55.7122 12.5310,55.7180
