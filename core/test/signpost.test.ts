@@ -208,6 +208,10 @@ test.each([
   ["Parkering hojst 1 dogn", "Parkering højst 1 døgn"],
 ])("%j is written %j", (typed, text) => expect(plateLines(P(typed))).toMatchObject([{ text }]));
 
+test("typed brackets are explained as Saturday", () => {
+  expect(plateLines(P("(8-14)"))[0].meanings.flatMap(({ days }) => days ?? [])).toEqual([6]);
+});
+
 test("a plate is laid out as on the street, and each line can be taken off", () => {
   const sign = { ...WEEK, words: "betaling\n\nelbiler undtaget" };
   const texts = (each) => plateLines(each).map(({ text }) => text);

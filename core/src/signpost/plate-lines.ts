@@ -28,7 +28,10 @@ const DAYS_OF: Record<HourPrint, string> = {
   red: "søndag",
 };
 
-const meaningsOf = (text: string) => tokenise(text).filter(({ kind }) => kind !== "break");
+function meaningsOf(text: string): WordMeaning[] {
+  const spelt = text.replace(/\( ?(?=\d)/g, `(${DAYS_OF.bracketed} `);
+  return tokenise(spelt).filter(({ kind }) => kind !== "break");
+}
 
 function wordsLine(typed: string, source: "limit" | number): PlateLine {
   const text = withDanishLetters(tidyText(typed).trim());
