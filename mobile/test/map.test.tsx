@@ -2,6 +2,7 @@ import { MOST_SHAPES, metersBetween, movedBy } from "@kvarter/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { AppState, Dimensions } from "react-native";
+import { previewTime } from "@/features/place/hooks/use-viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";
@@ -177,6 +178,14 @@ describe("the position", () => {
 });
 
 describe("labels", () => {
+  test("follow a preview", async () => {
+    await launchAt(EXAMPLE_SPOTS.noParking);
+    await moveMap(EXAMPLE_SPOTS.paid, 200);
+    expect(await screen.findByText("20 kr/h")).toBeOnTheScreen();
+    await act(async () => previewTime(Date.parse("2027-01-17T10:00:00+01:00")));
+    expect(screen.getAllByTestId("marker")[0]).toHaveTextContent("Free");
+  });
+
   test("follow the clock", async () => {
     await launchAt(EXAMPLE_SPOTS.free);
     await moveMap(EXAMPLE_SPOTS.paid, 200);

@@ -59,7 +59,8 @@ function largestFirst(a: PrivateCarPark, b: PrivateCarPark): number {
 /** Chooses the labels and car parks that fit in the view without touching. */
 export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...request }: MarkRequest) {
   const taken = [...request.taken];
-  const callouts: ScreenBox[] = [];
+  // A callout right beside the pin would seem to speak for it.
+  const shunnedByCallouts = [...request.taken];
   const signs: ScreenBox[] = [];
   const labels: ZoneLabel[] = [];
   const carParks: PrivateCarPark[] = [];
@@ -70,7 +71,8 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
 
   function label(zone: RuledZone, callout: boolean) {
     if (labels.length === MOST_LABELS) return;
-    const hasRoom = (box: ScreenBox) => fits(box) && isClear(box, callouts, GAPS.callouts);
+    const hasRoom = (box: ScreenBox) =>
+      fits(box) && (!callout || isClear(box, shunnedByCallouts, GAPS.callouts));
     for (const point of sites.get(zone)!) {
       const { x, y } = toScreen(view, point);
       const rise = callout ? LABEL.stem + LABEL.height / 2 : 0;
@@ -83,7 +85,7 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
       box.width += text.length * LABEL.letter;
       if (!hasRoom(box)) continue;
       taken.push(box);
-      if (callout) callouts.push(box);
+      if (callout) shunnedByCallouts.push(box);
       labels.push({ zone, point, text, status: terms.status, callout });
       return;
     }
