@@ -11,9 +11,11 @@ import {
   movedBy,
   planParking,
   planReminder,
+  planStay,
   ruleContent,
   rulesOwnedBy,
   sessionAfterSync,
+  stayFrom,
   storedTimes,
   timesOf,
   visitFrom,
@@ -54,13 +56,14 @@ describe("the checklist", () => {
     ["no rules", place(), "10:00", "check_sign 10:00"],
     ["an incomplete zone, which is never free", new Timeline([zone([TWO_HOURS], { incomplete: true })]), "17:05", "set_disc 17:15, check_sign 17:05, limit_ends 18:00, limit_from 13T08:00, move_for_limit 13T10:00"],
   ])("for %s", (_, timeline, arrival, expected) => {
-    const items = buildChecklist(timeline, at(arrival));
+    const items = buildChecklist(timeline, planStay(timeline, at(arrival)));
     expect(items.pop().kind).toBe("look_around");
     expect(items.map((item) => `${item.kind} ${short(item.at)}`).join(", ")).toBe(expected);
   });
 
   test("has nothing to tick in a ban", () => {
-    expect(buildChecklist(place(RUSH_HOUR), at("15:00"))).toEqual([]);
+    const timeline = place(RUSH_HOUR);
+    expect(buildChecklist(timeline, planStay(timeline, at("15:00")))).toEqual([]);
   });
 });
 
@@ -142,10 +145,20 @@ describe("an arrival", () => {
     expect(goesOn(visit, "13:00")).toBe(false);
   });
 
-  test("is remembered until expiry once the car is parked", () => {
+  test("is remembered until long after the time has run out, once the car is parked", () => {
     const parked = { visit: null, session: { ...spot, ...storedTimes(plain) } };
     const arrivalAt = (now) => arrivalOfStay(parked, spot, place(TWO_HOURS), at(now));
-    expect([arrivalAt("15:14"), arrivalAt("15:15")]).toEqual([at("13:05"), null]);
+    expect(["15:14", "17:30", "13T07:00"].map(arrivalAt)).toEqual([at("13:05"), at("13:05"), null]);
+  });
+
+  test("is given no longer than its session, which a sign may have cut short", () => {
+    const parked = { visit: null, session: { ...spot, ...storedTimes(plain) } };
+    const moveBy = (maxMinutes, meters = 0, arrival = "13:05") => {
+      const timeline = place({ ...TWO_HOURS, maxMinutes });
+      return short(stayFrom(parked, movedBy(spot, meters, 0), timeline, at(arrival)).moveBy);
+    };
+    expect([moveBy(180), moveBy(60)]).toEqual(["15:15", "14:15"]);
+    expect([moveBy(180, 200), moveBy(180, 0, "14:00")]).toEqual(["16:15", "17:00"]);
   });
 
   test("is not taken from a time when parking there was banned", () => {

@@ -2,7 +2,15 @@ import { screen } from "@testing-library/react-native";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
-import { arrive, expectShown, openFor, parkFromMap, skipTo, tuesday } from "./support/parking";
+import {
+  arrive,
+  expectShown,
+  openFor,
+  parkFromMap,
+  signAt,
+  skipTo,
+  tuesday,
+} from "./support/parking";
 import { launchApp, press } from "./support/phone";
 import { createStandIn } from "./support/stand-in";
 
@@ -74,6 +82,11 @@ test.each([
     "a spot with no data",
     { kind: "spot", spot: { lat: 56, lng: 9 } },
     ["Check the sign", "No rule data for this spot."],
+  ],
+  [
+    "a private sign inside the town's paid zone",
+    signAt(EXAMPLE_SPOTS.paid, "betaling", { kind: "private" }),
+    ["Pay the operator"],
   ],
   ["a ban", { kind: "spot", spot: EXAMPLE_SPOTS.noParking }, ["Do not park here"]],
 ])("the checklist for %s", async (_, place, texts) => {

@@ -1,4 +1,3 @@
-import { readSign, rulesOwnedBy } from "@kvarter/core";
 import { act, screen } from "@testing-library/react-native";
 import { previewTime } from "@/features/place/hooks/use-viewed-time";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
@@ -13,6 +12,7 @@ import {
   putArrivalBack,
   remindersDue,
   remindersShown,
+  signAt,
   skipTo,
   tuesday,
   wakeUp,
@@ -93,12 +93,17 @@ test("the rules follow the pin: refused in a ban, and only the position where th
 test("a sign sets the limit where there is no zone, by the real clock and not the preview", async () => {
   await arrive();
   await act(async () => previewTime(Date.parse(wednesday("09:00"))));
-  const text = "1 time 8-18";
-  const sign = { kind: "time_limited", rules: rulesOwnedBy("sign", readSign(text).rules) };
-  await openFor("ParkHere", { kind: "sign", spot: { lat: 56, lng: 9 }, sign, text });
+  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time 8-18"));
   await expectShown("1 hour");
   await confirmParking();
   expect(remindersDue()).toEqual([tuesday("14:00")]);
+});
+
+test("Park here names the words of a sign that were not understood", async () => {
+  await arrive();
+  const unread = { incomplete: true, gaps: [{ reason: "unread_text", text: "juli" }] };
+  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time", unread));
+  await expectShown("Some words were not understood: “juli”");
 });
 
 test("an expired session outlives a restart and stays until the driver has left", async () => {

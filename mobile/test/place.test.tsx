@@ -4,7 +4,15 @@ import { palettes } from "@/theme/tokens";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
-import { arrive, parkFromMap, tuesday } from "./support/parking";
+import {
+  arrive,
+  confirmParking,
+  expectShown,
+  openFor,
+  parkFromMap,
+  signAt,
+  tuesday,
+} from "./support/parking";
 import { launchApp, letTimePass, press, reconnect } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
@@ -75,6 +83,30 @@ test("the card of a parked car keeps the time by which it must move", async () =
   await restart({ at: tuesday("14:30") });
   expect(await screen.findByText("15:15")).toBeOnTheScreen();
   expect(screen.getByText("No charge · arrived 13:05 · disc at 13:15")).toBeOnTheScreen();
+});
+
+test("no screen gives an overdue car more time, until the driver has parked anew", async () => {
+  const { restart } = await arrive({ time: "13:05" });
+  await parkFromMap();
+  await restart({ at: tuesday("15:30") });
+  await expectShown("15:15", "time ran out");
+  await press("Checklist");
+  await expectShown("Your time ran out at 15:15");
+  await press("Done");
+  await press("Park here");
+  await expectShown("Your time ran out at 15:15");
+  await press("I have only just parked");
+  await expectShown("17:30");
+});
+
+test("the card and checklist keep to a session that a sign made shorter than the zone allows", async () => {
+  await arrive({ time: "13:05" });
+  await openFor("ParkHere", signAt(EXAMPLE_SPOTS.twoHours, "1 time 8-18"));
+  await confirmParking();
+  await press("Map", "tab");
+  await expectShown("14:15");
+  await press("Checklist");
+  expect(await screen.findByRole("checkbox", { name: /Move by 14:15/ })).toBeOnTheScreen();
 });
 
 test("the card's buttons follow the pin", async () => {

@@ -68,9 +68,13 @@ export function cardPhrases(words: Vocabulary) {
     if (!figure) return null;
     if (figure.kind === "no_charge")
       return { value: money(0), caption: say.perHour, status: "free" };
-    if (figure.kind === "move_by") {
-      const caption = present([say.moveBy, dayUnlessSame(figure.at, at)]).join(" ");
-      return { value: clockText(figure.at), caption, status: "time_limited" };
+    if (figure.kind !== "price") {
+      const over = figure.kind === "ran_out";
+      return {
+        value: clockText(figure.at),
+        caption: present([over ? say.ranOut : say.moveBy, dayUnlessSame(figure.at, at)]).join(" "),
+        status: over ? "no_parking" : "time_limited",
+      };
     }
     const { pricePerHourDkk, priceSteps: [step] = [], freeMinutes } = figure.rule;
     const stepCaption =

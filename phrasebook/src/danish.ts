@@ -57,6 +57,7 @@ export const danish: Vocabulary = {
     perHour: "pr. time",
     perHourAtFirst: "pr. time i starten",
     moveBy: "flyt senest",
+    ranOut: "tiden udløb",
     noCharge: "ingen betaling",
     arrived: (time) => `ankomst ${time}`,
     discAt: (time) => `p-skive på ${time}`,

@@ -57,6 +57,7 @@ export const english = {
     perHour: "per hour",
     perHourAtFirst: "per hour at first",
     moveBy: "move by",
+    ranOut: "time ran out",
     noCharge: "no charge",
     arrived: (time: string) => `arrived ${time}`,
     discAt: (time: string) => `disc at ${time}`,

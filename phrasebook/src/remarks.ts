@@ -1,4 +1,4 @@
-import { clockText, type Glance, type SpotGlance } from "@kvarter/core";
+import { clockText, type Caveats, type Glance, type Instant, type SpotGlance } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { rulePhrases } from "./rules.ts";
 import { dotted, present } from "./sentence.ts";
@@ -32,10 +32,12 @@ export function remarkPhrases(words: Vocabulary) {
       parked && say.arrived(moment(stay.arrival, at)),
       terms.discRequired && disc,
     ];
-    const alreadySaid = figure?.kind === "move_by" || laterRestriction?.start === stay.moveBy;
+    const alreadySaid = (figure && "at" in figure) || laterRestriction?.start === stay.moveBy;
+    const deadline = (moveBy: Instant) =>
+      `${moveBy > at ? say.moveBy : say.ranOut} ${moment(moveBy, at)}`;
     const ahead = [
       !terms.discRequired && disc,
-      stay.moveBy !== null && !alreadySaid && `${say.moveBy} ${moment(stay.moveBy, at)}`,
+      stay.moveBy !== null && !alreadySaid && deadline(stay.moveBy),
     ];
     if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
     const restriction = { ...laterRestriction.terms, priceRule: null, freeMinutes: 0 };
@@ -47,9 +49,9 @@ export function remarkPhrases(words: Vocabulary) {
   }
 
   /** Each reason to check the sign, with the publisher's words. */
-  function doubts(glance: Glance): string[] {
-    return [...new Set(glance.doubts.map(({ reason }) => reason))].map((reason) => {
-      const texts = present(glance.doubts.map((doubt) => doubt.reason === reason && doubt.text));
+  function doubts({ doubts: all }: Caveats): string[] {
+    return [...new Set(all.map(({ reason }) => reason))].map((reason) => {
+      const texts = present(all.map((doubt) => doubt.reason === reason && doubt.text));
       return present([words.doubts[reason], texts.map(words.quoted).join(", ")]).join(": ");
     });
   }

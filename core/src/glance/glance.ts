@@ -1,4 +1,6 @@
 import type { Rule } from "../model/catalogue.ts";
+import type { LatLng } from "../model/geometry.ts";
+import { arrivalOfStay, stayFrom, type Arrivals } from "../parking/visit.ts";
 import { planStay, type Stay } from "../stay/stay.ts";
 import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
 import { asksPayment, type Terms } from "../timeline/terms.ts";
@@ -13,7 +15,9 @@ export interface ComingTerms {
 
 /** The one number that matters most. */
 export type KeyFigure =
-  { kind: "price"; rule: Rule } | { kind: "move_by"; at: Instant } | { kind: "no_charge" };
+  | { kind: "price"; rule: Rule }
+  | { kind: "move_by" | "ran_out"; at: Instant }
+  | { kind: "no_charge" };
 
 /** All that the card says about a place at one time. */
 export interface Glance extends Caveats {
@@ -29,9 +33,10 @@ export interface Glance extends Caveats {
   laterRestriction: ComingTerms | null;
 }
 
-function keyFigure({ status, priceRule }: Terms, { moveBy }: Stay): KeyFigure | null {
+function keyFigure({ status, priceRule }: Terms, { moveBy }: Stay, at: Instant): KeyFigure | null {
   // A large figure promises that it is the whole answer.
   if (status !== "paid" && status !== "time_limited" && status !== "free") return null;
+  if (moveBy !== null && moveBy <= at) return { kind: "ran_out", at: moveBy };
   if (priceRule && !priceRule.priceUnknown) return { kind: "price", rule: priceRule };
   if (moveBy !== null) return { kind: "move_by", at: moveBy };
   return status === "free" ? { kind: "no_charge" } : null;
@@ -55,8 +60,22 @@ function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): Comi
 
 /** Limit and disc count from `arrivedAt`, which is earlier for a car that stands there already. */
 export function glanceAt(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
+  return glanceDuring(planStay(timeline, arrivedAt), timeline, at);
+}
+
+/** For the car that stands at `spot` if there is one, and else for a new arrival. */
+export function glanceForDriver(
+  arrivals: Arrivals,
+  spot: LatLng,
+  timeline: Timeline,
+  at: Instant,
+): Glance {
+  const arrival = arrivalOfStay(arrivals, spot, timeline, at) ?? at;
+  return glanceDuring(stayFrom(arrivals, spot, timeline, arrival), timeline, at);
+}
+
+function glanceDuring(stay: Stay, timeline: Timeline, at: Instant): Glance {
   const terms = timeline.termsAt(at);
-  const stay = planStay(timeline, arrivedAt);
   const start = timeline.nextChange(at);
   const next =
     start === null
@@ -68,7 +87,7 @@ export function glanceAt(timeline: Timeline, at: Instant, arrivedAt = at): Glanc
     at: dropSeconds(at),
     terms,
     stay,
-    figure: keyFigure(terms, stay),
+    figure: keyFigure(terms, stay, at),
     next,
     laterPayment: terms.status === "no_parking" ? null : afterNext(firstPayment(timeline, at)),
     laterRestriction: afterNext(forcingRestriction(timeline, stay)),

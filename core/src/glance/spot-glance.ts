@@ -1,12 +1,12 @@
 import type { RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
-import { arrivalOfStay } from "../parking/visit.ts";
+import { NO_ARRIVALS } from "../parking/visit.ts";
 import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
 import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
 import type { Instant } from "../time/instant.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
-import { glanceAt, type Glance } from "./glance.ts";
+import { glanceForDriver, type Glance } from "./glance.ts";
 
 /** The card for a point on the map: its terms, and what lies around it. */
 export interface SpotGlance extends Glance {
@@ -18,9 +18,6 @@ export interface SpotGlance extends Glance {
   dieselTown: EnvironmentalTown | null;
 }
 
-export type Arrivals = Parameters<typeof arrivalOfStay>[0];
-export const NO_ARRIVALS: Arrivals = { visit: null, session: null };
-
 export function glanceAtSpot(
   atlas: Atlas,
   spot: Spot,
@@ -31,7 +28,7 @@ export function glanceAtSpot(
   const zones = atlas.zonesAt(spot);
   const timeline = new Timeline(zones, vehicle);
   return {
-    ...glanceAt(timeline, at, arrivalOfStay(arrivals, spot, timeline, at) ?? at),
+    ...glanceForDriver(arrivals, spot, timeline, at),
     zones,
     timeline,
     border: nearbyBorder(atlas, spot, at, vehicle),

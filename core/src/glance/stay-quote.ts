@@ -9,14 +9,13 @@ export interface StayQuote {
   overstay: { moveBy: Instant; reason: "ban" | "limit" } | null;
 }
 
-/** The limit counts from `arrivedAt`, which is earlier for a car that stands there already. */
+/** A car that stands there already brings the stay that it is on. */
 export function quoteStay(
   timeline: Timeline,
   from: Instant,
   to: Instant,
-  arrivedAt = from,
+  { moveBy, moveReason } = planStay(timeline, from),
 ): StayQuote {
-  const { moveBy, moveReason } = planStay(timeline, arrivedAt);
   return {
     cost: estimateCost(timeline, from, (to - dropSeconds(from)) / MINUTE_MS),
     overstay: moveReason && moveBy !== null && moveBy < to ? { moveBy, reason: moveReason } : null,

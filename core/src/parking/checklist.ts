@@ -1,4 +1,4 @@
-import { planStay, type Stay } from "../stay/stay.ts";
+import type { Stay } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
 import type { Terms } from "../timeline/terms.ts";
 import type { Period, Timeline } from "../timeline/timeline.ts";
@@ -38,8 +38,7 @@ export function lawfulPeriods(timeline: Timeline, { arrival, moveBy }: Stay): Pe
 }
 
 /** What to do before walking away, then what lies ahead in order of time. Empty in a ban. */
-export function buildChecklist(timeline: Timeline, arrivedAt: Instant): ChecklistItem[] {
-  const stay = planStay(timeline, arrivedAt);
+export function buildChecklist(timeline: Timeline, stay: Stay): ChecklistItem[] {
   const periods = lawfulPeriods(timeline, stay);
   const terms = periods[0]?.terms;
   if (!terms) return [];

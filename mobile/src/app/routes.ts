@@ -6,7 +6,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type PlaceRef =
   | { kind: "spot"; spot: Spot }
   | { kind: "car_park"; spot: Spot; carParkId: string }
-  | { kind: "sign"; spot: Spot; sign: RuleSet; text: string };
+  | { kind: "sign"; spot: Spot; sign: RuleSet };
 
 export type TabRoutes = Record<"Map" | "Parking" | "Vehicles" | "Account", undefined>;
 

@@ -1,4 +1,4 @@
-import { copenhagenIso } from "@kvarter/core";
+import { copenhagenIso, readSign, rulesOwnedBy } from "@kvarter/core";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { navigator } from "@/app/routes";
 import { EXAMPLE_SPOTS } from "../../../dev/examples";
@@ -32,6 +32,11 @@ export async function parkFromMap() {
 /** Opens Checklist or ParkHere for any kind of place. */
 export function openFor(page, place) {
   return act(async () => navigator.navigate(page, { place }));
+}
+
+export function signAt(spot, text, more) {
+  const sign = { kind: "time_limited", rules: rulesOwnedBy("sign", readSign(text).rules), ...more };
+  return { kind: "sign", spot, sign };
 }
 
 /** Sets the clock without running each second's tick on the way. */

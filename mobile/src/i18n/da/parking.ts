@@ -12,6 +12,7 @@ export const parking: typeof english = {
     movePin: "Tryk på kortet, hvis bilen holder et andet sted.",
     replaces: "Afslutter din nuværende parkering: {{place}}",
     atOnce: "Du får påmindelsen nu og ikke senere",
+    unreminded: "Du får ingen påmindelse",
     noLimit: "Ingen tidsbegrænsning forude",
     noKnownLimit: "Vi kender ingen tidsbegrænsning her",
     noData: "Ingen data om reglerne her.",
@@ -24,6 +25,7 @@ export const parking: typeof english = {
     ago: "For {{duration}} siden",
     now: "Nu",
     nowInFull: "Jeg er ankommet lige nu",
+    anew: "Jeg har lige parkeret",
     change: "Ret",
     changeInFull: "Ret ankomst",
     confirm: "Brug dette tidspunkt",
@@ -32,7 +34,7 @@ export const parking: typeof english = {
       title: "Din tid udløb {{time}}",
       note: "Regnet fra den ankomst skulle bilen allerede være flyttet.",
     },
-    banned: { title: "Der var parkering forbudt {{time}}", note: "Vælg en senere ankomst." },
+    banned: { title: "Parkering var forbudt {{time}}", note: "Vælg en senere ankomst." },
   },
   facts: {
     limit: "Maks. tid",
@@ -49,7 +51,7 @@ export const parking: typeof english = {
     dueFrom: "Fra {{time}}",
     reminder: "Påmindelse",
     reminderOff: "Slået fra",
-    reminderPast: "Er passeret",
+    reminderPast: "Overstået",
     arrived: "Ankomst",
   },
   reminder: {
@@ -83,7 +85,7 @@ export const parking: typeof english = {
     left: "Parkeringen er afsluttet",
     stopPaying: "Husk at stoppe betalingen, hvis du har startet en.",
     edit: "Ret påmindelse",
-    lapsed: "Dit abonnement er udløbet",
+    lapsed: "Du har ikke længere Kvarter Plus",
     lapsedNote:
       "Parkeringen fortsætter, og en påmindelse, der er sat, kommer stadig. Du kan ikke sætte en ny.",
   },
@@ -94,8 +96,8 @@ export const parking: typeof english = {
     remind: "Mind mig om at flytte bilen",
   },
   empty: {
-    title: "Du holder ikke parkeret",
-    hint: "Find din plads på kortet, og tryk på Parkér her.",
+    title: "Ingen aktiv parkering",
+    hint: "Find din plads på kortet, og tryk på »Parkér her«.",
     how: "Sådan virker det",
     disc: {
       title: "P-skiven stillet rigtigt",

@@ -1,4 +1,4 @@
-import { planStay, type Instant, type Spot } from "@kvarter/core";
+import type { Instant, Spot } from "@kvarter/core";
 import { Fragment } from "react";
 import { Card, Divider } from "@/components/card";
 import { Column } from "@/components/stack";
@@ -11,9 +11,8 @@ import { ParkingDisc } from "./parking-disc";
 import { TickRow } from "./tick-row";
 
 export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; now: Instant }) {
-  const { arrival, items, ticked, toggle, setArrival } = useStayChecklist(spot, place, now);
-  const wordsFor = useItemWords(place, arrival, now);
-  const stay = planStay(place.timeline, arrival);
+  const { stay, items, ticked, toggle, setArrival } = useStayChecklist(spot, place, now);
+  const wordsFor = useItemWords(place, stay.arrival, now);
   return (
     <Column gap="lg">
       {stay.discTime !== null && (
@@ -22,7 +21,7 @@ export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; 
         </Column>
       )}
       <Column>
-        <TooLateNotice times={stay} now={now} />
+        <TooLateNotice times={stay} now={now} onArrive={setArrival} />
         {items.length > 0 && (
           <Card flush>
             {items.map((item, index) => (
@@ -38,7 +37,7 @@ export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; 
             ))}
           </Card>
         )}
-        <ArrivalRow arrival={arrival} now={now} onChange={setArrival} />
+        <ArrivalRow arrival={stay.arrival} now={now} onChange={setArrival} />
       </Column>
     </Column>
   );

@@ -40,9 +40,9 @@ export function useItemWords(
   }
 
   function doubts({ at, terms }: ChecklistItem): Notes {
-    const { headline, remarks } = phrases.card(glanceAt(timeline, at));
-    if (terms.status === "no_data") return [headline, t("notes.notFree")];
-    return remarks.map(({ kind, text }) => kind === "doubt" && text);
+    const glance = glanceAt(timeline, at);
+    if (terms.status === "no_data") return [phrases.card(glance).headline, t("notes.notFree")];
+    return phrases.doubts(glance);
   }
 
   function notes(item: ChecklistItem): Notes {
@@ -57,7 +57,7 @@ export function useItemWords(
       case "check_sign":
         return doubts(item);
       case "move_for_limit":
-        return [limitOf(terms)];
+        return [terms.maxMinutes !== null && limitOf(terms)];
       case "move_for_ban":
         return [phrases.terms(terms)];
       case "limit_ends":

@@ -1,4 +1,4 @@
-import { arrivalOfStay, buildChecklist, visitFrom } from "@kvarter/core";
+import { arrivalOfStay, buildChecklist, stayFrom, visitFrom } from "@kvarter/core";
 import type { ChecklistKind, Instant, Spot } from "@kvarter/core";
 import { useEffect, useState } from "react";
 import { useParking } from "@/features/parking/store";
@@ -11,19 +11,20 @@ export function useStayChecklist(spot: Spot, { name, timeline }: Place, now: Ins
   );
   useEffect(() => void useParking.setState({ visit }), [visit]);
 
-  const stay = `${name} ${visit.arrival}`;
-  const ticks = useParking((parking) => parking.ticks);
-  const ticked = ticks?.stay === stay ? ticks.kinds : [];
+  const { ticks, ...arrivals } = useParking();
+  const stay = stayFrom(arrivals, spot, timeline, visit.arrival);
+  const stayName = `${name} ${visit.arrival}`;
+  const ticked = ticks?.stay === stayName ? ticks.kinds : [];
 
   return {
-    arrival: visit.arrival,
-    items: buildChecklist(timeline, visit.arrival),
+    stay,
+    items: buildChecklist(timeline, stay),
     ticked,
     toggle(kind: ChecklistKind) {
       const kinds = ticked.includes(kind)
         ? ticked.filter((other) => other !== kind)
         : [...ticked, kind];
-      useParking.setState({ ticks: { stay, kinds } });
+      useParking.setState({ ticks: { stay: stayName, kinds } });
     },
     setArrival: (arrival: Instant) => setVisit({ ...visitFrom(spot, now), arrival }),
   };

@@ -6,10 +6,11 @@ import { usePhrases } from "@/features/place/hooks/use-phrases";
 interface TooLateNoticeProps {
   times: Pick<Stay, "arrival" | "moveBy">;
   now: Instant;
+  onArrive(arrival: Instant): void;
 }
 
 /** Speaks up if, counted from this arrival, the car should not be standing there any more. */
-export function TooLateNotice({ times: { arrival, moveBy }, now }: TooLateNoticeProps) {
+export function TooLateNotice({ times: { arrival, moveBy }, now, onArrive }: TooLateNoticeProps) {
   const { t } = useTranslation("parking");
   const { moment } = usePhrases();
   if (moveBy === null || moveBy > now) return null;
@@ -19,6 +20,7 @@ export function TooLateNotice({ times: { arrival, moveBy }, now }: TooLateNotice
       tone="bad"
       title={t(`arrival.${reason}.title`, { time: moment(moveBy, now) })}
       note={t(`arrival.${reason}.note`)}
+      action={{ label: t("arrival.anew"), onPress: () => onArrive(now) }}
     />
   );
 }

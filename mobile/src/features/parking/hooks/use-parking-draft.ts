@@ -1,4 +1,11 @@
-import { aimAhead, planParking, planReminder, visitFrom, visitGoesOn } from "@kvarter/core";
+import {
+  aimAhead,
+  arrivalOfStay,
+  planParking,
+  planReminder,
+  visitFrom,
+  visitGoesOn,
+} from "@kvarter/core";
 import type { Instant, Spot, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { usePreferences } from "@/services/preferences";
@@ -6,7 +13,7 @@ import { useParking } from "../store";
 
 /** The arrival and reminder that "Park here" would start with. Null without a timeline. */
 export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now: Instant) {
-  const remembered = useParking(({ visit }) => visit);
+  const arrivals = useParking();
   const leadMinutes = usePreferences((preferences) => preferences.leadMinutes);
   const [wanted, setChoice] = useState({ leadMinutes, remindAtMoveBy: false });
   const [statedArrival, setArrival] = useState<Instant | null>(null);
@@ -14,10 +21,9 @@ export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now:
   const [openedAt] = useState(now);
   if (!timeline) return null;
 
-  const visit = [remembered, visitFrom(spot, openedAt)].find(
-    (candidate) => candidate && visitGoesOn(candidate, spot, timeline, now),
-  );
-  const times = planParking(timeline, statedArrival ?? visit?.arrival ?? now);
+  const fresh = visitGoesOn(visitFrom(spot, openedAt), spot, timeline, now) ? openedAt : now;
+  const arrival = statedArrival ?? arrivalOfStay(arrivals, spot, timeline, now) ?? fresh;
+  const times = planParking(timeline, arrival);
   const choice = aimAhead(times, wanted, now);
   const planned = planReminder(times, choice);
   return {

@@ -1,4 +1,4 @@
-import { isBannedAt, nearbyBorder, type Spot } from "@kvarter/core";
+import { caveatsAt, isBannedAt, nearbyBorder, type Spot } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "@/app/routes";
@@ -11,6 +11,7 @@ import { Text } from "@/components/text";
 import { useUser } from "@/features/account/store";
 import { MiniMap } from "@/features/map/components/mini-map";
 import { CoverageNotice } from "@/features/place/components/coverage-notice";
+import { DoubtsNotice } from "@/features/place/components/doubts-notice";
 import { StatusBadge } from "@/features/place/components/status-badge";
 import { RemarkLine } from "@/features/place/components/verdict";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
@@ -49,6 +50,7 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const draft = useParkingDraft(spot, banned ? undefined : place?.timeline, now);
   const allowed = draft !== null && draft.terms.status !== "no_parking";
   const border = wanted.kind === "spot" && nearbyBorder(surroundings.atlas, spot, now, vehicle);
+  const remindersOff = obstacle === "denied" || obstacle === "failed";
   const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
 
   function start() {
@@ -81,7 +83,14 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
               text={t("start.replaces", { place: running.placeLabel ?? t("unnamedPlace") })}
             />
           )}
-          {draft?.planned && draft.planned.fireAt <= now && (
+          {draft?.planned && remindersOff && (
+            <RemarkLine
+              tone="caution"
+              icon="notifications-off-outline"
+              text={t("start.unreminded")}
+            />
+          )}
+          {draft?.planned && !remindersOff && draft.planned.fireAt <= now && (
             <RemarkLine tone="caution" icon="flash-outline" text={t("start.atOnce")} />
           )}
           <Button
@@ -95,7 +104,6 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
         </Column>
       }
     >
-      {obstacle !== "only_while_open" && reminderNotice}
       <Column>
         <Column gap="sm">
           <MiniMap spot={spot} onMove={setSpot} />
@@ -116,18 +124,20 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
           </Card>
         )}
         {banned && <BanStop timeline={place.timeline} now={now} />}
+        {draft && <TooLateNotice times={draft.times} now={now} onArrive={draft.setArrival} />}
+        {place && allowed && <DoubtsNotice caveats={caveatsAt(place.timeline, now)} />}
         {allowed && draft.terms.status !== "no_data" && <StayFacts {...draft} now={now} />}
-        {draft && (
-          <ArrivalRow arrival={draft.times.arrival} now={now} onChange={draft.setArrival} />
-        )}
-        {draft && <TooLateNotice times={draft.times} now={now} />}
         {draft?.times.moveBy === null && !draft.planned && (
           <PositionOnlyNotice terms={draft.terms} downloaded={downloaded} />
         )}
       </Column>
-      {draft?.planned && (
+      {draft && (
         <Column>
-          <ReminderForm {...draft} planned={draft.planned} now={now} onChange={draft.setChoice} />
+          {draft.planned && (
+            <ReminderForm {...draft} planned={draft.planned} now={now} onChange={draft.setChoice} />
+          )}
+          {obstacle !== "only_while_open" && reminderNotice}
+          <ArrivalRow arrival={draft.times.arrival} now={now} onChange={draft.setArrival} />
           {obstacle === "only_while_open" && reminderNotice}
         </Column>
       )}

@@ -1,4 +1,4 @@
-import { arrivalOfStay, dieselTownAt, glanceAt, type Glance } from "@kvarter/core";
+import { dieselTownAt, glanceForDriver, type Glance } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlaceRef } from "@/app/routes";
@@ -9,6 +9,7 @@ import { useArrivals } from "../hooks/use-arrivals";
 import { usePhrases } from "../hooks/use-phrases";
 import type { Place } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
+import { DoubtsNotice } from "./doubts-notice";
 import { PlaceActions } from "./place-actions";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
@@ -43,9 +44,7 @@ export function DetailFrame({
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const arrivals = useArrivals(previewing);
-  const arrival = arrivalOfStay(arrivals, placeRef.spot, timeline, at);
-  const glance = glanceAt(timeline, at, arrival ?? at);
+  const glance = glanceForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page
@@ -61,9 +60,7 @@ export function DetailFrame({
     >
       <Column>
         {lead}
-        {glance.doubts.length > 0 && (
-          <Notice tone="caution" title={t("checkSign")} note={phrases.doubts(glance).join("\n")} />
-        )}
+        <DoubtsNotice caveats={glance} />
         {!nothingIsKnown(glance) && (
           <>
             {(!lead || glance.next) && <NowAndNext glance={glance} previewing={previewing} />}

@@ -26,7 +26,7 @@ export function StayEstimate({ timeline, glance }: { timeline: Timeline; glance:
   const [picking, setPicking] = useState(false);
   const untilChosen = chosenEnd !== null && chosenEnd > at;
   const end = untilChosen ? chosenEnd : at + minutes * MINUTE_MS;
-  const { cost, overstay } = quoteStay(timeline, at, end, stay.arrival);
+  const { cost, overstay } = quoteStay(timeline, at, end, stay);
 
   return (
     <Card testID="stay-estimate">

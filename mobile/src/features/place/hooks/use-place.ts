@@ -1,4 +1,4 @@
-import { Timeline, carParkTimeline, signTimeline } from "@kvarter/core";
+import { Timeline, carParkTimeline, signTimeline, zonesUnderSign } from "@kvarter/core";
 import type { Operator, PrivateCarPark, RuledZone } from "@kvarter/core";
 import { useMemo } from "react";
 import type { PlaceRef } from "@/app/routes";
@@ -26,7 +26,7 @@ export function usePlace(place: PlaceRef): Place | undefined {
   const sign = place.kind === "sign" ? place.sign : null;
 
   const found = useMemo(() => {
-    const zones = carParkId ? [] : atlas.zonesAt(spot);
+    const zones = carParkId ? [] : zonesUnderSign(sign, atlas.zonesAt(spot));
     const carPark = atlas.carParksNear(spot).find((near) => near.carPark.id === carParkId)?.carPark;
     const named = carPark ?? zones[0];
     return {
