@@ -12,7 +12,7 @@ const POLE_PRECISION_METERS = 2;
 const poles = new WeakMap<OutlinePart, LatLng>();
 
 /** The point deepest inside a polygon. */
-function poleOf(rings: OutlinePart): LatLng {
+export function poleOf(rings: OutlinePart): LatLng {
   if (!poles.has(rings)) {
     const [lng, lat] = rings[0]![0]!;
     const lngScale = metersPerDegreeLng(lat);
