@@ -82,6 +82,9 @@ reads("days and hours", [
   ["P-forbud man, ons, fre 8-10, 14-16", "135 08-10 ban; 135 14-16 ban"],
   ["P-forbud\n8-10\ntorsdag", "4 08-10 ban"],
   ["1 time 9-17 (9-14), hverdage 7-16", "12345 07-17 60m; 6 09-14 60m"],
+  ["P-forbud mandag 8-10 og fredag 12-14", "1 08-10 ban; 5 12-14 ban"],
+  ["P-forbud 8-10 mandag og 12-14 fredag", "1 08-10 ban; 5 12-14 ban"],
+  ["Parkering 8-18 max 2 timer", "12345 08-18 120m"],
   ["P-forbud fre-man", "15678 ban"],
   ["P-forbud hele døgnet", "ban"],
   ["1 time alle dage 8-00", "08-24 60m"],
@@ -168,6 +171,17 @@ reads("what it is unsure of", [
   ["2 timer, gælder kun elbiler", "120m", "gælder kun elbiler"],
   ["Elbiler 3 timer", "180m", "Elbiler"],
   ["elbiler undtaget", "", "elbiler undtaget"],
+  ["P-forbud 7-9 samt lørdag og søndag", "12345 07-09 ban", "samt lørdag og søndag"],
+  ["P-forbud 22-6 + weekend", "12345 22-06 ban", "+ weekend"],
+  ["P-forbud lørdag og 7-9", "", "lørdag og 7-9"],
+  ["P-forbud weekend, hverdage 7-9", "07-09 ban", "weekend", "hverdage"],
+  ["P-forbud, parkering 18-7", "", "parkering 18-7"],
+  ["P 8-18 P-forbud", "", "P 8-18"],
+  ["2 timer\nGælder kun varebiler: P-forbud", "120m; ban", "Gælder kun varebiler"],
+  ["P-forbud 7-9\nGælder for mc\n30 min", "12345 07-09 ban; 30m", "Gælder for mc"],
+  ["P-forbud 7-9, elbiler undtaget betaling", "12345 07-09 ban; ?kr", "elbiler undtaget"],
+  ["Max 3,5 t", "", "Max 3,5 t"],
+  [".5 time", "", ".5 time"],
 ]);
 
 describe("under a sign that shows its own duty", () => {

@@ -50,13 +50,21 @@ function isQualified(tokens: Token[], index: number): boolean {
   return next?.kind === "unknown" || (isAboutTime(next) && next?.kind !== "other_times");
 }
 
+/** In "2 timer, gælder kun varebiler: P-forbud", the exception may be either duty's. */
+function mayHeadNextDuty(tokens: Token[], index: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  const hasOwnLine = isLineBreak(previous) && isLineBreak(next);
+  const followsText = previous?.kind === "break" && previous.to > 0;
+  return followsText && (hasOwnLine ? tokens[index + 2] : next)?.kind === "duty";
+}
+
 export function readClauses(tokens: Token[], doubt: Doubt): Clause[] {
   const byFirstDuty = new Map<Token, Clause>();
   let clause = emptyClause();
   tokens.forEach((token, index) => {
     if (token.kind === "unknown" && token.timeLike) clause.hasUnreadTimes = true;
     if (token.kind === "exception") {
-      if (isQualified(tokens, index)) doubt([token]);
+      if (isQualified(tokens, index) || mayHeadNextDuty(tokens, index)) doubt([token]);
       else clause.exceptions.push(token);
     }
     if (token.kind !== "duty") return;

@@ -55,7 +55,9 @@ function withDuration(meaningOf: (minutes: number) => Meaning) {
     const clear = Number.isInteger(amount * 4) && (!extra || unitMinutes === 60);
     const possible =
       Number.isInteger(minutes) && minutes > 0 && minutes <= HORIZON_DAYS * DAY_MINUTES;
-    return clear && possible ? meaningOf(minutes) : UNKNOWN;
+    // "3,5 t" is as likely a weight.
+    const mayBeTonnes = /^t\.?$/i.test(unit!) && amount > 3 && !Number.isInteger(amount);
+    return clear && possible && !mayBeTonnes ? meaningOf(minutes) : UNKNOWN;
   };
 }
 

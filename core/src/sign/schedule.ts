@@ -13,6 +13,13 @@ export interface Span {
 
 export const ALWAYS: Span = { days: RULE_DAYS, start: 0, end: DAY_MINUTES };
 
+/** In "weekend, hverdage 7-9", the weekend may be meant in full. */
+function listsWeekendFirst(head: Token[]): boolean {
+  const [first, ...rest] = head.filter((token) => token.kind === "days");
+  const namesWorkdays = rest.some(({ days }) => days.filter((day) => day <= 5).length > 1);
+  return namesWorkdays && first!.days.every((day) => day > 5);
+}
+
 /** With no `unnamed` days to fall back on, hours must name their own. */
 function spansOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): Span[] {
   const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
@@ -66,6 +73,7 @@ export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
       (pair) => {
         const spans = spansOfPair(pair, unnamedDays(groups, at));
         if (spans.length === 0) doubt([...pair.head, ...pair.body]);
+        else if (listsWeekendFirst(pair.head)) doubt(pair.head);
         return spans;
       },
     );

@@ -12,7 +12,8 @@ export type Meaning =
   | { kind: "days"; days: RuleDay[] }
   | { kind: "other_times" | "open" | "close" }
   | { kind: "break"; lineBreak: boolean }
-  | { kind: "filler" }
+  /** Some fillers do mean something where they stand before times. */
+  | { kind: "filler"; sense?: "and" | "parking" }
   | { kind: "unknown"; timeLike?: boolean };
 
 /** A meaning, and where in the text it stands. */

@@ -1,13 +1,17 @@
 import { DUTY_WORDS } from "./duty-words.ts";
 import { TIME_WORDS } from "./time-words.ts";
-import { UNKNOWN, isAboutTime, wording, type Meaning, type Token, type Wording } from "./token.ts";
+import { UNKNOWN, isAboutTime, wording } from "./token.ts";
+import type { Meaning, Token, TokenOf, Wording } from "./token.ts";
 import { VEHICLE_WORDS } from "./vehicle-words.ts";
 
 const mark = (pattern: RegExp, meaning: Meaning): Wording => ({ pattern, read: () => meaning });
 
 /** The first that matches wins. Each looks a bounded way ahead, so reading takes linear time. */
 const WORDINGS = [
-  mark(/:\n|[ :/&+"'-]/y, { kind: "filler" }),
+  mark(/:\n|[ :/"'-]/y, { kind: "filler" }),
+  mark(/[&+]/y, { kind: "filler", sense: "and" }),
+  // ".5 time" is not five hours.
+  mark(/(?<!\S)[.,]\d+/y, UNKNOWN),
   mark(/\n/y, { kind: "break", lineBreak: true }),
   mark(/[,;.!|]/y, { kind: "break", lineBreak: false }),
   mark(/\(/y, { kind: "open" }),
@@ -15,9 +19,9 @@ const WORDINGS = [
   ...TIME_WORDS,
   ...DUTY_WORDS,
   ...VEHICLE_WORDS,
-  wording("(?:p-|parkerings)?zone|parkering|p|restriktion|i tidsrummet|og|samt|på|om|i", {
-    kind: "filler",
-  }),
+  wording("(?:p-|parkerings)?zone|restriktion|i tidsrummet|på|om|i", { kind: "filler" }),
+  wording("og|samt", { kind: "filler", sense: "and" }),
+  wording("parkering|p", { kind: "filler", sense: "parking" }),
   mark(/[^ \n,;()]+/y, UNKNOWN),
 ];
 
@@ -36,6 +40,34 @@ function tokenAt(text: string, from: number): Token {
     return (match = candidate.pattern.exec(text));
   })!;
   return { ...read(match!), from, to: pattern.lastIndex };
+}
+
+const permitsParking = (token?: Token) => token?.kind === "duty" && token.aspect !== "ban";
+
+/** Whether dropping a filler could change what the times around it are for. */
+function bearsOnTimes(filler: TokenOf<"filler">, tokens: Token[]): boolean {
+  const words = tokens.filter(({ kind }) => kind !== "filler");
+  const before = words.filter(({ from }) => from < filler.from).reverse();
+  const after = words.slice(before.length);
+  // In "P-forbud, parkering 18-7", the hours are not the ban's.
+  if (filler.sense === "parking") {
+    const neighbours = [before[0], after.find((token) => !isAboutTime(token))];
+    return isAboutTime(after[0]) && !neighbours.some(permitsParking);
+  }
+  // In "7-9 samt lørdag", the hours are not Saturday's.
+  const areLoneDays = (side: Token[]) =>
+    side[0]?.kind === "days" && side.find(({ kind }) => kind !== "days")?.kind !== "hours";
+  return (
+    (before[0]?.kind === "hours" && areLoneDays(after)) ||
+    (after[0]?.kind === "hours" && areLoneDays(before))
+  );
+}
+
+function withoutFillers(tokens: Token[]): Token[] {
+  return tokens.flatMap((token) => {
+    if (token.kind !== "filler") return token;
+    return token.sense && bearsOnTimes(token, tokens) ? { ...token, ...UNKNOWN } : [];
+  });
 }
 
 /** Times beside an unknown word may be that word's: "varelevering 8-10", "søndag undtaget". */
@@ -57,8 +89,5 @@ function spreadUnknown(tokens: Token[], text: string): Token[] {
 export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   for (let at = 0; at < text.length; at = tokens.at(-1)!.to) tokens.push(tokenAt(text, at));
-  return spreadUnknown(
-    tokens.filter(({ kind }) => kind !== "filler"),
-    text,
-  );
+  return spreadUnknown(withoutFillers(tokens), text);
 }
