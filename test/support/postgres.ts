@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { execa } from "execa";
 import getPort from "get-port";
 import { findProgram } from "./programs.ts";
 
@@ -10,20 +10,31 @@ export default async function startPostgres({ provide }) {
   const pgCtl = findProgram("PostgreSQL", ["pg_ctl"], ["/usr/lib/postgresql/*/bin"]);
   if (!pgCtl) return provide("postgresUrl", null);
 
-  const folder = mkdtempSync(path.join(tmpdir(), "kvarter-postgres-"));
+  const folder = await mkdtemp(path.join(tmpdir(), "kvarter-postgres-"));
   const port = await getPort();
   // PostgreSQL refuses to run as root.
   const asRoot = process.getuid?.() === 0;
-  if (asRoot) execFileSync("chown", ["postgres", folder]);
+  if (asRoot) await execa("chown", ["postgres", folder]);
   const [command, ...prefix] = asRoot ? ["runuser", "-u", "postgres", "--", pgCtl] : [pgCtl];
   const control = (...args) =>
-    execFileSync(command, [...prefix, "-D", path.join(folder, "data"), ...args], { cwd: folder });
+    execa(command, [...prefix, "-D", path.join(folder, "data"), ...args], { cwd: folder });
 
-  control("init", "-o", "--auth=trust --username=postgres --encoding=UTF8 --no-locale --no-sync");
-  control("start", "-l", path.join(folder, "log"), "-o", `-h 127.0.0.1 -p ${port} -k ${folder} -F`);
+  await control(
+    "init",
+    "-o",
+    "--auth=trust --username=postgres --encoding=UTF8 --no-locale --no-sync",
+  );
+  await control(
+    "start",
+    "-l",
+    path.join(folder, "log"),
+    "-o",
+    `-h 127.0.0.1 -p ${port} -k ${folder} -F`,
+  );
   provide("postgresUrl", `postgres://postgres@127.0.0.1:${port}`);
-  return () => {
-    control("stop", "-m", "immediate");
-    rmSync(folder, { recursive: true });
+  // Blocking here would run out the clock on the workers that Vitest is stopping meanwhile.
+  return async () => {
+    await control("stop", "-m", "immediate");
+    await rm(folder, { recursive: true });
   };
 }
