@@ -1,19 +1,5 @@
-import { FUELS, VEHICLE_SIZES, type Catalogue } from "@kvarter/core";
+import { FUELS, VEHICLE_SIZES } from "@kvarter/core";
 import type { Command } from "commander";
-import { withDatabase } from "./with-database.ts";
-
-/** One record a line, which suits grep and diff. */
-function printCatalogue(catalogue: Catalogue) {
-  const print = (text: string) => process.stdout.write(text);
-  Object.entries<object[]>({ ...catalogue }).forEach(([name, records], list) => {
-    print(`${list === 0 ? "{" : ","}\n"${name}": [`);
-    records.forEach((record, index) =>
-      print(`${index === 0 ? "" : ","}\n${JSON.stringify(record)}`),
-    );
-    print("\n]");
-  });
-  print("\n}\n");
-}
 
 export function addCatalogueVerbs(program: Command) {
   program
@@ -35,28 +21,17 @@ export function addCatalogueVerbs(program: Command) {
   program
     .command("export")
     .description("print the whole catalogue as JSON")
-    .action(async () => {
-      const { createCatalogueReader } = await import("../services/catalogue/catalogue-reader.ts");
-      printCatalogue(await withDatabase((db) => createCatalogueReader({ db }).whole()));
-    });
+    .action(async () => (await import("./export.ts")).printCatalogue());
 
   program
     .command("backup")
     .description("copy the whole database to a file, also while it is in use")
     .argument("<file>")
-    .action(async (file: string) => {
-      const { writeBackup } = await import("../db/backup.ts");
-      const rows = await withDatabase((db) => writeBackup(db, file));
-      console.log(`Saved ${rows} rows in ${file}.`);
-    });
+    .action(async (file) => (await import("./backup.ts")).backUp(file));
 
   program
     .command("restore")
-    .description("replace everything in the database with a backup")
+    .description("replace everything in the database with a backup, after saving what was there")
     .argument("<file>")
-    .action(async (file: string) => {
-      const { restoreBackup } = await import("../db/backup.ts");
-      const rows = await withDatabase((db) => restoreBackup(db, file));
-      console.log(`Restored ${rows} rows from ${file}.`);
-    });
+    .action(async (file) => (await import("./backup.ts")).restore(file));
 }

@@ -1,10 +1,9 @@
-import type { Db } from "../db/connect.ts";
+import { connect, type Db } from "../db/connect.ts";
+import { migrate } from "../db/migrate.ts";
 import { readSettings } from "../settings.ts";
 
 /** For verbs that need none of the server's services, and so need not wait for them to load. */
 export async function withDatabase<Result>(work: (db: Db) => Promise<Result>) {
-  const { connect } = await import("../db/connect.ts");
-  const { migrate } = await import("../db/migrate.ts");
   const db = connect(readSettings(process.env));
   try {
     await migrate(db);

@@ -56,14 +56,15 @@ export function writeBackup(db: Db, file: string): Promise<number> {
   });
 }
 
-/** All or nothing. Returns the number of rows. */
-export async function restoreBackup(db: Db, file: string): Promise<number> {
+/** All or nothing. What it replaces is first saved in `wayBack`. Returns the number of rows. */
+export async function restoreBackup(db: Db, file: string, wayBack: string): Promise<number> {
   const heading = await verifiedHeading(file);
   if (!isDeepStrictEqual(heading.migrations, MIGRATION_NAMES)) {
     throw new Error(
       `${file} has another database format. Restore it with the version that made it.`,
     );
   }
+  await writeBackup(db, wayBack);
   return db.transaction().execute(async (trx) => {
     await advanceHead(trx, heading.stamp);
     await trx.updateTable("catalogueHead").set({ catalogueId: randomUUID() }).execute();

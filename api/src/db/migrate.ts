@@ -3,11 +3,13 @@ import type { Db } from "./connect.ts";
 import * as catalogue from "./migrations/001-catalogue.ts";
 import * as accounts from "./migrations/002-accounts.ts";
 import * as backdrop from "./migrations/003-backdrop.ts";
+import * as zonesByPlace from "./migrations/004-zones-by-place.ts";
 
 const migrations = {
   "001-catalogue": catalogue,
   "002-accounts": accounts,
   "003-backdrop": backdrop,
+  "004-zones-by-place": zonesByPlace,
 };
 
 /** Names the format of the database, and of its backups. */

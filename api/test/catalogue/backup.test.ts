@@ -52,6 +52,17 @@ onPostgres("a backup across engines", () => {
 onBothDatabases("a backup", (engine) => {
   testRestoring(engine, engine);
 
+  test("that was restored by mistake can be undone", async () => {
+    const [wrong, desk] = [await editingDesk(engine), await deskInUse(engine, "a")];
+    const [file, before] = [newFile(), await contentsOf(desk)];
+    await writeBackup(wrong.server.cradle.db, file);
+
+    const { stdout } = await kvarter(desk.server.env, ["restore", file]);
+    expect((await contentsOf(desk)).rows).not.toEqual(before.rows);
+    await kvarter(desk.server.env, ["restore", stdout.split("To undo this, restore ")[1]]);
+    expect((await contentsOf(desk)).rows).toEqual(before.rows);
+  });
+
   test("covers every table", async () => {
     const { server } = await editingDesk(engine);
     const tables = Object.keys(await everyRow(server.cradle.db));
@@ -77,7 +88,7 @@ onBothDatabases("a backup", (engine) => {
       "{}",
     ]) {
       writeFileSync(file, damaged);
-      await expect(restoreBackup(db, file)).rejects.toThrow("not a Kvarter backup");
+      await expect(restoreBackup(db, file, newFile())).rejects.toThrow("not a Kvarter backup");
     }
     expect(await contentsOf(desk)).toEqual(before);
   });

@@ -1,8 +1,11 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { Atlas, nearbyBorder, ruleContent } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
+import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
 import { questionOfArguments } from "../../src/cli/question.ts";
+import { withWholeVehicle } from "../../src/cli/whole-vehicle.ts";
 import { editingDesk } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 
@@ -38,6 +41,38 @@ onBothDatabases("the command", (engine) => {
       expect(linesOf(answers.stdout)).toMatchObject(cases.map(({ answer }) => answer));
     }
   });
+
+  test("reads only the zones around a point, and misses none that bear on it", async () => {
+    const { server, publish } = await editingDesk(engine);
+    const { catalogue, randomPoint } = generateCatalogue({ kerbs: 3000, large: 10 });
+    catalogue.zones.slice(-20).forEach((zone) => (zone.accuracyMeters = 300));
+    await publish([], { catalogue });
+    const { zones, zonesAround } = server.cradle.catalogueReader;
+    const whole = new Atlas(await zones());
+    const corners = catalogue.zones.slice(-60).map(({ polygon }) => polygon.coordinates[0][0]);
+    const spots = [...corners.map(([lng, lat]) => ({ lat, lng })), ...corners.map(randomPoint)];
+    const seen = (atlas, spot) => [
+      atlas.zonesAt(spot),
+      nearbyBorder(atlas, spot, Date.UTC(2027, 0, 12, 9)),
+    ];
+
+    for (const spot of spots) {
+      const near = await zonesAround(spot);
+      expect(near.length).toBeLessThan(60);
+      expect(seen(new Atlas(near), spot)).toEqual(seen(whole, spot));
+    }
+  });
+});
+
+test.each([
+  [{ size: "van" }, { exemptFuels: ["petrol"] }, "fuel"],
+  [{ fuel: "diesel" }, { noParking: true, allowedSizes: ["van"] }, "size"],
+  [{ fuel: "electric" }, { exemptFuels: ["electric"], allowedSizes: ["car"] }, "size"],
+])("the vehicle %j is not enough under the rule %j", (vehicle, terms, missing) => {
+  const under = (rule) => () =>
+    withWholeVehicle({ zonesAt: () => [{ rules: [ruleContent(rule)] }] }, { vehicle });
+  expect(under(terms)).toThrow(`depend on the ${missing}`);
+  expect(under({ maxMinutes: 60 })().vehicle).toEqual({ fuel: "petrol", size: "car", ...vehicle });
 });
 
 test("lookup prints the card, with the cost of a stay", async () => {
@@ -110,6 +145,8 @@ test.each([
   [{ at: "12/01/2027" }, "the time"],
   [{ at: "1066-10-14" }, "the time"],
   [{ stay: "-5" }, "the stay"],
+  [{ stay: "1.5" }, "the stay"],
+  [{ stay: "long" }, "the stay"],
   [{ stay: "999999999" }, "the stay"],
   [{ fuel: "coal" }, "the fuel must be one of petrol"],
   [{ size: "bus" }, "the size must be one of car"],

@@ -19,10 +19,13 @@ const listed = (db: Db, type: RecordType) =>
 
 const listedRefs = (db: Db) => db.selectFrom("catalogueListings").select(["type", "id", "name"]);
 
+const hasShortcoming = (attention: Attention) =>
+  sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;
+
 function needs(attention: Attention, thisYear: number) {
   return attention === "old_prices"
     ? sql<SqlBool>`"priceYear" < ${thisYear}`
-    : sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;
+    : hasShortcoming(attention);
 }
 
 function meets([west, south, east, north]: Bounds) {
@@ -47,8 +50,20 @@ export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, thisYear: 
   return pageOf(sorted, query);
 }
 
-export function zonesIn(db: Db, bounds: Bounds) {
-  return listed(db, "zone").select("id").where(meets(bounds)).execute();
+/** Degrees of latitude. It must be the figure at which the two indexes of listings part. */
+const SHORT_ZONE = 0.005;
+
+/** A short zone that reaches the bounds begins just south of them, and tall zones are few. */
+export function zonesIn(db: Db, bounds: Bounds, { onlyApproximate = false } = {}) {
+  const zones = listed(db, "zone")
+    .select("id")
+    .where(meets(bounds))
+    .$if(onlyApproximate, (query) => query.where(hasShortcoming("approximate")));
+  return zones
+    .where(sql<SqlBool>`north - south <= ${sql.lit(SHORT_ZONE)}`)
+    .where("south", ">=", bounds[1] - SHORT_ZONE)
+    .unionAll(zones.where(sql<SqlBool>`north - south > ${sql.lit(SHORT_ZONE)}`))
+    .execute();
 }
 
 export async function largestZonesIn(

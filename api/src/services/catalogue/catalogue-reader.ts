@@ -1,4 +1,5 @@
-import type { Bounds, Catalogue, SyncPage } from "@kvarter/core";
+import { WORST_ACCURACY_METERS, boundsAround, doubtMeters } from "@kvarter/core";
+import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
@@ -11,6 +12,9 @@ import { BEGINNING, WHOLE_WRITE, cursorText } from "./sync-cursor.ts";
 /** A phone parses and stores a page in one go, so pages are kept small in both respects. */
 const PAGE_ROWS = 1000;
 const PAGE_CHARACTERS = 1_000_000;
+
+/** A border is judged by what lies a step across it. */
+const BEYOND_BORDER_METERS = 2;
 
 const LISTS = { zone: "zones", carPark: "privateCarParks", operator: "operators" } as const;
 
@@ -49,6 +53,12 @@ function firstPageOf(rows: RecordRow[]): RecordRow[] {
 
 export function createCatalogueReader({ db }: { db: Db }) {
   const readHead = headReader(db);
+
+  async function zonesWithin(bounds: Bounds, filter?: { onlyApproximate: boolean }) {
+    const batches = chunk(await zonesIn(db, bounds, filter), BATCH_ROWS);
+    return (await Promise.all(batches.map((batch) => recordsOf(db, "zone", batch)))).flat();
+  }
+
   return {
     async changesSince(since: Cursor = BEGINNING): Promise<SyncPage> {
       const { catalogueId, stamp } = await readHead();
@@ -76,12 +86,16 @@ export function createCatalogueReader({ db }: { db: Db }) {
       });
     },
 
-    async zonesWithin(bounds: Bounds) {
-      const batches = chunk(await zonesIn(db, bounds), BATCH_ROWS);
-      return (await Promise.all(batches.map((batch) => recordsOf(db, "zone", batch)))).flat();
+    /** All that bears on a spot, which reaches further where outlines are approximate. */
+    async zonesAround(spot: Spot) {
+      const within = (meters: number) => boundsAround(spot, doubtMeters(spot) + meters);
+      const rough = await zonesWithin(within(WORST_ACCURACY_METERS), { onlyApproximate: true });
+      const worst = rough.reduce((most, zone) => Math.max(most, zone.accuracyMeters ?? 0), 0);
+      return zonesWithin(within(worst + BEYOND_BORDER_METERS));
     },
 
     zonesFrom: (origin: string) => zoneBoxesFrom(db, origin),
+    zones: () => readRecords(db, "zone"),
     carParks: () => readRecords(db, "carPark"),
     operators: () => readRecords(db, "operator"),
   };
