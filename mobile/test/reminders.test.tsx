@@ -1,6 +1,7 @@
 import { act, cleanup, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
+import { usePreferences } from "@/services/preferences";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { notifications } from "./support/fake-notifications";
 import {
@@ -90,6 +91,26 @@ test("a tapped reminder opens the session, also from a cold start", async () => 
   expect(await screen.findByRole("timer")).toBeOnTheScreen();
   await restart();
   expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
+});
+
+test("a tapped reminder goes ahead of onboarding", async () => {
+  await arrive();
+  await parkFromMap();
+  await act(async () => usePreferences.setState({ onboarded: false }));
+  await screen.findByRole("button", { name: "Get started" });
+  await act(async () => notifications.tap());
+  expect(await screen.findByRole("timer")).toBeOnTheScreen();
+});
+
+test("a sheet that was open does not cover the session that a reminder opens", async () => {
+  await arrive();
+  await parkFromMap();
+  await press("Map", "tab");
+  await press(/^Now · /);
+  await screen.findByText("Show this time");
+  await act(async () => notifications.tap());
+  await screen.findByRole("timer");
+  expect(screen.queryByText("Show this time", { includeHiddenElements: true })).toBeNull();
 });
 
 test("after parking on another phone, this one drops its reminder for the new one", async () => {

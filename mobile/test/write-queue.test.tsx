@@ -72,6 +72,31 @@ test.each([429, 500, 503])("a %i is tried again, less and less often", async (st
   expect(await namesOf(elsewhere)).toEqual(["Runabout"]);
 });
 
+test.each([
+  [
+    "one write that always fails gives way to the rest",
+    ({ body }) => body?.name === "Van",
+    ["Runabout"],
+  ],
+  ["a server that fails for hours loses no write", () => true, ["Van", "Runabout"]],
+])("%s", async (_, fails, saved) => {
+  const { api, elsewhere, restart } = await launchSignedIn();
+  const faulty = jest
+    .spyOn(api, "send")
+    .mockImplementation(async (call) => (fails(call) ? { status: 500 } : api.answer(call)));
+  await queueVehicle("Van");
+  await queueVehicle("Runabout");
+  await letTimePass(10_000);
+  expect(await namesOf(elsewhere)).toEqual([]);
+
+  await restart({ at: "2027-01-12T12:00:00+01:00" });
+  faulty.mockRestore();
+  await letTimePass(10_000);
+  expect((await namesOf(elsewhere)).sort()).toEqual(saved.sort());
+  await press("Vehicles", "tab");
+  expect(screen.queryAllByText("A vehicle change was not saved")).toHaveLength(2 - saved.length);
+});
+
 test("a refused write holds up nothing, and the driver is told until they have seen it", async () => {
   const { api, elsewhere, user, restart } = await launchSignedIn({ vehicles: [{}] });
   api.offline = true;

@@ -51,12 +51,10 @@ function nextWorkingTuesdayAt(time: string): Instant {
 
 export function DevelopmentControl() {
   const text = words[useLanguage()];
-  const phrases = usePhrases();
-  const now = useNow();
   const { clockOffsetMs, position } = usePretence();
   const { refusesPurchases } = useLocalStore();
-  const [open, setOpen] = useState<"control" | "time" | null>(null);
-  const close = () => setOpen(null);
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
   const pretending = clockOffsetMs !== 0 || position !== "device";
 
   return (
@@ -65,37 +63,11 @@ export function DevelopmentControl() {
         icon={pretending ? "flask" : "flask-outline"}
         ink={pretending ? "caution" : "quiet"}
         label={text.title}
-        onPress={() => setOpen("control")}
+        onPress={() => setOpen(true)}
       />
-      {open === "time" && (
-        <TimePicker
-          title={text.clock}
-          value={now}
-          min={now - DAY_MS}
-          max={now + HORIZON_MS}
-          stepMinutes={5}
-          onPick={setClock}
-          onClose={close}
-        />
-      )}
-      {open === "control" && (
+      {open && (
         <Sheet title={text.title} note={text.note} onClose={close}>
-          <Section
-            overline={text.clock}
-            aside={<Text variant="mono">{phrases.dateAndTime(now)}</Text>}
-          >
-            <Row gap="sm" wrap>
-              <Pill
-                label={text.realTime}
-                disabled={clockOffsetMs === 0}
-                onPress={() => usePretence.setState({ clockOffsetMs: 0 })}
-              />
-              {TUESDAY_TIMES.map(nextWorkingTuesdayAt).map((at) => (
-                <Pill key={at} label={phrases.dayAndTime(at)} onPress={() => setClock(at)} />
-              ))}
-              <Pill label={text.otherTime} onPress={() => setOpen("time")} />
-            </Row>
-          </Section>
+          <ClockChoices />
           <PositionChoices />
           <Section overline={text.store}>
             <Row>
@@ -111,6 +83,40 @@ export function DevelopmentControl() {
         </Sheet>
       )}
     </>
+  );
+}
+
+function ClockChoices() {
+  const text = words[useLanguage()];
+  const phrases = usePhrases();
+  const now = useNow();
+  const { clockOffsetMs } = usePretence();
+  const [picking, setPicking] = useState(false);
+  return (
+    <Section overline={text.clock} aside={<Text variant="mono">{phrases.dateAndTime(now)}</Text>}>
+      <Row gap="sm" wrap>
+        <Pill
+          label={text.realTime}
+          disabled={clockOffsetMs === 0}
+          onPress={() => usePretence.setState({ clockOffsetMs: 0 })}
+        />
+        {TUESDAY_TIMES.map(nextWorkingTuesdayAt).map((at) => (
+          <Pill key={at} label={phrases.dayAndTime(at)} onPress={() => setClock(at)} />
+        ))}
+        <Pill label={text.otherTime} onPress={() => setPicking(true)} />
+      </Row>
+      {picking && (
+        <TimePicker
+          title={text.clock}
+          value={now}
+          min={now - DAY_MS}
+          max={now + HORIZON_MS}
+          stepMinutes={5}
+          onPick={setClock}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Section>
   );
 }
 
@@ -140,7 +146,10 @@ function PositionChoices() {
             role="radio"
             label={label}
             chosen={JSON.stringify(position) === chosen}
-            onPress={() => usePretence.setState({ position })}
+            onPress={() => {
+              removePin();
+              usePretence.setState({ position });
+            }}
           />
         ))}
       </Row>

@@ -11,19 +11,20 @@ async function permission(): Promise<PermissionState> {
 /** A browser cannot hold a notification for later, so these are timers that end with the page. */
 export function createDeviceReminders(clock = systemClock): Reminders {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
-  const shown = new Map<string, Notification>();
+  const shown = new Map<string, (() => void)[]>();
   const tapListeners = new Set<() => void>();
 
   function show(id: string, { title, body }: ReminderText) {
     timers.delete(id);
-    toast({ tone: "caution", title, text: body });
+    const removers: (() => void)[] = [toast({ tone: "caution", title, text: body, lasting: true })];
+    shown.set(id, removers);
     try {
       const notification = new Notification(title, { body, tag: id, requireInteraction: true });
       notification.onclick = () => {
         window.focus();
         tapListeners.forEach((listener) => listener());
       };
-      shown.set(id, notification);
+      removers.push(() => notification.close());
     } catch {
       // Browsers on phones let only a service worker notify, which leaves the toast.
     }
@@ -47,7 +48,7 @@ export function createDeviceReminders(clock = systemClock): Reminders {
     async cancel(id) {
       clearTimeout(timers.get(id));
       timers.delete(id);
-      shown.get(id)?.close();
+      shown.get(id)?.forEach((remove) => remove());
       shown.delete(id);
     },
     pending: async () => [...timers.keys()],

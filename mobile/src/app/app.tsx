@@ -10,6 +10,7 @@ import { ToastOutlet } from "@/components/toast";
 import { i18n, useLanguage } from "@/i18n/language";
 import { size } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
+import { browserHistory } from "./browser-history";
 import { CrashGuard } from "./crash-guard";
 import { dressWindow } from "./dress-window";
 import { launch } from "./launch";
@@ -51,6 +52,7 @@ export function App() {
               <NavigationContainer
                 ref={navigator}
                 theme={theme}
+                linking={browserHistory}
                 documentTitle={{ enabled: false }}
                 onReady={SplashScreen.hide}
               >

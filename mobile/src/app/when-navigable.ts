@@ -1,9 +1,13 @@
 import { navigator } from "./routes";
 
-/** At launch, a server's answer or a tapped reminder can come before any page is showing. */
+const isNavigable = () =>
+  navigator.isReady() && navigator.getRootState()?.routeNames.includes("Tabs");
+
+/** A server's answer or a tapped reminder can come before any page shows, or during onboarding. */
 export function whenNavigable(navigate: () => void) {
-  if (navigator.isReady()) return navigate();
-  const stopWaiting = navigator.addListener("ready", () => {
+  if (isNavigable()) return navigate();
+  const stopWaiting = navigator.addListener("state", () => {
+    if (!isNavigable()) return;
     stopWaiting();
     navigate();
   });

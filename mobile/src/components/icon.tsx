@@ -1,10 +1,15 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import type { VehicleSize } from "@kvarter/core";
 import { View } from "react-native";
 import { corner, size as sizes, type ToneName } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
+import { SymbolPicture } from "./pictogram";
 import { useInk, type Ink } from "./text";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Ionicons has no van or motorcycle, so vehicles are drawn as on road signs. */
+export type IconName = keyof typeof Ionicons.glyphMap | { vehicle: VehicleSize };
+
+const VEHICLE_WIDTH = 1.5;
 
 /** Icons are decoration: the text or control beside them carries the meaning. */
 export function Icon({
@@ -16,7 +21,10 @@ export function Icon({
   size?: number;
   ink?: Ink;
 }) {
-  return <Ionicons aria-hidden name={name} size={size} color={useInk(ink)} />;
+  const color = useInk(ink);
+  if (typeof name === "string")
+    return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  return <SymbolPicture symbol={name.vehicle} width={size * VEHICLE_WIDTH} color={color} />;
 }
 
 interface IconTileProps {

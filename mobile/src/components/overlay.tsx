@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -25,7 +26,10 @@ function Overlay({
 }: OverlayProps & { centred?: boolean }) {
   const styles = useSheet();
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A modal lies over every page, also one that a reminder or a 401 opens meanwhile.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
@@ -35,7 +39,10 @@ function Overlay({
       animationType={useReducedMotion() ? "none" : "fade"}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top }, centred && styles.centred]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[

@@ -27,15 +27,18 @@ interface Message {
   tone: keyof typeof ICONS;
   title: string;
   text?: string;
+  /** Stays until it is tapped. */
+  lasting?: boolean;
 }
 
 const useShown = create<{ message: Message | null }>(() => ({ message: null }));
 const dismiss = () => useShown.setState({ message: null });
 
-/** Shows a passing message in place of any earlier one. */
+/** Shows a passing message in place of any earlier one. Returns the way to take it back. */
 export function toast(message: Message) {
   useShown.setState({ message });
   AccessibilityInfo.announceForAccessibility(message.title);
+  return () => useShown.getState().message === message && dismiss();
 }
 
 export function ToastOutlet() {
@@ -48,8 +51,8 @@ export function ToastOutlet() {
   const draining = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
 
   useEffect(() => {
-    if (!message) return;
     left.set(1);
+    if (!message || message.lasting) return;
     left.set(withTiming(0, { duration: motion.toastMs, easing: Easing.linear }));
     const timer = setTimeout(dismiss, motion.toastMs);
     return () => clearTimeout(timer);

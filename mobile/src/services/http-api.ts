@@ -17,8 +17,10 @@ export function createHttpApi(serverUrl: string): Api {
             ...(token && { Authorization: `Bearer ${token}` }),
           },
         });
-        const text = await response.text();
-        return { status: response.status, body: text ? JSON.parse(text) : null };
+        const { status } = response;
+        // A fault's body can be a proxy's own page. Any other status counts only if it is ours.
+        const text = status < 500 && (await response.text());
+        return { status, body: text ? JSON.parse(text) : null };
       } finally {
         clearTimeout(timer);
       }

@@ -1,3 +1,4 @@
+import type { Instant } from "@kvarter/core";
 import type { ApiCall } from "./api";
 import { createStoredState } from "./stored-state";
 
@@ -9,12 +10,15 @@ export interface Write extends Omit<ApiCall, "token"> {
 interface WriteQueue {
   /** Oldest first. A write leaves only once the server has accepted or refused it. */
   writes: Write[];
+  /** Since when the oldest has failed on a server that otherwise works. */
+  stuckSince: Instant | null;
   /** The latest write that the server refused, until the driver has seen that. */
   refused: Write | null;
 }
 
 export const useWriteQueue = createStoredState<WriteQueue>("write-queue", {
   writes: [],
+  stuckSince: null,
   refused: null,
 });
 
@@ -26,6 +30,7 @@ export function queueWrite(write: Write) {
 export function settleWrite(write: Write, outcome: "accepted" | "refused") {
   useWriteQueue.setState(({ writes, refused }) => ({
     writes: writes.filter((waiting) => waiting !== write),
+    stuckSince: null,
     refused: outcome === "refused" ? write : refused,
   }));
 }

@@ -4,7 +4,7 @@ import { tokenStore } from "@/services/token-store";
 import { interruptWith } from "./interrupt";
 import { useToken } from "./store";
 
-const isPassingTrouble = (status: number) => status === 408 || status === 429 || status >= 500;
+export class ServerFault extends Error {}
 
 /**
  * Resolves with the server's last word on a call, yes or no. Rejects if the call is worth making
@@ -21,6 +21,7 @@ export async function callAsDriver({ method, path, body }: ApiCall): Promise<Api
     await tokenStore.erase();
     throw new Error("The driver must sign in again.");
   }
-  if (isPassingTrouble(reply.status)) throw new Error(`The server answered ${reply.status}.`);
+  if (reply.status >= 500) throw new ServerFault(`The server answered ${reply.status}.`);
+  if (reply.status === 408 || reply.status === 429) throw new Error("The server is busy.");
   return reply;
 }

@@ -1,12 +1,15 @@
-import type { User } from "@kvarter/core";
+import { HOUR_MS, type User } from "@kvarter/core";
 import { toast } from "@/components/toast";
 import { deliverReceipt } from "@/features/plan/receipt";
 import { i18n } from "@/i18n/language";
+import { services } from "@/services/services";
 import { settleWrite, useWriteQueue, type Write } from "@/services/write-queue";
-import { callAsDriver } from "./call-as-driver";
+import { callAsDriver, ServerFault } from "./call-as-driver";
 import { followers } from "./followers";
 import { interruptWith } from "./interrupt";
 import { amendUser, useAccount } from "./store";
+
+const LONGEST_STUCK_MS = HOUR_MS;
 
 /** Sends what the phone has changed, then takes in what the server holds. Rejects if cut short. */
 export async function syncAccount(signal: AbortSignal) {
@@ -26,7 +29,10 @@ export function subjectOf({ path }: Write) {
 }
 
 async function deliverWrite(write: Write) {
-  const { status } = await callAsDriver(write);
+  const { status } = await callAsDriver(write).catch(async (error) => {
+    if (error instanceof ServerFault && (await isStuckForGood())) return { status: 500 };
+    throw error;
+  });
   if (status < 300 || (status === 404 && write.ifPresent)) return settleWrite(write, "accepted");
   settleWrite(write, "refused");
   toast({ tone: "bad", title: i18n.t(`account:sync.refused.${subjectOf(write)}`) });
@@ -34,6 +40,15 @@ async function deliverWrite(write: Write) {
     amendUser({ planStatus: "expired" });
     interruptWith("Paywall");
   }
+}
+
+/** Whether the oldest write has held up the rest for long enough. An outage does not count. */
+async function isStuckForGood(): Promise<boolean> {
+  await callAsDriver({ method: "GET", path: "/account" });
+  const now = services().clock.now();
+  const stuckSince = useWriteQueue.getState().stuckSince ?? now;
+  useWriteQueue.setState({ stuckSince });
+  return now - stuckSince >= LONGEST_STUCK_MS;
 }
 
 /** Returns false, and changes nothing, if the driver changed something while it was under way. */

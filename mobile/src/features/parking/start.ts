@@ -3,6 +3,7 @@ import { whenNavigable } from "@/app/when-navigable";
 import { followAccount } from "@/features/account/followers";
 import { useAccount } from "@/features/account/store";
 import { i18n } from "@/i18n/language";
+import { usePreferences } from "@/services/preferences";
 import { services } from "@/services/services";
 import { onWakeUp } from "@/services/wake-ups";
 import { reconcileReminder } from "./reconcile";
@@ -10,6 +11,8 @@ import { forgetParking, receiveSessions } from "./session-actions";
 import { useParking } from "./store";
 
 function showSession() {
+  // A driver whose time is running out has none for the welcome.
+  usePreferences.setState({ onboarded: true });
   whenNavigable(() => navigator.navigate("Tabs", { screen: "Parking" }, { pop: true }));
 }
 

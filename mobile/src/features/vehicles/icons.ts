@@ -1,4 +1,4 @@
-import type { Fuel, VehicleSize } from "@kvarter/core";
+import type { Fuel } from "@kvarter/core";
 import type { IconName } from "@/components/icon";
 
 export const FUEL_ICONS: Record<Fuel, IconName> = {
@@ -8,10 +8,4 @@ export const FUEL_ICONS: Record<Fuel, IconName> = {
   hybrid: "leaf-outline",
   plugin_hybrid: "battery-charging-outline",
   gas: "flame-outline",
-};
-
-export const SIZE_ICONS: Record<VehicleSize, IconName> = {
-  car: "car-outline",
-  van: "bus-outline",
-  motorcycle: "bicycle-outline",
 };

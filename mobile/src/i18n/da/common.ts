@@ -2,7 +2,7 @@ import type { common as english } from "../en/common";
 
 export const common: typeof english = {
   back: "Tilbage",
-  cancel: "Annuller",
+  cancel: "Annullér",
   close: "Luk",
   done: "Færdig",
   save: "Gem",

@@ -14,7 +14,7 @@ export const onboarding: typeof english = {
   location: {
     overline: "Placering",
     title: "Lige hvor du er",
-    text: "Se reglerne, når du holder ind. Din placering gemmes kun, når du trykker på “Parkér her”.",
+    text: "Se reglerne, når du holder ind. Din placering gemmes kun, når du trykker på »Parkér her«.",
     action: "Tillad placering",
   },
   reminders: {

@@ -116,7 +116,7 @@ export const place: typeof english = {
     distances: {
       junction: "fra et vejkryds",
       crossing: "før et fodgængerfelt",
-      busStop: "fra et busstop uden afmærkning",
+      busStop: "fra et busstoppested uden afmærkning",
       railway: "fra en jernbane\u00ADoverkørsel",
     },
     points: {
@@ -133,7 +133,7 @@ export const place: typeof english = {
       private: { title: "Hvidt P på sort bund", text: "Privat grund. Ejerens vilkår gælder." },
       disc: {
         title: "Tidsbegrænsning kræver p-skive",
-        text: "Rund op til nærmeste kvarter: Kommer du 13:05, skal den stå på 13:15. Udenlandske biler må bruge deres egen p-skive. Motorcykler behøver ingen, men skal overholde tiden.",
+        text: "Rund op til næste kvarter: Kommer du 13:05, skal den stå på 13:15. Udenlandske biler må bruge deres egen p-skive. Motorcykler behøver ingen, men skal overholde tiden.",
       },
       fine: {
         title: "En p-afgift er på cirka 510 kr.",

@@ -14,7 +14,7 @@ export const vehicles: typeof english = {
   activate: "Gør aktivt",
   deactivate: "Jeg kører i noget andet",
   resting: "Ikke i brug",
-  editNamed: "Rediger {{name}}",
+  editNamed: "Redigér {{name}}",
   full: "En konto kan have {{most}} køretøjer. Slet et først.",
   locked: {
     text: "Køretøjer er en del af Kvarter Plus sammen med påmindelser og skiltelæseren.",
@@ -34,7 +34,7 @@ export const vehicles: typeof english = {
   },
   form: {
     newTitle: "Nyt køretøj",
-    editTitle: "Rediger køretøj",
+    editTitle: "Redigér køretøj",
     name: "Navn",
     nameExample: "For eksempel Familiebilen",
     nameProblem: {
@@ -51,7 +51,7 @@ export const vehicles: typeof english = {
     size: "Størrelse",
     discardQuestion: "Vil du kassere ændringerne?",
     discardText: "Det, du har indtastet, er ikke gemt.",
-    stay: "Rediger videre",
+    stay: "Redigér videre",
     discard: "Kassér",
   },
   deletion: {

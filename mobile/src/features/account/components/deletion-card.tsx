@@ -21,8 +21,7 @@ export function DeletionCard() {
     setStep("deleting");
     if (await deleteAccount()) return toast({ tone: "good", title: t("deletion.done") });
     if (useToken.getState().token) return setStep("unconfirmed");
-    // The sign-in page has opened, and the dialog would cover it.
-    setStep(null);
+    // The sign-in page has taken the dialog's place.
     toast({ tone: "bad", title: t("deletion.unconfirmed") });
   }
 

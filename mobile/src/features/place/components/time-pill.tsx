@@ -9,7 +9,7 @@ import { Touchable } from "@/components/touchable";
 import { useNow } from "@/hooks/use-now";
 import { corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { useNarrow } from "../hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-narrow";
 import { usePhrases } from "../hooks/use-phrases";
 import { previewTime, returnToNow, useViewedTime } from "../hooks/use-viewed-time";
 import { previewLook } from "./preview-strip";

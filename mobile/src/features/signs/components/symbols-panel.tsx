@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Pill } from "@/components/choice-pills";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { SymbolPicture } from "../drawings/pictogram";
+import { SymbolPicture } from "@/components/pictogram";
 import { amendSign } from "../store";
 import { OptionTile } from "./option-tile";
 

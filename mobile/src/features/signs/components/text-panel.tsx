@@ -6,7 +6,7 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useNarrow } from "@/features/place/hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-narrow";
 import { space, typeface } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_LIMITS } from "../wordings";

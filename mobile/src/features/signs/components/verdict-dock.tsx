@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
@@ -7,7 +8,6 @@ import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { statusLook } from "@/theme/status-look";
 import { useKeyboardIsUp } from "../hooks/use-keyboard-is-up";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 /** What the page needs to show one sign, its controls and the verdict's headline at once. */
 const ROOM_FOR_ALL = 760;
@@ -26,7 +26,7 @@ export function VerdictDock({ glance, place, placeRef, plates }: SignVerdict) {
           <Icon name={icon} ink={tone} />
           <Text variant="small" weight="semibold">
             {headline}
-            {figure && glance.figure?.kind === "move_by" && (
+            {figure && glance.figure && "at" in glance.figure && (
               <Text variant="small" ink="quiet">{` · ${figure.caption} ${figure.value}`}</Text>
             )}
           </Text>

@@ -1,6 +1,6 @@
 import { PRIVATE_HEADING, plateLines, type PostedSign, type VehicleSymbol } from "@kvarter/core";
 import { SCOPE_WORDS } from "../wordings";
-import { PICTOGRAM } from "./pictogram";
+import { PICTOGRAM } from "@/components/pictogram";
 
 export const PLATE_WIDTH = 124;
 

@@ -5,7 +5,7 @@ import Svg, { Defs, G, LinearGradient, Rect, Stop, Text } from "react-native-svg
 import { roadside } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { Board, FACE_SIDE, Face, LETTERING } from "./face";
-import { PICTOGRAM, Pictogram } from "./pictogram";
+import { PICTOGRAM, Pictogram } from "@/components/pictogram";
 import { PLATE_WIDTH, layOutPlate, type PlateRow } from "./plate-layout";
 
 const WIDTH = PLATE_WIDTH + 20;

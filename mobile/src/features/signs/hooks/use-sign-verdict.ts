@@ -26,7 +26,7 @@ export function useSignVerdict(spot: Spot) {
       ...symbols.map((symbol) => t(`symbols.names.${symbol}`)),
     ])
     .join(", ");
-  const placeRef = { kind: "sign", spot, sign: reading.ruleSet, text } as const;
+  const placeRef = { kind: "sign", spot, sign: reading.ruleSet } as const;
   const place = usePlace(placeRef);
   if (!place || signs.length === 0) return { text, verdict: null };
 

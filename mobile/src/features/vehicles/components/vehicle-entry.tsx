@@ -14,7 +14,7 @@ import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
 import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { chooseActiveVehicle, removeFromGarage } from "../garage";
-import { FUEL_ICONS, SIZE_ICONS } from "../icons";
+import { FUEL_ICONS } from "../icons";
 
 interface VehicleEntryProps {
   vehicle: Vehicle;
@@ -31,7 +31,7 @@ export const VehicleEntry = memo(function VehicleEntry({ vehicle, active }: Vehi
   return (
     <Card role="listitem" aria-label={name} edge={active ? "good" : undefined}>
       <Row>
-        <IconTile name={SIZE_ICONS[size]} tone={active ? "good" : "neutral"} />
+        <IconTile name={{ vehicle: size }} tone={active ? "good" : "neutral"} />
         <Column fill gap="none">
           <Text variant="title">{name}</Text>
           <Text variant="note" ink="quiet">

@@ -15,7 +15,7 @@ import { PillField } from "@/components/pill-field";
 import { TextField } from "@/components/text-field";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
 import { space } from "@/theme/tokens";
-import { FUEL_ICONS, SIZE_ICONS } from "../icons";
+import { FUEL_ICONS } from "../icons";
 
 export type VehicleDraft = VehicleFields & { plate: string };
 
@@ -41,7 +41,7 @@ export function VehicleInputs({ control }: { control: Control<VehicleDraft> }) {
   const sizes = VEHICLE_SIZES.map((value) => ({
     value,
     label: names.size[value],
-    icon: SIZE_ICONS[value],
+    icon: { vehicle: value },
   }));
 
   return (

@@ -91,7 +91,13 @@ export function Pictogram({ symbol, ...paint }: Paint & { symbol: VehicleSymbol 
   );
 }
 
-export function SymbolPicture({ symbol, width }: { symbol: VehicleSymbol; width: number }) {
+interface SymbolPictureProps {
+  symbol: VehicleSymbol;
+  width: number;
+  color?: string;
+}
+
+export function SymbolPicture({ symbol, width, color }: SymbolPictureProps) {
   const { text, tile } = usePalette();
   const height = (width * PICTOGRAM.height) / PICTOGRAM.width;
   return (
@@ -101,7 +107,7 @@ export function SymbolPicture({ symbol, width }: { symbol: VehicleSymbol; width:
       height={height}
       viewBox={`0 0 ${PICTOGRAM.width} ${PICTOGRAM.height}`}
     >
-      <Pictogram symbol={symbol} ink={text.main} ground={tile} />
+      <Pictogram symbol={symbol} ink={color ?? text.main} ground={tile} />
     </Svg>
   );
 }
