@@ -44,3 +44,8 @@ export class Refusal extends Error {
     return { code, message, ...(fields && { fields }), ...this.extra };
   }
 }
+
+/** A refusal whose message belongs beside one field of the request. */
+export function fieldRefusal(field: string, message: string, code: Refusal["code"] = "invalid") {
+  return new Refusal(code, message, { [field]: message });
+}

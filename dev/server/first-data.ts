@@ -13,7 +13,7 @@ export async function loadFirstData(
   openData: string | null,
   onProgress: (step: string) => void,
 ) {
-  const { db, catalogueReader, catalogueWriter, backdropRepository } = cradle;
+  const { db, catalogueReader, catalogueWriter, backdropLayers } = cradle;
   const loadedBefore = db.selectFrom("changes").select("id").where("origin", "=", EXAMPLES_ORIGIN);
   if (await loadedBefore.executeTakeFirst()) return;
 
@@ -23,7 +23,7 @@ export async function loadFirstData(
   onProgress("Loading the starter set");
   const { zones } = await catalogueReader.whole();
   await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
-  if ((await backdropRepository.digests()).length === 0) await drawStarterBackdrop(cradle);
+  if ((await backdropLayers.digests()).length === 0) await drawStarterBackdrop(cradle);
   if (openData) await importOpenDataFolder(cradle, openData, onProgress);
   // Last, so that a first start that was cut short is begun again.
   await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);

@@ -3,7 +3,7 @@ import { createInterface } from "node:readline";
 import { json } from "node:stream/consumers";
 import { Atlas, DENMARK_BOUNDS, answerQuestion, boundsContain } from "@kvarter/core";
 import type { Operator, Spot } from "@kvarter/core";
-import { createCatalogueReader } from "../services/catalogue/catalogue-reader.ts";
+import { catalogueReader } from "../services/catalogue/catalogue-reader.ts";
 import { checkedContents } from "../validators/catalogue-file.ts";
 import { questionOfArguments, questionOfLine, type QuestionOptions } from "./question.ts";
 import { withWholeVehicle } from "./whole-vehicle.ts";
@@ -31,7 +31,7 @@ async function catalogueIn(file: string): Promise<Known> {
 
 function stored(around?: Spot): Promise<Known> {
   return withDatabase(async (db) => {
-    const reader = createCatalogueReader({ db });
+    const reader = catalogueReader({ db });
     const zones = await (around ? reader.zonesAround(around) : reader.zones());
     const atlas = new Atlas(zones, await reader.carParks());
     return { atlas, operators: await reader.operators() };

@@ -1,8 +1,8 @@
-import { asClass } from "awilix";
-import { BackdropRepository } from "../repositories/backdrop-repository.ts";
-import { BackdropService } from "../services/backdrop-service.ts";
+import { asFunction } from "awilix";
+import { backdropLayers } from "../repositories/backdrop-layers.ts";
+import { backdrop } from "../services/backdrop.ts";
 
 export const backdropParts = {
-  backdropRepository: asClass(BackdropRepository).singleton(),
-  backdropService: asClass(BackdropService).singleton(),
+  backdropLayers: asFunction(backdropLayers).singleton(),
+  backdrop: asFunction(backdrop).singleton(),
 };

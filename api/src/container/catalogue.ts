@@ -1,18 +1,18 @@
 import { asFunction } from "awilix";
-import { createCatalogueBrowser } from "../services/catalogue/catalogue-browser.ts";
-import { createCatalogueEditor } from "../services/catalogue/catalogue-editor.ts";
-import { createCatalogueReader } from "../services/catalogue/catalogue-reader.ts";
-import { createCatalogueWriter } from "../services/catalogue/catalogue-writer.ts";
-import { createHistory } from "../services/catalogue/history.ts";
-import { createJournal } from "../services/catalogue/journal.ts";
-import { createSharedRules } from "../services/catalogue/shared-rules.ts";
+import { catalogueBrowser } from "../services/catalogue/catalogue-browser.ts";
+import { catalogueEditor } from "../services/catalogue/catalogue-editor.ts";
+import { catalogueReader } from "../services/catalogue/catalogue-reader.ts";
+import { catalogueWriter } from "../services/catalogue/catalogue-writer.ts";
+import { history } from "../services/catalogue/history.ts";
+import { journal } from "../services/catalogue/journal.ts";
+import { sharedRules } from "../services/catalogue/shared-rules.ts";
 
 export const catalogueParts = {
-  journal: asFunction(createJournal).singleton(),
-  catalogueReader: asFunction(createCatalogueReader).singleton(),
-  catalogueWriter: asFunction(createCatalogueWriter).singleton(),
-  catalogueBrowser: asFunction(createCatalogueBrowser).singleton(),
-  catalogueEditor: asFunction(createCatalogueEditor).singleton(),
-  sharedRules: asFunction(createSharedRules).singleton(),
-  history: asFunction(createHistory).singleton(),
+  journal: asFunction(journal).singleton(),
+  catalogueReader: asFunction(catalogueReader).singleton(),
+  catalogueWriter: asFunction(catalogueWriter).singleton(),
+  catalogueBrowser: asFunction(catalogueBrowser).singleton(),
+  catalogueEditor: asFunction(catalogueEditor).singleton(),
+  sharedRules: asFunction(sharedRules).singleton(),
+  history: asFunction(history).singleton(),
 };

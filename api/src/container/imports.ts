@@ -1,10 +1,10 @@
-import { asClass, asValue } from "awilix";
+import { asFunction, asValue } from "awilix";
 import { DOWNLOAD_POLICY } from "../importers/download.ts";
-import { ImportThreads } from "../services/imports/import-threads.ts";
+import { importThreads } from "../services/imports/import-threads.ts";
 
 export const importParts = {
   downloadPolicy: asValue(DOWNLOAD_POLICY),
-  importThreads: asClass(ImportThreads)
+  importThreads: asFunction(importThreads)
     .singleton()
     .disposer((threads) => threads.stop()),
 };

@@ -1,7 +1,7 @@
 import { promisify } from "node:util";
 import compression from "compression";
 import type { Response } from "express";
-import { ReadyAnswer } from "../routers/endpoint.ts";
+import { ReadyAnswer } from "./ready-answer.ts";
 
 const WORTH_COMPRESSING = 1024;
 const compress = promisify(compression());

@@ -1,6 +1,7 @@
 import Joi from "joi";
 import { BACKDROP_LAYERS, type BackdropLayer, type MapTheme } from "../backdrop/style.ts";
-import { ReadyAnswer, endpoint } from "./endpoint.ts";
+import { mapLayer, mapStyle } from "../controllers/backdrop.ts";
+import { endpoint } from "./endpoint.ts";
 
 export const backdropEndpoints = [
   endpoint({
@@ -9,8 +10,7 @@ export const backdropEndpoints = [
     summary: "The MapLibre style of the map under the zones in a browser",
     access: "public",
     query: Joi.object<{ theme: MapTheme }>({ theme: Joi.valid("dark", "light").default("dark") }),
-    controller: ({ backdropService, settings }, { query }) =>
-      settings.mapStyleUrl ? new URL(settings.mapStyleUrl) : backdropService.style(query.theme),
+    controller: mapStyle,
   }),
   endpoint({
     method: "get",
@@ -21,9 +21,6 @@ export const backdropEndpoints = [
       layer: Joi.valid(...BACKDROP_LAYERS).required(),
     }),
     query: Joi.object({ v: Joi.string().max(64).description("Changes when the layer does.") }),
-    controller: async ({ backdropService }, { params }) =>
-      new ReadyAnswer(await backdropService.geojsonOf(params.layer), {
-        "Cache-Control": "public, max-age=86400",
-      }),
+    controller: mapLayer,
   }),
 ];

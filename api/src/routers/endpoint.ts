@@ -41,14 +41,3 @@ export interface Endpoint<Body = unknown, Query = unknown, Params = unknown> {
 export function endpoint<Body, Query, Params>(described: Endpoint<Body, Query, Params>): Endpoint {
   return described;
 }
-
-/** JSON that is already text or bytes, with headers of its own such as Cache-Control. */
-export class ReadyAnswer {
-  readonly content: string | Buffer;
-  readonly headers: Record<string, string>;
-
-  constructor(content: string | Buffer, headers: Record<string, string> = {}) {
-    this.content = content;
-    this.headers = headers;
-  }
-}

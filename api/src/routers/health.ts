@@ -1,10 +1,8 @@
 import Joi from "joi";
-import { sql } from "kysely";
-import { Refusal } from "../errors.ts";
+import { alive, ready } from "../controllers/health.ts";
 import { endpoint } from "./endpoint.ts";
 
-const OK = { status: "ok" };
-const answer = Joi.object({ status: Joi.string().valid(OK.status) });
+const answer = Joi.object({ status: Joi.string().valid("ok") });
 
 export const healthEndpoints = [
   endpoint({
@@ -13,7 +11,7 @@ export const healthEndpoints = [
     summary: "Whether the process is alive",
     access: "public",
     answer,
-    controller: () => OK,
+    controller: alive,
   }),
   endpoint({
     method: "get",
@@ -21,13 +19,6 @@ export const healthEndpoints = [
     summary: "Whether the database answers",
     access: "public",
     answer,
-    async controller({ db }) {
-      try {
-        await sql`select 1`.execute(db);
-        return OK;
-      } catch {
-        throw new Refusal("unavailable", "The database does not answer.");
-      }
-    },
+    controller: ready,
   }),
 ];

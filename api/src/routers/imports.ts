@@ -1,14 +1,7 @@
 import { IMPORT_SOURCES, MAX_UPLOAD_BYTES, type ImportSource } from "@kvarter/core";
 import Joi from "joi";
-import type { Cradle } from "../container/container.ts";
-import { writeCarParkSheet } from "../importers/sources/car-park-sheet.ts";
-import { checkedMapping } from "../validators/zone-mapping.ts";
+import * as imports from "../controllers/imports.ts";
 import { endpoint, type Call } from "./endpoint.ts";
-
-interface ImportQuery {
-  apply?: string;
-  mapping?: string;
-}
 
 const sources = Object.keys(IMPORT_SOURCES) as ImportSource[];
 const sourceAmong = (names: ImportSource[]) =>
@@ -33,34 +26,7 @@ const upload = {
   maxBodyBytes: MAX_UPLOAD_BYTES,
 } as const;
 
-function reviewOrApply(
-  { importThreads }: Cradle,
-  { params, query, body, user }: Call<Buffer | undefined, ImportQuery, { source: ImportSource }>,
-) {
-  return importThreads.run("import", {
-    source: params.source,
-    file: body,
-    mapping: query.mapping ? checkedMapping(query.mapping) : undefined,
-    actor: user.email,
-    dryRun: !query.apply,
-    reviewed: query.apply,
-  });
-}
-
-function download(
-  name: string,
-  summary: string,
-  content: (cradle: Cradle) => Promise<Blob | string>,
-) {
-  const type = name.endsWith(".csv") ? "text/csv" : "application/json";
-  return endpoint({
-    method: "get",
-    path: `/staff/exports/${name}`,
-    summary,
-    access: "staff",
-    controller: async (cradle) => new File([await content(cradle)], name, { type }),
-  });
-}
+const download = { method: "get", access: "staff" } as const;
 
 export const importEndpoints = [
   endpoint({
@@ -68,8 +34,8 @@ export const importEndpoints = [
     path: "/staff/imports/:source/file",
     summary: "Review a file, or apply one that was reviewed",
     params: sourceAmong(sources),
-    query: Joi.object<ImportQuery>({ apply, mapping }),
-    controller: reviewOrApply,
+    query: Joi.object<imports.ImportQuery>({ apply, mapping }),
+    controller: imports.reviewOrApply,
   }),
   endpoint({
     method: "post",
@@ -77,8 +43,8 @@ export const importEndpoints = [
     summary: "Review the publisher's current data, or apply what was reviewed",
     access: "staff",
     params: sourceAmong(sources.filter((source) => IMPORT_SOURCES[source].downloadable)),
-    query: Joi.object<ImportQuery>({ apply }),
-    controller: reviewOrApply,
+    query: Joi.object<imports.ImportQuery>({ apply }),
+    controller: imports.reviewOrApply,
   }),
   endpoint({
     ...upload,
@@ -86,11 +52,22 @@ export const importEndpoints = [
     summary: "List the properties of a GeoJSON file, with their commonest values",
     controller: ({ importThreads }, { body }: Call<Buffer>) => importThreads.run("summary", body),
   }),
-  download("catalogue.json", "Export the whole catalogue", ({ importThreads }) =>
-    importThreads.run("catalogueExport"),
-  ),
-  download("car-parks.csv", "Export the car parks for a spreadsheet", ({ importThreads }) =>
-    importThreads.run("carParkExport"),
-  ),
-  download("car-parks-template.csv", "An empty car-park sheet", async () => writeCarParkSheet()),
+  endpoint({
+    ...download,
+    path: "/staff/exports/catalogue.json",
+    summary: "Export the whole catalogue",
+    controller: imports.exportCatalogue,
+  }),
+  endpoint({
+    ...download,
+    path: "/staff/exports/car-parks.csv",
+    summary: "Export the car parks for a spreadsheet",
+    controller: imports.exportCarParks,
+  }),
+  endpoint({
+    ...download,
+    path: "/staff/exports/car-parks-template.csv",
+    summary: "An empty car-park sheet",
+    controller: imports.carParkTemplate,
+  }),
 ];

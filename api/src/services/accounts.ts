@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomUUID } from "node:crypto";
+import { createHmac, hash, randomBytes, randomUUID } from "node:crypto";
 import { DAY_MS, TRIAL_DAYS, hasPlan, planStatusAt } from "@kvarter/core";
 import type { Instant, SignedIn, User } from "@kvarter/core";
 import type { Tables } from "../db/tables.ts";
@@ -8,7 +8,7 @@ import type { Settings } from "../settings.ts";
 
 const TOKEN_LIFE_MS = 365 * DAY_MS;
 
-const tokenDigest = (token: string) => createHash("sha256").update(token).digest("base64url");
+const tokenDigest = (token: string) => hash("sha256", token, "base64url");
 
 /** For values that are few enough to try one by one, which a plain hash would not hide. */
 export function keyedDigest({ secret }: Settings, text: string): string {

@@ -1,5 +1,5 @@
 import type { Instant, User } from "@kvarter/core";
-import { Refusal } from "../errors.ts";
+import { fieldRefusal } from "../errors.ts";
 import type { DriverRecords } from "../repositories/driver-records.ts";
 import { userAt } from "./accounts.ts";
 
@@ -27,10 +27,7 @@ export function plans({ driverRecords, receiptChecker, now }: Needs) {
   return {
     async redeem(userId: string, receipt: string): Promise<User> {
       const purchase = await receiptChecker.check(receipt);
-      if (!purchase) {
-        const message = "The store did not confirm that purchase.";
-        throw new Refusal("invalid", message, { receipt: message });
-      }
+      if (!purchase) throw fieldRefusal("receipt", "The store did not confirm that purchase.");
       return driverRecords.change(userId, async (own, account) => {
         await own.claimPurchase(purchase.id);
         const paidUntil = new Date(purchase.paidUntil).toISOString();

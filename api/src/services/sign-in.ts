@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS, CODE_MINUTES, MINUTE_MS } from "@kvarter/core";
 import type { CodeAttempt, CodeRequest, Instant, SignedIn } from "@kvarter/core";
-import { Refusal } from "../errors.ts";
+import { fieldRefusal } from "../errors.ts";
 import type { RateCounts } from "../repositories/rate-counts.ts";
 import type { CodeRecords } from "../repositories/sign-in-codes.ts";
 import type { Settings } from "../settings.ts";
@@ -18,7 +18,7 @@ const CODE_REFUSALS = {
 };
 
 function refuseCode(reason: keyof typeof CODE_REFUSALS): never {
-  throw new Refusal(reason, CODE_REFUSALS[reason], { code: CODE_REFUSALS[reason] });
+  throw fieldRefusal("code", CODE_REFUSALS[reason], reason);
 }
 
 interface Needs {

@@ -6,10 +6,8 @@ import {
   PLATE_MAX,
   VEHICLE_NAME_MAX,
   VEHICLE_SIZES,
-  emailProblem,
   plateProblem,
   tidyCode,
-  tidyEmail,
   tidyPlate,
   vehicleNameProblem,
 } from "@kvarter/core";
@@ -23,39 +21,13 @@ import type {
   VehicleRequest,
 } from "@kvarter/core";
 import Joi from "joi";
-import { readInstant } from "./instant.ts";
-
-/** Text that one of core's checks judges, as it does in the app's forms. */
-function checkedText(
-  rule: string,
-  problem: (typed: string) => unknown,
-  tidy: (typed: string) => unknown,
-) {
-  return Joi.string()
-    .min(0)
-    .description(`It ${rule}.`)
-    .custom((typed, helpers) =>
-      problem(typed) ? helpers.message({ custom: `{{#label}} ${rule}` }) : tidy(typed),
-    );
-}
+import { checkedText, emailAddress, instant } from "./fields.ts";
 
 const uuid = Joi.string().guid({ separator: "-", wrapper: false }).lowercase();
-
-const instant = checkedText(
-  "must be a time such as 2027-01-12T13:05:00+01:00",
-  (typed) => readInstant(typed) === null,
-  (typed) => new Date(readInstant(typed)!).toISOString(),
-);
 
 /** Lets a client send back a record as it read it. */
 const ignored = Joi.any().strip().description("Ignored.");
 const unchangeable = { id: ignored, userId: ignored, createdAt: ignored };
-
-export const emailAddress = checkedText(
-  "must be an address such as driver@example.com",
-  emailProblem,
-  tidyEmail,
-).required();
 
 export const codeRequest = Joi.object<CodeRequest>({
   email: emailAddress,

@@ -1,5 +1,5 @@
 import Joi from "joi";
-import { emailAddress } from "./driver.ts";
+import { emailAddress } from "./fields.ts";
 
 const LOG_LEVELS = ["fatal", "error", "warn", "info", "debug", "trace", "silent"];
 const TLS_SWITCHED_OFF = /ignoreTLS|opportunisticTLS|(requireTLS|rejectUnauthorized)=(?!true)/i;

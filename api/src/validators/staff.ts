@@ -16,13 +16,14 @@ import type {
 } from "@kvarter/core";
 import type { CarParkDraft, OperatorDraft, RecordType, ZoneDraft } from "@kvarter/core";
 import Joi from "joi";
+import { instant } from "./fields.ts";
 
 const words = Joi.string().trim().max(TEXT_LIMITS.name).empty("");
 const oneOf = (values: readonly string[]) =>
   Joi.string()
     .valid(...values)
     .empty("");
-const seenAt = Joi.string().isoDate().description("The `updatedAt` that the record was read with.");
+const seenAt = instant.description("The `updatedAt` that the record was read with.");
 
 const paging = {
   page: Joi.number().integer().min(1).max(1_000_000),

@@ -1,5 +1,5 @@
 import type { Schema } from "joi";
-import { Refusal } from "../errors.ts";
+import { Refusal, fieldRefusal } from "../errors.ts";
 
 const DEEPEST_NESTING = 16;
 
@@ -30,6 +30,5 @@ function refuseUnstorable(value: unknown, path: string[]) {
 
 function refuseAt(path: string[], problem: string): never {
   const field = path.join(".");
-  const message = `${field || "value"} ${problem}`;
-  throw new Refusal("invalid", message, { [field]: message });
+  throw fieldRefusal(field, `${field || "value"} ${problem}`);
 }

@@ -207,6 +207,6 @@ test("a backdrop file is told apart by its features, and districts keep their na
   const districts = [feature({ bydel_nr: 1, navn: "Midtby" }, square(spot(0)))];
   expect(effects(await run("copenhagen-backdrop", districts))).toEqual({ added: 1 });
   expect(effects(await run("copenhagen-backdrop", districts))).toEqual({ unchanged: 1 });
-  const { features } = JSON.parse(await cradle.backdropService.geojsonOf("districts"));
+  const { features } = JSON.parse(await cradle.backdrop.geojsonOf("districts"));
   expect(features[0].properties).toEqual({ name: "Midtby" });
 });

@@ -48,7 +48,7 @@ export type UndoObstacle =
 
 export interface RecordTally {
   count: number;
-  /** The first 200. */
+  /** The first `MAX_LISTED_RECORDS`. */
   records: RecordRef[];
 }
 

@@ -12,12 +12,9 @@ function features(
   }));
 }
 
-export async function drawStarterBackdrop({ backdropService }: Cradle) {
-  await backdropService.replaceLayer(
-    "districts",
-    features({ København: CITY_GROUND }, sketchedOutline),
-  );
-  await backdropService.replaceLayer("water", features(WATER, sketchedOutline));
-  await backdropService.replaceLayer("parks", features(PARKS, sketchedOutline));
-  await backdropService.replaceLayer("streets", features(STREETS, sketchedLine));
+export async function drawStarterBackdrop({ backdrop }: Cradle) {
+  await backdrop.replaceLayer("districts", features({ København: CITY_GROUND }, sketchedOutline));
+  await backdrop.replaceLayer("water", features(WATER, sketchedOutline));
+  await backdrop.replaceLayer("parks", features(PARKS, sketchedOutline));
+  await backdrop.replaceLayer("streets", features(STREETS, sketchedLine));
 }

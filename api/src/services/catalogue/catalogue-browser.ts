@@ -9,10 +9,10 @@ import { notFound } from "../../validators/catalogue-records.ts";
 
 const MOST_OUTLINES = 1500;
 
-export type CatalogueBrowser = ReturnType<typeof createCatalogueBrowser>;
+export type CatalogueBrowser = ReturnType<typeof catalogueBrowser>;
 
 /** What staff read. */
-export function createCatalogueBrowser({ db, now }: { db: Db; now: () => number }) {
+export function catalogueBrowser({ db, now }: { db: Db; now: () => number }) {
   const thisYear = () => calendarDate(wallClock(now()).day).year;
 
   return {

@@ -66,7 +66,7 @@ async function saved(change: OpenChange, actor: string, type: RecordType, revisi
 }
 
 /** Staff's changes to one record at a time. */
-export function createCatalogueEditor({ journal }: { journal: Journal }) {
+export function catalogueEditor({ journal }: { journal: Journal }) {
   return {
     create(actor: string, type: RecordType, draft: object) {
       const content = withOwnRuleIds(checkedContent(type, { id: newId(), ...draft }));

@@ -51,7 +51,7 @@ function firstPageOf(rows: RecordRow[]): RecordRow[] {
   });
 }
 
-export function createCatalogueReader({ db }: { db: Db }) {
+export function catalogueReader({ db }: { db: Db }) {
   const readHead = headReader(db);
 
   async function zonesWithin(bounds: Bounds, filter?: { onlyApproximate: boolean }) {

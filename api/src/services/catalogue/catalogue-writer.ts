@@ -10,7 +10,7 @@ export interface ImportOrder extends ImportScope {
   dryRun?: boolean;
 }
 
-export function createCatalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
+export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
   return {
     /** One step in the history. What staff edited or deleted stays as they left it. */
     async applyImport({ actor, catalogue, dryRun, ...scope }: ImportOrder): Promise<ImportOutcome> {

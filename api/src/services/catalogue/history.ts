@@ -55,7 +55,7 @@ async function withoutAdoptedOperators(trx: Db, operators: changes.ChangeItem[])
   return operators.filter(({ id, effect }) => effect !== "added" || !uses.has(id));
 }
 
-export function createHistory({ db, journal }: { db: Db; journal: Journal }) {
+export function history({ db, journal }: { db: Db; journal: Journal }) {
   return {
     changes: (query: ChangeQuery) => changes.pageOfChanges(db, query),
 

@@ -1,3 +1,4 @@
+import { MAX_LISTED_RECORDS } from "@kvarter/core";
 import type { ImportOutcome, RecordRef, RecordTally, RecordType } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordState } from "../../db/catalogue-tables.ts";
@@ -12,7 +13,6 @@ import { EVERY_FIELD, keepStaffFields, staffRevision } from "./staff-fields.ts";
 
 /** The origin of approximate outlines that stand in until a town's real ones are imported. */
 const STARTER = "starter";
-const MOST_RECORDS_NAMED = 200;
 
 export interface ImportScope {
   origin: string;
@@ -147,7 +147,7 @@ export class ImportPlan {
 
   private count(heading: "added" | "changed" | "removed" | "kept", ref: RecordRef) {
     const counted = this.outcome[heading];
-    if (counted.count++ < MOST_RECORDS_NAMED) counted.records.push(ref);
+    if (counted.count++ < MAX_LISTED_RECORDS) counted.records.push(ref);
   }
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { ChangeEffect, RecordRef, RecordType, Undoable } from "@kvarter/core";
+import { Mutex } from "es-toolkit/promise";
 import type { ChangeRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 import { saveChange, saveItems } from "../../repositories/catalogue/changes.ts";
@@ -69,10 +70,10 @@ export class OpenChange {
 /** Rolls the head back, so that a write which changed nothing leaves no trace. */
 const NOTHING_TO_COMMIT = new Error("Nothing to commit.");
 
-export type Journal = ReturnType<typeof createJournal>;
+export type Journal = ReturnType<typeof journal>;
 
 /** The only way to write to the catalogue: stamped, recorded for undoing, and all or nothing. */
-export function createJournal({ db, now }: { db: Db; now: () => number }) {
+export function journal({ db, now }: { db: Db; now: () => number }) {
   async function write<Result>(heading: Heading, work: (change: OpenChange) => Promise<Result>) {
     let written: (Result & Undoable) | undefined;
     await db
@@ -92,12 +93,14 @@ export function createJournal({ db, now }: { db: Db; now: () => number }) {
   }
 
   // Editors wait here and not in PostgreSQL, where each would hold a connection that drivers need.
-  let queue: Promise<unknown> = Promise.resolve();
+  const turn = new Mutex();
   return {
-    record<Result extends object>(heading: Heading, work: (change: OpenChange) => Promise<Result>) {
-      const written = queue.then(() => write(heading, work));
-      queue = Promise.allSettled([written]);
-      return written;
+    async record<Result extends object>(
+      heading: Heading,
+      work: (change: OpenChange) => Promise<Result>,
+    ) {
+      await turn.acquire();
+      return write(heading, work).finally(() => turn.release());
     },
   };
 }

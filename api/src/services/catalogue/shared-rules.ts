@@ -41,14 +41,14 @@ function withNewRules(zone: StoredZone, asked: SharedRulesChange, operators: Ope
   return checkedContent("zone", { ...zone, rules, source });
 }
 
-interface Parts {
+interface Needs {
   db: Db;
   journal: Journal;
   catalogueBrowser: CatalogueBrowser;
 }
 
 /** One change of rules for many zones, as when a town's prices rise. */
-export function createSharedRules({ db, journal, catalogueBrowser }: Parts) {
+export function sharedRules({ db, journal, catalogueBrowser }: Needs) {
   return {
     tariffs(query: Paging & { q?: string }): Promise<Paged<TariffRow>> {
       return inSnapshot(db, async (snapshot) => {

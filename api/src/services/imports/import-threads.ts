@@ -26,39 +26,35 @@ const WORKER_FILE = path.join(
 /** Each holds a whole file in memory. */
 const MOST_THREADS = 2;
 
-/** Runs each job in a thread with its own database connection, so that requests go on meanwhile. */
-export class ImportThreads {
-  readonly #settings: Settings;
-  readonly #turns = new Semaphore(MOST_THREADS);
-  readonly #closing = new AbortController();
-
-  constructor({ settings }: { settings: Settings }) {
-    this.#settings = settings;
+async function inThread(workerData: JobOrder, signal: AbortSignal): Promise<JobOutcome> {
+  const worker = new Worker(WORKER_FILE, { workerData });
+  try {
+    const [outcome] = await once(worker, "message", { signal });
+    return outcome;
+  } finally {
+    await worker.terminate();
   }
+}
 
-  async run<Job extends keyof Jobs>(
-    job: Job,
-    input?: Parameters<Jobs[Job]>[1],
-  ): Promise<ResultOf<Job>> {
-    await this.#turns.acquire();
-    const order: JobOrder = { settings: this.#settings, job, input };
-    const outcome = await this.#inThread(order).finally(() => this.#turns.release());
-    if ("refusal" in outcome) throw new Refusal(...outcome.refusal);
-    return outcome.result as ResultOf<Job>;
-  }
-
+export interface ImportThreads {
+  run<Job extends keyof Jobs>(job: Job, input?: Parameters<Jobs[Job]>[1]): Promise<ResultOf<Job>>;
   /** An import that is stopped is rolled back. */
-  stop() {
-    this.#closing.abort();
-  }
+  stop(): void;
+}
 
-  async #inThread(workerData: JobOrder): Promise<JobOutcome> {
-    const worker = new Worker(WORKER_FILE, { workerData });
-    try {
-      const [outcome] = await once(worker, "message", { signal: this.#closing.signal });
-      return outcome;
-    } finally {
-      await worker.terminate();
-    }
-  }
+/** Runs each job in a thread with its own database connection, so that requests go on meanwhile. */
+export function importThreads({ settings }: { settings: Settings }): ImportThreads {
+  const turns = new Semaphore(MOST_THREADS);
+  const closing = new AbortController();
+  return {
+    async run(job, input) {
+      await turns.acquire();
+      const outcome = await inThread({ settings, job, input }, closing.signal).finally(() =>
+        turns.release(),
+      );
+      if ("refusal" in outcome) throw new Refusal(...outcome.refusal);
+      return outcome.result as ResultOf<typeof job>;
+    },
+    stop: () => closing.abort(),
+  };
 }

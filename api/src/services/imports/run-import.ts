@@ -69,7 +69,7 @@ async function importPlaces(
   };
 }
 
-async function importBackdrop({ backdropService }: Cradle, request: Order): Promise<Findings> {
+async function importBackdrop({ backdrop }: Cradle, request: Order): Promise<Findings> {
   const skips = new SkipList();
   const layers = (await layersOf(request)).map((features) => readBackdrop(features, skips));
   const fingerprint = agreedFingerprint(
@@ -82,7 +82,7 @@ async function importBackdrop({ backdropService }: Cradle, request: Order): Prom
     unchanged: [],
   };
   for (const { name, shapes } of layers) {
-    const effect = await backdropService.replaceLayer(name, shapes, { dryRun: request.dryRun });
+    const effect = await backdrop.replaceLayer(name, shapes, { dryRun: request.dryRun });
     effects[effect].push({ type: "backdrop", id: name, name });
   }
   return {
