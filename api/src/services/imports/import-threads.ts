@@ -47,13 +47,13 @@ export function importThreads({ settings }: { settings: Settings }): ImportThrea
   const turns = new Semaphore(MOST_THREADS);
   const closing = new AbortController();
   return {
-    async run(job, input) {
+    async run<Job extends keyof Jobs>(job: Job, input: unknown): Promise<ResultOf<Job>> {
       await turns.acquire();
       const outcome = await inThread({ settings, job, input }, closing.signal).finally(() =>
         turns.release(),
       );
       if ("refusal" in outcome) throw new Refusal(...outcome.refusal);
-      return outcome.result as ResultOf<typeof job>;
+      return outcome.result as ResultOf<Job>;
     },
     stop: () => closing.abort(),
   };
