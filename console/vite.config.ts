@@ -5,7 +5,7 @@ import { defineConfig } from "vite";
 export default defineConfig({
   base: "/console/",
   plugins: [react(), tailwind()],
-  // MapLibre is one module of about this size. It loads only on pages with a map.
+  // The console is about this size, and so is MapLibre, which loads only on pages with a map.
   build: { chunkSizeWarningLimit: 1100 },
   resolve: { tsconfigPaths: true },
 });

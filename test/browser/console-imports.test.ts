@@ -106,10 +106,9 @@ function suite(product) {
     await expectText(page, "Choose a sign text, a tariff code or both.");
     await choose(page, "Property with a tariff code", "takst.kode (A.1)");
     await field(page, "A.1 · 2 zones").fill("20 kr/time 8-18");
-    await press(page, "Review the import");
-    await press(page, "Added 2");
     await upload(page, "aalborg-mended.geojson", fileOf(lots));
     await press(page, "Review the import");
+    await press(page, "Added 2");
     await applyImport(page);
     await expectAccessible(page);
 

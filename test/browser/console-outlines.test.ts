@@ -40,6 +40,11 @@ inChromium("Outlines in the console", (product) => {
     await save(page);
     expect((await stored()).polygon).toEqual(zone.polygon);
 
+    await page.mouse.click(...(await pointsOnMap(page))(0, 0));
+    await press(page, "Remove corner");
+    await expectText(page, "2 parts · 59 holes · 2,239 corners");
+    await press(page, "Undo the last change to the outline");
+
     const at = await pointsOnMap(page);
     await page.mouse.move(...at(0, 0));
     await page.mouse.down();

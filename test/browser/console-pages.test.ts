@@ -78,9 +78,9 @@ inChromium("The console's pages", (product) => {
   test("a car park is placed on the map, and its operator cannot be deleted until it is gone", async () => {
     const { page, stored } = await openConsole(product, "/operators/new");
     await field(page, "Name").fill("Havnens P-selskab");
-    await field(page, "Ways to pay").fill("EasyPark; OK, ");
+    await field(page, "Ways to pay").fill("EasyPark; OK, p-automat, ");
     await save(page, "Save operator");
-    expect((await stored()).paymentMethods).toEqual(["EasyPark", "OK"]);
+    expect((await stored()).paymentMethods).toEqual(["EasyPark", "OK", "Pay machine"]);
 
     await page.goto("/console/car-parks/new");
     await field(page, "Name").fill("Pakhuset");
@@ -114,10 +114,10 @@ inChromium("The console's pages", (product) => {
     await expectText(page, "There is nothing at this address");
     await page.goto("/console/zones/no.such:zone");
     await expectText(page, "There is no such zone");
-    await page.route("**/staff/tariffs*", (route) => route.abort());
+    await page.context().setOffline(true);
     await press(page, "Prices", "link");
     await expectText(page, /^The server cannot be reached/);
-    await page.unrouteAll();
+    await page.context().setOffline(false);
     await press(page, "Try again");
     await expectText(page, "Blå zone");
   });

@@ -1,5 +1,6 @@
 import { boundsOf, centreOf, movedBy } from "@kvarter/core";
 import { expect, test } from "vitest";
+import { square } from "../support/publisher-files.ts";
 import {
   addZone,
   choose,
@@ -26,6 +27,7 @@ inChromium("Editing zones in the console", (product) => {
     await press(page, "Save zone");
     await expectText(page, "Draw the outline, or type its coordinates.");
     await expectText(page, "Choose an operator.");
+    await field(page, "Name").and(page.locator(":focus")).waitFor();
 
     await field(page, "Name").fill("Torvet <b>");
     await field(page, "Zone code").fill("4711");
@@ -123,12 +125,30 @@ inChromium("Editing zones in the console", (product) => {
     ]);
   });
 
+  test("a kerb is previewed with the price of the zone around it, unless it sets that aside", async () => {
+    await addZone(product, "Midtbyen", inOdense(5));
+    const { path } = await addZone(product, "Kantstenen", inOdense(5), {
+      kind: "no_parking",
+      polygon: square(inOdense(5), 5),
+      rules: [{ days: [2], start: "07:00", end: "09:00" }],
+    });
+    const { page } = await openConsole(product, path);
+    const preview = panel(page, "What the driver sees");
+    await expectText(preview, "Includes the rules of Midtbyen, which it lies in.");
+    await preview.getByLabel("Day", { exact: true }).fill("2027-01-12");
+    await field(preview, "Time").fill("10");
+    await expectText(preview, "Paid until 18:00");
+    await choose(page, "Zones around it", "Do not apply");
+    await expectText(preview, "Free now");
+  });
+
   test("a sign's text gives rules, and unread words leave the zone incomplete", async () => {
     const { path } = await addZone(product, "Skiltet", inOdense(2));
     const { page, stored } = await openConsole(product, path);
     const text = "2 timer 8-18 (8-14) juli undtaget";
     await press(page, "From a sign");
     await field(page, "Sign text").fill(text);
+    await page.keyboard.press("Escape");
     await expectText(page, /^Not understood: .*juli/);
     await expectAccessible(page);
     await press(page, "Replace all rules");

@@ -10,12 +10,14 @@ interface Props {
   /** Without it, the dialog cannot be dismissed. */
   onClose?(): void;
   closeLabel?: string;
+  /** Closing would lose what was typed, so it takes a button and not a stray Esc. */
+  typedIn?: boolean;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, about, onClose, closeLabel, actions, children }: Props) {
+export function Dialog({ title, about, onClose, closeLabel, typedIn, actions, children }: Props) {
   const { t } = useTranslation();
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   return (
@@ -24,6 +26,7 @@ export function Dialog({ title, about, onClose, closeLabel, actions, children }:
         <Radix.Overlay className="fixed inset-0 z-40 grid grid-cols-1 place-items-center bg-scrim p-3 backdrop-blur-sm duration-200 motion-safe:animate-in motion-safe:fade-in">
           <Radix.Content
             onInteractOutside={(event) => event.preventDefault()}
+            onEscapeKeyDown={(event) => typedIn && event.preventDefault()}
             onCloseAutoFocus={() => opener?.focus()}
             className="washed relative flex max-h-[92dvh] w-full max-w-lg flex-col divide-y rounded-panel border bg-popover shadow-float duration-200 outline-none motion-safe:animate-in motion-safe:zoom-in-95"
           >

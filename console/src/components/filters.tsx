@@ -1,7 +1,23 @@
 import { X } from "lucide-react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./button";
 import { Select, type Choice } from "./inputs";
+
+/** The band above a table, for search and filters. */
+export function FilterBar({ count, children }: { count?: string; children: ReactNode }) {
+  return (
+    <div className="flex flex-wrap items-center gap-2 border-b px-4 py-3 sm:px-5">
+      <p
+        role="status"
+        className="mr-auto min-h-5 font-mono text-[13px] text-muted-foreground max-sm:w-full"
+      >
+        {count}
+      </p>
+      {children}
+    </div>
+  );
+}
 
 interface SelectProps {
   label: string;

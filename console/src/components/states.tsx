@@ -29,7 +29,7 @@ export function Waiting({ label }: { label?: string }) {
   return (
     <p
       role="status"
-      className="m-4 flex items-center justify-center gap-2.5 rounded-row border px-6 py-10 text-muted-foreground sm:m-5"
+      className="m-4 flex flex-1 items-center justify-center gap-2.5 rounded-row border px-6 py-10 text-muted-foreground sm:m-5"
     >
       <LoaderCircle className="animate-spin text-accent" />
       {label ?? t("loading")}

@@ -1,13 +1,11 @@
 import type { FileFault, Problem, UndoObstacle } from "@kvarter/core";
 import { Refused } from "@/services/http";
 import { problems } from "./en";
+import { isKeyOf } from "./is-key-of";
 import { currentPhrases, i18n } from "./language";
-import { timeText } from "./time-text";
+import { whoAndWhen } from "./who-and-when";
 
 const t = i18n.getFixedT(null, "problems");
-
-const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
-  Object.hasOwn(table, key as string);
 
 export function problemText({ path, code, limit = 0 }: Problem): string {
   const field = path.split(".").at(-1)!;
@@ -27,11 +25,7 @@ function obstacleText(obstacle: UndoObstacle): string {
   if (obstacle.reason === "already_undone") return t("undo.already_undone");
   const { name } = obstacle.record;
   if (obstacle.reason === "operator_needed") return t("undo.operator_needed", { name });
-  return t("undo.changed_since", {
-    name,
-    who: obstacle.updatedBy,
-    when: timeText(obstacle.updatedAt),
-  });
+  return t("undo.changed_since", { name, ...whoAndWhen(obstacle) });
 }
 
 /** Why a call to the server failed, in the editor's language. */

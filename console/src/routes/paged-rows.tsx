@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Blank, Loaded } from "@/components/states";
-import { Paging } from "@/components/table";
+import { Paging } from "@/components/paging";
 import { useListAddress } from "./use-list-address";
 
 interface Props<Row> {
@@ -29,14 +29,11 @@ export function PagedRows<Row>({ query, filter, none, children }: Props<Row>) {
     <Loaded query={query}>
       {({ rows, ...paging }) => {
         const narrowed = paging.total > 0 || Object.values(filter).some(Boolean);
+        const blank = narrowed ? noMatches : none;
         return (
           <>
             {rows.length === 0 ? (
-              narrowed ? (
-                noMatches
-              ) : (
-                none
-              )
+              blank
             ) : (
               <div key={`${paging.page} ${paging.total}`} className="relative overflow-y-auto">
                 {children(rows)}

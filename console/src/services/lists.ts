@@ -1,4 +1,5 @@
 import type {
+  Bounds,
   CarParkQuery,
   ChangedRecord,
   ChangeEntry,
@@ -8,9 +9,6 @@ import type {
   Paging,
   StaffCarPark,
   TariffRow,
-} from "@kvarter/core";
-import type {
-  Bounds,
   ZoneFilter,
   ZoneOutlines,
   ZoneQuery,
@@ -37,6 +35,8 @@ export const lists = {
     live<ZoneOutlines>("/zone-outlines", { ...filter, bounds }),
   tariffs: (query: Pick<ZoneFilter, "q"> & Paging) => live<Paged<TariffRow>>("/tariffs", query),
   carParks: (query: CarParkQuery) => live<Paged<StaffCarPark>>("/car-parks", query),
+  carParkPins: (query: CarParkQuery) =>
+    live<Pick<StaffCarPark, "id" | "name" | "location">[]>("/car-park-pins", query),
   operators: () => live<OperatorRow[]>("/operators"),
   changes: (query: ChangeQuery) => live<Paged<ChangeEntry>>("/changes", query),
   changedRecords: (changeId: number, query: Paging) =>

@@ -19,15 +19,17 @@ function recordsAt<Stored extends StoredRecord, Draft extends object>(
   path: "/zones" | "/car-parks" | "/operators",
 ) {
   const pathOf = (id: string) => `${path}/${encodeURIComponent(id)}`;
+  const read = (id: string, signal: AbortSignal) => askStaffApi<Stored>(pathOf(id), { signal });
   return {
     type,
     /** Names the list both in the API and in the console. */
     path,
+    read,
     /** Read when its form opens and after the editor's own changes, never behind their back. */
     one: (id: string) =>
       queryOptions({
         queryKey: [type, id],
-        queryFn: ({ signal }) => askStaffApi<Stored>(pathOf(id), { signal }),
+        queryFn: ({ signal }) => read(id, signal),
         staleTime: Infinity,
         gcTime: 0,
       }),

@@ -18,13 +18,18 @@ export function useComplaint(name: string): string | undefined {
 type TextProps = Named & ComponentProps<"input"> & { format?: keyof typeof FORMATS };
 
 export function BoundInput({ name, format = "text", ...rest }: TextProps) {
-  const { field, fieldState } = useController({ name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ name });
   const { inputMode, tidy } = FORMATS[format];
   return (
     <Input
       inputMode={inputMode}
       {...field}
       {...rest}
+      // After `rest`, in which a Field passes an empty ref. The form focuses a refused field by it.
+      ref={ref}
       aria-invalid={fieldState.invalid || undefined}
       onBlur={() => tidy(field.value) !== field.value && field.onChange(tidy(field.value))}
     />

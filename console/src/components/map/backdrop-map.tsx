@@ -10,7 +10,7 @@ import { IconButton } from "@/components/button";
 import { Blank } from "@/components/states";
 import { useScheme } from "@/services/preferences";
 
-const FITTING = { padding: 36, maxZoom: 18, duration: 400, linear: true };
+const FITTING = { padding: 36, maxZoom: 18, animate: false };
 
 /** A map with nothing to frame opens where the last one was looking. */
 let lastView = boundsAround({ lat: 55.68, lng: 12.56 }, 4000);
@@ -34,15 +34,15 @@ function ZoomButtons({ frame, follow }: { frame?: Bounds; follow?: unknown }) {
   );
 }
 
-interface Props extends MapProps {
+export interface BackdropMapProps extends MapProps {
   /** What the map shows at first, and again whenever `follow` changes. */
   frame?: Bounds;
   follow?: unknown;
   className?: string;
 }
 
-/** The app's backdrop. Its children are drawn once it has loaded. */
-export function BackdropMap({ frame, follow, className, children, ...rest }: Props) {
+/** The app's backdrop. Its children wait for the style, but not for the backdrop's large layers. */
+export function BackdropMap({ frame, follow, className, children, ...rest }: BackdropMapProps) {
   const { t, i18n } = useTranslation();
   const scheme = useScheme();
   const look = `${scheme} ${i18n.language}`;
@@ -76,7 +76,8 @@ export function BackdropMap({ frame, follow, className, children, ...rest }: Pro
           "CooperativeGesturesHandler.MobileHelpText": t("map.twoFingers"),
         }}
         style={{ position: "absolute", font: "inherit" }}
-        onLoad={noteView}
+        fadeDuration={0}
+        onStyleData={bounds ? undefined : noteView}
         onMoveEnd={bounds ? noteView : undefined}
         onError={() => setFailed(true)}
         {...rest}

@@ -5,7 +5,7 @@ import type { ExpressionSpecification, FilterSpecification } from "maplibre-gl";
 import { useLayoutEffect, useMemo } from "react";
 import { lists } from "@/services/lists";
 import { useViewBounds } from "./backdrop-map";
-import { collectionOf } from "./features";
+import { collectionOf } from "./collection-of";
 import { colorByKind } from "./map-colors";
 
 export const ZONE_LAYER = "zone-fills";

@@ -33,6 +33,7 @@ export function CornersDialog({ outline, onChange, onClose }: Props) {
     <Dialog
       title={t("typed.title")}
       about={t("typed.about")}
+      typedIn={text !== original}
       onClose={onClose}
       actions={
         <Button kind="main" onClick={take}>

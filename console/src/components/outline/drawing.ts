@@ -1,6 +1,6 @@
 import type { Position } from "@kvarter/core";
-import { isEqual, round } from "es-toolkit";
-import type { Map as MapLibreMap } from "maplibre-gl";
+import { isEqual, minBy, round } from "es-toolkit";
+import type { Map as MapLibreMap, MapMouseEvent } from "maplibre-gl";
 import { TerraDraw, TerraDrawPolygonMode, TerraDrawSelectMode } from "terra-draw";
 import { TerraDrawMapLibreGLAdapter } from "terra-draw-maplibre-gl-adapter";
 import { mapColor } from "@/components/map/map-colors";
@@ -11,6 +11,16 @@ const DECIMALS = 7;
 const GRAB_PIXELS = 14;
 
 const rounded = ([lng, lat]: Position): Position => [round(lng, DECIMALS), round(lat, DECIMALS)];
+
+/** The place in the ring of the corner that was clicked, if any. */
+export function cornerUnder(
+  { target, point }: Pick<MapMouseEvent, "target" | "point">,
+  ring: Ring,
+) {
+  const pixelsTo = (index: number) => target.project(ring[index]!).dist(point);
+  const nearest = minBy([...ring.keys()], pixelsTo)!;
+  return pixelsTo(nearest) <= GRAB_PIXELS ? nearest : undefined;
+}
 
 function modes() {
   const [accent, primary, white] = [

@@ -1,7 +1,7 @@
 import type { Outline, ZoneKind } from "@kvarter/core";
 import { Layer, Source, useMap } from "@vis.gl/react-maplibre";
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from "react";
-import { collectionOf } from "@/components/map/features";
+import { collectionOf } from "@/components/map/collection-of";
 import { mapColor } from "@/components/map/map-colors";
 import { KIND_LOOK } from "@/components/tones";
 import { startDrawing } from "./drawing";

@@ -37,6 +37,11 @@ export function withRing(outline: Outline, { part, ring }: RingPlace, corners: R
   return outlineOf(parts.with(part, parts[part]!.with(ring, corners)));
 }
 
+export function withoutCorner(corners: Ring, index: number): Ring {
+  const open = corners.slice(0, -1).toSpliced(index, 1);
+  return [...open, open[0]!];
+}
+
 /** A part takes its holes with it. */
 export function withoutRing(outline: Outline, { part, ring }: RingPlace) {
   const parts = partsOf(outline);

@@ -7,6 +7,7 @@ import {
   withHole,
   withPart,
   withRing,
+  withoutCorner,
   withoutRing,
   type Ring,
   type RingPlace,
@@ -15,6 +16,11 @@ import {
 /** Drawing a new part or hole, or reshaping a ring that is there. */
 type Tool = "part" | "hole" | RingPlace | null;
 
+/** A ring repeats its first corner. */
+const TRIANGLE_LENGTH = 4;
+
+export type OutlineEditor = ReturnType<typeof useOutlineEditor>;
+
 export function useOutlineEditor() {
   const { t } = useTranslation("outline");
   const { field, fieldState } = useController({ name: "polygon" });
@@ -22,6 +28,7 @@ export function useOutlineEditor() {
   const [tool, setTool] = useState<Tool>(null);
   const [earlier, setEarlier] = useState<(Outline | null)[]>([]);
   const [strayHole, setStrayHole] = useState(false);
+  const [corner, pickCorner] = useState<number>();
   const rings = ringsOf(outline);
   const drawing = typeof tool === "string" ? tool : null;
   const place = typeof tool === "string" ? null : tool;
@@ -29,11 +36,13 @@ export function useOutlineEditor() {
 
   function pick(next: Tool) {
     setStrayHole(false);
+    pickCorner(undefined);
     setTool(next);
   }
 
   function change(next: Outline | null) {
     setEarlier([...earlier, outline]);
+    pickCorner(undefined);
     field.onChange(next);
   }
 
@@ -46,18 +55,26 @@ export function useOutlineEditor() {
     else setStrayHole(true);
   }
 
+  const pickedCorner = corner === undefined ? undefined : reshaping?.corners[corner];
+  const canSpareCorner = pickedCorner && reshaping!.corners.length > TRIANGLE_LENGTH;
+  const removeCorner = () => takeRing(withoutCorner(reshaping!.corners, corner!));
+
   function removeRing() {
     change(withoutRing(outline!, reshaping!));
     pick(null);
   }
 
   function undo() {
+    pickCorner(undefined);
     field.onChange(earlier.at(-1));
     setEarlier(earlier.slice(0, -1));
   }
 
   return {
     ...{ outline, rings, drawing, reshaping, pick, change, takeRing, removeRing },
+    pickedCorner,
+    pickCorner,
+    removeCorner: canSpareCorner ? removeCorner : undefined,
     undo: earlier.length > 0 ? undo : undefined,
     complaint: strayHole ? t("strayHole") : fieldState.error?.message,
     /** Marks the control that takes the focus when the outline is refused. */

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Select } from "@/components/inputs";
 import { Panel } from "@/components/panel";
-import { useOperatorName } from "@/components/record/operator-entry";
+import { useOperatorName } from "@/components/record/operator-names";
 import { usePhrases } from "@/i18n/language";
 import { MomentInputs } from "./moment-inputs";
 import { PhoneCard } from "./phone-card";
@@ -15,12 +15,13 @@ const VEHICLES = VEHICLE_SIZES.flatMap((size) => FUELS.map((fuel) => ({ size, fu
 interface Props {
   name: string;
   operatorId: string;
+  about?: string;
   timelineFor(vehicle: VehicleTraits | null): Timeline;
   /** Set while the form holds a rule that cannot be read. */
   outdated: boolean;
 }
 
-export function PreviewPanel({ name, operatorId, timelineFor, outdated }: Props) {
+export function PreviewPanel({ name, operatorId, about, timelineFor, outdated }: Props) {
   const { t } = useTranslation("rules");
   const { names } = usePhrases();
   const operator = useOperatorName()(operatorId);
@@ -29,7 +30,10 @@ export function PreviewPanel({ name, operatorId, timelineFor, outdated }: Props)
   const timeline = timelineFor(vehicle);
 
   return (
-    <Panel title={t("preview.title")} about={t(outdated ? "preview.outdated" : "preview.about")}>
+    <Panel
+      title={t("preview.title")}
+      about={outdated ? t("preview.outdated") : (about ?? t("preview.about"))}
+    >
       <div className="flex flex-wrap gap-2">
         <MomentInputs at={at} onChange={setAt} />
         <Select

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Notice } from "@/components/notice";
 import { fieldName } from "@/i18n/field-name";
-import { timeText } from "@/i18n/time-text";
+import { whoAndWhen } from "@/i18n/who-and-when";
 import type { Clash } from "./use-record-form";
 
 const named = (fields: string[]) => ({
@@ -11,7 +11,7 @@ const named = (fields: string[]) => ({
 
 export function ClashNotice({ clash, onDiscard }: { clash: Clash; onDiscard(): void }) {
   const { t } = useTranslation("record");
-  const stamp = { who: clash.updatedBy, when: timeText(clash.updatedAt) };
+  const stamp = whoAndWhen(clash);
   if (clash.deleted) {
     return (
       <Notice tone="caution" title={t("clash.deleted", stamp)}>

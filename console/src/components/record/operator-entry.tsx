@@ -2,19 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { SelectEntry } from "@/components/form/bound-fields";
 import { failureText } from "@/i18n/failure-text";
-import { usePhrases } from "@/i18n/language";
 import { lists } from "@/services/lists";
-
-export function useOperatorChoices() {
-  const { data = [] } = useQuery(lists.operators());
-  const { operatorName } = usePhrases();
-  return data.map((operator) => ({ value: operator.id, label: operatorName(operator) }));
-}
-
-export function useOperatorName(): (operatorId: string) => string | undefined {
-  const choices = useOperatorChoices();
-  return (operatorId) => choices.find(({ value }) => value === operatorId)?.label;
-}
+import { useOperatorChoices } from "./operator-names";
 
 export function OperatorEntry({ blank }: { blank?: string }) {
   const { t } = useTranslation(["record", "common"]);

@@ -8,7 +8,7 @@ import { SaveBar } from "@/components/form/save-bar";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { failureText } from "@/i18n/failure-text";
-import { timeText } from "@/i18n/time-text";
+import { whoAndWhen } from "@/i18n/who-and-when";
 import { isRefused } from "@/services/http";
 import type { StoredRecord } from "@/services/records";
 import { ClashNotice } from "./clash-notice";
@@ -19,6 +19,7 @@ interface Props<Stored extends StoredRecord, Values, Draft extends object> {
   editing: Editing<Stored, Values, Draft>;
   /** Left out for a new one. */
   record?: Stored;
+  about?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -28,13 +29,14 @@ export function RecordPage<
   Stored extends StoredRecord,
   Values extends FieldValues,
   Draft extends object,
->({ editing, record, actions, children }: Props<Stored, Values, Draft>) {
+>({ editing, record, about, actions, children }: Props<Stored, Values, Draft>) {
   const { t } = useTranslation(["record", "common"]);
   const { type, path } = editing.records;
   const { form, saving, clash, discard } = useRecordForm(editing, record);
   return (
     <Page
       title={record?.name ?? t(`${type}.new`)}
+      about={about}
       parent={{ label: t(`${type}.all`), link: { to: path } }}
       actions={
         record && (
@@ -60,9 +62,7 @@ export function RecordPage<
           <SaveBar
             label={t(`${type}.save`)}
             busy={saving.isPending}
-            idleText={
-              record && t("lastSaved", { who: record.updatedBy, when: timeText(record.updatedAt) })
-            }
+            idleText={record && t("lastSaved", whoAndWhen(record))}
           >
             {clash && <ClashNotice clash={clash} onDiscard={discard} />}
             {saving.isError && !(clash && isRefused(saving.error, 409)) && (

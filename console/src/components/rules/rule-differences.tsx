@@ -2,6 +2,7 @@ import type { RuleContent, ZoneKind } from "@kvarter/core";
 import type { Phrases, RuleWords } from "@kvarter/phrasebook";
 import { differenceWith, isEqual } from "es-toolkit";
 import { BeforeAfter } from "@/components/before-after";
+import { RuleHours } from "./rule-hours";
 import { wordsOfRules } from "./rule-words";
 
 interface Difference extends Pick<RuleWords, "days" | "windows"> {
@@ -40,10 +41,7 @@ export function RuleDifferences({ differences }: { differences: Difference[] }) 
     <ul className="flex flex-col gap-2">
       {differences.map(({ days, windows, before, after }, index) => (
         <li key={index} className="flex flex-wrap items-baseline gap-x-3">
-          <span className="font-semibold">{days}</span>
-          <span className="mr-auto font-mono text-[13px] text-muted-foreground">
-            {windows.join(", ")}
-          </span>
+          <RuleHours days={days} windows={windows} />
           <BeforeAfter before={before} after={after} />
         </li>
       ))}

@@ -1,4 +1,5 @@
 import { MAX_SIGN_LENGTH, readSign, type RuleContent, type ZoneKind } from "@kvarter/core";
+import type { RuleWords } from "@kvarter/phrasebook";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -7,7 +8,24 @@ import { Field } from "@/components/field";
 import { TextArea } from "@/components/inputs";
 import { Notice } from "@/components/notice";
 import { usePhrases } from "@/i18n/language";
-import { RuleWordsList, wordsOfRules } from "./rule-words";
+import { RuleHours } from "./rule-hours";
+import { wordsOfRules } from "./rule-words";
+
+function RuleWordsList({ label, lines }: { label: string; lines: RuleWords[] }) {
+  return (
+    <ul aria-label={label} className="divide-y rounded-row border bg-muted">
+      {lines.map(({ days, windows, duty, details }, index) => (
+        <li key={index} className="px-4 py-2.5">
+          <p className="flex flex-wrap items-baseline gap-x-3">
+            <RuleHours days={days} windows={windows} />
+            <span className="font-semibold">{duty}</span>
+          </p>
+          <p className="text-[13px] text-muted-foreground">{details.join(" · ")}</p>
+        </li>
+      ))}
+    </ul>
+  );
+}
 
 interface Props {
   kind: ZoneKind;
@@ -34,6 +52,7 @@ export function SignDialog({ kind, hasRules, keepsUnread, onTake, onClose }: Pro
     <Dialog
       title={t("sign.title")}
       about={t("sign.about")}
+      typedIn={text !== ""}
       onClose={onClose}
       actions={
         <>

@@ -9,7 +9,7 @@ export const common: typeof english = {
   undo: "Fortryd",
   retry: "Prøv igen",
   loading: "Indlæser …",
-  loadFailed: "Det kunne ikke indlæses",
+  loadFailed: "Indholdet kunne ikke hentes",
   notKnown: "Ukendt",
   messages: "Beskeder",
   skipToPage: "Gå til indholdet",
@@ -33,7 +33,7 @@ export const common: typeof english = {
     next: "Næste side",
   },
   noMatches: {
-    title: "Intet passer",
+    title: "Ingen resultater",
     hint: "Prøv med færre ord, eller fjern et filter.",
     clear: "Vis alle",
   },

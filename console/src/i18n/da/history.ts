@@ -21,6 +21,13 @@ export const history: typeof english = {
     import: "Import: {{name}}",
     undo: "Fortrød en ændring af {{name}}",
   },
+  actors: {
+    "open data": "dataimporten",
+    "command line": "kommandolinjen",
+    "npm start": "opsætningen",
+    "deleted account": "en slettet konto",
+  },
+  origins: { starter: "Omtrentlige omrids", examples: "Eksempler" },
   tally: {
     added: "{{number, number}} tilføjet",
     changed: "{{number, number}} ændret",

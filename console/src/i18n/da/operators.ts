@@ -7,7 +7,7 @@ export const operators: typeof english = {
   runs: "Står for",
   kinds: { municipal: "Kommunal", private: "Privat" },
   noPaymentMethods: "Ingen betalingsmåder angivet",
-  paymentHint: "Med komma imellem, fx »EasyPark, OK«. »Pay machine« vises som P-automat.",
+  paymentHint: "Med komma imellem, fx »EasyPark, OK, P-automat«.",
   newHint: "Når den er gemt, kan du vælge den til en zone eller et p-anlæg.",
   none: {
     title: "Ingen operatører endnu",

@@ -19,11 +19,12 @@ export const outline: typeof english = {
   ring: "Del eller hul",
   partName: "Del {{part}}",
   holeName: "Del {{part}}, hul {{hole}}",
+  removeCorner: "Fjern hjørne",
   removePart: "Fjern del",
   removeHole: "Fjern hul",
   drawingHelp: "Klik på hvert hjørne og til sidst på det første igen.",
   reshapingHelp:
-    "Træk i et hjørne for at flytte det eller i en lille prik for at tilføje et. Højreklik fjerner et.",
+    "Træk i et hjørne for at flytte det eller i en lille prik for at tilføje et. Klik på et hjørne for at vælge det.",
   strayHole: "Hullet blev ikke klippet. Det skal ligge helt inden for omridset.",
   typed: {
     open: "Koordinater",

@@ -23,13 +23,13 @@ export const prices: typeof english = {
   kroner: "kr.",
   yearHint: "Bilisterne får at vide, når priserne er fra et tidligere år.",
   changes: {
-    title: "Det ændres",
+    title: "Det bliver ændret",
     none: "Reglerne er som før. Gælder priserne stadig, kan du nøjes med at give dem det nye år.",
   },
   reach: {
     title: "Zoner, der følger med",
     about_one: "Ingen andre zoner har disse regler.",
-    about_other: "{{count, number}} zoner har disse regler. Fravælg dem, der skal beholde dem.",
+    about_other: "{{count, number}} zoner har disse regler. Fravælg dem, der ikke skal ændres.",
     all: "Vælg alle",
     none: "Fravælg alle",
     needed: "Vælg mindst én zone",

@@ -41,7 +41,7 @@ export const problems: typeof english = {
     not_utf8: "Filens bogstaver kan ikke læses. Gem den som UTF-8 (i Excel »CSV UTF-8«).",
     no_header: "Rækken med kolonnenavne mangler. Tag udgangspunkt i skabelonen.",
     not_json: "Filen er ikke JSON.",
-    truncated: "Filen er klippet over før slutningen. Hent den igen.",
+    truncated: "Slutningen af filen mangler. Hent den igen.",
     not_geojson: "Filen er ikke en GeoJSON-FeatureCollection.",
     wrong_layer: "Filen mangler de felter, som denne kilde har. Er den rigtige kilde valgt?",
     unknown_projection: "Koordinaterne skal være i WGS 84 eller EPSG:25832.",

@@ -77,8 +77,8 @@ export const record: typeof english = {
   },
   clash: {
     saved: "{{who}} gemte, mens du redigerede ({{when}})",
-    broughtIn: "Deres ændringer er nu med i din formular: {{fields, list}}.",
-    both: "I har begge ændret: {{fields, list}}. Gemmer du, erstatter din udgave deres.",
+    broughtIn: "Din kollegas ændringer er nu med i din formular: {{fields, list}}.",
+    both: "I har begge ændret: {{fields, list}}. Gemmer du, er det din udgave, der gælder.",
     saveAgain: "Dine ændringer er bevaret. Se dem igennem, og gem igen.",
     discard: "Kassér mine ændringer",
     deleted: "{{who}} slettede posten, mens du redigerede ({{when}})",

@@ -73,6 +73,7 @@ export const rules: typeof english = {
   preview: {
     title: "Det ser bilisten",
     about: "Følger dine ændringer, før de er gemt.",
+    within: "Medregner reglerne i {{names, list}}, som zonen ligger i.",
     outdated: "På pause, til alle regler er udfyldt rigtigt.",
     day: "Dag",
     time: "Klokkeslæt",

@@ -2,8 +2,9 @@ import type { zones as english } from "../en/zones";
 
 export const zones: typeof english = {
   title: "Zoner",
-  about: "Omrids og regler bag hvert svar, som bilisterne får.",
+  about: "De omrids og regler, som appens svar bygger på.",
   search: "Navn, kode eller id",
+  near: "ved {{district}}",
   allMunicipalities: "Alle kommuner",
   allKinds: "Alle typer",
   order: "Rækkefølge",
@@ -34,7 +35,7 @@ export const zones: typeof english = {
     title: "Bemærkninger og forbehold",
     about: "Skriv, hvad du er i tvivl om, så får bilisterne det også at vide.",
     accuracyHint: "Kun hvis omridset er omtrentligt.",
-    incompleteHint: "Kortet siger »Tjek skiltet«, og zonen vises aldrig som gratis.",
+    incompleteHint: "Appen siger »Tjek skiltet«, og zonen vises aldrig som gratis.",
     reason: "Årsag",
     quote: "Tekst, der vises",
     add: "Tilføj en årsag",

@@ -19,6 +19,13 @@ export const history = {
     import: "Import: {{name}}",
     undo: "Undid a change to {{name}}",
   },
+  actors: {
+    "open data": "the data import",
+    "command line": "the command line",
+    "npm start": "the first setup",
+    "deleted account": "a deleted account",
+  },
+  origins: { starter: "Approximate outlines", examples: "Examples" },
   tally: {
     added: "{{number, number}} added",
     changed: "{{number, number}} changed",

@@ -73,6 +73,8 @@ export const imports = {
     notInFile: "None",
     termsAbout: "Write each code's terms as a sign would, such as “20 kr/time 8-18 (8-14)”.",
     noTerms: "Imported without rules.",
+    unlisted_one: "{{count, number}} rarer code is imported without rules.",
+    unlisted_other: "{{count, number}} rarer codes are imported without rules.",
     layer: "Name of the data set",
     layerHint: "Replaces the town's last import of the same name.",
     review: "Review the import",

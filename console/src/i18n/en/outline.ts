@@ -17,10 +17,12 @@ export const outline = {
   ring: "Part or hole",
   partName: "Part {{part}}",
   holeName: "Part {{part}}, hole {{hole}}",
+  removeCorner: "Remove corner",
   removePart: "Remove part",
   removeHole: "Remove hole",
   drawingHelp: "Click each corner, then the first one again.",
-  reshapingHelp: "Drag a corner to move it, or a small dot to add one. Right-click removes one.",
+  reshapingHelp:
+    "Drag a corner to move it, or a small dot to add one. Click a corner to choose it.",
   strayHole: "The hole was not cut. It must lie wholly inside the outline.",
   typed: {
     open: "Coordinates",

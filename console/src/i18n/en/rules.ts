@@ -71,6 +71,7 @@ export const rules = {
   preview: {
     title: "What the driver sees",
     about: "Follows your changes before they are saved.",
+    within: "Includes the rules of {{names, list}}, which it lies in.",
     outdated: "Paused until every rule is filled in properly.",
     day: "Day",
     time: "Time",

@@ -2,6 +2,7 @@ export const zones = {
   title: "Zones",
   about: "The outlines and rules behind every answer that a driver gets.",
   search: "Name, code or id",
+  near: "near {{district}}",
   allMunicipalities: "All municipalities",
   allKinds: "All kinds",
   order: "Order",

@@ -42,7 +42,7 @@ export function LocationPanel() {
       >
         <ZoneShapes faint />
         {placed && (
-          <CarParkPin marked draggable location={point} onDragEnd={({ lngLat }) => place(lngLat)} />
+          <CarParkPin draggable location={point} onDragEnd={({ lngLat }) => place(lngLat)} />
         )}
       </BackdropMap>
       <div

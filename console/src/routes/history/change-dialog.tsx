@@ -7,9 +7,11 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
+import { RecordId } from "@/components/record/record-id";
 import { Loaded } from "@/components/states";
-import { Paging } from "@/components/table";
+import { Paging } from "@/components/paging";
 import { timeText } from "@/i18n/time-text";
+import { actorName } from "@/i18n/who-and-when";
 import { undoChange } from "@/services/changes";
 import { lists } from "@/services/lists";
 import { records } from "@/services/records";
@@ -21,17 +23,20 @@ function Touched({ record: { type, id, name, effect, differences } }: { record: 
   return (
     <li className="flex flex-col gap-3 px-6 py-4">
       <div className="flex items-center justify-between gap-3 font-semibold wrap-anywhere">
-        {effect === "removed" ? (
-          name
-        ) : (
-          <Link
-            to={`${records[type].path}/$id`}
-            params={{ id }}
-            className="rounded text-accent hover:underline"
-          >
-            {name}
-          </Link>
-        )}
+        <p>
+          {effect === "removed" ? (
+            name
+          ) : (
+            <Link
+              to={`${records[type].path}/$id`}
+              params={{ id }}
+              className="rounded text-accent hover:underline"
+            >
+              {name}
+            </Link>
+          )}
+          <RecordId id={id} />
+        </p>
         <Badge tone={EFFECT_TONES[effect]}>{t(`outcomes.${effect}.name`)}</Badge>
       </div>
       {differences.map((difference) => (
@@ -49,7 +54,7 @@ export function ChangeDialog({ entry, onClose }: { entry: ChangeEntry; onClose()
   return (
     <Dialog
       title={changeTitle(entry)}
-      about={`${entry.actor} · ${timeText(entry.at)}`}
+      about={`${actorName(entry.actor)} · ${timeText(entry.at)}`}
       closeLabel={t("common:back")}
       onClose={onClose}
       actions={

@@ -1,10 +1,6 @@
-import {
-  IMPORT_SOURCES,
-  type ChangeEffect,
-  type ChangeEntry,
-  type ImportSource,
-} from "@kvarter/core";
+import { IMPORT_SOURCES, type ChangeEffect, type ChangeEntry } from "@kvarter/core";
 import type { Tone } from "@/components/tones";
+import { isKeyOf } from "@/i18n/is-key-of";
 import { i18n } from "@/i18n/language";
 
 const t = i18n.getFixedT(null, ["history", "imports", "record"]);
@@ -17,8 +13,8 @@ export const EFFECT_TONES = { added: "good", changed: "info", removed: "bad" } s
 /** A publisher's own file has its data set after a colon. */
 function originName(origin: string) {
   const [source = "", dataSet] = origin.split(":");
-  if (!(source in IMPORT_SOURCES)) return origin;
-  const name = t(`imports:sources.${source as ImportSource}.name`);
+  if (!isKeyOf(IMPORT_SOURCES, source)) return t(`origins.${source}`, { defaultValue: origin });
+  const name = t(`imports:sources.${source}.name`);
   return dataSet ? `${name} (${dataSet})` : name;
 }
 

@@ -1,7 +1,7 @@
 import type { ChangedRecord, Gap, RecordType, RuleContent } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { BeforeAfter } from "@/components/before-after";
-import { useOperatorName } from "@/components/record/operator-entry";
+import { useOperatorName } from "@/components/record/operator-names";
 import { RuleDifferences, ruleDifferences } from "@/components/rules/rule-differences";
 import { fieldName } from "@/i18n/field-name";
 import { usePhrases } from "@/i18n/language";

@@ -6,13 +6,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, IconTile } from "@/components/badge";
 import { Button } from "@/components/button";
-import { FilterTag } from "@/components/filters";
+import { FilterBar, FilterTag } from "@/components/filters";
 import { Page } from "@/components/page";
-import { FilterBar, Surface } from "@/components/panel";
+import { Surface } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
 import { Blank } from "@/components/states";
 import { Aside, Cell, Row, Table } from "@/components/table";
 import { timeText } from "@/i18n/time-text";
+import { actorName } from "@/i18n/who-and-when";
 import { PagedRows } from "@/routes/paged-rows";
 import { useListAddress } from "@/routes/use-list-address";
 import { lists } from "@/services/lists";
@@ -49,13 +50,13 @@ function ChangeRow({ entry, onOpen }: { entry: ChangeEntry; onOpen(): void }) {
               {changeExtent(entry)}
               <span className="lg:hidden">
                 {" "}
-                · {entry.actor} · {timeText(entry.at)}
+                · {actorName(entry.actor)} · {timeText(entry.at)}
               </span>
             </Aside>
           </div>
         </div>
       </Cell>
-      <Cell className="wrap-anywhere max-lg:hidden">{entry.actor}</Cell>
+      <Cell className="wrap-anywhere max-lg:hidden">{actorName(entry.actor)}</Cell>
       <Cell className="font-mono text-[13px] text-muted-foreground max-lg:hidden">
         {timeText(entry.at)}
       </Cell>

@@ -23,7 +23,6 @@ export function ImportSteps({ source }: { source: ImportSource }) {
   const { t } = useTranslation("imports");
   const { format, downloadable } = IMPORT_SOURCES[source];
   const [file, setFile] = useState<File>();
-  const [lastMapping, setLastMapping] = useState<ZoneMapping>();
   const summary = useMutation({ mutationFn: summariseFile });
   const review = useMutation({ mutationFn: (order: ImportOrder) => runImport(order) });
   const applying = useMutation({
@@ -48,7 +47,6 @@ export function ImportSteps({ source }: { source: ImportSource }) {
 
   function takeMapping(mapping: ZoneMapping) {
     dropReview();
-    setLastMapping(mapping);
     review.mutate({ source, file, mapping });
   }
 
@@ -81,10 +79,9 @@ export function ImportSteps({ source }: { source: ImportSource }) {
       >
         <FileDrop format={format} file={file} onFile={takeFile} />
       </Panel>
-      {summary.data && (
+      {source === "geojson" && (
         <MappingForm
           summary={summary.data}
-          earlier={lastMapping}
           applied={applying.isSuccess}
           onEdit={dropReview}
           onReady={takeMapping}

@@ -1,12 +1,10 @@
 import {
-  MAX_SIGN_LENGTH,
   checkZoneMapping,
-  readSign,
   type FileSummary,
   type PropertySummary,
   type ZoneMapping,
 } from "@kvarter/core";
-import { mapValues } from "es-toolkit";
+import { mapValues, pick } from "es-toolkit";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -14,11 +12,9 @@ import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
 import { LeaveGuard } from "@/components/form/leave-guard";
 import { Panel } from "@/components/panel";
 import { OperatorEntry } from "@/components/record/operator-entry";
-import { wordsOfRules } from "@/components/rules/rule-words";
-import { plainText } from "@/forms/formats";
 import { readNumber } from "@/forms/typed-text";
 import { useCheckedForm } from "@/forms/use-checked-form";
-import { usePhrases } from "@/i18n/language";
+import { TariffTerms, type TypedTerms } from "./tariff-terms";
 
 const PROPERTY_FIELDS = [
   "nameProperty",
@@ -27,72 +23,48 @@ const PROPERTY_FIELDS = [
   "tariffProperty",
 ] as const;
 
-function valuesOf({ properties }: FileSummary, mapping?: ZoneMapping) {
-  const ifInFile = (property?: string) =>
-    properties.find(({ name }) => name === property)?.name ?? "";
-  const tariffTexts = new Map(Object.entries(mapping?.tariffTexts ?? {}));
-  return {
-    municipality: mapping?.municipality ?? "",
-    layer: mapping?.layer ?? "",
-    operatorId: mapping?.operatorId ?? "",
-    nameProperty: ifInFile(mapping?.nameProperty),
-    idProperty: ifInFile(mapping?.idProperty),
-    signTextProperty: ifInFile(mapping?.signTextProperty),
-    tariffProperty: ifInFile(mapping?.tariffProperty),
-    priceYear: plainText(mapping?.priceYear),
-    licence: mapping?.licence ?? "",
-    // By position, since a property or a code may hold characters that a field's name cannot.
-    terms: properties.map(({ values }) => values.map(({ value }) => tariffTexts.get(value) ?? "")),
-  };
-}
+const BLANK = {
+  municipality: "",
+  layer: "",
+  operatorId: "",
+  nameProperty: "",
+  idProperty: "",
+  signTextProperty: "",
+  tariffProperty: "",
+  priceYear: "",
+  licence: "",
+  terms: [] as TypedTerms,
+};
 
-function check(
-  { terms, priceYear, ...texts }: ReturnType<typeof valuesOf>,
-  { properties }: FileSummary,
-) {
-  const tariff = properties.findIndex(({ name }) => name === texts.tariffProperty);
-  const typed = properties[tariff]?.values.map(({ value }, code) => [
-    value,
-    terms[tariff]![code]!.trim(),
-  ]);
+/** What was chosen for an earlier file counts only where this one has it too. */
+function check({ terms, priceYear, ...texts }: typeof BLANK, properties: PropertySummary[]) {
+  const inFile = (property: string) => properties.find(({ name }) => name === property);
+  const codes = inFile(texts.tariffProperty)?.values.map(({ value }) => value);
+  const given = terms.filter(([code, text]) => codes?.includes(code) && text.trim());
   return checkZoneMapping({
     ...mapValues(texts, (text) => text || undefined),
+    ...mapValues(pick(texts, PROPERTY_FIELDS), (property) => inFile(property)?.name),
     priceYear: readNumber(priceYear),
-    tariffTexts: typed && Object.fromEntries(typed.filter(([, text]) => text)),
+    tariffTexts: codes && Object.fromEntries(given),
   });
 }
 
-function CodeTerms({ name, value, count }: { name: string } & PropertySummary["values"][number]) {
-  const { t } = useTranslation(["imports", "rules", "record"]);
-  const { rules, unread } = readSign(useWatch({ name }));
-  const lines = wordsOfRules(usePhrases(), rules).map(
-    ({ days, windows, duty }) => `${days} ${windows.join(", ")}: ${duty}`,
-  );
-  if (unread.length > 0) lines.unshift(t("rules:sign.unread", { words: unread.join(", ") }));
-  return (
-    <TextEntry
-      name={name}
-      label={`${value} · ${t("record:zone.count", { count })}`}
-      maxLength={MAX_SIGN_LENGTH}
-      hint={lines.join(" · ") || t("mapping.noTerms")}
-    />
-  );
-}
-
 interface Props {
-  summary: FileSummary;
-  /** What was chosen for the file before, so that a mended file needs no retyping. */
-  earlier: ZoneMapping | undefined;
+  /** Without one the form is out of sight, but keeps what was typed for the next file. */
+  summary: FileSummary | undefined;
   applied: boolean;
   onEdit(): void;
   onReady(mapping: ZoneMapping): void;
 }
 
-export function MappingForm({ summary, earlier, applied, onEdit, onReady }: Props) {
+export function MappingForm({ summary, applied, onEdit, onReady }: Props) {
   const { t } = useTranslation(["imports", "record", "common"]);
-  const form = useCheckedForm(valuesOf(summary, earlier), (values) => check(values, summary));
+  const form = useCheckedForm(BLANK, (values) => check(values, summary?.properties ?? []));
   const tariffProperty = useWatch({ control: form.control, name: "tariffProperty" });
-  const tariff = summary.properties.findIndex(({ name }) => name === tariffProperty);
+  const guard = form.formState.isDirty && !applied && <LeaveGuard />;
+  if (!summary) return guard;
+
+  const tariff = summary.properties.find(({ name }) => name === tariffProperty);
   const choices = summary.properties.map(({ name, values }) => ({
     value: name,
     label: `${name} (${values
@@ -116,18 +88,7 @@ export function MappingForm({ summary, earlier, applied, onEdit, onReady }: Prop
                 choices={choices}
               />
             ))}
-            {tariff !== -1 && (
-              <div className="col-span-full grid grid-cols-1 gap-4 rounded-row border bg-background/40 p-4 @lg:grid-cols-2">
-                <p className="col-span-full">{t("mapping.termsAbout")}</p>
-                {summary.properties[tariff]!.values.map((code, index) => (
-                  <CodeTerms
-                    key={`${tariff}.${index}`}
-                    name={`terms.${tariff}.${index}`}
-                    {...code}
-                  />
-                ))}
-              </div>
-            )}
+            {tariff && <TariffTerms property={tariff} />}
           </div>
           <div className="grid grid-cols-1 gap-4 @lg:grid-cols-[2fr_1fr_1fr]">
             <TextEntry name="layer" label={t("mapping.layer")} hint={t("mapping.layerHint")} />
@@ -139,7 +100,7 @@ export function MappingForm({ summary, earlier, applied, onEdit, onReady }: Prop
           </Button>
         </Panel>
       </form>
-      {form.formState.isDirty && !applied && <LeaveGuard />}
+      {guard}
     </FormProvider>
   );
 }

@@ -8,19 +8,24 @@ import { Panel } from "@/components/panel";
 import { OperatorUses } from "@/components/record/operator-uses";
 import { RecordPage } from "@/components/record/record-page";
 import { WithRecord } from "@/components/record/with-record";
+import { currentPhrases } from "@/i18n/language";
 import { lists } from "@/services/lists";
 import { records } from "@/services/records";
 
 const valuesOf = (operator?: StaffOperator) => ({
   name: operator?.name ?? "",
   kind: operator?.kind ?? "private",
-  paymentMethods: operator?.paymentMethods.join(", ") ?? "",
+  paymentMethods: operator?.paymentMethods.map(currentPhrases().wayToPay).join(", ") ?? "",
 });
+
+/** Phones translate this one way to pay, so it is stored in English however it was typed. */
+const storedWayToPay = (typed: string) =>
+  typed.trim().replace(/^(p-?automat|pay machine)$/i, "Pay machine");
 
 const check = (values: ReturnType<typeof valuesOf>) =>
   checkOperator({
     ...values,
-    paymentMethods: values.paymentMethods.split(/[,;]/).filter((method) => method.trim()),
+    paymentMethods: values.paymentMethods.split(/[,;]/).map(storedWayToPay).filter(Boolean),
   });
 
 export function OperatorForm({ record }: { record?: StaffOperator }) {

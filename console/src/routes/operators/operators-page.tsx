@@ -4,8 +4,9 @@ import { useSearch } from "@tanstack/react-router";
 import { Building2, Landmark } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
+import { FilterBar } from "@/components/filters";
 import { Page } from "@/components/page";
-import { FilterBar, Surface } from "@/components/panel";
+import { Surface } from "@/components/panel";
 import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { NewRecordButton } from "@/components/record/new-record-button";
 import { OperatorUses } from "@/components/record/operator-uses";
@@ -41,7 +42,7 @@ function pageOf(
 export function OperatorsPage() {
   const { t } = useTranslation(["operators", "record"]);
   const { q = "", page = 1 } = useSearch({ from: "/staff/operators" });
-  const { wayToPay } = usePhrases();
+  const { operatorName, wayToPay } = usePhrases();
   const { search } = useListAddress();
   const operators = useQuery({ ...lists.operators(), select: (all) => pageOf(all, q, page) });
   const columns = [
@@ -69,7 +70,7 @@ export function OperatorsPage() {
                 <Row key={operator.id}>
                   <Cell>
                     <RowLink to="/operators/$id" params={{ id: operator.id }}>
-                      {operator.name}
+                      {operatorName(operator)}
                     </RowLink>
                     <Aside>
                       {operator.paymentMethods.map(wayToPay).join(", ") || t("noPaymentMethods")}

@@ -1,4 +1,4 @@
-import { Timeline, type RuleContent, type SharingZone, type StaffZone } from "@kvarter/core";
+import type { RuleContent, SharingZone, StaffZone } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { uniq } from "es-toolkit";
 import { ListChecks } from "lucide-react";
@@ -11,7 +11,7 @@ import { SaveBar } from "@/components/form/save-bar";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Panel } from "@/components/panel";
-import { PreviewPanel } from "@/components/preview/preview-panel";
+import { ZonePreview } from "@/components/preview/zone-preview";
 import { WithRecord } from "@/components/record/with-record";
 import { RuleDifferences, ruleDifferences } from "@/components/rules/rule-differences";
 import { RulesPanel } from "@/components/rules/rules-panel";
@@ -27,18 +27,10 @@ import { PriceList } from "./price-list";
 import { ReachPanel } from "./reach-panel";
 import { usePriceChange } from "./use-price-change";
 
-function NewPreview({ zone }: { zone: StaffZone }) {
-  const { rules, outdated } = useCheckedRules();
-  const priceYear = readNumber(useWatch({ name: "priceYear" })) ?? zone.source?.priceYear;
-  const changed = { ...zone, rules, source: { publisher: "", priceYear } };
-  return (
-    <PreviewPanel
-      name={zone.name}
-      operatorId={zone.operatorId}
-      outdated={outdated}
-      timelineFor={(vehicle) => new Timeline([changed], vehicle)}
-    />
-  );
+function NewPricesPreview({ zone }: { zone: StaffZone }) {
+  const [typedYear, zoneIds] = useWatch({ name: ["priceYear", "zoneIds"] });
+  const source = { publisher: "", priceYear: readNumber(typedYear) ?? zone.source?.priceYear };
+  return <ZonePreview zone={{ ...zone, source }} editedIds={[zone.id, ...zoneIds]} />;
 }
 
 function WhatChanges({ from, kind }: { from: RuleContent[] } & Pick<StaffZone, "kind">) {
@@ -66,7 +58,7 @@ function PriceChangeForm({ zone, sharing }: { zone: StaffZone; sharing: SharingZ
         onSubmit={form.handleSubmit((change) => applying.mutate(change))}
         className="flex flex-col gap-5"
       >
-        <Columns beside={<NewPreview zone={zone} />}>
+        <Columns beside={<NewPricesPreview zone={zone} />}>
           {!pricesOnly && <RulesPanel kind={zone.kind} about={t("rules:about")} />}
           <Panel
             flush

@@ -5,6 +5,7 @@ import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Complaint } from "@/components/field";
 import { BoundInput, useComplaint } from "@/components/form/bound-fields";
+import { RuleHours } from "@/components/rules/rule-hours";
 import { wordsOfRules } from "@/components/rules/rule-words";
 import { usePhrases } from "@/i18n/language";
 import { priceSlots, type PriceSlot } from "./price-slots";
@@ -25,10 +26,7 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
         </p>
         {wordsOfRules(phrases, hours).map(({ days, windows }) => (
           <p key={days}>
-            <span className="mr-1.5 font-semibold">{days}</span>{" "}
-            <span className="font-mono text-[13px] text-muted-foreground">
-              {windows.join(", ")}
-            </span>
+            <RuleHours days={days} windows={windows} />
           </p>
         ))}
       </div>

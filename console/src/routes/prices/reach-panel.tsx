@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Tick } from "@/components/inputs";
 import { Panel } from "@/components/panel";
-import { Paging } from "@/components/table";
+import { Paging } from "@/components/paging";
 import { PriceYear } from "./price-year";
 
 const ZONES_AT_A_TIME = 20;

@@ -1,4 +1,4 @@
-import { Timeline, type SourcedRuleSet, type StaffZone } from "@kvarter/core";
+import { boundsOf, type StaffZone } from "@kvarter/core";
 import { Link } from "@tanstack/react-router";
 import { Banknote } from "lucide-react";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -6,40 +6,20 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Columns } from "@/components/form/columns";
 import { OutlinePanel } from "@/components/outline/outline-panel";
-import { PreviewPanel } from "@/components/preview/preview-panel";
+import { ZonePreview } from "@/components/preview/zone-preview";
 import { RecordPage } from "@/components/record/record-page";
 import { SourcePanel } from "@/components/record/source-panel";
+import { Whereabouts } from "@/components/record/whereabouts";
 import { WithRecord } from "@/components/record/with-record";
 import { RulesPanel } from "@/components/rules/rules-panel";
-import { useCheckedRules } from "@/components/rules/use-checked-rules";
-import { uncheckedSource } from "@/forms/source-values";
-import { readNumber } from "@/forms/typed-text";
 import { records } from "@/services/records";
 import { CertaintyPanel } from "./certainty-panel";
 import { ZoneFacts } from "./zone-facts";
-import { ZONE_EDITING, type ZoneValues } from "./zone-values";
+import { ZONE_EDITING, uncheckedZone, type ZoneValues } from "./zone-values";
 
-function ZonePreview() {
-  const { control } = useFormContext<ZoneValues>();
-  const [name, operatorId, kind, incomplete, gaps, source, accuracy] = useWatch({
-    control,
-    name: ["name", "operatorId", "kind", "incomplete", "gaps", "source", "accuracyMeters"],
-  });
-  const { rules, outdated } = useCheckedRules();
-  const zone: SourcedRuleSet = {
-    kind,
-    rules,
-    incomplete,
-    gaps,
-    source: uncheckedSource(source),
-    accuracyMeters: readNumber(accuracy),
-  };
-  return (
-    <PreviewPanel
-      {...{ name, operatorId, outdated }}
-      timelineFor={(vehicle) => new Timeline([zone], vehicle)}
-    />
-  );
+function DraftPreview({ zoneId }: { zoneId?: string }) {
+  const values = useWatch<ZoneValues>() as ZoneValues;
+  return <ZonePreview zone={uncheckedZone(values)} editedIds={zoneId ? [zoneId] : []} />;
 }
 
 function ZonePanels({ zoneId }: { zoneId?: string }) {
@@ -55,7 +35,7 @@ function ZonePanels({ zoneId }: { zoneId?: string }) {
   }
 
   return (
-    <Columns beside={<ZonePreview />}>
+    <Columns beside={<DraftPreview zoneId={zoneId} />}>
       <ZoneFacts kind={kind} />
       <OutlinePanel zoneId={zoneId} kind={kind} />
       <RulesPanel kind={kind} about={t("about")} onUnread={noteUnread} />
@@ -75,7 +55,12 @@ export function ZoneForm({ record }: { record?: StaffZone }) {
     </Button>
   );
   return (
-    <RecordPage editing={ZONE_EDITING} record={record} actions={sharedRules}>
+    <RecordPage
+      editing={ZONE_EDITING}
+      record={record}
+      about={record && <Whereabouts {...record} bounds={boundsOf(record.polygon)} />}
+      actions={sharedRules}
+    >
       <ZonePanels zoneId={record?.id} />
     </RecordPage>
   );

@@ -26,8 +26,8 @@ function valuesOf(zone?: StaffZone) {
 
 export type ZoneValues = ReturnType<typeof valuesOf>;
 
-function check(values: ZoneValues) {
-  return checkZone({
+export function uncheckedZone(values: ZoneValues) {
+  return {
     ...values,
     overrides: values.overrides ? values.overrides === "true" : undefined,
     rules: values.rules.map(uncheckedRule),
@@ -35,11 +35,11 @@ function check(values: ZoneValues) {
     incomplete: values.incomplete || undefined,
     gaps: values.incomplete && values.gaps.length > 0 ? values.gaps : undefined,
     source: uncheckedSource(values.source),
-  } satisfies Record<Exclude<keyof ZoneDraft, "id">, unknown>);
+  } satisfies Record<Exclude<keyof ZoneDraft, "id">, unknown>;
 }
 
 export const ZONE_EDITING: Editing<StaffZone, ZoneValues, ZoneDraft> = {
   records: records.zone,
   valuesOf,
-  check,
+  check: (values) => checkZone(uncheckedZone(values)),
 };

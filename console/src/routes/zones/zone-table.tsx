@@ -1,8 +1,11 @@
 import type { ZoneRow } from "@kvarter/core";
+import { countBy } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
+import { RecordId } from "@/components/record/record-id";
+import { Whereabouts } from "@/components/record/whereabouts";
 import { mainDuty } from "@/components/rules/rule-words";
 import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
 import { KIND_LOOK } from "@/components/tones";
@@ -33,12 +36,13 @@ function AttentionMarks({ attention }: Pick<ZoneRow, "attention">) {
 
 interface Props {
   rows: ZoneRow[];
-  onMark(zoneId?: string): void;
+  onMark(zoneId: string): void;
 }
 
 export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
   const { t } = useTranslation(["record", "rules", "common"]);
   const phrases = usePhrases();
+  const namesakes = countBy(rows, ({ name }) => name);
   return (
     <Table
       label={t("common:tabs.zones")}
@@ -50,15 +54,16 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
       ]}
     >
       {rows.map((zone) => (
-        <Row key={zone.id} onMark={(marked) => onMark(marked ? zone.id : undefined)}>
+        <Row key={zone.id} onMark={() => onMark(zone.id)}>
           <Cell>
             <RowLink to="/zones/$id" params={{ id: zone.id }}>
               {zone.name}
             </RowLink>
             <AttentionMarks attention={zone.attention} />
+            {namesakes[zone.name]! > 1 && <RecordId id={zone.id} />}
             <Aside>
-              {zone.municipality}
-              {zone.code && (
+              <Whereabouts {...zone} />
+              {zone.code && !zone.name.includes(zone.code) && (
                 <>
                   {" "}
                   · <span className="font-mono">{zone.code}</span>

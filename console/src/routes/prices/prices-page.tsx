@@ -3,8 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { useSearch } from "@tanstack/react-router";
 import { ChevronRight, Banknote } from "lucide-react";
 import { useTranslation } from "react-i18next";
+import { FilterBar } from "@/components/filters";
 import { Page } from "@/components/page";
-import { FilterBar, Surface } from "@/components/panel";
+import { Surface } from "@/components/panel";
 import { mainDuty } from "@/components/rules/rule-words";
 import { SearchBox } from "@/components/search-box";
 import { Blank } from "@/components/states";
@@ -55,7 +56,7 @@ function TariffLine({ tariff }: { tariff: TariffRow }) {
   );
 }
 
-export function TariffsPage() {
+export function PricesPage() {
   const { t } = useTranslation(["prices", "record"]);
   const { q, page } = useSearch({ from: "/staff/prices" });
   const { search } = useListAddress();

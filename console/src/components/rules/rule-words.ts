@@ -28,22 +28,3 @@ export function mainDuty(phrases: Phrases, { rules, kind }: RuleSet): string | u
   if (lowest < highest) return `${phrases.number(lowest)}–${phrases.hourlyPrice(highest)}`;
   return wordsOfRules(phrases, rules.toSorted(dearestFirst).slice(0, 1), kind)[0]?.duty;
 }
-
-export function RuleWordsList({ label, lines }: { label: string; lines: RuleWords[] }) {
-  return (
-    <ul aria-label={label} className="divide-y rounded-row border bg-muted">
-      {lines.map(({ days, windows, duty, details }, index) => (
-        <li key={index} className="px-4 py-2.5">
-          <p className="flex flex-wrap items-baseline gap-x-3">
-            <span className="font-semibold">{days}</span>
-            <span className="font-mono text-[13px] text-muted-foreground">
-              {windows.join(", ")}
-            </span>
-            <span className="ml-auto font-semibold">{duty}</span>
-          </p>
-          <p className="text-[13px] text-muted-foreground">{details.join(" · ")}</p>
-        </li>
-      ))}
-    </ul>
-  );
-}

@@ -1,16 +1,19 @@
-import {
-  createRootRoute,
-  createRoute,
-  createRouter,
-  lazyRouteComponent as lazy,
-  redirect,
-} from "@tanstack/react-router";
-import { Waiting } from "@/components/states";
+import { createRootRoute, createRoute, createRouter, redirect } from "@tanstack/react-router";
 import { useSignIn } from "@/services/sign-in-store";
 import { addresses } from "./addresses";
+import { CarParkForm, CarParkPage } from "./car-parks/car-park-page";
+import { CarParksPage } from "./car-parks/car-parks-page";
+import { HistoryPage } from "./history/history-page";
+import { ImportPage } from "./import/import-page";
+import { OperatorForm, OperatorPage } from "./operators/operator-page";
+import { OperatorsPage } from "./operators/operators-page";
+import { PriceChangePage } from "./prices/price-change-page";
+import { PricesPage } from "./prices/prices-page";
 import { CrashPage, MissingPage } from "./shell/dead-ends";
 import { Frame, StaffFrame } from "./shell/frames";
 import { SignInPage } from "./sign-in/sign-in-page";
+import { ZoneForm, ZonePage } from "./zone/zone-page";
+import { ZonesPage } from "./zones/zones-page";
 
 const root = createRootRoute({ component: Frame });
 
@@ -32,10 +35,8 @@ const staff = createRoute({
 });
 
 const getParentRoute = () => staff;
-const zone = () => import("./zone/zone-page");
-const carPark = () => import("./car-parks/car-park-page");
-const operator = () => import("./operators/operator-page");
 
+// None is loaded lazily: its data would wait for its code, and offline it could not say what is wrong.
 const pages = [
   createRoute({
     getParentRoute,
@@ -48,48 +49,48 @@ const pages = [
     getParentRoute,
     path: "zones",
     validateSearch: addresses.zones,
-    component: lazy(() => import("./zones/zones-page"), "ZonesPage"),
+    component: ZonesPage,
   }),
-  createRoute({ getParentRoute, path: "zones/new", component: lazy(zone, "ZoneForm") }),
-  createRoute({ getParentRoute, path: "zones/$id", component: lazy(zone, "ZonePage") }),
+  createRoute({ getParentRoute, path: "zones/new", component: ZoneForm }),
+  createRoute({ getParentRoute, path: "zones/$id", component: ZonePage }),
   createRoute({
     getParentRoute,
     path: "prices",
     validateSearch: addresses.list,
-    component: lazy(() => import("./prices/tariffs-page"), "TariffsPage"),
+    component: PricesPage,
   }),
   createRoute({
     getParentRoute,
     path: "prices/$id",
-    component: lazy(() => import("./prices/price-change-page"), "PriceChangePage"),
+    component: PriceChangePage,
   }),
   createRoute({
     getParentRoute,
     path: "car-parks",
     validateSearch: addresses.carParks,
-    component: lazy(() => import("./car-parks/car-parks-page"), "CarParksPage"),
+    component: CarParksPage,
   }),
-  createRoute({ getParentRoute, path: "car-parks/new", component: lazy(carPark, "CarParkForm") }),
-  createRoute({ getParentRoute, path: "car-parks/$id", component: lazy(carPark, "CarParkPage") }),
+  createRoute({ getParentRoute, path: "car-parks/new", component: CarParkForm }),
+  createRoute({ getParentRoute, path: "car-parks/$id", component: CarParkPage }),
   createRoute({
     getParentRoute,
     path: "operators",
     validateSearch: addresses.list,
-    component: lazy(() => import("./operators/operators-page"), "OperatorsPage"),
+    component: OperatorsPage,
   }),
-  createRoute({ getParentRoute, path: "operators/new", component: lazy(operator, "OperatorForm") }),
-  createRoute({ getParentRoute, path: "operators/$id", component: lazy(operator, "OperatorPage") }),
+  createRoute({ getParentRoute, path: "operators/new", component: OperatorForm }),
+  createRoute({ getParentRoute, path: "operators/$id", component: OperatorPage }),
   createRoute({
     getParentRoute,
     path: "import",
     validateSearch: addresses.import,
-    component: lazy(() => import("./import/import-page"), "ImportPage"),
+    component: ImportPage,
   }),
   createRoute({
     getParentRoute,
     path: "history",
     validateSearch: addresses.history,
-    component: lazy(() => import("./history/history-page"), "HistoryPage"),
+    component: HistoryPage,
   }),
   createRoute({ getParentRoute, path: "$", component: MissingPage }),
 ] as const;
@@ -97,9 +98,7 @@ const pages = [
 export const router = createRouter({
   routeTree: root.addChildren([signIn, staff.addChildren(pages)]),
   basepath: import.meta.env.BASE_URL,
-  defaultPreload: "intent",
   scrollRestoration: true,
-  defaultPendingComponent: () => <Waiting />,
   defaultErrorComponent: CrashPage,
 });
 

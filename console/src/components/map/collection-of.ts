@@ -1,0 +1,9 @@
+export function collectionOf<Item>(
+  items: readonly Item[],
+  describe: (item: Item) => Pick<GeoJSON.Feature, "geometry" | "properties">,
+): GeoJSON.FeatureCollection {
+  return {
+    type: "FeatureCollection",
+    features: items.map((item) => ({ type: "Feature", ...describe(item) })),
+  };
+}

@@ -1,0 +1,27 @@
+import { Atlas, areaOf, partsOf, poleOf, zoneArea } from "@kvarter/core";
+import type { LatLng, Outline } from "@kvarter/core";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { maxBy } from "es-toolkit";
+import { useMemo } from "react";
+import { zonesAt } from "@/services/zones-at";
+
+function middleOf(outline: Outline): LatLng {
+  const parts = partsOf(outline);
+  return poleOf(maxBy(parts, (coordinates) => areaOf({ type: "Polygon", coordinates }))!);
+}
+
+/** The larger zones whose rules reach the middle of an outline, smallest first. */
+export function useZonesAround(outline: Outline | null, exceptIds: readonly string[]) {
+  const middle = useMemo(() => outline && middleOf(outline), [outline]);
+  return useQuery({
+    queryKey: ["zones at", middle],
+    queryFn: ({ signal }) => (middle ? zonesAt(middle, signal) : []),
+    placeholderData: keepPreviousData,
+    select(zones) {
+      if (!outline || !middle) return [];
+      const area = areaOf(outline);
+      const larger = zones.filter((zone) => !exceptIds.includes(zone.id) && zoneArea(zone) >= area);
+      return new Atlas(larger).zonesAt(middle);
+    },
+  });
+}
