@@ -141,7 +141,11 @@ function suite(product) {
       row({ ...place, name: "=Kælderen" }),
       row({ ...place, name: "Loftet", lat: "nord" }),
     ];
+    await upload(page, "loftet.csv", Buffer.from([headings, rows[1]].join("\r\n")));
+    await expectText(page, "Nothing in the file could be used.");
+    await expectText(page, 'lat "nord" is not a clear number');
     await upload(page, "p-huse.csv", Buffer.from([headings, ...rows].join("\r\n")));
+    await expectText(page, "1 entry has a fault and is skipped");
     await expectText(page, "Row 3 · Loftet");
     await press(page, "Added 1");
     await applyImport(page);

@@ -76,7 +76,7 @@ inChromium("The console's pages", (product) => {
   });
 
   test("a car park is placed on the map, and its operator cannot be deleted until it is gone", async () => {
-    const { page, stored } = await openConsole(product, "/operators/new");
+    const { page, call, stored } = await openConsole(product, "/operators/new");
     await field(page, "Name").fill("Havnens P-selskab");
     await field(page, "Ways to pay").fill("EasyPark; OK, p-automat, ");
     await save(page, "Save operator");
@@ -96,6 +96,10 @@ inChromium("The console's pages", (product) => {
       entryMethod: null,
       location: { lat: expect.closeTo(55.68), lng: expect.closeTo(12.56) },
     });
+    const { id, name, location, operatorId } = await stored();
+    expect(await call("GET", `/car-park-pins?operatorId=${operatorId}`)).toEqual([
+      { id, name, location },
+    ]);
 
     await press(page, "Operators", "link");
     await press(page, "Delete Havnens P-selskab");

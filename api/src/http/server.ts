@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import compression from "compression";
 import express from "express";
@@ -15,6 +16,9 @@ import { siteRoutes, type Sites } from "./sites.ts";
 
 /** Outlasts a proxy's usual minute, or it would reuse connections just as we close them. */
 const KEEP_ALIVE_MS = 75_000;
+
+/** An import's mapping, with the terms of every tariff code, travels in the address. */
+const MAX_HEADER_BYTES = 64 * 1024;
 
 function assemble(cradle: Cradle, sites: Sites | undefined) {
   const { settings, log } = cradle;
@@ -35,7 +39,8 @@ function urlOf({ address, family, port }: AddressInfo) {
 
 export async function listen(cradle: Cradle, sites?: Sites) {
   const { host, port } = cradle.settings;
-  const server = assemble(cradle, sites).listen(port, host);
+  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, assemble(cradle, sites));
+  server.listen(port, host);
   await once(server, "listening").catch((cause: NodeJS.ErrnoException) => {
     if (cause.code !== "EADDRINUSE") throw cause;
     throw new Error(`Port ${port} is in use. Set PORT to another.`, { cause });

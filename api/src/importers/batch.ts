@@ -1,6 +1,5 @@
 import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
 import type { CarParkDraft, Catalogue, Checked, Operator, ZoneDraft } from "@kvarter/core";
-import { describeProblem } from "../validators/problem-words.ts";
 import { Skip } from "./refusals.ts";
 
 /** What an importer makes of one feature or row. */
@@ -16,13 +15,13 @@ function skipUnlessValid({ problems: [problem] }: Checked<unknown>, within = "")
     : problem.path === "polygon"
       ? "bad_shape"
       : "bad_value";
-  throw new Skip(reason, within + describeProblem(problem));
+  throw new Skip(reason, null, { problem: { ...problem, path: within + problem.path } });
 }
 
 /** The catalogue would refuse a whole batch for one bad record, so each is checked as it is read. */
 export function checkPlace(place: Place, id?: string) {
   const shared = { id, operatorId: place.operator.id };
-  skipUnlessValid(checkOperator(place.operator), "operator ");
+  skipUnlessValid(checkOperator(place.operator), "operator.");
   skipUnlessValid(
     "zone" in place
       ? checkZone({ ...place.zone, ...shared })

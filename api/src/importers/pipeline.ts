@@ -1,9 +1,10 @@
+import { isFlaw } from "@kvarter/core";
 import { catalogueOf, checkPlace, type Place } from "./batch.ts";
 import type { Feature } from "./files/feature.ts";
 import type { Batch, Known } from "./importer.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 import { carParkMatcher, idsByShape } from "./same-place.ts";
-import { SkipList, isFlaw } from "./skip-list.ts";
+import { SkipList } from "./skip-list.ts";
 
 /** All that is particular to one publisher's GeoJSON. */
 export interface Layer {

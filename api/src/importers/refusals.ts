@@ -1,4 +1,4 @@
-import type { FileFault, SkipReason } from "@kvarter/core";
+import type { FileFault, FileFaultDetails, SkipCause, SkipReason } from "@kvarter/core";
 import { Refusal } from "../errors.ts";
 
 const CODES: Partial<Record<FileFault, Refusal["code"]>> = {
@@ -9,8 +9,12 @@ const CODES: Partial<Record<FileFault, Refusal["code"]>> = {
 };
 
 /** Stops a whole import before anything is written. */
-export function fileRefusal(fault: FileFault, message: string): Refusal {
-  return new Refusal(CODES[fault] ?? "invalid", message, { file: fault });
+export function fileRefusal(
+  fault: FileFault,
+  message: string,
+  details?: FileFaultDetails,
+): Refusal {
+  return new Refusal(CODES[fault] ?? "invalid", message, { file: fault }, details);
 }
 
 export function refuseTooMany(count: number, limit = Infinity) {
@@ -22,10 +26,10 @@ export function refuseTooMany(count: number, limit = Infinity) {
 /** Thrown to leave out one feature or row. Not an Error: most kerbs are skipped, and stacks are slow. */
 export class Skip {
   readonly reason: SkipReason;
-  readonly detail: string | null;
+  readonly cause: SkipCause;
 
-  constructor(reason: SkipReason, detail: string | null = null) {
+  constructor(reason: SkipReason, detail: string | null = null, more?: Omit<SkipCause, "detail">) {
     this.reason = reason;
-    this.detail = detail;
+    this.cause = { detail, ...more };
   }
 }

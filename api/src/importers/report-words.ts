@@ -1,5 +1,5 @@
-import { IMPORT_SOURCES, type ImportReport, type Listing } from "@kvarter/core";
-import { SKIP_WORDS, describeSkipped, isFlaw } from "./skip-list.ts";
+import { IMPORT_SOURCES, isFlaw, type ImportReport, type Listing } from "@kvarter/core";
+import { SKIP_WORDS, describeSkipped } from "./skip-list.ts";
 
 const MOST_LINES = 20;
 

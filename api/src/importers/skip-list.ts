@@ -1,5 +1,6 @@
-import { FLAW_REASONS, MAX_LISTED_RECORDS, TEXT_LIMITS } from "@kvarter/core";
-import type { ImportReport, SkipReason, SkippedFeature } from "@kvarter/core";
+import { MAX_LISTED_RECORDS, TEXT_LIMITS, isFlaw } from "@kvarter/core";
+import type { ImportReport, SkipCause, SkipReason, SkippedFeature } from "@kvarter/core";
+import { describeProblem } from "../validators/problem-words.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 
 export const SKIP_WORDS: Record<SkipReason, string> = {
@@ -14,13 +15,22 @@ export const SKIP_WORDS: Record<SkipReason, string> = {
   outside_denmark: "outside Denmark",
   missing_value: "a missing value",
   bad_value: "a value that cannot be used",
+  uneven_row: "more or fewer cells than the headings",
   repeated_id: "an id that is used twice",
 };
 
-export const isFlaw = (reason: SkipReason) => FLAW_REASONS.some((flaw) => flaw === reason);
+function describeCause({ detail, expected, problem }: SkipCause): string | null {
+  if (problem) return describeProblem(problem);
+  if (expected === "number") return `${detail} is not a clear number`;
+  return expected ? `${detail} is not one of ${expected.join(", ")}` : detail;
+}
 
-export function describeSkipped({ position, name, detail }: SkippedFeature, unit: string): string {
-  return `${unit} ${position}${name ? ` (${name})` : ""}${detail ? `: ${detail}` : ""}`;
+export function describeSkipped(
+  { position, name, ...cause }: SkippedFeature,
+  unit: string,
+): string {
+  const why = describeCause(cause);
+  return `${unit} ${position}${name ? ` (${name})` : ""}${why ? `: ${why}` : ""}`;
 }
 
 const shown = (text: string | null) =>
@@ -37,10 +47,10 @@ export class SkipList {
       return null;
     } catch (skip) {
       if (!(skip instanceof Skip)) throw skip;
-      const { reason, detail } = skip;
+      const { reason, cause } = skip;
       const group = this.#byReason.get(reason) ?? { reason, count: 0, items: [] };
       if (group.count++ < MAX_LISTED_RECORDS) {
-        group.items.push({ position, name: shown(name), detail: shown(detail) });
+        group.items.push({ position, name: shown(name), ...cause, detail: shown(cause.detail) });
       }
       this.#byReason.set(reason, group);
       return reason;
@@ -60,6 +70,8 @@ export class SkipList {
       ({ reason, count, items }) =>
         `${SKIP_WORDS[reason]} (${count}, such as ${describeSkipped(items[0]!, unit)})`,
     );
-    return fileRefusal("nothing_usable", `Nothing in the file can be used: ${causes.join("; ")}.`);
+    return fileRefusal("nothing_usable", `Nothing in the file can be used: ${causes.join("; ")}.`, {
+      skipped: this.groups,
+    });
   }
 }

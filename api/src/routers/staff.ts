@@ -58,6 +58,13 @@ export const staffEndpoints = [
     query: schemas.carParkQuery,
     controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParks(query),
   }),
+  endpoint({
+    ...read,
+    path: "/staff/car-park-pins",
+    summary: "Where the car parks that match are, for a map",
+    query: schemas.carParkQuery,
+    controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParkPins(query),
+  }),
   ...recordEndpoints("carPark", "/staff/car-parks", "a car park"),
 
   endpoint({

@@ -55,7 +55,7 @@ export function Select({ choices, blank, className, ...rest }: SelectProps) {
 
 interface TickProps extends ComponentProps<"input"> {
   label: ReactNode;
-  hint?: string;
+  hint?: ReactNode;
 }
 
 export function Tick({ label, hint, className, ...rest }: TickProps) {
@@ -70,7 +70,7 @@ export function Tick({ label, hint, className, ...rest }: TickProps) {
       <input
         type="checkbox"
         aria-labelledby={id}
-        aria-describedby={hint && `${id}-hint`}
+        aria-describedby={hint ? `${id}-hint` : undefined}
         className="peer size-5 shrink-0 cursor-pointer appearance-none rounded-md border border-muted-foreground/70 bg-muted checked:border-primary checked:bg-primary"
         {...rest}
       />

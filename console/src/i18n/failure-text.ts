@@ -31,9 +31,10 @@ function obstacleText(obstacle: UndoObstacle): string {
 /** Why a call to the server failed, in the editor's language. */
 export function failureText(error: unknown): string {
   if (!(error instanceof Refused)) return t("unreachable");
-  const { code, message, fields, obstacle, problems: [problem] = [] } = error.body;
+  const { code, message, fields, row, obstacle, problems: [problem] = [] } = error.body;
   if (obstacle) return obstacleText(obstacle);
-  if (isKeyOf(problems.file, fields?.file)) return t(`file.${fields.file satisfies FileFault}`);
+  if (isKeyOf(problems.file, fields?.file))
+    return t(`file.${fields.file satisfies FileFault}`, { row });
   if (problem) return problemText(problem);
   if (isKeyOf(problems.refusal, code)) return t(`refusal.${code}`);
   return error.status < 500 && message ? message : t("serverFault");

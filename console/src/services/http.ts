@@ -1,12 +1,14 @@
-import type { StaffErrorBody } from "@kvarter/core";
+import type { FileFaultDetails, StaffErrorBody } from "@kvarter/core";
 import { awaitToken, useSignIn } from "./sign-in-store";
+
+type RefusalBody = Partial<StaffErrorBody> & FileFaultDetails;
 
 /** The server answered, and said no. */
 export class Refused extends Error {
   readonly status: number;
-  readonly body: Partial<StaffErrorBody>;
+  readonly body: RefusalBody;
 
-  constructor(status: number, body: Partial<StaffErrorBody>) {
+  constructor(status: number, body: RefusalBody) {
     super(body.message);
     this.status = status;
     this.body = body;

@@ -1,5 +1,6 @@
 import type {
   Bounds,
+  CarParkPin,
   CarParkQuery,
   ChangedRecord,
   ChangeEntry,
@@ -35,8 +36,7 @@ export const lists = {
     live<ZoneOutlines>("/zone-outlines", { ...filter, bounds }),
   tariffs: (query: Pick<ZoneFilter, "q"> & Paging) => live<Paged<TariffRow>>("/tariffs", query),
   carParks: (query: CarParkQuery) => live<Paged<StaffCarPark>>("/car-parks", query),
-  carParkPins: (query: CarParkQuery) =>
-    live<Pick<StaffCarPark, "id" | "name" | "location">[]>("/car-park-pins", query),
+  carParkPins: (query: CarParkQuery) => live<CarParkPin[]>("/car-park-pins", query),
   operators: () => live<OperatorRow[]>("/operators"),
   changes: (query: ChangeQuery) => live<Paged<ChangeEntry>>("/changes", query),
   changedRecords: (changeId: number, query: Paging) =>

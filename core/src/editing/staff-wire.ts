@@ -69,6 +69,7 @@ export interface ZoneOutlines {
 
 /** A zone that a change of shared rules would reach. */
 export interface SharingZone extends Pick<Zone, "id" | "name" | "municipality" | "operatorId"> {
+  bounds: Bounds;
   priceYear: number | null;
 }
 
@@ -85,6 +86,8 @@ export interface TariffRow extends Pick<RuledZone, "rules"> {
 }
 
 export type CarParkQuery = Pick<ZoneFilter, "q" | "operatorId"> & Paging;
+
+export type CarParkPin = Pick<PrivateCarPark, "id" | "name" | "location">;
 
 export interface OperatorUse {
   zones: number;

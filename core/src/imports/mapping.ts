@@ -3,7 +3,7 @@ import * as field from "../editing/fields.ts";
 import { checkerOf, code } from "../editing/problems.ts";
 import { MAX_SIGN_LENGTH } from "../sign/read-sign.ts";
 
-export const MAX_LISTED_VALUES = 30;
+export const MAX_LISTED_VALUES = 300;
 
 /** One property of a GeoJSON file, as staff see it when they choose a mapping. */
 export interface PropertySummary {

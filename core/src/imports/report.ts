@@ -1,3 +1,4 @@
+import type { Problem } from "../editing/problems.ts";
 import type { Gap } from "../model/catalogue.ts";
 import type { ImportSource } from "./sources.ts";
 
@@ -11,16 +12,19 @@ type OmissionReason =
   | "already_known";
 
 /** Left out because something is wrong with it. The record that it had before stays. */
-export const FLAW_REASONS = [
+const FLAW_REASONS = [
   "no_shape",
   "bad_shape",
   "outside_denmark",
   "missing_value",
   "bad_value",
+  "uneven_row",
   "repeated_id",
 ] as const;
 
 export type SkipReason = OmissionReason | (typeof FLAW_REASONS)[number];
+
+export const isFlaw = (reason: SkipReason) => FLAW_REASONS.some((flaw) => flaw === reason);
 
 /** Why a whole file or download is refused. A refusal carries it as `fields.file`. */
 export type FileFault =
@@ -31,6 +35,8 @@ export type FileFault =
   | "not_geojson"
   | "wrong_layer"
   | "no_header"
+  | "repeated_column"
+  | "open_quote"
   | "unknown_projection"
   | "swapped_axes"
   | "nothing_usable"
@@ -38,6 +44,14 @@ export type FileFault =
   | "no_answer"
   | "partial_download"
   | "changed_since_review";
+
+/** What a refused file's error body may add. */
+export interface FileFaultDetails {
+  /** With `repeated_column` and `open_quote`. */
+  row?: number;
+  /** With `nothing_usable`. */
+  skipped?: ImportReport["skipped"];
+}
 
 export const MAX_LISTED_RECORDS = 200;
 
@@ -53,12 +67,19 @@ export interface ImportedRecord {
   name: string;
 }
 
-export interface SkippedFeature {
+export interface SkipCause {
+  /** The value or the field at fault, never a sentence. */
+  detail: string | null;
+  /** What the value should have been: a number, or one of some words. */
+  expected?: "number" | string[];
+  /** The check that the record failed. */
+  problem?: Problem;
+}
+
+export interface SkippedFeature extends SkipCause {
   /** The feature's place in the file, from 1. In a CSV file, the row as a spreadsheet numbers it. */
   position: number;
   name: string | null;
-  /** The value or the field at fault. */
-  detail: string | null;
 }
 
 export interface ImportReport {

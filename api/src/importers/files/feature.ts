@@ -90,7 +90,7 @@ export class Feature {
   #position(position: unknown): Position {
     const [x, y] = listIn(position);
     if (typeof x !== "number" || typeof y !== "number")
-      throw new Skip("bad_shape", "a coordinate is not a number");
+      throw new Skip("bad_shape", "coordinates", { expected: "number" });
     const inDenmark = this.#project(x, y);
     if (!inDenmark) throw new Skip("outside_denmark", `${x}, ${y}`);
     return inDenmark;

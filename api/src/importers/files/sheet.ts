@@ -65,14 +65,17 @@ export function readSheet<Key extends string>(
     const repeated = keys.find((key, at) => key && keys.indexOf(key) < at);
     if (repeated)
       throw fileRefusal(
-        "no_header",
+        "repeated_column",
         `Row ${headerAt + 1} has two columns for "${columns[repeated][0]}".`,
+        { row: headerAt + 1 },
       );
     const { data, errors } = Papa.parse<string[]>(text, { delimiter });
     if (errors[0]) {
+      const row = errors[0].row! + 1;
       throw fileRefusal(
-        "truncated",
-        `Row ${errors[0].row! + 1} has a quotation mark that is not closed properly.`,
+        "open_quote",
+        `Row ${row} has a quotation mark that is not closed properly.`,
+        { row },
       );
     }
     refuseTooMany(data.length - headerAt - 2, limit);

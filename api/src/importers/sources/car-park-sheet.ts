@@ -48,12 +48,13 @@ const NUMBERS = {
   capacity: /^(\d+(?:[.,]\d{3})?)(?:[.,]00?)?$/,
 };
 
+const quoted = (cells: Cells, column: Column) => `${COLUMNS[column][0]} "${cells[column]}"`;
+
 function numberIn(cells: Cells, column: keyof typeof NUMBERS): number | null {
   if (!cells[column]) return null;
   if (SCIENTIFIC.test(cells[column])) return Number(cells[column].replace(",", "."));
   const digits = cells[column].replace(/\s/g, "").match(NUMBERS[column])?.[1];
-  if (!digits)
-    throw new Skip("bad_value", `${COLUMNS[column][0]} "${cells[column]}" is not a clear number`);
+  if (!digits) throw new Skip("bad_value", quoted(cells, column), { expected: "number" });
   return Number(digits.replace(/[.,]/, column === "capacity" ? "" : "."));
 }
 
@@ -61,10 +62,7 @@ function wordIn<Value>(cells: Cells, column: Column, words: Record<string, Value
   if (!cells[column]) return null;
   const word = cells[column].toLowerCase();
   if (Object.hasOwn(words, word)) return words[word]!;
-  throw new Skip(
-    "bad_value",
-    `${COLUMNS[column][0]} "${cells[column]}" is not one of ${Object.keys(words).join(", ")}`,
-  );
+  throw new Skip("bad_value", quoted(cells, column), { expected: Object.keys(words) });
 }
 
 /** A blank cell means "not known". A column that is not there leaves what was known. */
@@ -93,8 +91,7 @@ function rowReader(known: Known) {
   const operators = new Map(known.operators.map((operator) => [operator.id, operator]));
 
   return ({ cells, misaligned }: Row<Column>): [string, Place] => {
-    if (misaligned)
-      throw new Skip("bad_value", "the row has more or fewer cells than the headings");
+    if (misaligned) throw new Skip("uneven_row");
     const blank = (["name", "lat", "lng"] as const).find((column) => !cells[column]);
     if (blank) throw new Skip("missing_value", blank);
     const name = cells.name!;

@@ -8,14 +8,19 @@ const membersOf = (db: Db, rulesKey: string) =>
   db.selectFrom("catalogueListings").where("rulesKey", "=", rulesKey);
 
 /** Zones without rules have nothing in common, so each stands alone. */
-export function zonesSharingRules(db: Db, zone: Contents["zone"]) {
-  return membersOf(db, rulesKeyOf(zone))
+export async function zonesSharingRules(db: Db, zone: Contents["zone"]): Promise<SharingZone[]> {
+  const rows = await membersOf(db, rulesKeyOf(zone))
     .select(["id", "name", "municipality", "operatorId", "priceYear"])
+    .select(["west", "south", "east", "north"])
     .$if(zone.rules.length === 0, (query) => query.where("id", "=", zone.id))
     .orderBy("sortName")
     .orderBy("id")
-    .$castTo<SharingZone>()
+    .$castTo<SharingZone & Record<"west" | "south" | "east" | "north", number>>()
     .execute();
+  return rows.map(({ west, south, east, north, ...row }) => ({
+    ...row,
+    bounds: [west, south, east, north],
+  }));
 }
 
 /** One zone for each set of rules with a price. Those that cover the most ground come first. */

@@ -1,5 +1,12 @@
 import { DENMARK_BOUNDS, attentionsOf, boundsOf, calendarDate, wallClock } from "@kvarter/core";
-import type { Bounds, CarParkQuery, OperatorRow, Paged, RecordType } from "@kvarter/core";
+import type {
+  Bounds,
+  CarParkPin,
+  CarParkQuery,
+  OperatorRow,
+  Paged,
+  RecordType,
+} from "@kvarter/core";
 import type { StaffCarPark, ZoneFilter, ZoneOutlines, ZoneQuery, ZoneRow } from "@kvarter/core";
 import type { Db } from "../../db/connect.ts";
 import * as listings from "../../repositories/catalogue/listings.ts";
@@ -8,6 +15,7 @@ import { danishOrder } from "../../repositories/catalogue/search.ts";
 import { notFound } from "../../validators/catalogue-records.ts";
 
 const MOST_OUTLINES = 1500;
+const MOST_PINS = 20_000;
 
 export type CatalogueBrowser = ReturnType<typeof catalogueBrowser>;
 
@@ -47,6 +55,13 @@ export function catalogueBrowser({ db, now }: { db: Db; now: () => number }) {
     async carParks(query: CarParkQuery): Promise<Paged<StaffCarPark>> {
       const page = await listings.pageOfIds(db, "carPark", query, thisYear());
       return { ...page, rows: await recordsOf(db, "carPark", page.rows) };
+    },
+
+    async carParkPins(query: CarParkQuery): Promise<CarParkPin[]> {
+      const all = { pageSize: MOST_PINS, ...query };
+      const { rows } = await listings.pageOfIds(db, "carPark", all, thisYear());
+      const carParks = await recordsOf(db, "carPark", rows);
+      return carParks.map(({ id, name, location }) => ({ id, name, location }));
     },
 
     async operators(): Promise<OperatorRow[]> {

@@ -56,7 +56,6 @@ export const imports: typeof english = {
   tooLarge: "{{name}} fylder {{size}} MB. En fil må højst fylde {{limit}} MB.",
   reading: "Læser filen …",
   downloading: "Henter fra udgiveren. Det kan tage et minut …",
-  details: "Detaljer (på engelsk)",
   refused: "Intet blev importeret",
   mapping: {
     title: "Sådan læses filen",
@@ -107,6 +106,8 @@ export const imports: typeof english = {
   row: "Række {{position}}",
   feature: "Nr. {{position}}",
   incomplete: "Zoner, der vil bede bilisten tjekke skiltet",
+  notNumber: "{{detail}} er ikke et entydigt tal",
+  notOneOf: "{{detail}} skal være {{words, list(type: disjunction)}}",
   skipReasons: {
     not_for_visitors: "Gælder ikke for besøgende",
     not_in_force: "Tidligere eller endnu ikke i kraft",
@@ -119,6 +120,7 @@ export const imports: typeof english = {
     outside_denmark: "Ligger uden for Danmark",
     missing_value: "Mangler en værdi",
     bad_value: "Har en værdi, der ikke kan læses",
+    uneven_row: "Har flere eller færre celler, end der er kolonner",
     repeated_id: "Gentager et tidligere id",
   },
 };

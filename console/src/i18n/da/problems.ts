@@ -40,6 +40,8 @@ export const problems: typeof english = {
     empty: "Filen er tom.",
     not_utf8: "Filens bogstaver kan ikke læses. Gem den som UTF-8 (i Excel »CSV UTF-8«).",
     no_header: "Rækken med kolonnenavne mangler. Tag udgangspunkt i skabelonen.",
+    repeated_column: "Række {{row}} nævner den samme kolonne to gange.",
+    open_quote: "Række {{row}} har et anførselstegn, der ikke bliver lukket.",
     not_json: "Filen er ikke JSON.",
     truncated: "Slutningen af filen mangler. Hent den igen.",
     not_geojson: "Filen er ikke en GeoJSON-FeatureCollection.",

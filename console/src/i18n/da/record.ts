@@ -37,6 +37,7 @@ export const record: typeof english = {
     code: "Zonekode",
     municipality: "Kommune",
     kind: "Type",
+    operator: "Operatør",
     operatorId: "Operatør",
     overrides: "Zonerne omkring",
     note: "Bemærkning til bilister",

@@ -57,7 +57,6 @@ export const imports = {
   tooLarge: "{{name}} is {{size}} MB. A file can be at most {{limit}} MB.",
   reading: "Reading the file…",
   downloading: "Downloading from the publisher. This can take a minute…",
-  details: "Details",
   refused: "Nothing was imported",
   mapping: {
     title: "How to read the file",
@@ -105,6 +104,8 @@ export const imports = {
   row: "Row {{position}}",
   feature: "No. {{position}}",
   incomplete: "Zones that will tell drivers to check the sign",
+  notNumber: "{{detail}} is not a clear number",
+  notOneOf: "{{detail}} must be {{words, list(type: disjunction)}}",
   skipReasons: {
     not_for_visitors: "Does not bind visitors",
     not_in_force: "Former, or not yet in force",
@@ -117,6 +118,7 @@ export const imports = {
     outside_denmark: "Lies outside Denmark",
     missing_value: "Lacks a value",
     bad_value: "Has a value that cannot be read",
+    uneven_row: "Has more or fewer cells than there are columns",
     repeated_id: "Repeats an earlier id",
   },
 };

@@ -38,6 +38,8 @@ export const problems = {
     empty: "The file is empty.",
     not_utf8: "The file's letters cannot be read. Save it as UTF-8 (in Excel, “CSV UTF-8”).",
     no_header: "The row of column names is missing. Start from the template.",
+    repeated_column: "Row {{row}} names the same column twice.",
+    open_quote: "Row {{row}} has a quotation mark that is not closed.",
     not_json: "The file is not JSON.",
     truncated: "The file is cut off before its end. Download it again.",
     not_geojson: "The file is not a GeoJSON FeatureCollection.",

@@ -35,6 +35,7 @@ export const record = {
     code: "Zone code",
     municipality: "Municipality",
     kind: "Kind",
+    operator: "Operator",
     operatorId: "Operator",
     overrides: "Zones around it",
     note: "Note to drivers",

@@ -15,6 +15,7 @@ import { DownloadButton } from "./download-button";
 import { FileDrop } from "./file-drop";
 import { MappingForm } from "./mapping-form";
 import { Review } from "./review";
+import { SkippedFeatures } from "./review-lists";
 
 const bringIntoView = (element: HTMLElement | null) =>
   void element?.scrollIntoView({ block: "nearest" });
@@ -93,16 +94,13 @@ export function ImportSteps({ source }: { source: ImportSource }) {
         </Surface>
       )}
       {error && (
-        <div ref={bringIntoView}>
+        <div ref={bringIntoView} className="flex flex-col gap-2">
           <Notice tone="bad" title={t("refused")}>
-            <p>{failureText(error)}</p>
-            {error instanceof Refused && error.body.fields?.file && (
-              <details className="mt-1">
-                <summary className="w-fit rounded text-muted-foreground">{t("details")}</summary>
-                <p lang="en">{error.message}</p>
-              </details>
-            )}
+            {failureText(error)}
           </Notice>
+          {error instanceof Refused && (
+            <SkippedFeatures source={source} skipped={error.body.skipped ?? []} />
+          )}
         </div>
       )}
       {report && (

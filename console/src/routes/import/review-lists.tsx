@@ -1,10 +1,9 @@
 import {
-  FLAW_REASONS,
   IMPORT_SOURCES,
+  isFlaw,
   type ImportedRecord,
   type ImportReport,
   type Listing,
-  type SkipReason,
 } from "@kvarter/core";
 import { ChevronDown } from "lucide-react";
 import type { ReactNode } from "react";
@@ -12,9 +11,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import type { Tone } from "@/components/tones";
 import { usePhrases } from "@/i18n/language";
-
-export const isFlaw = ({ reason }: { reason: SkipReason }) =>
-  FLAW_REASONS.some((flaw) => flaw === reason);
+import { skipCause } from "./skip-cause";
 
 interface LinesProps<Item> {
   listing: Listing<Item>;
@@ -31,7 +28,7 @@ function Lines<Item>({ listing: { count, items }, lineOf }: LinesProps<Item>) {
           className="flex flex-wrap items-baseline justify-between gap-x-4 px-4 py-2 wrap-anywhere"
         >
           <span className="font-medium">{name}</span>
-          <span className="font-mono text-xs text-muted-foreground">{detail}</span>
+          <span className="text-[13px] text-muted-foreground">{detail}</span>
         </li>
       ))}
       {count > items.length && (
@@ -72,7 +69,7 @@ export function RecordNames({ listing }: { listing: Listing<ImportedRecord> }) {
   );
 }
 
-export function SkippedFeatures({ report: { source, skipped } }: { report: ImportReport }) {
+export function SkippedFeatures({ source, skipped }: Pick<ImportReport, "source" | "skipped">) {
   const { t } = useTranslation("imports");
   const place = IMPORT_SOURCES[source].format === "csv" ? "row" : "feature";
   return (
@@ -82,13 +79,13 @@ export function SkippedFeatures({ report: { source, skipped } }: { report: Impor
           key={group.reason}
           title={t(`skipReasons.${group.reason}`)}
           count={group.count}
-          tone={isFlaw(group) ? "bad" : "neutral"}
+          tone={isFlaw(group.reason) ? "bad" : "neutral"}
         >
           <Lines
             listing={group}
-            lineOf={({ position, name, detail }) => [
+            lineOf={({ position, name, ...cause }) => [
               [t(place, { position }), name].filter(Boolean).join(" · "),
-              detail,
+              skipCause(cause),
             ]}
           />
         </Fold>

@@ -1,4 +1,4 @@
-import type { ImportReport } from "@kvarter/core";
+import { isFlaw, type ImportReport } from "@kvarter/core";
 import { sumBy } from "es-toolkit";
 import { Check, Minus, Pencil, Plus, ShieldCheck, SkipForward } from "lucide-react";
 import { useState } from "react";
@@ -8,7 +8,7 @@ import { FigureTile } from "@/components/figure-tile";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { failureText } from "@/i18n/failure-text";
-import { IncompleteZones, RecordNames, SkippedFeatures, isFlaw } from "./review-lists";
+import { IncompleteZones, RecordNames, SkippedFeatures } from "./review-lists";
 
 const OUTCOMES = [
   { outcome: "added", tone: "good", icon: Plus },
@@ -30,7 +30,7 @@ interface Props {
 export function Review({ report, busy, error, onApply }: Props) {
   const { t } = useTranslation("imports");
   const countOf = (outcome: Outcome) => sumBy([report[outcome]].flat(), ({ count }) => count);
-  const flawed = sumBy(report.skipped.filter(isFlaw), ({ count }) => count);
+  const flawed = sumBy(report.skipped, ({ reason, count }) => (isFlaw(reason) ? count : 0));
   const [shown, setShown] = useState<Outcome>(
     flawed > 0
       ? "skipped"
@@ -82,7 +82,7 @@ export function Review({ report, busy, error, onApply }: Props) {
         {t(countOf(shown) > 0 ? `outcomes.${shown}.about` : "noneOfThese")}
       </p>
       {shown === "skipped" ? (
-        <SkippedFeatures report={report} />
+        <SkippedFeatures {...report} />
       ) : (
         <RecordNames listing={report[shown]} />
       )}

@@ -6,6 +6,8 @@ import { Button } from "@/components/button";
 import { Tick } from "@/components/inputs";
 import { Panel } from "@/components/panel";
 import { Paging } from "@/components/paging";
+import { RecordId } from "@/components/record/record-id";
+import { Whereabouts } from "@/components/record/whereabouts";
 import { PriceYear } from "./price-year";
 
 const ZONES_AT_A_TIME = 20;
@@ -38,7 +40,12 @@ export function ReachPanel({ zones, chosenIds, onChoose }: Props) {
           <li key={zone.id} className="flex items-center gap-3 px-4 py-1.5 sm:px-5">
             <Tick
               label={zone.name}
-              hint={`${zone.municipality} · ${zone.id}`}
+              hint={
+                <>
+                  <Whereabouts {...zone} />
+                  <RecordId id={zone.id} />
+                </>
+              }
               className="min-w-0 flex-1 wrap-anywhere"
               checked={chosenIds.includes(zone.id)}
               onChange={() => onChoose(xor(chosenIds, [zone.id]))}
