@@ -4,7 +4,7 @@ import { withDangerousMod } from "expo/config-plugins";
 const identifier = "dk.kvarter.app";
 const locationText = {
   en: "Kvarter uses your position to show the parking rules where you are.",
-  da: "Kvarter bruger din position til at vise parkeringsreglerne, hvor du er.",
+  da: "Kvarter bruger din placering til at vise parkeringsreglerne, hvor du er.",
 };
 const serverUrl = process.env.KVARTER_SERVER_URL?.replace(/\/$/, "");
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;

@@ -140,3 +140,16 @@ test("a build with no Billing shows the trial and sells nothing", async () => {
   expect(screen.getByText("Not on sale yet")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Subscribe|Restore/ })).toBeNull();
 });
+
+test("a driver who has paid before is told that it is the subscription that has ended", async () => {
+  const { restart } = await launchSignedIn({ plan: "expired" });
+  await press("Account", "tab");
+  await press(/Kvarter Plus/);
+  await screen.findByText("29 kr");
+  await press("Subscribe");
+  await screen.findByRole("heading", { name: "You are subscribed" });
+
+  await restart({ at: "2027-03-01T10:00:00+01:00" });
+  await press("Account", "tab");
+  expect(await screen.findByText("Your subscription has ended")).toBeOnTheScreen();
+});

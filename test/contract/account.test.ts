@@ -15,6 +15,7 @@ contract("an account", (api) => {
       id: expect.any(String),
       email,
       createdAt: expect.any(String),
+      hasSubscribed: false,
       trialEndsAt: new Date(Date.parse(user.createdAt) + 30 * DAY_MS).toISOString(),
       planStatus: "trial",
       activeVehicleId: null,

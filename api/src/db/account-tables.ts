@@ -2,7 +2,7 @@ import type { ParkingSession, User, Vehicle } from "@kvarter/core";
 
 /** Times are ISO strings in UTC, which sort alike on both databases. Flags are 0 or 1. */
 export interface AccountTables {
-  users: Omit<User, "planStatus"> & { paidUntil: string | null };
+  users: Omit<User, "planStatus" | "hasSubscribed"> & { paidUntil: string | null };
   staff: { email: string };
   tokens: { digest: string; userId: string; expiresAt: string };
   purchases: { id: string; userId: string };

@@ -17,7 +17,11 @@ export function keyedDigest({ secret }: Settings, text: string): string {
 
 export function userAt(account: Tables["users"], now: Instant): User {
   const { paidUntil, ...shown } = account;
-  return { ...shown, planStatus: planStatusAt(account, now) };
+  return {
+    ...shown,
+    planStatus: planStatusAt(account, now),
+    hasSubscribed: paidUntil !== null,
+  };
 }
 
 export function demandPlan(user: User, now: Instant) {

@@ -117,6 +117,7 @@ export const userAnswer = Joi.object({
   createdAt: instant,
   trialEndsAt: instant,
   planStatus: Joi.string().valid("trial", "active", "expired", "none"),
+  hasSubscribed: Joi.boolean(),
   activeVehicleId: uuid.allow(null),
 });
 export const signedInAnswer = Joi.object({ token: Joi.string(), user: userAnswer });

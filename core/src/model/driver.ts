@@ -15,6 +15,8 @@ export interface User {
   createdAt: string;
   trialEndsAt: string;
   planStatus: PlanStatus;
+  /** Now or earlier. Tells an ended subscription from an ended trial. */
+  hasSubscribed: boolean;
   activeVehicleId: string | null;
 }
 

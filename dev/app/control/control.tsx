@@ -34,11 +34,8 @@ const TOWN_SPOTS = {
   Aarhus: { lat: 56.1567, lng: 10.2084 },
 };
 
-// Also when the stored choice is read at launch, which is after the map has begun to look.
 usePretence.subscribe((now, before) => {
-  if (now.position === before.position) return;
-  removePin();
-  void refreshPosition();
+  if (now.position !== before.position) void refreshPosition();
 });
 
 const setClock = (at: Instant) => usePretence.setState({ clockOffsetMs: at - Date.now() });

@@ -38,7 +38,12 @@ function currentSource(): PositionSource {
 }
 
 export const chosenPosition: PositionSource = {
-  permission: () => currentSource().permission(),
+  async permission() {
+    // The map asks at launch, before the stored choice has been read.
+    const { hasHydrated, onFinishHydration } = usePretence.persist;
+    if (!hasHydrated()) await new Promise(onFinishHydration);
+    return currentSource().permission();
+  },
   requestPermission: () => currentSource().requestPermission(),
   watch: (listener) => currentSource().watch(listener),
 };

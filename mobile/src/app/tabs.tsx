@@ -1,14 +1,17 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Icon } from "@/components/icon";
-import { Row } from "@/components/stack";
+import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { AccountPage } from "@/features/account/pages/account-page";
 import { MapPage } from "@/features/map/pages/map-page";
 import { ParkingPage } from "@/features/parking/pages/parking-page";
 import { VehiclesPage } from "@/features/vehicles/pages/vehicles-page";
-import { size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import type { TabRoutes } from "./routes";
 
@@ -17,12 +20,26 @@ const ICONS = { Map: "map", Parking: "timer", Vehicles: "car", Account: "person"
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabRow {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabRow {...props} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Map" component={MapPage} />
       <Tab.Screen name="Parking" component={ParkingPage} />
       <Tab.Screen name="Vehicles" component={VehiclesPage} />
       <Tab.Screen name="Account" component={AccountPage} />
     </Tab.Navigator>
+  );
+}
+
+/** A browser keeps the other tabs' pages behind this one, where its keyboard would reach them. */
+function TabPage({ children }: { children: ReactNode }) {
+  const covered = Platform.select({ web: { inert: !useIsFocused() } });
+  return (
+    <Column fill gap="none" {...covered}>
+      {children}
+    </Column>
   );
 }
 
@@ -44,7 +61,7 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon name={current ? ICONS[name] : `${ICONS[name]}-outline`} size={24} ink={ink} />
-            <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" ink={ink} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { useLargeText } from "@/hooks/use-room";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Icon, type IconName } from "./icon";
@@ -12,11 +12,9 @@ export interface Fact {
   ink?: Ink;
 }
 
-const LARGEST_TWO_COLUMN_SCALE = 1.3;
-
 export function FactGrid({ facts }: { facts: readonly Fact[] }) {
   const styles = useSheet();
-  const flexBasis = useWindowDimensions().fontScale > LARGEST_TWO_COLUMN_SCALE ? "100%" : "40%";
+  const flexBasis = useLargeText() ? "100%" : "40%";
   return (
     <Row wrap align="stretch">
       {facts.map(({ icon, label, value, ink }) => (

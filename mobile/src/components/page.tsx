@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { motion, size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, motion, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { RoundButton } from "./button";
 import { Column, Row } from "./stack";
@@ -66,7 +66,7 @@ export function Page({
               <Text variant="overline" ink="quiet">
                 {overline}
               </Text>
-              <Text role="heading" variant="pageTitle">
+              <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                 {title}
               </Text>
               {facts ? (

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useLargeText } from "@/hooks/use-room";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 
@@ -11,10 +12,11 @@ interface SectionProps {
 }
 
 export function Section({ overline, title, aside, children }: SectionProps) {
+  const largeText = useLargeText();
   return (
     <Column>
-      <Row>
-        <Column fill gap="xs">
+      <Row wrap={largeText} spread>
+        <Column fill={!largeText} gap="xs" style={{ maxWidth: "100%" }}>
           <Text role="heading" aria-level={2} variant="overline" ink="accent">
             {overline}
           </Text>

@@ -12,7 +12,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View, useWindowDimensions } from "react-native";
 import { useLanguage } from "@/i18n/language";
-import { corner, size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Button } from "./button";
 import { Sheet } from "./overlay";
@@ -73,6 +73,7 @@ export function TimePicker(props: TimePickerProps) {
                 variant="caption"
                 ink="quiet"
                 align="center"
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                 style={styles.weekday}
               >
                 {phrases.dayName(weekdayOf(each))}
@@ -157,7 +158,11 @@ function Cell({ columns, text, label = text, ink, chosen, disabled, onPress }: C
     >
       {({ pressed }) => (
         <View style={[styles.face, pressed && styles.pressed, chosen && styles.chosen]}>
-          <Text variant="mono" ink={chosen ? "onAccent" : ink} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="mono"
+            ink={chosen ? "onAccent" : ink}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {text}
           </Text>
         </View>

@@ -113,6 +113,9 @@ export const motion = {
   toastMs: 3200,
 } as const;
 
+/** How far text may grow where it cannot wrap. Above this, layouts make room for large text. */
+export const TIGHT_TEXT_SCALE = 1.3;
+
 export const font = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",

@@ -8,16 +8,16 @@ export const map: typeof english = {
   carPark: "P-anlæg: {{name}}",
   showCard: "Vis reglerne",
   hideCard: "Vis mere af kortet",
-  locationOff: "Slå lokalitet til for at se reglerne, hvor du er.",
+  locationOff: "Slå placering til for at se reglerne, hvor du er.",
   abroad: "Kvarter dækker Danmark. Tag et kig på København.",
-  rough: "Din position kan være {{distance}} forkert. Tryk på kortet, hvor bilen holder.",
+  rough: "Din placering kan afvige {{distance}}. Tryk på kortet, hvor bilen holder.",
   blocked: {
-    title: "Lokalitet er blokeret",
+    title: "Placering er blokeret",
     text: "Giv adgang i browserens indstillinger for siden.",
   },
   noSpot: {
-    searching: { title: "Finder din position…", text: "Eller tryk på kortet for at se reglerne." },
-    not_found: { title: "Ingen position endnu", text: "Tryk på kortet, hvor bilen holder." },
+    searching: { title: "Finder din placering…", text: "Eller tryk på kortet for at se reglerne." },
+    not_found: { title: "Ingen placering endnu", text: "Tryk på kortet, hvor bilen holder." },
     off: { title: "Hvor vil du parkere?", text: "Tryk på kortet for at se reglerne." },
   },
   legend: {

@@ -4,7 +4,7 @@ export const signs: typeof english = {
   overline: "Overalt i Danmark",
   title: "Læs et skilt",
   startOver: "Start forfra",
-  spotAssumed: "Uden position bruger vi kortets midte. Tryk på kortet, hvor skiltet står.",
+  spotAssumed: "Uden din placering bruger vi kortets midte. Tryk på kortet, hvor skiltet står.",
   pole: {
     pick: "Hvilket skilt ser du?",
     empty: "En tom stander",
@@ -112,7 +112,7 @@ export const signs: typeof english = {
     why: "Betalingszoner er kun skiltet ved grænsen. Se efter en p-automat eller ordet »betaling«.",
     none: "Nej, ingen",
     due: "Ja",
-    answered: "Du så ingen tegn på betaling. Ret",
+    answered: "Du så ingen tegn på betaling. Ret svaret",
   },
   lines: {
     title: "Linje for linje",

@@ -3,8 +3,9 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { NoticeLine } from "@/components/notice";
+import { useParking } from "@/features/parking/store";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
-import { corner } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { COPENHAGEN, showPoint } from "../camera-store";
 import { placePin, useFocus } from "../focus-store";
@@ -12,8 +13,7 @@ import { locateMe } from "../locate";
 
 /** Wider than a city block: the position may well be in another zone. */
 const ROUGH_METERS = 60;
-/** Above this text size the banner gives way to the card, once there is one. */
-const LARGE_TEXT = 1.3;
+const SHORT_SCREEN = 700;
 
 function showCopenhagen() {
   placePin(COPENHAGEN.centre);
@@ -23,7 +23,10 @@ function showCopenhagen() {
 function useNotice(): ComponentProps<typeof NoticeLine> | null {
   const { t } = useTranslation("map");
   const { distance } = usePhrases();
-  const cramped = useWindowDimensions().fontScale > LARGE_TEXT;
+  const { fontScale, height } = useWindowDimensions();
+  const parked = useParking(({ session }) => session !== null);
+  // Then the banner gives way to the card, once there is one.
+  const cramped = fontScale > TIGHT_TEXT_SCALE || (parked && height < SHORT_SCREEN);
   const off = useFocus(({ search, pin }) => search === "off" && !(pin && cramped));
   const fix = useFocus(({ pin, fix }) => (pin ? null : fix));
   if (off) {

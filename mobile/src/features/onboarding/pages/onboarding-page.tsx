@@ -8,7 +8,7 @@ import { Text } from "@/components/text";
 import { refreshPosition } from "@/features/map/focus-store";
 import { usePreferences } from "@/services/preferences";
 import { services } from "@/services/services";
-import { corner, space, typeface } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, space, typeface } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Slides } from "../components/slides";
 import { WelcomeBar } from "../components/welcome-bar";
@@ -63,7 +63,12 @@ export function OnboardingPage() {
               <Text variant="overline" ink="accent" align="center">
                 {t(`${name}.overline`)}
               </Text>
-              <Text role="heading" variant="display" align="center" maxFontSizeMultiplier={1.3}>
+              <Text
+                role="heading"
+                variant="display"
+                align="center"
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              >
                 {t(`${name}.title`)}
               </Text>
               <Text ink="second" align="center" style={styles.words}>

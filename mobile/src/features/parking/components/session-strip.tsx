@@ -6,7 +6,7 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { useVehicles } from "@/features/vehicles/store";
-import { corner, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { useCountdown } from "../hooks/use-countdown";
 import { useParking } from "../store";
@@ -25,6 +25,7 @@ function Strip({ session }: { session: ParkingSession }) {
   const { wash, outline } = usePalette().tones[tone];
   const plate = useVehicles().find(({ id }) => id === session.vehicleId)?.plate;
   const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
+  const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (
     <Touchable
       aria-label={`${state}. ${spoken}`}
@@ -35,24 +36,24 @@ function Strip({ session }: { session: ParkingSession }) {
         <Column fill gap="none">
           <Row gap="sm" wrap style={styles.head}>
             <Icon name="ellipse" size={8} ink={tone} />
-            <Text variant="small" weight="bold" ink={tone}>
+            <Text {...tight} variant="small" weight="bold" ink={tone}>
               {state}
             </Text>
             {plate ? (
-              <Text variant="note" weight="mono" ink="second">
+              <Text {...tight} variant="note" weight="mono" ink="second">
                 {plate}
               </Text>
             ) : null}
           </Row>
-          <Text variant="note" ink="second" numberOfLines={1}>
+          <Text {...tight} variant="note" ink="second" numberOfLines={1}>
             {session.placeLabel ?? t("unnamedPlace")}
           </Text>
         </Column>
         <Column gap="none" align="flex-end" style={styles.clock}>
-          <Text variant="lead" weight="mono">
+          <Text {...tight} variant="lead" weight="mono">
             {figure}
           </Text>
-          <Text variant="caption" ink="second" align="right">
+          <Text {...tight} variant="caption" ink="second" align="right">
             {note}
           </Text>
         </Column>

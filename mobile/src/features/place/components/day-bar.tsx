@@ -4,13 +4,21 @@ import { View, useWindowDimensions } from "react-native";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
-import { corner, faded, size, space, typeface, type Palette, type ToneName } from "@/theme/tokens";
+import {
+  TIGHT_TEXT_SCALE,
+  corner,
+  faded,
+  size,
+  space,
+  typeface,
+  type Palette,
+  type ToneName,
+} from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { usePhrases } from "../hooks/use-phrases";
 
 /** The widest that a caption's letters run on average. Measuring would cost a second render. */
 const LETTER_WIDTH = 6.4;
-const LARGEST_TEXT_SCALE = 1.3;
 const ICON_LETTERS = 2.5;
 const TICK_WIDTH = 56;
 
@@ -47,7 +55,7 @@ export function Ticks({ minutes }: { minutes: readonly number[] }) {
           weight="mono"
           ink="quiet"
           align="center"
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={[styles.tick, { left: share(minute) }]}
         >
           {phrases.tick(minute)}
@@ -82,7 +90,7 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
   const palette = usePalette();
   const phrases = usePhrases();
   const { width, fontScale } = useWindowDimensions();
-  const letterWidth = LETTER_WIDTH * Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const letterWidth = LETTER_WIDTH * Math.min(fontScale, TIGHT_TEXT_SCALE);
   const minutesPerLetter = (DAY_MINUTES * letterWidth) / (Math.min(width, size.column) - margins);
   const bands = chart.bands.map((band) => {
     const minutes = band.endMinute - band.startMinute;
@@ -103,7 +111,7 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
                 variant="caption"
                 weight="semibold"
                 numberOfLines={1}
-                maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               >
                 {label}
               </Text>

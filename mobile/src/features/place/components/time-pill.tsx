@@ -7,9 +7,9 @@ import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
 import { Touchable } from "@/components/touchable";
 import { useNow } from "@/hooks/use-now";
-import { corner, size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { useNarrow } from "@/hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-room";
 import { usePhrases } from "../hooks/use-phrases";
 import { previewTime, returnToNow, useViewedTime } from "../hooks/use-viewed-time";
 import { previewLook } from "./preview-strip";
@@ -41,7 +41,7 @@ export function TimePill() {
       >
         {!previewing && !narrow && <Icon name="time-outline" />}
         <Text
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           variant="small"
           weight="semibold"
           style={previewing && previewLook.ink}

@@ -6,7 +6,7 @@ import { Card, Divider } from "@/components/card";
 import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { corner, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { usePhrases } from "../hooks/use-phrases";
 import { DayTrack, Ticks, underlineOf } from "./day-bar";
@@ -61,7 +61,7 @@ function DayRow({ chart, needle, later }: { chart: DayChart; needle?: number; la
           variant="note"
           weight="semibold"
           ink={holiday ? "bad" : needle === undefined ? "quiet" : "main"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={styles.name}
         >
           {phrases.dayName(weekdayOf(day))}

@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
-import { useNarrow } from "@/hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-room";
 import { usePhrases } from "../hooks/use-phrases";
 import { DayBar } from "./day-bar";
 import { StatusBadge } from "./status-badge";

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/button";
 import { Column, Row } from "@/components/stack";
 import { Text, useInk } from "@/components/text";
-import { size } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, size } from "@/theme/tokens";
 import type { StoreOffer } from "../hooks/use-store-offer";
 
 interface PriceLineProps {
@@ -31,10 +31,10 @@ export function PriceLine({ offer, later, onRetry }: PriceLineProps) {
         <Button compact look="soft" label={t("common:retry")} onPress={onRetry} />
       ) : (
         <Column gap="none" align="flex-end">
-          <Text variant="figure" ink="accent" maxFontSizeMultiplier={1.3}>
+          <Text variant="figure" ink="accent" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {offer.priceText}
           </Text>
-          <Text variant="note" ink="quiet" maxFontSizeMultiplier={1.3}>
+          <Text variant="note" ink="quiet" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {t("price.perMonth")}
           </Text>
         </Column>

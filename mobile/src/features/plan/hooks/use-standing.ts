@@ -7,7 +7,7 @@ const LAST_DAYS = 5;
 
 interface Standing {
   /** "offer" is for a driver who is not signed in, and may still have the free month to come. */
-  stage: "offer" | "trial" | "subscribed" | "lapsed";
+  stage: "offer" | "trial" | "trialOver" | "subscribed" | "lapsed";
   daysLeft: number;
   tone: ToneName;
 }
@@ -17,7 +17,9 @@ export function useStanding(): Standing {
   const user = useUser();
   const now = useNow();
   if (!user) return { stage: "offer", daysLeft: TRIAL_DAYS, tone: "accent" };
-  if (!hasPlan(user, now)) return { stage: "lapsed", daysLeft: 0, tone: "neutral" };
+  if (!hasPlan(user, now)) {
+    return { stage: user.hasSubscribed ? "lapsed" : "trialOver", daysLeft: 0, tone: "neutral" };
+  }
   if (user.planStatus === "active") return { stage: "subscribed", daysLeft: 0, tone: "good" };
   const daysLeft = trialDaysLeft(user, now);
   return { stage: "trial", daysLeft, tone: daysLeft > LAST_DAYS ? "accent" : "caution" };

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from "react-native";
 import { Column, Row } from "@/components/stack";
 import { Text, useInk } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useNarrow } from "@/hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-room";
 import { space } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_HOURS } from "../wordings";

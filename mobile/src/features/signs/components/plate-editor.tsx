@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { HoursPanel } from "./hours-panel";
 import { SymbolsPanel } from "./symbols-panel";
@@ -36,7 +36,12 @@ export function PlateEditor({ sign }: { sign: PostedSign }) {
             onPress={() => setOpen(part)}
             style={[styles.tab, part === open && styles.open]}
           >
-            <Text variant="small" weight="semibold" ink={part === open ? "accent" : "quiet"}>
+            <Text
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              variant="small"
+              weight="semibold"
+              ink={part === open ? "accent" : "quiet"}
+            >
               {t(`parts.${part}`)}
             </Text>
           </Touchable>

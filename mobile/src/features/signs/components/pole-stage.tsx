@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { useNarrow } from "@/hooks/use-narrow";
+import { useNarrow } from "@/hooks/use-room";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { FacePicture } from "../drawings/face";

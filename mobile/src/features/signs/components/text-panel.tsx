@@ -6,8 +6,8 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useNarrow } from "@/hooks/use-narrow";
-import { space, typeface } from "@/theme/tokens";
+import { useNarrow } from "@/hooks/use-room";
+import { TIGHT_TEXT_SCALE, space, typeface } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_LIMITS } from "../wordings";
 import { CommonWordsSheet } from "./common-words-sheet";
@@ -56,7 +56,7 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
           style={styles.common}
         >
           <Icon name="list-outline" ink="accent" />
-          <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" align="center" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {t("text.common")}
           </Text>
         </OptionTile>
