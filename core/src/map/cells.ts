@@ -11,7 +11,7 @@ import type { PrivateCarPark, Zone } from "../model/catalogue.ts";
 import type { Bounds } from "../model/geometry.ts";
 import { doubtMeters, type Spot } from "../place/border.ts";
 import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
-import { centreOf, drawnBounds, type MapView } from "./view.ts";
+import { centreOf, drawnBounds, viewBounds, type MapView } from "./view.ts";
 
 /** Holds what has no place, and what is too large for any grid. It is always read. */
 export const NATIONAL_CELL = "all";
@@ -24,6 +24,8 @@ const LONGEST_KERB_REACH_METERS = 100;
 const LONGEST_DOUBT_METERS = 1000;
 /** The zones of a grid with smaller cells than this would be specks. */
 const SMALLEST_CELL_POINTS = 20;
+/** From further out, a view holds too many kerbs to read for the sake of one tap. */
+const READ_AHEAD_METERS_PER_POINT = 8;
 
 function grid(layer: "area" | "kerb", meters: number) {
   const width = meters / metersPerDegreeLng(MID_DENMARK_LAT);
@@ -84,4 +86,10 @@ export function cellsInView(view: MapView): string[] {
     ...(metersPerPoint <= KERB_METERS_PER_POINT ? KERB_GRIDS : []),
   ];
   return [NATIONAL_CELL, ...cellsReaching(grids, drawnBounds(view))];
+}
+
+/** The cells that a tap in the view could need, though their zones may be too small to draw. */
+export function cellsForTaps(view: MapView): string[] {
+  if (view.metersPerPoint > READ_AHEAD_METERS_PER_POINT) return [];
+  return cellsReaching(KERB_GRIDS, viewBounds(view));
 }

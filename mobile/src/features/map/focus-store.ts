@@ -23,17 +23,13 @@ export function useFocusedSpot(): Spot | null {
   return useFocus(({ pin, fix }) => pin ?? fix);
 }
 
-export function readAround(spot: Spot) {
-  return zoneCache().load(cellsAround(spot));
-}
-
 const latest: Pick<Focus, "pin" | "fix"> = { pin: null, fix: null };
 
 /** Reads the zones at the spot first, so that its mark and its card change in the same frame. */
 function move<Mark extends keyof typeof latest>(mark: Mark, spot: (typeof latest)[Mark]) {
   latest[mark] = spot;
   const show = () => latest[mark] === spot && useFocus.setState({ [mark]: spot });
-  const reading = spot && readAround(spot);
+  const reading = spot && zoneCache().load(cellsAround(spot));
   if (reading) void reading.then(show);
   else show();
 }

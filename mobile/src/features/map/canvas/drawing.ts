@@ -46,8 +46,6 @@ export interface CanvasProps {
   still?: boolean;
   /** From the bottom edge. A phone's map places its own credits, by the frame. */
   creditsLift?: number;
-  /** In a browser, where the cache is slow to reach: a finger is down, and a tap may follow. */
-  onTouch?(point: LatLng): void;
   onTap(point: LatLng): void;
   onSettle(camera: Camera): void;
 }

@@ -25,7 +25,7 @@ function aimOf({ frame, camera }: Pick<CanvasProps, "frame" | "camera">) {
 }
 
 export function MapCanvas(props: CanvasProps) {
-  const { frame, camera, still, onTouch, onTap, onSettle } = props;
+  const { frame, camera, still, onTap, onSettle } = props;
   const palette = usePalette();
   const [map, setMap] = useState<MapRef | null>(null);
   const [unusable, setUnusable] = useState(false);
@@ -74,8 +74,6 @@ export function MapCanvas(props: CanvasProps) {
         target.touchZoomRotate.disableRotation();
         target.keyboard.disableRotation();
       }}
-      onMouseDown={({ lngLat }) => onTouch?.(lngLat)}
-      onTouchStart={({ lngLat }) => onTouch?.(lngLat)}
       onClick={({ lngLat }) => onTap({ lat: lngLat.lat, lng: lngLat.wrap().lng })}
       onMoveEnd={report}
       onError={makeDo}

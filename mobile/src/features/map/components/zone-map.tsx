@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { settleCamera, useCamera } from "../camera-store";
 import { viewThrough, type Frame } from "../canvas/drawing";
 import { MapCanvas } from "../canvas/map-canvas";
-import { placePin, readAround } from "../focus-store";
+import { placePin } from "../focus-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks } from "../hooks/use-map-marks";
 import { usePaintedFocus } from "../hooks/use-painted-focus";
+import { useReadAhead } from "../hooks/use-read-ahead";
 import type { Size } from "../hooks/use-size";
 import { useZoneAreas } from "../hooks/use-zone-areas";
 import { spotMarks } from "./map-marks";
@@ -33,6 +34,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
   const { atlas, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
   const marks = useMapMarks({ atlas, view: uncovered, shapes, pin, fix, buttons });
   useKeepInView(uncovered, pin ?? fix);
+  useReadAhead(view);
   return (
     <MapCanvas
       label={t("map")}
@@ -42,7 +44,6 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
       highlights={highlights}
       marks={[...marks, ...spotMarks(pin, fix)]}
       creditsLift={bottom}
-      onTouch={readAround}
       onTap={placePin}
       onSettle={settleCamera}
     />
