@@ -1,3 +1,4 @@
+import { ruleContent, rulesOwnedBy } from "@kvarter/core";
 import { screen } from "@testing-library/react-native";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
@@ -93,6 +94,28 @@ test.each([
   await arrive();
   await openFor("Checklist", place);
   await expectShown(...texts);
+});
+
+test("on a kerb inside another operator's paid zone, it is that operator who is paid", async () => {
+  const [paid] = EXAMPLE_CATALOGUE.zones;
+  const kerb = {
+    ...paid,
+    id: "a-kerb",
+    name: "Kerb",
+    kind: "time_limited",
+    operatorId: "example-parking",
+  };
+  const catalogue = {
+    ...EXAMPLE_CATALOGUE,
+    zones: [...EXAMPLE_CATALOGUE.zones, kerb],
+    rules: [
+      ...EXAMPLE_CATALOGUE.rules,
+      ...rulesOwnedBy(kerb.id, [ruleContent({ maxMinutes: 60 })]),
+    ],
+  };
+  await arrive({ spot: EXAMPLE_SPOTS.paid, catalogue });
+  await press("Checklist");
+  await expectShown("Kerb", "Pay Example Kommune", "Pay by: App, Pay machine");
 });
 
 test("the list is for the active vehicle", async () => {

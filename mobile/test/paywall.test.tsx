@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { localBilling } from "../../dev/app/billing/local-billing";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { createStandIn } from "./support/stand-in";
+import { localReceipts } from "../../dev/server/local-receipts";
 import { setPosition } from "./support/fake-location";
 import { launchApp, letTimePass, press } from "./support/phone";
 import { addVehicle, EMAIL, launchSignedIn, signInAs } from "./support/signed-in";
@@ -142,6 +143,8 @@ test("a build with no Billing shows the trial and sells nothing", async () => {
 });
 
 test("a driver who has paid before is told that it is the subscription that has ended", async () => {
+  const paidUntil = Date.parse("2027-02-12");
+  jest.spyOn(localReceipts, "check").mockResolvedValueOnce({ id: "one month", paidUntil });
   const { restart } = await launchSignedIn({ plan: "expired" });
   await press("Account", "tab");
   await press(/Kvarter Plus/);

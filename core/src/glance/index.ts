@@ -6,3 +6,4 @@ export * from "./rule-lines.ts";
 export * from "./spot-glance.ts";
 export * from "./stay-quote.ts";
 export * from "./timelines.ts";
+export * from "./zone-roles.ts";

@@ -1,7 +1,6 @@
-import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
+import type { PrivateCarPark } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { carParkRuleSet } from "../place/car-park.ts";
-import type { RuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import type { SourcedRuleSet } from "./caveats.ts";
 
@@ -13,9 +12,4 @@ export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits 
     gaps: [{ reason: "fee_unknown" }],
   };
   return new Timeline([ruleSet], vehicle);
-}
-
-/** The zones that a sign's ground belongs to. Private land is no part of the town's. */
-export function zonesUnderSign(sign: RuleSet | null, zones: RuledZone[]): RuledZone[] {
-  return sign?.kind === "private" ? zones.filter(({ kind }) => kind === "private") : zones;
 }

@@ -44,6 +44,10 @@ export function timesOf(session: StoredTimes): ParkingTimes {
   };
 }
 
+export function paymentHasBegun({ paidFrom }: ParkingTimes, now: Instant): boolean {
+  return paidFrom !== null && paidFrom <= now;
+}
+
 export type ParkingPhase = "open_ended" | "limit_ending" | "running" | "due_soon" | "overdue";
 
 export interface Countdown {

@@ -43,7 +43,7 @@ export function App() {
 
   if (!launched) return null;
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureHandlerRootView onLayout={() => SplashScreen.hide()} style={styles.window}>
       <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
@@ -54,7 +54,6 @@ export function App() {
                 theme={theme}
                 linking={browserHistory}
                 documentTitle={{ enabled: false }}
-                onReady={SplashScreen.hide}
               >
                 <Pages />
               </NavigationContainer>

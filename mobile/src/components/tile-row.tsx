@@ -9,10 +9,10 @@ interface TileRowProps {
   tone?: ToneName;
   title: string;
   note: string;
-  /** On the right. */
   children?: ReactNode;
 }
 
+/** Any children stand on the right. */
 export function TileRow({ icon, tone, title, note, children }: TileRowProps) {
   return (
     <Row>
@@ -24,6 +24,24 @@ export function TileRow({ icon, tone, title, note, children }: TileRowProps) {
         </Text>
       </Column>
       {children}
+    </Row>
+  );
+}
+
+/** Heads a card that has no answer to give yet. */
+export function TileHeading({ icon, tone, title, note, children }: TileRowProps) {
+  return (
+    <Row align="flex-start">
+      <IconTile name={icon} tone={tone} />
+      <Column fill gap="xs">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text variant="small" ink="quiet">
+          {note}
+        </Text>
+        {children}
+      </Column>
     </Row>
   );
 }

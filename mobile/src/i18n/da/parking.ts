@@ -32,7 +32,7 @@ export const parking: typeof english = {
     pick: "Hvornår ankom du?",
     ranOut: {
       title: "Din tid udløb {{time}}",
-      note: "Regnet fra den ankomst skulle bilen allerede være flyttet.",
+      note: "Med ankomst {{arrival}} skulle bilen allerede være flyttet.",
     },
     banned: { title: "Parkering var forbudt {{time}}", note: "Vælg en senere ankomst." },
   },

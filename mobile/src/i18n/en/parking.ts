@@ -30,7 +30,7 @@ export const parking = {
     pick: "When did you arrive?",
     ranOut: {
       title: "Your time ran out at {{time}}",
-      note: "Counted from that arrival, the car should already have been moved.",
+      note: "Counted from your arrival, {{arrival}}, the car should have been moved.",
     },
     banned: { title: "Parking was not allowed at {{time}}", note: "Choose a later arrival." },
   },

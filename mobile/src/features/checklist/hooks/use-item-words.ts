@@ -12,7 +12,7 @@ export interface ItemWords {
 type Notes = (string | false | null | undefined)[];
 
 export function useItemWords(
-  { operator, zones, carPark, timeline }: Place,
+  { operator, operators, zones, carPark, timeline }: Place,
   arrival: Instant,
   now: Instant,
 ) {
@@ -26,10 +26,16 @@ export function useItemWords(
     terms.pricePerHourDkk !== null &&
     phrases.terms({ ...terms, status: "paid", maxMinutes: null, freeMinutes: 0 });
 
+  /** A kerb inside a paid zone is paid for to that zone's operator, under its code. */
+  function billFor(rule: Rule | null) {
+    const zone = zones.find(({ id }) => id === rule?.zoneId);
+    const payee = zone ? operators.get(zone.operatorId) : operator;
+    return { code: zone?.code, payee: payee?.id === UNKNOWN_OPERATOR_ID ? null : payee };
+  }
+
   function howToPay(rule: Rule): Notes {
-    // A kerb inside a paid zone is paid for under the zone's code.
-    const code = zones.find(({ id }) => id === rule.zoneId)?.code;
-    const ways = operator?.paymentMethods.map(phrases.wayToPay).join(", ");
+    const { code, payee } = billFor(rule);
+    const ways = payee?.paymentMethods.map(phrases.wayToPay).join(", ");
     return [
       ...phrases.priceDetails(rule),
       carPark?.entryMethod &&
@@ -83,7 +89,7 @@ export function useItemWords(
       clock: clockText(item.at),
       limit: limitOf(item.terms),
       duration: phrases.duration(item.terms.freeMinutes),
-      operator: operator && operator.id !== UNKNOWN_OPERATOR_ID ? operator.name : t("theOperator"),
+      operator: billFor(item.terms.priceRule).payee?.name ?? t("theOperator"),
     }),
     notes: notes(item).filter((note): note is string => Boolean(note)),
   });

@@ -1,8 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile } from "@/components/icon";
-import { Column, Row } from "@/components/stack";
-import { Text } from "@/components/text";
+import { TileHeading } from "@/components/tile-row";
 import { PlaceCard } from "@/features/place/components/place-card";
 import { placePin, useFocus, useFocusedSpot } from "../focus-store";
 
@@ -19,16 +17,10 @@ export const FocusCard = memo(function FocusCard() {
   const search = useFocus((focus) => focus.search);
   if (spot) return <PlaceCard spot={spot} onShowSpot={placePin} />;
   return (
-    <Row>
-      <IconTile name={ICONS[search]} />
-      <Column fill gap="xs">
-        <Text role="heading" variant="title">
-          {t(`noSpot.${search}.title`)}
-        </Text>
-        <Text variant="small" ink="quiet">
-          {t(`noSpot.${search}.text`)}
-        </Text>
-      </Column>
-    </Row>
+    <TileHeading
+      icon={ICONS[search]}
+      title={t(`noSpot.${search}.title`)}
+      note={t(`noSpot.${search}.text`)}
+    />
   );
 });

@@ -1,4 +1,4 @@
-import { timesOf, type Instant, type ParkingSession } from "@kvarter/core";
+import { paymentHasBegun, timesOf, type Instant, type ParkingSession } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { usePhrases } from "@/features/place/hooks/use-phrases";
@@ -13,9 +13,10 @@ interface LimitEndedNoticeProps {
 export function LimitEndedNotice({ session, now, onRemind }: LimitEndedNoticeProps) {
   const { t } = useTranslation("parking");
   const { moment } = usePhrases();
-  const { expiresAt, moveBy, paidFrom } = timesOf(session);
+  const times = timesOf(session);
+  const { expiresAt, moveBy } = times;
   if (expiresAt === null || expiresAt > now) return null;
-  const paying = paidFrom !== null && paidFrom <= now;
+  const paying = paymentHasBegun(times, now);
   const unreminded = moveBy !== null && !session.remindAtMoveBy;
   return (
     <Notice

@@ -1,4 +1,5 @@
-import { countdownAt, deadlinesAhead, timesOf, type ParkingSession } from "@kvarter/core";
+import { countdownAt, deadlinesAhead, paymentHasBegun, timesOf } from "@kvarter/core";
+import type { ParkingSession } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,7 +39,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
 
   function end() {
     leave(session);
-    const text = (times.paidFrom ?? Infinity) <= now ? t("session.stopPaying") : undefined;
+    const text = paymentHasBegun(times, now) ? t("session.stopPaying") : undefined;
     toast({ tone: "good", title: t("session.left"), text });
   }
 

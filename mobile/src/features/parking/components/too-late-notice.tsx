@@ -19,7 +19,7 @@ export function TooLateNotice({ times: { arrival, moveBy }, now, onArrive }: Too
     <Notice
       tone="bad"
       title={t(`arrival.${reason}.title`, { time: moment(moveBy, now) })}
-      note={t(`arrival.${reason}.note`)}
+      note={t(`arrival.${reason}.note`, { arrival: moment(arrival, now) })}
       action={{ label: t("arrival.anew"), onPress: () => onArrive(now) }}
     />
   );

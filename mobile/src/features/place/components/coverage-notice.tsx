@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { IconTile } from "@/components/icon";
-import { Column, Row } from "@/components/stack";
+import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
+import { TileHeading } from "@/components/tile-row";
 import type { useSurroundings } from "@/features/map/hooks/use-surroundings";
 import { usePhrases } from "../hooks/use-phrases";
 
@@ -16,25 +16,18 @@ export function CoverageNotice({ coverage, retry }: Props) {
   const downloading = coverage.state === "downloading";
   return (
     <Column aria-live="polite">
-      <Row align="flex-start">
-        <IconTile
-          name={downloading ? "cloud-download-outline" : "cloud-offline-outline"}
-          tone={downloading ? "accent" : "caution"}
-        />
-        <Column fill gap="xs">
-          <Text role="heading" variant="title">
-            {t(`coverage.${coverage.state}.title`)}
+      <TileHeading
+        icon={downloading ? "cloud-download-outline" : "cloud-offline-outline"}
+        tone={downloading ? "accent" : "caution"}
+        title={t(`coverage.${coverage.state}.title`)}
+        note={t(`coverage.${coverage.state}.text`)}
+      >
+        {downloading && coverage.zones > 0 && (
+          <Text variant="note" weight="medium" ink="accent">
+            {t("coverage.soFar", { zones: phrases.number(coverage.zones) })}
           </Text>
-          <Text variant="small" ink="quiet">
-            {t(`coverage.${coverage.state}.text`)}
-          </Text>
-          {downloading && coverage.zones > 0 && (
-            <Text variant="note" weight="medium" ink="accent">
-              {t("coverage.soFar", { zones: phrases.number(coverage.zones) })}
-            </Text>
-          )}
-        </Column>
-      </Row>
+        )}
+      </TileHeading>
       {!downloading && (
         <Button
           look="soft"

@@ -1,8 +1,10 @@
 import type { CardWords, Remark } from "@kvarter/phrasebook";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { Icon, type IconName } from "@/components/icon";
+import type { IconName } from "@/components/icon";
+import { RemarkLine } from "@/components/remark-line";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { useLargeText } from "@/hooks/use-room";
 import { statusLook } from "@/theme/status-look";
 import { size, typeface, type ToneName } from "@/theme/tokens";
 
@@ -20,35 +22,65 @@ const MARGINS = 48;
 
 /** The answer itself: headline, big figure, what follows, and what the driver must also know. */
 export function Verdict({ words }: { words: CardWords }) {
-  const { headline, figure, follows, remarks } = words;
+  const Answer = useLargeText() ? StackedAnswer : TwoColumnAnswer;
+  return (
+    <Column gap="sm">
+      <Answer {...words} />
+      {words.remarks.length > 0 && <Remarks remarks={words.remarks} />}
+    </Column>
+  );
+}
+
+function TwoColumnAnswer({ headline, figure, follows }: CardWords) {
   const { width, fontScale } = useWindowDimensions();
   const letters =
     headline.length * typeface.pageTitle.fontSize +
     (figure?.value.length ?? 0) * typeface.figure.fontSize;
   const roomy = letters * LETTER_WIDTH * fontScale <= Math.min(width, size.column) - MARGINS;
   return (
-    <Column gap="sm">
-      <Column gap="none">
-        <Row spread align="baseline">
-          <Text variant={roomy ? "pageTitle" : "title"}>{headline}</Text>
-          {figure && (
-            <Text variant="figure" ink={statusLook[figure.status].tone} style={styles.whole}>
-              {figure.value}
-            </Text>
-          )}
-        </Row>
-        <Row spread align="flex-start">
-          <Text variant="small" ink="quiet" style={styles.rest}>
-            {follows}
+    <Column gap="none">
+      <Row spread align="baseline">
+        <Text variant={roomy ? "pageTitle" : "title"}>{headline}</Text>
+        {figure && (
+          <Text variant="figure" ink={statusLook[figure.status].tone} style={styles.whole}>
+            {figure.value}
           </Text>
-          {figure && (
-            <Text variant="small" ink="quiet" align="right" style={styles.caption}>
-              {figure.caption}
-            </Text>
-          )}
+        )}
+      </Row>
+      <Row spread align="flex-start">
+        <Text variant="small" ink="quiet" style={styles.rest}>
+          {follows}
+        </Text>
+        {figure && (
+          <Text variant="small" ink="quiet" align="right" style={styles.caption}>
+            {figure.caption}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+/** Once both columns wrap, they can be read across: "move by" runs into "19:00". */
+function StackedAnswer({ headline, figure, follows }: CardWords) {
+  return (
+    <Column gap="none">
+      <Text variant="title">{headline}</Text>
+      {figure && (
+        <Row wrap gap="sm" align="baseline">
+          <Text variant="title" weight="bold" ink={statusLook[figure.status].tone}>
+            {figure.value}
+          </Text>
+          <Text variant="small" ink={statusLook[figure.status].tone}>
+            {figure.caption}
+          </Text>
         </Row>
-      </Column>
-      {remarks.length > 0 && <Remarks remarks={remarks} />}
+      )}
+      {follows !== null && (
+        <Text variant="small" ink="quiet">
+          {follows}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -60,17 +92,6 @@ export function Remarks({ remarks }: { remarks: readonly Remark[] }) {
         <RemarkLine key={index} {...REMARK_LOOKS[kind]} text={text} />
       ))}
     </Column>
-  );
-}
-
-export function RemarkLine({ icon, tone, text }: { icon: IconName; tone: ToneName; text: string }) {
-  return (
-    <Row gap="sm" align="flex-start">
-      <Icon name={icon} size={typeface.note.lineHeight} ink={tone} />
-      <Text variant="note" weight="medium" ink="second">
-        {text}
-      </Text>
-    </Row>
   );
 }
 

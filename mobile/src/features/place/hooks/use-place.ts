@@ -10,6 +10,8 @@ export interface Place {
   name: string | null;
   zoneId: string | null;
   operator: Operator | null;
+  /** By id. On a kerb inside a paid zone, it is the larger zone's operator who is paid. */
+  operators: ReadonlyMap<string, Operator>;
   /** The zones at the spot, smallest first. None for a car park, whose rules are its own. */
   zones: RuledZone[];
   carPark: PrivateCarPark | null;
@@ -33,6 +35,7 @@ export function usePlace(place: PlaceRef): Place | undefined {
       name: named?.name ?? null,
       zoneId: zones[0]?.id ?? null,
       operator: (named && operators.get(named.operatorId)) ?? null,
+      operators,
       zones,
       carPark: carPark ?? null,
       timeline:

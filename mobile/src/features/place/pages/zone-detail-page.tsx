@@ -1,4 +1,4 @@
-import { asksPayment, type RuledZone, type Timeline } from "@kvarter/core";
+import { chargingZone, type RuledZone, type Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "@/app/routes";
 import { Card } from "@/components/card";
@@ -7,7 +7,6 @@ import { Notice } from "@/components/notice";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
-import { useSurroundings } from "@/features/map/hooks/use-surroundings";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { DetailFrame } from "../components/detail-frame";
 import { MissingPlace } from "../components/missing-place";
@@ -22,17 +21,13 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
   const phrases = usePhrases();
   const placeRef = { kind: "spot", ...route.params } as const;
   const place = usePlace(placeRef);
-  const { operators } = useSurroundings(placeRef.spot);
   const vehicle = useActiveVehicle();
   const zone = place?.zones[0];
   if (!place || !zone) {
     return <MissingPlace spot={placeRef.spot} title={t("zone.title")} text={t("zone.gone")} />;
   }
 
-  // On a kerb inside a paid zone, it is the larger zone's code that a payment app asks for.
-  const charging = place.zones.find(
-    ({ kind, rules }) => kind === "paid" || rules.some(asksPayment),
-  );
+  const charging = chargingZone(place.zones);
   return (
     <DetailFrame
       placeRef={placeRef}
@@ -58,7 +53,7 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
       about={
         <Column>
           {charging && (
-            <HowToPay operator={operators.get(charging.operatorId)}>
+            <HowToPay operator={place.operators.get(charging.operatorId)}>
               {charging.code ? (
                 <ValueLine mono label={t("about.zoneCode")} value={charging.code} />
               ) : null}

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from "react-native";
 import { Column, Row } from "@/components/stack";
 import { Text, useInk } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useNarrow } from "@/hooks/use-room";
+import { useLargeText, useNarrow } from "@/hooks/use-room";
 import { space } from "@/theme/tokens";
 import { amendSign } from "../store";
 import { COMMON_HOURS } from "../wordings";
@@ -15,7 +15,7 @@ const LONGEST_HOURS = 40;
 
 export function HoursPanel({ sign: { hours } }: { sign: PostedSign }) {
   return (
-    <Row gap="sm" align="flex-start">
+    <Row wrap gap="sm" align="flex-start">
       {HOUR_PRINTS.map((print) => (
         <HoursField
           key={print}
@@ -40,10 +40,11 @@ function HoursField({ print, typed, onChange }: HoursFieldProps) {
   const ink = print === "red" ? "bad" : "main";
   const color = useInk(ink);
   const offered = COMMON_HOURS[print].slice(0, useNarrow() ? 1 : 2);
+  const largeText = useLargeText();
   const problem = hoursProblem(typed, print);
   const tooEarly = typing && problem === "unfinished";
   return (
-    <Column fill gap="sm">
+    <Column fill gap="sm" style={largeText && styles.ownRow}>
       <TextField
         mono
         label={t(`hours.${print}`)}
@@ -80,4 +81,7 @@ function HoursField({ print, typed, onChange }: HoursFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: space.xs, textAlign: "center" } });
+const styles = StyleSheet.create({
+  ownRow: { minWidth: "100%" },
+  field: { paddingHorizontal: space.xs, textAlign: "center" },
+});
