@@ -113,3 +113,11 @@ describe("the card", () => {
     ]);
   });
 });
+
+test.each([
+  ["en", "two-hours", "[12:15 time ran out]"],
+  ["da", "two-hours", "[12:15 tiden udløb]"],
+  ["en", "overlap", "[11:15 time ran out]"],
+])("an overdue car's figure is when its time ran out (%s, %s)", (language, place, figure) => {
+  expect(card(language, place, "Tue 13:00", { arrived: "Tue 10:05" })).toContain(figure);
+});

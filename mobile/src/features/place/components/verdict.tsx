@@ -66,6 +66,11 @@ function StackedAnswer({ headline, figure, follows }: CardWords) {
   return (
     <Column gap="none">
       <Text variant="title">{headline}</Text>
+      {follows !== null && (
+        <Text variant="small" ink="quiet">
+          {follows}
+        </Text>
+      )}
       {figure && (
         <Row wrap gap="sm" align="baseline">
           <Text variant="title" weight="bold" ink={statusLook[figure.status].tone}>
@@ -75,11 +80,6 @@ function StackedAnswer({ headline, figure, follows }: CardWords) {
             {figure.caption}
           </Text>
         </Row>
-      )}
-      {follows !== null && (
-        <Text variant="small" ink="quiet">
-          {follows}
-        </Text>
       )}
     </Column>
   );
