@@ -5,8 +5,8 @@ import {
   instantAt,
   minuteOfText,
   wallClock,
+  type Instant,
 } from "@kvarter/core";
-import type { Instant } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Input } from "@/components/inputs";
 import { readClock } from "@/forms/typed-text";

@@ -4,18 +4,15 @@ import { CloudDownload } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Notice } from "@/components/notice";
 import { Panel, Surface } from "@/components/panel";
 import { Waiting } from "@/components/states";
-import { failureText } from "@/i18n/failure-text";
 import { announceChange } from "@/services/changes";
-import { Refused } from "@/services/http";
 import { runImport, summariseFile, type ImportOrder } from "@/services/imports";
 import { DownloadButton } from "./download-button";
 import { FileDrop } from "./file-drop";
+import { ImportFailure } from "./import-failure";
 import { MappingForm } from "./mapping-form";
 import { Review } from "./review";
-import { SkippedFeatures } from "./review-lists";
 
 const bringIntoView = (element: HTMLElement | null) =>
   void element?.scrollIntoView({ block: "nearest" });
@@ -94,13 +91,8 @@ export function ImportSteps({ source }: { source: ImportSource }) {
         </Surface>
       )}
       {error && (
-        <div ref={bringIntoView} className="flex flex-col gap-2">
-          <Notice tone="bad" title={t("refused")}>
-            {failureText(error)}
-          </Notice>
-          {error instanceof Refused && (
-            <SkippedFeatures source={source} skipped={error.body.skipped ?? []} />
-          )}
+        <div ref={bringIntoView}>
+          <ImportFailure source={source} error={error} />
         </div>
       )}
       {report && (

@@ -19,7 +19,11 @@ import { ZONE_EDITING, uncheckedZone, type ZoneValues } from "./zone-values";
 
 function DraftPreview({ zoneId }: { zoneId?: string }) {
   const values = useWatch<ZoneValues>() as ZoneValues;
-  return <ZonePreview zone={uncheckedZone(values)} editedIds={zoneId ? [zoneId] : []} />;
+  // Watched alone, the outline stays the same object while other fields are typed in.
+  const polygon = useWatch<ZoneValues, "polygon">({ name: "polygon" });
+  return (
+    <ZonePreview zone={{ ...uncheckedZone(values), polygon }} editedIds={zoneId ? [zoneId] : []} />
+  );
 }
 
 function ZonePanels({ zoneId }: { zoneId?: string }) {
