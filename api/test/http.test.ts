@@ -144,6 +144,26 @@ test("OpenAPI describes every endpoint from its schemas", async () => {
   });
 });
 
+test("OpenAPI gives the fields that core checks, and every staff route's answer", async () => {
+  const { paths } = (await server.anyone.get("/openapi.json")).body;
+  const { schema } = paths["/staff/zones/{id}"].put.requestBody.content["application/json"];
+  expect(schema.required).toEqual([
+    "name",
+    "municipality",
+    "kind",
+    "operatorId",
+    "polygon",
+    "updatedAt",
+  ]);
+  expect(schema.properties).toMatchObject({
+    name: { maxLength: 200 },
+    polygon: { required: ["type", "coordinates"] },
+    rules: { items: { required: ["days", "start", "end"] } },
+  });
+  const answersJson = endpoints.filter(({ path }) => /^\/staff\/(?!exports)/.test(path));
+  expect(answersJson.filter(({ answer }) => !answer)).toEqual([]);
+});
+
 test("without its database the server is alive but not ready, and keeps the cause to itself", async () => {
   const lines = [];
   const log = pino({}, { write: (line) => lines.push(JSON.parse(line)) });

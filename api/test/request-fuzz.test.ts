@@ -41,6 +41,12 @@ function addressOf({ path }, { params, query }) {
   return `${path.replace(/:(\w+)/g, (_, name) => inAddress(params?.[name]))}?${pairs.join("&")}`;
 }
 
+/** Gives the body back only if it holds just what OpenAPI promises. */
+function asDescribed(answer, body) {
+  const { issues, value } = answer["~standard"].validate(body);
+  return issues?.map(({ message }) => message) ?? value;
+}
+
 onBothDatabases("fuzzed requests", (engine) => {
   const faults = [];
   const log = pino({ level: "error" }, { write: (line) => faults.push(line) });
@@ -101,13 +107,15 @@ onBothDatabases("fuzzed requests", (engine) => {
 
     const sent = `${endpoint.method} ${address} ${endpoint.upload ? request.body : JSON.stringify(request.body)}`;
     expect(faults, sent).toEqual([]);
+    if (status < 300 && endpoint.answer)
+      expect(asDescribed(endpoint.answer, body), sent).toEqual(body);
     if (status < 300 || body?.code === "publisher_failed") return true;
     expect([status < 500, body], sent).toMatchObject([true, { message: expect.any(String) }]);
     return false;
   }
 
   test(
-    "reach every controller, and give no crash, hang or 500",
+    "reach every controller, are answered as described, and give no crash, hang or 500",
     { timeout: ROUNDS * 15_000 },
     async () => {
       expect(new URL(server.cradle.settings.copenhagenWfsUrl).hostname).toBe("127.0.0.1");

@@ -1,7 +1,6 @@
-import { Router } from "express";
 import Joi, { type Schema } from "joi";
-import swagger from "swagger-ui-express";
 import type { Access, Endpoint } from "../routers/endpoint.ts";
+import { jsonSchemaOf, withFieldsOf, type JsonSchema } from "./json-schema.ts";
 
 const WHO_MAY_CALL: Record<Access, string> = {
   public: "Needs no sign-in.",
@@ -16,18 +15,10 @@ const refusal = Joi.object({
   fields: Joi.object().pattern(Joi.any(), Joi.string()),
 }).unknown();
 
-interface JsonSchema {
-  properties?: Record<string, object>;
-  required?: string[];
-}
-
-const jsonSchemaOf = (schema: Schema): JsonSchema =>
-  schema["~standard"].jsonSchema.input({ target: "draft-2020-12" });
-
-const asJson = (schema: Schema) => ({ "application/json": { schema: jsonSchemaOf(schema) } });
+const asJson = (schema: JsonSchema) => ({ "application/json": { schema } });
 
 function parametersOf(place: "path" | "query", described: Schema | undefined) {
-  const { properties = {}, required = [] } = described ? jsonSchemaOf(described) : {};
+  const { properties = {}, required = [] } = jsonSchemaOf(described);
   return Object.entries(properties).map(([name, schema]) => ({
     name,
     in: place,
@@ -36,18 +27,10 @@ function parametersOf(place: "path" | "query", described: Schema | undefined) {
   }));
 }
 
-function operationOf({
-  path,
-  summary,
-  access,
-  params,
-  query,
-  body,
-  upload,
-  answer,
-  status,
-}: Endpoint) {
-  const content = upload ? { "application/octet-stream": {} } : body && asJson(body);
+function operationOf(endpoint: Endpoint) {
+  const { path, summary, access, params, query, body, upload, answer, status } = endpoint;
+  const fields = withFieldsOf(jsonSchemaOf(body), jsonSchemaOf(endpoint.coreFields));
+  const content = upload ? { "application/octet-stream": {} } : body && asJson(fields);
   return {
     summary,
     description: WHO_MAY_CALL[access],
@@ -58,14 +41,14 @@ function operationOf({
     responses: {
       [status ?? (answer ? 200 : "2XX")]: {
         description: "Done.",
-        content: answer && asJson(answer),
+        content: answer && asJson(jsonSchemaOf(answer)),
       },
       default: { $ref: "#/components/responses/refusal" },
     },
   };
 }
 
-function describeApi(endpoints: Endpoint[]) {
+export function describeApi(endpoints: Endpoint[]) {
   const paths: Record<string, Record<string, object>> = {};
   for (const endpoint of endpoints) {
     const template = endpoint.path.replace(/:(\w+)/g, "{$1}");
@@ -77,22 +60,7 @@ function describeApi(endpoints: Endpoint[]) {
     paths,
     components: {
       securitySchemes: { token: { type: "http", scheme: "bearer" } },
-      responses: { refusal: { description: "Refused.", content: asJson(refusal) } },
+      responses: { refusal: { description: "Refused.", content: asJson(jsonSchemaOf(refusal)) } },
     },
   };
-}
-
-export function referenceRoutes(endpoints: Endpoint[]) {
-  const page = swagger.setup(undefined, {
-    customSiteTitle: "Kvarter API",
-    // The default layout sends our address to an outside validator.
-    swaggerOptions: { url: "/openapi.json", layout: "BaseLayout", tagsSorter: "alpha" },
-  });
-  let description: object | undefined;
-  return Router()
-    .get("/openapi.json", (_request, response) => {
-      response.json((description ??= describeApi(endpoints)));
-    })
-    .use("/docs", swagger.serve)
-    .get("/docs", page);
 }

@@ -9,8 +9,8 @@ import { endpoints } from "../routers/endpoints.ts";
 import { answerFailure, refuseUnknownAddress } from "./failures.ts";
 import { gracefulClose } from "./graceful-close.ts";
 import { handlerFor } from "./handler.ts";
-import { referenceRoutes } from "./openapi.ts";
 import { basicPolicy, pagePolicy } from "./policy.ts";
+import { referenceRoutes } from "./reference.ts";
 import { requestLog } from "./request-log.ts";
 import { siteRoutes, type Sites } from "./sites.ts";
 

@@ -1,5 +1,6 @@
 import type { User } from "@kvarter/core";
 import type { Schema } from "joi";
+import type { GenericSchema } from "valibot";
 import type { Cradle } from "../container/container.ts";
 
 export type Access = "public" | "driver" | "subscriber" | "staff";
@@ -23,6 +24,8 @@ export interface Endpoint<Body = unknown, Query = unknown, Params = unknown> {
   summary: string;
   access: Access;
   body?: Schema<Body>;
+  /** For OpenAPI: the fields that `body` leaves to core's check, which the service runs. */
+  coreFields?: GenericSchema;
   query?: Schema<Query>;
   params?: Schema<Params>;
   /** The body is a file, and arrives as a Buffer. */
@@ -30,7 +33,7 @@ export interface Endpoint<Body = unknown, Query = unknown, Params = unknown> {
   /** 16 KB unless given. */
   maxBodyBytes?: number;
   /** Describes the answer in OpenAPI. */
-  answer?: Schema;
+  answer?: Schema | GenericSchema;
   /** 200 unless given, and 204 when the controller returns nothing. */
   status?: number;
   /** Returns data to send as JSON, a `ReadyAnswer`, a `File` to download or a `URL` to go to. */

@@ -1,6 +1,7 @@
 import { IMPORT_SOURCES, MAX_UPLOAD_BYTES, type ImportSource } from "@kvarter/core";
 import Joi from "joi";
 import * as imports from "../controllers/imports.ts";
+import { fileSummary, importReport } from "../validators/answers/imports.ts";
 import { endpoint, type Call } from "./endpoint.ts";
 
 const sources = Object.keys(IMPORT_SOURCES) as ImportSource[];
@@ -35,6 +36,7 @@ export const importEndpoints = [
     summary: "Review a file, or apply one that was reviewed",
     params: sourceAmong(sources),
     query: Joi.object<imports.ImportQuery>({ apply, mapping }),
+    answer: importReport,
     controller: imports.reviewOrApply,
   }),
   endpoint({
@@ -44,12 +46,14 @@ export const importEndpoints = [
     access: "staff",
     params: sourceAmong(sources.filter((source) => IMPORT_SOURCES[source].downloadable)),
     query: Joi.object<imports.ImportQuery>({ apply }),
+    answer: importReport,
     controller: imports.reviewOrApply,
   }),
   endpoint({
     ...upload,
     path: "/staff/imports/geojson/properties",
     summary: "List the properties of a GeoJSON file, with their commonest values",
+    answer: fileSummary,
     controller: ({ importThreads }, { body }: Call<Buffer>) => importThreads.run("summary", body),
   }),
   endpoint({

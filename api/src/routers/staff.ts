@@ -1,3 +1,5 @@
+import { sharedRulesChangeSchema } from "@kvarter/core";
+import * as answers from "../validators/answers/staff.ts";
 import * as schemas from "../validators/staff.ts";
 import { endpoint } from "./endpoint.ts";
 import { LARGEST_EDIT_BYTES, recordEndpoints } from "./staff-records.ts";
@@ -11,6 +13,7 @@ export const staffEndpoints = [
     path: "/staff/zones",
     summary: "Search the zones",
     query: schemas.zoneQuery,
+    answer: answers.zones,
     controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.zones(query),
   }),
   ...recordEndpoints("zone", "/staff/zones", "a zone"),
@@ -18,6 +21,7 @@ export const staffEndpoints = [
     ...read,
     path: "/staff/zone-summary",
     summary: "Count the zones that need attention, and list the municipalities",
+    answer: answers.zoneSummary,
     controller: ({ catalogueBrowser }) => catalogueBrowser.zoneSummary(),
   }),
   endpoint({
@@ -25,6 +29,7 @@ export const staffEndpoints = [
     path: "/staff/zone-outlines",
     summary: "Read the largest outlines in a map view",
     query: schemas.outlineQuery,
+    answer: answers.zoneOutlines,
     controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.zoneOutlines(query),
   }),
 
@@ -33,6 +38,7 @@ export const staffEndpoints = [
     path: "/staff/tariffs",
     summary: "List each set of rules with a price, and the zones that share it",
     query: schemas.searchQuery,
+    answer: answers.tariffs,
     controller: ({ sharedRules }, { query }) => sharedRules.tariffs(query),
   }),
   endpoint({
@@ -40,6 +46,7 @@ export const staffEndpoints = [
     path: "/staff/zones/:id/sharing",
     summary: "List the zones that have the same rules as this one",
     params: schemas.recordPath,
+    answer: answers.sharingZones,
     controller: ({ sharedRules }, { params }) => sharedRules.sharedWith(params.id),
   }),
   endpoint({
@@ -47,7 +54,9 @@ export const staffEndpoints = [
     path: "/staff/shared-rules",
     summary: "Change the rules of several zones in one step",
     body: schemas.sharedRulesChange,
+    coreFields: sharedRulesChangeSchema,
     maxBodyBytes: LARGEST_EDIT_BYTES,
+    answer: answers.sharedRulesOutcome,
     controller: ({ sharedRules }, { user, body }) => sharedRules.apply(user.email, body),
   }),
 
@@ -56,6 +65,7 @@ export const staffEndpoints = [
     path: "/staff/car-parks",
     summary: "Search the car parks",
     query: schemas.carParkQuery,
+    answer: answers.carParks,
     controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParks(query),
   }),
   endpoint({
@@ -71,6 +81,7 @@ export const staffEndpoints = [
     ...read,
     path: "/staff/operators",
     summary: "List the operators, and how many places use each",
+    answer: answers.operators,
     controller: ({ catalogueBrowser }) => catalogueBrowser.operators(),
   }),
   ...recordEndpoints("operator", "/staff/operators", "an operator"),
@@ -80,6 +91,7 @@ export const staffEndpoints = [
     path: "/staff/changes",
     summary: "Search the history, newest first",
     query: schemas.changeQuery,
+    answer: answers.changes,
     controller: ({ history }, { query }) => history.changes(query),
   }),
   endpoint({
@@ -88,6 +100,7 @@ export const staffEndpoints = [
     summary: "List what a change did to each record",
     params: schemas.changePath,
     query: schemas.pageQuery,
+    answer: answers.changedRecords,
     controller: ({ history }, { params, query }) => history.changedRecords(params.id, query),
   }),
   endpoint({
@@ -95,6 +108,7 @@ export const staffEndpoints = [
     path: "/staff/changes/:id/undo",
     summary: "Undo a change, unless that would overwrite later work",
     params: schemas.changePath,
+    answer: answers.undoable,
     controller: ({ history }, { user, params }) => history.undo(user.email, params.id),
   }),
 ];

@@ -37,55 +37,55 @@ export const checkRules = checkerOf<RuleDraft[]>(rulesSchema);
 
 export const checkOutline = checkerOf(outlineSchema);
 
-export const checkZone = checkerOf<ZoneDraft>(
-  v.object({
-    id: v.optional(field.recordId),
-    name,
-    municipality: name,
-    kind: v.picklist(ZONE_KINDS),
-    operatorId: field.recordId,
-    code: field.optionalText(TEXT_LIMITS.code),
-    overrides: v.optional(v.boolean()),
-    source: v.optional(source),
-    incomplete: v.optional(v.boolean()),
-    gaps: v.optional(field.listOf(v.object({ reason: v.picklist(GAP_REASONS), text: note }), 20)),
-    note,
-    accuracyMeters: v.optional(field.wholeNumber(0, WORST_ACCURACY_METERS)),
-    polygon: outlineSchema,
-    rules: v.optional(rulesSchema, []),
-  }),
-);
+export const zoneSchema = v.object({
+  id: v.optional(field.recordId),
+  name,
+  municipality: name,
+  kind: v.picklist(ZONE_KINDS),
+  operatorId: field.recordId,
+  code: field.optionalText(TEXT_LIMITS.code),
+  overrides: v.optional(v.boolean()),
+  source: v.optional(source),
+  incomplete: v.optional(v.boolean()),
+  gaps: v.optional(field.listOf(v.object({ reason: v.picklist(GAP_REASONS), text: note }), 20)),
+  note,
+  accuracyMeters: v.optional(field.wholeNumber(0, WORST_ACCURACY_METERS)),
+  polygon: outlineSchema,
+  rules: v.optional(rulesSchema, []),
+});
 
-export const checkCarPark = checkerOf<CarParkDraft>(
-  v.object({
-    id: v.optional(field.recordId),
-    name,
-    location: locationSchema,
-    operatorId: field.recordId,
-    entryMethod: v.nullish(v.picklist(ENTRY_METHODS), null),
-    pricePerHourDkk: v.nullish(field.kroner(), null),
-    openHours: field.textOrNull(TEXT_LIMITS.note),
-    capacity: v.nullish(field.wholeNumber(0, 100_000), null),
-    access: v.optional(v.picklist(CAR_PARK_ACCESS)),
-    source: v.optional(source),
-    rules: v.optional(rulesSchema, []),
-  }),
-);
+export const checkZone = checkerOf<ZoneDraft>(zoneSchema);
 
-export const checkOperator = checkerOf<OperatorDraft>(
-  v.object({
-    id: v.optional(field.recordId),
-    name,
-    kind: v.picklist(OPERATOR_KINDS),
-    paymentMethods: v.optional(field.listOf(name, 20), []),
-  }),
-);
+export const carParkSchema = v.object({
+  id: v.optional(field.recordId),
+  name,
+  location: locationSchema,
+  operatorId: field.recordId,
+  entryMethod: v.nullish(v.picklist(ENTRY_METHODS), null),
+  pricePerHourDkk: v.nullish(field.kroner(), null),
+  openHours: field.textOrNull(TEXT_LIMITS.note),
+  capacity: v.nullish(field.wholeNumber(0, 100_000), null),
+  access: v.optional(v.picklist(CAR_PARK_ACCESS)),
+  source: v.optional(source),
+  rules: v.optional(rulesSchema, []),
+});
 
-export const checkSharedRulesChange = checkerOf<SharedRulesChange>(
-  v.object({
-    zoneIds: v.pipe(v.array(field.recordId), v.nonEmpty(code("required"))),
-    from: rulesSchema,
-    rules: rulesSchema,
-    priceYear: v.optional(field.priceYear),
-  }),
-);
+export const checkCarPark = checkerOf<CarParkDraft>(carParkSchema);
+
+export const operatorSchema = v.object({
+  id: v.optional(field.recordId),
+  name,
+  kind: v.picklist(OPERATOR_KINDS),
+  paymentMethods: v.optional(field.listOf(name, 20), []),
+});
+
+export const checkOperator = checkerOf<OperatorDraft>(operatorSchema);
+
+export const sharedRulesChangeSchema = v.object({
+  zoneIds: v.pipe(v.array(field.recordId), v.nonEmpty(code("required"))),
+  from: rulesSchema,
+  rules: rulesSchema,
+  priceYear: v.optional(field.priceYear),
+});
+
+export const checkSharedRulesChange = checkerOf<SharedRulesChange>(sharedRulesChangeSchema);

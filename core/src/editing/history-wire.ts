@@ -9,8 +9,18 @@ export interface RecordRef {
   name: string;
 }
 
-export type ChangeAction = "create" | "edit" | "delete" | "shared_rules" | "import" | "undo";
-export type ChangeEffect = "added" | "changed" | "removed";
+export const CHANGE_ACTIONS = [
+  "create",
+  "edit",
+  "delete",
+  "shared_rules",
+  "import",
+  "undo",
+] as const;
+export type ChangeAction = (typeof CHANGE_ACTIONS)[number];
+
+export const CHANGE_EFFECTS = ["added", "changed", "removed"] as const;
+export type ChangeEffect = (typeof CHANGE_EFFECTS)[number];
 
 /** One step in the history, with the number of records that it added, changed and removed. */
 export interface ChangeEntry extends Record<ChangeEffect, number> {

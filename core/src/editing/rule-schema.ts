@@ -27,7 +27,7 @@ const priceSteps = v.pipe(
   ),
 );
 
-const rule = v.pipe(
+export const ruleSchema = v.pipe(
   v.object({
     id: v.optional(text(TEXT_LIMITS.name)),
     days: v.pipe(someOf(RULE_DAYS), v.nonEmpty(code("required"))),
@@ -65,4 +65,4 @@ const rule = v.pipe(
   ),
 );
 
-export const rulesSchema = listOf(rule, MOST_RULES);
+export const rulesSchema = listOf(ruleSchema, MOST_RULES);
