@@ -7,6 +7,7 @@ import { addServerVerbs } from "./server-verbs.ts";
 function causeOf(error: NodeJS.ErrnoException): string {
   // A host with several addresses fails with one error for each, and no message of its own.
   if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  if (error.code === "EISDIR") return "that is a folder, and a file is needed";
   const { path, errno, message } = error;
   return path && errno ? `${path}: ${getSystemErrorMessage(errno)}` : message;
 }

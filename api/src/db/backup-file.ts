@@ -2,7 +2,8 @@
 // reveal a file that is damaged or cut short.
 import assert from "node:assert/strict";
 import { createReadStream, createWriteStream, statSync } from "node:fs";
-import { rename, rm } from "node:fs/promises";
+import { access, constants, rename, rm } from "node:fs/promises";
+import path from "node:path";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
@@ -63,6 +64,7 @@ function lineOf(entry: Heading | Batch): string {
 
 /** An earlier backup is replaced only once the new one is whole and on the disk. */
 export async function saveBackup(file: string, entries: AsyncIterable<Heading | Batch>) {
+  await access(path.dirname(file), constants.W_OK);
   await refuseToReplaceOtherFile(file);
   async function* lines() {
     for await (const entry of entries) yield lineOf(entry);

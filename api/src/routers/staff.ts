@@ -73,6 +73,7 @@ export const staffEndpoints = [
     path: "/staff/car-park-pins",
     summary: "Where the car parks that match are, for a map",
     query: schemas.carParkQuery,
+    answer: answers.carParkPins,
     controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParkPins(query),
   }),
   ...recordEndpoints("carPark", "/staff/car-parks", "a car park"),

@@ -94,6 +94,7 @@ test.each([
   [["95", "9"], "the latitude must be a number from -90 to 90"],
   [["56", "9", "--jsn"], "unknown option '--jsn'"],
   [["56", "9", "--catalogue", "missing.json"], "missing.json: no such file or directory"],
+  [["56", "9", "--catalogue", "."], "that is a folder, and a file is needed"],
 ])("lookup %j is refused in one line", async (args, cause) => {
   expect(await lookUp(args)).toMatchObject({ exitCode: 1, stdout: "", stderr: `error: ${cause}` });
 });
