@@ -107,7 +107,8 @@ onBothDatabases("fuzzed requests", (engine) => {
 
     const sent = `${endpoint.method} ${address} ${endpoint.upload ? request.body : JSON.stringify(request.body)}`;
     expect(faults, sent).toEqual([]);
-    if (status < 300 && endpoint.answer)
+    // A spoilt address may lead to another route.
+    if (status < 300 && endpoint.answer && !isSpoilt)
       expect(asDescribed(endpoint.answer, body), sent).toEqual(body);
     if (status < 300 || body?.code === "publisher_failed") return true;
     expect([status < 500, body], sent).toMatchObject([true, { message: expect.any(String) }]);

@@ -1,5 +1,6 @@
 import { Atlas, UNKNOWN_OPERATOR_ID } from "@kvarter/core";
 import type { CarParkAccess, EntryMethod, Operator, PrivateCarPark } from "@kvarter/core";
+import { danishOrder } from "../../repositories/catalogue/search.ts";
 import { catalogueOf, checkPlace, type Place } from "../batch.ts";
 import { readSheet, writeSheet, type Row } from "../files/sheet.ts";
 import type { Batch, Known } from "../importer.ts";
@@ -142,9 +143,8 @@ export function writeCarParkSheet(
 ): string {
   const named = operators.filter(({ id }) => id !== UNKNOWN_OPERATOR_ID);
   const operatorNames = new Map(named.map(({ id, name }) => [id, name]));
-  const { compare } = new Intl.Collator("da");
   const rows = carParks
-    .toSorted((a, b) => compare(a.name, b.name))
+    .toSorted((a, b) => danishOrder(a.name, b.name))
     .map((carPark) => ({
       id: carPark.id,
       name: carPark.name,
