@@ -16,7 +16,7 @@ import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
 import { refreshPosition, removePin, useFocus } from "@/features/map/focus-store";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useNow } from "@/hooks/use-now";
 import { useLanguage } from "@/i18n/language";
 import { EXAMPLE_SPOTS } from "../../examples";

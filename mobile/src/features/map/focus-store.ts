@@ -48,11 +48,14 @@ function losePosition(search: Focus["search"]) {
 }
 
 let stopWatching = () => {};
+let refreshes = 0;
 
 /** Reads the permission again, and follows the position if it is given. */
 export async function refreshPosition() {
   const { position } = services();
+  const turn = ++refreshes;
   const permission = await position.permission();
+  if (turn !== refreshes) return;
   stopWatching();
   if (permission !== "granted") return losePosition("off");
 

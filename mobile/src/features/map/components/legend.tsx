@@ -9,7 +9,7 @@ import { IconTile } from "@/components/icon";
 import { Sheet } from "@/components/overlay";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { zonePaint } from "@/theme/map-look";
 import { statusLook } from "@/theme/status-look";
 import { size, space } from "@/theme/tokens";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { NoticeLine } from "@/components/notice";
 import { useParking } from "@/features/parking/store";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { TIGHT_TEXT_SCALE, corner } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { COPENHAGEN, showPoint } from "../camera-store";

@@ -3,7 +3,7 @@ import type { Atlas, LatLng, MapShape, MapView, ScreenBox } from "@kvarter/core"
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useViewedTime } from "@/features/place/hooks/use-viewed-time";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { space } from "@/theme/tokens";

@@ -1,5 +1,5 @@
 import { Circle, Path, Rect, Text } from "react-native-svg";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { font, roadside, typeface, type ToneName } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { Plane } from "./isometric";

@@ -7,7 +7,7 @@ import { Pill } from "@/components/choice-pills";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { corner, space } from "@/theme/tokens";
 import { TimedText } from "./timed-text";
 

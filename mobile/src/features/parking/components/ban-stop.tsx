@@ -1,7 +1,7 @@
 import { glanceAt, type Instant, type Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Outcome } from "@/components/states";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 export function BanStop({ timeline, now }: { timeline: Timeline; now: Instant }) {
   const { t } = useTranslation("parking");

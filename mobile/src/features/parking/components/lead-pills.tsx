@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Pill } from "@/components/choice-pills";
 import { Row } from "@/components/stack";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { space } from "@/theme/tokens";
 
 /** The four share one row, also on the narrowest phone. */

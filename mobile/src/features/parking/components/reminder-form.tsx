@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { RadioList } from "@/components/radio-list";
 import { Section } from "@/components/section";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { LeadPills } from "./lead-pills";
 import { TimedText } from "./timed-text";
 

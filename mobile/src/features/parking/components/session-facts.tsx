@@ -1,7 +1,7 @@
 import { clockText, type Instant, type ParkingTimes } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid, type Fact } from "@/components/facts";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useReminderHealth } from "../reconcile";
 import { useParking } from "../store";
 

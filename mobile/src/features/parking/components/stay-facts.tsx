@@ -2,7 +2,7 @@ import { clockText, isInDoubt } from "@kvarter/core";
 import type { Instant, ParkingTimes, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid, type Fact } from "@/components/facts";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 interface StayFactsProps {
   times: ParkingTimes;

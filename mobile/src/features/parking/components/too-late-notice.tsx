@@ -1,7 +1,7 @@
 import type { Instant, Stay } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 interface TooLateNoticeProps {
   times: Pick<Stay, "arrival" | "moveBy">;

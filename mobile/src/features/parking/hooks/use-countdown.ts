@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, countdownAt, timesOf } from "@kvarter/core"
 import type { ParkingPhase, ParkingSession } from "@kvarter/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useNow } from "@/hooks/use-now";
 import type { ToneName } from "@/theme/tokens";
 

@@ -14,7 +14,7 @@ import { MiniMap } from "@/features/map/components/mini-map";
 import { CoverageNotice } from "@/features/place/components/coverage-notice";
 import { DoubtsNotice } from "@/features/place/components/doubts-notice";
 import { StatusBadge } from "@/features/place/components/status-badge";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { useNow } from "@/hooks/use-now";

@@ -4,7 +4,7 @@ import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TileHeading } from "@/components/tile-row";
 import type { useSurroundings } from "@/features/map/hooks/use-surroundings";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 type Props = Pick<ReturnType<typeof useSurroundings>, "coverage" | "retry">;
 

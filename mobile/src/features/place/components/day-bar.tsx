@@ -15,7 +15,7 @@ import {
   type ToneName,
 } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 /** The widest that a caption's letters run on average. Measuring would cost a second render. */
 const LETTER_WIDTH = 6.4;

@@ -6,7 +6,7 @@ import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { useArrivals } from "../hooks/use-arrivals";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import type { Place } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
 import { DoubtsNotice } from "./doubts-notice";

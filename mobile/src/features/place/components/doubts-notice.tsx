@@ -1,7 +1,7 @@
 import type { Caveats } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 export function DoubtsNotice({ caveats }: { caveats: Caveats }) {
   const { t } = useTranslation("place");

@@ -8,7 +8,7 @@ import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 export function HowToPay({
   operator,

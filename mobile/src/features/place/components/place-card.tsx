@@ -13,7 +13,7 @@ import { useActiveVehicle } from "@/features/vehicles/store";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 import { useArrivals } from "../hooks/use-arrivals";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useViewedTime } from "../hooks/use-viewed-time";
 import { CoverageNotice } from "./coverage-notice";
 import { GeneralRulesLink } from "./general-rules-link";

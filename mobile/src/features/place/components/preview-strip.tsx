@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { corner, roadside, size, space } from "@/theme/tokens";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { returnToNow } from "../hooks/use-viewed-time";
 
 /** Black on yellow, like a temporary road sign. No status has these colours. */

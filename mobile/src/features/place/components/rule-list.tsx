@@ -8,7 +8,7 @@ import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
 import { corner, space, type ToneName } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 interface RuleListProps {
   ruleSet: RuleSet;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { FactGrid } from "@/components/facts";
 import { Section } from "@/components/section";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { DayBar } from "./day-bar";
 import { Remarks } from "./verdict";
 

@@ -9,7 +9,7 @@ import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 const STAY_MINUTES = [30, 60, 120, 240];
 

@@ -10,7 +10,7 @@ import { useNow } from "@/hooks/use-now";
 import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { useNarrow } from "@/hooks/use-room";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { previewTime, returnToNow, useViewedTime } from "../hooks/use-viewed-time";
 import { previewLook } from "./preview-strip";
 

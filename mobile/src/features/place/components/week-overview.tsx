@@ -8,7 +8,7 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { DayTrack, Ticks, underlineOf } from "./day-bar";
 
 const NAME_WIDTH = 44;

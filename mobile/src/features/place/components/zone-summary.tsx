@@ -8,7 +8,7 @@ import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 import { useNarrow } from "@/hooks/use-room";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { DayBar } from "./day-bar";
 import { StatusBadge } from "./status-badge";
 import { Verdict } from "./verdict";

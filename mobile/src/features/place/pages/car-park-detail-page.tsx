@@ -10,7 +10,7 @@ import { DetailFrame } from "../components/detail-frame";
 import { MissingPlace } from "../components/missing-place";
 import { HowToPay, SourceLines } from "../components/particulars";
 import { RuleList } from "../components/rule-list";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { usePlace } from "../hooks/use-place";
 import { useViewedTime } from "../hooks/use-viewed-time";
 

@@ -10,7 +10,7 @@ import { Text } from "@/components/text";
 import type { place } from "@/i18n/en/place";
 import { corner, roadside, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { usePhrases } from "../hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 /** From the Road Traffic Act (færdselsloven), sections 28 and 29. */
 const CLEARANCES = [

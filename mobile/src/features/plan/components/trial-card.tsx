@@ -5,7 +5,7 @@ import { Card } from "@/components/card";
 import { ProgressRing } from "@/components/progress-ring";
 import { Text } from "@/components/text";
 import { useUser } from "@/features/account/store";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useStanding } from "../hooks/use-standing";
 
 export function TrialCard({ children }: { children: ReactNode }) {

@@ -6,7 +6,7 @@ import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { DayBar } from "@/features/place/components/day-bar";
 import { Verdict } from "@/features/place/components/verdict";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { useActiveVehicle } from "@/features/vehicles/store";
 import { statusLook } from "@/theme/status-look";

@@ -4,7 +4,7 @@ import { Icon } from "@/components/icon";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { PlaceActions } from "@/features/place/components/place-actions";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { statusLook } from "@/theme/status-look";
 import { useKeyboardIsUp } from "../hooks/use-keyboard-is-up";
 import type { SignVerdict } from "../hooks/use-sign-verdict";

@@ -1,7 +1,7 @@
 import { ruleContent, ruleLines, rulesOwnedBy } from "@kvarter/core";
 import type { Duty, PlateLine, WordMeaning } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 
 /** Translates one line of a plate, word for word. */
 export function useLineMeaning() {

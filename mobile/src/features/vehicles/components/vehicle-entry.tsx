@@ -10,7 +10,7 @@ import { QuestionDialog } from "@/components/overlay";
 import { PlateChip } from "@/components/plate-chip";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
 import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { chooseActiveVehicle, removeFromGarage } from "../garage";

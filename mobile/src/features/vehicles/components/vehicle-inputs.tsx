@@ -13,7 +13,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { PillField } from "@/components/pill-field";
 import { TextField } from "@/components/text-field";
-import { usePhrases } from "@/features/place/hooks/use-phrases";
+import { usePhrases } from "@/hooks/use-phrases";
 import { space } from "@/theme/tokens";
 import { FUEL_ICONS } from "../icons";
 
