@@ -24,10 +24,11 @@ function refuseRepeatedIds(plural: string, records: { id: string }[]) {
 }
 
 function checkedList<Type extends RecordType>(type: Type, entries: Entry[]) {
-  const contents = entries.map((entry, index) => {
-    const label = typeof entry.id === "string" ? `"${entry.id.slice(0, 60)}"` : index + 1;
-    return checkedContent(type, entry, `${TYPE_NAMES[type]} ${label}`);
-  });
+  const contents = entries.map((entry, index) =>
+    entry.id && typeof entry.id === "string"
+      ? checkedContent(type, entry, TYPE_NAMES[type], entry.id.slice(0, 60))
+      : checkedContent(type, entry, `${TYPE_NAMES[type]} ${index + 1}`),
+  );
   refuseRepeatedIds(`${TYPE_NAMES[type].toLowerCase()}s`, contents);
   return contents;
 }

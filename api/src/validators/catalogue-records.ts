@@ -2,7 +2,7 @@ import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/c
 import type { Checked, RecordType, RuleDraft } from "@kvarter/core";
 import { Refusal } from "../errors.ts";
 import type { Contents } from "../repositories/catalogue/records.ts";
-import { accepted, refusalOf } from "./staff-refusal.ts";
+import { refusalOf } from "./staff-refusal.ts";
 
 export const TYPE_NAMES = { zone: "Zone", carPark: "Car park", operator: "Operator" };
 
@@ -23,8 +23,10 @@ export function checkedContent<Type extends RecordType>(
   type: Type,
   input: unknown,
   subject: string = TYPE_NAMES[type],
+  recordId?: string,
 ): Contents[Type] {
-  const record = accepted(subject, CHECKS[type](input));
+  const { value: record, problems } = CHECKS[type](input);
+  if (!record) throw refusalOf(subject, problems, recordId);
   const { id, rules } = record;
   if (!id) throw refusalOf(subject, [{ path: "id", code: "required" }]);
   if (rules) {

@@ -9,11 +9,12 @@ export function staffRefusal(code: Refusal["code"], message: string, { fields, .
   return new Refusal(code, message, fields, extra);
 }
 
-/** `subject` opens the message, as in "Zone kk-12". */
-export function refusalOf(subject: string, problems: Problem[]): Refusal {
+/** `subject` opens the message. `recordId` says which of a file's records is meant. */
+export function refusalOf(subject: string, problems: Problem[], recordId?: string): Refusal {
   const fields = Object.fromEntries(problems.map((it) => [it.path, describeProblem(it)]));
-  const message = `${subject}: ${describeProblem(problems[0]!)}.`;
-  return staffRefusal("invalid", message, { fields, problems });
+  const named = recordId ? `${subject} "${recordId}"` : subject;
+  const message = `${named}: ${describeProblem(problems[0]!)}.`;
+  return staffRefusal("invalid", message, { fields, problems, recordId });
 }
 
 export function accepted<Value>(subject: string, { value, problems }: Checked<Value>): Value {

@@ -143,6 +143,7 @@ onBothDatabases("an import", (engine) => {
     for (const [faulty, message] of faults) {
       await expect(publish([...sound, faulty])).rejects.toThrow(message);
     }
+    await expect(publish([faults[1][0]])).rejects.toMatchObject({ extra: { recordId: "last" } });
     const stray = { ...cases, zones: cases.zones.slice(1) };
     await expect(publish([], { catalogue: stray })).rejects.toThrow('names the zone "paid"');
     await expect(publish([], { catalogue: null })).rejects.toThrow("not a catalogue");

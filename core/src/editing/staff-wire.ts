@@ -102,6 +102,8 @@ export interface OperatorRow extends StaffOperator {
 export interface StaffErrorBody<Current = unknown> extends ErrorBody {
   /** With `invalid`. */
   problems?: Problem[];
+  /** With `problems` in an imported catalogue: the record that has them. */
+  recordId?: string;
   /** With `conflict` on an edit: who got there first, and the record now (null if deleted). */
   conflict?: { updatedAt: string; updatedBy: string; current: Current | null };
   /** With `in_use`. */

@@ -141,7 +141,7 @@ export class ImportPlan {
     for (const [operatorId, { type, id }] of this.neededOperators) {
       if (known.has(operatorId)) continue;
       const problem = { path: "operatorId", code: "unknown_operator" } as const;
-      throw refusalOf(`${TYPE_NAMES[type]} "${id}"`, [problem]);
+      throw refusalOf(TYPE_NAMES[type], [problem], id);
     }
   }
 
