@@ -1,73 +1,70 @@
 import Flatbush from "flatbush";
 import type { Bounds, LatLng, Outline, OutlinePart } from "../model/geometry.ts";
+import { BoxGrid } from "./box-grid.ts";
+import { LargeShape } from "./large-shape.ts";
 import { boundsOfRings, partsOf } from "./measure.ts";
 import { Shape } from "./shape.ts";
 
+/** About 450 m from south to north. */
+const LARGE_DEGREES = 0.004;
 const NODE_SIZE = 4;
-/** About 300 m from south to north. */
-const LARGE_DEGREES = 0.003;
 
-interface Prepared {
+/** One polygon of a zone. Its shape is made when it is first hit. */
+interface Piece<Item> {
+  zone: Item;
   part: OutlinePart;
   box: Bounds;
-  shape: Shape | null;
+  shape: Shape | LargeShape | null;
 }
 
-/** The app makes a new index for each spot, and the same large outlines are in most of them. */
-const largeParts = new WeakMap<OutlinePart, Prepared>();
+const isLarge = ({ box }: Piece<unknown>) =>
+  Math.max(box[2] - box[0], box[3] - box[1]) > LARGE_DEGREES;
 
-function prepare(part: OutlinePart): Prepared {
-  const box = boundsOfRings(part);
-  const prepared = { part, box, shape: null };
-  if (Math.max(box[2] - box[0], box[3] - box[1]) > LARGE_DEGREES) largeParts.set(part, prepared);
-  return prepared;
+/** The app makes a new index for each spot, and the same large zones are in most of them. */
+const piecesOfLargeZones = new WeakMap<object, Piece<unknown>[]>();
+
+function piecesOf<Item extends { polygon: Outline }>(zone: Item): Piece<Item>[] {
+  const pieces =
+    piecesOfLargeZones.get(zone) ??
+    partsOf(zone.polygon).map((part) => ({ zone, part, box: boundsOfRings(part), shape: null }));
+  if (pieces.some(isLarge)) piecesOfLargeZones.set(zone, pieces);
+  return pieces as Piece<Item>[];
 }
 
-/** Finds zones by position. Only boxes are built up front; a shape is made when first hit. */
+/** Finds zones by position: the few large ones in a tree, and the many small ones in a grid. */
 export class ZoneIndex<Item extends { polygon: Outline }> {
-  /** Large parts have a tree of their own: among the kerbs, they would swell every node above them. */
-  private readonly trees: { boxes: Flatbush; parts: Prepared[]; owners: Item[] }[] = [];
+  private readonly large: Piece<Item>[];
+  private readonly small: Piece<Item>[];
+  private readonly tree: Flatbush | null;
+  private readonly grid: BoxGrid;
 
   constructor(zones: readonly Item[]) {
-    const small = { parts: [] as Prepared[], owners: [] as Item[] };
-    const large: typeof small = { parts: [], owners: [] };
-    for (const zone of zones) {
-      for (const part of partsOf(zone.polygon)) {
-        const prepared = largeParts.get(part) ?? prepare(part);
-        const { parts, owners } = largeParts.has(part) ? large : small;
-        parts.push(prepared);
-        owners.push(zone);
-      }
-    }
-    for (const { parts, owners } of [small, large]) {
-      // Flatbush refuses to be empty.
-      if (parts.length === 0) continue;
-      const boxes = new Flatbush(parts.length, NODE_SIZE);
-      for (const { box } of parts) boxes.add(...box);
-      boxes.finish();
-      this.trees.push({ boxes, parts, owners });
-    }
+    const pieces = zones.flatMap(piecesOf);
+    this.large = pieces.filter(isLarge);
+    this.small = pieces.filter((piece) => !isLarge(piece));
+    this.grid = new BoxGrid(this.small.map(({ box }) => box));
+    // Flatbush refuses to be empty.
+    this.tree = this.large.length > 0 ? new Flatbush(this.large.length, NODE_SIZE) : null;
+    for (const { box } of this.large) this.tree?.add(...box);
+    this.tree?.finish();
   }
 
   /** The zones that contain the point, in no order. */
   at({ lat, lng }: LatLng): Item[] {
     const found: Item[] = [];
-    for (const { boxes, parts, owners } of this.trees) {
-      for (const index of boxes.search(lng, lat, lng, lat)) {
-        const prepared = parts[index]!;
-        prepared.shape ??= new Shape(prepared.part);
-        const zone = owners[index]!;
-        if (prepared.shape.contains(lng, lat) && !found.includes(zone)) found.push(zone);
-      }
-    }
+    const consider = (piece: Piece<Item>) => {
+      piece.shape ??= new (isLarge(piece) ? LargeShape : Shape)(piece.part);
+      if (piece.shape.contains(lng, lat) && !found.includes(piece.zone)) found.push(piece.zone);
+    };
+    for (const index of this.tree?.search(lng, lat, lng, lat) ?? []) consider(this.large[index]!);
+    for (const index of this.grid.at(lng, lat)) consider(this.small[index]!);
     return found;
   }
 
-  /** The zones with a part whose box meets `bounds`, in no order. */
-  within(bounds: Bounds): Item[] {
-    const zones = this.trees.flatMap(({ boxes, owners }) =>
-      boxes.search(...bounds).map((index) => owners[index]!),
-    );
-    return [...new Set(zones)];
+  /** The zones with a part whose box meets the bounds. It goes through them all. */
+  within([west, south, east, north]: Bounds): Item[] {
+    const meets = ({ box }: Piece<Item>) =>
+      box[0] <= east && box[1] <= north && box[2] >= west && box[3] >= south;
+    return [...new Set([...this.large, ...this.small].filter(meets).map(({ zone }) => zone))];
   }
 }

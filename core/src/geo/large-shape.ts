@@ -1,0 +1,45 @@
+import type { Bounds, OutlinePart } from "../model/geometry.ts";
+import { boundsOfRings } from "./measure.ts";
+import { Shape } from "./shape.ts";
+
+const SIDE = 48;
+const [UNTRIED, OUTSIDE, INSIDE, ON_EDGE] = [0, 1, 2, 3];
+
+/** A shape under a grid. One ray settles the whole of any square that no edge passes through. */
+export class LargeShape {
+  private readonly exact: Shape;
+  private readonly box: Bounds;
+  private readonly squares = new Uint8Array(SIDE * SIDE);
+
+  constructor(part: OutlinePart) {
+    this.exact = new Shape(part);
+    this.box = boundsOfRings(part);
+    for (const ring of part) {
+      for (let i = 1; i < ring.length; i++) {
+        const [west, south, east, north] = boundsOfRings([[ring[i - 1]!, ring[i]!]]);
+        const first = this.squareOf(west, south);
+        const width = this.squareOf(east, south) - first + 1;
+        for (let start = first; start <= this.squareOf(west, north); start += SIDE) {
+          this.squares.fill(ON_EDGE, start, start + width);
+        }
+      }
+    }
+  }
+
+  /** Takes a point within the shape's box. */
+  contains(lng: number, lat: number): boolean {
+    const square = this.squareOf(lng, lat);
+    const known = this.squares[square];
+    if (known === INSIDE || known === OUTSIDE) return known === INSIDE;
+    const inside = this.exact.contains(lng, lat);
+    if (known === UNTRIED) this.squares[square] = inside ? INSIDE : OUTSIDE;
+    return inside;
+  }
+
+  private squareOf(lng: number, lat: number): number {
+    const { box } = this;
+    const column = Math.floor(((lng - box[0]) / (box[2] - box[0])) * (SIDE - 1));
+    const row = Math.floor(((lat - box[1]) / (box[3] - box[1])) * (SIDE - 1));
+    return row * SIDE + column;
+  }
+}
