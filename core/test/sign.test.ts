@@ -172,6 +172,7 @@ reads("what it is unsure of", [
   ["Elbiler 3 timer", "180m", "Elbiler"],
   ["elbiler undtaget", "", "elbiler undtaget"],
   ["P-forbud 7-9 samt lørdag og søndag", "12345 07-09 ban", "samt lørdag og søndag"],
+  ["P-forbud 7-9, lørdag", "6 07-09 ban", "lørdag"],
   ["P-forbud 22-6 + weekend", "12345 22-06 ban", "+ weekend"],
   ["P-forbud lørdag og 7-9", "", "lørdag og 7-9"],
   ["P-forbud weekend, hverdage 7-9", "07-09 ban", "weekend", "hverdage"],

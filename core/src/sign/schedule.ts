@@ -20,6 +20,12 @@ function listsWeekendFirst(head: Token[]): boolean {
   return namesWorkdays && first!.days.every((day) => day > 5);
 }
 
+/** In "7-9, lørdag", the hours may be the weekdays' and Saturday meant in full. */
+function weekendStandsApart({ head, bodyFirst }: Pair, words: Token[]): boolean {
+  const onlyWeekend = head.every((token) => token.kind === "days" && Math.min(...token.days) > 5);
+  return bodyFirst && onlyWeekend && words[words.indexOf(head[0]!) - 1]?.kind === "break";
+}
+
 /** With no `unnamed` days to fall back on, hours must name their own. */
 function spansOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): Span[] {
   const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
@@ -73,7 +79,7 @@ export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
       (pair) => {
         const spans = spansOfPair(pair, unnamedDays(groups, at));
         if (spans.length === 0) doubt([...pair.head, ...pair.body]);
-        else if (listsWeekendFirst(pair.head)) doubt(pair.head);
+        else if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, inside)) doubt(pair.head);
         return spans;
       },
     );
