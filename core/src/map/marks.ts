@@ -14,8 +14,8 @@ export const MOST_CAR_PARKS = 10;
 export const LABEL = { height: 26, padding: 20, letter: 7.5, stem: 9 };
 const CAR_PARK_SIDE = 26;
 const SMALL_ZONE_SIDE = 32;
-/** Callouts and car parks come in crowds, so they keep further from their own kind. */
-const GAPS = { any: 4, callouts: 20, carParks: 40 };
+/** Callouts, car parks and equal prices come in crowds, so they keep further from their own kind. */
+const GAPS = { any: 4, callouts: 20, carParks: 40, sameText: 24 };
 
 /** By its centre. */
 export interface ScreenBox extends ScreenPoint {
@@ -62,6 +62,7 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
   // A callout right beside the pin would seem to speak for it.
   const shunnedByCallouts = [...request.taken];
   const signs: ScreenBox[] = [];
+  const boxesByText = new Map<string, ScreenBox[]>();
   const labels: ZoneLabel[] = [];
   const carParks: PrivateCarPark[] = [];
   const fits = (box: ScreenBox) =>
@@ -83,7 +84,9 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
       const terms = new Timeline(zones, vehicle).termsAt(at);
       const text = wording(terms);
       box.width += text.length * LABEL.letter;
-      if (!hasRoom(box)) continue;
+      const equals = boxesByText.get(text) ?? [];
+      if (!hasRoom(box) || !isClear(box, equals, GAPS.sameText)) continue;
+      boxesByText.set(text, [...equals, box]);
       taken.push(box);
       if (callout) shunnedByCallouts.push(box);
       labels.push({ zone, point, text, status: terms.status, callout });
