@@ -27,12 +27,10 @@ function drawnOnGrid(step, mostCorners) {
   const zone = fc
     .array(fc.array(ring, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 2 })
     .map((coordinates) => ({ polygon: { type: "MultiPolygon", coordinates } }));
-  const point = fc
-    .tuple(fc.nat(84), fc.nat(84))
-    .map(([x, y]) => ({
-      lng: 12 + (x / 2 - 1 + Math.PI / 1e4) * step,
-      lat: 55 + (y / 2 - 1) * step,
-    }));
+  const point = fc.tuple(fc.nat(84), fc.nat(84)).map(([x, y]) => ({
+    lng: 12 + (x / 2 - 1 + Math.PI / 1e4) * step,
+    lat: 55 + (y / 2 - 1) * step,
+  }));
   return [fc.array(zone, { maxLength: 12 }), fc.array(point, { minLength: 100 })];
 }
 
