@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue.ts";
 import {
   Atlas,
+  LABEL,
   MOST_CAR_PARKS,
   MOST_LABELS,
   MOST_SHAPES,
@@ -98,13 +99,17 @@ describe("marks", () => {
     const { labels } = marksOn(town, view);
     expect(labels.length).toBeGreaterThan(3);
     expect(labels.length).toBeLessThanOrEqual(MOST_LABELS);
-    for (const { zone, point, text } of labels) {
+    const drawnAt = ({ point, callout }) => {
+      const { x, y } = toScreen(view, point);
+      return { x, y: callout ? y - LABEL.stem - LABEL.height / 2 : y };
+    };
+    for (const { zone, point, text, callout } of labels) {
       const answer = answerQuestion(town, { ...point, at });
       expect(answer.zoneIds[0]).toBe(zone.id);
       expect(text).toBe(`${answer.pricePerHourDkk}/${answer.maxMinutes}`);
-      const { x, y } = toScreen(view, point);
+      const { x, y } = drawnAt({ point, callout });
       const touching = labels
-        .map((other) => toScreen(view, other.point))
+        .map(drawnAt)
         .filter((other) => Math.abs(other.x - x) < 60 && Math.abs(other.y - y) < 26);
       expect(touching).toHaveLength(1);
     }
