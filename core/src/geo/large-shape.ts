@@ -11,9 +11,9 @@ export class LargeShape {
   private readonly box: Bounds;
   private readonly squares = new Uint8Array(SIDE * SIDE);
 
-  constructor(part: OutlinePart) {
+  constructor(part: OutlinePart, box: Bounds) {
     this.exact = new Shape(part);
-    this.box = boundsOfRings(part);
+    this.box = box;
     for (const ring of part) {
       for (let i = 1; i < ring.length; i++) {
         const [west, south, east, north] = boundsOfRings([[ring[i - 1]!, ring[i]!]]);

@@ -53,7 +53,9 @@ export class ZoneIndex<Item extends { polygon: Outline }> {
   at({ lat, lng }: LatLng): Item[] {
     const found: Item[] = [];
     const consider = (piece: Piece<Item>) => {
-      piece.shape ??= new (isLarge(piece) ? LargeShape : Shape)(piece.part);
+      piece.shape ??= isLarge(piece)
+        ? new LargeShape(piece.part, piece.box)
+        : new Shape(piece.part);
       if (piece.shape.contains(lng, lat) && !found.includes(piece.zone)) found.push(piece.zone);
     };
     for (const index of this.tree?.search(lng, lat, lng, lat) ?? []) consider(this.large[index]!);
