@@ -1,4 +1,4 @@
-import { movedBy, ruleContent, rulesOwnedBy } from "@kvarter/core";
+import { MONDAY_TO_FRIDAY, movedBy, ruleContent, rulesOwnedBy } from "@kvarter/core";
 import type { Catalogue, LatLng, Position, RuleContent, Zone } from "@kvarter/core";
 
 /** A grid on Kalvebod Fælled, a meadow with no streets that an example could be mistaken for. */
@@ -22,7 +22,7 @@ const HALF_SIDE_METERS = 125;
 const UPDATED_AT = "2027-01-01T00:00:00Z";
 
 const workingHours = (terms: Partial<RuleContent>) =>
-  ruleContent({ days: [1, 2, 3, 4, 5], start: "08:00", end: "18:00", ...terms });
+  ruleContent({ days: MONDAY_TO_FRIDAY, start: "08:00", end: "18:00", ...terms });
 
 function example(
   spot: keyof typeof EXAMPLE_SPOTS,

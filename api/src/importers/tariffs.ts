@@ -1,5 +1,5 @@
 // No publisher's file holds a price, so importers join outlines to these terms by zone code.
-import { ruleContent } from "@kvarter/core";
+import { MONDAY_TO_FRIDAY, ruleContent } from "@kvarter/core";
 import type { Operator, RuleContent, RuleDay } from "@kvarter/core";
 import { OPERATORS } from "./operators.ts";
 
@@ -12,8 +12,6 @@ export interface Town {
   tariffs: Record<string, RuleContent[]>;
 }
 
-const WEEKDAYS: RuleDay[] = [1, 2, 3, 4, 5];
-
 function rule(days: RuleDay[], start: string, end: string, terms: Partial<RuleContent>) {
   return ruleContent({ days, start, end, ...terms });
 }
@@ -25,9 +23,9 @@ function copenhagenPaid(dayPrice: number): RuleContent[] {
   const night = { pricePerHourDkk: 6 };
   const freeHour = { freeMinutes: 60 };
   return [
-    rule(WEEKDAYS, "08:00", "18:00", day),
-    rule(WEEKDAYS, "18:00", "23:00", evening),
-    rule(WEEKDAYS, "23:00", "24:00", night),
+    rule(MONDAY_TO_FRIDAY, "08:00", "18:00", day),
+    rule(MONDAY_TO_FRIDAY, "18:00", "23:00", evening),
+    rule(MONDAY_TO_FRIDAY, "23:00", "24:00", night),
     rule([2, 3, 4, 5, 6], "00:00", "08:00", night),
     rule([6], "08:00", "17:00", day),
     rule([6], "17:00", "18:00", { ...day, ...freeHour }),
@@ -39,7 +37,7 @@ function copenhagenPaid(dayPrice: number): RuleContent[] {
 }
 
 function threeHoursUntil(end: string, codes: string[]) {
-  const rules = [rule(WEEKDAYS, "08:00", end, { maxMinutes: 180, discRequired: true })];
+  const rules = [rule(MONDAY_TO_FRIDAY, "08:00", end, { maxMinutes: 180, discRequired: true })];
   return Object.fromEntries(codes.map((code) => [code, rules]));
 }
 
@@ -60,13 +58,13 @@ const AARHUS_SUNDAY = rule([7, 8], "08:00", "23:00", {
 });
 
 const aarhusDay = (terms: Partial<RuleContent>) => [
-  rule(WEEKDAYS, "08:00", "19:00", terms),
+  rule(MONDAY_TO_FRIDAY, "08:00", "19:00", terms),
   rule([6], "08:00", "16:00", terms),
 ];
 
 const aarhusCentre = (terms: Partial<RuleContent> = {}) => [
   ...aarhusDay({ pricePerHourDkk: 25, ...terms }),
-  rule(WEEKDAYS, "19:00", "23:00", { pricePerHourDkk: 11, ...terms }),
+  rule(MONDAY_TO_FRIDAY, "19:00", "23:00", { pricePerHourDkk: 11, ...terms }),
   rule([6], "16:00", "23:00", { pricePerHourDkk: 11, ...terms }),
   AARHUS_SUNDAY,
 ];
@@ -82,7 +80,9 @@ export const TOWNS: Record<"copenhagen" | "frederiksberg" | "aarhus" | "vejle", 
       Gul: copenhagenPaid(17),
       ...threeHoursUntil("19:00", ["GJ", "HS", "NV", "VS", "HA"]),
       ...threeHoursUntil("22:00", "VL LP AS SV SØ GD ÅH BB KE VI RP SJ".split(" ")),
-      HK: [rule([...WEEKDAYS, 6], "08:00", "17:00", { maxMinutes: 60, discRequired: true })],
+      HK: [
+        rule([...MONDAY_TO_FRIDAY, 6], "08:00", "17:00", { maxMinutes: 60, discRequired: true }),
+      ],
     },
   },
   frederiksberg: {
@@ -90,7 +90,7 @@ export const TOWNS: Record<"copenhagen" | "frederiksberg" | "aarhus" | "vejle", 
     operator: OPERATORS.frederiksberg,
     tariffs: {
       2000: [
-        rule(WEEKDAYS, "07:00", "24:00", FREDERIKSBERG_PRICE),
+        rule(MONDAY_TO_FRIDAY, "07:00", "24:00", FREDERIKSBERG_PRICE),
         rule([6], "07:00", "17:00", FREDERIKSBERG_PRICE),
       ],
     },

@@ -1,4 +1,5 @@
 import {
+  MONDAY_TO_FRIDAY,
   ATTENTIONS,
   RECORD_TYPES,
   TEXT_LIMITS,
@@ -68,7 +69,7 @@ export const changePath = Joi.object<{ id: number }>({ id: Joi.number().integer(
 export const removalQuery = Joi.object<{ updatedAt?: string }>({ updatedAt: seenAt });
 
 const rulesAt = (pricePerHourDkk: number) => [
-  ruleContent({ days: [1, 2, 3, 4, 5], start: "08:00", end: "18:00", pricePerHourDkk }),
+  ruleContent({ days: MONDAY_TO_FRIDAY, start: "08:00", end: "18:00", pricePerHourDkk }),
 ];
 
 const EXAMPLES: { zone: ZoneDraft; carPark: CarParkDraft; operator: OperatorDraft } = {

@@ -8,6 +8,8 @@ export type ZoneKind = (typeof ZONE_KINDS)[number];
 export const RULE_DAYS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export type RuleDay = (typeof RULE_DAYS)[number];
 
+export const MONDAY_TO_FRIDAY: RuleDay[] = [1, 2, 3, 4, 5];
+
 export const BAY_HOLDERS = [
   "electric",
   "motorcycle",

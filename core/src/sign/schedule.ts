@@ -1,7 +1,6 @@
-import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
+import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
-import { MONDAY_TO_FRIDAY } from "./time-words.ts";
 import { isAboutTime, isOnlyDays, type Doubt, type Token } from "./token.ts";
 
 /** Minutes after midnight. If the end is not after the start, it runs into the next day. */

@@ -1,8 +1,6 @@
-import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
+import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import { UNKNOWN, wording, type Meaning } from "./token.ts";
-
-export const MONDAY_TO_FRIDAY: RuleDay[] = [1, 2, 3, 4, 5];
 
 const DAY_STEMS = ["man", "tir", "ons", "tor", "fre", "lør", "søn"];
 const DAY = String.raw`(man|tirs?|ons|tors?|fre|lør|søn)(?:dage?|d?\.)?`;

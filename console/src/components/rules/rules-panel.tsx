@@ -1,4 +1,10 @@
-import { ruleContent, ruleWarnings, type RuleContent, type ZoneKind } from "@kvarter/core";
+import {
+  MONDAY_TO_FRIDAY,
+  ruleContent,
+  ruleWarnings,
+  type RuleContent,
+  type ZoneKind,
+} from "@kvarter/core";
 import { ListChecks, Plus, Signpost } from "lucide-react";
 import { useState } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
@@ -13,7 +19,7 @@ import { RuleHeads, RuleRow } from "./rule-row";
 import { SignDialog } from "./sign-dialog";
 import { useCheckedRules } from "./use-checked-rules";
 
-const WORKING_HOURS = ruleContent({ days: [1, 2, 3, 4, 5], start: "08:00", end: "18:00" });
+const WORKING_HOURS = ruleContent({ days: MONDAY_TO_FRIDAY, start: "08:00", end: "18:00" });
 
 interface Props {
   kind: ZoneKind;
