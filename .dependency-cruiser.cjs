@@ -1,5 +1,16 @@
 const forbid = (name, from, to) => ({ name, severity: "error", from, to });
 const workspaces = (...names) => `^(${names.join("|")})/`;
+const appFolders = (names) => `^mobile/src/(${names.join("|")})/`;
+
+/** From the top down. A folder imports from its own layer and from those below it. */
+const APP_LAYERS = [
+  ["app"],
+  ["features"],
+  ["shared"],
+  ["state"],
+  ["components", "hooks", "i18n", "navigation", "theme"],
+  ["services"],
+];
 
 module.exports = {
   forbidden: [
@@ -22,6 +33,18 @@ module.exports = {
       "only-composition-roots-reach-dev-and-test",
       { path: "^[^/]+/src" },
       { path: [workspaces("dev", "test", "bench"), "^[^/]+/test/", "^mobile/editions/"] },
+    ),
+    ...APP_LAYERS.map((layer, depth) =>
+      forbid(
+        "app-imports-run-downwards",
+        { path: appFolders(layer) },
+        { path: "^mobile/src/", pathNot: appFolders(APP_LAYERS.slice(depth).flat()) },
+      ),
+    ),
+    forbid(
+      "no-feature-imports-another",
+      { path: "^mobile/src/features/([^/]+)/" },
+      { path: "^mobile/src/features/", pathNot: "^mobile/src/features/$1/" },
     ),
     forbid("no-cycles", {}, { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } }),
   ],

@@ -3,14 +3,14 @@ import { serverUrl } from "@/services/server-url";
 import type { Services } from "@/services/services";
 import { localBilling } from "../../dev/app/billing/local-billing";
 import { DevelopmentControl } from "../../dev/app/control/control";
-import { chosenClock, chosenPosition } from "../../dev/app/control/pretence";
+import { simulatedClock, simulatedPosition } from "../../dev/app/control/simulation";
 import { createDeviceReminders } from "../../dev/app/reminders/device-reminders";
 
 export const edition: Services = {
   api: createHttpApi(serverUrl),
   billing: localBilling,
-  reminders: createDeviceReminders(chosenClock),
-  clock: chosenClock,
-  position: chosenPosition,
+  reminders: createDeviceReminders(simulatedClock),
+  clock: simulatedClock,
+  position: simulatedPosition,
   MapTool: DevelopmentControl,
 };

@@ -2,7 +2,7 @@ import { MOST_SHAPES, metersBetween, movedBy } from "@kvarter/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { AppState, Dimensions } from "react-native";
-import { previewTime } from "@/features/place/hooks/use-viewed-time";
+import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";

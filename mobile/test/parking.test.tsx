@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { previewTime } from "@/features/place/hooks/use-viewed-time";
+import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { tapMap } from "./support/fake-maps";
 import { notifications } from "./support/fake-notifications";

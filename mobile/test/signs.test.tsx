@@ -1,12 +1,18 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
-import { refreshPosition } from "@/features/map/focus-store";
-import { previewTime } from "@/features/place/hooks/use-viewed-time";
+import { refreshPosition } from "@/state/focus";
+import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
-import { arrive, confirmParking, expectShown, remindersDue } from "./support/parking";
-import { skipTo, tuesday } from "./support/parking";
+import {
+  arrive,
+  confirmParking,
+  expectShown,
+  remindersDue,
+  skipTo,
+  tuesday,
+} from "./support/parking";
 import { letTimePass, press, unreachableApi } from "./support/phone";
 import { launchSignedIn, typeInto } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";

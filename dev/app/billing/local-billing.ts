@@ -6,7 +6,7 @@ import { newId } from "@/services/new-id";
 const RECEIPT_KEY = "kvarter.local-billing";
 
 /** Lets the development control show what a refused purchase looks like. */
-export const useLocalStore = create(() => ({ refusesPurchases: false }));
+export const useLocalBillingOptions = create(() => ({ refusesPurchases: false }));
 
 /** A store that takes no money. Only a development server accepts its receipts. */
 export const localBilling: Billing = {
@@ -14,7 +14,8 @@ export const localBilling: Billing = {
     return { priceText: "29 kr", status: (await this.restore()) ? "active" : "none" };
   },
   async subscribe() {
-    if (useLocalStore.getState().refusesPurchases) throw new Error("The purchase was refused.");
+    if (useLocalBillingOptions.getState().refusesPurchases)
+      throw new Error("The purchase was refused.");
     const receipt = `local-receipt:${newId()}`;
     await AsyncStorage.setItem(RECEIPT_KEY, receipt);
     return receipt;

@@ -15,13 +15,13 @@ import { Section } from "@/components/section";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
-import { refreshPosition, removePin, useFocus } from "@/features/map/focus-store";
-import { usePhrases } from "@/hooks/use-phrases";
 import { useNow } from "@/hooks/use-now";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useLanguage } from "@/i18n/language";
+import { refreshPosition, removePin, useFocus } from "@/state/focus";
 import { EXAMPLE_SPOTS } from "../../examples";
-import { useLocalStore } from "../billing/local-billing";
-import { usePretence, type Pretence } from "./pretence";
+import { useLocalBillingOptions } from "../billing/local-billing";
+import { useSimulation, type Simulation } from "./simulation";
 import { words } from "./words";
 
 const TUESDAY = 2;
@@ -34,11 +34,11 @@ const TOWN_SPOTS = {
   Aarhus: { lat: 56.1567, lng: 10.2084 },
 };
 
-usePretence.subscribe((now, before) => {
+useSimulation.subscribe((now, before) => {
   if (now.position !== before.position) void refreshPosition();
 });
 
-const setClock = (at: Instant) => usePretence.setState({ clockOffsetMs: at - Date.now() });
+const setClock = (at: Instant) => useSimulation.setState({ clockOffsetMs: at - Date.now() });
 
 function nextWorkingTuesdayAt(time: string): Instant {
   let { day } = wallClock(Date.now());
@@ -48,17 +48,17 @@ function nextWorkingTuesdayAt(time: string): Instant {
 
 export function DevelopmentControl() {
   const text = words[useLanguage()];
-  const { clockOffsetMs, position } = usePretence();
-  const { refusesPurchases } = useLocalStore();
+  const { clockOffsetMs, position } = useSimulation();
+  const { refusesPurchases } = useLocalBillingOptions();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const pretending = clockOffsetMs !== 0 || position !== "device";
+  const simulating = clockOffsetMs !== 0 || position !== "device";
 
   return (
     <>
       <RoundButton
-        icon={pretending ? "flask" : "flask-outline"}
-        ink={pretending ? "caution" : "quiet"}
+        icon={simulating ? "flask" : "flask-outline"}
+        ink={simulating ? "caution" : "quiet"}
         label={text.title}
         onPress={() => setOpen(true)}
       />
@@ -72,7 +72,9 @@ export function DevelopmentControl() {
                 role="checkbox"
                 label={text.refusePurchases}
                 chosen={refusesPurchases}
-                onPress={() => useLocalStore.setState({ refusesPurchases: !refusesPurchases })}
+                onPress={() =>
+                  useLocalBillingOptions.setState({ refusesPurchases: !refusesPurchases })
+                }
               />
             </Row>
           </Section>
@@ -87,7 +89,7 @@ function ClockChoices() {
   const text = words[useLanguage()];
   const phrases = usePhrases();
   const now = useNow();
-  const { clockOffsetMs } = usePretence();
+  const { clockOffsetMs } = useSimulation();
   const [picking, setPicking] = useState(false);
   return (
     <Section overline={text.clock} aside={<Text variant="mono">{phrases.dateAndTime(now)}</Text>}>
@@ -95,7 +97,7 @@ function ClockChoices() {
         <Pill
           label={text.realTime}
           disabled={clockOffsetMs === 0}
-          onPress={() => usePretence.setState({ clockOffsetMs: 0 })}
+          onPress={() => useSimulation.setState({ clockOffsetMs: 0 })}
         />
         {TUESDAY_TIMES.map(nextWorkingTuesdayAt).map((at) => (
           <Pill key={at} label={phrases.dayAndTime(at)} onPress={() => setClock(at)} />
@@ -119,13 +121,13 @@ function ClockChoices() {
 
 function PositionChoices() {
   const text = words[useLanguage()];
-  const chosen = usePretence(({ position }) => JSON.stringify(position));
+  const chosen = useSimulation(({ position }) => JSON.stringify(position));
   const pin = useFocus((focus) => focus.pin);
   const examples = Object.entries(EXAMPLE_SPOTS).map(([name, spot]) => [
     text.spots[name as keyof typeof EXAMPLE_SPOTS],
     spot,
   ]);
-  const groups: Record<string, Record<string, Pretence["position"]>> = {
+  const groups: Record<string, Record<string, Simulation["position"]>> = {
     [text.position]: {
       [text.device]: "device",
       [text.denied]: "denied",
@@ -145,7 +147,7 @@ function PositionChoices() {
             chosen={JSON.stringify(position) === chosen}
             onPress={() => {
               removePin();
-              usePretence.setState({ position });
+              useSimulation.setState({ position });
             }}
           />
         ))}

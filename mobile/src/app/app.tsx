@@ -1,23 +1,31 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { I18nextProvider } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastOutlet } from "@/components/toast";
 import { i18n, useLanguage } from "@/i18n/language";
+import { navigator } from "@/navigation/navigator";
+import type { StackRoutes } from "@/navigation/routes";
 import { size } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
-import { browserHistory } from "./browser-history";
-import { CrashGuard } from "./crash-guard";
-import { dressWindow } from "./dress-window";
+import { ErrorBoundary } from "./error-boundary";
 import { launch } from "./launch";
 import { Pages } from "./pages";
-import { navigator } from "./routes";
+import { setWindowAppearance } from "./window-appearance";
 
 void SplashScreen.preventAutoHideAsync();
+
+/** Lets a browser's Back button close a page, and keeps positions out of the address. */
+const browserHistory: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  getPathFromState: () => "/",
+  getStateFromPath: () => undefined,
+};
 
 export function App() {
   const styles = useSheet();
@@ -33,7 +41,7 @@ export function App() {
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
-    dressWindow(palette, language);
+    setWindowAppearance(palette, language);
   }, [palette, language]);
 
   const theme = useMemo(() => {
@@ -48,7 +56,7 @@ export function App() {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <View role="main" style={styles.column}>
-            <CrashGuard>
+            <ErrorBoundary>
               <NavigationContainer
                 ref={navigator}
                 theme={theme}
@@ -57,7 +65,7 @@ export function App() {
               >
                 <Pages />
               </NavigationContainer>
-            </CrashGuard>
+            </ErrorBoundary>
             <ToastOutlet />
           </View>
         </I18nextProvider>

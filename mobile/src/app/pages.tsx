@@ -9,8 +9,8 @@ import { ZoneDetailPage } from "@/features/place/pages/zone-detail-page";
 import { PaywallPage } from "@/features/plan/pages/paywall-page";
 import { ReadSignPage } from "@/features/signs/pages/read-sign-page";
 import { VehicleFormPage } from "@/features/vehicles/pages/vehicle-form-page";
+import type { StackRoutes } from "@/navigation/routes";
 import { usePreferences } from "@/services/preferences";
-import type { StackRoutes } from "./routes";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();

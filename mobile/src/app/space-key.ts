@@ -8,6 +8,6 @@ function pressOnSpace(event: KeyboardEvent) {
 }
 
 /** React Native Web lets the space bar press only buttons. */
-export function followSpaceKey(signal: AbortSignal) {
+export function enableSpaceKey(signal: AbortSignal) {
   if (Platform.OS === "web") document.addEventListener("keydown", pressOnSpace, { signal });
 }

@@ -9,11 +9,17 @@ import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { AccountPage } from "@/features/account/pages/account-page";
 import { MapPage } from "@/features/map/pages/map-page";
+import { ReminderSettings } from "@/features/parking/components/reminder-settings";
+import { SessionStrip } from "@/features/parking/components/session-strip";
 import { ParkingPage } from "@/features/parking/pages/parking-page";
+import { PlaceCard } from "@/features/place/components/place-card";
+import { TimePill } from "@/features/place/components/time-pill";
+import { PlanBadge } from "@/features/plan/components/plan-badge";
+import { PlanRow } from "@/features/plan/components/plan-row";
 import { VehiclesPage } from "@/features/vehicles/pages/vehicles-page";
+import type { TabRoutes } from "@/navigation/routes";
 import { TIGHT_TEXT_SCALE, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const ICONS = { Map: "map", Parking: "timer", Vehicles: "car", Account: "person" } as const;
@@ -25,11 +31,25 @@ export function Tabs() {
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Map" component={MapPage} />
+      <Tab.Screen name="Map" component={MapTab} />
       <Tab.Screen name="Parking" component={ParkingPage} />
       <Tab.Screen name="Vehicles" component={VehiclesPage} />
-      <Tab.Screen name="Account" component={AccountPage} />
+      <Tab.Screen name="Account" component={AccountTab} />
     </Tab.Navigator>
+  );
+}
+
+function MapTab() {
+  return <MapPage PlaceCard={PlaceCard} timePill={<TimePill />} sessionStrip={<SessionStrip />} />;
+}
+
+function AccountTab() {
+  return (
+    <AccountPage
+      planBadge={<PlanBadge />}
+      planRow={<PlanRow />}
+      reminderSettings={<ReminderSettings />}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { useLargeText } from "@/hooks/use-room";
+import { useLargeText } from "@/hooks/use-screen-size";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Icon, type IconName } from "./icon";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useLargeText } from "@/hooks/use-room";
+import { useLargeText } from "@/hooks/use-screen-size";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 

@@ -1,6 +1,6 @@
 import { copenhagenIso, readSign, rulesOwnedBy } from "@kvarter/core";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { navigator } from "@/app/routes";
+import { navigator } from "@/navigation/navigator";
 import { EXAMPLE_SPOTS } from "../../../dev/examples";
 import { setPosition } from "./fake-location";
 import { notifications } from "./fake-notifications";

@@ -2,10 +2,9 @@ import { boundsAround, cellsAround, zoneArea, type LatLng } from "@kvarter/core"
 import { create } from "zustand";
 import { combine, contentsOf } from "@/services/zone-cache/records";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
-import type { Camera } from "./canvas/drawing";
+import { STREET_SCALE, type Camera } from "@/shared/map/canvas/drawing";
 
 /** In metres for each screen point. */
-export const STREET_SCALE = 1.2;
 const NEIGHBOURHOOD_SCALE = 7;
 /** How wide a zone is shown, so that its neighbours are seen too. */
 const ZONE_POINTS = 100;

@@ -2,8 +2,8 @@ import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { services } from "@/services/services";
 import { openSystemSettings } from "@/services/system-settings";
+import { refreshPosition, removePin, useFocus } from "@/state/focus";
 import { showPoint, useCamera } from "./camera-store";
-import { refreshPosition, removePin, useFocus } from "./focus-store";
 
 /** Returns to the position. Once the phone has stopped asking for it, only its settings can help. */
 export async function locateMe() {

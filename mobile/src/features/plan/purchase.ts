@@ -1,21 +1,21 @@
-import { useAccount } from "@/features/account/store";
-import { requestSync } from "@/features/account/sync-schedule";
 import type { Billing } from "@/services/billing";
-import { deliverReceipt } from "./receipt";
+import { deliverReceipt } from "@/state/account/receipt";
+import { useAccount } from "@/state/account/store";
+import { requestSync } from "@/state/sync/schedule";
 
-export type Errand = "subscribe" | "restore";
-export type PurchaseTrouble = `${Errand}Failed` | "nothingToRestore" | "refused";
-type PurchaseOutcome = "accepted" | "backedOut" | "receiptKept" | PurchaseTrouble;
+export type PurchaseAction = "subscribe" | "restore";
+export type PurchaseProblem = `${PurchaseAction}Failed` | "nothingToRestore" | "refused";
+type PurchaseOutcome = "accepted" | "backedOut" | "receiptKept" | PurchaseProblem;
 
 /** Gets a receipt from the store and takes it to the server, which alone can start the plan. */
-export async function purchase(billing: Billing, errand: Errand): Promise<PurchaseOutcome> {
+export async function purchase(billing: Billing, action: PurchaseAction): Promise<PurchaseOutcome> {
   let receipt: string | null;
   try {
-    receipt = await billing[errand]();
+    receipt = await billing[action]();
   } catch {
-    return `${errand}Failed`;
+    return `${action}Failed`;
   }
-  if (!receipt) return errand === "restore" ? "nothingToRestore" : "backedOut";
+  if (!receipt) return action === "restore" ? "nothingToRestore" : "backedOut";
 
   useAccount.setState({ receipt });
   try {

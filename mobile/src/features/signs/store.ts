@@ -15,13 +15,13 @@ export const usePole = create<PoleDraft>(() => ({ ...BLANK, visit: null }));
 export const clearPole = () => usePole.setState(BLANK);
 
 /** What was entered is kept for a driver who comes back to the same pole, and for no other. */
-export function walkUpTo(spot: Spot, now: Instant) {
+export function openPoleAt(spot: Spot, now: Instant) {
   const { visit } = usePole.getState();
   if (visit && visitGoesOn(visit, spot, new Timeline([]), now)) return;
   usePole.setState({ ...BLANK, visit: visitFrom(spot, now) });
 }
 
-export const turnTo = (current: number) => usePole.setState({ current });
+export const selectSign = (current: number) => usePole.setState({ current });
 
 export const answerPayment = (noPaymentSeen: boolean) => usePole.setState({ noPaymentSeen });
 
@@ -29,7 +29,7 @@ export function addSign(sign: PostedSign) {
   usePole.setState(({ signs }) => ({ signs: [...signs, sign], current: signs.length }));
 }
 
-export function amendSign(changes: Partial<PostedSign>, index = usePole.getState().current) {
+export function updateSign(changes: Partial<PostedSign>, index = usePole.getState().current) {
   usePole.setState(({ signs }) => ({
     signs: signs.map((sign, at) => (at === index ? { ...sign, ...changes } : sign)),
   }));
@@ -37,7 +37,7 @@ export function amendSign(changes: Partial<PostedSign>, index = usePole.getState
 
 export function pickFace(face: SignFace) {
   const { signs, current } = usePole.getState();
-  if (signs[current]) amendSign({ face });
+  if (signs[current]) updateSign({ face });
   else addSign(bareSign(face));
 }
 

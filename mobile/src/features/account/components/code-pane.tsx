@@ -8,8 +8,8 @@ import { TextField } from "@/components/text-field";
 import { TileRow } from "@/components/tile-row";
 import { toast } from "@/components/toast";
 import { useLanguage } from "@/i18n/language";
+import { askForCode, signInWithCode } from "@/state/account/sign-in";
 import { space, typeface } from "@/theme/tokens";
-import { askForCode, signInWithCode } from "../sign-in";
 
 interface CodePaneProps {
   email: string;

@@ -7,8 +7,8 @@ import { Notice } from "@/components/notice";
 import { QuestionDialog } from "@/components/overlay";
 import { TileRow } from "@/components/tile-row";
 import { toast } from "@/components/toast";
-import { deleteAccount } from "../sign-out";
-import { useMustSignInAgain, useToken, useUser } from "../store";
+import { deleteAccount } from "@/state/account/sign-out";
+import { useMustSignInAgain, useToken, useUser } from "@/state/account/store";
 
 export function DeletionCard() {
   const { t } = useTranslation("account");

@@ -5,7 +5,7 @@ import { Button } from "@/components/button";
 import { TextField } from "@/components/text-field";
 import { TileRow } from "@/components/tile-row";
 import { useLanguage } from "@/i18n/language";
-import { askForCode } from "../sign-in";
+import { askForCode } from "@/state/account/sign-in";
 
 interface EmailPaneProps {
   email: string;

@@ -1,16 +1,16 @@
 import type { User } from "@kvarter/core";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/card";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { PlanBadge } from "@/features/plan/components/plan-badge";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 
 const AVATAR = 64;
 
-export function IdentityCard({ user }: { user: User }) {
+export function IdentityCard({ user, badge }: { user: User; badge: ReactNode }) {
   const styles = useSheet();
   const { t } = useTranslation("account");
   return (
@@ -26,9 +26,7 @@ export function IdentityCard({ user }: { user: User }) {
             {t("identity")}
           </Text>
           <Text weight="semibold">{user.email}</Text>
-          <Row>
-            <PlanBadge />
-          </Row>
+          <Row>{badge}</Row>
         </Column>
       </Row>
     </Card>

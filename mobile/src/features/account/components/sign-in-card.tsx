@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { Card } from "@/components/card";
+import { useUser } from "@/state/account/store";
 import { motion, space } from "@/theme/tokens";
-import { useUser } from "../store";
 import { CodePane } from "./code-pane";
 import { EmailPane } from "./email-pane";
 

@@ -4,8 +4,8 @@ import { Button } from "@/components/button";
 import { Notice } from "@/components/notice";
 import { QuestionDialog } from "@/components/overlay";
 import { toast } from "@/components/toast";
-import { signOut } from "../sign-out";
-import { useHasUnsentChanges } from "../store";
+import { signOut } from "@/state/account/sign-out";
+import { useHasUnsentChanges } from "@/state/account/store";
 
 export function SignOutButton() {
   const { t } = useTranslation("account");

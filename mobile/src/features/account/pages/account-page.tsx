@@ -1,18 +1,23 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Text } from "@/components/text";
-import { ReminderSettings } from "@/features/parking/components/reminder-settings";
-import { PlanRow } from "@/features/plan/components/plan-row";
+import { useSyncNotice } from "@/shared/account/use-sync-notice";
+import { useUser } from "@/state/account/store";
 import { AppearanceSettings } from "../components/appearance-settings";
 import { DeletionCard } from "../components/deletion-card";
 import { IdentityCard } from "../components/identity-card";
 import { SignInCard } from "../components/sign-in-card";
 import { SignOutButton } from "../components/sign-out-button";
-import { useSyncNotice } from "../hooks/use-sync-notice";
-import { useUser } from "../store";
 
-export function AccountPage() {
+interface AccountPageProps {
+  planBadge: ReactNode;
+  planRow: ReactNode;
+  reminderSettings: ReactNode;
+}
+
+export function AccountPage({ planBadge, planRow, reminderSettings }: AccountPageProps) {
   const { t } = useTranslation("account");
   const user = useUser();
   const syncNotice = useSyncNotice();
@@ -20,17 +25,9 @@ export function AccountPage() {
     // The key brings the page back to its top when the driver signs in or out.
     <Page key={user?.id} title={t("title")} facts={user ? undefined : t("signIn.why")}>
       {syncNotice}
-      {user ? <IdentityCard user={user} /> : <SignInCard />}
-      {user && (
-        <Section overline={t("plan")}>
-          <PlanRow />
-        </Section>
-      )}
-      {user && (
-        <Section overline={t("notifications")}>
-          <ReminderSettings />
-        </Section>
-      )}
+      {user ? <IdentityCard user={user} badge={planBadge} /> : <SignInCard />}
+      {user && <Section overline={t("plan")}>{planRow}</Section>}
+      {user && <Section overline={t("notifications")}>{reminderSettings}</Section>}
       <AppearanceSettings />
       <Section overline={t("credits.title")}>
         <Text variant="note" ink="quiet">

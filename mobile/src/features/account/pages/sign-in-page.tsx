@@ -2,12 +2,12 @@ import { hasPlan } from "@kvarter/core";
 import { StackActions } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
+import type { PageProps } from "@/navigation/routes";
 import { services } from "@/services/services";
+import { useAccount, useUser } from "@/state/account/store";
 import { SignInCard } from "../components/sign-in-card";
-import { useAccount, useUser } from "../store";
 
 export function SignInPage({ navigation, route }: PageProps<"SignIn">) {
   const { t } = useTranslation("account");

@@ -4,7 +4,7 @@ import { Icon, IconTile, type IconName } from "@/components/icon";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { TimedText } from "@/features/parking/components/timed-text";
+import { TimedText } from "@/shared/stay/timed-text";
 import { statusLook } from "@/theme/status-look";
 import { space, type ToneName } from "@/theme/tokens";
 import type { ItemWords } from "../hooks/use-item-words";

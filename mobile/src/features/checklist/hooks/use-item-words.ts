@@ -2,7 +2,7 @@ import { UNKNOWN_OPERATOR_ID, clockText, glanceAt } from "@kvarter/core";
 import type { ChecklistItem, Instant, Rule, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
-import type { Place } from "@/features/place/hooks/use-place";
+import type { Place } from "@/shared/place/use-place";
 
 export interface ItemWords {
   title: string;

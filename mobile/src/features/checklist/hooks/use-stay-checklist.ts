@@ -1,8 +1,8 @@
 import { arrivalOfStay, buildChecklist, stayFrom, visitFrom } from "@kvarter/core";
 import type { ChecklistKind, Instant, Spot } from "@kvarter/core";
 import { useEffect, useState } from "react";
-import { useParking } from "@/features/parking/store";
-import type { Place } from "@/features/place/hooks/use-place";
+import type { Place } from "@/shared/place/use-place";
+import { useParking } from "@/state/stay/store";
 
 /** The list for the stay that the driver is on, or for one that begins now. */
 export function useStayChecklist(spot: Spot, { name, timeline }: Place, now: Instant) {

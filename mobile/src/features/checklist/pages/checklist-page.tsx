@@ -1,16 +1,16 @@
 import { isBannedAt } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Page } from "@/components/page";
-import { BanStop } from "@/features/parking/components/ban-stop";
-import { useParkingPlace } from "@/features/parking/hooks/use-parking-place";
-import { usePlaceLine } from "@/features/parking/hooks/use-place-line";
-import { CoverageNotice } from "@/features/place/components/coverage-notice";
-import { StatusBadge } from "@/features/place/components/status-badge";
-import { useActiveVehicle } from "@/features/vehicles/store";
 import { useNow } from "@/hooks/use-now";
+import type { PageProps } from "@/navigation/routes";
+import { CoverageNotice } from "@/shared/place/coverage-notice";
+import { StatusBadge } from "@/shared/place/status-badge";
+import { BanStop } from "@/shared/stay/ban-stop";
+import { useParkingPlace } from "@/shared/stay/use-parking-place";
+import { usePlaceLine } from "@/shared/stay/use-place-line";
+import { useActiveVehicle } from "@/state/vehicles/store";
 import { StayChecklist } from "../components/stay-checklist";
 
 export function ChecklistPage({ route, navigation }: PageProps<"Checklist">) {

@@ -6,9 +6,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View, useWindowDimensions } from "react-native";
+import { useFocus } from "@/state/focus";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { useFocus } from "../focus-store";
 import { HANDLE_HEIGHT, type SheetLayout } from "../hooks/use-sheet-layout";
 
 const QUICK = { duration: 140 };

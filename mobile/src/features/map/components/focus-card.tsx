@@ -1,8 +1,8 @@
-import { memo } from "react";
+import type { LatLng, Spot } from "@kvarter/core";
+import { memo, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { TileHeading } from "@/components/tile-row";
-import { PlaceCard } from "@/features/place/components/place-card";
-import { placePin, useFocus, useFocusedSpot } from "../focus-store";
+import { placePin, useFocus, useFocusedSpot } from "@/state/focus";
 
 const ICONS = {
   searching: "locate-outline",
@@ -10,8 +10,12 @@ const ICONS = {
   off: "hand-left-outline",
 } as const;
 
+export interface FocusCardProps {
+  PlaceCard: ComponentType<{ spot: Spot; onShowSpot(spot: LatLng): void }>;
+}
+
 /** With no spot it shows no rules, since a driver would take them for the rules where they stand. */
-export const FocusCard = memo(function FocusCard() {
+export const FocusCard = memo(function FocusCard({ PlaceCard }: FocusCardProps) {
   const { t } = useTranslation("map");
   const spot = useFocusedSpot();
   const search = useFocus((focus) => focus.search);

@@ -10,11 +10,11 @@ import { Sheet } from "@/components/overlay";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
+import { CarParkSign } from "@/shared/map/map-marks";
 import { zonePaint } from "@/theme/map-look";
 import { statusLook } from "@/theme/status-look";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { CarParkSign } from "./map-marks";
 
 export function LegendButton() {
   const { t } = useTranslation("map");

@@ -1,29 +1,28 @@
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RoundButton } from "@/components/button";
 import { Row } from "@/components/stack";
-import { TimePill } from "@/features/place/components/time-pill";
-import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
 import { services } from "@/services/services";
+import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
+import { useFocus } from "@/state/focus";
 import { useCamera } from "../camera-store";
-import { useFocus } from "../focus-store";
 import { locateMe } from "../locate";
 import { LegendButton } from "./legend";
 
-export const TopBar = memo(function TopBar() {
+export const TopBar = memo(function TopBar({ timePill }: { timePill: ReactNode }) {
   const { t } = useTranslation("map");
-  const openForSubscriber = useSubscriberDoor();
+  const openWithPlan = useOpenWithPlan();
 
   function readSign() {
     const { pin, fix } = useFocus.getState();
     const spot = pin ?? fix ?? useCamera.getState().settled.centre;
-    openForSubscriber({ name: "ReadSign", params: { spot } });
+    openWithPlan({ name: "ReadSign", params: { spot } });
   }
 
   return (
     <Row spread gap="sm" align="flex-start" style={styles.row}>
-      <TimePill />
+      {timePill}
       <Row gap="sm" style={styles.row}>
         <RoundButton icon="reader-outline" label={t("readSign")} onPress={readSign} />
         <LegendButton />

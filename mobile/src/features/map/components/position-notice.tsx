@@ -3,12 +3,12 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 import { NoticeLine } from "@/components/notice";
-import { useParking } from "@/features/parking/store";
 import { usePhrases } from "@/hooks/use-phrases";
+import { placePin, useFocus } from "@/state/focus";
+import { useParking } from "@/state/stay/store";
 import { TIGHT_TEXT_SCALE, corner } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { COPENHAGEN, showPoint } from "../camera-store";
-import { placePin, useFocus } from "../focus-store";
 import { locateMe } from "../locate";
 
 /** Wider than a city block: the position may well be in another zone. */

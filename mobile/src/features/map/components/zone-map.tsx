@@ -1,17 +1,16 @@
 import { heightened } from "@kvarter/core";
-import { memo, useMemo } from "react";
+import { memo, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Size } from "@/hooks/use-size";
+import { viewThrough, type Frame } from "@/shared/map/canvas/drawing";
+import { MapCanvas } from "@/shared/map/canvas/map-canvas";
+import { spotMarks } from "@/shared/map/map-marks";
+import { useZoneAreas } from "@/shared/map/use-zone-areas";
+import { placePin, useFocus } from "@/state/focus";
 import { settleCamera, useCamera } from "../camera-store";
-import { viewThrough, type Frame } from "../canvas/drawing";
-import { MapCanvas } from "../canvas/map-canvas";
-import { placePin } from "../focus-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks } from "../hooks/use-map-marks";
-import { usePaintedFocus } from "../hooks/use-painted-focus";
 import { useReadAhead } from "../hooks/use-read-ahead";
-import type { Size } from "../hooks/use-size";
-import { useZoneAreas } from "../hooks/use-zone-areas";
-import { spotMarks } from "./map-marks";
 
 interface ZoneMapProps {
   frame: Frame;
@@ -25,7 +24,7 @@ interface ZoneMapProps {
 export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: ZoneMapProps) {
   const { t } = useTranslation("map");
   const { aimed, settled } = useCamera();
-  const { pin, fix } = usePaintedFocus();
+  const { pin, fix } = useDeferredFocus();
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
   const uncovered = useMemo(
     () => heightened(view, frame.top - top, frame.bottom - bottom),
@@ -49,3 +48,14 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
     />
   );
 });
+
+/** The focus as it was in the last frame, so that redrawing the map never holds up the card. */
+function useDeferredFocus() {
+  const [focus, setFocus] = useState(useFocus.getState);
+  useEffect(() => {
+    const catchUp = () => requestAnimationFrame(() => setTimeout(setFocus, 0, useFocus.getState));
+    catchUp();
+    return useFocus.subscribe(catchUp);
+  }, []);
+  return focus;
+}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
-import type { Frame } from "../canvas/drawing";
+import type { Size } from "@/hooks/use-size";
+import type { Frame } from "@/shared/map/canvas/drawing";
 import { LEAST_MAP_HEIGHT } from "./use-sheet-layout";
-import type { Size } from "./use-size";
 
 function useLargest(value: number): number {
   const [largest, setLargest] = useState(value);

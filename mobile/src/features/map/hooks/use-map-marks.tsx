@@ -4,12 +4,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useViewedTime } from "@/features/place/hooks/use-viewed-time";
-import { useActiveVehicle } from "@/features/vehicles/store";
+import type { Size } from "@/hooks/use-size";
+import type { Mark } from "@/shared/map/canvas/drawing";
+import { CarParkSign, HALO_SIDE, PIN, TermsLabel } from "@/shared/map/map-marks";
+import { useActiveVehicle } from "@/state/vehicles/store";
+import { useViewedTime } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
-import type { Mark } from "../canvas/drawing";
-import { CarParkSign, HALO_SIDE, PIN, TermsLabel } from "../components/map-marks";
-import type { Size } from "./use-size";
 
 interface Scene {
   atlas: Atlas;

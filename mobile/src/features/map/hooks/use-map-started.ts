@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import { useFocus } from "@/state/focus";
 import { showPoint } from "../camera-store";
-import { useFocus } from "../focus-store";
 
 const LONGEST_WAIT_MS = 800;
 

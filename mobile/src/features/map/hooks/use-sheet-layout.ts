@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { useSize } from "./use-size";
+import { useSize } from "@/hooks/use-size";
 
 export const HANDLE_HEIGHT = 20;
 

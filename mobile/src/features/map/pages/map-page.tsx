@@ -1,26 +1,31 @@
+import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/stack";
-import { SessionStrip } from "@/features/parking/components/session-strip";
+import { useSize } from "@/hooks/use-size";
 import { ground } from "@/theme/map-look";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { CardSheet } from "../components/card-sheet";
-import { FocusCard } from "../components/focus-card";
+import { FocusCard, type FocusCardProps } from "../components/focus-card";
 import { CornerButtons, TopBar } from "../components/map-controls";
 import { PositionNotice } from "../components/position-notice";
 import { ZoneMap } from "../components/zone-map";
 import { useFrame } from "../hooks/use-frame";
 import { useMapStarted } from "../hooks/use-map-started";
 import { useSheetLayout } from "../hooks/use-sheet-layout";
-import { useSize } from "../hooks/use-size";
 
 const ONE_BUTTON = { width: size.touch, height: size.touch };
 const STACKED_BUTTONS_HEIGHT = 2 * size.touch + space.huge;
 /** A browser scrolls a box whose overflow is only hidden, to reach a button in the folded sheet. */
 const CLIP = Platform.select({ web: "clip", default: "hidden" }) as "hidden";
 
-export function MapPage() {
+interface MapPageProps extends FocusCardProps {
+  timePill: ReactNode;
+  sessionStrip: ReactNode;
+}
+
+export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
   const styles = useSheet();
   const barTop = useSafeAreaInsets().top + space.lg;
   const [page, measurePage] = useSize();
@@ -37,8 +42,8 @@ export function MapPage() {
     <View onLayout={measurePage} style={styles.page}>
       {started && <ZoneMap frame={frame} top={top} bottom={sheet.height} buttons={buttons} />}
       <Column gap="sm" onLayout={measureBar} style={[styles.bar, { top: barTop }]}>
-        <TopBar />
-        <SessionStrip />
+        <TopBar timePill={timePill} />
+        {sessionStrip}
         <PositionNotice />
       </Column>
       <View
@@ -48,7 +53,7 @@ export function MapPage() {
         <CornerButtons />
       </View>
       <CardSheet layout={sheet}>
-        <FocusCard />
+        <FocusCard PlaceCard={PlaceCard} />
       </CardSheet>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/button";
-import { Mark } from "@/components/mark";
+import { Logo } from "@/components/logo";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useLanguage } from "@/i18n/language";
@@ -15,7 +15,7 @@ export function WelcomeBar() {
   return (
     <Row spread wrap gap="sm" style={{ paddingHorizontal: space.lg }}>
       <Row gap="sm">
-        <Mark side={32} />
+        <Logo side={32} />
         <Text variant="title">Kvarter</Text>
       </Row>
       <Row gap="sm">

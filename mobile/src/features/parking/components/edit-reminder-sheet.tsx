@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Sheet } from "@/components/overlay";
 import { useNow } from "@/hooks/use-now";
-import { changeReminder } from "../session-actions";
-import { useParking } from "../store";
+import { changeReminder } from "@/state/stay/actions";
+import { useParking } from "@/state/stay/store";
 import { ReminderForm } from "./reminder-form";
 
 export function EditReminderSheet({

@@ -5,8 +5,8 @@ import { Notice } from "@/components/notice";
 import { RadioList } from "@/components/radio-list";
 import { Section } from "@/components/section";
 import { usePhrases } from "@/hooks/use-phrases";
+import { TimedText } from "@/shared/stay/timed-text";
 import { LeadPills } from "./lead-pills";
-import { TimedText } from "./timed-text";
 
 interface ReminderFormProps {
   times: ParkingTimes;

@@ -7,7 +7,7 @@ import {
   askForReminders,
   reconcileReminder,
   useReminderHealth,
-} from "../reconcile";
+} from "@/state/stay/reminder";
 
 type Obstacle = NonNullable<ReturnType<typeof useReminderObstacle>>;
 

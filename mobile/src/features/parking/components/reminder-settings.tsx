@@ -3,7 +3,7 @@ import { Card } from "@/components/card";
 import { Column } from "@/components/stack";
 import { TileRow } from "@/components/tile-row";
 import { usePreferences } from "@/services/preferences";
-import { useReminderHealth } from "../reconcile";
+import { useReminderHealth } from "@/state/stay/reminder";
 import { LeadPills } from "./lead-pills";
 import { ReminderNotice, useReminderObstacle } from "./reminder-notice";
 

@@ -2,8 +2,8 @@ import { clockText, type Instant, type ParkingTimes } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid, type Fact } from "@/components/facts";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useReminderHealth } from "../reconcile";
-import { useParking } from "../store";
+import { useReminderHealth } from "@/state/stay/reminder";
+import { useParking } from "@/state/stay/store";
 
 export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant }) {
   const { arrival, discTime, expiresAt, moveBy, paidFrom } = times;

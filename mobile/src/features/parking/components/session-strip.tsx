@@ -5,11 +5,11 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { useVehicles } from "@/features/vehicles/store";
+import { useParking } from "@/state/stay/store";
+import { useVehicles } from "@/state/vehicles/store";
 import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { useCountdown } from "../hooks/use-countdown";
-import { useParking } from "../store";
 
 /** Floats on the map while the car is parked, and leads to the session. */
 export function SessionStrip() {

@@ -9,7 +9,7 @@ import {
 import type { Instant, Spot, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { usePreferences } from "@/services/preferences";
-import { useParking } from "../store";
+import { useParking } from "@/state/stay/store";
 
 /** The arrival and reminder that "Park here" would start with. Null without a timeline. */
 export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now: Instant) {

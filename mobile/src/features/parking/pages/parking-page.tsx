@@ -5,8 +5,8 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { EmptyCard } from "@/components/states";
 import { TileRow } from "@/components/tile-row";
+import { useParking } from "@/state/stay/store";
 import { RunningSession } from "../components/running-session";
-import { useParking } from "../store";
 
 const STEPS = [
   ["disc", "time-outline"],

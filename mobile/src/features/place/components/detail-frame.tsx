@@ -1,19 +1,19 @@
 import { dieselTownAt, glanceForDriver, type Glance } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { PlaceRef } from "@/app/routes";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
-import { useArrivals } from "../hooks/use-arrivals";
 import { usePhrases } from "@/hooks/use-phrases";
-import type { Place } from "../hooks/use-place";
-import { useViewedTime } from "../hooks/use-viewed-time";
-import { DoubtsNotice } from "./doubts-notice";
-import { PlaceActions } from "./place-actions";
+import type { PlaceRef } from "@/navigation/routes";
+import { DoubtsNotice } from "@/shared/place/doubts-notice";
+import { PlaceActions } from "@/shared/place/place-actions";
+import { StatusBadge } from "@/shared/place/status-badge";
+import type { Place } from "@/shared/place/use-place";
+import { useArrivals } from "@/state/stay/store";
+import { useViewedTime } from "@/state/viewed-time";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
-import { StatusBadge } from "./status-badge";
 import { StayEstimate } from "./stay-estimate";
 import { WeekOverview } from "./week-overview";
 

@@ -2,9 +2,9 @@ import type { Spot } from "@kvarter/core";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
-import { useSurroundings } from "@/features/map/hooks/use-surroundings";
-import { CoverageNotice } from "./coverage-notice";
-import { GeneralRulesLink } from "./general-rules-link";
+import { CoverageNotice } from "@/shared/place/coverage-notice";
+import { GeneralRulesLink } from "@/shared/place/general-rules-link";
+import { useSurroundings } from "@/state/surroundings";
 
 /** A detail page whose place is not in the cache: a sync can remove it while the page is open. */
 export function MissingPlace({ spot, title, text }: { spot: Spot; title: string; text: string }) {

@@ -7,19 +7,19 @@ import { Button } from "@/components/button";
 import { NoticeLine } from "@/components/notice";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { useSurroundings } from "@/features/map/hooks/use-surroundings";
-import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
-import { useActiveVehicle } from "@/features/vehicles/store";
+import { usePhrases } from "@/hooks/use-phrases";
+import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
+import { CoverageNotice } from "@/shared/place/coverage-notice";
+import { GeneralRulesLink } from "@/shared/place/general-rules-link";
+import { PlaceActions } from "@/shared/place/place-actions";
+import { Remarks } from "@/shared/place/verdict";
+import { useArrivals } from "@/state/stay/store";
+import { useSurroundings } from "@/state/surroundings";
+import { useActiveVehicle } from "@/state/vehicles/store";
+import { useViewedTime } from "@/state/viewed-time";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
-import { useArrivals } from "../hooks/use-arrivals";
-import { usePhrases } from "@/hooks/use-phrases";
-import { useViewedTime } from "../hooks/use-viewed-time";
-import { CoverageNotice } from "./coverage-notice";
-import { GeneralRulesLink } from "./general-rules-link";
-import { PlaceActions } from "./place-actions";
 import { PreviewStrip } from "./preview-strip";
-import { Remarks } from "./verdict";
 import { ZoneSummary } from "./zone-summary";
 
 interface PlaceCardProps {
@@ -117,7 +117,7 @@ function NoData({
 
 function WaysToFindOut({ spot }: { spot: Spot }) {
   const { t } = useTranslation("place");
-  const openWithPlan = useSubscriberDoor();
+  const openWithPlan = useOpenWithPlan();
   return (
     <>
       <GeneralRulesLink />

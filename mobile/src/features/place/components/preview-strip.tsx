@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { corner, roadside, size, space } from "@/theme/tokens";
 import { usePhrases } from "@/hooks/use-phrases";
-import { returnToNow } from "../hooks/use-viewed-time";
+import { returnToNow } from "@/state/viewed-time";
+import { corner, roadside, size, space } from "@/theme/tokens";
 
 /** Black on yellow, like a temporary road sign. No status has these colours. */
 export const previewLook = StyleSheet.create({

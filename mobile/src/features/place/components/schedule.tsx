@@ -4,8 +4,8 @@ import { Card } from "@/components/card";
 import { FactGrid } from "@/components/facts";
 import { Section } from "@/components/section";
 import { usePhrases } from "@/hooks/use-phrases";
-import { DayBar } from "./day-bar";
-import { Remarks } from "./verdict";
+import { DayBar } from "@/shared/place/day-bar";
+import { Remarks } from "@/shared/place/verdict";
 
 interface ScheduleProps {
   glance: Glance;

@@ -7,11 +7,11 @@ import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
 import { Touchable } from "@/components/touchable";
 import { useNow } from "@/hooks/use-now";
+import { usePhrases } from "@/hooks/use-phrases";
+import { useNarrow } from "@/hooks/use-screen-size";
+import { previewTime, returnToNow, useViewedTime } from "@/state/viewed-time";
 import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { useNarrow } from "@/hooks/use-room";
-import { usePhrases } from "@/hooks/use-phrases";
-import { previewTime, returnToNow, useViewedTime } from "../hooks/use-viewed-time";
 import { previewLook } from "./preview-strip";
 
 export function TimePill() {

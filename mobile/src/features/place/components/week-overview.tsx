@@ -6,10 +6,10 @@ import { Card, Divider } from "@/components/card";
 import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { usePhrases } from "@/hooks/use-phrases";
+import { DayTrack, Ticks, underlineOf } from "@/shared/place/day-bar";
 import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
-import { usePhrases } from "@/hooks/use-phrases";
-import { DayTrack, Ticks, underlineOf } from "./day-bar";
 
 const NAME_WIDTH = 44;
 

@@ -5,13 +5,13 @@ import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { usePhrases } from "@/hooks/use-phrases";
+import { useNarrow } from "@/hooks/use-screen-size";
+import { DayBar } from "@/shared/place/day-bar";
+import { StatusBadge } from "@/shared/place/status-badge";
+import { Verdict } from "@/shared/place/verdict";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
-import { useNarrow } from "@/hooks/use-room";
-import { usePhrases } from "@/hooks/use-phrases";
-import { DayBar } from "./day-bar";
-import { StatusBadge } from "./status-badge";
-import { Verdict } from "./verdict";
 
 interface ZoneSummaryProps {
   glance: SpotGlance;

@@ -1,18 +1,18 @@
 import type { PrivateCarPark, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Card } from "@/components/card";
 import { FactGrid, type Fact } from "@/components/facts";
 import { Notice } from "@/components/notice";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
+import { usePhrases } from "@/hooks/use-phrases";
+import type { PageProps } from "@/navigation/routes";
+import { RuleList } from "@/shared/place/rule-list";
+import { usePlace } from "@/shared/place/use-place";
+import { useViewedTime } from "@/state/viewed-time";
 import { DetailFrame } from "../components/detail-frame";
 import { MissingPlace } from "../components/missing-place";
-import { HowToPay, SourceLines } from "../components/particulars";
-import { RuleList } from "../components/rule-list";
-import { usePhrases } from "@/hooks/use-phrases";
-import { usePlace } from "../hooks/use-place";
-import { useViewedTime } from "../hooks/use-viewed-time";
+import { HowToPay, SourceLines } from "../components/payment-and-source";
 
 export function CarParkDetailPage({ route }: PageProps<"CarParkDetail">) {
   const { t } = useTranslation("place");

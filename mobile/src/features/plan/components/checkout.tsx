@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Notice, NoticeLine } from "@/components/notice";
 import { Column } from "@/components/stack";
-import { useAccount } from "@/features/account/store";
-import { retrySync } from "@/features/account/sync-schedule";
 import type { Billing } from "@/services/billing";
+import { useAccount } from "@/state/account/store";
+import { retrySync } from "@/state/sync/schedule";
 import { space } from "@/theme/tokens";
 import type { StoreOffer } from "../hooks/use-store-offer";
-import { purchase, type Errand, type PurchaseTrouble } from "../purchase";
+import { purchase, type PurchaseAction, type PurchaseProblem } from "../purchase";
 
 interface CheckoutProps {
   billing: Billing;
@@ -20,15 +20,15 @@ interface CheckoutProps {
 export function Checkout({ billing, offer, onSubscribed }: CheckoutProps) {
   const { t } = useTranslation(["plan", "common"]);
   const paid = useAccount(({ receipt }) => receipt !== null);
-  const [running, setRunning] = useState<Errand | null>(null);
-  const [trouble, setTrouble] = useState<PurchaseTrouble | null>(null);
+  const [running, setRunning] = useState<PurchaseAction | null>(null);
+  const [trouble, setTrouble] = useState<PurchaseProblem | null>(null);
   const priced = typeof offer === "object";
 
-  async function run(errand: Errand) {
+  async function run(action: PurchaseAction) {
     if (running) return;
     setTrouble(null);
-    setRunning(errand);
-    const outcome = await purchase(billing, errand);
+    setRunning(action);
+    const outcome = await purchase(billing, action);
     setRunning(null);
     if (outcome === "accepted") onSubscribed();
     else if (outcome !== "backedOut" && outcome !== "receiptKept") setTrouble(outcome);

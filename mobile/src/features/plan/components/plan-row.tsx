@@ -4,12 +4,12 @@ import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { TileRow } from "@/components/tile-row";
 import { Touchable } from "@/components/touchable";
-import { useStanding } from "../hooks/use-standing";
+import { usePlanStage } from "../hooks/use-plan-stage";
 
 export function PlanRow() {
   const { t } = useTranslation("plan");
   const navigation = useNavigation();
-  const { stage, daysLeft, tone } = useStanding();
+  const { stage, daysLeft, tone } = usePlanStage();
   const note = stage === "trial" ? t("trialLeft", { count: daysLeft }) : t(`standing.${stage}`);
   return (
     <Touchable onPress={() => navigation.navigate("Paywall", {})}>

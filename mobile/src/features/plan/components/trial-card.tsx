@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { ProgressRing } from "@/components/progress-ring";
 import { Text } from "@/components/text";
-import { useUser } from "@/features/account/store";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useStanding } from "../hooks/use-standing";
+import { useUser } from "@/state/account/store";
+import { usePlanStage } from "../hooks/use-plan-stage";
 
 export function TrialCard({ children }: { children: ReactNode }) {
   const { t } = useTranslation("plan");
   const phrases = usePhrases();
   const user = useUser();
-  const { stage, daysLeft, tone } = useStanding();
+  const { stage, daysLeft, tone } = usePlanStage();
   return (
     <Card>
       <ProgressRing share={daysLeft / TRIAL_DAYS} tone={tone}>

@@ -1,6 +1,5 @@
 import { StackActions } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Button } from "@/components/button";
 import { Divider } from "@/components/card";
 import { Page } from "@/components/page";
@@ -8,20 +7,21 @@ import { Outcome } from "@/components/states";
 import { Text } from "@/components/text";
 import { TileRow } from "@/components/tile-row";
 import { toast } from "@/components/toast";
-import { useMustSignInAgain } from "@/features/account/store";
+import type { PageProps } from "@/navigation/routes";
 import { services } from "@/services/services";
+import { useMustSignInAgain } from "@/state/account/store";
 import { Benefits } from "../components/benefits";
 import { Checkout } from "../components/checkout";
 import { PlanBadge } from "../components/plan-badge";
 import { PriceLine } from "../components/price-line";
 import { TrialCard } from "../components/trial-card";
-import { useStanding } from "../hooks/use-standing";
+import { usePlanStage } from "../hooks/use-plan-stage";
 import { useStoreOffer } from "../hooks/use-store-offer";
 
 export function PaywallPage({ navigation, route }: PageProps<"Paywall">) {
   const { t } = useTranslation(["plan", "account", "common"]);
   const { billing } = services();
-  const { stage } = useStanding();
+  const { stage } = usePlanStage();
   const mustSignIn = useMustSignInAgain();
   const { offer, askAgain } = useStoreOffer();
   const { next } = route.params;

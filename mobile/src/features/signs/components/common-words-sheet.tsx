@@ -9,7 +9,7 @@ import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { size, space } from "@/theme/tokens";
 import { useLineMeaning } from "../hooks/use-line-meaning";
-import { amendSign } from "../store";
+import { updateSign } from "../store";
 import { COMMON_WORDS } from "../wordings";
 
 const OFFERED = plateLines({ ...bareSign("parking"), words: COMMON_WORDS.join("\n") });
@@ -38,7 +38,7 @@ export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(
               key={offer.text}
               role="checkbox"
               aria-checked={Boolean(entered)}
-              onPress={() => amendSign(entered ? withoutLine(sign, entered) : { words })}
+              onPress={() => updateSign(entered ? withoutLine(sign, entered) : { words })}
               style={styles.offer}
             >
               <Column fill gap="none">

@@ -5,9 +5,9 @@ import { Platform, StyleSheet } from "react-native";
 import { Column, Row } from "@/components/stack";
 import { Text, useInk } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useLargeText, useNarrow } from "@/hooks/use-room";
+import { useLargeText, useNarrow } from "@/hooks/use-screen-size";
 import { space } from "@/theme/tokens";
-import { amendSign } from "../store";
+import { updateSign } from "../store";
 import { COMMON_HOURS } from "../wordings";
 import { OptionTile } from "./option-tile";
 
@@ -21,7 +21,7 @@ export function HoursPanel({ sign: { hours } }: { sign: PostedSign }) {
           key={print}
           print={print}
           typed={hours[print]}
-          onChange={(typed) => amendSign({ hours: { ...hours, [print]: typed } })}
+          onChange={(typed) => updateSign({ hours: { ...hours, [print]: typed } })}
         />
       ))}
     </Row>

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/touchable";
 import { size, space } from "@/theme/tokens";
 import { FacePicture } from "../drawings/face";
 import { useLineMeaning } from "../hooks/use-line-meaning";
-import { amendSign, removeSign } from "../store";
+import { updateSign, removeSign } from "../store";
 
 interface LineByLineProps {
   sign: PostedSign;
@@ -40,7 +40,7 @@ export function LineByLine({ sign, plate: { lines, symbolEffect }, index }: Line
           ink={line.source === "red" ? "bad" : "main"}
           meaning={line.understood ? meaningOf(line) : t("lines.unread")}
           doubted={!line.understood}
-          onRemove={() => amendSign(withoutLine(sign, line), index)}
+          onRemove={() => updateSign(withoutLine(sign, line), index)}
         />
       ))}
       {symbolEffect && (
@@ -51,7 +51,7 @@ export function LineByLine({ sign, plate: { lines, symbolEffect }, index }: Line
             ...(symbols.includes("car") ? [t("symbols.carCoversVans")] : []),
           ].join(" ")}
           doubted={symbolEffect === "unclear"}
-          onRemove={() => amendSign({ symbols: [], scope: null }, index)}
+          onRemove={() => updateSign({ symbols: [], scope: null }, index)}
         />
       )}
     </Card>

@@ -5,14 +5,14 @@ import { Pill } from "@/components/choice-pills";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { SymbolPicture } from "@/components/pictogram";
-import { amendSign } from "../store";
+import { updateSign } from "../store";
 import { OptionTile } from "./option-tile";
 
 export function SymbolsPanel({ sign }: { sign: PostedSign }) {
   const { t } = useTranslation("signs");
   const undecided = sign.symbols.length > 0 && !sign.scope;
   const toggle = (pressed: VehicleSymbol) =>
-    amendSign({
+    updateSign({
       symbols: VEHICLE_SYMBOLS.filter((each) => sign.symbols.includes(each) !== (each === pressed)),
     });
   return (
@@ -39,7 +39,7 @@ export function SymbolsPanel({ sign }: { sign: PostedSign }) {
               role="radio"
               label={t(`symbols.${scope}`)}
               chosen={scope === sign.scope}
-              onPress={() => amendSign({ scope })}
+              onPress={() => updateSign({ scope })}
             />
           ))}
         </Column>

@@ -6,9 +6,9 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TextField } from "@/components/text-field";
-import { useNarrow } from "@/hooks/use-room";
+import { useNarrow } from "@/hooks/use-screen-size";
 import { TIGHT_TEXT_SCALE, space, typeface } from "@/theme/tokens";
-import { amendSign } from "../store";
+import { updateSign } from "../store";
 import { COMMON_LIMITS } from "../wordings";
 import { CommonWordsSheet } from "./common-words-sheet";
 import { OptionTile } from "./option-tile";
@@ -26,7 +26,7 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
             role="checkbox"
             label={limit}
             chosen={limit === sign.limit}
-            onPress={() => amendSign({ limit: limit === sign.limit ? "" : limit })}
+            onPress={() => updateSign({ limit: limit === sign.limit ? "" : limit })}
           >
             <Text variant={narrow ? "caption" : "note"} weight="semibold">
               {limit}
@@ -42,7 +42,7 @@ export function TextPanel({ sign }: { sign: PostedSign }) {
             placeholder={t("text.example")}
             hint={t("text.letters")}
             value={sign.words}
-            onChangeText={(words) => amendSign({ words })}
+            onChangeText={(words) => updateSign({ words })}
             maxLength={MAX_SIGN_LENGTH}
             autoComplete="off"
             autoCorrect={false}

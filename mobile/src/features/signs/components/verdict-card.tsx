@@ -4,20 +4,20 @@ import { Card } from "@/components/card";
 import { NoticeLine } from "@/components/notice";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
-import { DayBar } from "@/features/place/components/day-bar";
-import { Verdict } from "@/features/place/components/verdict";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
-import { useActiveVehicle } from "@/features/vehicles/store";
+import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
+import { DayBar } from "@/shared/place/day-bar";
+import { Verdict } from "@/shared/place/verdict";
+import { useActiveVehicle } from "@/state/vehicles/store";
 import { statusLook } from "@/theme/status-look";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
-import { amendSign, answerPayment, usePole } from "../store";
+import { updateSign, answerPayment, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
 export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
   const { t } = useTranslation("signs");
   const phrases = usePhrases();
-  const openWithPlan = useSubscriberDoor();
+  const openWithPlan = useOpenWithPlan();
   const vehicle = useActiveVehicle();
   const noPaymentSeen = usePole((pole) => pole.noPaymentSeen);
 
@@ -50,7 +50,7 @@ export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }:
           compact
           look="soft"
           label={t("verdict.hoursAbove")}
-          onPress={() => amendSign({ hoursAboveException: true }, unplaced)}
+          onPress={() => updateSign({ hoursAboveException: true }, unplaced)}
         />
       )}
       {feeOpen && <PaymentQuestion privateLand={glance.privateLand} />}

@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { PlaceActions } from "@/features/place/components/place-actions";
+import { useKeyboardVisible } from "@/hooks/use-keyboard-visible";
 import { usePhrases } from "@/hooks/use-phrases";
+import { PlaceActions } from "@/shared/place/place-actions";
 import { statusLook } from "@/theme/status-look";
-import { useKeyboardIsUp } from "../hooks/use-keyboard-is-up";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
 
 /** What the page needs to show one sign, its controls and the verdict's headline at once. */
@@ -15,7 +15,7 @@ const ROOM_FOR_ALL = 760;
 /** The way on. Where the verdict card lies out of sight of the controls, its headline stands here. */
 export function VerdictDock({ glance, place, placeRef, plates }: SignVerdict) {
   const { headline, figure, status } = usePhrases().card(glance);
-  const typing = useKeyboardIsUp();
+  const typing = useKeyboardVisible();
   const { top, bottom } = useSafeAreaInsets();
   const cramped = useWindowDimensions().height - top - bottom < ROOM_FOR_ALL || plates.length > 1;
   const { icon, tone } = statusLook[status];

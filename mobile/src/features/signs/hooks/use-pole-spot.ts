@@ -1,8 +1,8 @@
 import type { Spot } from "@kvarter/core";
 import { useLayoutEffect, useState } from "react";
-import { useFocusedSpot } from "@/features/map/focus-store";
 import { services } from "@/services/services";
-import { walkUpTo } from "../store";
+import { useFocusedSpot } from "@/state/focus";
+import { openPoleAt } from "../store";
 
 /**
  * Where the pole stands. With neither a pin nor a position the page is opened for the middle of the
@@ -11,6 +11,6 @@ import { walkUpTo } from "../store";
 export function usePoleSpot(openedFor: Spot) {
   const focused = useFocusedSpot();
   const [openedBlind] = useState(focused === null);
-  useLayoutEffect(() => walkUpTo(openedFor, services().clock.now()), [openedFor]);
+  useLayoutEffect(() => openPoleAt(openedFor, services().clock.now()), [openedFor]);
   return { spot: (openedBlind && focused) || openedFor, assumed: openedBlind && !focused };
 }

@@ -1,10 +1,10 @@
 import { arrivalOfStay, dieselTownAt, glanceAtSign, readSignpost, type Spot } from "@kvarter/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useSurroundings } from "@/features/map/hooks/use-surroundings";
-import { useParking } from "@/features/parking/store";
-import { usePlace } from "@/features/place/hooks/use-place";
 import { useNow } from "@/hooks/use-now";
+import { usePlace } from "@/shared/place/use-place";
+import { useParking } from "@/state/stay/store";
+import { useSurroundings } from "@/state/surroundings";
 import { usePole } from "../store";
 
 /** What the pole at `spot` means right now. There is no verdict until it has a sign. */

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { NoticeLine } from "@/components/notice";
@@ -7,12 +6,13 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
 import { TileRow } from "@/components/tile-row";
-import { GeneralRulesLink } from "@/features/place/components/general-rules-link";
-import { RuleList } from "@/features/place/components/rule-list";
-import { StatusBadge } from "@/features/place/components/status-badge";
+import type { PageProps } from "@/navigation/routes";
+import { GeneralRulesLink } from "@/shared/place/general-rules-link";
+import { RuleList } from "@/shared/place/rule-list";
+import { StatusBadge } from "@/shared/place/status-badge";
 import { LineByLine } from "../components/line-by-line";
 import { PlateEditor } from "../components/plate-editor";
-import { PoleStage } from "../components/pole-stage";
+import { PoleEditor } from "../components/pole-editor";
 import { VerdictCard } from "../components/verdict-card";
 import { VerdictDock } from "../components/verdict-dock";
 import { usePoleSpot } from "../hooks/use-pole-spot";
@@ -49,7 +49,7 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
           />
         )}
         <Card flush>
-          <PoleStage text={text} />
+          <PoleEditor text={text} />
           {sign && <PlateEditor sign={sign} />}
         </Card>
         {verdict && <VerdictCard {...verdict} />}

@@ -11,10 +11,10 @@ import { PlateChip } from "@/components/plate-chip";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
-import { useSubscriberDoor } from "@/features/plan/hooks/use-subscriber-door";
-import { chooseActiveVehicle, removeFromGarage } from "../garage";
-import { FUEL_ICONS } from "../icons";
+import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
+import { useHasPlan } from "@/state/account/store";
+import { chooseActiveVehicle, removeVehicle } from "@/state/vehicles/actions";
+import { FUEL_ICONS } from "../fuel-icons";
 
 interface VehicleEntryProps {
   vehicle: Vehicle;
@@ -25,7 +25,7 @@ export const VehicleEntry = memo(function VehicleEntry({ vehicle, active }: Vehi
   const { t } = useTranslation("vehicles");
   const { names } = usePhrases();
   const entitled = useHasPlan();
-  const enter = useSubscriberDoor();
+  const enter = useOpenWithPlan();
   const [deleting, setDeleting] = useState(false);
   const { id, name, fuel, size, plate } = vehicle;
   return (
@@ -77,7 +77,7 @@ export const VehicleEntry = memo(function VehicleEntry({ vehicle, active }: Vehi
           title={t("deletion.question", { name })}
           text={t(active ? "deletion.activeText" : "deletion.text")}
           confirmLabel={t("deletion.confirm")}
-          onConfirm={() => removeFromGarage(id)}
+          onConfirm={() => removeVehicle(id)}
           onClose={() => setDeleting(false)}
         />
       )}

@@ -15,7 +15,7 @@ import { PillField } from "@/components/pill-field";
 import { TextField } from "@/components/text-field";
 import { usePhrases } from "@/hooks/use-phrases";
 import { space } from "@/theme/tokens";
-import { FUEL_ICONS } from "../icons";
+import { FUEL_ICONS } from "../fuel-icons";
 
 export type VehicleDraft = VehicleFields & { plate: string };
 

@@ -2,13 +2,13 @@ import { StackActions, usePreventRemove, type NavigationAction } from "@react-na
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { PageProps } from "@/app/routes";
 import { Button } from "@/components/button";
 import { QuestionDialog } from "@/components/overlay";
 import { Page } from "@/components/page";
+import type { PageProps } from "@/navigation/routes";
+import { addVehicle, updateVehicle } from "@/state/vehicles/actions";
+import { useVehicles } from "@/state/vehicles/store";
 import { VehicleInputs, type VehicleDraft } from "../components/vehicle-inputs";
-import { addToGarage, amendVehicle } from "../garage";
-import { useVehicles } from "../store";
 
 // A petrol car has no exemptions, so a driver who leaves these alone is never told too little.
 const BLANK = { name: "", plate: null, fuel: "petrol", size: "car" } as const;
@@ -29,8 +29,8 @@ export function VehicleFormPage({ navigation, route }: PageProps<"VehicleForm">)
 
   const save = form.handleSubmit((draft) => {
     const fields = { ...draft, name: draft.name.trim(), plate: draft.plate || null };
-    if (vehicle) amendVehicle(vehicle.id, fields);
-    else addToGarage(fields);
+    if (vehicle) updateVehicle(vehicle.id, fields);
+    else addVehicle(fields);
   });
 
   return (

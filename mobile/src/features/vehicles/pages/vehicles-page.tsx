@@ -7,14 +7,13 @@ import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { EmptyCard, FailedLoad, Loader, Outcome } from "@/components/states";
 import { toast } from "@/components/toast";
-import { useSyncNotice } from "@/features/account/hooks/use-sync-notice";
-import { useMustSignInAgain, useUser } from "@/features/account/store";
-import { retrySync, useOutOfReach } from "@/features/account/sync-schedule";
-import { useHasPlan } from "@/features/plan/hooks/use-has-plan";
-import { Tailoring } from "../components/tailoring";
+import { useSyncNotice } from "@/shared/account/use-sync-notice";
+import { useHasPlan, useMustSignInAgain, useUser } from "@/state/account/store";
+import { retrySync, useSyncFailed } from "@/state/sync/schedule";
+import { chooseActiveVehicle } from "@/state/vehicles/actions";
+import { useActiveVehicle, useVehicleStore, useVehicles } from "@/state/vehicles/store";
+import { VehicleBenefits } from "../components/vehicle-benefits";
 import { VehicleEntry } from "../components/vehicle-entry";
-import { chooseActiveVehicle } from "../garage";
-import { useActiveVehicle, useGarage, useVehicles } from "../store";
 
 export function VehiclesPage() {
   const { t } = useTranslation("vehicles");
@@ -23,7 +22,7 @@ export function VehiclesPage() {
   const vehicles = useVehicles();
   const active = useActiveVehicle();
   const syncNotice = useSyncNotice();
-  const fetched = useGarage((garage) => garage.vehicles !== null);
+  const fetched = useVehicleStore(({ vehicles }) => vehicles !== null);
   const mustSignIn = useMustSignInAgain();
   const any = vehicles.length > 0;
   const summary = active ? t("tailoredTo", { name: active.name }) : t("untailored");
@@ -62,7 +61,7 @@ export function VehiclesPage() {
       ) : (
         !mustSignIn && <Fetching />
       )}
-      {!any && (fetched || !entitled) && <Tailoring />}
+      {!any && (fetched || !entitled) && <VehicleBenefits />}
       {active && (
         <Button look="plain" label={t("deactivate")} onPress={() => chooseActiveVehicle(null)} />
       )}
@@ -72,7 +71,7 @@ export function VehiclesPage() {
 
 function Fetching() {
   const { t } = useTranslation("vehicles");
-  const outOfReach = useOutOfReach();
+  const outOfReach = useSyncFailed();
   if (!outOfReach) return <Loader note={t("fetching")} />;
   return <FailedLoad title={t("unfetched")} text={t("unfetchedText")} onRetry={retrySync} />;
 }

@@ -1,0 +1,43 @@
+import type { RuleSet, Spot } from "@kvarter/core";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Whose rules a page is about: the zones at a spot, a car park, or a sign that the driver read. */
+export type PlaceRef =
+  | { kind: "spot"; spot: Spot }
+  | { kind: "car_park"; spot: Spot; carParkId: string }
+  | { kind: "sign"; spot: Spot; sign: RuleSet };
+
+export type TabRoutes = Record<"Map" | "Parking" | "Vehicles" | "Account", undefined>;
+
+/** Pages that need the plan. A driver without it comes back to one after signing in or paying. */
+export type SubscriberRoutes = {
+  ParkHere: { place: PlaceRef };
+  ReadSign: { spot: Spot };
+  VehicleForm: { vehicleId?: string };
+};
+
+export type Destination = {
+  [Name in keyof SubscriberRoutes]: { name: Name; params: SubscriberRoutes[Name] };
+}[keyof SubscriberRoutes];
+
+export type StackRoutes = SubscriberRoutes & {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  ZoneDetail: { spot: Spot };
+  CarParkDetail: { spot: Spot; carParkId: string };
+  GeneralRules: undefined;
+  Checklist: { place: PlaceRef };
+  Paywall: { next?: Destination };
+  SignIn: { next?: Destination };
+};
+
+export type PageProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackRoutes {}
+  }
+}

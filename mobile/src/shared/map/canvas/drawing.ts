@@ -1,0 +1,57 @@
+import type { LatLng, OutlinePart } from "@kvarter/core";
+import type { ReactElement } from "react";
+import type { AreaPaint } from "@/theme/map-look";
+
+/** In metres for each screen point. */
+export const STREET_SCALE = 1.2;
+export const GLIDE_MS = 350;
+
+/** `centre` lies in the middle of what the padding leaves of the map. */
+export interface Camera {
+  centre: LatLng;
+  metersPerPoint: number;
+}
+
+/** The map's size, and how much of its top and bottom is covered. */
+export interface Frame {
+  width: number;
+  height: number;
+  top: number;
+  bottom: number;
+}
+
+export interface Area extends AreaPaint {
+  key: string;
+  rings: OutlinePart;
+}
+
+/** A view centred on a point. A phone draws it once, so its key must change when its look does. */
+export interface Mark {
+  key: string;
+  point: LatLng;
+  view: ReactElement;
+  zIndex: number;
+  /** Without one, a tap on the mark is a tap on the map. */
+  action?: { label: string; onPress(): void };
+}
+
+/** All that a map is told. It draws this and reports gestures, and decides nothing. */
+export interface CanvasProps {
+  label: string;
+  frame: Frame;
+  /** The map glides to each new camera, and is otherwise the driver's to move. */
+  camera: Camera;
+  zones: Area[];
+  highlights: Area[];
+  marks: Mark[];
+  /** Takes taps, but leaves drags to the page around it. */
+  still?: boolean;
+  /** From the bottom edge. A phone's map places its own credits, by the frame. */
+  creditsLift?: number;
+  onTap(point: LatLng): void;
+  onSettle(camera: Camera): void;
+}
+
+export function viewThrough({ width, height, top, bottom }: Frame, camera: Camera) {
+  return { ...camera, width, height: height - top - bottom };
+}

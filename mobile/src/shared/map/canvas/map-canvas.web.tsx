@@ -1,0 +1,132 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+import { metersPerDegreeLng, toGround } from "@kvarter/core";
+import { AttributionControl, Layer, Map, Marker, Source } from "@vis.gl/react-maplibre";
+import type { ErrorEvent, MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
+import { memo, useEffect, useEffectEvent, useState } from "react";
+import { serverUrl } from "@/services/server-url";
+import { font, space, typeface } from "@/theme/tokens";
+import { usePalette } from "@/theme/use-palette";
+import { GLIDE_MS, viewThrough, type Area, type CanvasProps } from "./drawing";
+import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
+
+/** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
+const WORKER_URL = "/dist/maplibre-gl-worker.mjs";
+
+const NO_BACKDROP: StyleSpecification = { version: 8, sources: {}, layers: [] };
+
+/** At zoom 0, the 360 degrees of the world are 512 points wide. */
+const widestScale = (lat: number) => (metersPerDegreeLng(lat) * 360) / 512;
+
+/** MapLibre centres on the whole frame, and a camera on the part that is not covered. */
+function aimOf({ frame, camera }: Pick<CanvasProps, "frame" | "camera">) {
+  const middle = { x: frame.width / 2, y: frame.height / 2 - frame.top };
+  const zoom = Math.log2(widestScale(camera.centre.lat) / camera.metersPerPoint);
+  return { center: toGround(viewThrough(frame, camera), middle), zoom };
+}
+
+export function MapCanvas(props: CanvasProps) {
+  const { frame, camera, still, onTap, onSettle } = props;
+  const palette = usePalette();
+  const [map, setMap] = useState<MapRef | null>(null);
+  const [unusable, setUnusable] = useState(false);
+  const [missingStyle, setMissingStyle] = useState<string>();
+  const styleUrl = `${serverUrl}/map/style.json?theme=${palette.scheme}`;
+  const aim = aimOf(props);
+
+  const glide = useEffectEvent(() => map?.easeTo({ ...aim, duration: GLIDE_MS }));
+  useEffect(() => void glide(), [map, camera]);
+
+  function report() {
+    // A map on a hidden page has no size.
+    if (!map || map.isMoving() || !map.getContainer().clientWidth) return;
+    const middle = (frame.top + frame.height - frame.bottom) / 2;
+    const { lat, lng } = map.unproject([frame.width / 2, middle]);
+    onSettle({ centre: { lat, lng }, metersPerPoint: widestScale(lat) / 2 ** map.getZoom() });
+  }
+  const reframe = useEffectEvent(report);
+  useEffect(() => reframe(), [frame]);
+
+  function fallBackOnError({ target, error }: ErrorEvent) {
+    if (!target) setUnusable(true);
+    else if (!target.getStyle() || ("url" in error && error.url === styleUrl)) {
+      setMissingStyle(styleUrl);
+    }
+  }
+
+  if (unusable) return <FlatCanvas {...props} />;
+  return (
+    <Map
+      ref={setMap}
+      workerUrl={WORKER_URL}
+      mapStyle={missingStyle === styleUrl ? NO_BACKDROP : styleUrl}
+      style={{ position: "absolute", isolation: "isolate" }}
+      locale={{ "Map.Title": props.label }}
+      initialViewState={{ latitude: aim.center.lat, longitude: aim.center.lng, zoom: aim.zoom }}
+      minZoom={4}
+      maxZoom={19}
+      maxPitch={0}
+      dragRotate={false}
+      dragPan={!still}
+      scrollZoom={!still}
+      doubleClickZoom={!still}
+      attributionControl={false}
+      onStyleData={({ target }) => {
+        target.touchZoomRotate.disableRotation();
+        target.keyboard.disableRotation();
+      }}
+      onClick={({ lngLat }) => onTap({ lat: lngLat.lat, lng: lngLat.wrap().lng })}
+      onMoveEnd={report}
+      onError={fallBackOnError}
+    >
+      <Areas id="zones" areas={props.zones} />
+      <Areas id="highlights" areas={props.highlights} />
+      {props.marks.map((mark) => (
+        <Marker
+          key={mark.key}
+          latitude={mark.point.lat}
+          longitude={mark.point.lng}
+          style={markStyle(mark)}
+          onClick={({ originalEvent }) => {
+            originalEvent.stopPropagation();
+            mark.action?.onPress();
+          }}
+        >
+          <MarkContent mark={mark} />
+        </Marker>
+      ))}
+      <AttributionControl
+        compact={false}
+        position="bottom-left"
+        style={{
+          marginBottom: `${(props.creditsLift ?? 0) + space.xs}px`,
+          padding: `0 ${space.sm}px`,
+          font: `${typeface.caption.fontSize}px ${font.regular}`,
+          letterSpacing: "-0.03em",
+          color: palette.text.quiet,
+          textShadow: `0 0 2px ${palette.card}, 0 0 4px ${palette.card}`,
+          background: "none",
+          pointerEvents: "none",
+        }}
+      />
+    </Map>
+  );
+}
+
+const Areas = memo(function Areas({ id, areas }: { id: string; areas: Area[] }) {
+  const features = areas.map(({ rings, ...properties }) => ({
+    type: "Feature" as const,
+    geometry: { type: "Polygon" as const, coordinates: rings },
+    properties,
+  }));
+  return (
+    <Source id={id} type="geojson" data={{ type: "FeatureCollection", features }}>
+      <Layer id={id} type="fill" paint={{ "fill-color": ["get", "fill"] }} />
+      <Layer
+        id={`${id}-outlines`}
+        type="line"
+        layout={{ "line-join": "round" }}
+        paint={{ "line-color": ["get", "stroke"], "line-width": ["get", "strokeWidth"] }}
+      />
+    </Source>
+  );
+});

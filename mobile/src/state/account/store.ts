@@ -1,0 +1,42 @@
+import { hasPlan, type User } from "@kvarter/core";
+import { create } from "zustand";
+import { useNow } from "@/hooks/use-now";
+import { createStoredState } from "@/services/stored-state";
+import { useWriteQueue } from "@/services/write-queue";
+
+interface Account {
+  /** Whose vehicles, parking and queued writes this phone holds. */
+  user: User | null;
+  /** Proof of a purchase that the server has yet to see. */
+  receipt: string | null;
+}
+
+export const useAccount = createStoredState<Account>("account", { user: null, receipt: null });
+
+/** Kept apart so that it never reaches plain storage. A user without one must sign in again. */
+export const useToken = create<{ token: string | null }>(() => ({ token: null }));
+
+/** The last known user, also while offline or waiting to sign in again. */
+export function useUser() {
+  return useAccount((account) => account.user);
+}
+
+/** Follows the clock, so a trial ends on time without a word from the server. */
+export function useHasPlan(): boolean {
+  return hasPlan(useUser(), useNow());
+}
+
+export function useMustSignInAgain(): boolean {
+  const hasToken = useToken(({ token }) => token !== null);
+  return useUser() !== null && !hasToken;
+}
+
+export function useHasUnsentChanges(): boolean {
+  const queued = useWriteQueue(({ writes }) => writes.length > 0);
+  return useAccount(({ receipt }) => receipt !== null) || queued;
+}
+
+/** Changes the phone's copy only. The next sync has the last word. */
+export function updateUser(change: Partial<User>) {
+  useAccount.setState(({ user }) => ({ user: user && { ...user, ...change } }));
+}

@@ -1,0 +1,45 @@
+import { i18n } from "@/i18n/language";
+import { navigator, whenNavigable } from "@/navigation/navigator";
+import { usePreferences } from "@/services/preferences";
+import { services } from "@/services/services";
+import { onWakeUp } from "@/services/wake-ups";
+import { useAccount } from "../account/store";
+import { registerSyncedStore } from "../sync/synced-stores";
+import { forgetParking, receiveSessions } from "./actions";
+import { reconcileReminder } from "./reminder";
+import { useParking } from "./store";
+
+function showSession() {
+  // A driver whose time is running out has none for the welcome.
+  usePreferences.setState({ onboarded: true });
+  whenNavigable(() => navigator.navigate("Tabs", { screen: "Parking" }, { pop: true }));
+}
+
+export function startParking(signal: AbortSignal) {
+  if (signal.aborted) return;
+  const { reminders, clock } = services();
+  const reconcile = () => void reconcileReminder();
+
+  registerSyncedStore(signal, {
+    path: "/sessions",
+    receive: receiveSessions,
+    forget() {
+      forgetParking();
+      return reconcileReminder();
+    },
+  });
+
+  onWakeUp(signal, reconcile);
+  i18n.on("languageChanged", reconcile);
+  const stops = [
+    () => i18n.off("languageChanged", reconcile),
+    useParking.subscribe((now, before) => now.session !== before.session && reconcile()),
+    useAccount.subscribe(
+      (now, before) => now.user?.planStatus !== before.user?.planStatus && reconcile(),
+    ),
+    clock.onJump(reconcile),
+    reminders.onTap(showSession),
+  ];
+  signal.addEventListener("abort", () => stops.forEach((stop) => stop()));
+  reconcile();
+}

@@ -1,0 +1,21 @@
+import type { Vehicle } from "@kvarter/core";
+import { createStoredState } from "@/services/stored-state";
+import { useHasPlan, useUser } from "../account/store";
+
+/** Null until the server's list has arrived, which is not the same as having no vehicles. */
+export const useVehicleStore = createStoredState<{ vehicles: Vehicle[] | null }>("vehicles", {
+  vehicles: null,
+});
+
+const NONE: Vehicle[] = [];
+
+export function useVehicles(): Vehicle[] {
+  return useVehicleStore(({ vehicles }) => vehicles ?? NONE);
+}
+
+/** The vehicle that rules are tailored to. Without the plan there is none. */
+export function useActiveVehicle(): Vehicle | null {
+  const activeId = useUser()?.activeVehicleId;
+  const active = useVehicles().find(({ id }) => id === activeId);
+  return useHasPlan() && active ? active : null;
+}
