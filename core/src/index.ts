@@ -25,4 +25,4 @@ export * from "./time/copenhagen.ts";
 export * from "./time/instant.ts";
 export * from "./timeline/terms.ts";
 export * from "./timeline/timeline.ts";
-export * from "./timeline/window.ts";
+export * from "./when/index.ts";

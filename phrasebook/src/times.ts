@@ -3,6 +3,7 @@ import {
   DAY_MS,
   calendarDate,
   clockText,
+  clockTimesOf,
   textOfMinute,
   wallClock,
   weekdayOf,
@@ -92,9 +93,10 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
       return capitalised(listed(present([...runs, days.includes(8) && time.holidays]), and));
     },
     /** "23:00–08:00", "All day" */
-    window({ start, end }: RuleWindow): string {
-      if (start === 0 && end === DAY_MINUTES) return time.allDay;
-      return `${textOfMinute(start)}–${textOfMinute(end > DAY_MINUTES ? end - DAY_MINUTES : end)}`;
+    window(window: RuleWindow): string {
+      if (window.start === 0 && window.end === DAY_MINUTES) return time.allDay;
+      const { start, end } = clockTimesOf(window);
+      return `${start}–${end}`;
     },
     /** "08" or "08:30", under the day bar. */
     tick: (minute: number) => textOfMinute(minute).replace(":00", ""),

@@ -1,15 +1,10 @@
+import { whenKey, type When } from "../when/index.ts";
 import type { RuleContent } from "../model/catalogue.ts";
-import { VEHICLE_SIZES, type VehicleSize } from "../model/driver.ts";
+import { sizesOf } from "../model/rules.ts";
 
-export function sizesOf({ allowedSizes }: RuleContent): readonly VehicleSize[] {
-  return allowedSizes.length > 0 ? allowedSizes : VEHICLE_SIZES;
-}
-
-function meaningOf(rule: RuleContent): string {
-  const meaning: Record<keyof RuleContent, unknown> = {
-    days: [...rule.days].sort(),
-    start: rule.start,
-    end: rule.end,
+/** Equal for two rules that ask the same, whenever they ask it. */
+export function dutyKey(rule: RuleContent): unknown[] {
+  const duty: Record<Exclude<keyof RuleContent, keyof When>, unknown> = {
     maxMinutes: rule.maxMinutes,
     pricePerHourDkk: rule.pricePerHourDkk,
     discRequired: rule.discRequired,
@@ -23,10 +18,13 @@ function meaningOf(rule: RuleContent): string {
     priceSteps: (rule.priceSteps ?? []).map((step) => [step.afterMinutes, step.pricePerHourDkk]),
     dailyMaxDkk: rule.dailyMaxDkk,
   };
-  return JSON.stringify(Object.values(meaning));
+  return Object.values(duty);
 }
 
-/** Equal for two lists that say the same, whatever their ids and order. */
+/** Equal for two lists that say the same, whatever their ids and order. Databases store its hash. */
 export function rulesFingerprint(rules: readonly RuleContent[]): string {
-  return rules.map(meaningOf).sort().join();
+  return rules
+    .map((rule) => JSON.stringify([...whenKey(rule), ...dutyKey(rule)]))
+    .sort()
+    .join();
 }

@@ -1,13 +1,11 @@
-import { RULE_DAYS } from "./catalogue.ts";
+import { always } from "../when/index.ts";
 import type { Catalogue, Rule, RuleContent, RuledZone } from "./catalogue.ts";
-import { VEHICLE_SIZES } from "./driver.ts";
+import { VEHICLE_SIZES, type VehicleSize } from "./driver.ts";
 
 /** A rule that holds always and for every vehicle, except where `given` says otherwise. */
 export function ruleContent(given: Partial<RuleContent>): RuleContent {
   return {
-    days: [...RULE_DAYS],
-    start: "00:00",
-    end: "24:00",
+    ...always(),
     maxMinutes: null,
     pricePerHourDkk: null,
     discRequired: false,
@@ -16,6 +14,10 @@ export function ruleContent(given: Partial<RuleContent>): RuleContent {
     note: null,
     ...given,
   };
+}
+
+export function sizesOf({ allowedSizes }: RuleContent): readonly VehicleSize[] {
+  return allowedSizes.length > 0 ? allowedSizes : VEHICLE_SIZES;
 }
 
 /** Gives rules to a zone or car park, with ids that are the same every time. */

@@ -1,7 +1,8 @@
 import type { BayHolder, RuleContent } from "../model/catalogue.ts";
+import type { When } from "../when/index.ts";
 
 /** What a rule asks of a driver, apart from when. */
-export type Duty = Partial<Omit<RuleContent, "days" | "start" | "end">>;
+export type Duty = Partial<Omit<RuleContent, keyof When>>;
 
 /** In Denmark a time limit means a disc. */
 export function timeLimit(maxMinutes: number): Duty {

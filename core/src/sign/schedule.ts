@@ -1,16 +1,7 @@
 import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
-import { DAY_MINUTES } from "../time/instant.ts";
+import { always, clockTimesOf, type When } from "../when/index.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
 import { isAboutTime, isOnlyDays, type Doubt, type Token } from "./token.ts";
-
-/** Minutes after midnight. If the end is not after the start, it runs into the next day. */
-export interface Span {
-  days: readonly RuleDay[];
-  start: number;
-  end: number;
-}
-
-export const ALWAYS: Span = { days: RULE_DAYS, start: 0, end: DAY_MINUTES };
 
 /** In "weekend, hverdage 7-9", the weekend may be meant in full. */
 function listsWeekendFirst(head: Token[]): boolean {
@@ -26,7 +17,7 @@ function weekendStandsApart({ head, bodyFirst }: Pair, words: Token[]): boolean 
 }
 
 /** With no `unnamed` days to fall back on, hours must name their own. */
-function spansOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): Span[] {
+function timesOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): When[] {
   const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
   const days = named.length > 0 ? named : unnamed;
   const hours = body.filter((token) => token.kind === "hours");
@@ -35,7 +26,7 @@ function spansOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): Span[
     return [];
   return hours.map(({ start, end, roundTheClock }) => {
     const everyDay = roundTheClock && named.length === 0 && unnamed === MONDAY_TO_FRIDAY;
-    return { days: everyDay ? RULE_DAYS : days, start, end };
+    return { days: everyDay ? [...RULE_DAYS] : days, ...clockTimesOf({ start, end }) };
   });
 }
 
@@ -59,10 +50,10 @@ function joinDayLists(phrases: Token[][]): Token[][] {
 }
 
 /** Bare hours are Monday to Friday's, and those in parentheses Saturday's. */
-export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
+export function readSchedule(tokens: Token[], doubt: Doubt): When[] {
   const words = tokens.filter(isAboutTime);
   if (words.every((token) => token.kind === "days")) {
-    return words.map(({ days }) => ({ ...ALWAYS, days }));
+    return words.map(({ days }) => ({ ...always(), days }));
   }
   const groups = cutBefore(
     tokens,
@@ -76,49 +67,11 @@ export function readSchedule(tokens: Token[], doubt: Doubt): Span[] {
     }
     return pairUp(joinDayLists(phrasesOf(inside)), ({ kind }) => kind === "days").flatMap(
       (pair) => {
-        const spans = spansOfPair(pair, unnamedDays(groups, at));
-        if (spans.length === 0) doubt([...pair.head, ...pair.body]);
+        const times = timesOfPair(pair, unnamedDays(groups, at));
+        if (times.length === 0) doubt([...pair.head, ...pair.body]);
         else if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, inside)) doubt(pair.head);
-        return spans;
+        return times;
       },
     );
   });
-}
-
-/** The hours that `taken` leaves. A night's morning counts only if that night comes every day. */
-export function otherTimes(taken: Span[]): Span[] {
-  return RULE_DAYS.flatMap((day) => {
-    const today = taken.filter(({ days }) => days.includes(day)).flatMap(withinOneDay);
-    const left: Span[] = [];
-    let reached = 0;
-    for (const { start, end } of today.sort((a, b) => a.start - b.start)) {
-      if (start > reached) left.push({ days: [day], start: reached, end: start });
-      reached = Math.max(reached, end);
-    }
-    return reached < DAY_MINUTES
-      ? [...left, { days: [day], start: reached, end: DAY_MINUTES }]
-      : left;
-  });
-}
-
-/** The same hours, with those that overlap or touch joined. Nights are left as they are. */
-export function joined(spans: Span[]): Span[] {
-  const nights = spans.filter(({ start, end }) => end <= start);
-  return [...otherTimes(otherTimes(spans.filter(({ start, end }) => end > start))), ...nights];
-}
-
-/** Whether the morning after depends on which day came before, which a rule cannot express. */
-export function isOccasionalNight({ days, start, end }: Span): boolean {
-  return end <= start && new Set(days).size < RULE_DAYS.length;
-}
-
-function withinOneDay(span: Span): Span[] {
-  if (span.end > span.start) return [span];
-  const evening = { ...span, end: DAY_MINUTES };
-  return isOccasionalNight(span) ? [evening] : [{ ...span, start: 0 }, evening];
-}
-
-export function overlap(a: Span, b: Span): boolean {
-  const meet = (x: Span) => withinOneDay(b).some((y) => x.start < y.end && y.start < x.end);
-  return a.days.some((day) => b.days.includes(day)) && withinOneDay(a).some(meet);
 }

@@ -1,7 +1,8 @@
 import type { SourcedRuleSet } from "../glance/caveats.ts";
-import { RULE_DAYS, type Gap, type RuleContent, type RuledZone } from "../model/catalogue.ts";
+import type { Gap, RuleContent, RuledZone } from "../model/catalogue.ts";
 import { rulesOwnedBy } from "../model/rules.ts";
 import { asksPayment } from "../timeline/terms.ts";
+import { holdsAlways } from "../when/index.ts";
 import { readPlate, speaksOfPayment, type PlateReading } from "./read-plate.ts";
 import type { Signpost } from "./signpost.ts";
 
@@ -24,8 +25,7 @@ function mapKnowsFee(zones: readonly RuledZone[]): boolean {
   return open.length > 0 && open.every(uncharged);
 }
 
-const alwaysPermits = ({ noParking, days, start, end }: RuleContent) =>
-  !noParking && days.length === RULE_DAYS.length && start === "00:00" && end === "24:00";
+const alwaysPermits = (rule: RuleContent) => !rule.noParking && holdsAlways(rule);
 
 /** The rules of a pole that stands in `zones`. Whatever is left open makes them incomplete. */
 export function readSignpost(

@@ -3,13 +3,10 @@ import type { Rule, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { asksPayment, isBan, type RuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
-import { windowOf } from "../timeline/window.ts";
+import { splitByCover } from "../when/index.ts";
 
-function outlasts(signed: Rule, zoned: Rule): boolean {
-  const [outer, inner] = [windowOf(signed), windowOf(zoned)];
-  const longer = (signed.maxMinutes ?? 0) > (zoned.maxMinutes ?? Infinity);
-  return longer && outer.start <= inner.start && inner.end <= outer.end;
-}
+const allowsLonger = (signed: Rule, zoned: Rule) =>
+  (signed.maxMinutes ?? 0) > (zoned.maxMinutes ?? Infinity);
 
 /**
  * A zone is signed only at its border, so its price and limit hold under a P that is silent about
@@ -19,14 +16,12 @@ function stillHolding({ kind, rules, source }: RuledZone, sign: RuleSet): Source
   const kept = rules
     .filter((rule) => !isBan(rule, kind))
     .flatMap((rule) => {
-      const lifted = sign.rules.filter((own) => outlasts(own, rule)).flatMap(({ days }) => days);
-      const on = (wanted: boolean) => rule.days.filter((day) => lifted.includes(day) === wanted);
-      return [
-        { ...rule, days: on(false) },
-        { ...rule, days: on(true), maxMinutes: null, discRequired: false },
-      ];
+      const longer = sign.rules.filter((signed) => allowsLonger(signed, rule));
+      const { covered, uncovered } = splitByCover(rule, longer);
+      const lifted = covered.map((part) => ({ ...part, maxMinutes: null, discRequired: false }));
+      return [...uncovered, ...lifted];
     })
-    .filter((rule) => rule.days.length > 0 && (asksPayment(rule) || rule.maxMinutes !== null));
+    .filter((rule) => asksPayment(rule) || rule.maxMinutes !== null);
   return kept.length > 0 ? [{ kind, rules: kept, source }] : [];
 }
 

@@ -40,6 +40,11 @@ export function weekdayOf(day: CalendarDay): RuleDay {
   return ((((day % 7) + 10) % 7) + 1) as RuleDay;
 }
 
+/** Null after a holiday, which any day may follow. */
+export function weekdayAfter(day: RuleDay): RuleDay | null {
+  return day === 8 ? null : (((day % 7) + 1) as RuleDay);
+}
+
 function holidayYear(year: number) {
   const easter = gregorianEaster(year);
   const holidays = new Map<CalendarDay, Holiday>();

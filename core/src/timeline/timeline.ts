@@ -1,10 +1,10 @@
-import type { Rule, RuleDay } from "../model/catalogue.ts";
+import type { Rule } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
-import { ruleDayOf, type CalendarDay } from "../time/calendar.ts";
+import type { CalendarDay } from "../time/calendar.ts";
 import { instantAt, nextClockChange, wallClock } from "../time/copenhagen.ts";
-import { DAY_MINUTES, DAY_MS, MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { DAY_MS, MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { Timetable } from "../when/index.ts";
 import { combineTerms, sameTerms, type RuleSet, type Terms } from "./terms.ts";
-import { windowOf } from "./window.ts";
 
 /** How far ahead any answer looks. */
 export const HORIZON_DAYS = 14;
@@ -16,23 +16,16 @@ export interface Period {
   terms: Terms;
 }
 
-/** Part of a day between two window edges. Its terms are worked out when first asked for. */
-interface DayPart {
-  endMinute: number;
-  inForce: Set<Rule>;
-  terms: Terms | null;
-}
-
 /** The terms at one place for one vehicle, over time. Every answer is read from here. */
 export class Timeline {
   readonly ruleSets: readonly RuleSet[];
   readonly vehicle: VehicleTraits | null;
-  /** A day's parts depend only on what kind of day it is, and on the kind before it. */
-  private readonly partsByDayPair: DayPart[][] = [];
+  private readonly timetable: Timetable<Rule, Terms>;
 
   constructor(ruleSets: readonly RuleSet[], vehicle: VehicleTraits | null = null) {
     this.ruleSets = ruleSets;
     this.vehicle = vehicle;
+    this.timetable = new Timetable(ruleSets.flatMap(({ rules }) => rules));
   }
 
   termsAt(at: Instant): Terms {
@@ -62,13 +55,10 @@ export class Timeline {
   /** From a whole minute to the next window edge, midnight or clock change. */
   sliceFrom(start: Instant): Period {
     const { day, minute } = wallClock(start);
-    const today = ruleDayOf(day);
-    const yesterday = ruleDayOf(day - 1);
-    const parts = (this.partsByDayPair[yesterday * 8 + today] ??= this.divideDay(yesterday, today));
-    const part = parts.find(({ endMinute }) => endMinute > minute)!;
-    part.terms ??= combineTerms(this.ruleSets, (rule) => part.inForce.has(rule), this.vehicle);
+    const part = this.timetable.partAt(day, minute);
+    part.outcome ??= combineTerms(this.ruleSets, (rule) => part.inForce.has(rule), this.vehicle);
     const end = Math.min(start + (part.endMinute - minute) * MINUTE_MS, nextClockChange(start));
-    return { start, end, terms: part.terms };
+    return { start, end, terms: part.outcome };
   }
 
   private periodFrom(start: Instant, limit: Instant): Period {
@@ -80,22 +70,5 @@ export class Timeline {
     }
     period.end = limit;
     return period;
-  }
-
-  private divideDay(yesterday: RuleDay, today: RuleDay): DayPart[] {
-    const spans: { rule: Rule; start: number; end: number }[] = [];
-    for (const rule of this.ruleSets.flatMap((ruleSet) => ruleSet.rules)) {
-      const { start, end } = windowOf(rule);
-      if (rule.days.includes(today)) spans.push({ rule, start, end: Math.min(end, DAY_MINUTES) });
-      if (rule.days.includes(yesterday)) spans.push({ rule, start: 0, end: end - DAY_MINUTES });
-    }
-    const edges = new Set([DAY_MINUTES, ...spans.flatMap(({ start, end }) => [start, end])]);
-    return [...edges]
-      .filter((edge) => edge > 0)
-      .sort((a, b) => a - b)
-      .map((endMinute) => {
-        const covering = spans.filter(({ start, end }) => start < endMinute && endMinute <= end);
-        return { endMinute, inForce: new Set(covering.map(({ rule }) => rule)), terms: null };
-      });
   }
 }

@@ -1,12 +1,9 @@
-import { asksPayment, rulesFingerprint } from "@kvarter/core";
+import { asksPayment, holdsAlways, rulesFingerprint } from "@kvarter/core";
 import type { Gap, RuleContent } from "@kvarter/core";
 import type { Feature } from "../files/feature.ts";
 import type { Layer } from "../pipeline.ts";
 import { TOWNS } from "../tariffs.ts";
 import { gap, hasBareHours, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
-
-const holdsAlways = ({ days, start, end }: RuleContent) =>
-  days.length === 8 && start === "00:00" && end === "24:00";
 
 function termsOfLot(feature: Feature): ZoneTerms {
   const [fee, limit, note] = [feature.text("afgift"), feature.text("limit"), feature.text("note")];

@@ -1,4 +1,4 @@
-import { ruleContent, type RuleContent } from "@kvarter/core";
+import { ruleContent, whenOf, type RuleContent } from "@kvarter/core";
 import { ArrowRight } from "lucide-react";
 import { useId } from "react";
 import { useFormContext } from "react-hook-form";
@@ -16,7 +16,7 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
   const { setValue } = useFormContext();
   const id = useId();
   const name = uses[0]!.field;
-  const hours = uses.map(({ rule: { days, start, end } }) => ruleContent({ days, start, end }));
+  const hours = uses.map(({ rule }) => ruleContent(whenOf(rule)));
   const old = phrases.money(amount);
   return (
     <li className="flex flex-wrap items-center justify-end gap-x-4 gap-y-2 px-4 py-3.5 sm:px-5">

@@ -1,4 +1,4 @@
-import { DAY_MINUTES, windowOf, type RuleContent } from "@kvarter/core";
+import { sameTimeOfDay, type RuleContent } from "@kvarter/core";
 import { groupBy, partition } from "es-toolkit";
 
 /** One amount on the price list, however many rules repeat it. */
@@ -23,17 +23,6 @@ function amountsIn(rule: RuleContent, index: number) {
     { kind: "cap" as const, amount: rule.dailyMaxDkk, use: at("dailyMaxDkk") },
   ].flatMap(({ amount, use, ...rest }): PriceSlot[] =>
     amount == null ? [] : [{ ...rest, amount, uses: [use] }],
-  );
-}
-
-/** Whatever their days, the windows overlap on the clock or meet at midnight. */
-function sameTimeOfDay(one: RuleContent, other: RuleContent): boolean {
-  const [early, late] = [windowOf(one), windowOf(other)].sort((a, b) => a.start - b.start);
-  const pastMidnight = late!.end - DAY_MINUTES;
-  return (
-    late!.start < early!.end ||
-    early!.start < pastMidnight ||
-    (early!.start === 0 && pastMidnight === 0)
   );
 }
 

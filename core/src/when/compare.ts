@@ -1,0 +1,70 @@
+import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
+import { weekdayAfter } from "../time/calendar.ts";
+import { DAY_MINUTES } from "../time/instant.ts";
+import { windowOf, type RuleWindow, type When } from "./when.ts";
+
+const isDaily = ({ days }: When) => RULE_DAYS.every((day) => days.includes(day));
+
+export const isOvernight = (when: When) => windowOf(when).end > DAY_MINUTES;
+
+/** Its mornings depend on which day came before, so no other rule can name just those. */
+export const isOccasionalNight = (when: When) => isOvernight(when) && !isDaily(when);
+
+export function holdsAlways(when: When): boolean {
+  const { start, end } = windowOf(when);
+  return isDaily(when) && end - start === DAY_MINUTES;
+}
+
+export const hasSundayWithoutHolidays = ({ days }: When) => days.includes(7) && !days.includes(8);
+
+interface DaysAndWindow extends RuleWindow {
+  days: readonly RuleDay[];
+}
+
+/**
+ * The hours before midnight and, for a night, those after it. Any day may come before or after a
+ * holiday, so only a night that comes every day is taken to run into one or out of one.
+ */
+export function splitAtMidnight(when: When): DaysAndWindow[] {
+  const { days } = when;
+  const { start, end } = windowOf(when);
+  if (end <= DAY_MINUTES) return [{ days, start, end }];
+  const mornings = isDaily(when) ? days : days.flatMap((day) => weekdayAfter(day) ?? []);
+  return [
+    { days, start, end: DAY_MINUTES },
+    { days: mornings, start: 0, end: end - DAY_MINUTES },
+  ];
+}
+
+function anyParts(a: When, b: When, test: (x: DaysAndWindow, y: DaysAndWindow) => boolean) {
+  const others = splitAtMidnight(b);
+  return splitAtMidnight(a).some((part) => others.some((other) => test(part, other)));
+}
+
+const intersect = (a: RuleWindow, b: RuleWindow) => a.start < b.end && b.start < a.end;
+
+/** Whether some minute of the week, or of a holiday, is in both. */
+export function overlaps(a: When, b: When): boolean {
+  return anyParts(a, b, (x, y) => intersect(x, y) && x.days.some((day) => y.days.includes(day)));
+}
+
+/** Whatever their days, the windows overlap on the clock or meet at midnight. */
+export function sameTimeOfDay(a: When, b: When): boolean {
+  const runsInto = (evening: When, morning: When) =>
+    windowOf(evening).end === DAY_MINUTES && windowOf(morning).start === 0;
+  return anyParts(a, b, intersect) || runsInto(a, b) || runsInto(b, a);
+}
+
+/** A rule on the days on which one of `covers` takes in its whole window, and on its other days. */
+export function splitByCover<Timed extends When>(rule: Timed, covers: readonly When[]) {
+  const inner = windowOf(rule);
+  const coveredDays = covers.flatMap((cover) => {
+    const outer = windowOf(cover);
+    return outer.start <= inner.start && inner.end <= outer.end ? cover.days : [];
+  });
+  const part = (covered: boolean): Timed[] => {
+    const days = rule.days.filter((day) => coveredDays.includes(day) === covered);
+    return days.length > 0 ? [{ ...rule, days }] : [];
+  };
+  return { covered: part(true), uncovered: part(false) };
+}
