@@ -2,7 +2,7 @@ import { clockText, type Glance, type Instant, type Status } from "@kvarter/core
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { remarkPhrases, type Remark } from "./remarks.ts";
-import { capitalised, dotted, present } from "./sentence.ts";
+import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
@@ -72,7 +72,7 @@ export function cardPhrases(words: Vocabulary) {
       const over = figure.kind === "ran_out";
       return {
         value: clockText(figure.at),
-        caption: present([over ? say.ranOut : say.moveBy, dayUnlessSame(figure.at, at)]).join(" "),
+        caption: nonEmpty([over ? say.ranOut : say.moveBy, dayUnlessSame(figure.at, at)]).join(" "),
         status: over ? "no_parking" : "time_limited",
       };
     }
@@ -96,7 +96,7 @@ export function cardPhrases(words: Vocabulary) {
       follows: follows(glance),
       remarks: remarks(glance),
       footnote:
-        dotted(
+        joinWithDots(
           glance.privateLand && say.privateLand,
           vehicleName && say.forVehicle(vehicleName),
           glance.pastPriceYear !== null && say.priceYear(glance.pastPriceYear),

@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from "@kvarter/core";
 import { formatDuration } from "date-fns/formatDuration";
 import type { Vocabulary } from "./english.ts";
-import { present } from "./sentence.ts";
+import { nonEmpty } from "./sentence.ts";
 
 /** Signs say "24 timer" and "72 timer", so hours give way to days only after that. */
 const LONGEST_IN_HOURS = 3 * DAY_MINUTES;
@@ -38,7 +38,7 @@ export function quantityPhrases({ locale, units }: Vocabulary) {
     /** "1 h 30 min" */
     shortDuration(total: number): string {
       const { days, hours, minutes } = split(total);
-      return present([
+      return nonEmpty([
         days > 0 && `${days} ${units.days}`,
         hours > 0 && `${hours} ${units.hours}`,
         (minutes > 0 || total === 0) && `${minutes} ${units.minutes}`,

@@ -1,7 +1,7 @@
 import { clockText, type Caveats, type Glance, type Instant, type SpotGlance } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { rulePhrases } from "./rules.ts";
-import { dotted, present } from "./sentence.ts";
+import { joinWithDots, nonEmpty } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
@@ -39,20 +39,20 @@ export function remarkPhrases(words: Vocabulary) {
       !terms.discRequired && disc,
       stay.moveBy !== null && !alreadySaid && deadline(stay.moveBy),
     ];
-    if (!laterRestriction) return [{ kind: "limit", text: dotted(...onArrival, ...ahead) }];
+    if (!laterRestriction) return [{ kind: "limit", text: joinWithDots(...onArrival, ...ahead) }];
     const restriction = { ...laterRestriction.terms, priceRule: null, freeMinutes: 0 };
     const cause = change({ ...laterRestriction, terms: restriction }, at, terms);
     return [
-      { kind: "limit", text: dotted(...onArrival) },
-      { kind: stay.moveReason ?? "limit", text: dotted(cause, ...ahead) },
+      { kind: "limit", text: joinWithDots(...onArrival) },
+      { kind: stay.moveReason ?? "limit", text: joinWithDots(cause, ...ahead) },
     ];
   }
 
   /** Each reason to check the sign, with the publisher's words. */
   function doubts({ doubts: all }: Caveats): string[] {
     return [...new Set(all.map(({ reason }) => reason))].map((reason) => {
-      const texts = present(all.map((doubt) => doubt.reason === reason && doubt.text));
-      return present([words.doubts[reason], texts.map(words.quoted).join(", ")]).join(": ");
+      const texts = nonEmpty(all.map((doubt) => doubt.reason === reason && doubt.text));
+      return nonEmpty([words.doubts[reason], texts.map(words.quoted).join(", ")]).join(": ");
     });
   }
 
@@ -60,7 +60,7 @@ export function remarkPhrases(words: Vocabulary) {
     const { at, terms, laterPayment } = glance;
     const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
     if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
-      prices.unshift(dotted(words.terms.paid, price(terms.priceRule!)));
+      prices.unshift(joinWithDots(words.terms.paid, price(terms.priceRule!)));
     }
     if (laterPayment) prices.push(change(laterPayment, at));
     const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;

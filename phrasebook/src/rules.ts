@@ -2,7 +2,7 @@ import { VEHICLE_SIZES, asksPayment, exemptionFrom } from "@kvarter/core";
 import type { BayHolder, CostLine, RuleContent, RuleLine, VehicleTraits } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { capitalised, listed, present } from "./sentence.ts";
+import { capitalised, joinWithAnd, nonEmpty } from "./sentence.ts";
 import { termsFragments } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
@@ -42,7 +42,7 @@ export function rulePhrases(words: Vocabulary) {
   /** What the hourly price leaves out: free minutes, rising prices and the daily cap. */
   function priceDetails(rule: RuleContent): string[] {
     const { freeMinutes = 0, dailyMaxDkk, priceUnknown } = rule;
-    return present([
+    return nonEmpty([
       priceUnknown && say.priceUnknown,
       freeMinutes > 0 && say.freeButRegister(first(freeMinutes)),
       steps(rule),
@@ -55,15 +55,15 @@ export function rulePhrases(words: Vocabulary) {
     const sizes = allowedSizes.map((size) => words.sizeGroups[size]);
     const everySize = sizes.length === 0 || sizes.length === VEHICLE_SIZES.length;
     return {
-      fuel: fuels.length > 0 ? capitalised(say.exempt(listed(fuels, words.and))) : null,
-      size: everySize ? null : say.onlyFor(listed(sizes, words.and)),
+      fuel: fuels.length > 0 ? capitalised(say.exempt(joinWithAnd(fuels, words.and))) : null,
+      size: everySize ? null : say.onlyFor(joinWithAnd(sizes, words.and)),
     };
   }
 
   function duties({ rule, status }: RuleLine): string[] {
     if (status === "no_parking") return [capitalised(ban(rule.reservedFor))];
     const paid = asksPayment(rule);
-    return present([
+    return nonEmpty([
       paid && capitalised(price(rule)),
       rule.maxMinutes !== null && capitalised(limit(rule.maxMinutes)),
       rule.discRequired && say.discRequired,
@@ -85,7 +85,7 @@ export function rulePhrases(words: Vocabulary) {
         days: days(line.days),
         windows: line.windows.map(window),
         duty,
-        details: present([...rest, ...others, line.rule.note]),
+        details: nonEmpty([...rest, ...others, line.rule.note]),
         exemption,
       };
     },

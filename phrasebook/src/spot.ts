@@ -3,7 +3,7 @@ import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotGlance } from 
 import { cardPhrases } from "./card.ts";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { capitalised, present } from "./sentence.ts";
+import { capitalised, nonEmpty } from "./sentence.ts";
 import { termsFragments } from "./terms.ts";
 
 export function spotPhrases(words: Vocabulary) {
@@ -32,8 +32,8 @@ export function spotPhrases(words: Vocabulary) {
       const { headline, figure, follows, remarks, footnote } = card(glance);
       const figureParts = figure ? [figure.value, figure.caption] : [];
       if (glance.figure?.kind === "move_by") figureParts.reverse();
-      return present([
-        present([glance.zones[0]?.name, operator]).join(" · "),
+      return nonEmpty([
+        nonEmpty([glance.zones[0]?.name, operator]).join(" · "),
         headline,
         follows,
         capitalised(figureParts.join(" ")),

@@ -1,7 +1,7 @@
 import type { ComingTerms, DayChart, Instant, RuleContent, Terms } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { capitalised, present } from "./sentence.ts";
+import { capitalised, nonEmpty } from "./sentence.ts";
 import { timePhrases } from "./times.ts";
 
 function priceRange(rule: RuleContent): [lowest: number, highest: number] {
@@ -30,7 +30,7 @@ export function termsFragments(words: Vocabulary) {
   /** `lasting` goes after the main duty: "20 kr/h until 18:00, max 2 hours". */
   function summary(terms: Terms, lasting?: string | null, current?: Terms): string {
     const [main, ...rest] = duties(terms, current);
-    return [present([main, lasting]).join(" "), ...rest].join(", ");
+    return [nonEmpty([main, lasting]).join(" "), ...rest].join(", ");
   }
 
   function duties(terms: Terms, current?: Terms): string[] {
@@ -38,7 +38,7 @@ export function termsFragments(words: Vocabulary) {
     if (status === "no_parking") return [ban(terms.reservedFor, say.reservedFor)];
     if (status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
     const newlyFree = freeMinutes > 0 && freeMinutes !== current?.freeMinutes;
-    const known = present([
+    const known = nonEmpty([
       priceRule && price(priceRule),
       newlyFree && say.freeIfRegistered(first(freeMinutes)),
       maxMinutes !== null && limit(maxMinutes),
@@ -68,7 +68,7 @@ export function termsPhrases(words: Vocabulary) {
 
   function label(terms: Terms, amount: typeof money, length: typeof duration): string {
     if (terms.status !== "paid" && terms.status !== "time_limited") return status(terms);
-    return present([
+    return nonEmpty([
       terms.priceRule && priceLabel(terms.priceRule, amount),
       terms.maxMinutes !== null && length(terms.maxMinutes),
     ]).join(" · ");

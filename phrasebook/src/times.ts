@@ -11,7 +11,7 @@ import {
 import type { CalendarDay, Instant, RuleDay, RuleWindow } from "@kvarter/core";
 import type { Day, Month } from "date-fns";
 import type { Vocabulary } from "./english.ts";
-import { capitalised, listed, present } from "./sentence.ts";
+import { capitalised, joinWithAnd, nonEmpty } from "./sentence.ts";
 
 type Width = "abbreviated" | "wide";
 
@@ -60,12 +60,12 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
     moment(at: Instant, from: Instant): string {
       const { day, minute } = wallClock(at);
       if (minute === 0 && day === wallClock(from).day + 1) return time.midnight;
-      return present([dayUnlessSame(at, from), clockText(at)]).join(" ");
+      return nonEmpty([dayUnlessSame(at, from), clockText(at)]).join(" ");
     },
     /** "23:00–08:00" or "Wed 08:00–09:00", as seen from `from`. */
     span(start: Instant, end: Instant, from: Instant): string {
-      const first = present([dayUnlessSame(start, from), clockText(start)]);
-      const last = present([end - start >= DAY_MS && dayUnlessSame(end, from), clockText(end)]);
+      const first = nonEmpty([dayUnlessSame(start, from), clockText(start)]);
+      const last = nonEmpty([end - start >= DAY_MS && dayUnlessSame(end, from), clockText(end)]);
       return `${first.join(" ")}–${last.join(" ")}`;
     },
     /** "Tue 10:05" */
@@ -77,7 +77,7 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
       const [, year, monthText, day] = /^(\d{4})-(0[1-9]|1[0-2])(?:-(\d\d))?$/.exec(text) ?? [];
       if (!year) return text;
       const dayOfMonth = day && time.dayOfMonth(Number(day));
-      return present([dayOfMonth, month(Number(monthText), "wide"), year]).join(" ");
+      return nonEmpty([dayOfMonth, month(Number(monthText), "wide"), year]).join(" ");
     },
     /** "Mon" or "Holidays", to stand alone. */
     dayName: (day: RuleDay, width: Width = "abbreviated") =>
@@ -90,7 +90,7 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
         const names = run.map((day) => weekday(day));
         return names.length > 2 ? `${names[0]}–${names.at(-1)}` : names;
       });
-      return capitalised(listed(present([...runs, days.includes(8) && time.holidays]), and));
+      return capitalised(joinWithAnd(nonEmpty([...runs, days.includes(8) && time.holidays]), and));
     },
     /** "23:00–08:00", "All day" */
     window(window: RuleWindow): string {

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import * as field from "../editing/fields.ts";
 import { checkerOf, code } from "../editing/problems.ts";
-import { MAX_SIGN_LENGTH } from "../sign/read-sign.ts";
+import { MAX_SIGN_LENGTH } from "../sign/text/read-sign.ts";
 
 export const MAX_LISTED_VALUES = 300;
 

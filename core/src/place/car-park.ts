@@ -1,6 +1,8 @@
 import type { PrivateCarPark } from "../model/catalogue.ts";
+import type { VehicleTraits } from "../model/driver.ts";
 import { ruleContent } from "../model/rules.ts";
-import type { RuleSet } from "../timeline/terms.ts";
+import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";
+import { Timeline } from "../timeline/timeline.ts";
 
 /** A car park's own price holds at all hours, unless its rules name prices. No price is not free. */
 export function carParkRuleSet({ id, rules, pricePerHourDkk }: PrivateCarPark): RuleSet {
@@ -10,4 +12,14 @@ export function carParkRuleSet({ id, rules, pricePerHourDkk }: PrivateCarPark): 
   if (pricePerHourDkk === null) return { kind: "private", rules, incomplete: true };
   const flatPrice = { ...ruleContent({ pricePerHourDkk }), id: `${id}:price`, zoneId: id };
   return { kind: "private", rules: [flatPrice, ...rules] };
+}
+
+export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {
+  // The gap counts only if the car park is incomplete, which a missing price alone makes it.
+  const ruleSet: SourcedRuleSet = {
+    ...carParkRuleSet(carPark),
+    source: carPark.source,
+    gaps: [{ reason: "fee_unknown" }],
+  };
+  return new Timeline([ruleSet], vehicle);
 }

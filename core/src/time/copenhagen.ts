@@ -10,7 +10,7 @@ export interface WallClock {
 }
 
 /** The time between two clock changes. */
-interface Season {
+interface OffsetPeriod {
   start: Instant;
   end: Instant;
   offsetHours: 1 | 2;
@@ -22,7 +22,7 @@ function clockChange(year: number, month: 3 | 10): Instant {
   return (lastDay - (weekdayOf(lastDay) % 7)) * DAY_MS + HOUR_MS;
 }
 
-function findSeason(at: Instant): Season {
+function findOffsetPeriod(at: Instant): OffsetPeriod {
   const year = new Date(at).getUTCFullYear();
   const spring = clockChange(year, 3);
   const autumn = clockChange(year, 10);
@@ -31,19 +31,20 @@ function findSeason(at: Instant): Season {
   return { start: autumn, end: clockChange(year + 1, 3), offsetHours: 1 };
 }
 
-let recentSeason: Season = { start: 0, end: 0, offsetHours: 1 };
+let recentOffsetPeriod: OffsetPeriod = { start: 0, end: 0, offsetHours: 1 };
 
-function seasonAt(at: Instant): Season {
-  if (!(at >= recentSeason.start && at < recentSeason.end)) recentSeason = findSeason(at);
-  return recentSeason;
+function offsetPeriodAt(at: Instant): OffsetPeriod {
+  if (!(at >= recentOffsetPeriod.start && at < recentOffsetPeriod.end))
+    recentOffsetPeriod = findOffsetPeriod(at);
+  return recentOffsetPeriod;
 }
 
 export function nextClockChange(at: Instant): Instant {
-  return seasonAt(at).end;
+  return offsetPeriodAt(at).end;
 }
 
 export function wallClock(at: Instant): WallClock {
-  const minutes = Math.floor(at / MINUTE_MS) + seasonAt(at).offsetHours * 60;
+  const minutes = Math.floor(at / MINUTE_MS) + offsetPeriodAt(at).offsetHours * 60;
   const day = Math.floor(minutes / DAY_MINUTES);
   return { day, minute: minutes - day * DAY_MINUTES };
 }
@@ -51,12 +52,12 @@ export function wallClock(at: Instant): WallClock {
 /** The first instant at which Copenhagen's clocks show this time, or have jumped past it. */
 export function instantAt(day: CalendarDay, minute: number): Instant {
   const ifSummer = day * DAY_MS + minute * MINUTE_MS - 2 * HOUR_MS;
-  const season = seasonAt(ifSummer);
-  return season.offsetHours === 2 ? ifSummer : Math.min(ifSummer + HOUR_MS, season.end);
+  const period = offsetPeriodAt(ifSummer);
+  return period.offsetHours === 2 ? ifSummer : Math.min(ifSummer + HOUR_MS, period.end);
 }
 
 /** For example 2027-01-12T18:00:00+01:00. */
 export function copenhagenIso(at: Instant): string {
-  const { offsetHours } = seasonAt(at);
+  const { offsetHours } = offsetPeriodAt(at);
   return `${new Date(at + offsetHours * HOUR_MS).toISOString().slice(0, 19)}+0${offsetHours}:00`;
 }

@@ -1,4 +1,4 @@
-import type { BayHolder, Rule, RuleContent, ZoneKind } from "../model/catalogue.ts";
+import type { BayHolder, Rule, RuleContent, Zone, ZoneKind } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 
 /** What the timeline reads of a zone, a car park or a sign. */
@@ -7,6 +7,9 @@ export interface RuleSet {
   incomplete?: boolean;
   rules: readonly Rule[];
 }
+
+/** A zone tells how far it can be trusted. A sign does not. */
+export type SourcedRuleSet = RuleSet & Pick<Zone, "gaps" | "source" | "accuracyMeters">;
 
 export type Status = "no_data" | "no_parking" | "unknown" | "paid" | "time_limited" | "free";
 

@@ -1,9 +1,9 @@
-import type { RuleDay } from "../model/catalogue.ts";
-import type { Duty } from "./duties.ts";
+import type { RuleDay } from "../../model/catalogue.ts";
+import type { Duty } from "../duties.ts";
 
 export type Aspect = "ban" | "limit" | "price" | "free_minutes";
 
-export type Meaning =
+export type WordMeaning =
   /** Empty terms waive the aspect ("gratis"). A vague duty lacks its figure ("betaling"). */
   | { kind: "duty"; aspect: Aspect; terms: Duty; vague?: boolean }
   /** Lets some vehicles off a duty. Some wordings are clear only under a ban. */
@@ -17,14 +17,14 @@ export type Meaning =
   | { kind: "unknown"; timeLike?: boolean };
 
 /** A meaning, and where in the text it stands. */
-export type Token = Meaning & { from: number; to: number };
+export type Token = WordMeaning & { from: number; to: number };
 
 export type TokenOf<Kind extends Token["kind"]> = Token & { kind: Kind };
 
 /** Marks words that could be read in more than one way, so that they are reported as unread. */
-export type Doubt = (tokens: readonly Token[]) => void;
+export type MarkUnread = (tokens: readonly Token[]) => void;
 
-export const UNKNOWN: Meaning = { kind: "unknown" };
+export const UNKNOWN: WordMeaning = { kind: "unknown" };
 
 export function isAboutTime(token: Token | undefined): boolean {
   return ["hours", "days", "other_times", "open", "close"].includes(token?.kind ?? "");
@@ -34,11 +34,11 @@ export const isOnlyDays = (tokens: Token[]) => tokens.every(({ kind }) => kind =
 
 export interface Wording {
   pattern: RegExp;
-  read(match: RegExpExecArray): Meaning;
+  read(match: RegExpExecArray): WordMeaning;
 }
 
 /** One way to say something. `source` is a regular expression that must end where a word ends. */
-export function wording(source: string, read: Wording["read"] | Meaning): Wording {
+export function wording(source: string, read: Wording["read"] | WordMeaning): Wording {
   return {
     pattern: new RegExp(`(?:${source})(?![a-zæøåé])`, "iy"),
     read: typeof read === "function" ? read : () => read,

@@ -1,4 +1,4 @@
-import { glanceAt, type Glance } from "../glance/glance.ts";
+import { glanceAt, type Glance } from "../card/verdict.ts";
 import { planStay } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
 import { Timeline } from "../timeline/timeline.ts";

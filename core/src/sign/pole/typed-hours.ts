@@ -1,4 +1,4 @@
-import { tidyText, tokenise } from "../sign/tokenise.ts";
+import { tidyText, tokenise } from "../text/tokenise.ts";
 import type { HourPrint } from "./signpost.ts";
 
 type HoursProblem = "unfinished" | "not_hours" | "bracketed";

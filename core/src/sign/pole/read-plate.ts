@@ -1,10 +1,10 @@
-import type { RuleContent } from "../model/catalogue.ts";
-import { ruleContent } from "../model/rules.ts";
-import { readSign } from "../sign/read-sign.ts";
-import type { Aspect } from "../sign/token.ts";
+import type { RuleContent } from "../../model/catalogue.ts";
+import { ruleContent } from "../../model/rules.ts";
+import { readSign } from "../text/read-sign.ts";
+import type { Aspect } from "../text/token.ts";
 import { isHours, plateLines, type PlateLine } from "./plate-lines.ts";
 import { forbids, type PostedSign, type SignFace, type VehicleSymbol } from "./signpost.ts";
-import { binding, reservation, sparing } from "./symbols.ts";
+import { onlyFor, reservation, exceptFor } from "./vehicle-symbols.ts";
 
 /** What the symbols do for the vehicles that they show. */
 type SymbolEffect = "reserved" | "banned" | "let_off_ban" | "let_off_duty" | "unclear";
@@ -57,12 +57,12 @@ function readWithSymbols({ face, symbols }: PostedSign, text: string, effect: Sy
   const reserved = effect === "reserved" ? reservation(symbols) : undefined;
   const { rules, unread } = readSign(text, { duty: forbids(face) ? BAN : reserved });
   if (effect === "banned" && !forbids(face)) {
-    return { rules: [...rules, ...binding(ruleContent(BAN), symbols)], unread };
+    return { rules: [...rules, ...onlyFor(ruleContent(BAN), symbols)], unread };
   }
   const tailored = rules.flatMap((rule) => {
-    if (effect === "banned" && rule.noParking) return binding(rule, symbols);
+    if (effect === "banned" && rule.noParking) return onlyFor(rule, symbols);
     const liftedBy = rule.noParking ? "let_off_ban" : "let_off_duty";
-    return effect === liftedBy ? sparing(rule, symbols) : rule;
+    return effect === liftedBy ? exceptFor(rule, symbols) : rule;
   });
   return { rules: tailored, unread };
 }

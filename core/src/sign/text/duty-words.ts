@@ -1,7 +1,7 @@
-import { DAY_MINUTES } from "../time/instant.ts";
-import { HORIZON_DAYS } from "../timeline/timeline.ts";
-import { timeLimit, type Duty } from "./duties.ts";
-import { UNKNOWN, wording, type Aspect, type Meaning } from "./token.ts";
+import { DAY_MINUTES } from "../../time/instant.ts";
+import { HORIZON_DAYS } from "../../timeline/timeline.ts";
+import { timeLimit, type Duty } from "../duties.ts";
+import { UNKNOWN, wording, type Aspect, type WordMeaning } from "./token.ts";
 
 const SPELT_AMOUNTS: Record<string, number> = {
   "en halv": 0.5,
@@ -37,15 +37,15 @@ const KRONER = String.raw`(?:kr\.?|kroner|dkk)`;
 const PER_HOUR = String.raw` ?(?:(?:/|pr\.?|per) ?(?:time|t\.?|h)|i timen)`;
 
 const decimal = (text: string) => Number(text.replace(",", "."));
-const duty = (aspect: Aspect, terms: Duty, vague = false): Meaning => ({
+const duty = (aspect: Aspect, terms: Duty, vague = false): WordMeaning => ({
   kind: "duty",
   aspect,
   terms,
   vague,
 });
 
-function withDuration(meaningOf: (minutes: number) => Meaning) {
-  return ([, whole = "0", fraction, plain = "", unit, extra]: RegExpExecArray): Meaning => {
+function withDuration(meaningOf: (minutes: number) => WordMeaning) {
+  return ([, whole = "0", fraction, plain = "", unit, extra]: RegExpExecArray): WordMeaning => {
     const amount = fraction
       ? Number(whole) + FRACTIONS[fraction]!
       : (SPELT_AMOUNTS[plain.toLowerCase()] ?? decimal(plain));

@@ -4,9 +4,10 @@ import { NO_ARRIVALS } from "../parking/visit.ts";
 import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
 import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
 import type { Instant } from "../time/instant.ts";
+import { asksPayment } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
-import { glanceForDriver, type Glance } from "./glance.ts";
+import { glanceForDriver, type Glance } from "./verdict.ts";
 
 /** The card for a point on the map: its terms, and what lies around it. */
 export interface SpotGlance extends Glance {
@@ -35,4 +36,9 @@ export function glanceAtSpot(
     carParks: atlas.carParksNear(spot),
     dieselTown: dieselTownAt(spot, vehicle),
   };
+}
+
+/** On a kerb inside a paid zone, it is the larger zone that a payment app asks for. */
+export function chargingZone(zones: readonly RuledZone[]): RuledZone | undefined {
+  return zones.find(({ kind, rules }) => kind === "paid" || rules.some(asksPayment));
 }

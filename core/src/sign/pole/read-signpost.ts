@@ -1,8 +1,7 @@
-import type { SourcedRuleSet } from "../glance/caveats.ts";
-import type { Gap, RuleContent, RuledZone } from "../model/catalogue.ts";
-import { rulesOwnedBy } from "../model/rules.ts";
-import { asksPayment } from "../timeline/terms.ts";
-import { holdsAlways } from "../when/index.ts";
+import type { Gap, RuleContent, RuledZone } from "../../model/catalogue.ts";
+import { rulesOwnedBy } from "../../model/rules.ts";
+import { asksPayment, type SourcedRuleSet } from "../../timeline/terms.ts";
+import { holdsAlways } from "../../when/index.ts";
 import { readPlate, speaksOfPayment, type PlateReading } from "./read-plate.ts";
 import type { Signpost } from "./signpost.ts";
 

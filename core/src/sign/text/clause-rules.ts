@@ -1,5 +1,5 @@
-import type { RuleContent } from "../model/catalogue.ts";
-import { ruleContent } from "../model/rules.ts";
+import type { RuleContent } from "../../model/catalogue.ts";
+import { ruleContent } from "../../model/rules.ts";
 import {
   always,
   isOccasionalNight,
@@ -8,11 +8,11 @@ import {
   otherTimes,
   overlaps,
   type When,
-} from "../when/index.ts";
+} from "../../when/index.ts";
 import { isWaiver, termsOf, type Clause } from "./clauses.ts";
-import type { Duty } from "./duties.ts";
+import type { Duty } from "../duties.ts";
 import { readSchedule } from "./schedule.ts";
-import { isAboutTime, type Doubt } from "./token.ts";
+import { isAboutTime, type MarkUnread } from "./token.ts";
 
 interface Reading extends Clause {
   terms: Duty;
@@ -26,12 +26,12 @@ function holdsAtOtherTimes({ times }: Clause): boolean {
   return words.length === 1 && words[0]!.kind === "other_times";
 }
 
-function statedSchedule(clause: Clause, doubt: Doubt): When[] {
+function statedSchedule(clause: Clause, markUnread: MarkUnread): When[] {
   if (clause.times.length === 0) return clause.hasUnreadTimes ? [] : [always()];
-  return holdsAtOtherTimes(clause) ? [] : joinHours(readSchedule(clause.times, doubt));
+  return holdsAtOtherTimes(clause) ? [] : joinHours(readSchedule(clause.times, markUnread));
 }
 
-function fillOtherTimes(readings: Reading[], doubt: Doubt) {
+function fillOtherTimes(readings: Reading[], markUnread: MarkUnread) {
   const timed = readings.filter(({ times }) => times.length > 0);
   const taken = timed.flatMap(({ schedule }) => schedule);
   // A ban outranks whatever else is said of its morning hours, so those need not be left out.
@@ -42,12 +42,12 @@ function fillOtherTimes(readings: Reading[], doubt: Doubt) {
   const left = exact && known ? otherTimes(taken) : [];
   for (const reading of readings.filter(holdsAtOtherTimes)) {
     reading.schedule = left;
-    if (left.length === 0) doubt(reading.times);
+    if (left.length === 0) markUnread(reading.times);
   }
 }
 
 /** "Søndag gratis" is understood only beside a payment that leaves Sunday out. */
-function doubtWaivers(readings: Reading[], doubt: Doubt) {
+function checkWaivers(readings: Reading[], markUnread: MarkUnread) {
   for (const aspect of ["limit", "price"]) {
     const about = (waived: boolean) =>
       readings.filter(({ duties }) =>
@@ -61,20 +61,20 @@ function doubtWaivers(readings: Reading[], doubt: Doubt) {
       const onlySometimes =
         waiver.times.length > 0 && !holdsAtOtherTimes(waiver) && !asksSomething(waiver);
       if (contradicted || (onlySometimes && asked.length === 0))
-        doubt([...waiver.duties, ...waiver.times]);
+        markUnread([...waiver.duties, ...waiver.times]);
     }
   }
 }
 
 /** One rule for each duty and window, whatever the number of days. */
-export function rulesOf(clauses: Clause[], doubt: Doubt): RuleContent[] {
+export function rulesOf(clauses: Clause[], markUnread: MarkUnread): RuleContent[] {
   const readings = clauses.map((clause) => ({
     ...clause,
-    terms: termsOf(clause, doubt),
-    schedule: statedSchedule(clause, doubt),
+    terms: termsOf(clause, markUnread),
+    schedule: statedSchedule(clause, markUnread),
   }));
-  fillOtherTimes(readings, doubt);
-  doubtWaivers(readings, doubt);
+  fillOtherTimes(readings, markUnread);
+  checkWaivers(readings, markUnread);
 
   const rules = readings
     .filter(asksSomething)

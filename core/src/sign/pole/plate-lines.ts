@@ -1,11 +1,8 @@
-import type { Meaning } from "../sign/token.ts";
-import { tidyText, tokenise } from "../sign/tokenise.ts";
-import { bareHours, hoursProblem } from "./hours.ts";
-import { placeForHours, placeForLimit } from "./line-order.ts";
+import type { WordMeaning } from "../text/token.ts";
+import { tidyText, tokenise } from "../text/tokenise.ts";
+import { bareHours, hoursProblem } from "./typed-hours.ts";
 import { HOUR_PRINTS, forbids, type HourPrint, type PostedSign } from "./signpost.ts";
-import { withDanishLetters } from "./spelling.ts";
-
-export type WordMeaning = Meaning;
+import { withDanishLetters } from "./danish-letters.ts";
 
 export interface PlateLine {
   /** Where it was entered. A number counts the lines of the sign's `words`. */
@@ -57,6 +54,27 @@ export const isHours = ({ source }: PlateLine) => HOUR_PRINTS.some((print) => pr
 function daysAwaitHours(above: PlateLine[]): boolean {
   const kinds = above.flatMap(({ meanings }) => meanings.map(({ kind }) => kind));
   return kinds.includes("days") && !kinds.includes("hours");
+}
+
+/** A line as one letter: a Ban, another Duty, Weekdays, Hours, a Timed duty, or the Rest. */
+function letterOf({ meanings }: PlateLine): string {
+  const has = (kind: string) => meanings.some((word) => word.kind === kind);
+  if (has("hours") && has("duty")) return "T";
+  if (meanings[0]?.kind === "hours") return "H";
+  if (meanings.some(({ kind }) => kind !== "duty" && kind !== "days")) return "R";
+  if (has("days")) return "W";
+  return meanings.some((word) => word.kind === "duty" && word.aspect === "ban") ? "B" : "D";
+}
+
+const linesMatching = (pattern: RegExp, lines: PlateLine[]) =>
+  pattern.exec(lines.map(letterOf).join(""))?.[0].length ?? 0;
+
+/** Under any leading bans, unless that would part a ban from its own days or hours. */
+const placeForLimit = (lines: PlateLine[]) => linesMatching(/^B+(?![BWH])/, lines);
+
+/** Under the first duties. A ban that follows another duty stays below, and so is not cut short. */
+function placeForHours(lines: PlateLine[], underBan: boolean): number {
+  return linesMatching(underBan ? /^B*[DW]*H*/ : /^(R*(?=[BDT]))?(W*T|B*[DW]*)H*/, lines);
 }
 
 /** The plate from the top. Typed lines keep their order, since it decides what belongs together. */

@@ -1,8 +1,8 @@
-import { VEHICLE_SIZES } from "../model/driver.ts";
-import type { Duty } from "./duties.ts";
+import { VEHICLE_SIZES } from "../../model/driver.ts";
+import type { Duty } from "../duties.ts";
 import { pairUp } from "./pairing.ts";
-import { dutyPhrases } from "./phrasing.ts";
-import { isAboutTime, type Doubt, type Token, type TokenOf } from "./token.ts";
+import { dutyPhrases } from "./duty-phrases.ts";
+import { isAboutTime, type MarkUnread, type Token, type TokenOf } from "./token.ts";
 
 type DutyWord = TokenOf<"duty">;
 
@@ -58,13 +58,13 @@ function mayHeadNextDuty(tokens: Token[], index: number): boolean {
   return followsText && (hasOwnLine ? tokens[index + 2] : next)?.kind === "duty";
 }
 
-export function readClauses(tokens: Token[], doubt: Doubt): Clause[] {
+export function readClauses(tokens: Token[], markUnread: MarkUnread): Clause[] {
   const byFirstDuty = new Map<Token, Clause>();
   let clause = emptyClause();
   tokens.forEach((token, index) => {
     if (token.kind === "unknown" && token.timeLike) clause.hasUnreadTimes = true;
     if (token.kind === "exception") {
-      if (isQualified(tokens, index) || mayHeadNextDuty(tokens, index)) doubt([token]);
+      if (isQualified(tokens, index) || mayHeadNextDuty(tokens, index)) markUnread([token]);
       else clause.exceptions.push(token);
     }
     if (token.kind !== "duty") return;
@@ -72,31 +72,31 @@ export function readClauses(tokens: Token[], doubt: Doubt): Clause[] {
     clause.duties.push(token);
     byFirstDuty.set(clause.duties[0]!, clause);
   });
-  if (clause.duties.length === 0) doubt(clause.exceptions);
+  if (clause.duties.length === 0) markUnread(clause.exceptions);
 
   const outline = tokens.filter(
     (token) => byFirstDuty.has(token) || isAboutTime(token) || token.kind === "break",
   );
   for (const { head, body, bodyFirst } of pairUp(
-    dutyPhrases(outline, doubt),
+    dutyPhrases(outline, markUnread),
     ({ kind }) => kind === "duty",
   )) {
     const nearest = head.at(bodyFirst ? 0 : -1);
     if (nearest) byFirstDuty.get(nearest)!.times = body;
-    else doubt(body);
+    else markUnread(body);
   }
   return [...byFirstDuty.values()];
 }
 
 /** What a clause asks. Words that lack the figure or the duty that they depend on are doubted. */
-export function termsOf({ duties, exceptions }: Clause, doubt: Doubt): Duty {
+export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread): Duty {
   const terms: Duty = {};
   const paid = duties.some((duty) => duty.aspect === "price" && !isWaiver(duty));
   for (const duty of duties) {
     if (duty.vague && duties.some((other) => restates(other, duty))) continue;
     const unfounded =
       duty.aspect === "free_minutes" ? !paid : duty.aspect === "limit" && duty.vague;
-    if (unfounded) doubt([duty]);
+    if (unfounded) markUnread([duty]);
     else Object.assign(terms, duty.terms);
   }
   for (const exception of exceptions) {
@@ -108,7 +108,7 @@ export function termsOf({ duties, exceptions }: Clause, doubt: Doubt): Duty {
       Object.keys(terms).length === 0 ||
       (exception.bansOnly && !plainBan)
     ) {
-      doubt([exception]);
+      markUnread([exception]);
       continue;
     }
     terms.exemptFuels = [...new Set([...(terms.exemptFuels ?? []), ...exemptFuels])];

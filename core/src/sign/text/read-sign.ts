@@ -1,10 +1,10 @@
-import type { RuleContent } from "../model/catalogue.ts";
-import { ruleContent } from "../model/rules.ts";
+import type { RuleContent } from "../../model/catalogue.ts";
+import { ruleContent } from "../../model/rules.ts";
 import { isWaiver, readClauses, type Clause } from "./clauses.ts";
-import type { Duty } from "./duties.ts";
+import type { Duty } from "../duties.ts";
 import { cutBefore } from "./pairing.ts";
-import { rulesOf } from "./sign-rules.ts";
-import type { Doubt, Token } from "./token.ts";
+import { rulesOf } from "./clause-rules.ts";
+import type { MarkUnread, Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -25,13 +25,16 @@ export interface SignOptions {
   duty?: Duty;
 }
 
-function clausesUnder(terms: Duty, tokens: Token[], doubt: Doubt): Clause[] {
+function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Clause[] {
   const aspect = terms.noParking ? "ban" : terms.maxMinutes ? "limit" : "price";
   const above: Token[] = [
     { kind: "duty", aspect, terms, from: 0, to: 0 },
     { kind: "break", lineBreak: false, from: 0, to: 0 },
   ];
-  const [shown, ...written] = readClauses([...above, ...tokens], doubt) as [Clause, ...Clause[]];
+  const [shown, ...written] = readClauses([...above, ...tokens], markUnread) as [
+    Clause,
+    ...Clause[],
+  ];
   const wording = (duty: Duty) => JSON.stringify(ruleContent(duty));
   const repeated = written.some(({ duties }) =>
     duties.some((duty) => wording(duty.terms) === wording(terms)),
@@ -47,11 +50,11 @@ export function readSign(text: string, { duty }: SignOptions = {}): SignReading 
   const tidy = tidyText(text);
   const tokens = tokenise(tidy);
   const doubted = new Set<Token>(tokens.filter(({ kind }) => kind === "unknown"));
-  const doubt: Doubt = (words) => words.forEach((word) => doubted.add(word));
+  const markUnread: MarkUnread = (words) => words.forEach((word) => doubted.add(word));
 
   const rules = rulesOf(
-    duty ? clausesUnder(duty, tokens, doubt) : readClauses(tokens, doubt),
-    doubt,
+    duty ? clausesUnder(duty, tokens, markUnread) : readClauses(tokens, markUnread),
+    markUnread,
   );
   const unread = cutBefore(
     tokens,

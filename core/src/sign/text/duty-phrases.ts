@@ -1,5 +1,5 @@
 import { cutBefore, phrasesOf } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, type Doubt, type Token } from "./token.ts";
+import { isAboutTime, isOnlyDays, type MarkUnread, type Token } from "./token.ts";
 
 /** Straight after one duty's hours, "øvrig tid" can only belong to the next duty. */
 const opensNextDuty = (token: Token, previous?: Token) =>
@@ -51,9 +51,9 @@ function strayDuty(phrase: Token[]): Token[] {
 }
 
 /** Cuts duties and times into the phrases within which they belong together. */
-export function dutyPhrases(tokens: Token[], doubt: Doubt): Token[][] {
+export function dutyPhrases(tokens: Token[], markUnread: MarkUnread): Token[][] {
   const lines = phrasesOf(tokens).flatMap((phrase) => cutBefore(phrase, opensNextDuty));
   const phrases = joinHeadings(lines).map(dutyBeforeDays);
-  doubt([...phrases.flatMap(strayDays), ...phrases.flatMap(strayDuty)]);
+  markUnread([...phrases.flatMap(strayDays), ...phrases.flatMap(strayDuty)]);
   return phrases;
 }

@@ -1,7 +1,7 @@
-import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
-import { always, clockTimesOf, type When } from "../when/index.ts";
+import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
+import { always, clockTimesOf, type When } from "../../when/index.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, type Doubt, type Token } from "./token.ts";
+import { isAboutTime, isOnlyDays, type MarkUnread, type Token } from "./token.ts";
 
 /** In "weekend, hverdage 7-9", the weekend may be meant in full. */
 function listsWeekendFirst(head: Token[]): boolean {
@@ -50,7 +50,7 @@ function joinDayLists(phrases: Token[][]): Token[][] {
 }
 
 /** Bare hours are Monday to Friday's, and those in parentheses Saturday's. */
-export function readSchedule(tokens: Token[], doubt: Doubt): When[] {
+export function readSchedule(tokens: Token[], markUnread: MarkUnread): When[] {
   const words = tokens.filter(isAboutTime);
   if (words.every((token) => token.kind === "days")) {
     return words.map(({ days }) => ({ ...always(), days }));
@@ -62,14 +62,15 @@ export function readSchedule(tokens: Token[], doubt: Doubt): When[] {
   return groups.flatMap((group, at) => {
     const inside = inParentheses(group) ? group.slice(1, -1) : group;
     if (inside.some(({ kind }) => kind === "open" || kind === "close" || kind === "other_times")) {
-      doubt(group);
+      markUnread(group);
       return [];
     }
     return pairUp(joinDayLists(phrasesOf(inside)), ({ kind }) => kind === "days").flatMap(
       (pair) => {
         const times = timesOfPair(pair, unnamedDays(groups, at));
-        if (times.length === 0) doubt([...pair.head, ...pair.body]);
-        else if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, inside)) doubt(pair.head);
+        if (times.length === 0) markUnread([...pair.head, ...pair.body]);
+        else if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, inside))
+          markUnread(pair.head);
         return times;
       },
     );

@@ -1,10 +1,10 @@
 import { DUTY_WORDS } from "./duty-words.ts";
 import { TIME_WORDS } from "./time-words.ts";
 import { UNKNOWN, isAboutTime, wording } from "./token.ts";
-import type { Meaning, Token, TokenOf, Wording } from "./token.ts";
+import type { WordMeaning, Token, TokenOf, Wording } from "./token.ts";
 import { VEHICLE_WORDS } from "./vehicle-words.ts";
 
-const mark = (pattern: RegExp, meaning: Meaning): Wording => ({ pattern, read: () => meaning });
+const mark = (pattern: RegExp, meaning: WordMeaning): Wording => ({ pattern, read: () => meaning });
 
 /** The first that matches wins. Each looks a bounded way ahead, so reading takes linear time. */
 const WORDINGS = [

@@ -1,7 +1,7 @@
-import type { BayHolder } from "../model/catalogue.ts";
-import { FUELS, VEHICLE_SIZES, type Fuel, type VehicleSize } from "../model/driver.ts";
-import { reservedBay, type Duty } from "./duties.ts";
-import { UNKNOWN, wording, type Meaning } from "./token.ts";
+import type { BayHolder } from "../../model/catalogue.ts";
+import { FUELS, VEHICLE_SIZES, type Fuel, type VehicleSize } from "../../model/driver.ts";
+import { reservedBay, type Duty } from "../duties.ts";
+import { UNKNOWN, wording, type WordMeaning } from "./token.ts";
 
 interface Group {
   words: string;
@@ -54,7 +54,7 @@ function lettingOff(groups: Group[]): Duty | null {
   return allowedSizes.length > 0 ? { exemptFuels: fuelsOf(groups), allowedSizes } : null;
 }
 
-function readReservation([note, list]: RegExpExecArray): Meaning {
+function readReservation([note, list]: RegExpExecArray): WordMeaning {
   const groups = groupsIn(list!);
   const soleHolder = groups.length === 1 && groups[0]!.holder;
   if (soleHolder) return { kind: "duty", aspect: "ban", terms: reservedBay(soleHolder) };
@@ -65,14 +65,14 @@ function readReservation([note, list]: RegExpExecArray): Meaning {
 }
 
 /** A vehicle profile cannot show a permit or a trade, so such an exception is kept as a note. */
-function readException([note, list]: RegExpExecArray): Meaning {
+function readException([note, list]: RegExpExecArray): WordMeaning {
   const groups = groupsIn(list!);
   const others = lettingOff(groups);
   const needsNote = groups.some(({ fuel, sizes }) => !fuel && !sizes);
   return others ? { kind: "exception", terms: { ...others, ...(needsNote && { note }) } } : UNKNOWN;
 }
 
-function readNarrowing([, list]: RegExpExecArray): Meaning {
+function readNarrowing([, list]: RegExpExecArray): WordMeaning {
   const groups = groupsIn(list!);
   if (groups.every(({ sizes }) => sizes)) {
     return { kind: "exception", terms: { allowedSizes: sizesOf(groups) } };

@@ -1,12 +1,9 @@
-import type { Gap, Zone } from "../model/catalogue.ts";
+import type { Gap } from "../model/catalogue.ts";
 import { calendarDate } from "../time/calendar.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import type { Instant } from "../time/instant.ts";
-import { asksPayment, type RuleSet } from "../timeline/terms.ts";
+import { asksPayment, type SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
-
-/** A zone tells how far it can be trusted. A sign does not. */
-export type SourcedRuleSet = RuleSet & Pick<Zone, "gaps" | "source" | "accuracyMeters">;
 
 /** A reason to check the sign. */
 export interface Doubt extends Pick<Gap, "text"> {

@@ -1,6 +1,6 @@
-import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
-import { DAY_MINUTES } from "../time/instant.ts";
-import { UNKNOWN, wording, type Meaning } from "./token.ts";
+import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
+import { DAY_MINUTES } from "../../time/instant.ts";
+import { UNKNOWN, wording, type WordMeaning } from "./token.ts";
 
 const DAY_STEMS = ["man", "tir", "ons", "tor", "fre", "lør", "søn"];
 const DAY = String.raw`(man|tirs?|ons|tors?|fre|lør|søn)(?:dage?|d?\.)?`;
@@ -8,7 +8,7 @@ const TO = "(?: ?- ?| til (?:og med )?)";
 const CLOCK = String.raw`(?:kl(?:okken|\.)? ?)?(\d\d?)(?:[.:](\d\d))?(?!\d)`;
 
 /** Signs treat holidays as Sundays. */
-function daysFromTo(firstName: string, lastName = firstName): Meaning {
+function daysFromTo(firstName: string, lastName = firstName): WordMeaning {
   const [first, last] = [firstName, lastName].map((name) =>
     DAY_STEMS.indexOf(name.slice(0, 3).toLowerCase()),
   ) as [number, number];
@@ -17,7 +17,7 @@ function daysFromTo(firstName: string, lastName = firstName): Meaning {
   return { kind: "days", days: days.includes(7) ? [...days, 8] : days };
 }
 
-function readHours([text, fromHour, fromMinute, toHour, toMinute]: RegExpExecArray): Meaning {
+function readHours([text, fromHour, fromMinute, toHour, toMinute]: RegExpExecArray): WordMeaning {
   const minutes = [Number(fromMinute ?? 0), Number(toMinute ?? 0)] as const;
   const start = Number(fromHour) * 60 + minutes[0];
   const end = Number(toHour) * 60 + minutes[1];

@@ -1,7 +1,6 @@
-import type { SourcedRuleSet } from "../glance/caveats.ts";
 import type { Rule, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
-import { asksPayment, isBan, type RuleSet } from "../timeline/terms.ts";
+import { asksPayment, isBan, type RuleSet, type SourcedRuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { splitByCover } from "../when/index.ts";
 
@@ -36,4 +35,9 @@ export function signTimeline(
     sign.rules.length > 0 && sign.rules.every((rule) => rule.noParking && !rule.reservedFor);
   const around = onlyBans ? zones : zones.flatMap((zone) => stillHolding(zone, sign));
   return new Timeline([sign, ...around], vehicle);
+}
+
+/** The zones that a sign's ground belongs to. Private land is no part of the town's. */
+export function zonesUnderSign(sign: RuleSet | null, zones: RuledZone[]): RuledZone[] {
+  return sign?.kind === "private" ? zones.filter(({ kind }) => kind === "private") : zones;
 }
