@@ -12,6 +12,8 @@ const APP_LAYERS = [
   ["services"],
 ];
 
+const api = (...folders) => `^api/src/(${folders.join("|")})/`;
+
 module.exports = {
   forbidden: [
     forbid(
@@ -28,6 +30,31 @@ module.exports = {
       "parts-meet-only-in-shared-code",
       { path: "^(phrasebook|api|mobile|console)/src" },
       { path: workspaces("api", "mobile", "console"), pathNot: "^$1/" },
+    ),
+    forbid(
+      "routers-name-only-controllers",
+      { path: api("routers") },
+      { pathNot: api("routers", "controllers") },
+    ),
+    forbid(
+      "controllers-call-only-services",
+      { path: api("controllers") },
+      { path: api("http", "routers", "importers", "repositories", "db") },
+    ),
+    forbid(
+      "services-know-no-requests",
+      { path: api("services", "importers", "validators") },
+      { path: api("http", "routers", "controllers", "cli") },
+    ),
+    forbid(
+      "repositories-know-only-the-database",
+      { path: api("repositories") },
+      { path: api("[^/]+"), pathNot: api("repositories", "db") },
+    ),
+    forbid(
+      "sql-stays-in-repositories",
+      { path: "^api/src", pathNot: api("repositories", "db") },
+      { path: "node_modules/kysely/" },
     ),
     forbid(
       "only-composition-roots-reach-dev-and-test",

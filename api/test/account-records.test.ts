@@ -12,8 +12,8 @@ onBothDatabases("a user's rows", (engine) => {
   const server = serverForSuite(engine);
 
   async function tablesAbout({ id, email }) {
-    const traces = [id, email, keyedDigest(server.cradle.settings, email)];
-    return Object.entries(await everyRow(server.cradle.db))
+    const traces = [id, email, keyedDigest(server.deps.settings, email)];
+    return Object.entries(await everyRow(server.deps.db))
       .filter(([, rows]) => traces.some((trace) => JSON.stringify(rows).includes(trace)))
       .map(([table]) => table)
       .sort();
@@ -34,7 +34,7 @@ onBothDatabases("a user's rows", (engine) => {
       await busyUser("stayer@example.com"),
     ];
     const edit = { origin: "catalogue", actor: leaver.user.email, catalogue: EXAMPLE_CATALOGUE };
-    await server.cradle.catalogueWriter.applyImport(edit);
+    await server.deps.catalogueWriter.applyImport(edit);
     const personal =
       "purchases rateCounts sessions signInCodes staff takenIds tokens users vehicles".split(" ");
     expect(await tablesAbout(leaver.user)).toEqual(["changes", ...personal]);
@@ -56,7 +56,7 @@ onBothDatabases("a user's rows", (engine) => {
   test("hold one open session, by the database's own rule", async () => {
     const driver = await server.driver();
     await times(2, () => driver.post("/sessions", SPOT));
-    const reopen = server.cradle.db.updateTable("sessions").set({ ended: 0 });
+    const reopen = server.deps.db.updateTable("sessions").set({ ended: 0 });
     await expect(reopen.execute()).rejects.toThrow(/unique/i);
   });
 });

@@ -32,9 +32,9 @@ onBothDatabases("the map backdrop", (engine) => {
   });
 
   test("gives a changed layer a new address, so that no browser keeps the old one", async () => {
-    await server.cradle.backdrop.replaceLayer("water", [lake(12)]);
+    await server.deps.backdrop.replaceLayer("water", [lake(12)]);
     const before = (await style()).sources.water.data;
-    await server.cradle.backdrop.replaceLayer("water", [lake(12.1234567)]);
+    await server.deps.backdrop.replaceLayer("water", [lake(12.1234567)]);
     const after = (await style()).sources.water.data;
 
     expect(after).not.toBe(before);

@@ -167,11 +167,11 @@ test("OpenAPI gives the fields that core checks, and every staff route's answer"
 test("without its database the server is alive but not ready, and keeps the cause to itself", async () => {
   const lines = [];
   const log = pino({}, { write: (line) => lines.push(JSON.parse(line)) });
-  const { anyone, cradle, close } = await openServer("SQLite", { parts: { log } });
+  const { anyone, deps, close } = await openServer("SQLite", { parts: { log } });
   onTestFinished(close);
   expect((await anyone.get("/ready")).status).toBe(200);
 
-  await cradle.db.destroy();
+  await deps.db.destroy();
   expect((await anyone.get("/health")).status).toBe(200);
   expect((await anyone.get("/ready")).status).toBe(503);
   const { status, body } = await anyone.post("/auth/code", { email: "driver@example.com" });

@@ -119,10 +119,10 @@ onBothDatabases("fuzzed requests", (engine) => {
     "reach every controller, are answered as described, and give no crash, hang or 500",
     { timeout: ROUNDS * 15_000 },
     async () => {
-      expect(new URL(server.cradle.settings.copenhagenWfsUrl).hostname).toBe("127.0.0.1");
+      expect(new URL(server.deps.settings.copenhagenWfsUrl).hostname).toBe("127.0.0.1");
       const town = generateCatalogue({ kerbs: ROUNDS, large: 0 }).catalogue;
       for (const [origin, catalogue] of Object.entries({ examples: EXAMPLE_CATALOGUE, town })) {
-        await server.cradle.catalogueWriter.applyImport({ origin, actor: "test", catalogue });
+        await server.deps.catalogueWriter.applyImport({ origin, actor: "test", catalogue });
       }
       const unreached = new Set(endpoints);
 

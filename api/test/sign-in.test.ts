@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@kvarter/core";
 import { beforeEach, expect, test } from "vitest";
 import { onBothDatabases } from "../../test/support/databases.ts";
 import { startExpiryJob } from "../src/jobs/expiry.ts";
-import { ALLOWANCES } from "../src/services/allowances.ts";
+import { RATE_LIMITS } from "../src/services/rate-limiter.ts";
 import { everyRow, otherThan, times } from "./support/probes.ts";
 import { clientOf, serverForSuite } from "./support/server.ts";
 
@@ -35,7 +35,7 @@ onBothDatabases("signing in", (engine) => {
     const replies = await times(40, () => verify(otherThan(code)));
     // The fifth wrong guess is already told that the code is spent.
     expect(replies.filter(({ body }) => body.code === "wrong_code")).toHaveLength(4);
-    expect((await everyRow(server.cradle.db)).signInCodes).toMatchObject([{ triesLeft: 0 }]);
+    expect((await everyRow(server.deps.db)).signInCodes).toMatchObject([{ triesLeft: 0 }]);
     expect((await verify(code)).body.code).toBe("code_spent");
   });
 
@@ -49,7 +49,7 @@ onBothDatabases("signing in", (engine) => {
     const { token } = (await verify(await mailedCode())).body;
     await ask("stranger@example.com", calling("192.0.2.7"));
     const code = await server.mail.codeFor("stranger@example.com");
-    const stored = JSON.stringify(await everyRow(server.cradle.db));
+    const stored = JSON.stringify(await everyRow(server.deps.db));
     for (const secret of [token, `"${code}"`, "stranger", "192.0.2.7"]) {
       expect(stored).not.toContain(secret);
     }
@@ -72,7 +72,7 @@ onBothDatabases("signing in", (engine) => {
   });
 
   test("a caller is limited across addresses, by what the trusted proxy saw", async () => {
-    const { uses } = ALLOWANCES.codesForCaller;
+    const { uses } = RATE_LIMITS.codesForCaller;
     const replies = await times(uses + 3, (index) =>
       ask(`many-${index}@example.com`, calling(`198.51.100.${index}, 2001:db8::${index}`)),
     );
@@ -81,7 +81,7 @@ onBothDatabases("signing in", (engine) => {
   });
 
   test("a caller's guesses are limited across addresses", async () => {
-    const replies = await times(ALLOWANCES.guessesByCaller.uses + 2, (index) =>
+    const replies = await times(RATE_LIMITS.guessesByCaller.uses + 2, (index) =>
       server.anyone.post("/auth/verify", { email: `guess-${index}@example.com`, code: "123456" }),
     );
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(2);
@@ -93,9 +93,9 @@ onBothDatabases("signing in", (engine) => {
     letPass(366 * 24 * 60);
     expect((await old.get("/account")).status).toBe(401);
     const { user } = await server.driver();
-    const stop = startExpiryJob(server.cradle);
+    const stop = startExpiryJob(server.deps);
     await stop();
-    expect(await everyRow(server.cradle.db)).toMatchObject({
+    expect(await everyRow(server.deps.db)).toMatchObject({
       signInCodes: [],
       rateCounts: [],
       tokens: [{ userId: user.id }],

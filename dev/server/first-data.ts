@@ -1,4 +1,4 @@
-import type { Cradle } from "@kvarter/api/container/container";
+import type { Dependencies } from "@kvarter/api/container/container";
 import { importOpenDataFolder } from "@kvarter/api/importers/open-data-folder";
 import type { Catalogue } from "@kvarter/core";
 import { EXAMPLE_CATALOGUE } from "../examples.ts";
@@ -9,11 +9,11 @@ const EXAMPLES_ORIGIN = "examples";
 
 /** Fills a new development database. Real files replace the sketches, town by town. */
 export async function loadFirstData(
-  cradle: Cradle,
+  deps: Dependencies,
   openData: string | null,
   onProgress: (step: string) => void,
 ) {
-  const { db, catalogueReader, catalogueWriter, backdropLayers } = cradle;
+  const { db, catalogueReader, catalogueWriter, backdropLayers } = deps;
   const loadedBefore = db.selectFrom("changes").select("id").where("origin", "=", EXAMPLES_ORIGIN);
   if (await loadedBefore.executeTakeFirst()) return;
 
@@ -23,8 +23,8 @@ export async function loadFirstData(
   onProgress("Loading the starter set");
   const { zones } = await catalogueReader.whole();
   await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
-  if ((await backdropLayers.digests()).length === 0) await drawStarterBackdrop(cradle);
-  if (openData) await importOpenDataFolder(cradle, openData, onProgress);
+  if ((await backdropLayers.digests()).length === 0) await drawStarterBackdrop(deps);
+  if (openData) await importOpenDataFolder(deps, openData, onProgress);
   // Last, so that a first start that was cut short is begun again.
   await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);
 }

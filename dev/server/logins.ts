@@ -1,4 +1,4 @@
-import type { Cradle } from "@kvarter/api/container/container";
+import type { Dependencies } from "@kvarter/api/container/container";
 import { DAY_MS, TRIAL_DAYS } from "@kvarter/core";
 
 export const LOGINS = {
@@ -10,7 +10,7 @@ export const LOGINS = {
 
 /** Opens the account if need be, and moves its dates so that it has this status today. */
 export async function setPlan(
-  { accounts, driverRecords, now }: Cradle,
+  { accounts, driverRecords, now }: Dependencies,
   email: string,
   status: "trial" | "active" | "expired",
 ) {
@@ -23,9 +23,9 @@ export async function setPlan(
 }
 
 /** Run at every start, so that each login is what its name says. They sign in by mailed code. */
-export async function seedLogins(cradle: Cradle) {
-  await setPlan(cradle, LOGINS.trial, "trial");
-  await setPlan(cradle, LOGINS.subscribed, "active");
-  await setPlan(cradle, LOGINS.expired, "expired");
-  await cradle.staffRoster.add(LOGINS.staff);
+export async function seedLogins(deps: Dependencies) {
+  await setPlan(deps, LOGINS.trial, "trial");
+  await setPlan(deps, LOGINS.subscribed, "active");
+  await setPlan(deps, LOGINS.expired, "expired");
+  await deps.staffRecords.add(LOGINS.staff);
 }

@@ -42,5 +42,5 @@ export async function startStack({
   opened.defer(server.close);
 
   const running = opened.move();
-  return { url: server.url, cradle: container.cradle, mail, close: () => running.disposeAsync() };
+  return { url: server.url, deps: container.cradle, mail, close: () => running.disposeAsync() };
 }

@@ -8,7 +8,7 @@ import { startStack } from "../server/stack.ts";
 
 async function catalogueAfterStart(options) {
   const stack = await startStack(options);
-  return stack.cradle.catalogueReader.whole().finally(stack.close);
+  return stack.deps.catalogueReader.whole().finally(stack.close);
 }
 
 const townsOf = (zones) => [...new Set(zones.map((zone) => zone.municipality))].sort();

@@ -45,7 +45,7 @@ inChromium("The console's pages", (product) => {
   });
 
   test("a driver's token is refused on every staff route", async () => {
-    const { token } = await product.stack.cradle.accounts.letIn(LOGINS.subscribed);
+    const { token } = await product.stack.deps.accounts.issueToken(LOGINS.subscribed);
     const { request } = await product.openPage();
     const staffRoutes = endpoints.filter(({ path }) => path.startsWith("/staff"));
     expect(staffRoutes.length).toBeGreaterThan(20);

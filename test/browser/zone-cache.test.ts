@@ -26,7 +26,7 @@ inChromium("the zone cache", (product) => {
     await expectCard(page, "Free now");
 
     const zones = EXAMPLE_CATALOGUE.zones.filter(({ kind }) => kind !== "free");
-    await product.stack.cradle.catalogueWriter.applyImport({
+    await product.stack.deps.catalogueWriter.applyImport({
       origin: "examples",
       actor: "test",
       catalogue: { ...EXAMPLE_CATALOGUE, zones },

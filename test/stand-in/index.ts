@@ -1,7 +1,7 @@
-import { accountParts } from "@kvarter/api/container/accounts";
+import { accountRepositories, accountServices } from "@kvarter/api/container/accounts";
 import { migrate } from "@kvarter/api/db/migrate";
 import { Refusal } from "@kvarter/api/errors";
-import { admit, perform } from "@kvarter/api/http/dispatch";
+import { authorize, runController } from "@kvarter/api/http/dispatch";
 import { driverEndpoints } from "@kvarter/api/routers/driver";
 import { readSettings } from "@kvarter/api/settings";
 import { asValue, createContainer } from "awilix";
@@ -17,10 +17,11 @@ const overTheWire = (value) =>
   value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 
 /** The API's own account services, on a database that lives in memory. */
-function inMemoryCradle(mailer) {
+function inMemoryServices(mailer) {
   const db = new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(":memory:") }) });
   return createContainer().register({
-    ...accountParts,
+    ...accountRepositories,
+    ...accountServices,
     db: asValue(db),
     settings: asValue(readSettings({})),
     now: asValue(() => Date.now()),
@@ -32,20 +33,20 @@ function inMemoryCradle(mailer) {
 /** The app's `Api`, with no server, socket or file. It follows fake timers. */
 export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
   const codes = new Map();
-  const cradle = inMemoryCradle({
+  const deps = inMemoryServices({
     async send({ to, text }) {
       if (standIn.mailIsDown) throw new Refusal("unavailable", "The mail could not be sent.");
       codes.set(to, text.match(/\d+/)[0]);
     },
   });
-  const tablesMade = migrate(cradle.db);
+  const tablesMade = migrate(deps.db);
   const zones = createZoneFeed(catalogue, pageSize);
   const zonesEndpoint = {
     method: "get",
     path: "/zones",
     access: "public",
     query: Joi.object({ since: Joi.string().isoDate().allow("") }),
-    controller: (_cradle, { query }) => zones.page(query.since),
+    handle: (_services, { query }) => zones.page(query.since),
   };
 
   async function route({ method, path, body, token }) {
@@ -53,8 +54,8 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     for (const endpoint of [zonesEndpoint, ...driverEndpoints]) {
       const found = endpoint.method === method.toLowerCase() && match(endpoint.path)(pathname);
       if (!found) continue;
-      const { status, answer } = await perform(cradle, endpoint, {
-        user: await admit(cradle, endpoint.access, token),
+      const { status, answer } = await runController(deps, endpoint, {
+        user: await authorize(deps, endpoint.access, token),
         token,
         callerAddress: () => "stand-in",
         params: found.params,
@@ -97,9 +98,9 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     /** A call from another phone, whose connection is always good. */
     answer,
     codeFor: (email) => codes.get(email),
-    setPlan: (email, status) => tablesMade.then(() => setPlan(cradle, email, status)),
+    setPlan: (email, status) => tablesMade.then(() => setPlan(deps, email, status)),
     /** Resolves with `{token, user}`, skipping the mailed code. */
-    letIn: (email) => tablesMade.then(() => cradle.accounts.letIn(email)),
+    letIn: (email) => tablesMade.then(() => deps.accounts.issueToken(email)),
   };
   return standIn;
 }

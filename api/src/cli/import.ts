@@ -1,9 +1,8 @@
 import { readFile } from "node:fs/promises";
 import type { ImportSource } from "@kvarter/core";
 import { reportLines } from "../importers/report-words.ts";
-import { runImport } from "../services/imports/run-import.ts";
 import { checkedMapping } from "../validators/zone-mapping.ts";
-import { withCradle } from "./with-cradle.ts";
+import { withDependencies } from "./with-dependencies.ts";
 
 export async function importSource(
   source: ImportSource,
@@ -18,6 +17,6 @@ export async function importSource(
     actor: "command line",
     onProgress: console.error,
   };
-  const report = await withCradle((cradle) => runImport(cradle, request));
+  const report = await withDependencies(({ importer }) => importer.run(request));
   console.log(reportLines(report).join("\n"));
 }

@@ -1,6 +1,6 @@
 import { emailProblem, tidyEmail } from "@kvarter/core";
 import { InvalidArgumentError, type Command } from "commander";
-import { withCradle } from "./with-cradle.ts";
+import { withDependencies } from "./with-dependencies.ts";
 
 function readAddress(typed: string): string {
   if (emailProblem(typed)) throw new InvalidArgumentError("It is not an e-mail address.");
@@ -19,7 +19,7 @@ export function addServerVerbs(program: Command) {
     .description("let an address sign in to the console")
     .argument("<email>", "the address", readAddress)
     .action(async (email: string) => {
-      const isNew = await withCradle(({ staffRoster }) => staffRoster.add(email));
+      const isNew = await withDependencies(({ staffRecords }) => staffRecords.add(email));
       console.log(`${email} is ${isNew ? "now" : "already"} staff.`);
     });
   staff
@@ -27,7 +27,7 @@ export function addServerVerbs(program: Command) {
     .description("shut an address out of the console, at once")
     .argument("<email>", "the address", readAddress)
     .action(async (email: string) => {
-      const wasStaff = await withCradle(({ staffRoster }) => staffRoster.remove(email));
+      const wasStaff = await withDependencies(({ staffRecords }) => staffRecords.remove(email));
       if (!wasStaff) throw new Error(`${email} is not staff.`);
       console.log(`${email} is no longer staff.`);
     });
@@ -35,7 +35,7 @@ export function addServerVerbs(program: Command) {
     .command("list")
     .description("print the addresses of all staff")
     .action(async () => {
-      for (const email of await withCradle(({ staffRoster }) => staffRoster.list()))
+      for (const email of await withDependencies(({ staffRecords }) => staffRecords.list()))
         console.log(email);
     });
 }

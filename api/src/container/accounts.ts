@@ -2,30 +2,32 @@ import { asFunction, asValue } from "awilix";
 import { driverRecords } from "../repositories/driver-records.ts";
 import { rateCounts } from "../repositories/rate-counts.ts";
 import { codeRecords } from "../repositories/sign-in-codes.ts";
-import { staffRoster } from "../repositories/staff-roster.ts";
+import { staffRecords } from "../repositories/staff.ts";
 import { userRecords } from "../repositories/users.ts";
 import { accounts } from "../services/accounts.ts";
-import { spendAllowance } from "../services/allowances.ts";
-import { garage } from "../services/garage.ts";
+import { rateLimiter } from "../services/rate-limiter.ts";
+import { vehicles } from "../services/vehicles.ts";
 import { smtpMailer } from "../services/mailer.ts";
-import { parkingLog } from "../services/parking-log.ts";
-import { noStore, plans } from "../services/plans.ts";
+import { parkingSessions } from "../services/parking-sessions.ts";
+import { refuseAllReceipts, plans } from "../services/plans.ts";
 import { signInCodes } from "../services/sign-in.ts";
 
-export const accountParts = {
+export const accountRepositories = {
   codeRecords: asFunction(codeRecords).singleton(),
   driverRecords: asFunction(driverRecords).singleton(),
   rateCounts: asFunction(rateCounts).singleton(),
-  staffRoster: asFunction(staffRoster).singleton(),
+  staffRecords: asFunction(staffRecords).singleton(),
   userRecords: asFunction(userRecords).singleton(),
+};
 
+export const accountServices = {
   mailer: asFunction(smtpMailer).singleton(),
-  receiptChecker: asValue(noStore),
+  receiptChecker: asValue(refuseAllReceipts),
 
   accounts: asFunction(accounts).singleton(),
-  garage: asFunction(garage).singleton(),
-  parkingLog: asFunction(parkingLog).singleton(),
+  vehicles: asFunction(vehicles).singleton(),
+  parkingSessions: asFunction(parkingSessions).singleton(),
   plans: asFunction(plans).singleton(),
   signInCodes: asFunction(signInCodes).singleton(),
-  spendAllowance: asFunction(spendAllowance).singleton(),
+  rateLimiter: asFunction(rateLimiter).singleton(),
 };

@@ -2,27 +2,62 @@ import { asFunction, asValue, createContainer, type Resolver } from "awilix";
 import { pino, type Logger } from "pino";
 import { connect, type Db } from "../db/connect.ts";
 import { migrate } from "../db/migrate.ts";
+import { DOWNLOAD_POLICY } from "../importers/download.ts";
+import { backdropLayers } from "../repositories/backdrop-layers.ts";
+import { backdrop } from "../services/backdrop.ts";
+import { catalogueEditor } from "../services/catalogue/catalogue-editor.ts";
+import { catalogueReader } from "../services/catalogue/catalogue-reader.ts";
+import { catalogueSearch } from "../services/catalogue/catalogue-search.ts";
+import { catalogueWriter } from "../services/catalogue/catalogue-writer.ts";
+import { history } from "../services/catalogue/history.ts";
+import { journal } from "../services/catalogue/journal.ts";
+import { sharedRules } from "../services/catalogue/shared-rules.ts";
+import { importThreads } from "../services/imports/import-threads.ts";
+import { importer } from "../services/imports/importer.ts";
+import { maintenance } from "../services/maintenance.ts";
 import type { Settings } from "../settings.ts";
-import { accountParts } from "./accounts.ts";
-import { backdropParts } from "./backdrop.ts";
-import { catalogueParts } from "./catalogue.ts";
-import { importParts } from "./imports.ts";
+import { accountRepositories, accountServices } from "./accounts.ts";
+
+const repositories = {
+  ...accountRepositories,
+  backdropLayers: asFunction(backdropLayers).singleton(),
+};
+
+const services = {
+  ...accountServices,
+  backdrop: asFunction(backdrop).singleton(),
+  catalogueEditor: asFunction(catalogueEditor).singleton(),
+  catalogueReader: asFunction(catalogueReader).singleton(),
+  catalogueSearch: asFunction(catalogueSearch).singleton(),
+  catalogueWriter: asFunction(catalogueWriter).singleton(),
+  history: asFunction(history).singleton(),
+  importer: asFunction(importer).singleton(),
+  journal: asFunction(journal).singleton(),
+  maintenance: asFunction(maintenance).singleton(),
+  sharedRules: asFunction(sharedRules).singleton(),
+  downloadPolicy: asValue(DOWNLOAD_POLICY),
+  importThreads: asFunction(importThreads)
+    .singleton()
+    .disposer((threads) => threads.stop()),
+};
 
 type Resolved<Parts> = { [Name in keyof Parts]: Parts[Name] extends Resolver<infer T> ? T : never };
 
-/** Everything that a service or controller can ask for by name. */
-export interface Cradle extends Resolved<
-  typeof catalogueParts & typeof importParts & typeof accountParts & typeof backdropParts
-> {
+/** All that a controller can ask for by name. The database and its repositories are not among it. */
+export interface Services extends Resolved<typeof services> {
   settings: Settings;
-  db: Db;
   log: Logger;
   now: () => number;
 }
 
+/** Everything in the container. */
+export interface Dependencies extends Services, Resolved<typeof repositories> {
+  db: Db;
+}
+
 /** Opens and migrates the database. A composition root passes the parts that it replaces. */
-export async function openContainer(settings: Settings, replacements: Partial<Cradle> = {}) {
-  const container = createContainer<Cradle>({ strict: true });
+export async function openContainer(settings: Settings, replacements: Partial<Dependencies> = {}) {
+  const container = createContainer<Dependencies>({ strict: true });
   container.register({
     settings: asValue(settings),
     now: asValue(() => Date.now()),
@@ -30,10 +65,8 @@ export async function openContainer(settings: Settings, replacements: Partial<Cr
     db: asFunction(() => connect(settings))
       .singleton()
       .disposer((db) => db.destroy()),
-    ...catalogueParts,
-    ...importParts,
-    ...accountParts,
-    ...backdropParts,
+    ...repositories,
+    ...services,
   });
   for (const [name, part] of Object.entries(replacements)) container.register(name, asValue(part));
   try {

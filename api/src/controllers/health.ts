@@ -1,14 +1,17 @@
-import { sql } from "kysely";
-import type { Cradle } from "../container/container.ts";
-import { Refusal } from "../errors.ts";
+import * as v from "valibot";
+import { controller } from "./controller.ts";
 
-export const alive = () => ({ status: "ok" });
+const OK = { status: "ok" } as const;
+const answer = v.object({ status: v.literal(OK.status) });
 
-export async function ready({ db }: Cradle) {
-  try {
-    await sql`select 1`.execute(db);
-    return alive();
-  } catch {
-    throw new Refusal("unavailable", "The database does not answer.");
-  }
-}
+export const alive = controller({
+  summary: "Whether the process is alive",
+  answer,
+  handle: () => OK,
+});
+
+export const ready = controller({
+  summary: "Whether the database answers",
+  answer,
+  handle: ({ maintenance }) => maintenance.checkDatabase().then(() => OK),
+});

@@ -1,16 +1,35 @@
-import type { ImportSource } from "@kvarter/core";
-import type { Cradle } from "../container/container.ts";
-import { writeCarParkSheet } from "../importers/sources/car-park-sheet.ts";
-import type { Call } from "../routers/endpoint.ts";
+import { IMPORT_SOURCES, MAX_UPLOAD_BYTES, type ImportSource } from "@kvarter/core";
+import Joi from "joi";
+import type { Services } from "../container/container.ts";
+import * as answers from "../validators/answers/imports.ts";
 import { checkedMapping } from "../validators/zone-mapping.ts";
+import { controller, type Call } from "./controller.ts";
 
-export interface ImportQuery {
+interface ImportQuery {
   apply?: string;
   mapping?: string;
 }
 
-export function reviewOrApply(
-  { importThreads }: Cradle,
+const sources = Object.keys(IMPORT_SOURCES) as ImportSource[];
+const sourceAmong = (names: ImportSource[]) =>
+  Joi.object<{ source: ImportSource }>({
+    source: Joi.string()
+      .valid(...names)
+      .required(),
+  });
+
+const apply = Joi.string()
+  .hex()
+  .max(64)
+  .description("The fingerprint of a review. Without it, nothing is changed");
+const mapping = Joi.string().description(
+  "For the source geojson: which properties to read, as JSON",
+);
+
+const upload = { upload: true, maxBodyBytes: MAX_UPLOAD_BYTES };
+
+function reviewOrApply(
+  { importThreads }: Services,
   { params, query, body, user }: Call<Buffer | undefined, ImportQuery, { source: ImportSource }>,
 ) {
   return importThreads.run("import", {
@@ -23,16 +42,48 @@ export function reviewOrApply(
   });
 }
 
-export async function exportCatalogue({ importThreads }: Cradle) {
-  const json = await importThreads.run("catalogueExport");
-  return new File([json], "catalogue.json", { type: "application/json" });
-}
+export const fromFile = controller({
+  summary: "Review a file, or apply one that was reviewed",
+  ...upload,
+  params: sourceAmong(sources),
+  query: Joi.object<ImportQuery>({ apply, mapping }),
+  answer: answers.importReport,
+  handle: reviewOrApply,
+});
 
-export async function exportCarParks({ importThreads }: Cradle) {
-  const sheet = await importThreads.run("carParkExport");
-  return new File([sheet], "car-parks.csv", { type: "text/csv" });
-}
+export const fromPublisher = controller({
+  summary: "Review the publisher's current data, or apply what was reviewed",
+  params: sourceAmong(sources.filter((source) => IMPORT_SOURCES[source].downloadable)),
+  query: Joi.object<ImportQuery>({ apply }),
+  answer: answers.importReport,
+  handle: reviewOrApply,
+});
 
-export function carParkTemplate() {
-  return new File([writeCarParkSheet()], "car-parks-template.csv", { type: "text/csv" });
-}
+export const fileProperties = controller({
+  summary: "List the properties of a GeoJSON file, with their commonest values",
+  ...upload,
+  answer: answers.fileSummary,
+  handle: ({ importThreads }, { body }: Call<Buffer>) => importThreads.run("summary", body),
+});
+
+export const exportCatalogue = controller({
+  summary: "Export the whole catalogue",
+  async handle({ importThreads }) {
+    const json = await importThreads.run("catalogueExport");
+    return new File([json], "catalogue.json", { type: "application/json" });
+  },
+});
+
+export const exportCarParks = controller({
+  summary: "Export the car parks for a spreadsheet",
+  async handle({ importThreads }) {
+    const sheet = await importThreads.run("carParkExport");
+    return new File([sheet], "car-parks.csv", { type: "text/csv" });
+  },
+});
+
+export const carParkTemplate = controller({
+  summary: "An empty car-park sheet",
+  handle: ({ importer }) =>
+    new File([importer.carParkTemplate()], "car-parks-template.csv", { type: "text/csv" }),
+});

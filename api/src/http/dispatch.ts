@@ -1,32 +1,33 @@
 import type { User } from "@kvarter/core";
-import type { Cradle } from "../container/container.ts";
+import type { Services } from "../container/container.ts";
+import type { Call } from "../controllers/controller.ts";
 import { Refusal } from "../errors.ts";
-import type { Access, Call, Endpoint } from "../routers/endpoint.ts";
-import { demandPlan } from "../services/accounts.ts";
+import type { Access, Endpoint } from "../routers/endpoint.ts";
+import { requirePlan } from "../services/accounts.ts";
 import { validate } from "../validators/validate.ts";
 
 /** Asks the database every time, so that sign-out, deletion and removal from staff act at once. */
-export async function admit(cradle: Cradle, access: Access, token: string | undefined) {
+export async function authorize(services: Services, access: Access, token: string | undefined) {
   if (access === "public") return undefined;
-  const user = token && (await cradle.accounts.holderOf(token));
+  const user = token && (await services.accounts.userOfToken(token));
   if (!user) throw new Refusal("signed_out", "Sign in first.");
-  if (access === "subscriber") demandPlan(user, cradle.now());
-  if (access === "staff" && !(await cradle.staffRoster.has(user.email))) {
+  if (access === "subscriber") requirePlan(user, services.now());
+  if (access === "staff" && !(await services.accounts.isStaff(user))) {
     throw new Refusal("forbidden", "Only staff may do this.");
   }
   return user;
 }
 
 /** Checks the parts of an admitted request and runs its controller. */
-export async function perform(
-  cradle: Cradle,
+export async function runController(
+  services: Services,
   endpoint: Endpoint,
   request: Omit<Call, "user"> & { user: User | undefined },
 ) {
   if (endpoint.body && request.body === undefined) {
     throw new Refusal("invalid", "Send a JSON body, with Content-Type: application/json.");
   }
-  const answer = await endpoint.controller(cradle, {
+  const answer = await endpoint.handle(services, {
     ...request,
     user: request.user!,
     params: endpoint.params && validate(endpoint.params, request.params),

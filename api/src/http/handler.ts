@@ -1,10 +1,10 @@
 import type { Request, RequestHandler } from "express";
 import ipaddr from "ipaddr.js";
-import type { Cradle } from "../container/container.ts";
+import type { Services } from "../container/container.ts";
 import type { Endpoint } from "../routers/endpoint.ts";
 import { bodyReader } from "./body.ts";
-import { deliver } from "./deliver.ts";
-import { admit, perform } from "./dispatch.ts";
+import { sendAnswer } from "./send-answer.ts";
+import { authorize, runController } from "./dispatch.ts";
 
 /** One IPv6 subscriber holds a whole /64, so that counts as one caller. */
 function callerOf({ ip = "" }: Request): string {
@@ -13,12 +13,12 @@ function callerOf({ ip = "" }: Request): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();
 }
 
-export function handlerFor(cradle: Cradle, endpoint: Endpoint): RequestHandler {
+export function handlerFor(services: Services, endpoint: Endpoint): RequestHandler {
   const readBody = bodyReader(endpoint);
   return async (request, response) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const user = await admit(cradle, endpoint.access, token);
-    const { status, answer } = await perform(cradle, endpoint, {
+    const user = await authorize(services, endpoint.access, token);
+    const { status, answer } = await runController(services, endpoint, {
       user,
       token,
       callerAddress: () => callerOf(request),
@@ -27,6 +27,6 @@ export function handlerFor(cradle: Cradle, endpoint: Endpoint): RequestHandler {
       body: await readBody?.(request, response),
     });
     response.status(status).set("Cache-Control", "no-store");
-    await deliver(response, answer);
+    await sendAnswer(response, answer);
   };
 }

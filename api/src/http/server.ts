@@ -3,14 +3,14 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import compression from "compression";
 import express from "express";
-import type { Cradle } from "../container/container.ts";
+import type { Services } from "../container/container.ts";
 import { startExpiryJob } from "../jobs/expiry.ts";
 import { endpoints } from "../routers/endpoints.ts";
-import { answerFailure, refuseUnknownAddress } from "./failures.ts";
+import { errorHandler, refuseUnknownAddress } from "./error-handler.ts";
 import { gracefulClose } from "./graceful-close.ts";
 import { handlerFor } from "./handler.ts";
-import { basicPolicy, pagePolicy } from "./policy.ts";
-import { referenceRoutes } from "./reference.ts";
+import { basicHeaders, pageHeaders } from "./security-headers.ts";
+import { apiDocsRoutes } from "./api-docs.ts";
 import { requestLog } from "./request-log.ts";
 import { siteRoutes, type Sites } from "./sites.ts";
 
@@ -20,16 +20,16 @@ const KEEP_ALIVE_MS = 75_000;
 /** An import's mapping, with the terms of every tariff code, travels in the address. */
 const MAX_HEADER_BYTES = 64 * 1024;
 
-function assemble(cradle: Cradle, sites: Sites | undefined) {
-  const { settings, log } = cradle;
+function assemble(services: Services, sites: Sites | undefined) {
+  const { settings, log } = services;
   const app = express().disable("x-powered-by").set("trust proxy", settings.proxyHops);
-  app.use(requestLog(log), basicPolicy(settings));
+  app.use(requestLog(log), basicHeaders(settings));
   for (const endpoint of endpoints) {
-    app[endpoint.method](endpoint.path, handlerFor(cradle, endpoint));
+    app[endpoint.method](endpoint.path, handlerFor(services, endpoint));
   }
-  app.use(pagePolicy(settings), compression(), referenceRoutes(endpoints));
+  app.use(pageHeaders(settings), compression(), apiDocsRoutes(endpoints));
   if (sites) app.use(siteRoutes(sites));
-  return app.use(refuseUnknownAddress, answerFailure(log));
+  return app.use(refuseUnknownAddress, errorHandler(log));
 }
 
 function urlOf({ address, family, port }: AddressInfo) {
@@ -37,9 +37,9 @@ function urlOf({ address, family, port }: AddressInfo) {
   return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 }
 
-export async function listen(cradle: Cradle, sites?: Sites) {
-  const { host, port } = cradle.settings;
-  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, assemble(cradle, sites));
+export async function listen(services: Services, sites?: Sites) {
+  const { host, port } = services.settings;
+  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, assemble(services, sites));
   server.listen(port, host);
   await once(server, "listening").catch((cause: NodeJS.ErrnoException) => {
     if (cause.code !== "EADDRINUSE") throw cause;
@@ -47,7 +47,7 @@ export async function listen(cradle: Cradle, sites?: Sites) {
   });
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   const closeServer = gracefulClose(server);
-  const stopExpiryJob = startExpiryJob(cradle);
+  const stopExpiryJob = startExpiryJob(services);
 
   return {
     url: urlOf(server.address() as AddressInfo),

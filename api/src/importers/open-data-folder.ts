@@ -2,9 +2,8 @@ import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import type { ImportReport, ImportSource } from "@kvarter/core";
-import type { Cradle } from "../container/container.ts";
+import type { Services } from "../container/container.ts";
 import { Refusal } from "../errors.ts";
-import { runImport } from "../services/imports/run-import.ts";
 import { reportTotals } from "./report-words.ts";
 
 const FILES: [ImportSource, string][] = [
@@ -23,7 +22,7 @@ const FILES: [ImportSource, string][] = [
 
 /** Imports whichever known files are there. One that is refused is named, and the rest go on. */
 export async function importOpenDataFolder(
-  cradle: Cradle,
+  { importer }: Services,
   folder: string,
   onProgress: (message: string) => void = () => {},
 ): Promise<ImportReport[]> {
@@ -31,7 +30,7 @@ export async function importOpenDataFolder(
   for (const [source, name] of FILES.filter(([, name]) => existsSync(path.join(folder, name)))) {
     try {
       const file = await readFile(path.join(folder, name));
-      reports.push(await runImport(cradle, { source, file, actor: "open data" }));
+      reports.push(await importer.run({ source, file, actor: "open data" }));
       onProgress(`${name}: ${reportTotals(reports.at(-1)!)}`);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,15 +1,5 @@
-import { backdropEndpoints } from "./backdrop.ts";
 import { driverEndpoints } from "./driver.ts";
-import { healthEndpoints } from "./health.ts";
-import { importEndpoints } from "./imports.ts";
+import { publicEndpoints } from "./public.ts";
 import { staffEndpoints } from "./staff.ts";
-import { syncEndpoints } from "./sync.ts";
 
-export const endpoints = [
-  ...syncEndpoints,
-  ...driverEndpoints,
-  ...staffEndpoints,
-  ...importEndpoints,
-  ...backdropEndpoints,
-  ...healthEndpoints,
-];
+export const endpoints = [...publicEndpoints, ...driverEndpoints, ...staffEndpoints];

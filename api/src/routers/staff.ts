@@ -1,115 +1,47 @@
-import { sharedRulesChangeSchema } from "@kvarter/core";
-import * as answers from "../validators/answers/staff.ts";
-import * as schemas from "../validators/staff.ts";
+import * as account from "../controllers/account.ts";
+import * as search from "../controllers/catalogue-search.ts";
+import * as history from "../controllers/history.ts";
+import * as imports from "../controllers/imports.ts";
+import * as sharedRules from "../controllers/shared-rules.ts";
+import { carPark, operator, zone } from "../controllers/staff-records.ts";
 import { endpoint } from "./endpoint.ts";
-import { LARGEST_EDIT_BYTES, recordEndpoints } from "./staff-records.ts";
-
-const read = { method: "get", access: "staff" } as const;
-const write = { method: "post", access: "staff" } as const;
 
 export const staffEndpoints = [
-  endpoint({
-    ...read,
-    path: "/staff/zones",
-    summary: "Search the zones",
-    query: schemas.zoneQuery,
-    answer: answers.zones,
-    controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.zones(query),
-  }),
-  ...recordEndpoints("zone", "/staff/zones", "a zone"),
-  endpoint({
-    ...read,
-    path: "/staff/zone-summary",
-    summary: "Count the zones that need attention, and list the municipalities",
-    answer: answers.zoneSummary,
-    controller: ({ catalogueBrowser }) => catalogueBrowser.zoneSummary(),
-  }),
-  endpoint({
-    ...read,
-    path: "/staff/zone-outlines",
-    summary: "Read the largest outlines in a map view",
-    query: schemas.outlineQuery,
-    answer: answers.zoneOutlines,
-    controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.zoneOutlines(query),
-  }),
+  endpoint("get", "/staff/me", "staff", account.read),
 
-  endpoint({
-    ...read,
-    path: "/staff/tariffs",
-    summary: "List each set of rules with a price, and the zones that share it",
-    query: schemas.searchQuery,
-    answer: answers.tariffs,
-    controller: ({ sharedRules }, { query }) => sharedRules.tariffs(query),
-  }),
-  endpoint({
-    ...read,
-    path: "/staff/zones/:id/sharing",
-    summary: "List the zones that have the same rules as this one",
-    params: schemas.recordPath,
-    answer: answers.sharingZones,
-    controller: ({ sharedRules }, { params }) => sharedRules.sharedWith(params.id),
-  }),
-  endpoint({
-    ...write,
-    path: "/staff/shared-rules",
-    summary: "Change the rules of several zones in one step",
-    body: schemas.sharedRulesChange,
-    coreFields: sharedRulesChangeSchema,
-    maxBodyBytes: LARGEST_EDIT_BYTES,
-    answer: answers.sharedRulesOutcome,
-    controller: ({ sharedRules }, { user, body }) => sharedRules.apply(user.email, body),
-  }),
+  endpoint("get", "/staff/zones", "staff", search.zones),
+  endpoint("post", "/staff/zones", "staff", zone.add),
+  endpoint("get", "/staff/zones/:id", "staff", zone.read),
+  endpoint("put", "/staff/zones/:id", "staff", zone.replace),
+  endpoint("delete", "/staff/zones/:id", "staff", zone.remove),
+  endpoint("get", "/staff/zone-summary", "staff", search.zoneSummary),
+  endpoint("get", "/staff/zone-outlines", "staff", search.zoneOutlines),
 
-  endpoint({
-    ...read,
-    path: "/staff/car-parks",
-    summary: "Search the car parks",
-    query: schemas.carParkQuery,
-    answer: answers.carParks,
-    controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParks(query),
-  }),
-  endpoint({
-    ...read,
-    path: "/staff/car-park-pins",
-    summary: "Where the car parks that match are, for a map",
-    query: schemas.carParkQuery,
-    answer: answers.carParkPins,
-    controller: ({ catalogueBrowser }, { query }) => catalogueBrowser.carParkPins(query),
-  }),
-  ...recordEndpoints("carPark", "/staff/car-parks", "a car park"),
+  endpoint("get", "/staff/tariffs", "staff", sharedRules.tariffs),
+  endpoint("get", "/staff/zones/:id/sharing", "staff", sharedRules.zonesSharing),
+  endpoint("post", "/staff/shared-rules", "staff", sharedRules.change),
 
-  endpoint({
-    ...read,
-    path: "/staff/operators",
-    summary: "List the operators, and how many places use each",
-    answer: answers.operators,
-    controller: ({ catalogueBrowser }) => catalogueBrowser.operators(),
-  }),
-  ...recordEndpoints("operator", "/staff/operators", "an operator"),
+  endpoint("get", "/staff/car-parks", "staff", search.carParks),
+  endpoint("get", "/staff/car-park-pins", "staff", search.carParkPins),
+  endpoint("post", "/staff/car-parks", "staff", carPark.add),
+  endpoint("get", "/staff/car-parks/:id", "staff", carPark.read),
+  endpoint("put", "/staff/car-parks/:id", "staff", carPark.replace),
+  endpoint("delete", "/staff/car-parks/:id", "staff", carPark.remove),
 
-  endpoint({
-    ...read,
-    path: "/staff/changes",
-    summary: "Search the history, newest first",
-    query: schemas.changeQuery,
-    answer: answers.changes,
-    controller: ({ history }, { query }) => history.changes(query),
-  }),
-  endpoint({
-    ...read,
-    path: "/staff/changes/:id/records",
-    summary: "List what a change did to each record",
-    params: schemas.changePath,
-    query: schemas.pageQuery,
-    answer: answers.changedRecords,
-    controller: ({ history }, { params, query }) => history.changedRecords(params.id, query),
-  }),
-  endpoint({
-    ...write,
-    path: "/staff/changes/:id/undo",
-    summary: "Undo a change, unless that would overwrite later work",
-    params: schemas.changePath,
-    answer: answers.undoable,
-    controller: ({ history }, { user, params }) => history.undo(user.email, params.id),
-  }),
+  endpoint("get", "/staff/operators", "staff", search.operators),
+  endpoint("post", "/staff/operators", "staff", operator.add),
+  endpoint("get", "/staff/operators/:id", "staff", operator.read),
+  endpoint("put", "/staff/operators/:id", "staff", operator.replace),
+  endpoint("delete", "/staff/operators/:id", "staff", operator.remove),
+
+  endpoint("get", "/staff/changes", "staff", history.changes),
+  endpoint("get", "/staff/changes/:id/records", "staff", history.changedRecords),
+  endpoint("post", "/staff/changes/:id/undo", "staff", history.undo),
+
+  endpoint("post", "/staff/imports/:source/file", "staff", imports.fromFile),
+  endpoint("post", "/staff/imports/:source/publisher", "staff", imports.fromPublisher),
+  endpoint("post", "/staff/imports/geojson/properties", "staff", imports.fileProperties),
+  endpoint("get", "/staff/exports/catalogue.json", "staff", imports.exportCatalogue),
+  endpoint("get", "/staff/exports/car-parks.csv", "staff", imports.exportCarParks),
+  endpoint("get", "/staff/exports/car-parks-template.csv", "staff", imports.carParkTemplate),
 ];

@@ -3,6 +3,7 @@ import { DAY_MS, TRIAL_DAYS, hasPlan, planStatusAt } from "@kvarter/core";
 import type { Instant, SignedIn, User } from "@kvarter/core";
 import type { Tables } from "../db/tables.ts";
 import { Refusal } from "../errors.ts";
+import type { StaffRecords } from "../repositories/staff.ts";
 import type { UserRecords } from "../repositories/users.ts";
 import type { Settings } from "../settings.ts";
 
@@ -24,7 +25,7 @@ export function userAt(account: Tables["users"], now: Instant): User {
   };
 }
 
-export function demandPlan(user: User, now: Instant) {
+export function requirePlan(user: User, now: Instant) {
   if (!hasPlan(user, now)) throw new Refusal("plan_required", "This needs a subscription.");
 }
 
@@ -32,11 +33,12 @@ export type Accounts = ReturnType<typeof accounts>;
 
 interface Needs {
   userRecords: UserRecords;
+  staffRecords: StaffRecords;
   settings: Settings;
   now(): Instant;
 }
 
-export function accounts({ userRecords, settings, now }: Needs) {
+export function accounts({ userRecords, staffRecords, settings, now }: Needs) {
   /** The first time, this opens the account and starts its trial. */
   async function open(email: string): Promise<User> {
     const openedAt = now();
@@ -55,7 +57,7 @@ export function accounts({ userRecords, settings, now }: Needs) {
     open,
 
     /** For a caller who has proved that the address is theirs. */
-    async letIn(email: string): Promise<SignedIn> {
+    async issueToken(email: string): Promise<SignedIn> {
       const user = await open(email);
       const token = randomBytes(32).toString("base64url");
       const expiresAt = new Date(now() + TOKEN_LIFE_MS).toISOString();
@@ -63,11 +65,13 @@ export function accounts({ userRecords, settings, now }: Needs) {
       return { token, user };
     },
 
-    async holderOf(token: string): Promise<User | undefined> {
+    async userOfToken(token: string): Promise<User | undefined> {
       const at = now();
       const account = await userRecords.findByToken(tokenDigest(token), new Date(at).toISOString());
       return account && userAt(account, at);
     },
+
+    isStaff: ({ email }: User) => staffRecords.has(email),
 
     async revoke(token: string) {
       await userRecords.dropToken(tokenDigest(token));

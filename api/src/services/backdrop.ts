@@ -14,6 +14,8 @@ import type { BackdropLayers } from "../repositories/backdrop-layers.ts";
 const toMetre = (_key: string, value: unknown) =>
   typeof value === "number" ? Math.round(value * 1e5) / 1e5 : value;
 
+export type Backdrop = ReturnType<typeof backdrop>;
+
 /** The plain map under the zones in a browser. Phones use the platform's own map. */
 export function backdrop({ backdropLayers }: { backdropLayers: BackdropLayers }) {
   return {

@@ -15,7 +15,7 @@ export interface ReceiptChecker {
   check(receipt: string): Promise<Purchase | null>;
 }
 
-export const noStore: ReceiptChecker = { check: async () => null };
+export const refuseAllReceipts: ReceiptChecker = { check: async () => null };
 
 interface Needs {
   driverRecords: DriverRecords;

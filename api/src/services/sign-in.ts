@@ -6,7 +6,7 @@ import type { RateCounts } from "../repositories/rate-counts.ts";
 import type { CodeRecords } from "../repositories/sign-in-codes.ts";
 import type { Settings } from "../settings.ts";
 import { keyedDigest, type Accounts } from "./accounts.ts";
-import type { SpendAllowance } from "./allowances.ts";
+import type { RateLimiter } from "./rate-limiter.ts";
 import { codeMail } from "./code-mail.ts";
 import type { Mailer } from "./mailer.ts";
 
@@ -25,7 +25,7 @@ interface Needs {
   accounts: Accounts;
   codeRecords: CodeRecords;
   rateCounts: RateCounts;
-  spendAllowance: SpendAllowance;
+  rateLimiter: RateLimiter;
   mailer: Mailer;
   settings: Settings;
   now(): Instant;
@@ -33,15 +33,15 @@ interface Needs {
 
 /** Looks at no account until a code is proved, so no answer can tell whether one exists. */
 export function signInCodes(needs: Needs) {
-  const { accounts, codeRecords, rateCounts, spendAllowance, mailer, settings, now } = needs;
+  const { accounts, codeRecords, rateCounts, rateLimiter, mailer, settings, now } = needs;
   const digestOf = (...words: string[]) => keyedDigest(settings, words.join(" "));
 
   return {
     async send({ email, language = "en" }: CodeRequest, callerAddress: string) {
       const subject = digestOf(email);
-      await spendAllowance("codesForCaller", digestOf(callerAddress));
-      await spendAllowance("codesToAddress", subject);
-      await spendAllowance("dailyCodesToAddress", subject);
+      await rateLimiter.count("codesForCaller", digestOf(callerAddress));
+      await rateLimiter.count("codesToAddress", subject);
+      await rateLimiter.count("dailyCodesToAddress", subject);
 
       const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
       try {
@@ -61,14 +61,14 @@ export function signInCodes(needs: Needs) {
 
     async verify({ email, code }: CodeAttempt, callerAddress: string): Promise<SignedIn> {
       const subject = digestOf(email);
-      await spendAllowance("guessesByCaller", digestOf(callerAddress));
+      await rateLimiter.count("guessesByCaller", digestOf(callerAddress));
       const attempt = await codeRecords.spendTry(subject, new Date(now()).toISOString());
       if (!attempt) refuseCode("code_spent");
       if (!(await codeRecords.redeem(subject, digestOf(email, code)))) {
         refuseCode(attempt.triesLeft > 0 ? "wrong_code" : "code_spent");
       }
       await rateCounts.forget(subject);
-      return accounts.letIn(email);
+      return accounts.issueToken(email);
     },
   };
 }

@@ -49,7 +49,7 @@ export const vehicleChoice = Joi.object<Pick<User, "activeVehicleId">>({
 
 export const receiptRequest = Joi.object<{ receipt: string }>({ receipt: Joi.string().required() });
 
-export const recordAddress = Joi.object<{ id: string }>({ id: uuid.required() });
+export const recordPath = Joi.object<{ id: string }>({ id: uuid.required() });
 
 const vehicleFields = {
   name: checkedText(`must have 1 to ${VEHICLE_NAME_MAX} characters`, vehicleNameProblem, (typed) =>

@@ -19,6 +19,9 @@ import type { CarParkDraft, OperatorDraft, RecordType, ZoneDraft } from "@kvarte
 import Joi from "joi";
 import { instant } from "./fields.ts";
 
+/** Room for an outline of some 100,000 corners, or the ids of as many zones. */
+export const LARGEST_EDIT_BYTES = 5 * 1024 * 1024;
+
 const words = Joi.string().trim().max(TEXT_LIMITS.name).empty("");
 const oneOf = (values: readonly string[]) =>
   Joi.string()

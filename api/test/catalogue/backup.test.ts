@@ -19,7 +19,7 @@ async function deskInUse(engine, name) {
 }
 
 async function contentsOf({ server }) {
-  const { catalogueHead, ...tables } = await everyRow(server.cradle.db);
+  const { catalogueHead, ...tables } = await everyRow(server.deps.db);
   const rows = Object.entries(tables).flatMap(([name, all]) =>
     all.map((row) => name + JSON.stringify(row)),
   );
@@ -55,7 +55,7 @@ onBothDatabases("a backup", (engine) => {
   test("that was restored by mistake can be undone", async () => {
     const [wrong, desk] = [await editingDesk(engine), await deskInUse(engine, "a")];
     const [file, before] = [newFile(), await contentsOf(desk)];
-    await writeBackup(wrong.server.cradle.db, file);
+    await writeBackup(wrong.server.deps.db, file);
 
     const { stdout } = await kvarter(desk.server.env, ["restore", file]);
     expect((await contentsOf(desk)).rows).not.toEqual(before.rows);
@@ -65,13 +65,13 @@ onBothDatabases("a backup", (engine) => {
 
   test("covers every table", async () => {
     const { server } = await editingDesk(engine);
-    const tables = Object.keys(await everyRow(server.cradle.db));
+    const tables = Object.keys(await everyRow(server.deps.db));
     expect(new Set(["catalogueHead", ...COPIED_TABLES])).toEqual(new Set(tables));
   });
 
   test("that is damaged changes nothing", async () => {
     const desk = await deskInUse(engine, "a");
-    const { db } = desk.server.cradle;
+    const { db } = desk.server.deps;
     const file = newFile();
     await writeBackup(db, file);
     await desk.edit("zones/a-2", { name: "After the backup" });
@@ -94,7 +94,7 @@ onBothDatabases("a backup", (engine) => {
   });
 
   test("replaces an earlier backup, but no other file", async () => {
-    const { db } = (await editingDesk(engine)).server.cradle;
+    const { db } = (await editingDesk(engine)).server.deps;
     const file = newFile();
     expect(await writeBackup(db, file)).toBe(await writeBackup(db, file));
 

@@ -21,8 +21,8 @@ function anotherConnection(env) {
 /** Leaves no connection open, so that the server under test is the database's only user. */
 async function editorTokenFor(env) {
   const container = await openContainer(readSettings(env));
-  await container.cradle.staffRoster.add("staff@example.com");
-  const { token } = await container.cradle.accounts.letIn("staff@example.com");
+  await container.cradle.staffRecords.add("staff@example.com");
+  const { token } = await container.cradle.accounts.issueToken("staff@example.com");
   await container.dispose();
   return token;
 }
@@ -100,7 +100,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
     const longImport = await anotherConnection(server.env).startTransaction().execute();
     await advanceHead(longImport, Date.now());
 
-    const record = vi.spyOn(server.cradle.journal, "record");
+    const record = vi.spyOn(server.deps.journal, "record");
     const vehicle = driver.post("/vehicles", { name: "Family car", fuel: "petrol", size: "car" });
     const edits = times(15, (n) => bodyOf(staff.post("/staff/zones", zone(`z${n}`))));
     await vi.waitUntil(() => record.mock.calls.length === 15, PATIENTLY);
@@ -115,7 +115,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
 
   test("a database from a newer version is refused", async () => {
     const { server } = await editingDesk(engine);
-    await sql`insert into kysely_migration values ('999-future', '2099')`.execute(server.cradle.db);
+    await sql`insert into kysely_migration values ('999-future', '2099')`.execute(server.deps.db);
     expect(await kvarter(server.env, ["export"])).toMatchObject({
       exitCode: 1,
       stderr: "error: This database was written by a newer version of Kvarter.",

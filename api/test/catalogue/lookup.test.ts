@@ -47,7 +47,7 @@ onBothDatabases("the command", (engine) => {
     const { catalogue, randomPoint } = generateCatalogue({ kerbs: 3000, large: 10 });
     catalogue.zones.slice(-20).forEach((zone) => (zone.accuracyMeters = 300));
     await publish([], { catalogue });
-    const { zones, zonesAround } = server.cradle.catalogueReader;
+    const { zones, zonesAround } = server.deps.catalogueReader;
     const whole = new Atlas(await zones());
     const corners = catalogue.zones.slice(-60).map(({ polygon }) => polygon.coordinates[0][0]);
     const spots = [...corners.map(([lng, lat]) => ({ lat, lng })), ...corners.map(randomPoint)];

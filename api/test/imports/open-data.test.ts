@@ -12,10 +12,10 @@ onOpenData("the publishers' real files", (folder) => {
 
   async function imported() {
     if (everything) return everything;
-    const { cradle, stored } = await importer();
-    await importOpenDataFolder(cradle, folder);
+    const { deps, stored } = await importer();
+    await importOpenDataFolder(deps, folder);
     const catalogue = await stored();
-    const again = await importOpenDataFolder(cradle, folder);
+    const again = await importOpenDataFolder(deps, folder);
     return (everything = { catalogue, again, ask: driverView(catalogue) });
   }
 

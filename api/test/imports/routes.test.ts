@@ -9,7 +9,6 @@ import { onBothDatabases } from "../../../test/support/databases.ts";
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
 import { startMockPublisher } from "../../../test/support/mock-publisher.ts";
 import { copenhagenZones, fileOf, samplesBySource } from "../../../test/support/publisher-files.ts";
-import { runImport } from "../../src/services/imports/run-import.ts";
 import { serverProcess } from "../support/cli.ts";
 import { effects } from "../support/importing.ts";
 import { clientOf, openServer, serverForSuite } from "../support/server.ts";
@@ -35,10 +34,10 @@ async function reviewAndApply(staff, address, file) {
 const zonesSeenBy = async (client) => (await client.get("/zones")).body.zones;
 
 /** Rows reach the disk long before they are committed. */
-async function bytesWritten({ env, cradle }) {
+async function bytesWritten({ env, deps }) {
   if (!env.DATABASE_URL) return statSync(path.join(env.KVARTER_HOME, "kvarter.db-wal")).size;
   const { rows } = await sql`select pg_total_relation_size('"catalogueRecords"') as size`.execute(
-    cradle.db,
+    deps.db,
   );
   return Number(rows[0].size);
 }
@@ -90,7 +89,7 @@ onBothDatabases("staff imports", (engine) => {
   test("drivers are answered during a large import, and a server killed then leaves none of it", async () => {
     const server = await serverForTest(engine);
     const file = Buffer.from(JSON.stringify(generateCatalogue({ kerbs: 60_000 }).catalogue));
-    const { fingerprint } = await runImport(server.cradle, {
+    const { fingerprint } = await server.deps.importer.run({
       source: "catalogue",
       file,
       dryRun: true,

@@ -203,10 +203,10 @@ describe("a publisher's own GeoJSON", () => {
 });
 
 test("a backdrop file is told apart by its features, and districts keep their names", async () => {
-  const { run, cradle } = await importer();
+  const { run, deps } = await importer();
   const districts = [feature({ bydel_nr: 1, navn: "Midtby" }, square(spot(0)))];
   expect(effects(await run("copenhagen-backdrop", districts))).toEqual({ added: 1 });
   expect(effects(await run("copenhagen-backdrop", districts))).toEqual({ unchanged: 1 });
-  const { features } = JSON.parse(await cradle.backdrop.geojsonOf("districts"));
+  const { features } = JSON.parse(await deps.backdrop.geojsonOf("districts"));
   expect(features[0].properties).toEqual({ name: "Midtby" });
 });

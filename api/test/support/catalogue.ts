@@ -61,9 +61,9 @@ export async function editingDesk(engine, options) {
     server,
     staff,
     read,
-    whole: () => server.cradle.catalogueReader.whole(),
+    whole: () => server.deps.catalogueReader.whole(),
     publish: (zones, { operators, privateCarParks, ...order } = {}) =>
-      server.cradle.catalogueWriter.applyImport({
+      server.deps.catalogueWriter.applyImport({
         origin: "publisher",
         actor: "importer",
         catalogue: catalogueOf(zones, { operators, privateCarParks }),

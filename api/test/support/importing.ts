@@ -3,7 +3,6 @@ import { onTestFinished } from "vitest";
 import { emptyDatabase } from "../../../test/support/databases.ts";
 import { fileOf } from "../../../test/support/publisher-files.ts";
 import { openContainer } from "../../src/container/container.ts";
-import { runImport } from "../../src/services/imports/run-import.ts";
 import { readSettings } from "../../src/settings.ts";
 
 export const tuesday = (time = "10:00") => Date.parse(`2027-01-12T${time}:00+01:00`);
@@ -36,10 +35,10 @@ export async function importer(engine = "SQLite", { env, parts } = {}) {
     parts,
   );
   onTestFinished(() => container.dispose());
-  const { cradle } = container;
-  const stored = () => cradle.catalogueReader.whole();
+  const deps = container.cradle;
+  const stored = () => deps.catalogueReader.whole();
   return {
-    cradle,
+    deps,
     stored,
     ask: async (point, more) => driverView(await stored())(point, more),
     run(source, content, more) {
@@ -48,7 +47,7 @@ export async function importer(engine = "SQLite", { env, parts } = {}) {
         : content === undefined
           ? content
           : Buffer.from(content);
-      return runImport(cradle, { source, file, actor: "test", ...more });
+      return deps.importer.run({ source, file, actor: "test", ...more });
     },
   };
 }

@@ -41,24 +41,24 @@ export async function openServer(engine = "SQLite", { env: given, parts, sites }
     receiptChecker: localReceipts,
     ...parts,
   });
-  const { cradle } = container;
-  const { url, close } = await listen(cradle, sites);
+  const deps = container.cradle;
+  const { url, close } = await listen(deps, sites);
 
   async function driver({ email = `driver-${randomUUID()}@example.com`, plan } = {}) {
-    if (plan) await setPlan(cradle, email, plan);
-    const { token, user } = await cradle.accounts.letIn(email);
+    if (plan) await setPlan(deps, email, plan);
+    const { token, user } = await deps.accounts.issueToken(email);
     return { ...clientOf(url, token), token, user };
   }
 
   return {
     url,
     env,
-    cradle,
+    deps,
     mail,
     anyone: clientOf(url),
     driver,
     async staff(email = "staff@example.com") {
-      await cradle.staffRoster.add(email);
+      await deps.staffRecords.add(email);
       return driver({ email });
     },
     async close() {

@@ -1,4 +1,4 @@
-import type { Cradle } from "@kvarter/api/container/container";
+import type { Dependencies } from "@kvarter/api/container/container";
 import { CITY_GROUND, PARKS, STREETS, WATER } from "./bearings.ts";
 import { sketchedLine, sketchedOutline } from "./sketch.ts";
 
@@ -12,7 +12,7 @@ function features(
   }));
 }
 
-export async function drawStarterBackdrop({ backdrop }: Cradle) {
+export async function drawStarterBackdrop({ backdrop }: Dependencies) {
   await backdrop.replaceLayer("districts", features({ København: CITY_GROUND }, sketchedOutline));
   await backdrop.replaceLayer("water", features(WATER, sketchedOutline));
   await backdrop.replaceLayer("parks", features(PARKS, sketchedOutline));

@@ -4,9 +4,9 @@ import { press } from "./product.ts";
 export const DESKTOP = { width: 1360, height: 900 };
 
 /** Calls the staff routes as an editor at another desk. */
-async function staffMember({ stack: { cradle, url } }, email) {
-  await cradle.staffRoster.add(email);
-  const { token } = await cradle.accounts.letIn(email);
+async function staffMember({ stack: { deps, url } }, email) {
+  await deps.staffRecords.add(email);
+  const { token } = await deps.accounts.issueToken(email);
   async function call(method, path, body) {
     const headers = { "Content-Type": "application/json", Authorization: `Bearer ${token}` };
     const response = await fetch(`${url}/staff${path}`, {

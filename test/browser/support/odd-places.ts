@@ -60,7 +60,7 @@ export function addOddPlaces({ stack }) {
       },
     ],
   };
-  return stack.cradle.catalogueWriter.applyImport({
+  return stack.deps.catalogueWriter.applyImport({
     origin: "catalogue",
     actor: "test",
     catalogue,

@@ -27,20 +27,20 @@ export async function openSignedIn(
     ...options
   } = {},
 ) {
-  const { cradle, url } = product.stack;
-  const other = await cradle.accounts.letIn(email);
+  const { deps, url } = product.stack;
+  const other = await deps.accounts.issueToken(email);
   async function elsewhere(method, path, body) {
     const headers = { "Content-Type": "application/json", Authorization: `Bearer ${other.token}` };
     const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) });
     return response.status === 204 ? null : response.json();
   }
-  await setPlan(cradle, email, "active");
+  await setPlan(deps, email, "active");
   for (const vehicle of vehicles) {
     await elsewhere("POST", "/vehicles", { name: "Family car", fuel: "petrol", ...vehicle });
   }
-  await setPlan(cradle, email, plan);
+  await setPlan(deps, email, plan);
 
-  const { token, user } = await cradle.accounts.letIn(email);
+  const { token, user } = await deps.accounts.issueToken(email);
   const stored = (state) => JSON.stringify({ state, version: 1 });
   const items = {
     "kvarter.token": token,

@@ -8,18 +8,18 @@ import { onBothDatabases } from "../../support/databases.ts";
 const NOTHING = { zones: [], rules: [], operators: [], privateCarParks: [] };
 
 async function realServer(engine) {
-  const { url, mail, cradle, close } = await openServer(engine);
+  const { url, mail, deps, close } = await openServer(engine);
   const apply = (order) =>
-    cradle.catalogueWriter.applyImport({ origin: "catalogue", actor: "test", ...order });
+    deps.catalogueWriter.applyImport({ origin: "catalogue", actor: "test", ...order });
   return {
     as: (token) => clientOf(url, token),
     codeFor: mail.codeFor,
-    setPlan: (email, status) => setPlan(cradle, email, status),
+    setPlan: (email, status) => setPlan(deps, email, status),
     zones: {
       save: (some) => apply({ catalogue: { ...NOTHING, ...some }, removeMissing: false }),
       async remove(ids) {
         const unwanted = Object.values(ids).flat();
-        const records = Object.values(await cradle.catalogueReader.whole()).flat();
+        const records = Object.values(await deps.catalogueReader.whole()).flat();
         const retain = records.map(({ id }) => id).filter((id) => !unwanted.includes(id));
         await apply({ catalogue: NOTHING, retain });
       },

@@ -39,7 +39,7 @@ function listingOf({ type, id, stamp, origin }: RecordRow, place: Contents["zone
 }
 
 /** Brings the listings into line with rows of one type and their contents. */
-export async function relist(trx: Db, rows: RecordRow[], contents: (Content | null)[]) {
+export async function updateListings(trx: Db, rows: RecordRow[], contents: (Content | null)[]) {
   const ids = rows.map((row) => row.id);
   await trx
     .deleteFrom("catalogueListings")

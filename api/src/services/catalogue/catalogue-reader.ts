@@ -51,6 +51,8 @@ function firstPageOf(rows: RecordRow[]): RecordRow[] {
   });
 }
 
+export type CatalogueReader = ReturnType<typeof catalogueReader>;
+
 export function catalogueReader({ db }: { db: Db }) {
   const readHead = headReader(db);
 

@@ -10,6 +10,8 @@ export interface ImportOrder extends ImportScope {
   dryRun?: boolean;
 }
 
+export type CatalogueWriter = ReturnType<typeof catalogueWriter>;
+
 export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
   return {
     /** One step in the history. What staff edited or deleted stays as they left it. */

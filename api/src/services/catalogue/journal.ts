@@ -5,7 +5,7 @@ import type { ChangeRow, RecordState, Stamp } from "../../db/catalogue-tables.ts
 import type { Db } from "../../db/connect.ts";
 import { saveChange, saveItems } from "../../repositories/catalogue/changes.ts";
 import { advanceHead } from "../../repositories/catalogue/head.ts";
-import { relist } from "../../repositories/catalogue/listing-rows.ts";
+import { updateListings } from "../../repositories/catalogue/listing-rows.ts";
 import { saveRecords, type Content } from "../../repositories/catalogue/records.ts";
 
 export const NEVER_STORED: RecordState = { body: null, origin: null, staffFields: "" };
@@ -58,7 +58,7 @@ export class OpenChange {
     }
     await saveRecords(trx, rows);
     await saveItems(trx, items);
-    await relist(
+    await updateListings(
       trx,
       rows,
       revisions.map((revision) => revision.content),

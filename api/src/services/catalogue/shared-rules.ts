@@ -12,7 +12,7 @@ import {
 import { pageOfPricedGroups, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
 import { accepted } from "../../validators/staff-refusal.ts";
-import type { CatalogueBrowser } from "./catalogue-browser.ts";
+import type { CatalogueSearch } from "./catalogue-search.ts";
 import type { Journal } from "./journal.ts";
 import { staffRevision } from "./staff-fields.ts";
 
@@ -44,11 +44,11 @@ function withNewRules(zone: StoredZone, asked: SharedRulesChange, operators: Ope
 interface Needs {
   db: Db;
   journal: Journal;
-  catalogueBrowser: CatalogueBrowser;
+  catalogueSearch: CatalogueSearch;
 }
 
 /** One change of rules for many zones, as when a town's prices rise. */
-export function sharedRules({ db, journal, catalogueBrowser }: Needs) {
+export function sharedRules({ db, journal, catalogueSearch }: Needs) {
   return {
     tariffs(query: Paging & { q?: string }): Promise<Paged<TariffRow>> {
       return inSnapshot(db, async (snapshot) => {
@@ -62,7 +62,7 @@ export function sharedRules({ db, journal, catalogueBrowser }: Needs) {
     },
 
     async sharedWith(zoneId: string) {
-      return zonesSharingRules(db, await catalogueBrowser.record("zone", zoneId));
+      return zonesSharingRules(db, await catalogueSearch.record("zone", zoneId));
     },
 
     apply(actor: string, input: unknown) {

@@ -16,3 +16,5 @@ export function readCursor(text: string): Cursor | null {
   const stamp = readInstant(time.replace(/(?<=:.+) (?=\d\d:?\d\d$)/, "+"));
   return stamp === null ? null : { stamp, position: Number(position ?? WHOLE_WRITE) };
 }
+
+export type { Cursor };

@@ -3,7 +3,7 @@ import { sessionStateAt } from "@kvarter/core";
 import type { Instant, ParkingSession, SessionFields, SessionStart, User } from "@kvarter/core";
 import { Refusal } from "../errors.ts";
 import type { DriverRecords, OwnRecords } from "../repositories/driver-records.ts";
-import { demandPlan } from "./accounts.ts";
+import { requirePlan } from "./accounts.ts";
 
 const SESSIONS_LISTED = 100;
 
@@ -33,7 +33,7 @@ async function withoutUnknownVehicle(own: OwnRecords, session: ParkingSession) {
   return isKnown ? session : { ...session, vehicleId: null };
 }
 
-export function parkingLog({
+export function parkingSessions({
   driverRecords,
   now,
 }: {
@@ -74,7 +74,7 @@ export function parkingLog({
       driverRecords.change(user.id, async (own) => {
         const stored = await ownSession(own, id);
         const isEnding = fields.state === "ended";
-        if (!isEnding) demandPlan(user, now());
+        if (!isEnding) requirePlan(user, now());
         if (stored.state === "ended") return stored;
         const session: ParkingSession = isEnding
           ? { ...stored, state: "ended" }

@@ -1,8 +1,8 @@
-import type { Cradle } from "../container/container.ts";
+import type { Dependencies } from "../container/container.ts";
 import { readSettings } from "../settings.ts";
 
 /** Opens the database for the length of one verb. Standard output is kept for results. */
-export async function withCradle<Result>(work: (cradle: Cradle) => Promise<Result>) {
+export async function withDependencies<Result>(work: (deps: Dependencies) => Promise<Result>) {
   const { openContainer } = await import("../container/container.ts");
   const { default: pino } = await import("pino");
   const settings = readSettings(process.env);

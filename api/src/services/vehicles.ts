@@ -12,17 +12,17 @@ async function ownVehicle(own: OwnRecords, id: string) {
   return vehicle;
 }
 
-export function garage({ driverRecords, now }: { driverRecords: DriverRecords; now(): Instant }) {
+export function vehicles({ driverRecords, now }: { driverRecords: DriverRecords; now(): Instant }) {
   return {
     list: (userId: string) => driverRecords.of(userId).vehicles.list(),
     read: (userId: string, id: string) => ownVehicle(driverRecords.of(userId), id),
 
     add: (userId: string, { id = randomUUID(), ...fields }: VehicleRequest) =>
       driverRecords.change(userId, async (own, account) => {
-        const vehicles = await own.vehicles.list();
-        const replayed = vehicles.find((vehicle) => vehicle.id === id);
+        const owned = await own.vehicles.list();
+        const replayed = owned.find((vehicle) => vehicle.id === id);
         if (replayed) return replayed;
-        if (vehicles.length >= VEHICLES_PER_ACCOUNT) {
+        if (owned.length >= VEHICLES_PER_ACCOUNT) {
           throw new Refusal(
             "conflict",
             `An account holds at most ${VEHICLES_PER_ACCOUNT} vehicles.`,

@@ -12,7 +12,7 @@ export const refuseUnknownAddress: RequestHandler = () => {
 };
 
 /** The last handler. Only a Refusal's words reach the caller. */
-export function answerFailure(log: Logger): ErrorRequestHandler {
+export function errorHandler(log: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     // Express gives its own refusals a status too, as for a broken escape in an address.
     const isRefused = error instanceof Refusal || error?.status < 500;

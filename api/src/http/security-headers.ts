@@ -2,12 +2,12 @@ import helmet from "helmet";
 import type { Settings } from "../settings.ts";
 
 /** All that JSON needs. A page's headers would outweigh the answer to most of a phone's syncs. */
-export function basicPolicy({ production }: Settings) {
+export function basicHeaders({ production }: Settings) {
   return [helmet.xContentTypeOptions(), ...(production ? [helmet.strictTransportSecurity()] : [])];
 }
 
 /** The headers that presume TLS are kept for production. */
-export function pagePolicy({ production, mapStyleUrl }: Settings) {
+export function pageHeaders({ production, mapStyleUrl }: Settings) {
   const ours = mapStyleUrl ? ["'self'", new URL(mapStyleUrl).origin] : ["'self'"];
   return helmet({
     strictTransportSecurity: false,

@@ -1,19 +1,19 @@
 import { promisify } from "node:util";
 import compression from "compression";
 import type { Response } from "express";
-import { ReadyAnswer } from "./ready-answer.ts";
+import { RawJson } from "../controllers/controller.ts";
 
 const WORTH_COMPRESSING = 1024;
 const compress = promisify(compression());
 
 /** Sends whatever a controller returned. */
-export async function deliver(response: Response, answer: unknown) {
+export async function sendAnswer(response: Response, answer: unknown) {
   if (answer === undefined) return response.end();
   if (answer instanceof URL) return response.redirect(answer.href);
 
   let content: string | Uint8Array;
   response.setHeader("Content-Type", "application/json; charset=utf-8");
-  if (answer instanceof ReadyAnswer) {
+  if (answer instanceof RawJson) {
     response.set(answer.headers);
     content = answer.content;
   } else if (answer instanceof File) {

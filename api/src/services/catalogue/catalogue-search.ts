@@ -17,10 +17,10 @@ import { notFound } from "../../validators/catalogue-records.ts";
 const MOST_OUTLINES = 1500;
 const MOST_PINS = 20_000;
 
-export type CatalogueBrowser = ReturnType<typeof catalogueBrowser>;
+export type CatalogueSearch = ReturnType<typeof catalogueSearch>;
 
 /** What staff read. */
-export function catalogueBrowser({ db, now }: { db: Db; now: () => number }) {
+export function catalogueSearch({ db, now }: { db: Db; now: () => number }) {
   const thisYear = () => calendarDate(wallClock(now()).day).year;
 
   return {

@@ -1,7 +1,9 @@
 import type { Db } from "../db/connect.ts";
 
+export type StaffRecords = ReturnType<typeof staffRecords>;
+
 /** Who may edit the catalogue. `add` and `remove` return whether they changed anything. */
-export function staffRoster({ db }: { db: Db }) {
+export function staffRecords({ db }: { db: Db }) {
   const addresses = db.selectFrom("staff").select("email");
   return {
     list: async () => (await addresses.orderBy("email").execute()).map(({ email }) => email),

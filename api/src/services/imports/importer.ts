@@ -1,13 +1,18 @@
 import { hash } from "node:crypto";
 import { MAX_LISTED_RECORDS } from "@kvarter/core";
 import type { ImportReport, ImportedRecord, Listing, RecordTally } from "@kvarter/core";
-import type { Cradle } from "../../container/container.ts";
+import type { Download } from "../../importers/download.ts";
 import { shortHash } from "../../importers/names.ts";
 import { operatorFinder } from "../../importers/operators.ts";
 import { batchOf, layersOf, originOf, type ImportInput } from "../../importers/read-source.ts";
 import { fileRefusal } from "../../importers/refusals.ts";
 import { SkipList } from "../../importers/skip-list.ts";
+import { writeCarParkSheet } from "../../importers/sources/car-park-sheet.ts";
 import { readBackdrop } from "../../importers/sources/copenhagen-backdrop.ts";
+import type { Settings } from "../../settings.ts";
+import type { Backdrop } from "../backdrop.ts";
+import type { CatalogueReader } from "../catalogue/catalogue-reader.ts";
+import type { CatalogueWriter } from "../catalogue/catalogue-writer.ts";
 
 export interface ImportRequest extends Omit<ImportInput, "download"> {
   actor: string;
@@ -15,6 +20,14 @@ export interface ImportRequest extends Omit<ImportInput, "download"> {
   /** The fingerprint of the review that staff agreed to. */
   reviewed?: string;
   onProgress?(message: string): void;
+}
+
+interface Needs {
+  backdrop: Backdrop;
+  catalogueReader: CatalogueReader;
+  catalogueWriter: CatalogueWriter;
+  downloadPolicy: Download["policy"];
+  settings: Settings;
 }
 
 type Order = ImportRequest & ImportInput;
@@ -39,7 +52,7 @@ function agreedFingerprint({ file, mapping, reviewed }: ImportRequest, lists: un
 }
 
 async function importPlaces(
-  { catalogueReader, catalogueWriter }: Cradle,
+  { catalogueReader, catalogueWriter }: Needs,
   request: Order,
 ): Promise<Findings> {
   const { actor, dryRun } = request;
@@ -69,7 +82,7 @@ async function importPlaces(
   };
 }
 
-async function importBackdrop({ backdrop }: Cradle, request: Order): Promise<Findings> {
+async function importBackdrop({ backdrop }: Needs, request: Order): Promise<Findings> {
   const skips = new SkipList();
   const layers = (await layersOf(request)).map((features) => readBackdrop(features, skips));
   const fingerprint = agreedFingerprint(
@@ -98,14 +111,17 @@ async function importBackdrop({ backdrop }: Cradle, request: Order): Promise<Fin
   };
 }
 
-/** Everything is read and checked before anything is written. */
-export async function runImport(cradle: Cradle, request: ImportRequest): Promise<ImportReport> {
-  const { source, dryRun, onProgress = () => {} } = request;
-  const download = {
-    address: cradle.settings.copenhagenWfsUrl,
-    policy: cradle.downloadPolicy,
-    onProgress,
+export function importer(needs: Needs) {
+  const { settings, downloadPolicy } = needs;
+  return {
+    /** Everything is read and checked before anything is written. */
+    async run(request: ImportRequest): Promise<ImportReport> {
+      const { source, dryRun, onProgress = () => {} } = request;
+      const download = { address: settings.copenhagenWfsUrl, policy: downloadPolicy, onProgress };
+      const run = source === "copenhagen-backdrop" ? importBackdrop : importPlaces;
+      return { source, applied: !dryRun, ...(await run(needs, { ...request, download })) };
+    },
+
+    carParkTemplate: () => writeCarParkSheet(),
   };
-  const run = source === "copenhagen-backdrop" ? importBackdrop : importPlaces;
-  return { source, applied: !dryRun, ...(await run(cradle, { ...request, download })) };
 }

@@ -1,57 +1,54 @@
 import { carParkSchema, operatorSchema, zoneSchema, type RecordType } from "@kvarter/core";
 import * as answers from "../validators/answers/staff.ts";
 import * as schemas from "../validators/staff.ts";
-import { endpoint } from "./endpoint.ts";
-
-/** Room for an outline of some 100,000 corners, or the ids of as many zones. */
-export const LARGEST_EDIT_BYTES = 5 * 1024 * 1024;
+import { controller } from "./controller.ts";
 
 const DRAFTS = { zone: zoneSchema, carPark: carParkSchema, operator: operatorSchema };
 
 /** Adding, reading, replacing and deleting, which work alike for every type of record. */
-export function recordEndpoints(type: RecordType, path: string, noun: string) {
-  const one = { path: `${path}/:id`, params: schemas.recordPath, access: "staff" } as const;
+function controllersFor(type: RecordType, noun: string) {
   const saving = {
     coreFields: DRAFTS[type],
-    maxBodyBytes: LARGEST_EDIT_BYTES,
+    maxBodyBytes: schemas.LARGEST_EDIT_BYTES,
     answer: answers.saved(type),
   };
-  return [
-    endpoint({
-      method: "post",
-      path,
+  return {
+    add: controller({
       summary: `Add ${noun}`,
-      access: "staff",
       body: schemas.draftOf(type),
       ...saving,
       status: 201,
-      controller: ({ catalogueEditor }, { user, body }) =>
+      handle: ({ catalogueEditor }, { user, body }) =>
         catalogueEditor.create(user.email, type, body),
     }),
-    endpoint({
-      ...one,
-      method: "get",
+
+    read: controller({
       summary: `Read ${noun}`,
+      params: schemas.recordPath,
       answer: answers.record(type),
-      controller: ({ catalogueBrowser }, { params }) => catalogueBrowser.record(type, params.id),
+      handle: ({ catalogueSearch }, { params }) => catalogueSearch.record(type, params.id),
     }),
-    endpoint({
-      ...one,
-      method: "put",
+
+    replace: controller({
       summary: `Replace ${noun}, unless it has changed since it was read`,
+      params: schemas.recordPath,
       body: schemas.editOf(type),
       ...saving,
-      controller: ({ catalogueEditor }, { user, params, body }) =>
+      handle: ({ catalogueEditor }, { user, params, body }) =>
         catalogueEditor.edit(user.email, { type, id: params.id, updatedAt: body.updatedAt }, body),
     }),
-    endpoint({
-      ...one,
-      method: "delete",
+
+    remove: controller({
       summary: `Delete ${noun}`,
+      params: schemas.recordPath,
       query: schemas.removalQuery,
       answer: answers.undoable,
-      controller: ({ catalogueEditor }, { user, params, query }) =>
+      handle: ({ catalogueEditor }, { user, params, query }) =>
         catalogueEditor.remove(user.email, { type, ...params, ...query }),
     }),
-  ];
+  };
 }
+
+export const zone = controllersFor("zone", "a zone");
+export const carPark = controllersFor("carPark", "a car park");
+export const operator = controllersFor("operator", "an operator");

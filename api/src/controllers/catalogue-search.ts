@@ -1,0 +1,43 @@
+import * as answers from "../validators/answers/staff.ts";
+import * as schemas from "../validators/staff.ts";
+import { controller } from "./controller.ts";
+
+export const zones = controller({
+  summary: "Search the zones",
+  query: schemas.zoneQuery,
+  answer: answers.zones,
+  handle: ({ catalogueSearch }, { query }) => catalogueSearch.zones(query),
+});
+
+export const zoneSummary = controller({
+  summary: "Count the zones that need attention, and list the municipalities",
+  answer: answers.zoneSummary,
+  handle: ({ catalogueSearch }) => catalogueSearch.zoneSummary(),
+});
+
+export const zoneOutlines = controller({
+  summary: "Read the largest outlines in a map view",
+  query: schemas.outlineQuery,
+  answer: answers.zoneOutlines,
+  handle: ({ catalogueSearch }, { query }) => catalogueSearch.zoneOutlines(query),
+});
+
+export const carParks = controller({
+  summary: "Search the car parks",
+  query: schemas.carParkQuery,
+  answer: answers.carParks,
+  handle: ({ catalogueSearch }, { query }) => catalogueSearch.carParks(query),
+});
+
+export const carParkPins = controller({
+  summary: "Where the car parks that match are, for a map",
+  query: schemas.carParkQuery,
+  answer: answers.carParkPins,
+  handle: ({ catalogueSearch }, { query }) => catalogueSearch.carParkPins(query),
+});
+
+export const operators = controller({
+  summary: "List the operators, and how many places use each",
+  answer: answers.operators,
+  handle: ({ catalogueSearch }) => catalogueSearch.operators(),
+});

@@ -1,0 +1,19 @@
+import Joi from "joi";
+import { readCursor, type Cursor } from "../services/catalogue/sync-cursor.ts";
+import { syncPage } from "../validators/answers/catalogue.ts";
+import { controller } from "./controller.ts";
+
+const NOT_A_CURSOR = { custom: "since must be an ISO time, or the `next` of an earlier page" };
+
+export const changes = controller({
+  summary: "Zones, rules, operators and car parks that changed since a time, one page at a time",
+  query: Joi.object<{ since?: Cursor }>({
+    since: Joi.string()
+      .max(60)
+      .empty("")
+      .custom((text, helpers) => readCursor(text) ?? helpers.message(NOT_A_CURSOR))
+      .description("An ISO time or the last page's `next`. Leave it out to get everything."),
+  }),
+  answer: syncPage,
+  handle: ({ catalogueReader }, { query }) => catalogueReader.changesSince(query.since),
+});
