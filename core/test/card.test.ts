@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
-import { carParkTimeline, dayChart, dieselTownAt, glanceAt, quoteStay } from "../src/index.ts";
+import { carParkTimeline, dayChart, dieselTownAt, cardFactsAt, quoteStay } from "../src/index.ts";
 import { textOfMinute, wallClock, weekChart } from "../src/index.ts";
 import { caseZones, instantOf, timelineOf } from "./support/case-places.ts";
 
-const glance = (place, at, vehicle) => glanceAt(timelineOf(place, vehicle), instantOf(at));
+const facts = (place, at, vehicle) => cardFactsAt(timelineOf(place, vehicle), instantOf(at));
 const dayOf = (at) => wallClock(instantOf(at)).day;
 const DIESEL_VAN = { fuel: "diesel", size: "van" };
 
@@ -17,7 +17,7 @@ describe("the big figure", () => {
     ["unpriced", "Tue 10:00", undefined],
     ["half-known", "Tue 22:00", undefined],
     ["always-ban", "Tue 10:00", undefined],
-  ])("in %s at %s is %s", (zone, at, kind) => expect(glance(zone, at).figure?.kind).toBe(kind));
+  ])("in %s at %s is %s", (zone, at, kind) => expect(facts(zone, at).figure?.kind).toBe(kind));
 });
 
 describe("what lies beyond the next change", () => {
@@ -28,7 +28,7 @@ describe("what lies beyond the next change", () => {
     ["rush-ban", "Tue 14:20", undefined],
     [["city", "day-limit"], "Tue 10:00", undefined],
   ])("in %s at %s, a restriction from %s", (place, at, start) => {
-    expect(glance(place, at).laterRestriction?.start).toBe(start && instantOf(start));
+    expect(facts(place, at).laterRestriction?.start).toBe(start && instantOf(start));
   });
 
   test.each([
@@ -36,7 +36,7 @@ describe("what lies beyond the next change", () => {
     ["paid", "Tue 07:00", undefined],
     ["city", "Tue 10:00", undefined],
   ])("in %s at %s, payment from %s", (place, at, start) => {
-    expect(glance(place, at).laterPayment?.start).toBe(start && instantOf(start));
+    expect(facts(place, at).laterPayment?.start).toBe(start && instantOf(start));
   });
 });
 
@@ -51,7 +51,7 @@ describe("caveats", () => {
     ["a zone with no prices", from("two-hours", 2026), null],
     ["a price that is not known", from("unpriced", 2026), null],
   ])("the year of %s", (_, place, year) => {
-    expect(glance(place, "Tue 10:00").pastPriceYear).toBe(year);
+    expect(facts(place, "Tue 10:00").pastPriceYear).toBe(year);
   });
 
   test.each([
@@ -62,7 +62,7 @@ describe("caveats", () => {
     [["unread_text"], [unread, "paid"], null],
     [["size_not_covered"], "cars-only", DIESEL_VAN],
   ])("the doubts %j", (reasons, place, vehicle) => {
-    expect(glance(place, "Tue 10:00", vehicle).doubts.map(({ reason }) => reason)).toEqual(reasons);
+    expect(facts(place, "Tue 10:00", vehicle).doubts.map(({ reason }) => reason)).toEqual(reasons);
   });
 
   test.each([
@@ -70,7 +70,10 @@ describe("caveats", () => {
     [24, "paid", []],
   ])("a car park priced %s is %s", (pricePerHourDkk, status, doubts) => {
     const timeline = carParkTimeline({ id: "park", rules: [], pricePerHourDkk });
-    expect(glanceAt(timeline, instantOf("Tue 10:00"))).toMatchObject({ terms: { status }, doubts });
+    expect(cardFactsAt(timeline, instantOf("Tue 10:00"))).toMatchObject({
+      terms: { status },
+      doubts,
+    });
   });
 });
 
@@ -91,7 +94,7 @@ describe("the day bar", () => {
 
   test("shades each price against the highest", () => {
     const { bands } = dayChart(timelineOf("city"), dayOf("Tue 10:00"));
-    expect(bands.map(({ dearness }) => dearness)).toEqual([6 / 45, 1, 18 / 45, 6 / 45]);
+    expect(bands.map(({ relativePrice }) => relativePrice)).toEqual([6 / 45, 1, 18 / 45, 6 / 45]);
   });
 });
 

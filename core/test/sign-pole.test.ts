@@ -1,6 +1,12 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { SIGN_FACES, VEHICLE_SYMBOLS, bareSign, glanceAtSign, hoursProblem } from "../src/index.ts";
+import {
+  SIGN_FACES,
+  VEHICLE_SYMBOLS,
+  bareSign,
+  cardFactsForSign,
+  hoursProblem,
+} from "../src/index.ts";
 import { plateLines, readSignpost, signTimeline, withoutLine } from "../src/index.ts";
 import { caseZones, instantOf } from "./support/case-places.ts";
 
@@ -27,21 +33,21 @@ const except = (...symbols) => ({ scope: "except", symbols });
 const DAY = { black: "8-18" };
 const RUSH = { black: "7-9, 15-18" };
 
-function glance(signs, at, { vehicle = "car", within = [], noPaymentSeen = true } = {}) {
+function facts(signs, at, { vehicle = "car", within = [], noPaymentSeen = true } = {}) {
   const zones = [within].flat().map((id) => caseZones[id]);
   const { ruleSet, plates } = readSignpost({ signs: [signs].flat(), noPaymentSeen }, zones);
   const timeline = signTimeline(ruleSet, zones, VEHICLES[vehicle]);
-  return { ...glanceAtSign(timeline, instantOf(at)), plates };
+  return { ...cardFactsForSign(timeline, instantOf(at)), plates };
 }
 
 /** A verdict in a few words, so that each case fits on a line. */
 function brief({ terms, doubts, plates }) {
-  const puzzle = plates.find((plate) => plate.puzzle)?.puzzle;
+  const ambiguity = plates.find((plate) => plate.ambiguity)?.ambiguity;
   return [
     terms.reservedFor ? `reserved ${terms.reservedFor}` : terms.status,
     terms.pricePerHourDkk && `${terms.pricePerHourDkk}kr`,
     terms.maxMinutes && `${terms.maxMinutes}m`,
-    ...doubts.map(({ reason, text }) => text ?? (reason === "duty_unknown" ? puzzle : reason)),
+    ...doubts.map(({ reason, text }) => text ?? (reason === "duty_unknown" ? ambiguity : reason)),
   ]
     .filter(Boolean)
     .join(" ");
@@ -50,7 +56,7 @@ function brief({ terms, doubts, plates }) {
 const verdicts = (title, table, settings = (vehicle) => ({ vehicle })) =>
   describe(title, () => {
     test.for(table)("case %$", ([signs, at, expected, setting]) => {
-      expect(brief(glance(signs, at, settings(setting)))).toBe(expected);
+      expect(brief(facts(signs, at, settings(setting)))).toBe(expected);
     });
   });
 
@@ -179,7 +185,7 @@ verdicts(
 );
 
 test("a sign that is not understood names no time to stay until", () => {
-  const { stay, next, figure } = glance(P("3 timer lørdag\nkun for kunder"), "Tue 10:00");
+  const { stay, next, figure } = facts(P("3 timer lørdag\nkun for kunder"), "Tue 10:00");
   expect([stay.moveBy, next, figure]).toEqual([null, null, null]);
 });
 
@@ -235,7 +241,7 @@ test("a strange word is named and gives no all-clear, whatever else is on the po
     scope: pick(["only", "except", null]),
   });
   const property = fc.property(sign, pick(Object.keys(VEHICLES)), (each, vehicle) => {
-    const verdict = brief(glance(each, "Tue 10:00", { vehicle }));
+    const verdict = brief(facts(each, "Tue 10:00", { vehicle }));
     expect(verdict).toMatch(/^(unknown|no_parking|reserved).*xyzzy/);
   });
   fc.assert(property, { seed: 510, numRuns: 2000 });

@@ -1,4 +1,4 @@
-import { clockText, type Glance, type Instant, type Status } from "@kvarter/core";
+import { clockText, type CardFacts, type Instant, type Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { remarkPhrases, type Remark } from "./remarks.ts";
@@ -21,7 +21,7 @@ export interface CardWords {
 interface CardOptions {
   /** Then nothing says "now". */
   previewing?: boolean;
-  /** The vehicle that the glance is tailored to. */
+  /** The vehicle that the card is tailored to. */
   vehicleName?: string;
 }
 
@@ -36,7 +36,7 @@ export function cardPhrases(words: Vocabulary) {
   const until = (end: Instant | null, from: Instant) =>
     end === null ? null : words.time.until(moment(end, from));
 
-  function headline({ at, terms, next }: Glance, previewing: boolean): string {
+  function headline({ at, terms, next }: CardFacts, previewing: boolean): string {
     switch (terms.status) {
       case "no_data":
         return say.noData;
@@ -54,7 +54,7 @@ export function cardPhrases(words: Vocabulary) {
     }
   }
 
-  function follows({ at, terms, next }: Glance): string | null {
+  function follows({ at, terms, next }: CardFacts): string | null {
     if (!next) return terms.status === "no_data" || terms.status === "unknown" ? null : say.steady;
     if (terms.status === "free" || terms.reservedFor) {
       return `${until(next.start, at)}, ${say.thereafter(summary(next.terms))}`;
@@ -64,7 +64,7 @@ export function cardPhrases(words: Vocabulary) {
     return say.thereafter(summary(next.terms, until(next.end, at), terms));
   }
 
-  function figure({ at, figure }: Glance): CardWords["figure"] {
+  function figure({ at, figure }: CardFacts): CardWords["figure"] {
     if (!figure) return null;
     if (figure.kind === "no_charge")
       return { value: money(0), caption: say.perHour, status: "free" };
@@ -88,19 +88,19 @@ export function cardPhrases(words: Vocabulary) {
 
   return {
     doubts,
-    card: (glance: Glance, { previewing = false, vehicleName }: CardOptions = {}): CardWords => ({
-      status: glance.terms.status,
-      badge: status(glance.terms),
-      headline: capitalised(headline(glance, previewing)),
-      figure: figure(glance),
-      follows: follows(glance),
-      remarks: remarks(glance),
+    card: (facts: CardFacts, { previewing = false, vehicleName }: CardOptions = {}): CardWords => ({
+      status: facts.terms.status,
+      badge: status(facts.terms),
+      headline: capitalised(headline(facts, previewing)),
+      figure: figure(facts),
+      follows: follows(facts),
+      remarks: remarks(facts),
       footnote:
         joinWithDots(
-          glance.privateLand && say.privateLand,
+          facts.privateLand && say.privateLand,
           vehicleName && say.forVehicle(vehicleName),
-          glance.pastPriceYear !== null && say.priceYear(glance.pastPriceYear),
-          glance.approximateOutline && say.approximateOutline,
+          facts.pastPriceYear !== null && say.priceYear(facts.pastPriceYear),
+          facts.approximateOutline && say.approximateOutline,
         ) || null,
     }),
   };

@@ -1,4 +1,10 @@
-import { clockText, type Caveats, type Glance, type Instant, type SpotGlance } from "@kvarter/core";
+import {
+  clockText,
+  type Caveats,
+  type CardFacts,
+  type Instant,
+  type SpotFacts,
+} from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { rulePhrases } from "./rules.ts";
 import { joinWithDots, nonEmpty } from "./sentence.ts";
@@ -20,7 +26,7 @@ export function remarkPhrases(words: Vocabulary) {
   const say = words.card;
 
   /** What to do about limit and disc, leaving out what the headline and the figure say. */
-  function stayRemarks({ at, terms, stay, figure, laterRestriction }: Glance): Remark[] {
+  function stayRemarks({ at, terms, stay, figure, laterRestriction }: CardFacts): Remark[] {
     if (terms.status === "no_parking") return [];
     const limitIsHeadline = terms.status === "time_limited";
     const parked = stay.arrival < at && (stay.discTime !== null || stay.moveReason === "limit");
@@ -56,8 +62,8 @@ export function remarkPhrases(words: Vocabulary) {
     });
   }
 
-  function remarks(glance: Glance & Partial<SpotGlance>): Remark[] {
-    const { at, terms, laterPayment } = glance;
+  function remarks(facts: CardFacts & Partial<SpotFacts>): Remark[] {
+    const { at, terms, laterPayment } = facts;
     const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
     if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
       prices.unshift(joinWithDots(words.terms.paid, price(terms.priceRule!)));
@@ -65,13 +71,13 @@ export function remarkPhrases(words: Vocabulary) {
     if (laterPayment) prices.push(change(laterPayment, at));
     const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;
     return [
-      ...doubts(glance).map((text, index): Remark => ({
+      ...doubts(facts).map((text, index): Remark => ({
         kind: "doubt",
         text: index === 0 ? warning + text : text,
       })),
-      ...stayRemarks(glance).filter(({ text }) => text),
+      ...stayRemarks(facts).filter(({ text }) => text),
       ...prices.map((text): Remark => ({ kind: "price", text })),
-      ...(glance.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
+      ...(facts.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
     ];
   }
 

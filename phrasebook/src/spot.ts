@@ -1,5 +1,5 @@
 import { UNKNOWN_OPERATOR_ID, type Operator } from "@kvarter/core";
-import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotGlance } from "@kvarter/core";
+import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotFacts } from "@kvarter/core";
 import { cardPhrases } from "./card.ts";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
@@ -28,19 +28,19 @@ export function spotPhrases(words: Vocabulary) {
     /** Every other way to pay is a brand name. */
     wayToPay: (method: string) => (method === "Pay machine" ? words.operators.payMachine : method),
     /** The whole card as lines of plain text. */
-    cardLines(glance: SpotGlance, { operator }: { operator?: string } = {}) {
-      const { headline, figure, follows, remarks, footnote } = card(glance);
+    cardLines(facts: SpotFacts, { operator }: { operator?: string } = {}) {
+      const { headline, figure, follows, remarks, footnote } = card(facts);
       const figureParts = figure ? [figure.value, figure.caption] : [];
-      if (glance.figure?.kind === "move_by") figureParts.reverse();
+      if (facts.figure?.kind === "move_by") figureParts.reverse();
       return nonEmpty([
-        nonEmpty([glance.zones[0]?.name, operator]).join(" · "),
+        nonEmpty([facts.zones[0]?.name, operator]).join(" · "),
         headline,
         follows,
         capitalised(figureParts.join(" ")),
         ...remarks.filter(({ kind }) => kind !== "diesel").map(({ text }) => text),
-        glance.border && border(glance.border),
-        ...glance.carParks.map(nearbyCarPark),
-        glance.dieselTown && dieselNotice(glance.dieselTown),
+        facts.border && border(facts.border),
+        ...facts.carParks.map(nearbyCarPark),
+        facts.dieselTown && dieselNotice(facts.dieselTown),
         footnote,
       ]);
     },

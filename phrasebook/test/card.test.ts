@@ -1,4 +1,4 @@
-import { Atlas, glanceAt, glanceAtSpot } from "@kvarter/core";
+import { Atlas, cardFactsAt, cardFactsAtSpot } from "@kvarter/core";
 import { describe, expect, test } from "vitest";
 import {
   caseZones,
@@ -9,9 +9,9 @@ import {
 import { phrasebook } from "../src/index.ts";
 
 function card(language, place, at, { vehicle, arrived = at, ...options } = {}) {
-  const glance = glanceAt(timelineOf(place, vehicle), instantOf(at), instantOf(arrived));
+  const facts = cardFactsAt(timelineOf(place, vehicle), instantOf(at), instantOf(arrived));
   const { headline, figure, follows, remarks, footnote } = phrasebook(language).card(
-    glance,
+    facts,
     options,
   );
   const big = figure && `[${figure.value} ${figure.caption}]`;
@@ -102,11 +102,11 @@ describe("the card", () => {
   test("as plain lines, tells of what lies around the spot too", () => {
     const spot = { lat: 55.4, lng: 10.39 };
     const atlas = new Atlas([], [{ id: "a", name: "P-hus", location: { ...spot, lat: 55.4002 } }]);
-    const glance = glanceAtSpot(atlas, spot, instantOf("Tue 10:00"), {
+    const facts = cardFactsAtSpot(atlas, spot, instantOf("Tue 10:00"), {
       fuel: "diesel",
       size: "car",
     });
-    expect(phrasebook("en").cardLines(glance)).toEqual([
+    expect(phrasebook("en").cardLines(facts)).toEqual([
       "No rule data for this spot.",
       "P-hus, 22 m away",
       "Environmental zone in Odense: a diesel needs a particle filter",

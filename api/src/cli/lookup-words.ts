@@ -1,4 +1,4 @@
-import { MINUTE_MS, dropSeconds, glanceAtSpot, quoteStay } from "@kvarter/core";
+import { MINUTE_MS, dropSeconds, cardFactsAtSpot, quoteStay } from "@kvarter/core";
 import type { Atlas, Operator, Question, Timeline } from "@kvarter/core";
 import { phrasebook } from "@kvarter/phrasebook";
 
@@ -14,9 +14,9 @@ function stayLine(timeline: Timeline, at: number, minutes: number): string {
 
 export function inWords(atlas: Atlas, operators: Operator[], question: Question): string {
   const { at, vehicle, stayMinutes } = question;
-  const glance = glanceAtSpot(atlas, question, at, vehicle);
-  const operator = operators.find(({ id }) => id === glance.zones[0]?.operatorId);
-  const lines = phrases.cardLines(glance, { operator: operator && phrases.operatorName(operator) });
-  if (stayMinutes) lines.push(stayLine(glance.timeline, at, stayMinutes));
+  const facts = cardFactsAtSpot(atlas, question, at, vehicle);
+  const operator = operators.find(({ id }) => id === facts.zones[0]?.operatorId);
+  const lines = phrases.cardLines(facts, { operator: operator && phrases.operatorName(operator) });
+  if (stayMinutes) lines.push(stayLine(facts.timeline, at, stayMinutes));
   return lines.join("\n");
 }

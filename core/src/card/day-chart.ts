@@ -10,7 +10,7 @@ export interface DayBand {
   endMinute: number;
   terms: Terms;
   /** The price as a share of the highest price at the place, from 0 to 1. */
-  dearness: number;
+  relativePrice: number;
 }
 
 export interface DayChart {
@@ -52,9 +52,11 @@ export function dayChart(timeline: Timeline, day: CalendarDay): DayChart {
   for (const { end, terms } of timeline.periodsOn(day)) {
     const startMinute = bands.at(-1)?.endMinute ?? 0;
     const endMinute = wallClock(end).minute || DAY_MINUTES;
-    const dearness = terms.priceRule ? (terms.pricePerHourDkk ?? highestPrice) / highestPrice : 0;
+    const relativePrice = terms.priceRule
+      ? (terms.pricePerHourDkk ?? highestPrice) / highestPrice
+      : 0;
     // The hour that autumn repeats is drawn once.
-    if (endMinute > startMinute) bands.push({ startMinute, endMinute, terms, dearness });
+    if (endMinute > startMinute) bands.push({ startMinute, endMinute, terms, relativePrice });
   }
   return { day, holiday: holidayOn(day), bands, ticks: chooseTicks(bands) };
 }

@@ -2,6 +2,6 @@ export * from "./caveats.ts";
 export * from "./day-chart.ts";
 export * from "./environmental-zones.ts";
 export * from "./rule-lines.ts";
-export * from "./spot-verdict.ts";
+export * from "./spot-facts.ts";
 export * from "./stay-quote.ts";
-export * from "./verdict.ts";
+export * from "./card-facts.ts";

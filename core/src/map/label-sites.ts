@@ -7,22 +7,22 @@ import type { MapShape } from "./shapes.ts";
 import { toGround, type MapView } from "./view.ts";
 
 const SAMPLE_STEP_POINTS = 20;
-const POLE_PRECISION_METERS = 2;
+const PRECISION_METERS = 2;
 
-const poles = new WeakMap<OutlinePart, LatLng>();
+const deepestPoints = new WeakMap<OutlinePart, LatLng>();
 
 /** The point deepest inside a polygon. */
-export function poleOf(rings: OutlinePart): LatLng {
-  if (!poles.has(rings)) {
+export function deepestPointOf(rings: OutlinePart): LatLng {
+  if (!deepestPoints.has(rings)) {
     const [lng, lat] = rings[0]![0]!;
     const lngScale = metersPerDegreeLng(lat);
     const inMeters = rings.map((ring) =>
       ring.map(([x, y]): Position => [(x - lng) * lngScale, (y - lat) * METERS_PER_DEGREE_LAT]),
     );
-    const [east, north] = polylabel(inMeters, POLE_PRECISION_METERS);
-    poles.set(rings, movedBy({ lat, lng }, east, north));
+    const [east, north] = polylabel(inMeters, PRECISION_METERS);
+    deepestPoints.set(rings, movedBy({ lat, lng }, east, north));
   }
-  return poles.get(rings)!;
+  return deepestPoints.get(rings)!;
 }
 
 /** A grid of points over the view, each with the zone that names it. The deepest come first. */
@@ -60,7 +60,7 @@ function sampleView(atlas: Atlas, view: MapView) {
 export function labelSites(atlas: Atlas, view: MapView, shapes: MapShape[]) {
   const sites = new Map<RuledZone, LatLng[]>();
   for (const { zone, rings } of shapes)
-    sites.set(zone, [...(sites.get(zone) ?? []), poleOf(rings)]);
+    sites.set(zone, [...(sites.get(zone) ?? []), deepestPointOf(rings)]);
   for (const { zone, point } of sampleView(atlas, view)) {
     if (zone) sites.get(zone)?.push(point);
   }

@@ -43,11 +43,11 @@ export function viewBounds(view: MapView, margin = 0): Bounds {
 }
 
 /** The same view with so many points added above and below. */
-export function heightened(view: MapView, above: number, below: number): MapView {
+export function tallerView(view: MapView, above: number, below: number): MapView {
   const centre = movedBy(view.centre, 0, ((above - below) / 2) * view.metersPerPoint);
   return { ...view, centre, height: view.height + above + below };
 }
 
 export function drawnBounds(view: MapView): Bounds {
-  return viewBounds(heightened(view, 0, OVERDRAW_POINTS.below), OVERDRAW_POINTS.around);
+  return viewBounds(tallerView(view, 0, OVERDRAW_POINTS.below), OVERDRAW_POINTS.around);
 }

@@ -1,4 +1,4 @@
-import { glanceAt, type Glance } from "../card/verdict.ts";
+import { cardFactsAt, type CardFacts } from "../card/card-facts.ts";
 import { planStay } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
 import { Timeline } from "../timeline/timeline.ts";
@@ -7,16 +7,16 @@ import { Timeline } from "../timeline/timeline.ts";
  * The verdict on a sign. What was not understood may forbid parking altogether, so it turns even
  * a known limit or price into "check the sign". An unknown fee forbids nothing.
  */
-export function glanceAtSign(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
-  const glance = glanceAt(timeline, at, arrivedAt);
-  const grave = glance.doubts.filter(({ reason }) => reason !== "fee_unknown");
-  if (glance.terms.status === "no_parking") {
-    return glance.next ? glance : { ...glance, doubts: grave };
+export function cardFactsForSign(timeline: Timeline, at: Instant, arrivedAt = at): CardFacts {
+  const facts = cardFactsAt(timeline, at, arrivedAt);
+  const grave = facts.doubts.filter(({ reason }) => reason !== "fee_unknown");
+  if (facts.terms.status === "no_parking") {
+    return facts.next ? facts : { ...facts, doubts: grave };
   }
-  if (grave.every(({ reason }) => reason === "unspecified")) return glance;
+  if (grave.every(({ reason }) => reason === "unspecified")) return facts;
   // A time far ahead would read as leave to stay until then.
-  const { arrival } = glance.stay;
-  const stay = glance.terms.maxMinutes === null ? planStay(new Timeline([]), arrival) : glance.stay;
+  const { arrival } = facts.stay;
+  const stay = facts.terms.maxMinutes === null ? planStay(new Timeline([]), arrival) : facts.stay;
   const unpromised = { figure: null, next: null, laterPayment: null, laterRestriction: null };
-  return { ...glance, ...unpromised, stay, terms: { ...glance.terms, status: "unknown" } };
+  return { ...facts, ...unpromised, stay, terms: { ...facts.terms, status: "unknown" } };
 }

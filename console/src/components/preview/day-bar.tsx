@@ -5,7 +5,7 @@ import { usePhrases } from "@/i18n/language";
 
 const across = (minutes: number) => `${(minutes / DAY_MINUTES) * 100}%`;
 
-function Band({ band: { startMinute, endMinute, terms, dearness } }: { band: DayBand }) {
+function Band({ band: { startMinute, endMinute, terms, relativePrice } }: { band: DayBand }) {
   const phrases = usePhrases();
   return (
     <div
@@ -15,7 +15,7 @@ function Band({ band: { startMinute, endMinute, terms, dearness } }: { band: Day
       style={{
         left: across(startMinute),
         width: across(endMinute - startMinute),
-        backgroundColor: `color-mix(in srgb, var(--tone) ${terms.status === "free" ? 10 : terms.priceRule ? 10 + 32 * dearness : 28}%, transparent)`,
+        backgroundColor: `color-mix(in srgb, var(--tone) ${terms.status === "free" ? 10 : terms.priceRule ? 10 + 32 * relativePrice : 28}%, transparent)`,
       }}
     >
       {/* A label that is too wide wraps to a second line, which is out of sight. */}

@@ -1,4 +1,4 @@
-import { dayChart, glanceAt, wallClock, type Instant, type Timeline } from "@kvarter/core";
+import { dayChart, cardFactsAt, wallClock, type Instant, type Timeline } from "@kvarter/core";
 import type { Remark } from "@kvarter/phrasebook";
 import { Badge } from "@/components/badge";
 import { KIND_LOOK } from "@/components/tones";
@@ -32,7 +32,7 @@ interface Props {
 
 /** The app's card, with the same words from the same phrasebook. */
 export function PhoneCard({ name, operator, timeline, at }: Props) {
-  const card = usePhrases().card(glanceAt(timeline, at));
+  const card = usePhrases().card(cardFactsAt(timeline, at));
   const { day, minute } = wallClock(at);
   const chart = dayChart(timeline, day);
   return (

@@ -1,4 +1,4 @@
-import { Atlas, areaOf, partsOf, poleOf, zoneArea } from "@kvarter/core";
+import { Atlas, areaOf, partsOf, deepestPointOf, zoneArea } from "@kvarter/core";
 import type { LatLng, Outline } from "@kvarter/core";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { maxBy } from "es-toolkit";
@@ -7,7 +7,7 @@ import { zonesAt } from "@/services/zones-at";
 
 function middleOf(outline: Outline): LatLng {
   const parts = partsOf(outline);
-  return poleOf(maxBy(parts, (coordinates) => areaOf({ type: "Polygon", coordinates }))!);
+  return deepestPointOf(maxBy(parts, (coordinates) => areaOf({ type: "Polygon", coordinates }))!);
 }
 
 /** The larger zones whose rules reach the middle of an outline, smallest first. */

@@ -10,7 +10,7 @@ import { onlyFor, reservation, exceptFor } from "./vehicle-symbols.ts";
 type SymbolEffect = "reserved" | "banned" | "let_off_ban" | "let_off_duty" | "unclear";
 
 /** Why a sign whose words were all understood still gives no clear answer. */
-type Puzzle =
+type Ambiguity =
   | "scope_missing"
   | "only_under_ban"
   | "duty_under_ban"
@@ -23,7 +23,7 @@ export interface PlateReading {
   symbolEffect: SymbolEffect | null;
   rules: RuleContent[];
   unread: string[];
-  puzzle: Puzzle | null;
+  ambiguity: Ambiguity | null;
 }
 
 const BAN = { noParking: true };
@@ -104,7 +104,7 @@ export function readPlate(sign: PostedSign): PlateReading {
   const excepts =
     symbolEffect?.startsWith("let_off") ||
     lines.some(({ meanings }) => meanings.some(({ kind }) => kind === "exception"));
-  const puzzles: [Puzzle, boolean][] = [
+  const ambiguities: [Ambiguity, boolean][] = [
     [sign.scope ? "only_under_ban" : "scope_missing", symbolEffect === "unclear"],
     ["duty_missing", onlyHours && doubted.length > 0],
     ["terms_missing", NEED_TERMS.includes(sign.face) && rules.length + unread.length === 0],
@@ -116,6 +116,6 @@ export function readPlate(sign: PostedSign): PlateReading {
     symbolEffect,
     rules,
     unread: [...new Set(unread.map((run) => run.text))],
-    puzzle: puzzles.find(([, holds]) => holds)?.[0] ?? null,
+    ambiguity: ambiguities.find(([, holds]) => holds)?.[0] ?? null,
   };
 }

@@ -40,7 +40,7 @@ export function readSignpost(
   const gaps = plates.flatMap(({ unread }) =>
     unread.map((text): Gap => ({ reason: "unread_text", text })),
   );
-  if (plates.some(({ puzzle }) => puzzle)) gaps.push({ reason: "duty_unknown" });
+  if (plates.some(({ ambiguity }) => ambiguity)) gaps.push({ reason: "duty_unknown" });
   if (paymentUnstated && !noPaymentSeen) gaps.push({ reason: "fee_unknown" });
 
   const ruleSet: SourcedRuleSet = {

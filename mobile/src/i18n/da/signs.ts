@@ -85,7 +85,7 @@ export const signs: typeof english = {
     },
     carCoversVans: "Bilen dækker også varebiler op til 3.500 kg.",
   },
-  puzzles: {
+  ambiguities: {
     whose_hours:
       "Hvor står tidsrummet? Under »undtagen« hører det til undtagelsen, og så gælder selve reglen altid.",
     scope_missing: "Vælg Kun eller Undtagen til symbolerne.",

@@ -86,7 +86,7 @@ export const signs = {
     },
     carCoversVans: "The car also stands for vans up to 3,500 kg.",
   },
-  puzzles: {
+  ambiguities: {
     whose_hours:
       "Where do the hours stand? Below “undtagen”, they belong to the exception, and the rule itself always applies.",
     scope_missing: "Choose Only or Except for the symbols.",

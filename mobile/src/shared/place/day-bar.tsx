@@ -65,11 +65,11 @@ export function Ticks({ minutes }: { minutes: readonly number[] }) {
   );
 }
 
-function bandColor({ terms, dearness }: DayBand, { tones }: Palette): string {
+function bandColor({ terms, relativePrice }: DayBand, { tones }: Palette): string {
   if (terms.status === "unknown" || terms.status === "no_data") return tones.neutral.fill;
   const { shape, fill } = tones[statusLook[terms.status].tone];
   if (terms.status === "free") return fill;
-  return faded(shape, terms.status === "paid" ? 0.1 + 0.35 * dearness : 0.3);
+  return faded(shape, terms.status === "paid" ? 0.1 + 0.35 * relativePrice : 0.3);
 }
 
 /** What a paid band's colour leaves unsaid: that it also has a limit, or free minutes. */

@@ -1,4 +1,4 @@
-import { UNKNOWN_OPERATOR_ID, clockText, glanceAt } from "@kvarter/core";
+import { UNKNOWN_OPERATOR_ID, clockText, cardFactsAt } from "@kvarter/core";
 import type { ChecklistItem, Instant, Rule, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
@@ -46,9 +46,9 @@ export function useItemWords(
   }
 
   function doubts({ at, terms }: ChecklistItem): Notes {
-    const glance = glanceAt(timeline, at);
-    if (terms.status === "no_data") return [phrases.card(glance).headline, t("notes.notFree")];
-    return phrases.doubts(glance);
+    const facts = cardFactsAt(timeline, at);
+    if (terms.status === "no_data") return [phrases.card(facts).headline, t("notes.notFree")];
+    return phrases.doubts(facts);
   }
 
   function notes(item: ChecklistItem): Notes {

@@ -1,4 +1,4 @@
-import { heightened } from "@kvarter/core";
+import { tallerView } from "@kvarter/core";
 import { memo, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Size } from "@/hooks/use-size";
@@ -27,7 +27,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
   const { pin, fix } = useDeferredFocus();
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
   const uncovered = useMemo(
-    () => heightened(view, frame.top - top, frame.bottom - bottom),
+    () => tallerView(view, frame.top - top, frame.bottom - bottom),
     [view, frame, top, bottom],
   );
   const { atlas, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);

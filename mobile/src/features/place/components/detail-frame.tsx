@@ -1,4 +1,4 @@
-import { dieselTownAt, glanceForDriver, type Glance } from "@kvarter/core";
+import { dieselTownAt, cardFactsForDriver, type CardFacts } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
@@ -29,7 +29,7 @@ interface DetailFrameProps {
   about: ReactNode;
 }
 
-const nothingIsKnown = ({ terms, next }: Glance) =>
+const nothingIsKnown = ({ terms, next }: CardFacts) =>
   terms.status === "unknown" && terms.rules.length === 0 && !next;
 
 /** What the pages of a zone and of a car park share. */
@@ -44,13 +44,13 @@ export function DetailFrame({
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const glance = glanceForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
+  const facts = cardFactsForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page
       back
       {...heading}
-      aside={<StatusBadge terms={glance.terms} />}
+      aside={<StatusBadge terms={facts.terms} />}
       dock={
         <>
           {previewing && <PreviewStrip at={at} />}
@@ -60,13 +60,13 @@ export function DetailFrame({
     >
       <Column>
         {lead}
-        <DoubtsNotice caveats={glance} />
-        {!nothingIsKnown(glance) && (
+        <DoubtsNotice caveats={facts} />
+        {!nothingIsKnown(facts) && (
           <>
-            {(!lead || glance.next) && <NowAndNext glance={glance} previewing={previewing} />}
-            <DaySchedule glance={glance} previewing={previewing} timeline={timeline} />
-            {glance.terms.status !== "no_parking" && (
-              <StayEstimate timeline={timeline} glance={glance} />
+            {(!lead || facts.next) && <NowAndNext facts={facts} previewing={previewing} />}
+            <DaySchedule facts={facts} previewing={previewing} timeline={timeline} />
+            {facts.terms.status !== "no_parking" && (
+              <StayEstimate timeline={timeline} facts={facts} />
             )}
           </>
         )}
@@ -80,7 +80,7 @@ export function DetailFrame({
         )}
       </Column>
       {rules}
-      {glance.next && <WeekOverview timeline={timeline} at={at} />}
+      {facts.next && <WeekOverview timeline={timeline} at={at} />}
       {about}
     </Page>
   );

@@ -1,4 +1,4 @@
-import { glanceAtSpot, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
+import { cardFactsAtSpot, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,8 +35,8 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { at, previewing } = useViewedTime();
   const vehicle = useActiveVehicle();
   const arrivals = useArrivals(previewing);
-  const glance = useMemo(
-    () => glanceAtSpot(atlas, spot, at, vehicle, arrivals),
+  const facts = useMemo(
+    () => cardFactsAtSpot(atlas, spot, at, vehicle, arrivals),
     [atlas, spot, at, vehicle, arrivals],
   );
   if (coverage.state !== "complete") return <CoverageNotice coverage={coverage} retry={retry} />;
@@ -45,20 +45,20 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
     zones: [zone],
     border,
     carParks,
-  } = glance;
-  const words = phrases.card(glance, { previewing, vehicleName: vehicle?.name });
+  } = facts;
+  const words = phrases.card(facts, { previewing, vehicleName: vehicle?.name });
   return (
     <Column testID="place-card" gap="sm">
       {previewing && <PreviewStrip at={at} />}
       {zone ? (
         <ZoneSummary
-          glance={glance}
+          facts={facts}
           words={words}
           operator={operators.get(zone.operatorId)}
           onPress={() => navigation.navigate("ZoneDetail", { spot })}
         />
       ) : (
-        <NoData headline={words.headline} dieselTown={glance.dieselTown} />
+        <NoData headline={words.headline} dieselTown={facts.dieselTown} />
       )}
       {border && (
         <NoticeLine
@@ -82,7 +82,7 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
       ))}
       {zone ? (
         <Row wrap>
-          <PlaceActions place={{ kind: "spot", spot }} timeline={glance.timeline} />
+          <PlaceActions place={{ kind: "spot", spot }} timeline={facts.timeline} />
         </Row>
       ) : (
         <WaysToFindOut spot={spot} />

@@ -1,4 +1,4 @@
-import { holidayOn, wallClock, weekdayOf, type Glance, type Timeline } from "@kvarter/core";
+import { holidayOn, wallClock, weekdayOf, type CardFacts, type Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { FactGrid } from "@/components/facts";
@@ -8,7 +8,7 @@ import { DayBar } from "@/shared/place/day-bar";
 import { Remarks } from "@/shared/place/verdict";
 
 interface ScheduleProps {
-  glance: Glance;
+  facts: CardFacts;
   previewing: boolean;
 }
 
@@ -20,7 +20,7 @@ function wellBroken(text: string): string {
   return text.replaceAll(", ", ",\n").replace(/ (?=\d\d:)/, "\u00A0");
 }
 
-export function NowAndNext({ glance: { at, terms, next }, previewing }: ScheduleProps) {
+export function NowAndNext({ facts: { at, terms, next }, previewing }: ScheduleProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   return (
@@ -43,23 +43,23 @@ export function NowAndNext({ glance: { at, terms, next }, previewing }: Schedule
 }
 
 export function DaySchedule({
-  glance,
+  facts,
   previewing,
   timeline,
 }: ScheduleProps & { timeline: Timeline }) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { day } = wallClock(glance.at);
+  const { day } = wallClock(facts.at);
   const holiday = holidayOn(day);
   const name = holiday ? phrases.names.holiday[holiday] : phrases.dayName(weekdayOf(day), "wide");
   // The page has no big figure to say when to move, and it gives doubts a notice of their own.
-  const { remarks } = phrases.card({ ...glance, figure: null, doubts: [] });
+  const { remarks } = phrases.card({ ...facts, figure: null, doubts: [] });
   return (
     <Card>
       <Section
         overline={`${previewing ? phrases.dayAndMonth(day) : t("schedule.today")} · ${name}`}
       >
-        <DayBar timeline={timeline} at={glance.at} />
+        <DayBar timeline={timeline} at={facts.at} />
         {remarks.length > 0 && <Remarks remarks={remarks} />}
       </Section>
     </Card>

@@ -1,5 +1,5 @@
 import { HORIZON_MS, MINUTE_MS, quoteStay } from "@kvarter/core";
-import type { CostLine, Glance, Instant, Timeline } from "@kvarter/core";
+import type { CostLine, CardFacts, Instant, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
@@ -13,8 +13,8 @@ import { usePhrases } from "@/hooks/use-phrases";
 
 const STAY_MINUTES = [30, 60, 120, 240];
 
-export function StayEstimate({ timeline, glance }: { timeline: Timeline; glance: Glance }) {
-  const { at, terms, stay } = glance;
+export function StayEstimate({ timeline, facts }: { timeline: Timeline; facts: CardFacts }) {
+  const { at, terms, stay } = facts;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   // Two hours to begin with, or the longest choice that the limit allows.

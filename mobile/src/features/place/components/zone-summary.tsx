@@ -1,4 +1,4 @@
-import type { Operator, SpotGlance } from "@kvarter/core";
+import type { Operator, SpotFacts } from "@kvarter/core";
 import type { CardWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
@@ -14,14 +14,14 @@ import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 
 interface ZoneSummaryProps {
-  glance: SpotGlance;
+  facts: SpotFacts;
   words: CardWords;
   operator?: Operator;
   onPress(): void;
 }
 
 /** The part of the card that opens Zone detail. */
-export function ZoneSummary({ glance, words, operator, onPress }: ZoneSummaryProps) {
+export function ZoneSummary({ facts, words, operator, onPress }: ZoneSummaryProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   // There the badge would squeeze the name, and the headline says the status anyway.
@@ -40,21 +40,21 @@ export function ZoneSummary({ glance, words, operator, onPress }: ZoneSummaryPro
             {phrases.operatorName(operator)}
           </Text>
           <Text variant="title" numberOfLines={2}>
-            {glance.zones[0]?.name}
+            {facts.zones[0]?.name}
           </Text>
         </Column>
         <Row gap="xs">
           {narrow ? (
             <Icon name={look.icon} size={24} ink={look.tone} />
           ) : (
-            <StatusBadge terms={glance.terms} />
+            <StatusBadge terms={facts.terms} />
           )}
           <Icon name="chevron-forward" size={16} ink="quiet" />
         </Row>
       </Row>
       <Verdict words={words} />
       <Column gap="xs">
-        <DayBar timeline={glance.timeline} at={glance.at} inset={space.lg} />
+        <DayBar timeline={facts.timeline} at={facts.at} inset={space.lg} />
         {words.footnote && (
           <Text variant="caption" weight="regular" ink="quiet">
             {words.footnote}

@@ -1,4 +1,4 @@
-import { chargingZone, type RuledZone, type Timeline } from "@kvarter/core";
+import { paymentZone, type RuledZone, type Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { ValueLine } from "@/components/facts";
@@ -27,7 +27,7 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
     return <MissingPlace spot={placeRef.spot} title={t("zone.title")} text={t("zone.gone")} />;
   }
 
-  const charging = chargingZone(place.zones);
+  const charging = paymentZone(place.zones);
   return (
     <DetailFrame
       placeRef={placeRef}

@@ -14,24 +14,24 @@ import type { SignVerdict } from "../hooks/use-sign-verdict";
 import { updateSign, answerPayment, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
-export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
+export function VerdictCard({ facts, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
   const { t } = useTranslation("signs");
   const phrases = usePhrases();
   const openWithPlan = useOpenWithPlan();
   const vehicle = useActiveVehicle();
   const noPaymentSeen = usePole((pole) => pole.noPaymentSeen);
 
-  // The question and the puzzles say more than these doubts do, and what to do about them.
+  // The question and the ambiguities say more than these doubts do, and what to do about them.
   const explained = ruleSet.gaps?.filter(({ reason }) => reason !== "unread_text") ?? [];
-  const doubts = glance.doubts.filter((doubt) => !explained.some((gap) => gap === doubt));
+  const doubts = facts.doubts.filter((doubt) => !explained.some((gap) => gap === doubt));
   const feeOpen = explained.some(
-    (gap) => gap.reason === "fee_unknown" && glance.doubts.includes(gap),
+    (gap) => gap.reason === "fee_unknown" && facts.doubts.includes(gap),
   );
-  const words = phrases.card({ ...glance, doubts });
-  const puzzles = [...new Set(plates.flatMap(({ puzzle }) => puzzle ?? []))].map(
-    (puzzle) => ({ kind: "doubt", text: t(`puzzles.${puzzle}`) }) as const,
+  const words = phrases.card({ ...facts, doubts });
+  const ambiguities = [...new Set(plates.flatMap(({ ambiguity }) => ambiguity ?? []))].map(
+    (ambiguity) => ({ kind: "doubt", text: t(`ambiguities.${ambiguity}`) }) as const,
   );
-  const unplaced = plates.findIndex(({ puzzle }) => puzzle === "whose_hours");
+  const unplaced = plates.findIndex(({ ambiguity }) => ambiguity === "whose_hours");
   return (
     <Card testID="sign-verdict" edge={statusLook[words.status].tone}>
       <Column gap="xs" aria-live="polite">
@@ -43,7 +43,7 @@ export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }:
               })
             : t("verdict.anyVehicle")}
         </Text>
-        <Verdict words={{ ...words, remarks: [...puzzles, ...words.remarks] }} />
+        <Verdict words={{ ...words, remarks: [...ambiguities, ...words.remarks] }} />
       </Column>
       {unplaced >= 0 && (
         <Button
@@ -53,9 +53,9 @@ export function VerdictCard({ glance, place, ruleSet, plates, paymentUnstated }:
           onPress={() => updateSign({ hoursAboveException: true }, unplaced)}
         />
       )}
-      {feeOpen && <PaymentQuestion privateLand={glance.privateLand} />}
+      {feeOpen && <PaymentQuestion privateLand={facts.privateLand} />}
       <Column gap="xs">
-        <DayBar timeline={place.timeline} at={glance.at} />
+        <DayBar timeline={place.timeline} at={facts.at} />
         {words.footnote && (
           <Text variant="note" ink="quiet">
             {words.footnote}

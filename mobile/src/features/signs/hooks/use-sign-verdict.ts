@@ -1,4 +1,10 @@
-import { arrivalOfStay, dieselTownAt, glanceAtSign, readSignpost, type Spot } from "@kvarter/core";
+import {
+  arrivalOfStay,
+  dieselTownAt,
+  cardFactsForSign,
+  readSignpost,
+  type Spot,
+} from "@kvarter/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/use-now";
@@ -32,8 +38,8 @@ export function useSignVerdict(spot: Spot) {
 
   const arrival = arrivalOfStay(parking, spot, place.timeline, now) ?? now;
   const dieselTown = dieselTownAt(spot, place.timeline.vehicle);
-  const glance = { ...glanceAtSign(place.timeline, now, arrival), dieselTown };
-  return { text, verdict: { ...reading, placeRef, place, glance } };
+  const facts = { ...cardFactsForSign(place.timeline, now, arrival), dieselTown };
+  return { text, verdict: { ...reading, placeRef, place, facts } };
 }
 
 export type SignVerdict = NonNullable<ReturnType<typeof useSignVerdict>["verdict"]>;

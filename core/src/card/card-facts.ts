@@ -20,7 +20,7 @@ export type KeyFigure =
   | { kind: "no_charge" };
 
 /** All that the card says about a place at one time. */
-export interface Glance extends Caveats {
+export interface CardFacts extends Caveats {
   at: Instant;
   terms: Terms;
   stay: Stay;
@@ -59,22 +59,22 @@ function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): Comi
 }
 
 /** Limit and disc count from `arrivedAt`, which is earlier for a car that stands there already. */
-export function glanceAt(timeline: Timeline, at: Instant, arrivedAt = at): Glance {
-  return glanceDuring(planStay(timeline, arrivedAt), timeline, at);
+export function cardFactsAt(timeline: Timeline, at: Instant, arrivedAt = at): CardFacts {
+  return factsDuring(planStay(timeline, arrivedAt), timeline, at);
 }
 
 /** For the car that stands at `spot` if there is one, and else for a new arrival. */
-export function glanceForDriver(
+export function cardFactsForDriver(
   arrivals: Arrivals,
   spot: LatLng,
   timeline: Timeline,
   at: Instant,
-): Glance {
+): CardFacts {
   const arrival = arrivalOfStay(arrivals, spot, timeline, at) ?? at;
-  return glanceDuring(stayFrom(arrivals, spot, timeline, arrival), timeline, at);
+  return factsDuring(stayFrom(arrivals, spot, timeline, arrival), timeline, at);
 }
 
-function glanceDuring(stay: Stay, timeline: Timeline, at: Instant): Glance {
+function factsDuring(stay: Stay, timeline: Timeline, at: Instant): CardFacts {
   const terms = timeline.termsAt(at);
   const start = timeline.nextChange(at);
   const next =

@@ -7,10 +7,10 @@ import type { Instant } from "../time/instant.ts";
 import { asksPayment } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
-import { glanceForDriver, type Glance } from "./verdict.ts";
+import { cardFactsForDriver, type CardFacts } from "./card-facts.ts";
 
 /** The card for a point on the map: its terms, and what lies around it. */
-export interface SpotGlance extends Glance {
+export interface SpotFacts extends CardFacts {
   /** Smallest first. The first names the place. */
   zones: RuledZone[];
   timeline: Timeline;
@@ -19,17 +19,17 @@ export interface SpotGlance extends Glance {
   dieselTown: EnvironmentalTown | null;
 }
 
-export function glanceAtSpot(
+export function cardFactsAtSpot(
   atlas: Atlas,
   spot: Spot,
   at: Instant,
   vehicle: VehicleTraits | null = null,
   arrivals = NO_ARRIVALS,
-): SpotGlance {
+): SpotFacts {
   const zones = atlas.zonesAt(spot);
   const timeline = new Timeline(zones, vehicle);
   return {
-    ...glanceForDriver(arrivals, spot, timeline, at),
+    ...cardFactsForDriver(arrivals, spot, timeline, at),
     zones,
     timeline,
     border: nearbyBorder(atlas, spot, at, vehicle),
@@ -39,6 +39,6 @@ export function glanceAtSpot(
 }
 
 /** On a kerb inside a paid zone, it is the larger zone that a payment app asks for. */
-export function chargingZone(zones: readonly RuledZone[]): RuledZone | undefined {
+export function paymentZone(zones: readonly RuledZone[]): RuledZone | undefined {
   return zones.find(({ kind, rules }) => kind === "paid" || rules.some(asksPayment));
 }
