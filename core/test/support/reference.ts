@@ -33,7 +33,7 @@ const hourOnTheWall = remembered((hour) => {
   return { today: dayNumber(date), yesterday: dayNumber(dayBefore), hour: time.slice(0, 2) };
 });
 
-function isInForce({ days, start, end }, at) {
+export function isInForce({ days, start, end }, at) {
   const { today, yesterday, hour } = hourOnTheWall(Math.floor(at / MINUTE / 60));
   const time = `${hour}:${String((at / MINUTE) % 60).padStart(2, "0")}`;
   const close = end === "23:59" ? "24:00" : end;

@@ -27,7 +27,7 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
     return <MissingPlace spot={placeRef.spot} title={t("zone.title")} text={t("zone.gone")} />;
   }
 
-  const charging = paymentZone(place.zones);
+  const paidZone = paymentZone(place.zones);
   return (
     <DetailFrame
       placeRef={placeRef}
@@ -52,10 +52,10 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
       }
       about={
         <Column>
-          {charging && (
-            <HowToPay operator={place.operators.get(charging.operatorId)}>
-              {charging.code ? (
-                <ValueLine mono label={t("about.zoneCode")} value={charging.code} />
+          {paidZone && (
+            <HowToPay operator={place.operators.get(paidZone.operatorId)}>
+              {paidZone.code ? (
+                <ValueLine mono label={t("about.zoneCode")} value={paidZone.code} />
               ) : null}
             </HowToPay>
           )}
