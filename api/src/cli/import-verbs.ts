@@ -1,11 +1,11 @@
-import { IMPORT_SOURCES } from "@kvarter/core";
+import { IMPORT_SOURCE_NAMES } from "@kvarter/core";
 import { Argument, type Command } from "commander";
 
 export function addImportVerbs(program: Command) {
   program
     .command("import")
     .description("bring in a publisher's zones or car parks, and report what changed")
-    .addArgument(new Argument("<source>", "what the data is").choices(Object.keys(IMPORT_SOURCES)))
+    .addArgument(new Argument("<source>", "what the data is").choices(IMPORT_SOURCE_NAMES))
     .argument("[file]", "without one, Copenhagen's layers are downloaded from the city")
     .option("--dry-run", "report, but change nothing")
     .option("--mapping <json>", "for the source geojson: which properties to read")

@@ -1,3 +1,5 @@
+import { userSchema } from "@kvarter/core";
+import { signedInSchema } from "@kvarter/core/wire";
 import * as schemas from "../validators/driver.ts";
 import { controller } from "./controller.ts";
 
@@ -10,7 +12,7 @@ export const mailCode = controller({
 export const verifyCode = controller({
   summary: "Trade the code for a token. The first sign-in starts the trial",
   body: schemas.codeAttempt,
-  answer: schemas.signedInAnswer,
+  answer: signedInSchema,
   handle: ({ signInCodes }, call) => signInCodes.verify(call.body, call.callerAddress()),
 });
 
@@ -21,14 +23,14 @@ export const signOut = controller({
 
 export const read = controller({
   summary: "Read the account and its plan",
-  answer: schemas.userAnswer,
+  answer: userSchema,
   handle: (_services, { user }) => user,
 });
 
 export const chooseVehicle = controller({
   summary: "Choose the active vehicle",
   body: schemas.vehicleChoice,
-  answer: schemas.userAnswer,
+  answer: userSchema,
   handle: ({ vehicles }, { user, body }) => vehicles.choose(user.id, body.activeVehicleId),
 });
 
@@ -40,6 +42,6 @@ export const remove = controller({
 export const redeemReceipt = controller({
   summary: "Start or renew the plan with a receipt from the store",
   body: schemas.receiptRequest,
-  answer: schemas.userAnswer,
+  answer: userSchema,
   handle: ({ plans }, { user, body }) => plans.redeem(user.id, body.receipt),
 });

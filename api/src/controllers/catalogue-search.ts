@@ -1,43 +1,44 @@
-import * as answers from "../validators/answers/staff.ts";
+import * as wire from "@kvarter/core/wire";
+import * as v from "valibot";
 import * as schemas from "../validators/staff.ts";
 import { controller } from "./controller.ts";
 
 export const zones = controller({
   summary: "Search the zones",
   query: schemas.zoneQuery,
-  answer: answers.zones,
+  answer: wire.pagedSchema(wire.zoneRowSchema),
   handle: ({ catalogueSearch }, { query }) => catalogueSearch.zones(query),
 });
 
 export const zoneSummary = controller({
   summary: "Count the zones that need attention, and list the municipalities",
-  answer: answers.zoneSummary,
+  answer: wire.zoneSummarySchema,
   handle: ({ catalogueSearch }) => catalogueSearch.zoneSummary(),
 });
 
 export const zoneOutlines = controller({
   summary: "Read the largest outlines in a map view",
   query: schemas.outlineQuery,
-  answer: answers.zoneOutlines,
+  answer: wire.zoneOutlinesSchema,
   handle: ({ catalogueSearch }, { query }) => catalogueSearch.zoneOutlines(query),
 });
 
 export const carParks = controller({
   summary: "Search the car parks",
   query: schemas.carParkQuery,
-  answer: answers.carParks,
+  answer: wire.pagedSchema(wire.staffRecordSchemas.carPark),
   handle: ({ catalogueSearch }, { query }) => catalogueSearch.carParks(query),
 });
 
 export const carParkPins = controller({
   summary: "Where the car parks that match are, for a map",
   query: schemas.carParkQuery,
-  answer: answers.carParkPins,
+  answer: v.array(wire.carParkPinSchema),
   handle: ({ catalogueSearch }, { query }) => catalogueSearch.carParkPins(query),
 });
 
 export const operators = controller({
   summary: "List the operators, and how many places use each",
-  answer: answers.operators,
+  answer: v.array(wire.operatorRowSchema),
   handle: ({ catalogueSearch }) => catalogueSearch.operators(),
 });

@@ -27,7 +27,7 @@ export interface Controller<Body = unknown, Query = unknown, Params = unknown> {
   /** 16 KB unless given. */
   maxBodyBytes?: number;
   /** Describes the answer in OpenAPI. */
-  answer?: Schema | GenericSchema;
+  answer?: GenericSchema;
   /** 200 unless given, and 204 when `handle` returns nothing. */
   status?: number;
   /** Returns data to send as JSON, a `RawJson`, a `File` to download or a `URL` to go to. */

@@ -1,7 +1,12 @@
-import { IMPORT_SOURCES, MAX_UPLOAD_BYTES, type ImportSource } from "@kvarter/core";
+import {
+  IMPORT_SOURCES,
+  IMPORT_SOURCE_NAMES,
+  MAX_UPLOAD_BYTES,
+  type ImportSource,
+} from "@kvarter/core";
+import * as wire from "@kvarter/core/wire";
 import Joi from "joi";
 import type { Services } from "../container/container.ts";
-import * as answers from "../validators/answers/imports.ts";
 import { checkedMapping } from "../validators/zone-mapping.ts";
 import { controller, type Call } from "./controller.ts";
 
@@ -10,7 +15,6 @@ interface ImportQuery {
   mapping?: string;
 }
 
-const sources = Object.keys(IMPORT_SOURCES) as ImportSource[];
 const sourceAmong = (names: ImportSource[]) =>
   Joi.object<{ source: ImportSource }>({
     source: Joi.string()
@@ -45,24 +49,24 @@ function reviewOrApply(
 export const fromFile = controller({
   summary: "Review a file, or apply one that was reviewed",
   ...upload,
-  params: sourceAmong(sources),
+  params: sourceAmong(IMPORT_SOURCE_NAMES),
   query: Joi.object<ImportQuery>({ apply, mapping }),
-  answer: answers.importReport,
+  answer: wire.importReportSchema,
   handle: reviewOrApply,
 });
 
 export const fromPublisher = controller({
   summary: "Review the publisher's current data, or apply what was reviewed",
-  params: sourceAmong(sources.filter((source) => IMPORT_SOURCES[source].downloadable)),
+  params: sourceAmong(IMPORT_SOURCE_NAMES.filter((source) => IMPORT_SOURCES[source].downloadable)),
   query: Joi.object<ImportQuery>({ apply }),
-  answer: answers.importReport,
+  answer: wire.importReportSchema,
   handle: reviewOrApply,
 });
 
 export const fileProperties = controller({
   summary: "List the properties of a GeoJSON file, with their commonest values",
   ...upload,
-  answer: answers.fileSummary,
+  answer: wire.fileSummarySchema,
   handle: ({ importThreads }, { body }: Call<Buffer>) => importThreads.run("summary", body),
 });
 

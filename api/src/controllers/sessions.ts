@@ -1,17 +1,18 @@
-import Joi from "joi";
+import { sessionSchema } from "@kvarter/core";
+import * as v from "valibot";
 import * as schemas from "../validators/driver.ts";
 import { controller } from "./controller.ts";
 
 export const list = controller({
   summary: "List the open session, then the latest that have ended",
-  answer: Joi.array().items(schemas.sessionAnswer),
+  answer: v.array(sessionSchema),
   handle: ({ parkingSessions }, { user }) => parkingSessions.list(user.id),
 });
 
 export const start = controller({
   summary: "Start a session. Of this and the open one, the older is ended",
   body: schemas.sessionStart,
-  answer: schemas.sessionAnswer,
+  answer: sessionSchema,
   status: 201,
   handle: ({ parkingSessions }, { user, body }) => parkingSessions.start(user.id, body),
 });
@@ -19,7 +20,7 @@ export const start = controller({
 export const read = controller({
   summary: "Read a session",
   params: schemas.recordPath,
-  answer: schemas.sessionAnswer,
+  answer: sessionSchema,
   handle: ({ parkingSessions }, { user, params }) => parkingSessions.read(user.id, params.id),
 });
 
@@ -27,7 +28,7 @@ export const change = controller({
   summary: 'End a session with state "ended" or, with the plan, change the given fields',
   params: schemas.recordPath,
   body: schemas.sessionChange,
-  answer: schemas.sessionAnswer,
+  answer: sessionSchema,
   handle: ({ parkingSessions }, { user, params, body }) =>
     parkingSessions.change(user, params.id, body),
 });

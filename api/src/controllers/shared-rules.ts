@@ -1,19 +1,20 @@
 import { sharedRulesChangeSchema } from "@kvarter/core";
-import * as answers from "../validators/answers/staff.ts";
+import * as wire from "@kvarter/core/wire";
+import * as v from "valibot";
 import * as schemas from "../validators/staff.ts";
 import { controller } from "./controller.ts";
 
 export const tariffs = controller({
   summary: "List each set of rules with a price, and the zones that share it",
   query: schemas.searchQuery,
-  answer: answers.tariffs,
+  answer: wire.pagedSchema(wire.tariffRowSchema),
   handle: ({ sharedRules }, { query }) => sharedRules.tariffs(query),
 });
 
 export const zonesSharing = controller({
   summary: "List the zones that have the same rules as this one",
   params: schemas.recordPath,
-  answer: answers.sharingZones,
+  answer: v.array(wire.sharingZoneSchema),
   handle: ({ sharedRules }, { params }) => sharedRules.sharedWith(params.id),
 });
 
@@ -22,6 +23,6 @@ export const change = controller({
   body: schemas.sharedRulesChange,
   coreFields: sharedRulesChangeSchema,
   maxBodyBytes: schemas.LARGEST_EDIT_BYTES,
-  answer: answers.sharedRulesOutcome,
+  answer: wire.sharedRulesOutcomeSchema,
   handle: ({ sharedRules }, { user, body }) => sharedRules.apply(user.email, body),
 });

@@ -1,16 +1,16 @@
-import { carParkSchema, operatorSchema, zoneSchema, type RecordType } from "@kvarter/core";
-import * as answers from "../validators/answers/staff.ts";
+import { draftSchemas, type RecordType } from "@kvarter/core";
+import * as wire from "@kvarter/core/wire";
+import * as v from "valibot";
 import * as schemas from "../validators/staff.ts";
 import { controller } from "./controller.ts";
 
-const DRAFTS = { zone: zoneSchema, carPark: carParkSchema, operator: operatorSchema };
-
 /** Adding, reading, replacing and deleting, which work alike for every type of record. */
 function controllersFor(type: RecordType, noun: string) {
+  const record = wire.staffRecordSchemas[type];
   const saving = {
-    coreFields: DRAFTS[type],
+    coreFields: draftSchemas[type],
     maxBodyBytes: schemas.LARGEST_EDIT_BYTES,
-    answer: answers.saved(type),
+    answer: v.object({ ...record.entries, ...wire.undoableSchema.entries }),
   };
   return {
     add: controller({
@@ -25,7 +25,7 @@ function controllersFor(type: RecordType, noun: string) {
     read: controller({
       summary: `Read ${noun}`,
       params: schemas.recordPath,
-      answer: answers.record(type),
+      answer: record,
       handle: ({ catalogueSearch }, { params }) => catalogueSearch.record(type, params.id),
     }),
 
@@ -42,7 +42,7 @@ function controllersFor(type: RecordType, noun: string) {
       summary: `Delete ${noun}`,
       params: schemas.recordPath,
       query: schemas.removalQuery,
-      answer: answers.undoable,
+      answer: wire.undoableSchema,
       handle: ({ catalogueEditor }, { user, params, query }) =>
         catalogueEditor.remove(user.email, { type, ...params, ...query }),
     }),

@@ -1,17 +1,18 @@
-import Joi from "joi";
+import { vehicleSchema } from "@kvarter/core";
+import * as v from "valibot";
 import * as schemas from "../validators/driver.ts";
 import { controller } from "./controller.ts";
 
 export const list = controller({
   summary: "List the vehicles, oldest first",
-  answer: Joi.array().items(schemas.vehicleAnswer),
+  answer: v.array(vehicleSchema),
   handle: ({ vehicles }, { user }) => vehicles.list(user.id),
 });
 
 export const add = controller({
   summary: "Add a vehicle. It becomes active if none is",
   body: schemas.addedVehicle,
-  answer: schemas.vehicleAnswer,
+  answer: vehicleSchema,
   status: 201,
   handle: ({ vehicles }, { user, body }) => vehicles.add(user.id, body),
 });
@@ -19,7 +20,7 @@ export const add = controller({
 export const read = controller({
   summary: "Read a vehicle",
   params: schemas.recordPath,
-  answer: schemas.vehicleAnswer,
+  answer: vehicleSchema,
   handle: ({ vehicles }, { user, params }) => vehicles.read(user.id, params.id),
 });
 
@@ -27,7 +28,7 @@ export const replace = controller({
   summary: "Replace a vehicle",
   params: schemas.recordPath,
   body: schemas.wholeVehicle,
-  answer: schemas.vehicleAnswer,
+  answer: vehicleSchema,
   handle: ({ vehicles }, { user, params, body }) => vehicles.change(user.id, params.id, body),
 });
 
@@ -35,7 +36,7 @@ export const change = controller({
   summary: "Change some fields of a vehicle",
   params: schemas.recordPath,
   body: schemas.vehicleChange,
-  answer: schemas.vehicleAnswer,
+  answer: vehicleSchema,
   handle: ({ vehicles }, { user, params, body }) => vehicles.change(user.id, params.id, body),
 });
 

@@ -1,15 +1,14 @@
 import {
   CODE_DIGITS,
-  FUELS,
-  LEAD_MINUTES,
-  MAIL_LANGUAGES,
   PLATE_MAX,
   VEHICLE_NAME_MAX,
-  VEHICLE_SIZES,
   plateProblem,
+  sessionSchema,
   tidyCode,
   tidyPlate,
+  userSchema,
   vehicleNameProblem,
+  vehicleSchema,
 } from "@kvarter/core";
 import type {
   CodeAttempt,
@@ -20,21 +19,22 @@ import type {
   VehicleFields,
   VehicleRequest,
 } from "@kvarter/core";
+import { codeAttemptSchema, codeRequestSchema } from "@kvarter/core/wire";
 import Joi from "joi";
-import { checkedText, emailAddress, instant } from "./fields.ts";
-
-const uuid = Joi.string().guid({ separator: "-", wrapper: false }).lowercase();
+import { checkedText, emailAddress, uuid } from "./fields.ts";
+import { joiFieldsOf } from "./from-core.ts";
 
 /** Lets a client send back a record as it read it. */
 const ignored = Joi.any().strip().description("Ignored.");
 const unchangeable = { id: ignored, userId: ignored, createdAt: ignored };
 
 export const codeRequest = Joi.object<CodeRequest>({
+  ...joiFieldsOf(codeRequestSchema),
   email: emailAddress,
-  language: Joi.string().valid(...MAIL_LANGUAGES),
 });
 
 export const codeAttempt = Joi.object<CodeAttempt>({
+  ...joiFieldsOf(codeAttemptSchema),
   email: emailAddress,
   code: checkedText(
     `must have ${CODE_DIGITS} digits`,
@@ -44,7 +44,7 @@ export const codeAttempt = Joi.object<CodeAttempt>({
 });
 
 export const vehicleChoice = Joi.object<Pick<User, "activeVehicleId">>({
-  activeVehicleId: uuid.allow(null).required(),
+  activeVehicleId: joiFieldsOf(userSchema).activeVehicleId.required(),
 });
 
 export const receiptRequest = Joi.object<{ receipt: string }>({ receipt: Joi.string().required() });
@@ -52,11 +52,10 @@ export const receiptRequest = Joi.object<{ receipt: string }>({ receipt: Joi.str
 export const recordPath = Joi.object<{ id: string }>({ id: uuid.required() });
 
 const vehicleFields = {
+  ...joiFieldsOf(vehicleSchema),
   name: checkedText(`must have 1 to ${VEHICLE_NAME_MAX} characters`, vehicleNameProblem, (typed) =>
     typed.trim(),
   ),
-  fuel: Joi.string().valid(...FUELS),
-  size: Joi.string().valid(...VEHICLE_SIZES),
   plate: checkedText(
     `must have at most ${PLATE_MAX} letters and digits`,
     plateProblem,
@@ -78,25 +77,7 @@ export const wholeVehicle = vehicleChange.append<VehicleFields>({
 
 export const addedVehicle = wholeVehicle.append<VehicleRequest>({ id: uuid });
 
-const shortText = Joi.string().max(200).allow(null);
-
-const sessionFields = {
-  vehicleId: uuid.allow(null),
-  lat: Joi.number().min(-90).max(90),
-  lng: Joi.number().min(-180).max(180),
-  zoneId: shortText,
-  placeLabel: shortText.min(0),
-  createdAt: instant,
-  startedAt: instant,
-  discTime: instant.allow(null),
-  expiresAt: instant.allow(null),
-  moveBy: instant.allow(null),
-  paidFrom: instant.allow(null),
-  leadMinutes: Joi.number().valid(...LEAD_MINUTES),
-  remindAtMoveBy: Joi.boolean(),
-  notificationId: shortText,
-  state: Joi.string().valid("active", "expired", "ended"),
-};
+const sessionFields = joiFieldsOf(sessionSchema);
 
 export const sessionChange: Joi.ObjectSchema<Partial<SessionFields>> = Joi.object({
   ...sessionFields,
@@ -105,23 +86,7 @@ export const sessionChange: Joi.ObjectSchema<Partial<SessionFields>> = Joi.objec
 
 export const sessionStart: Joi.ObjectSchema<SessionStart> = Joi.object({
   ...sessionFields,
-  id: uuid,
   userId: ignored,
   lat: sessionFields.lat.required(),
   lng: sessionFields.lng.required(),
 });
-
-export const userAnswer = Joi.object({
-  id: uuid,
-  email: Joi.string(),
-  createdAt: instant,
-  trialEndsAt: instant,
-  planStatus: Joi.string().valid("trial", "active", "expired", "none"),
-  hasSubscribed: Joi.boolean(),
-  activeVehicleId: uuid.allow(null),
-});
-export const signedInAnswer = Joi.object({ token: Joi.string(), user: userAnswer });
-
-const owned = { id: uuid, userId: uuid, createdAt: instant };
-export const vehicleAnswer = Joi.object({ ...owned, ...vehicleFields });
-export const sessionAnswer = Joi.object({ ...owned, ...sessionFields });

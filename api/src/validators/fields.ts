@@ -16,6 +16,8 @@ export function checkedText(
     );
 }
 
+export const uuid = Joi.string().guid({ separator: "-", wrapper: false }).lowercase();
+
 export const instant = checkedText(
   "must be a time such as 2027-01-12T13:05:00+01:00",
   (typed) => readInstant(typed) === null,

@@ -1,46 +1,16 @@
-import {
-  MONDAY_TO_FRIDAY,
-  ATTENTIONS,
-  RECORD_TYPES,
-  TEXT_LIMITS,
-  ZONE_KINDS,
-  ZONE_SORTS,
-  ruleContent,
-} from "@kvarter/core";
-import type {
-  Bounds,
-  CarParkQuery,
-  ChangeQuery,
-  Paging,
-  ZoneFilter,
-  ZoneQuery,
-} from "@kvarter/core";
+import { MONDAY_TO_FRIDAY, TEXT_LIMITS, ruleContent } from "@kvarter/core";
+import type { Bounds, ZoneFilter } from "@kvarter/core";
 import type { CarParkDraft, OperatorDraft, RecordType, ZoneDraft } from "@kvarter/core";
+import * as wire from "@kvarter/core/wire";
 import Joi from "joi";
 import { instant } from "./fields.ts";
+import { joiQueryOf } from "./from-core.ts";
 
 /** Room for an outline of some 100,000 corners, or the ids of as many zones. */
 export const LARGEST_EDIT_BYTES = 5 * 1024 * 1024;
 
 const words = Joi.string().trim().max(TEXT_LIMITS.name).empty("");
-const oneOf = (values: readonly string[]) =>
-  Joi.string()
-    .valid(...values)
-    .empty("");
 const seenAt = instant.description("The `updatedAt` that the record was read with.");
-
-const paging = {
-  page: Joi.number().integer().min(1).max(1_000_000),
-  pageSize: Joi.number().integer().min(1).max(200),
-};
-
-const zoneFilter = {
-  q: words,
-  kind: oneOf(ZONE_KINDS),
-  municipality: words,
-  operatorId: words,
-  attention: oneOf(ATTENTIONS),
-};
 
 const bounds = words.description("west,south,east,north").custom((text: string, helpers) => {
   const degrees = text.split(",").map((part) => Number(part.trim() || NaN));
@@ -48,24 +18,13 @@ const bounds = words.description("west,south,east,north").custom((text: string, 
   return helpers.message({ custom: "bounds must be four numbers: west,south,east,north" });
 });
 
-export const pageQuery = Joi.object<Paging>(paging);
-export const searchQuery = Joi.object<Paging & { q?: string }>({ ...paging, q: words });
-export const carParkQuery = Joi.object<CarParkQuery>({ ...paging, q: words, operatorId: words });
-export const outlineQuery = Joi.object<ZoneFilter & { bounds?: Bounds }>({ ...zoneFilter, bounds });
-
-export const zoneQuery = Joi.object<ZoneQuery>({
-  ...zoneFilter,
-  ...paging,
-  sort: oneOf(ZONE_SORTS),
-  descending: Joi.boolean(),
-});
-
-export const changeQuery = Joi.object<ChangeQuery>({
-  ...paging,
-  q: words,
-  recordType: oneOf(RECORD_TYPES),
-  recordId: words,
-}).and("recordType", "recordId");
+export const pageQuery = joiQueryOf(wire.pagingSchema);
+export const searchQuery = joiQueryOf(wire.searchQuerySchema);
+export const carParkQuery = joiQueryOf(wire.carParkQuerySchema);
+export const zoneQuery = joiQueryOf(wire.zoneQuerySchema);
+const zoneFilter = joiQueryOf(wire.zoneFilterSchema);
+export const outlineQuery = zoneFilter.append<ZoneFilter & { bounds?: Bounds }>({ bounds });
+export const changeQuery = joiQueryOf(wire.changeQuerySchema).and("recordType", "recordId");
 
 export const recordPath = Joi.object<{ id: string }>({ id: words.required() });
 export const changePath = Joi.object<{ id: number }>({ id: Joi.number().integer().min(0) });

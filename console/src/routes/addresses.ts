@@ -1,11 +1,10 @@
 // What each page keeps in its address. A value that makes no sense is dropped.
 import {
   ATTENTIONS,
-  IMPORT_SOURCES,
+  IMPORT_SOURCE_NAMES,
   RECORD_TYPES,
   ZONE_KINDS,
   ZONE_SORTS,
-  type ImportSource,
 } from "@kvarter/core";
 import * as v from "valibot";
 
@@ -30,6 +29,6 @@ export const addresses = {
     sort: maybe(v.picklist(ZONE_SORTS)),
   }),
   carParks: v.object({ ...list, operatorId: text }),
-  import: v.object({ source: maybe(v.picklist(Object.keys(IMPORT_SOURCES) as ImportSource[])) }),
+  import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)) }),
   history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),
 };

@@ -1,4 +1,4 @@
-import type { SharedRulesChange, SharingZone, Undoable } from "@kvarter/core";
+import type { SharedRulesChange, SharedRulesOutcome, SharingZone } from "@kvarter/core";
 import { queryOptions } from "@tanstack/react-query";
 import { askStaffApi } from "./http";
 
@@ -12,5 +12,5 @@ export function zonesSharingWith(zoneId: string) {
 }
 
 export function changeSharedRules(body: SharedRulesChange) {
-  return askStaffApi<Undoable & { changed: number }>("/shared-rules", { method: "POST", body });
+  return askStaffApi<SharedRulesOutcome>("/shared-rules", { method: "POST", body });
 }

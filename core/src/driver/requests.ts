@@ -1,21 +1,4 @@
-import type { ParkingSession, User, Vehicle } from "../model/driver.ts";
-import type { MAIL_LANGUAGES } from "./sign-in.ts";
-
-export interface CodeRequest {
-  email: string;
-  /** Of the mail. English unless given. */
-  language?: (typeof MAIL_LANGUAGES)[number];
-}
-
-export interface CodeAttempt {
-  email: string;
-  code: string;
-}
-
-export interface SignedIn {
-  token: string;
-  user: User;
-}
+import type { ParkingSession, Vehicle } from "../model/driver.ts";
 
 export type VehicleFields = Pick<Vehicle, "name" | "fuel" | "size" | "plate">;
 

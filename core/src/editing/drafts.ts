@@ -1,28 +1,40 @@
-import type { Operator, PrivateCarPark, RuleContent, Zone } from "../model/catalogue.ts";
+// A draft is a record as a form or a file gives it, before saving adds its ids and its time.
+import * as v from "valibot";
+import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.ts";
+import * as field from "../schemas/fields.ts";
+import { outlineSchema } from "../schemas/outline.ts";
+import { checkerOf, code } from "../schemas/problems.ts";
+import { ruleDraftSchema } from "../schemas/rule.ts";
 
-/** An imported rule keeps its id. Any other gets one when it is saved. */
-export interface RuleDraft extends RuleContent {
-  id?: string;
-}
+const MOST_RULES = 100;
 
-export interface ZoneDraft extends Omit<Zone, "id" | "updatedAt"> {
-  id?: string;
-  rules: RuleDraft[];
-}
+const id = v.optional(field.recordId);
+const ruleDrafts = field.listOf(ruleDraftSchema, MOST_RULES);
+const rules = v.optional(ruleDrafts, []);
 
-export interface CarParkDraft extends Omit<PrivateCarPark, "id" | "rules"> {
-  id?: string;
-  rules: RuleDraft[];
-}
-
-export interface OperatorDraft extends Omit<Operator, "id"> {
-  id?: string;
-}
+export const draftSchemas = {
+  zone: v.object({ ...v.omit(zoneSchema, ["updatedAt"]).entries, id, rules }),
+  carPark: v.object({ ...carParkSchema.entries, id, rules }),
+  operator: v.object({ ...operatorSchema.entries, id }),
+};
 
 /** Gives `rules` to the chosen zones, provided that each still has the rules `from`. */
-export interface SharedRulesChange {
-  zoneIds: string[];
-  from: RuleDraft[];
-  rules: RuleDraft[];
-  priceYear?: number;
-}
+export const sharedRulesChangeSchema = v.object({
+  zoneIds: v.pipe(v.array(field.recordId), v.nonEmpty(code("required"))),
+  from: ruleDrafts,
+  rules: ruleDrafts,
+  priceYear: v.optional(field.priceYear),
+});
+
+export type RuleDraft = v.InferOutput<typeof ruleDraftSchema>;
+export type ZoneDraft = v.InferOutput<typeof draftSchemas.zone>;
+export type CarParkDraft = v.InferOutput<typeof draftSchemas.carPark>;
+export type OperatorDraft = v.InferOutput<typeof draftSchemas.operator>;
+export type SharedRulesChange = v.InferOutput<typeof sharedRulesChangeSchema>;
+
+export const checkRules = checkerOf(ruleDrafts);
+export const checkOutline = checkerOf(outlineSchema);
+export const checkZone = checkerOf(draftSchemas.zone);
+export const checkCarPark = checkerOf(draftSchemas.carPark);
+export const checkOperator = checkerOf(draftSchemas.operator);
+export const checkSharedRulesChange = checkerOf(sharedRulesChangeSchema);

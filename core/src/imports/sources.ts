@@ -15,6 +15,7 @@ export const IMPORT_SOURCES = {
 } as const;
 
 export type ImportSource = keyof typeof IMPORT_SOURCES;
+export const IMPORT_SOURCE_NAMES = Object.keys(IMPORT_SOURCES) as ImportSource[];
 
 export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
 export const MAX_UPLOAD_FEATURES = 200_000;

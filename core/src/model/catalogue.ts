@@ -1,5 +1,6 @@
-import type { Fuel, VehicleSize } from "./driver.ts";
-import type { LatLng, Outline } from "./geometry.ts";
+import type { InferOutput } from "valibot";
+import type * as records from "../schemas/catalogue.ts";
+import type { priceStepSchema, ruleContentSchema, ruleSchema } from "../schemas/rule.ts";
 
 export const ZONE_KINDS = ["paid", "time_limited", "free", "private", "no_parking"] as const;
 export type ZoneKind = (typeof ZONE_KINDS)[number];
@@ -44,101 +45,19 @@ export const GAP_REASONS = [
 export type GapReason = (typeof GAP_REASONS)[number];
 
 /** Why a zone is incomplete. */
-export interface Gap {
-  reason: GapReason;
-  /** The publisher's own words, shown to the driver as they stand. */
-  text?: string;
-}
-
-export interface Source {
-  publisher: string;
-  /** Left out while the licence is unconfirmed. */
-  licence?: string;
-  /** YYYY-MM-DD, or as much of it as is known. */
-  outlineDate?: string;
-  priceYear?: number;
-}
-
-export interface PriceStep {
-  afterMinutes: number;
-  pricePerHourDkk: number;
-}
+export type Gap = InferOutput<typeof records.gapSchema>;
+export type Source = InferOutput<typeof records.sourceSchema>;
+export type PriceStep = InferOutput<typeof priceStepSchema>;
 
 /** What a rule says, apart from where it is kept. */
-export interface RuleContent {
-  days: RuleDay[];
-  /** HH:mm in Copenhagen, included. */
-  start: string;
-  /** HH:mm, excluded. If not after `start`, the window runs into the next day. */
-  end: string;
-  maxMinutes: number | null;
-  pricePerHourDkk: number | null;
-  discRequired: boolean;
-  exemptFuels: Fuel[];
-  /** The sizes that the rule speaks of. Empty means every size. */
-  allowedSizes: VehicleSize[];
-  note: string | null;
-  noParking?: boolean;
-  reservedFor?: BayHolder;
-  priceUnknown?: boolean;
-  /** The stay's first so many paid minutes cost nothing, but must still be registered. */
-  freeMinutes?: number;
-  priceSteps?: PriceStep[];
-  dailyMaxDkk?: number;
-}
-
-export interface Rule extends RuleContent {
-  id: string;
-  /** The zone or car park that the rule belongs to. */
-  zoneId: string;
-}
-
-export interface Zone {
-  id: string;
-  name: string;
-  municipality: string;
-  kind: ZoneKind;
-  polygon: Outline;
-  operatorId: string;
-  updatedAt: string;
-  /** The code on signs and in payment apps. */
-  code?: string;
-  /** Hides the larger zones around it. By default, private and free zones do. */
-  overrides?: boolean;
-  source?: Source;
-  /** Its rules hold, but something is not known, so it never reads as free. */
-  incomplete?: boolean;
-  gaps?: Gap[];
-  /** A remark from the publisher, shown to the driver. */
-  note?: string;
-  /** Set when the outline is approximate. */
-  accuracyMeters?: number;
-}
+export type RuleContent = InferOutput<typeof ruleContentSchema>;
+export type Rule = InferOutput<typeof ruleSchema>;
+export type Zone = InferOutput<typeof records.zoneSchema>;
+export type Operator = InferOutput<typeof records.operatorSchema>;
+export type PrivateCarPark = InferOutput<typeof records.carParkSchema>;
 
 export interface RuledZone extends Zone {
   rules: Rule[];
-}
-
-export interface Operator {
-  id: string;
-  name: string;
-  kind: OperatorKind;
-  paymentMethods: string[];
-}
-
-/** A null field is not known. */
-export interface PrivateCarPark {
-  id: string;
-  name: string;
-  location: LatLng;
-  operatorId: string;
-  entryMethod: EntryMethod | null;
-  pricePerHourDkk: number | null;
-  openHours: string | null;
-  capacity: number | null;
-  rules: Rule[];
-  access?: CarParkAccess;
-  source?: Source;
 }
 
 export interface Catalogue {

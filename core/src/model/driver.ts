@@ -1,3 +1,6 @@
+import type { InferOutput } from "valibot";
+import type { sessionSchema, userSchema, vehicleSchema } from "../schemas/driver.ts";
+
 export const FUELS = ["petrol", "diesel", "electric", "hybrid", "plugin_hybrid", "gas"] as const;
 export type Fuel = (typeof FUELS)[number];
 
@@ -7,53 +10,12 @@ export type VehicleSize = (typeof VEHICLE_SIZES)[number];
 export const LEAD_MINUTES = [5, 10, 15, 30] as const;
 export type LeadMinutes = (typeof LEAD_MINUTES)[number];
 
-export type PlanStatus = "trial" | "active" | "expired" | "none";
+export type User = InferOutput<typeof userSchema>;
+export type PlanStatus = User["planStatus"];
 
-export interface User {
-  id: string;
-  email: string;
-  createdAt: string;
-  trialEndsAt: string;
-  planStatus: PlanStatus;
-  /** Now or earlier. Tells an ended subscription from an ended trial. */
-  hasSubscribed: boolean;
-  activeVehicleId: string | null;
-}
+export type Vehicle = InferOutput<typeof vehicleSchema>;
 
 /** All that the rules need to know about a vehicle. */
-export interface VehicleTraits {
-  fuel: Fuel;
-  size: VehicleSize;
-}
+export type VehicleTraits = Pick<Vehicle, "fuel" | "size">;
 
-export interface Vehicle extends VehicleTraits {
-  id: string;
-  userId: string;
-  name: string;
-  plate: string | null;
-  createdAt: string;
-}
-
-export interface ParkingSession {
-  id: string;
-  userId: string;
-  vehicleId: string | null;
-  lat: number;
-  lng: number;
-  zoneId: string | null;
-  placeLabel: string | null;
-  startedAt: string;
-  discTime: string | null;
-  expiresAt: string | null;
-  leadMinutes: LeadMinutes;
-  notificationId: string | null;
-  state: "active" | "expired" | "ended";
-  /** When standing there becomes unlawful. Later than `expiresAt` when the limit's hours end first. */
-  moveBy: string | null;
-  /** The first minute of the stay at which payment is due. */
-  paidFrom: string | null;
-  /** Aims the reminder at `moveBy` and not at `expiresAt`. */
-  remindAtMoveBy: boolean;
-  /** When "Park here" was pressed. It orders sessions, since `startedAt` can be put back. */
-  createdAt: string;
-}
+export type ParkingSession = InferOutput<typeof sessionSchema>;

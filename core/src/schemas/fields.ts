@@ -34,7 +34,7 @@ export const optionalText = (limit: number) =>
     ),
   );
 
-const between = (least: number, most: number) =>
+export const between = (least: number, most: number) =>
   v.pipe(v.number(), v.minValue(least, code("too_small")), v.maxValue(most, code("too_large")));
 
 export const wholeNumber = (least: number, most: number) =>
@@ -59,3 +59,10 @@ export const someOf = <const Options extends v.PicklistOptions>(options: Options
 export const recordId = v.pipe(text(TEXT_LIMITS.id), v.regex(/[^.]/, code("bad_characters")));
 
 export const priceYear = wholeNumber(2000, 2100);
+
+export const count = v.pipe(v.number(), v.integer());
+
+export const timestamp = v.pipe(v.string(), v.isoTimestamp());
+
+/** What a list is searched or filtered by. */
+export const filterText = v.optional(v.pipe(v.string(), v.maxLength(TEXT_LIMITS.name)));

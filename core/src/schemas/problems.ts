@@ -1,37 +1,40 @@
 import * as v from "valibot";
 
-export type ProblemCode =
-  | "required"
-  | "invalid"
-  | "too_long"
-  | "too_many"
-  | "too_small"
-  | "too_large"
-  | "bad_characters"
-  | "not_whole"
-  | "not_money"
-  | "not_time"
-  | "not_date"
-  | "repeated"
-  | "step_out_of_order"
-  | "step_repeated"
-  | "price_missing"
-  | "price_contradicts"
-  | "not_outline"
-  | "too_few_corners"
-  | "ring_open"
-  | "no_area"
-  | "outside_denmark"
-  | "axes_swapped"
-  | "unknown_operator";
+const PROBLEM_CODES = [
+  "required",
+  "invalid",
+  "too_long",
+  "too_many",
+  "too_small",
+  "too_large",
+  "bad_characters",
+  "not_whole",
+  "not_money",
+  "not_time",
+  "not_date",
+  "repeated",
+  "step_out_of_order",
+  "step_repeated",
+  "price_missing",
+  "price_contradicts",
+  "not_outline",
+  "too_few_corners",
+  "ring_open",
+  "no_area",
+  "outside_denmark",
+  "axes_swapped",
+  "unknown_operator",
+] as const;
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
 
-export interface Problem {
+export const problemSchema = v.object({
   /** Dotted, such as `rules.2.priceSteps.1.afterMinutes`. */
-  path: string;
-  code: ProblemCode;
+  path: v.string(),
+  code: v.picklist(PROBLEM_CODES),
   /** The bound that was passed, with the four `too_` codes of length, count and size. */
-  limit?: number;
-}
+  limit: v.optional(v.number()),
+});
+export type Problem = v.InferOutput<typeof problemSchema>;
 
 /** A tidied value with unknown keys dropped, or what is wrong with the input. */
 export type Checked<Value> = { value: Value; problems: [] } | { value: null; problems: Problem[] };

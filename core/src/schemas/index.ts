@@ -1,0 +1,5 @@
+export { WORST_ACCURACY_METERS, carParkSchema, operatorSchema, zoneSchema } from "./catalogue.ts";
+export * from "./driver.ts";
+export { TEXT_LIMITS } from "./fields.ts";
+export type { Checked, Problem, ProblemCode } from "./problems.ts";
+export { ruleSchema } from "./rule.ts";
