@@ -46,9 +46,9 @@ export function useItemWords(
   }
 
   function doubts({ at, terms }: ChecklistItem): Notes {
-    const facts = cardFactsAt(timeline, at);
-    if (terms.status === "no_data") return [phrases.card(facts).headline, t("notes.notFree")];
-    return phrases.doubts(facts);
+    const cardFacts = cardFactsAt(timeline, at);
+    if (terms.status === "no_data") return [phrases.card(cardFacts).headline, t("notes.notFree")];
+    return phrases.doubts(cardFacts);
   }
 
   function notes(item: ChecklistItem): Notes {

@@ -44,13 +44,13 @@ export function DetailFrame({
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const facts = cardFactsForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
+  const cardFacts = cardFactsForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page
       back
       {...heading}
-      aside={<StatusBadge terms={facts.terms} />}
+      aside={<StatusBadge terms={cardFacts.terms} />}
       dock={
         <>
           {previewing && <PreviewStrip at={at} />}
@@ -60,13 +60,15 @@ export function DetailFrame({
     >
       <Column>
         {lead}
-        <DoubtsNotice caveats={facts} />
-        {!nothingIsKnown(facts) && (
+        <DoubtsNotice caveats={cardFacts} />
+        {!nothingIsKnown(cardFacts) && (
           <>
-            {(!lead || facts.next) && <NowAndNext facts={facts} previewing={previewing} />}
-            <DaySchedule facts={facts} previewing={previewing} timeline={timeline} />
-            {facts.terms.status !== "no_parking" && (
-              <StayEstimate timeline={timeline} facts={facts} />
+            {(!lead || cardFacts.next) && (
+              <NowAndNext cardFacts={cardFacts} previewing={previewing} />
+            )}
+            <DaySchedule cardFacts={cardFacts} previewing={previewing} timeline={timeline} />
+            {cardFacts.terms.status !== "no_parking" && (
+              <StayEstimate timeline={timeline} cardFacts={cardFacts} />
             )}
           </>
         )}
@@ -80,7 +82,7 @@ export function DetailFrame({
         )}
       </Column>
       {rules}
-      {facts.next && <WeekOverview timeline={timeline} at={at} />}
+      {cardFacts.next && <WeekOverview timeline={timeline} at={at} />}
       {about}
     </Page>
   );

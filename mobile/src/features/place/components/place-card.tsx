@@ -35,7 +35,7 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { at, previewing } = useViewedTime();
   const vehicle = useActiveVehicle();
   const arrivals = useArrivals(previewing);
-  const facts = useMemo(
+  const cardFacts = useMemo(
     () => cardFactsAtSpot(atlas, spot, at, vehicle, arrivals),
     [atlas, spot, at, vehicle, arrivals],
   );
@@ -45,20 +45,20 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
     zones: [zone],
     border,
     carParks,
-  } = facts;
-  const words = phrases.card(facts, { previewing, vehicleName: vehicle?.name });
+  } = cardFacts;
+  const words = phrases.card(cardFacts, { previewing, vehicleName: vehicle?.name });
   return (
     <Column testID="place-card" gap="sm">
       {previewing && <PreviewStrip at={at} />}
       {zone ? (
         <ZoneSummary
-          facts={facts}
+          cardFacts={cardFacts}
           words={words}
           operator={operators.get(zone.operatorId)}
           onPress={() => navigation.navigate("ZoneDetail", { spot })}
         />
       ) : (
-        <NoData headline={words.headline} dieselTown={facts.dieselTown} />
+        <NoData headline={words.headline} dieselTown={cardFacts.dieselTown} />
       )}
       {border && (
         <NoticeLine
@@ -82,7 +82,7 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
       ))}
       {zone ? (
         <Row wrap>
-          <PlaceActions place={{ kind: "spot", spot }} timeline={facts.timeline} />
+          <PlaceActions place={{ kind: "spot", spot }} timeline={cardFacts.timeline} />
         </Row>
       ) : (
         <WaysToFindOut spot={spot} />

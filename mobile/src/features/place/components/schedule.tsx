@@ -8,7 +8,7 @@ import { DayBar } from "@/shared/place/day-bar";
 import { Remarks } from "@/shared/place/verdict";
 
 interface ScheduleProps {
-  facts: CardFacts;
+  cardFacts: CardFacts;
   previewing: boolean;
 }
 
@@ -20,7 +20,7 @@ function wellBroken(text: string): string {
   return text.replaceAll(", ", ",\n").replace(/ (?=\d\d:)/, "\u00A0");
 }
 
-export function NowAndNext({ facts: { at, terms, next }, previewing }: ScheduleProps) {
+export function NowAndNext({ cardFacts: { at, terms, next }, previewing }: ScheduleProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   return (
@@ -43,23 +43,23 @@ export function NowAndNext({ facts: { at, terms, next }, previewing }: ScheduleP
 }
 
 export function DaySchedule({
-  facts,
+  cardFacts,
   previewing,
   timeline,
 }: ScheduleProps & { timeline: Timeline }) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { day } = wallClock(facts.at);
+  const { day } = wallClock(cardFacts.at);
   const holiday = holidayOn(day);
   const name = holiday ? phrases.names.holiday[holiday] : phrases.dayName(weekdayOf(day), "wide");
   // The page has no big figure to say when to move, and it gives doubts a notice of their own.
-  const { remarks } = phrases.card({ ...facts, figure: null, doubts: [] });
+  const { remarks } = phrases.card({ ...cardFacts, figure: null, doubts: [] });
   return (
     <Card>
       <Section
         overline={`${previewing ? phrases.dayAndMonth(day) : t("schedule.today")} · ${name}`}
       >
-        <DayBar timeline={timeline} at={facts.at} />
+        <DayBar timeline={timeline} at={cardFacts.at} />
         {remarks.length > 0 && <Remarks remarks={remarks} />}
       </Section>
     </Card>

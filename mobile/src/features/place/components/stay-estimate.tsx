@@ -13,8 +13,14 @@ import { usePhrases } from "@/hooks/use-phrases";
 
 const STAY_MINUTES = [30, 60, 120, 240];
 
-export function StayEstimate({ timeline, facts }: { timeline: Timeline; facts: CardFacts }) {
-  const { at, terms, stay } = facts;
+export function StayEstimate({
+  timeline,
+  cardFacts,
+}: {
+  timeline: Timeline;
+  cardFacts: CardFacts;
+}) {
+  const { at, terms, stay } = cardFacts;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   // Two hours to begin with, or the longest choice that the limit allows.

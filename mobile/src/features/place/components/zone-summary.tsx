@@ -14,14 +14,14 @@ import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 
 interface ZoneSummaryProps {
-  facts: SpotFacts;
+  cardFacts: SpotFacts;
   words: CardWords;
   operator?: Operator;
   onPress(): void;
 }
 
 /** The part of the card that opens Zone detail. */
-export function ZoneSummary({ facts, words, operator, onPress }: ZoneSummaryProps) {
+export function ZoneSummary({ cardFacts, words, operator, onPress }: ZoneSummaryProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   // There the badge would squeeze the name, and the headline says the status anyway.
@@ -40,21 +40,21 @@ export function ZoneSummary({ facts, words, operator, onPress }: ZoneSummaryProp
             {phrases.operatorName(operator)}
           </Text>
           <Text variant="title" numberOfLines={2}>
-            {facts.zones[0]?.name}
+            {cardFacts.zones[0]?.name}
           </Text>
         </Column>
         <Row gap="xs">
           {narrow ? (
             <Icon name={look.icon} size={24} ink={look.tone} />
           ) : (
-            <StatusBadge terms={facts.terms} />
+            <StatusBadge terms={cardFacts.terms} />
           )}
           <Icon name="chevron-forward" size={16} ink="quiet" />
         </Row>
       </Row>
       <Verdict words={words} />
       <Column gap="xs">
-        <DayBar timeline={facts.timeline} at={facts.at} inset={space.lg} />
+        <DayBar timeline={cardFacts.timeline} at={cardFacts.at} inset={space.lg} />
         {words.footnote && (
           <Text variant="caption" weight="regular" ink="quiet">
             {words.footnote}

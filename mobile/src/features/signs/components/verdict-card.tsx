@@ -14,7 +14,7 @@ import type { SignVerdict } from "../hooks/use-sign-verdict";
 import { updateSign, answerPayment, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
-export function VerdictCard({ facts, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
+export function VerdictCard({ cardFacts, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
   const { t } = useTranslation("signs");
   const phrases = usePhrases();
   const openWithPlan = useOpenWithPlan();
@@ -23,11 +23,11 @@ export function VerdictCard({ facts, place, ruleSet, plates, paymentUnstated }: 
 
   // The question and the ambiguities say more than these doubts do, and what to do about them.
   const explained = ruleSet.gaps?.filter(({ reason }) => reason !== "unread_text") ?? [];
-  const doubts = facts.doubts.filter((doubt) => !explained.some((gap) => gap === doubt));
+  const doubts = cardFacts.doubts.filter((doubt) => !explained.some((gap) => gap === doubt));
   const feeOpen = explained.some(
-    (gap) => gap.reason === "fee_unknown" && facts.doubts.includes(gap),
+    (gap) => gap.reason === "fee_unknown" && cardFacts.doubts.includes(gap),
   );
-  const words = phrases.card({ ...facts, doubts });
+  const words = phrases.card({ ...cardFacts, doubts });
   const ambiguities = [...new Set(plates.flatMap(({ ambiguity }) => ambiguity ?? []))].map(
     (ambiguity) => ({ kind: "doubt", text: t(`ambiguities.${ambiguity}`) }) as const,
   );
@@ -53,9 +53,9 @@ export function VerdictCard({ facts, place, ruleSet, plates, paymentUnstated }: 
           onPress={() => updateSign({ hoursAboveException: true }, unplaced)}
         />
       )}
-      {feeOpen && <PaymentQuestion privateLand={facts.privateLand} />}
+      {feeOpen && <PaymentQuestion privateLand={cardFacts.privateLand} />}
       <Column gap="xs">
-        <DayBar timeline={place.timeline} at={facts.at} />
+        <DayBar timeline={place.timeline} at={cardFacts.at} />
         {words.footnote && (
           <Text variant="note" ink="quiet">
             {words.footnote}

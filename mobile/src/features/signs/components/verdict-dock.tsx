@@ -13,8 +13,8 @@ import type { SignVerdict } from "../hooks/use-sign-verdict";
 const ROOM_FOR_ALL = 760;
 
 /** The way on. Where the verdict card lies out of sight of the controls, its headline stands here. */
-export function VerdictDock({ facts, place, placeRef, plates }: SignVerdict) {
-  const { headline, figure, status } = usePhrases().card(facts);
+export function VerdictDock({ cardFacts, place, placeRef, plates }: SignVerdict) {
+  const { headline, figure, status } = usePhrases().card(cardFacts);
   const typing = useKeyboardVisible();
   const { top, bottom } = useSafeAreaInsets();
   const cramped = useWindowDimensions().height - top - bottom < ROOM_FOR_ALL || plates.length > 1;
@@ -26,7 +26,7 @@ export function VerdictDock({ facts, place, placeRef, plates }: SignVerdict) {
           <Icon name={icon} ink={tone} />
           <Text variant="small" weight="semibold">
             {headline}
-            {figure && facts.figure && "at" in facts.figure && (
+            {figure && cardFacts.figure && "at" in cardFacts.figure && (
               <Text variant="small" ink="quiet">{` · ${figure.caption} ${figure.value}`}</Text>
             )}
           </Text>

@@ -38,8 +38,8 @@ export function useSignVerdict(spot: Spot) {
 
   const arrival = arrivalOfStay(parking, spot, place.timeline, now) ?? now;
   const dieselTown = dieselTownAt(spot, place.timeline.vehicle);
-  const facts = { ...cardFactsForSign(place.timeline, now, arrival), dieselTown };
-  return { text, verdict: { ...reading, placeRef, place, facts } };
+  const cardFacts = { ...cardFactsForSign(place.timeline, now, arrival), dieselTown };
+  return { text, verdict: { ...reading, placeRef, place, cardFacts } };
 }
 
 export type SignVerdict = NonNullable<ReturnType<typeof useSignVerdict>["verdict"]>;

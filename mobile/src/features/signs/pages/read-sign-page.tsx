@@ -36,7 +36,7 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
       back
       overline={verdict?.place.name ?? t("overline")}
       title={t("title")}
-      aside={verdict && <StatusBadge terms={verdict.facts.terms} />}
+      aside={verdict && <StatusBadge terms={verdict.cardFacts.terms} />}
       dock={verdict && <VerdictDock {...verdict} />}
     >
       <Column>
@@ -78,7 +78,11 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
       {verdict &&
         ruleLists(verdict).map(({ key, ruleSet }) => (
           <Section key={key} overline={t(`rules.${key}`)}>
-            <RuleList ruleSet={ruleSet} timeline={verdict.place.timeline} at={verdict.facts.at} />
+            <RuleList
+              ruleSet={ruleSet}
+              timeline={verdict.place.timeline}
+              at={verdict.cardFacts.at}
+            />
           </Section>
         ))}
       <GeneralRulesLink />
