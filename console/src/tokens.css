@@ -22,15 +22,15 @@
   --color-mint: oklch(0.78 0.13 160);
   --color-lavender: oklch(0.72 0.14 280);
 
-  /* The app's own colours. They are in hex because the map reads them too. */
-  --color-primary: #5e6ad2;
-  --color-primary-foreground: #ffffff;
-  --color-accent: #828fff;
-  --color-good: #34d399;
-  --color-caution: #fb923c;
-  --color-bad: #f87171;
-  --color-info: #60a5fa;
-  --color-neutral: #a1a7b3;
+  /* Shared with the app. services/preferences.ts gives them their values. */
+  --color-primary: var(--primary);
+  --color-primary-foreground: var(--primary-foreground);
+  --color-accent: var(--accent);
+  --color-good: var(--good);
+  --color-caution: var(--caution);
+  --color-bad: var(--bad);
+  --color-info: var(--info);
+  --color-neutral: var(--neutral);
 }
 
 :root {
@@ -49,13 +49,6 @@
   --color-muted-foreground: oklch(0.45 0.025 260);
   --color-foreground: oklch(0.19 0.012 260);
   --color-scrim: oklch(0.2 0.02 260 / 35%);
-
-  --color-accent: #4a56bb;
-  --color-good: #046c4e;
-  --color-caution: #a1470b;
-  --color-bad: #b91c1c;
-  --color-info: #1d4ed8;
-  --color-neutral: #4b5563;
 }
 
 @theme inline {

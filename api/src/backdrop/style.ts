@@ -1,31 +1,10 @@
+import { MAP_COLORS, type Scheme } from "@kvarter/core/colors";
+
 export const STORED_LAYERS = ["districts", "blocks", "parks", "water", "streets"] as const;
 export type StoredLayer = (typeof STORED_LAYERS)[number];
 
 export const BACKDROP_LAYERS = ["coast", "names", ...STORED_LAYERS] as const;
 export type BackdropLayer = (typeof BACKDROP_LAYERS)[number];
-
-const COLORS = {
-  dark: {
-    water: "#050B16",
-    land: "#131519",
-    abroad: "#0C0E11",
-    block: "#262A32",
-    park: "#13251D",
-    street: "#30343D",
-    name: "#9BA1AB",
-  },
-  light: {
-    water: "#B7D0F0",
-    land: "#FAFBFD",
-    abroad: "#E4E8F0",
-    block: "#E3E7EE",
-    park: "#D7EADB",
-    street: "#D3D9E3",
-    name: "#4B5563",
-  },
-};
-
-export type MapTheme = keyof typeof COLORS;
 
 /** The style names no glyph server, so MapLibre sets text in whichever of these the page loaded. */
 const FONTS = ["Inter_500Medium", "Inter Variable"];
@@ -47,8 +26,8 @@ const COAST_CREDIT = "© OpenStreetMap contributors";
 const CITY_CREDIT = "Københavns Kommune";
 
 /** A MapLibre style that draws the layers for which there is an address. */
-export function backdropStyle(theme: MapTheme, addresses: Partial<Record<BackdropLayer, string>>) {
-  const colors = COLORS[theme];
+export function backdropStyle(theme: Scheme, addresses: Partial<Record<BackdropLayer, string>>) {
+  const colors = MAP_COLORS[theme];
   const area = (source: BackdropLayer, color: unknown, minzoom = 0) => ({
     id: `backdrop-${source}`,
     type: "fill",
@@ -79,8 +58,8 @@ export function backdropStyle(theme: MapTheme, addresses: Partial<Record<Backdro
   const layers = [
     area("coast", ["match", ["get", "country"], "DNK", colors.land, colors.abroad]),
     area("districts", colors.land, 10),
-    area("blocks", colors.block, 11),
-    area("parks", colors.park, 10),
+    area("blocks", colors.building, 11),
+    area("parks", colors.green, 10),
     area("water", colors.water, 10),
     {
       id: "backdrop-streets",

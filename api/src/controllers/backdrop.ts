@@ -1,10 +1,11 @@
+import type { Scheme } from "@kvarter/core/colors";
 import Joi from "joi";
-import { BACKDROP_LAYERS, type BackdropLayer, type MapTheme } from "../backdrop/style.ts";
+import { BACKDROP_LAYERS, type BackdropLayer } from "../backdrop/style.ts";
 import { RawJson, controller } from "./controller.ts";
 
 export const style = controller({
   summary: "The MapLibre style of the map under the zones in a browser",
-  query: Joi.object<{ theme: MapTheme }>({ theme: Joi.valid("dark", "light").default("dark") }),
+  query: Joi.object<{ theme: Scheme }>({ theme: Joi.valid("dark", "light").default("dark") }),
   handle: ({ backdrop, settings }, { query }) =>
     settings.mapStyleUrl ? new URL(settings.mapStyleUrl) : backdrop.style(query.theme),
 });

@@ -1,12 +1,8 @@
 import { hash } from "node:crypto";
+import type { Scheme } from "@kvarter/core/colors";
 import type { Feature } from "geojson";
 import { placeNames } from "../backdrop/place-names.ts";
-import {
-  backdropStyle,
-  type BackdropLayer,
-  type MapTheme,
-  type StoredLayer,
-} from "../backdrop/style.ts";
+import { backdropStyle, type BackdropLayer, type StoredLayer } from "../backdrop/style.ts";
 import { Refusal } from "../errors.ts";
 import type { BackdropLayers } from "../repositories/backdrop-layers.ts";
 
@@ -19,7 +15,7 @@ export type Backdrop = ReturnType<typeof backdrop>;
 /** The plain map under the zones in a browser. Phones use the platform's own map. */
 export function backdrop({ backdropLayers }: { backdropLayers: BackdropLayers }) {
   return {
-    async style(theme: MapTheme) {
+    async style(theme: Scheme) {
       const stored = await backdropLayers.digests();
       return backdropStyle(theme, {
         coast: "/map/layers/coast",

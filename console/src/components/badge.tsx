@@ -1,6 +1,6 @@
+import type { Tone } from "@kvarter/core/colors";
 import type { LucideIcon } from "lucide-react";
 import type { ReactNode } from "react";
-import type { Tone } from "./tones";
 
 interface Props {
   tone: Tone;

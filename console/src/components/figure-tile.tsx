@@ -1,7 +1,7 @@
+import type { Tone } from "@kvarter/core/colors";
 import type { LucideIcon } from "lucide-react";
 import { usePhrases } from "@/i18n/language";
 import { IconTile } from "./badge";
-import type { Tone } from "./tones";
 
 interface Props {
   label: string;

@@ -1,8 +1,7 @@
+import { BRAND, TONE_COLORS, type Scheme } from "@kvarter/core/colors";
 import type { Language } from "@kvarter/phrasebook";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
-
-type Scheme = "dark" | "light";
 
 export interface Preferences {
   theme: Scheme | "system";
@@ -20,13 +19,19 @@ export const useScheme = create<Scheme>(() => "dark");
 
 const prefersLight = matchMedia("(prefers-color-scheme: light)");
 
-function dressPage() {
+function applyTheme() {
   const { theme } = usePreferences.getState();
   const scheme = theme !== "system" ? theme : prefersLight.matches ? "light" : "dark";
-  document.documentElement.dataset.theme = scheme;
+  const { dataset, style } = document.documentElement;
+  dataset.theme = scheme;
+  style.setProperty("--primary", BRAND.fill);
+  style.setProperty("--primary-foreground", BRAND.text);
+  for (const [tone, { text }] of Object.entries(TONE_COLORS[scheme])) {
+    style.setProperty(`--${tone}`, text);
+  }
   useScheme.setState(scheme, true);
 }
 
-dressPage();
-usePreferences.subscribe(dressPage);
-prefersLight.addEventListener("change", dressPage);
+applyTheme();
+usePreferences.subscribe(applyTheme);
+prefersLight.addEventListener("change", applyTheme);

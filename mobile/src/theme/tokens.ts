@@ -1,19 +1,18 @@
+import {
+  BRAND,
+  MAP_COLORS,
+  TONE_COLORS,
+  faded,
+  type Scheme,
+  type Tone,
+} from "@kvarter/core/colors";
 import { Platform, type TextStyle } from "react-native";
 
-/** Adds opacity to a six-digit colour. */
-export function faded(color: string, opacity: number): string {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, "0")
-  );
-}
-
-export type ToneName = "accent" | "good" | "caution" | "bad" | "info" | "neutral";
+export { faded };
+export type ToneName = Tone;
 
 /** A state is always shown as a trio: text, fill and outline. `shape` colours areas and rings. */
-function tone(text: string, shape = text) {
+function tone({ text, shape }: { text: string; shape: string }) {
   return {
     text,
     shape,
@@ -23,9 +22,14 @@ function tone(text: string, shape = text) {
   };
 }
 
+function tonesOf(scheme: Scheme) {
+  const tones = Object.entries(TONE_COLORS[scheme]).map(([name, colors]) => [name, tone(colors)]);
+  return Object.fromEntries(tones) as Record<Tone, ReturnType<typeof tone>>;
+}
+
 const shared = {
-  accent: "#5E6AD2",
-  onAccent: "#FFFFFF",
+  accent: BRAND.fill,
+  onAccent: BRAND.text,
   accentGlow: "0 6px 14px rgba(94, 106, 210, 0.4)",
   focusGlow: "0 0 8px rgba(94, 106, 210, 0.35)",
   cardShadow: "0 4px 12px rgba(0, 0, 0, 0.06)",
@@ -34,7 +38,7 @@ const shared = {
 
 const dark = {
   ...shared,
-  scheme: "dark" as "dark" | "light",
+  scheme: "dark" as Scheme,
   page: "#010102",
   card: "#0F1011",
   tile: "#141516",
@@ -44,14 +48,8 @@ const dark = {
   scrim: "rgba(0, 0, 0, 0.55)",
   floatShadow: "0 8px 24px rgba(0, 0, 0, 0.5)",
   text: { main: "#F7F8F8", second: "#D0D6E0", quiet: "#8A8F98" },
-  tones: {
-    accent: tone("#828FFF"),
-    good: tone("#34D399"),
-    caution: tone("#FB923C"),
-    bad: tone("#F87171"),
-    info: tone("#60A5FA"),
-    neutral: tone("#D0D6E0", "#8A8F98"),
-  } satisfies Record<ToneName, unknown>,
+  tones: tonesOf("dark"),
+  map: MAP_COLORS.dark,
 };
 
 export type Palette = typeof dark;
@@ -68,14 +66,8 @@ const light: Palette = {
   scrim: "rgba(0, 0, 0, 0.28)",
   floatShadow: "0 8px 24px rgba(15, 23, 42, 0.16)",
   text: { main: "#101318", second: "#202734", quiet: "#4B5563" },
-  tones: {
-    accent: tone("#4A56BB", "#5E6AD2"),
-    good: tone("#065F46", "#059669"),
-    caution: tone("#92400E", "#B45309"),
-    bad: tone("#B91C1C"),
-    info: tone("#1D4ED8", "#2563EB"),
-    neutral: tone("#202734", "#4B5563"),
-  },
+  tones: tonesOf("light"),
+  map: MAP_COLORS.light,
 };
 
 export const palettes = { dark, light };

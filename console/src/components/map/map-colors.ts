@@ -1,14 +1,17 @@
-import { ZONE_KINDS } from "@kvarter/core";
+import { ZONE_KINDS, type ZoneKind } from "@kvarter/core";
+import { statusColor } from "@kvarter/core/colors";
 import type { ExpressionSpecification } from "maplibre-gl";
-import { KIND_LOOK, type Tone } from "@/components/tones";
+import { useScheme } from "@/services/preferences";
 
-export function mapColor(token: Tone | "primary" | "primary-foreground") {
+export function mapColor(token: "accent" | "primary" | "primary-foreground") {
   const color = getComputedStyle(document.documentElement).getPropertyValue(`--color-${token}`);
   return color as `#${string}`;
 }
 
+export const kindColor = (kind: ZoneKind) => statusColor(useScheme.getState(), kind);
+
 /** Colours a feature by its `kind`. */
 export function colorByKind(): ExpressionSpecification {
-  const colors = ZONE_KINDS.map((kind) => [kind, mapColor(KIND_LOOK[kind].tone)]);
+  const colors = ZONE_KINDS.map((kind) => [kind, kindColor(kind)]);
   return ["get", ["get", "kind"], ["literal", Object.fromEntries(colors)]];
 }

@@ -2,8 +2,7 @@ import type { Outline, ZoneKind } from "@kvarter/core";
 import { Layer, Source, useMap } from "@vis.gl/react-maplibre";
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from "react";
 import { collectionOf } from "@/components/map/collection-of";
-import { mapColor } from "@/components/map/map-colors";
-import { KIND_LOOK } from "@/components/tones";
+import { kindColor } from "@/components/map/map-colors";
 import { startDrawing } from "./drawing";
 import { ringsOf, type Ring } from "./rings";
 
@@ -21,7 +20,7 @@ export function OutlineShape({ outline, kind }: { outline: Outline | null; kind:
     ],
     [outline],
   );
-  const color = mapColor(KIND_LOOK[kind].tone);
+  const color = kindColor(kind);
   return (
     <>
       <Source id="outline" type="geojson" data={whole}>

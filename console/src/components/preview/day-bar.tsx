@@ -1,21 +1,23 @@
 import { DAY_MINUTES, type DayBand, type DayChart } from "@kvarter/core";
+import { bandFill } from "@kvarter/core/colors";
 import { twMerge } from "tailwind-merge";
-import { KIND_LOOK } from "@/components/tones";
 import { usePhrases } from "@/i18n/language";
+import { useScheme } from "@/services/preferences";
 
 const across = (minutes: number) => `${(minutes / DAY_MINUTES) * 100}%`;
 
-function Band({ band: { startMinute, endMinute, terms, relativePrice } }: { band: DayBand }) {
+function Band({ band }: { band: DayBand }) {
+  const { startMinute, endMinute, terms } = band;
+  const scheme = useScheme();
   const phrases = usePhrases();
   return (
     <div
-      data-tone={terms.status === "free" ? "neutral" : KIND_LOOK[terms.status].tone}
       title={`${phrases.window({ start: startMinute, end: endMinute })}: ${phrases.terms(terms)}`}
       className="absolute inset-y-0 flex flex-wrap justify-center overflow-hidden rounded-md border-x border-transparent bg-clip-padding before:h-full"
       style={{
         left: across(startMinute),
         width: across(endMinute - startMinute),
-        backgroundColor: `color-mix(in srgb, var(--tone) ${terms.status === "free" ? 10 : terms.priceRule ? 10 + 32 * relativePrice : 28}%, transparent)`,
+        backgroundColor: bandFill(scheme, band),
       }}
     >
       {/* A label that is too wide wraps to a second line, which is out of sight. */}

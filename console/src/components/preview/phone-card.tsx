@@ -1,16 +1,16 @@
 import { dayChart, cardFactsAt, wallClock, type Instant, type Timeline } from "@kvarter/core";
 import type { Remark } from "@kvarter/phrasebook";
 import { Badge } from "@/components/badge";
-import { KIND_LOOK } from "@/components/tones";
+import { statusLook } from "@/components/status-look";
 import { usePhrases } from "@/i18n/language";
 import { DayBar, Ticks } from "./day-bar";
 
 const REMARK_LOOK = {
-  price: KIND_LOOK.paid,
-  limit: KIND_LOOK.time_limited,
-  ban: KIND_LOOK.no_parking,
-  doubt: KIND_LOOK.unknown,
-  diesel: KIND_LOOK.unknown,
+  price: statusLook.paid,
+  limit: statusLook.time_limited,
+  ban: statusLook.no_parking,
+  doubt: statusLook.unknown,
+  diesel: statusLook.unknown,
 };
 
 function RemarkLine({ kind, text }: Remark) {
@@ -42,7 +42,7 @@ export function PhoneCard({ name, operator, timeline, at }: Props) {
           <p className="caps text-muted-foreground">{operator}</p>
           <p className="text-lg/6 font-semibold tracking-[-0.02em]">{name}</p>
         </div>
-        <Badge {...KIND_LOOK[card.status]}>{card.badge}</Badge>
+        <Badge {...statusLook[card.status]}>{card.badge}</Badge>
       </div>
       <div className="flex items-start justify-between gap-3">
         <div className="min-w-0">
@@ -50,7 +50,7 @@ export function PhoneCard({ name, operator, timeline, at }: Props) {
           <p className="text-[13px] text-muted-foreground">{card.follows}</p>
         </div>
         {card.figure && (
-          <div data-tone={KIND_LOOK[card.figure.status].tone} className="shrink-0 text-right">
+          <div data-tone={statusLook[card.figure.status].tone} className="shrink-0 text-right">
             <p className="text-2xl/7 font-bold tracking-[-0.03em] text-tone">{card.figure.value}</p>
             <p className="text-[13px] text-muted-foreground">{card.figure.caption}</p>
           </div>

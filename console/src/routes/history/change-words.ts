@@ -1,5 +1,5 @@
 import { IMPORT_SOURCES, type ChangeEffect, type ChangeEntry } from "@kvarter/core";
-import type { Tone } from "@/components/tones";
+import type { Tone } from "@kvarter/core/colors";
 import { isKeyOf } from "@/i18n/is-key-of";
 import { i18n } from "@/i18n/language";
 

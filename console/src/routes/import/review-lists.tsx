@@ -5,11 +5,11 @@ import {
   type ImportReport,
   type Listing,
 } from "@kvarter/core";
+import type { Tone } from "@kvarter/core/colors";
 import { ChevronDown } from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
-import type { Tone } from "@/components/tones";
 import { usePhrases } from "@/i18n/language";
 import { skipCause } from "./skip-cause";
 

@@ -1,4 +1,5 @@
 import type { Attention } from "@kvarter/core";
+import type { Tone } from "@kvarter/core/colors";
 import {
   CalendarClock,
   CircleDashed,
@@ -7,7 +8,6 @@ import {
   SquareDashed,
   type LucideIcon,
 } from "lucide-react";
-import type { Tone } from "@/components/tones";
 
 export const ATTENTION_LOOK: Record<Attention, { tone: Tone; icon: LucideIcon }> = {
   no_rules: { tone: "bad", icon: ListX },

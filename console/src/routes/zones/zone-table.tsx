@@ -8,7 +8,7 @@ import { RecordId } from "@/components/record/record-id";
 import { Whereabouts } from "@/components/record/whereabouts";
 import { mainDuty } from "@/components/rules/rule-words";
 import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
-import { KIND_LOOK } from "@/components/tones";
+import { statusLook } from "@/components/status-look";
 import { usePhrases } from "@/i18n/language";
 import { ATTENTION_LOOK } from "./attention-look";
 
@@ -72,7 +72,7 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
             </Aside>
           </Cell>
           <Cell className={WIDE_ONLY}>
-            <Badge {...KIND_LOOK[zone.kind]}>{phrases.names.zoneKind[zone.kind]}</Badge>
+            <Badge {...statusLook[zone.kind]}>{phrases.names.zoneKind[zone.kind]}</Badge>
           </Cell>
           <Cell>
             <span className="font-medium wrap-anywhere">{mainDuty(phrases, zone)}</span>

@@ -3,7 +3,6 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSize } from "@/hooks/use-size";
-import { ground } from "@/theme/map-look";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { STREET_SCALE, viewThrough } from "./canvas/drawing";
@@ -51,7 +50,7 @@ const useSheet = paletteStyles((palette) => ({
     borderRadius: corner.card,
     borderWidth: 1,
     borderColor: palette.outline,
-    backgroundColor: ground[palette.scheme].land,
+    backgroundColor: palette.map.land,
   },
   picture: { pointerEvents: "none" },
 }));

@@ -1,19 +1,11 @@
 import { DAY_MINUTES, dayChart, wallClock } from "@kvarter/core";
-import type { DayBand, DayChart, Instant, Terms, Timeline } from "@kvarter/core";
+import type { DayChart, Instant, Terms, Timeline } from "@kvarter/core";
+import { bandFill } from "@kvarter/core/colors";
 import { View, useWindowDimensions } from "react-native";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import { statusLook } from "@/theme/status-look";
-import {
-  TIGHT_TEXT_SCALE,
-  corner,
-  faded,
-  size,
-  space,
-  typeface,
-  type Palette,
-  type ToneName,
-} from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space, typeface, type ToneName } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { usePhrases } from "@/hooks/use-phrases";
 
@@ -65,13 +57,6 @@ export function Ticks({ minutes }: { minutes: readonly number[] }) {
   );
 }
 
-function bandColor({ terms, relativePrice }: DayBand, { tones }: Palette): string {
-  if (terms.status === "unknown" || terms.status === "no_data") return tones.neutral.fill;
-  const { shape, fill } = tones[statusLook[terms.status].tone];
-  if (terms.status === "free") return fill;
-  return faded(shape, terms.status === "paid" ? 0.1 + 0.35 * relativePrice : 0.3);
-}
-
 /** What a paid band's colour leaves unsaid: that it also has a limit, or free minutes. */
 export function underlineOf({ priceRule, maxMinutes, freeMinutes }: Terms): ToneName | null {
   if (priceRule && maxMinutes !== null) return "caution";
@@ -105,7 +90,7 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
     <View accessible role="img" aria-label={phrases.dayChart(chart)} style={styles.track}>
       {bands.map(({ label, underline, ...band }, index) => (
         <View key={index} style={[styles.slot, { width: share(band.minutes) }]}>
-          <View style={[styles.band, { backgroundColor: bandColor(band, palette) }]}>
+          <View style={[styles.band, { backgroundColor: bandFill(palette.scheme, band) }]}>
             {label ? (
               <Text
                 variant="caption"

@@ -3,7 +3,6 @@ import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/stack";
 import { useSize } from "@/hooks/use-size";
-import { ground } from "@/theme/map-look";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { CardSheet } from "../components/card-sheet";
@@ -62,7 +61,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
 const useSheet = paletteStyles((palette) => {
   const floating = { position: "absolute", right: space.lg, pointerEvents: "box-none" } as const;
   return {
-    page: { flex: 1, overflow: CLIP, backgroundColor: ground[palette.scheme].land },
+    page: { flex: 1, overflow: CLIP, backgroundColor: palette.map.land },
     bar: { ...floating, left: space.lg },
     buttons: { ...floating, gap: space.sm },
   };
