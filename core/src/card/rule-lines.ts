@@ -16,10 +16,11 @@ export interface RuleLine extends HoursLine<Rule> {
 
 export function ruleLines({ kind, rules }: RuleSet): RuleLine[] {
   return groupsOf(rules, dutyKey)
-    .flatMap((alike) => {
-      const [rule] = alike;
+    .flatMap(hoursLines)
+    .map((hours) => {
+      const rule = hours.pieces[0]!;
       const { status } = combineTerms([{ kind, rules: [rule] }], () => true, null);
-      return hoursLines(alike).map((hours) => ({ ...hours, rule, status }));
+      return { ...hours, rule, status };
     })
     .sort(inWeekOrder);
 }

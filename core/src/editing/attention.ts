@@ -20,7 +20,7 @@ export function statesPrice({ rules }: ZoneFacts): boolean {
 }
 
 /** The year of a zone's prices, if it states any. */
-export function pricedIn(zone: ZoneFacts): number | null {
+export function priceYearOf(zone: ZoneFacts): number | null {
   return statesPrice(zone) ? (zone.source?.priceYear ?? null) : null;
 }
 
@@ -37,6 +37,6 @@ export function shortcomingsOf(zone: ZoneFacts): Record<Exclude<Attention, "old_
 }
 
 export function attentionsOf(zone: ZoneFacts, thisYear: number): Attention[] {
-  const needs = { ...shortcomingsOf(zone), old_prices: (pricedIn(zone) ?? thisYear) < thisYear };
+  const needs = { ...shortcomingsOf(zone), old_prices: (priceYearOf(zone) ?? thisYear) < thisYear };
   return ATTENTIONS.filter((attention) => needs[attention]);
 }

@@ -1,10 +1,16 @@
-import { whenKey, type When } from "../when/index.ts";
 import type { RuleContent } from "../model/catalogue.ts";
 import { sizesOf } from "../model/rules.ts";
+import { ruleContentSchema } from "../schemas/rule.ts";
+import { whenKey } from "../when/index.ts";
+import { whenSchema } from "../when/schema.ts";
+
+const DUTY_FIELDS = Object.keys(ruleContentSchema.entries).filter(
+  (field) => !(field in whenSchema.entries),
+) as (keyof RuleContent)[];
 
 /** Equal for two rules that ask the same, whenever they ask it. */
 export function dutyKey(rule: RuleContent): unknown[] {
-  const duty: Record<Exclude<keyof RuleContent, keyof When>, unknown> = {
+  const byPosition = {
     maxMinutes: rule.maxMinutes,
     pricePerHourDkk: rule.pricePerHourDkk,
     discRequired: rule.discRequired,
@@ -18,7 +24,9 @@ export function dutyKey(rule: RuleContent): unknown[] {
     priceSteps: (rule.priceSteps ?? []).map((step) => [step.afterMinutes, step.pricePerHourDkk]),
     dailyMaxDkk: rule.dailyMaxDkk,
   };
-  return Object.values(duty);
+  // Any other field counts only where it is set, so that adding one leaves stored hashes valid.
+  const others = DUTY_FIELDS.filter((field) => !(field in byPosition) && rule[field] !== undefined);
+  return [...Object.values(byPosition), ...others.map((field) => [field, rule[field]])];
 }
 
 /** Equal for two lists that say the same, whatever their ids and order. Databases store its hash. */

@@ -1,7 +1,8 @@
 import * as v from "valibot";
-import { BAY_HOLDERS, RULE_DAYS, type PriceStep } from "../model/catalogue.ts";
+import { BAY_HOLDERS, type PriceStep } from "../model/catalogue.ts";
 import { FUELS, VEHICLE_SIZES } from "../model/driver.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
+import { whenSchema } from "../when/schema.ts";
 import {
   TEXT_LIMITS,
   kroner,
@@ -39,11 +40,7 @@ const priceSteps = v.pipe(
 
 /** Rules are stored with their keys in this order, and compared as text: keep the order. */
 export const ruleContentSchema = v.object({
-  days: v.pipe(someOf(RULE_DAYS), v.nonEmpty(code("required"))),
-  /** HH:mm in Copenhagen, included. */
-  start: v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, code("not_time"))),
-  /** HH:mm, excluded. If not after `start`, the window runs into the next day. */
-  end: v.pipe(v.string(), v.regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, code("not_time"))),
+  ...whenSchema.entries,
   maxMinutes: v.nullish(wholeNumber(1, LONGEST_LIMIT_MINUTES), null),
   pricePerHourDkk: v.nullish(kroner(), null),
   discRequired: v.optional(v.boolean(), false),

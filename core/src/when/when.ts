@@ -1,11 +1,15 @@
-import { RULE_DAYS, type RuleContent } from "../model/catalogue.ts";
+import type { InferOutput } from "valibot";
+import { RULE_DAYS } from "../model/catalogue.ts";
 import { ruleDayOf, type CalendarDay } from "../time/calendar.ts";
 import { minuteOfText, textOfMinute } from "../time/clock-text.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import { DAY_MINUTES, type Instant } from "../time/instant.ts";
+import { whenSchema } from "./schema.ts";
 
 /** When a rule holds. Only this folder reads these fields to decide anything. */
-export type When = Pick<RuleContent, "days" | "start" | "end">;
+export type When = InferOutput<typeof whenSchema>;
+
+const WHEN_FIELDS = Object.keys(whenSchema.entries) as (keyof When)[];
 
 /** Minutes from the midnight that begins the rule's day. An overnight window ends past 1440. */
 export interface RuleWindow {
@@ -16,14 +20,15 @@ export interface RuleWindow {
 export const always = (): When => ({ days: [...RULE_DAYS], start: "00:00", end: "24:00" });
 
 /** A rule without what it asks. */
-export function whenOf({ days, start, end }: When): When {
-  return { days, start, end } satisfies Record<keyof When, unknown>;
+export function whenOf(rule: When): When {
+  const given = WHEN_FIELDS.filter((field) => rule[field] !== undefined);
+  return Object.fromEntries(given.map((field) => [field, rule[field]])) as When;
 }
 
-/** Equal for two that say the same. Databases store its hash, so an absent field must add nothing. */
-export function whenKey({ days, start, end }: When): unknown[] {
-  const key = { days: [...days].sort(), start, end } satisfies Record<keyof When, unknown>;
-  return Object.values(key);
+/** Equal for two that say the same. Databases store its hash, so an absent field adds nothing. */
+export function whenKey(when: When): unknown[] {
+  const { days, start, end, ...others } = whenOf(when);
+  return [[...days].sort(), start, end, ...Object.entries(others)];
 }
 
 const edgeMinute = (text: string) => (text === "23:59" ? DAY_MINUTES : minuteOfText(text));

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { ATTENTIONS, areaOf, boundsOf, pricedIn, statesPrice } from "@kvarter/core";
+import { ATTENTIONS, areaOf, boundsOf, priceYearOf, statesPrice } from "@kvarter/core";
 import { rulesFingerprint, shortcomingsOf, type Attention } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
@@ -27,7 +27,7 @@ function zoneColumns(zone: Contents["zone"]) {
     area: areaOf(zone.polygon),
     rulesKey: rulesKeyOf(zone),
     statesPrice: Number(statesPrice(zone)),
-    priceYear: pricedIn(zone),
+    priceYear: priceYearOf(zone),
     shortcomings: ATTENTIONS.reduce((bits, it) => bits | (lacking[it] ? attentionBit(it) : 0), 0),
   };
 }
