@@ -11,6 +11,11 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     databaseUrl: env.DATABASE_URL || undefined,
     smtpUrl: env.SMTP_URL || undefined,
     mailFrom: env.KVARTER_MAIL_FROM || "kvarter@localhost",
+    operator: {
+      name: env.KVARTER_OPERATOR_NAME?.trim(),
+      email: env.KVARTER_OPERATOR_EMAIL?.trim(),
+      address: env.KVARTER_OPERATOR_ADDRESS?.trim(),
+    },
     secret: env.KVARTER_SECRET || "",
     proxyHops: Number(env.KVARTER_PROXY_HOPS || 0),
     mapStyleUrl: env.KVARTER_MAP_STYLE_URL || undefined,

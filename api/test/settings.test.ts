@@ -26,6 +26,7 @@ test.each([
     { PORT: "http", LOG_LEVEL: "loud", SMTP_URL: "localhost:25" },
     ["PORT", "LOG_LEVEL", "SMTP_URL"],
   ],
+  [{ KVARTER_OPERATOR_EMAIL: "example.com" }, ["KVARTER_OPERATOR_EMAIL"]],
   [{ DATABASE_URL: "mysql://kvarter:password@example.com" }, ["DATABASE_URL"]],
   [
     { NODE_ENV: "production" },

@@ -11,6 +11,10 @@ export async function serve() {
     const toldToStop = new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop));
     console.log(`App      ${url}\nConsole  ${url}/console\nAPI      ${url}/docs`);
     if (!deps.settings.smtpUrl) console.log("SMTP_URL is not set, so nobody can sign in.");
+    const { name, email } = deps.settings.operator;
+    if (!name || !email) {
+      console.log("The privacy page needs KVARTER_OPERATOR_NAME and KVARTER_OPERATOR_EMAIL.");
+    }
     await toldToStop;
     await close();
   });

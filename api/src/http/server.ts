@@ -11,6 +11,7 @@ import { gracefulClose } from "./graceful-close.ts";
 import { handlerFor } from "./handler.ts";
 import { basicHeaders, pageHeaders } from "./security-headers.ts";
 import { apiDocsRoutes } from "./api-docs.ts";
+import { publicPageRoutes } from "./public-pages.ts";
 import { requestLog } from "./request-log.ts";
 import { siteRoutes, type Sites } from "./sites.ts";
 
@@ -28,6 +29,7 @@ function assemble(services: Services, sites: Sites | undefined) {
     app[endpoint.method](endpoint.path, handlerFor(services, endpoint));
   }
   app.use(pageHeaders(settings), compression(), apiDocsRoutes(endpoints));
+  app.use(publicPageRoutes(settings));
   if (sites) app.use(siteRoutes(sites));
   return app.use(refuseUnknownAddress, errorHandler(log));
 }

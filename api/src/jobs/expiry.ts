@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@kvarter/core";
 import type { Services } from "../container/container.ts";
 import { traceOf } from "../log.ts";
 
-const INTERVAL_MS = 5 * MINUTE_MS;
+export const SWEEP_INTERVAL_MS = 5 * MINUTE_MS;
 
 /**
  * Deletes what has run out. No answer waits for this: codes, tokens, trials and sessions are
@@ -15,7 +15,7 @@ export function startExpiryJob({ maintenance, log }: Services) {
       .catch((error) => log.warn(traceOf(error), "expired rows were not deleted"));
 
   let latest = sweep();
-  const timer = setInterval(() => (latest = sweep()), INTERVAL_MS);
+  const timer = setInterval(() => (latest = sweep()), SWEEP_INTERVAL_MS);
   return function stop() {
     clearInterval(timer);
     return latest;

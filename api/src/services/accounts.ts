@@ -7,7 +7,7 @@ import type { StaffRecords } from "../repositories/staff.ts";
 import type { UserRecords } from "../repositories/users.ts";
 import type { Settings } from "../settings.ts";
 
-const TOKEN_LIFE_MS = 365 * DAY_MS;
+export const TOKEN_LIFE_MS = 365 * DAY_MS;
 
 const tokenDigest = (token: string) => hash("sha256", token, "base64url");
 

@@ -19,6 +19,7 @@ const anywhere = {
   DATABASE_URL: address("postgres://", "postgresql://"),
   SMTP_URL: address("smtp://", "smtps://"),
   KVARTER_MAIL_FROM: emailAddress.optional(),
+  KVARTER_OPERATOR_EMAIL: emailAddress.optional(),
   KVARTER_PROXY_HOPS: Joi.number().integer().min(0).max(5),
   KVARTER_MAP_STYLE_URL: address("https://", "http://"),
   COPENHAGEN_WFS_URL: address("https://", "http://"),

@@ -1,0 +1,123 @@
+import { operatorCard, rows, section, type Page } from "./page.ts";
+import { BACKUPS, PERSONAL_DATA } from "./personal-data.ts";
+
+const FOR_EVERYONE = [
+  {
+    title: { en: "Your position", da: "Din placering" },
+    text: {
+      en: "The app downloads the zones and finds the rules on your phone. It reads your position only if you allow it, and only while it is open. Looking at the map does not send it to us.",
+      da: "Appen henter zonerne og finder reglerne på din telefon. Den aflæser kun din placering, hvis du tillader det, og kun mens den er åben. Den sendes ikke til os, når du ser på kortet.",
+    },
+  },
+  {
+    title: { en: "Our log", da: "Vores log" },
+    text: {
+      en: "Kvarter logs the kind of request, its time and how it went, but not who made it or what it held. The web server in front of Kvarter sees your IP address, and may keep a log of its own.",
+      da: "Kvarter logger forespørgslens art, tidspunkt og udfald, men ikke hvem der sendte den, eller hvad den indeholdt. Webserveren foran Kvarter ser din IP-adresse og kan føre sin egen log.",
+    },
+  },
+];
+
+const ON_THE_PHONE = [
+  {
+    title: { en: "Zones and settings", da: "Zoner og indstillinger" },
+    text: {
+      en: "The parking data, so that the app works offline, and your choices, such as theme and language.",
+      da: "Parkeringsdata, så appen virker uden net, og dine valg, såsom tema og sprog.",
+    },
+    kept: {
+      en: "Kept until you remove the app, or clear the browser's data",
+      da: "Gemmes, til du fjerner appen eller rydder browserens data",
+    },
+  },
+  {
+    title: { en: "A copy of your account", da: "En kopi af din konto" },
+    text: {
+      en: "Your sign-in key, account, vehicles and parking, and changes that wait to be sent. The phone's own backup may include them. Reminders are set on the phone, and pass through no server.",
+      da: "Din nøgle til login, din konto, dine køretøjer og din parkering samt ændringer, der venter på at blive sendt. Telefonens egen sikkerhedskopi kan omfatte dem. Påmindelser sættes på telefonen og går ikke gennem nogen server.",
+    },
+    kept: {
+      en: "Kept until you sign out or delete your account on that device",
+      da: "Gemmes, til du logger ud eller sletter din konto på enheden",
+    },
+  },
+];
+
+const OTHERS = [
+  {
+    title: { en: "Google or Apple, for the map", da: "Google eller Apple, til kortet" },
+    text: {
+      en: "The map under the zones comes from Google on Android, and from Apple or Google on iPhone. They get your IP address, facts about your device and the area that you look at, under their own privacy policies. In a browser the map comes from us.",
+      da: "Kortet under zonerne kommer fra Google på Android og fra Apple eller Google på iPhone. De får din IP-adresse, oplysninger om din enhed og det område, du ser på, efter deres egne privatlivspolitikker. I en browser kommer kortet fra os.",
+    },
+  },
+  {
+    title: { en: "Hosting and mail", da: "Hosting og mail" },
+    text: {
+      en: "Whoever hosts our server holds the database for us. Our mail server gets your address and your code, to deliver it.",
+      da: "Den, der hoster vores server, opbevarer databasen for os. Vores mailserver får din adresse og din kode for at kunne levere den.",
+    },
+  },
+  {
+    title: { en: "Your app store", da: "Din appbutik" },
+    text: {
+      en: "If you subscribe, the store takes the payment under its own terms.",
+      da: "Hvis du abonnerer, tager appbutikken imod betalingen på sine egne vilkår.",
+    },
+  },
+];
+
+const RIGHTS = [
+  {
+    title: { en: "Why we may store this", da: "Derfor må vi gemme det" },
+    text: {
+      en: "Your account's data is needed for the service that you ask for (GDPR article 6(1)(b)). Counts, backups and the history of staff's changes serve our legitimate interest in keeping it safe (article 6(1)(f)).",
+      da: "Din kontos oplysninger er nødvendige for den tjeneste, du beder om (databeskyttelsesforordningens artikel 6, stk. 1, litra b). Optællinger, sikkerhedskopier og historikken over medarbejderes ændringer tjener vores legitime interesse i at holde den sikker (litra f).",
+    },
+  },
+  {
+    title: { en: "What you can ask for", da: "Det kan du bede om" },
+    text: {
+      en: "You can ask to see your data, get a copy, have it corrected or deleted, or limit or object to its use. You can delete your account yourself at any time, under Account.",
+      da: "Du kan bede om indsigt i dine oplysninger, få en kopi, få dem rettet eller slettet, få brugen begrænset eller gøre indsigelse mod den. Du kan til enhver tid selv slette din konto under Konto.",
+    },
+  },
+  {
+    title: { en: "Complaints", da: "Klage" },
+    text: {
+      en: "You can complain to the Danish Data Protection Agency, at datatilsynet.dk.",
+      da: "Du kan klage til Datatilsynet på datatilsynet.dk.",
+    },
+  },
+];
+
+const SECTIONS = [
+  { en: "With or without an account", da: "Med eller uden konto", list: FOR_EVERYONE },
+  {
+    en: "On our server, if you sign in",
+    da: "På vores server, hvis du logger ind",
+    list: [...PERSONAL_DATA, BACKUPS],
+  },
+  {
+    en: "On your phone or in your browser",
+    da: "På din telefon eller i din browser",
+    list: ON_THE_PHONE,
+  },
+  { en: "Who else gets anything", da: "Hvem der ellers får noget", list: OTHERS },
+  { en: "Your rights", da: "Dine rettigheder", list: RIGHTS },
+];
+
+const RESPONSIBLE = { en: "Responsible for your data", da: "Dataansvarlig" };
+
+export const privacyPage: Page = {
+  path: "/privacy",
+  title: { en: "Privacy policy", da: "Privatlivspolitik" },
+  lead: {
+    en: "You can see the rules without an account. Kvarter has no advertising, analytics or cookies, and we do not sell your data.",
+    da: "Du kan se reglerne uden en konto. Kvarter har ingen reklamer, brugsstatistik eller cookies, og vi sælger ikke dine oplysninger.",
+  },
+  body: (view) => [
+    ...SECTIONS.map((part) => section(part[view.language], rows(part.list, view.language))),
+    section(RESPONSIBLE[view.language], operatorCard(view)),
+  ],
+};
