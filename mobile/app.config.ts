@@ -1,14 +1,17 @@
 import type { ExpoConfig } from "expo/config";
 import { withDangerousMod } from "expo/config-plugins";
+import {
+  androidGoogleMapsApiKey,
+  edition,
+  iosGoogleMapsApiKey,
+  requireServerUrl,
+} from "./build-settings";
 
 const identifier = "dk.kvarter.app";
 const locationText = {
   en: "Kvarter uses your position to show the parking rules where you are.",
   da: "Kvarter bruger din placering til at vise parkeringsreglerne, hvor du er.",
 };
-const serverUrl = process.env.KVARTER_SERVER_URL?.replace(/\/$/, "");
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
-const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
 const config: ExpoConfig = {
   name: "Kvarter",
@@ -25,7 +28,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: identifier,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      UIViewControllerBasedStatusBarAppearance: true,
+    },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {
@@ -39,10 +45,6 @@ const config: ExpoConfig = {
     blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"],
   },
   web: { favicon: "./assets/favicon.png", output: "single" },
-  extra: {
-    serverUrl,
-    googleMapsOnIos: Boolean(iosGoogleMapsApiKey),
-  },
   plugins: [
     ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     [
@@ -72,14 +74,12 @@ const config: ExpoConfig = {
   ],
 };
 
-/** Runs only when a native project is made, so that bundles can be exported without settings. */
+/** Runs only when a native project is made, so that the web app builds without settings. */
 function withSettingsCheck(base: ExpoConfig, platform: "ios" | "android") {
   return withDangerousMod(base, [
     platform,
     (project) => {
-      if (process.env.KVARTER_EDITION !== "development" && !serverUrl?.startsWith("https://")) {
-        throw new Error("Set KVARTER_SERVER_URL to the https address of the Kvarter server.");
-      }
+      if (edition === "release") requireServerUrl();
       if (platform === "android" && !androidGoogleMapsApiKey) {
         throw new Error("Set GOOGLE_MAPS_ANDROID_KEY. Android shows no map without it.");
       }

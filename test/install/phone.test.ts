@@ -28,11 +28,11 @@ test(
 
     for (const platform of ["ios", "android"]) {
       const headers = { "expo-platform": platform, accept: "application/expo+json" };
-      const { launchAsset, extra } = JSON.parse(
-        await answerFrom(`http://127.0.0.1:${port}`, headers),
-      );
-      expect(await answerFrom(`${extra.expoClient.extra.serverUrl}/zones`)).toContain("Rød zone");
-      expect((await answerFrom(launchAsset.url)).includes("Try a time and place")).toBe(true);
+      const { launchAsset } = JSON.parse(await answerFrom(`http://127.0.0.1:${port}`, headers));
+      const bundle = await answerFrom(launchAsset.url);
+      const [, serverUrl] = bundle.match(/"EXPO_PUBLIC_SERVER_URL":[^"]*"([^"]+)"/);
+      expect(await answerFrom(`${serverUrl}/zones`)).toContain("Rød zone");
+      expect(bundle.includes("Try a time and place")).toBe(true);
     }
   },
   INSTALL_PATIENCE_MS,

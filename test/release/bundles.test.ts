@@ -8,6 +8,7 @@ import { scratchFolder } from "../support/databases.ts";
 import { developmentTracesIn } from "../support/development-traces.ts";
 
 const EXPORT_PATIENCE_MS = 20 * 60_000;
+const SERVER_URL = "https://kvarter.example";
 
 const expo = (env) =>
   execa({
@@ -16,32 +17,68 @@ const expo = (env) =>
     env: {
       ...offlineExpo,
       NODE_ENV: "production",
-      KVARTER_SERVER_URL: "https://kvarter.example",
+      KVARTER_SERVER_URL: SERVER_URL,
       ...env,
     },
   });
 
+const bundleIn = (output, platform) =>
+  globSync(path.join(output, "_expo/static/js", platform, "*"))
+    .map((file) => readFileSync(file, "latin1"))
+    .join("");
+
 describe("the bundles that Expo exports by default", () => {
   const output = scratchFolder();
   beforeAll(() => expo()`expo export --output-dir ${output}`, EXPORT_PATIENCE_MS);
-
-  const bundleFor = (platform) =>
-    globSync(path.join(output, "_expo/static/js", platform, "*"))
-      .map((file) => readFileSync(file, "latin1"))
-      .join("");
 
   test.each([
     ["ios", "timeSensitive"],
     ["android", "alarmClock"],
     ["web", "new Notification("],
   ])("for %s hold reminders and nothing from development", (platform, reminderCode) => {
-    const bundle = bundleFor(platform);
+    const bundle = bundleIn(output, platform);
     const missing = [reminderCode, "Your time runs out at"].filter(
       (text) => !bundle.includes(text),
     );
     expect(missing).toEqual([]);
     expect(developmentTracesIn(bundle)).toEqual([]);
   });
+
+  test("hold the server's address on phones, and leave the web app to its own origin", () => {
+    const platforms = ["ios", "android", "web"];
+    const holding = platforms.filter((each) => bundleIn(output, each).includes(SERVER_URL));
+    expect(holding).toEqual(["ios", "android"]);
+  });
+
+  test(
+    "leave no stale address in Metro's cache",
+    async () => {
+      const [next, moved] = [scratchFolder(), "https://moved.example"];
+      await expo({ KVARTER_SERVER_URL: moved })`expo export --platform ios --output-dir ${next}`;
+      const bundle = bundleIn(next, "ios");
+      expect([SERVER_URL, moved].filter((address) => bundle.includes(address))).toEqual([moved]);
+    },
+    EXPORT_PATIENCE_MS,
+  );
+});
+
+test.each([
+  ["android", ""],
+  ["ios", "http://kvarter.example"],
+])("the native tools get no %s release bundle for the address '%s'", async (platform, address) => {
+  const file = path.join(scratchFolder(), "bundle");
+  const run = expo({ KVARTER_SERVER_URL: address });
+  await expect(
+    run`expo export:embed --platform ${platform} --dev false --bundle-output ${file}`,
+  ).rejects.toThrow("Set KVARTER_SERVER_URL to the https address");
+});
+
+test.each([
+  ["google", "ios-key"],
+  ["apple", ""],
+])("iOS is bundled for the %s map when its key is '%s'", async (map, key) => {
+  const script = "require('./metro.config.js'), process.env.EXPO_PUBLIC_IOS_MAP";
+  expect((await expo({ GOOGLE_MAPS_IOS_KEY: key })`node --print ${script}`).stdout).toBe(map);
 });
 
 test("the native projects get our identifiers and keys, and only the permissions that we use", async () => {
@@ -54,7 +91,7 @@ test("the native projects get our identifiers and keys, and only the permissions
     "dk.kvarter.app",
     "dk.kvarter.app",
   ]);
-  expect(config.extra.serverUrl).toBe("https://kvarter.example");
+  expect(ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
   expect(ios.infoPlist.GMSApiKey).toBe("ios-key");
   expect(JSON.stringify(manifest.application)).toContain("android-key");
 

@@ -1,4 +1,2 @@
-import Constants from "expo-constants";
-
-/** Set from KVARTER_SERVER_URL when the app is built. */
-export const serverUrl: string = Constants.expoConfig?.extra?.serverUrl;
+/** KVARTER_SERVER_URL, which metro.config.js puts in the bundle. It makes no bundle without one. */
+export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL!;
