@@ -11,14 +11,17 @@ import { ReadSignPage } from "@/features/signs/pages/read-sign-page";
 import { VehicleFormPage } from "@/features/vehicles/pages/vehicle-form-page";
 import type { StackRoutes } from "@/navigation/routes";
 import { usePreferences } from "@/services/preferences";
+import { usePalette } from "@/theme/use-palette";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function Pages() {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
+  // iOS asks the screen on top for the status bar's style, and would otherwise follow the phone's theme.
+  const statusBarStyle = usePalette().scheme === "dark" ? "light" : "dark";
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
