@@ -6,7 +6,7 @@ import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";
-import { mapCentre, moveMap, tapMap } from "./support/fake-maps";
+import { mapCentre, moveMap, tapMap, tapShop } from "./support/fake-maps";
 import { NO_DATA, expectCard, launchAt } from "./support/map-card";
 import { letTimePass, press } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
@@ -80,7 +80,7 @@ describe("taps", () => {
     await launchAt(EXAMPLE_SPOTS.paid);
     const shapes = await screen.findAllByTestId("polygon");
     expect(shapes.filter(({ props }) => props.tappable !== false)).toEqual([]);
-    await tapMap(EXAMPLE_SPOTS.free, "poiClick");
+    await tapShop(EXAMPLE_SPOTS.twoHours, EXAMPLE_SPOTS.free);
     await expectCard("Example free zone");
   });
 

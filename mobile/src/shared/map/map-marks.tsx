@@ -10,6 +10,7 @@ import type { Mark } from "./canvas/drawing";
 
 export const PIN = { width: 32, height: 42 };
 export const HALO_SIDE = 40;
+export const CALLOUT_HEIGHT = LABEL.height + LABEL.stem;
 
 /** Text on the map keeps its size, as the map's own names do. The card says the same, and scales. */
 export const TermsLabel = memo(function TermsLabel({
@@ -54,12 +55,11 @@ function PositionDot() {
   );
 }
 
-/** Padded below, so that its tip is at its centre. */
 function Pin() {
   const { accent, onAccent } = usePalette();
   return (
     <View aria-hidden collapsable={false}>
-      <Svg width={PIN.width} height={PIN.height * 2}>
+      <Svg {...PIN}>
         <Path
           d="M16 41C12 32 2 26 2 16a14 14 0 0 1 28 0c0 10-10 16-14 25Z"
           fill={accent}
@@ -79,7 +79,9 @@ const POSITION_DOT = <PositionDot />;
 export function spotMarks(pin: LatLng | null, fix: LatLng | null = null): Mark[] {
   return [
     ...(fix ? [{ key: "position", point: fix, view: POSITION_DOT, zIndex: 3 }] : []),
-    ...(pin ? [{ key: "pin", point: pin, view: PLANTED_PIN, zIndex: 4 }] : []),
+    ...(pin
+      ? [{ key: "pin", point: pin, view: PLANTED_PIN, zIndex: 4, standingHeight: PIN.height }]
+      : []),
   ];
 }
 
@@ -103,7 +105,7 @@ const useSheet = paletteStyles((palette) => {
       borderColor: palette.firmOutline,
       backgroundColor: palette.card,
     },
-    callout: { height: 2 * (LABEL.height + LABEL.stem), alignItems: "center" },
+    callout: { alignItems: "center" },
     stem: { width: 1.5, height: LABEL.stem },
     target: square(size.touch, 0),
     carPark: { ...square(24, corner.chip), ...solid, borderWidth: 1.5 },

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
 import type { Size } from "@/hooks/use-size";
 import type { Mark } from "@/shared/map/canvas/drawing";
-import { CarParkSign, HALO_SIDE, PIN, TermsLabel } from "@/shared/map/map-marks";
+import { CALLOUT_HEIGHT, CarParkSign, HALO_SIDE, PIN, TermsLabel } from "@/shared/map/map-marks";
 import { useActiveVehicle } from "@/state/vehicles/store";
 import { useViewedTime } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
@@ -55,6 +55,7 @@ export function useMapMarks({ atlas, view, shapes, pin, fix, buttons }: Scene): 
         point,
         view: <TermsLabel {...look} />,
         zIndex: 1,
+        standingHeight: look.callout ? CALLOUT_HEIGHT : undefined,
       })),
       ...placed.carParks.map(({ id, name, location }) => ({
         key: `car-park/${id}`,

@@ -25,15 +25,20 @@ export interface Area extends AreaPaint {
   rings: OutlinePart;
 }
 
-/** A view centred on a point. A phone draws it once, so its key must change when its look does. */
+/** A view at a point. A phone draws it once, so its key must change when its look does. */
 export interface Mark {
   key: string;
   point: LatLng;
   view: ReactElement;
   zIndex: number;
+  /** The height of a view that stands on its point, as a pin does. Others are centred on it. */
+  standingHeight?: number;
   /** Without one, a tap on the mark is a tap on the map. */
   action?: { label: string; onPress(): void };
 }
+
+/** How far above its point a mark's centre lies. */
+export const riseOf = ({ standingHeight = 0 }: Mark) => standingHeight / 2;
 
 /** All that a map is told. It draws this and reports gestures, and decides nothing. */
 export interface CanvasProps {

@@ -1,7 +1,7 @@
 import { toGround, toScreen, type LatLng } from "@kvarter/core";
 import { useEffect, type CSSProperties } from "react";
 import { Touchable } from "@/components/touchable";
-import { viewThrough, type CanvasProps, type Mark } from "./drawing";
+import { riseOf, viewThrough, type CanvasProps, type Mark } from "./drawing";
 
 /** A mark that inherited the map's cursor would be styled anew at every press and release. */
 export function markStyle({ zIndex, action }: Mark): CSSProperties {
@@ -23,7 +23,7 @@ export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: Canva
   const view = viewThrough(frame, camera);
   const place = (point: LatLng) => {
     const { x, y } = toScreen(view, point);
-    return [x, y + frame.top];
+    return [x, y + frame.top] as const;
   };
   return (
     <div style={{ position: "absolute", inset: 0, overflow: "hidden", isolation: "isolate" }}>
@@ -43,7 +43,7 @@ export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: Canva
       </svg>
       {drawing.marks.map((mark) => {
         const [left, top] = place(mark.point);
-        const style = { left, top, translate: "-50% -50%", ...markStyle(mark) };
+        const style = { left, top: top - riseOf(mark), translate: "-50% -50%", ...markStyle(mark) };
         return (
           <div key={mark.key} style={{ ...style, position: "absolute" }}>
             <MarkContent mark={mark} />

@@ -1,19 +1,17 @@
-import { metersPerDegreeLng, viewBounds, type Position } from "@kvarter/core";
-import Constants from "expo-constants";
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
-import MapView, { Marker, PROVIDER_GOOGLE, Polygon, type LatLng } from "react-native-maps";
+import { metersPerDegreeLng, viewBounds } from "@kvarter/core";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { onGoogleMap } from "@/services/map-provider";
 import { googleMapStyle } from "@/theme/map-look";
 import { usePalette } from "@/theme/use-palette";
-import { GLIDE_MS, viewThrough, type Area, type CanvasProps, type Mark } from "./drawing";
-
-/** Without a key of its own, Google's map is blank on iOS, so Apple's stands in. */
-const onGoogle = Platform.OS === "android" || Constants.expoConfig?.extra?.googleMapsOnIos;
+import { GLIDE_MS, riseOf, viewThrough, type CanvasProps, type Mark } from "./drawing";
+import { NativeAreas } from "./native-areas";
+import { useNativeTaps, type PressEvent } from "./use-native-taps";
 
 const MARK_LAYOUT_MS = 500;
-
-const coordinateOf = ([longitude, latitude]: Position) => ({ latitude, longitude });
 
 export function MapCanvas({ frame, camera, still, onTap, onSettle, ...drawing }: CanvasProps) {
   const palette = usePalette();
@@ -33,22 +31,23 @@ export function MapCanvas({ frame, camera, still, onTap, onSettle, ...drawing }:
     if (ready) glide();
   }, [ready, camera]);
 
-  function tap({ nativeEvent }: { nativeEvent: { coordinate: LatLng; action?: string } }) {
-    const { latitude, longitude } = nativeEvent.coordinate;
-    if (nativeEvent.action !== "marker-press") onTap({ lat: latitude, lng: longitude });
-  }
+  const { mapHandlers, pressMark } = useNativeTaps(map, onTap);
+
+  // Apple's map takes its padding as layout margins, to which UIKit adds the safe area.
+  const safeTop = useSafeAreaInsets().top;
+  const top = onGoogleMap ? frame.top : Math.max(0, frame.top - safeTop);
 
   return (
     <MapView
       ref={map}
       aria-label={drawing.label}
       style={StyleSheet.absoluteFill}
-      provider={onGoogle ? PROVIDER_GOOGLE : undefined}
-      mapType={onGoogle ? "standard" : "mutedStandard"}
+      provider={onGoogleMap ? PROVIDER_GOOGLE : undefined}
+      mapType={onGoogleMap ? "standard" : "mutedStandard"}
       customMapStyle={useMemo(() => googleMapStyle(palette), [palette])}
       userInterfaceStyle={palette.scheme}
       initialRegion={region}
-      mapPadding={{ top: frame.top, bottom: frame.bottom, left: 0, right: 0 }}
+      mapPadding={{ top, bottom: frame.bottom, left: 0, right: 0 }}
       scrollEnabled={!still}
       zoomEnabled={!still}
       rotateEnabled={false}
@@ -57,43 +56,27 @@ export function MapCanvas({ frame, camera, still, onTap, onSettle, ...drawing }:
       showsIndoors={false}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
-      onPress={tap}
-      onPoiClick={tap}
+      {...mapHandlers}
       onRegionChangeComplete={({ latitude: lat, longitude: lng, longitudeDelta }) => {
         const metersPerPoint = (longitudeDelta * metersPerDegreeLng(lat)) / frame.width;
         // A map that has not been laid out reports an empty region.
         if (metersPerPoint > 0) onSettle({ centre: { lat, lng }, metersPerPoint });
       }}
     >
-      {[drawing.zones, drawing.highlights].flatMap((areas, layer) =>
-        areas.map(({ key, ...area }) => (
-          <NativeArea key={`${layer}/${key}`} {...area} layer={layer} />
-        )),
-      )}
+      <NativeAreas areas={drawing.zones} layer={0} />
+      <NativeAreas areas={drawing.highlights} layer={1} />
       {drawing.marks.map((mark) => (
-        <NativeMark key={`${palette.scheme}/${mark.key}`} mark={mark} onTap={onTap} />
+        <NativeMark
+          key={`${palette.scheme}/${mark.key}`}
+          mark={mark}
+          onPress={(event) => pressMark(mark, event)}
+        />
       ))}
     </MapView>
   );
 }
 
-const NativeArea = memo(function NativeArea(area: Omit<Area, "key"> & { layer: number }) {
-  const [outline = [], ...holes] = area.rings.map((ring) => ring.map(coordinateOf));
-  return (
-    <Polygon
-      // A tappable shape would swallow the tap.
-      tappable={false}
-      coordinates={outline}
-      holes={holes}
-      fillColor={area.fill}
-      strokeColor={area.stroke}
-      strokeWidth={area.strokeWidth}
-      zIndex={area.layer}
-    />
-  );
-});
-
-function NativeMark({ mark, onTap }: { mark: Mark } & Pick<CanvasProps, "onTap">) {
+function NativeMark({ mark, onPress }: { mark: Mark; onPress(event: PressEvent): void }) {
   // Google's map takes a new picture of a tracked view on every frame.
   const [tracked, setTracked] = useState(true);
   useEffect(() => {
@@ -104,11 +87,15 @@ function NativeMark({ mark, onTap }: { mark: Mark } & Pick<CanvasProps, "onTap">
     <Marker
       accessibilityLabel={mark.action?.label}
       coordinate={{ latitude: mark.point.lat, longitude: mark.point.lng }}
-      anchor={{ x: 0.5, y: 0.5 }}
+      // Google's map goes by the anchor, and Apple's by the offset.
+      anchor={{ x: 0.5, y: mark.standingHeight ? 1 : 0.5 }}
+      centerOffset={{ x: 0, y: -riseOf(mark) }}
       zIndex={mark.zIndex}
       tracksViewChanges={tracked}
       stopPropagation
-      onPress={mark.action?.onPress ?? (() => onTap(mark.point))}
+      // Only Google's map on iOS heeds this. It centres itself on a marker that takes a tap.
+      tappable={Boolean(mark.action)}
+      onPress={onPress}
     >
       {mark.view}
     </Marker>

@@ -6,7 +6,7 @@ import { memo, useEffect, useEffectEvent, useState } from "react";
 import { serverUrl } from "@/services/server-url";
 import { font, space, typeface } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
-import { GLIDE_MS, viewThrough, type Area, type CanvasProps } from "./drawing";
+import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps } from "./drawing";
 import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
 
 /** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
@@ -85,6 +85,7 @@ export function MapCanvas(props: CanvasProps) {
           key={mark.key}
           latitude={mark.point.lat}
           longitude={mark.point.lng}
+          offset={[0, -riseOf(mark)]}
           style={markStyle(mark)}
           onClick={({ originalEvent }) => {
             originalEvent.stopPropagation();
