@@ -1,15 +1,24 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
+import * as v from "valibot";
+import { stores } from "zustand";
+import { createStoredState, loadStoredState } from "@/services/stored-state";
 import { tokenStore } from "@/services/token-store";
+import { tokenStore as browserTokenStore } from "@/services/token-store.web";
+import { localBilling } from "../../dev/app/billing/local-billing";
+import { simulatedPosition } from "../../dev/app/control/simulation";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import firstFormat from "./fixtures/stored-state-format-1.json";
+import wholePhone from "./fixtures/whole-phone-format-1.json";
 import { setPosition } from "./support/fake-location";
+import { library, notifications } from "./support/fake-notifications";
 import { expectShown, remindersDue, tuesday, wakeUp } from "./support/parking";
 import { launchApp, press } from "./support/phone";
-import { EMAIL } from "./support/signed-in";
+import { EMAIL, signInAs } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
 
-// Phones hold what the fixture holds, so it is never edited: a new format needs a migration.
+// Phones hold what the fixtures hold, so they are never edited: a new format needs a migration.
 test("what a phone stored in the first format opens whole, and its queue is delivered", async () => {
   const at = tuesday("13:30");
   jest.useFakeTimers({ now: new Date(at) });
@@ -44,4 +53,193 @@ test("what a phone stored in the first format opens whole, and its queue is deli
   await press("Kort", "tab");
   await press("Tjekliste");
   expect(await screen.findByRole("checkbox", { name: /Stil p-skiven/ })).toBeChecked();
+});
+
+const storedStores = stores.filter(({ persist }) => persist);
+const keyOf = (store) => store.persist.getOptions().name;
+const states = () => Object.fromEntries(storedStores.map((one) => [keyOf(one), one.getState()]));
+
+/** Puts back all that a phone held, with a server that knows its token and is out of reach. */
+async function restoreWholePhone() {
+  const at = tuesday("13:30");
+  jest.useFakeTimers({ now: new Date(at) });
+  for (const [key, value] of Object.entries(wholePhone.storage)) {
+    await AsyncStorage.setItem(key, typeof value === "string" ? value : JSON.stringify(value));
+  }
+  for (const entry of Object.entries(wholePhone.keychain)) keychain.set(...entry);
+  for (const request of wholePhone.notifications) await library.scheduleNotificationAsync(request);
+
+  const server = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
+  await server.setPlan(EMAIL, "expired");
+  const { token } = await server.letIn(EMAIL);
+  server.offline = true;
+  const isStoredToken = (call) => call.token === wholePhone.keychain["kvarter.token"];
+  const api = { send: (call) => server.send(isStoredToken(call) ? { ...call, token } : call) };
+  return {
+    server,
+    launch: () => launchApp({ at, api }),
+    ask: async (path) => (await server.answer({ method: "GET", path, token })).body,
+  };
+}
+
+async function damage(key, spoil) {
+  const stored = JSON.parse(await AsyncStorage.getItem(key));
+  spoil(stored.state);
+  await AsyncStorage.setItem(key, JSON.stringify(stored));
+}
+
+describe("a phone that holds every kind of data in the first format", () => {
+  test("keeps every field, its token and its purchase", async () => {
+    await restoreWholePhone();
+    await loadStoredState();
+    const { "kvarter.local-billing": receipt, ...stored } = wholePhone.storage;
+    for (const [key, { state }] of Object.entries(stored)) expect(states()[key]).toEqual(state);
+    expect(await localBilling.restore()).toBe(receipt);
+    expect(await tokenStore.read()).toBe("token-from-the-first-release");
+
+    await AsyncStorage.multiSet(Object.entries(wholePhone.keychain));
+    expect(await browserTokenStore.read()).toBe("token-from-the-first-release");
+  });
+
+  test("keeps its one reminder, and delivers its receipt and each kind of write", async () => {
+    const { server, launch, ask } = await restoreWholePhone();
+    await launch();
+    expect(notifications.waiting()).toMatchObject(wholePhone.notifications);
+
+    server.offline = false;
+    await wakeUp();
+    const vehicles = await ask("/vehicles");
+    const van = vehicles.find(({ size }) => size === "van");
+    expect(vehicles.map(({ name }) => name).sort()).toEqual(["Blå lyn", "Work van"]);
+    expect(await ask("/account")).toMatchObject({ planStatus: "active", activeVehicleId: van.id });
+    expect((await ask("/sessions")).filter(({ state }) => state !== "ended")).toMatchObject([
+      { placeLabel: "Example 2-hour zone", leadMinutes: 30, remindAtMoveBy: true },
+    ]);
+    const { refused } = wholePhone.storage["kvarter.write-queue"].state;
+    expect(states()["kvarter.write-queue"]).toMatchObject({ writes: [], refused });
+    expect(remindersDue()).toEqual([tuesday("14:45")]);
+  });
+});
+
+describe("damage loses only the part that is damaged", () => {
+  let whole;
+  const storeWhole = () => Promise.all(storedStores.map((one) => one.setState(whole[keyOf(one)])));
+
+  async function expectLoaded(key, changes) {
+    await loadStoredState();
+    expect(states()).toEqual({ ...whole, [key]: { ...whole[key], ...changes } });
+    await storeWhole();
+  }
+
+  beforeEach(async () => {
+    await restoreWholePhone();
+    await loadStoredState();
+    whole = states();
+    await storeWhole();
+  });
+
+  describe.each(storedStores.map((store) => [keyOf(store), store]))("in %s", (key, store) => {
+    test("the store", async () => {
+      for (const text of ['{"state":{"a', "", "null", "7", "[]", '{"state":"x","version":1}']) {
+        await AsyncStorage.setItem(key, text);
+        await expectLoaded(key, store.getInitialState());
+      }
+    });
+
+    test("a field", async () => {
+      for (const [field, initial] of Object.entries(store.getInitialState())) {
+        for (const junk of [undefined, null, { junk: true }]) {
+          await damage(key, (state) => (state[field] = junk));
+          await expectLoaded(key, { [field]: initial });
+        }
+      }
+    });
+  });
+
+  test("a vehicle, whose fuel is never guessed", async () => {
+    const key = "kvarter.vehicles";
+    await damage(key, ({ vehicles }) => (vehicles[0].fuel = "steam"));
+    await expectLoaded(key, { vehicles: whole[key].vehicles.slice(1) });
+  });
+
+  test("a queued write, and the others keep their order", async () => {
+    const key = "kvarter.write-queue";
+    await damage(key, ({ writes }) => delete writes[3].path);
+    await expectLoaded(key, { writes: whole[key].writes.filter((_, index) => index !== 3) });
+  });
+
+  test("the name of a session's place, but a session is never kept without its deadline", async () => {
+    const key = "kvarter.parking";
+    await damage(key, ({ session }) => (session.placeLabel = 7));
+    await expectLoaded(key, { session: { ...whole[key].session, placeLabel: null } });
+    for (const junk of [undefined, "soon"]) {
+      await damage(key, ({ session }) => (session.moveBy = junk));
+      await expectLoaded(key, { session: null });
+    }
+  });
+
+  test("the simulated position, for which the map does not wait in vain", async () => {
+    await AsyncStorage.setItem("kvarter.pretence", "{");
+    await setPosition(EXAMPLE_SPOTS.twoHours);
+    await loadStoredState();
+    expect(await simulatedPosition.permission()).toBe("granted");
+  });
+});
+
+describe("with the stored user damaged", () => {
+  const damageUser = () => damage("kvarter.account", ({ user }) => delete user.email);
+
+  test("the driver stays signed in, and the queue is delivered", async () => {
+    const { server, launch, ask } = await restoreWholePhone();
+    await damageUser();
+    server.offline = false;
+    await launch();
+    await press("Account", "tab");
+    await expectShown(EMAIL);
+    expect(await ask("/vehicles")).toHaveLength(2);
+  });
+
+  test.each([
+    ["its owner", EMAIL, ["Work van"]],
+    ["no one else", "other@example.com", ["Blå lyn", "Work van"]],
+  ])("the queue is kept for %s to sign in", async (_, email, left) => {
+    const { server, launch, ask } = await restoreWholePhone();
+    server.offline = false;
+    await launch();
+    const { id } = (await ask("/vehicles")).find(({ name }) => name === "Blå lyn");
+    const write = { method: "DELETE", path: `/vehicles/${id}` };
+    await damage("kvarter.write-queue", ({ writes }) => writes.push(write));
+    await damageUser();
+    keychain.clear();
+    await launch();
+
+    await press("Account", "tab");
+    await signInAs(server, email);
+    expect((await ask("/vehicles")).map(({ name }) => name).sort()).toEqual(left);
+    expect(server.calls.some(({ path }) => path === write.path)).toBe(email === EMAIL);
+  });
+});
+
+describe("a store with migrations", () => {
+  const store = createStoredState("migrated", {
+    fields: { seconds: v.fallback(v.number(), 0), note: v.fallback(v.string(), "") },
+    migrations: [
+      ({ limit }) => ({ minutes: limit.hours * 60 }),
+      ({ minutes }) => ({ seconds: minutes * 60 }),
+    ],
+  });
+
+  test.each([
+    ["runs them all from version 1", 1, { limit: { hours: 2 } }, 7200],
+    ["runs only the later one from version 2", 2, { limit: { hours: 2 }, minutes: 3 }, 180],
+    ["keeps the other fields if one meets damage", 1, { limit: null }, 0],
+    ["keeps what it knows of a later version", 4, { seconds: 5, minutes: 3 }, 5],
+  ])("%s", async (_, version, fields, seconds) => {
+    const state = { ...fields, note: "kept" };
+    await AsyncStorage.setItem(keyOf(store), JSON.stringify({ state, version }));
+    await loadStoredState();
+    expect(store.getState()).toEqual({ seconds, note: "kept" });
+    const stored = JSON.parse(await AsyncStorage.getItem(keyOf(store)));
+    expect(stored).toEqual({ state: store.getState(), version: 3 });
+  });
 });

@@ -1,19 +1,22 @@
-import type { LatLng } from "@kvarter/core";
+import * as v from "valibot";
 import type { Clock } from "@/services/clock";
 import { devicePosition } from "@/services/device-position";
 import type { PositionSource } from "@/services/position";
 import { createStoredState } from "@/services/stored-state";
 
-export interface Simulation {
-  /** How far the app's clock runs ahead of the device's. */
-  clockOffsetMs: number;
-  position: "device" | "denied" | LatLng;
-}
-
-export const useSimulation = createStoredState<Simulation>("pretence", {
-  clockOffsetMs: 0,
-  position: "device",
+// Stored under the name that the first release gave it.
+export const useSimulation = createStoredState("pretence", {
+  fields: {
+    /** How far the app's clock runs ahead of the device's. */
+    clockOffsetMs: v.fallback(v.number(), 0),
+    position: v.fallback(
+      v.union([v.picklist(["device", "denied"]), v.object({ lat: v.number(), lng: v.number() })]),
+      "device",
+    ),
+  },
 });
+
+export type Simulation = ReturnType<typeof useSimulation.getState>;
 
 export const simulatedClock: Clock = {
   now: () => Date.now() + useSimulation.getState().clockOffsetMs,

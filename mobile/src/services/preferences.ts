@@ -1,18 +1,13 @@
-import type { LeadMinutes } from "@kvarter/core";
-import type { Language } from "@kvarter/phrasebook";
+import { LEAD_MINUTES } from "@kvarter/core";
+import * as v from "valibot";
 import { createStoredState } from "./stored-state";
 
-interface Preferences {
-  theme: "system" | "dark" | "light";
-  language: "system" | Language;
-  onboarded: boolean;
-  leadMinutes: LeadMinutes;
-}
-
 /** Choices that belong to the phone, so they outlive a sign-out. */
-export const usePreferences = createStoredState<Preferences>("preferences", {
-  theme: "system",
-  language: "system",
-  onboarded: false,
-  leadMinutes: 15,
+export const usePreferences = createStoredState("preferences", {
+  fields: {
+    theme: v.fallback(v.picklist(["system", "dark", "light"]), "system"),
+    language: v.fallback(v.picklist(["system", "en", "da"]), "system"),
+    onboarded: v.fallback(v.boolean(), false),
+    leadMinutes: v.fallback(v.picklist(LEAD_MINUTES), 15),
+  },
 });

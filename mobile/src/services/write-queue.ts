@@ -1,25 +1,25 @@
-import type { Instant } from "@kvarter/core";
-import type { ApiCall } from "./api";
-import { createStoredState } from "./stored-state";
+import * as v from "valibot";
+import { createStoredState, orNull, soundItems } from "./stored-state";
 
-export interface Write extends Omit<ApiCall, "token"> {
+const writeSchema = v.object({
+  method: v.picklist(["POST", "PUT", "PATCH", "DELETE"]),
+  path: v.pipe(v.string(), v.startsWith("/")),
+  body: v.optional(v.unknown()),
   /** There is nothing to do, and nothing to tell, if the server has no such record. */
-  ifPresent?: boolean;
-}
+  ifPresent: v.optional(v.boolean()),
+});
 
-interface WriteQueue {
-  /** Oldest first. A write leaves only once the server has accepted or refused it. */
-  writes: Write[];
-  /** Since when the oldest has failed on a server that otherwise works. */
-  stuckSince: Instant | null;
-  /** The latest write that the server refused, until the driver has seen that. */
-  refused: Write | null;
-}
+export type Write = v.InferOutput<typeof writeSchema>;
 
-export const useWriteQueue = createStoredState<WriteQueue>("write-queue", {
-  writes: [],
-  stuckSince: null,
-  refused: null,
+export const useWriteQueue = createStoredState("write-queue", {
+  fields: {
+    /** Oldest first. A write leaves only once the server has accepted or refused it. */
+    writes: v.fallback(soundItems(writeSchema), []),
+    /** Since when the oldest has failed on a server that otherwise works. */
+    stuckSince: orNull(v.number()),
+    /** The latest write that the server refused, until the driver has seen that. */
+    refused: orNull(writeSchema),
+  },
 });
 
 /** Sends a change as soon as the server is in reach. It may arrive twice, so that must be harmless. */

@@ -1,6 +1,7 @@
 import type { CodeAttempt, CodeRequest, ErrorBody, SignedIn } from "@kvarter/core";
 import { services } from "@/services/services";
 import { tokenStore } from "@/services/token-store";
+import { ownerId } from "./owner";
 import { forgetAccount } from "./sign-out";
 import { useAccount, useToken } from "./store";
 
@@ -31,13 +32,11 @@ export async function signInWithCode(attempt: CodeAttempt) {
 }
 
 async function adopt({ token, user }: SignedIn) {
-  const known = useAccount.getState().user;
-  const returning = known?.id === user.id;
-  if (!returning) await forgetAccount();
+  if (ownerId() !== user.id) await forgetAccount();
   // A keychain that fails costs a sign-in at the next launch. It should not cost this one too.
   await tokenStore.write(token).catch(() => {});
   // A returning driver's choice of vehicle may still be in the queue.
-  const { activeVehicleId } = returning ? known : user;
+  const { activeVehicleId } = useAccount.getState().user ?? user;
   useAccount.setState({ user: { ...user, activeVehicleId } });
   useToken.setState({ token });
 }

@@ -1,17 +1,18 @@
-import { hasPlan, type User } from "@kvarter/core";
+import { hasPlan, userSchema, type User } from "@kvarter/core";
+import * as v from "valibot";
 import { create } from "zustand";
 import { useNow } from "@/hooks/use-now";
-import { createStoredState } from "@/services/stored-state";
+import { createStoredState, orNull } from "@/services/stored-state";
 import { useWriteQueue } from "@/services/write-queue";
 
-interface Account {
-  /** Whose vehicles, parking and queued writes this phone holds. */
-  user: User | null;
-  /** Proof of a purchase that the server has yet to see. */
-  receipt: string | null;
-}
-
-export const useAccount = createStoredState<Account>("account", { user: null, receipt: null });
+export const useAccount = createStoredState("account", {
+  fields: {
+    /** Whose vehicles, parking and queued writes this phone holds. */
+    user: orNull(userSchema),
+    /** Proof of a purchase that the server has yet to see. */
+    receipt: orNull(v.string()),
+  },
+});
 
 /** Kept apart so that it never reaches plain storage. A user without one must sign in again. */
 export const useToken = create<{ token: string | null }>(() => ({ token: null }));

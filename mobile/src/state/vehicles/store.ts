@@ -1,10 +1,12 @@
-import type { Vehicle } from "@kvarter/core";
-import { createStoredState } from "@/services/stored-state";
+import { vehicleSchema, type Vehicle } from "@kvarter/core";
+import { createStoredState, orNull, soundItems } from "@/services/stored-state";
 import { useHasPlan, useUser } from "../account/store";
 
-/** Null until the server's list has arrived, which is not the same as having no vehicles. */
-export const useVehicleStore = createStoredState<{ vehicles: Vehicle[] | null }>("vehicles", {
-  vehicles: null,
+export const useVehicleStore = createStoredState("vehicles", {
+  fields: {
+    /** Null until the server's list has arrived, which is not the same as having no vehicles. */
+    vehicles: orNull(soundItems(vehicleSchema)),
+  },
 });
 
 const NONE: Vehicle[] = [];
