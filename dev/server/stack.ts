@@ -2,7 +2,7 @@ import { openContainer } from "@kvarter/api/container/container";
 import { listen } from "@kvarter/api/http/server";
 import { readSettings } from "@kvarter/api/settings";
 import { checkServerSettings } from "@kvarter/api/validators/settings";
-import { loadFirstData } from "./first-data.ts";
+import { seedCatalogue } from "./seed-catalogue.ts";
 import { developmentSites } from "./folders.ts";
 import { localReceipts } from "./local-receipts.ts";
 import { seedLogins } from "./logins.ts";
@@ -36,7 +36,7 @@ export async function startStack({
   const settings = readSettings({ ...env, SMTP_URL: env.SMTP_URL || mail.smtpUrl });
   const container = await openContainer(settings, { receiptChecker: localReceipts });
   opened.defer(container.dispose);
-  await loadFirstData(container.cradle, openData, onProgress);
+  await seedCatalogue(container.cradle, openData, onProgress);
   await seedLogins(container.cradle);
   const server = await listen(container.cradle, developmentSites);
   opened.defer(server.close);

@@ -1,6 +1,30 @@
 import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
 import type { CarParkDraft, Catalogue, Checked, Operator, ZoneDraft } from "@kvarter/core";
+import type { Bounds, ImportReport, PrivateCarPark } from "@kvarter/core";
 import { Skip } from "./refusals.ts";
+
+/** What the catalogue holds already, as far as an importer needs to know. */
+export interface ExistingRecords {
+  origin: string;
+  operators: Operator[];
+  operatorNamed(name: string | null | undefined): Operator;
+  carParks: (PrivateCarPark & { origin: string | null })[];
+  /** The zones that this origin gave last time. */
+  earlierZones(): Promise<EarlierZone[]>;
+}
+
+export interface EarlierZone {
+  id: string;
+  name: string;
+  bounds: Bounds;
+}
+
+export interface Batch {
+  catalogue: Catalogue;
+  skipped: ImportReport["skipped"];
+  /** The records of features that could not be read this time. */
+  retain: string[];
+}
 
 /** What an importer makes of one feature or row. */
 export type Place = { operator: Operator } & (

@@ -1,7 +1,6 @@
 import { isFlaw } from "@kvarter/core";
-import { catalogueOf, checkPlace, type Place } from "./batch.ts";
+import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place } from "./batch.ts";
 import type { Feature } from "./files/feature.ts";
-import type { Batch, Known } from "./importer.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 import { carParkMatcher, idsByShape } from "./same-place.ts";
 import { SkipList } from "./skip-list.ts";
@@ -18,10 +17,14 @@ export interface Layer {
   /** The publisher's own id. Zones that have none are known by their shape. */
   idOf?(feature: Feature): string;
   /** Throws a `Skip` to leave the feature out. */
-  read(feature: Feature, known: Known): Place;
+  read(feature: Feature, known: ExistingRecords): Place;
 }
 
-export async function readLayer(layer: Layer, features: Feature[], known: Known): Promise<Batch> {
+export async function readLayer(
+  layer: Layer,
+  features: Feature[],
+  known: ExistingRecords,
+): Promise<Batch> {
   if (!features.some(layer.recognises)) {
     throw fileRefusal("wrong_layer", `The file is not ${layer.title}.`);
   }

@@ -5,7 +5,7 @@ import { downloadLayer, type Download } from "./download.ts";
 import type { Feature } from "./files/feature.ts";
 import { featuresOf } from "./files/geojson.ts";
 import { jsonOf } from "./files/text.ts";
-import type { Batch, Known } from "./importer.ts";
+import type { Batch, ExistingRecords } from "./batch.ts";
 import { readLayer } from "./pipeline.ts";
 import { aarhus } from "./sources/aarhus.ts";
 import { readCarParkSheet } from "./sources/car-park-sheet.ts";
@@ -78,7 +78,7 @@ export async function layersOf(input: ImportInput): Promise<Feature[][]> {
 
 export async function batchOf(
   input: ImportInput,
-  known: Known,
+  known: ExistingRecords,
 ): Promise<Batch & Partial<ImportScope>> {
   const { source, maxFeatures } = input;
   if (source === "catalogue") return readCatalogueFile(fileOf(input), maxFeatures);

@@ -1,7 +1,7 @@
 import { Atlas, boundsOf } from "@kvarter/core";
 import type { Bounds, Outline, PrivateCarPark } from "@kvarter/core";
 import Flatbush from "flatbush";
-import type { EarlierZone } from "./importer.ts";
+import type { EarlierZone } from "./batch.ts";
 import { comparable, shortHash } from "./names.ts";
 
 /** One source marks a car park's entrance and another its middle. */

@@ -7,7 +7,6 @@ import type { CodeRecords } from "../repositories/sign-in-codes.ts";
 import type { Settings } from "../settings.ts";
 import { keyedDigest, type Accounts } from "./accounts.ts";
 import type { RateLimiter } from "./rate-limiter.ts";
-import { codeMail } from "./code-mail.ts";
 import type { Mailer } from "./mailer.ts";
 
 const TRIES_PER_CODE = 5;
@@ -15,6 +14,27 @@ const TRIES_PER_CODE = 5;
 const CODE_REFUSALS = {
   wrong_code: "That code is not right.",
   code_spent: "That code no longer works. Ask for a new one.",
+};
+
+const paragraphs = (...lines: string[]) => `${lines.join("\n\n")}\n`;
+
+const codeMail = {
+  en: (code: string) => ({
+    subject: `${code} is your Kvarter code`,
+    text: paragraphs(
+      `Your code for Kvarter is ${code}`,
+      `It works once, within ${CODE_MINUTES} minutes.`,
+      "If you did not ask for it, you can ignore this mail.",
+    ),
+  }),
+  da: (code: string) => ({
+    subject: `${code} er din kode til Kvarter`,
+    text: paragraphs(
+      `Din kode til Kvarter er ${code}`,
+      `Den kan bruges én gang inden for ${CODE_MINUTES} minutter.`,
+      "Har du ikke bedt om den, kan du se bort fra denne mail.",
+    ),
+  }),
 };
 
 function refuseCode(reason: keyof typeof CODE_REFUSALS): never {

@@ -17,7 +17,7 @@ export function refusalOf(subject: string, problems: Problem[], recordId?: strin
   return staffRefusal("invalid", message, { fields, problems, recordId });
 }
 
-export function accepted<Value>(subject: string, { value, problems }: Checked<Value>): Value {
+export function validOrRefused<Value>(subject: string, { value, problems }: Checked<Value>): Value {
   if (value === null) throw refusalOf(subject, problems);
   return value;
 }

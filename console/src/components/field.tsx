@@ -30,7 +30,7 @@ export function Field({ label, hint, error, className, children }: Props) {
         {children}
       </Slot.Root>
       {error ? (
-        <Complaint id={`${id}-note`}>{error}</Complaint>
+        <FieldError id={`${id}-note`}>{error}</FieldError>
       ) : (
         hint && (
           <p id={`${id}-note`} className="text-[13px] text-muted-foreground">
@@ -42,7 +42,7 @@ export function Field({ label, hint, error, className, children }: Props) {
   );
 }
 
-export function Complaint({ id, children }: { id?: string; children?: string }) {
+export function FieldError({ id, children }: { id?: string; children?: string }) {
   if (!children) return null;
   return (
     <p id={id} role="alert" className="text-[13px] font-semibold text-bad">

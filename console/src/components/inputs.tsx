@@ -53,12 +53,12 @@ export function Select({ choices, blank, className, ...rest }: SelectProps) {
   );
 }
 
-interface TickProps extends ComponentProps<"input"> {
+interface CheckboxProps extends ComponentProps<"input"> {
   label: ReactNode;
   hint?: ReactNode;
 }
 
-export function Tick({ label, hint, className, ...rest }: TickProps) {
+export function Checkbox({ label, hint, className, ...rest }: CheckboxProps) {
   const id = useId();
   return (
     <label

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { failureText } from "@/i18n/failure-text";
 import { Button } from "./button";
 
-interface BlankProps {
+interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   hint: string;
@@ -13,7 +13,7 @@ interface BlankProps {
 }
 
 /** Says why there is nothing to show, and offers the way on. */
-export function Blank({ icon: Icon, title, hint, children }: BlankProps) {
+export function EmptyState({ icon: Icon, title, hint, children }: EmptyStateProps) {
   return (
     <div className="m-4 flex flex-1 flex-col items-center justify-center rounded-row border border-dashed border-input px-6 py-10 text-center sm:m-5">
       <Icon className="mb-3 size-7 text-muted-foreground" strokeWidth={1.5} />
@@ -24,7 +24,7 @@ export function Blank({ icon: Icon, title, hint, children }: BlankProps) {
   );
 }
 
-export function Waiting({ label }: { label?: string }) {
+export function Loading({ label }: { label?: string }) {
   const { t } = useTranslation();
   return (
     <p
@@ -40,11 +40,11 @@ export function Waiting({ label }: { label?: string }) {
 export function FailedLoad({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
   return (
-    <Blank icon={CloudOff} title={t("loadFailed")} hint={failureText(error)}>
+    <EmptyState icon={CloudOff} title={t("loadFailed")} hint={failureText(error)}>
       <Button icon={RotateCw} onClick={onRetry}>
         {t("retry")}
       </Button>
-    </Blank>
+    </EmptyState>
   );
 }
 
@@ -57,5 +57,5 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (query.isError) return <FailedLoad error={query.error} onRetry={() => void query.refetch()} />;
-  return <Waiting />;
+  return <Loading />;
 }

@@ -60,7 +60,7 @@ export function Cell({ className, ...rest }: ComponentProps<"td">) {
 }
 
 /** The quiet second line of a cell. */
-export function Aside({ children }: { children: ReactNode }) {
+export function CellNote({ children }: { children: ReactNode }) {
   return <span className="block text-[13px] wrap-anywhere text-muted-foreground">{children}</span>;
 }
 

@@ -4,9 +4,9 @@ import { SearchX } from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Blank, Loaded } from "@/components/states";
+import { EmptyState, Loaded } from "@/components/states";
 import { Paging } from "@/components/paging";
-import { useListAddress } from "./use-list-address";
+import { useListParams } from "./use-list-params";
 
 interface Props<Row> {
   query: UseQueryResult<Paged<Row>>;
@@ -19,11 +19,11 @@ interface Props<Row> {
 /** One page of a list, or what stands in its place. */
 export function PagedRows<Row>({ query, filter, none, children }: Props<Row>) {
   const { t } = useTranslation();
-  const { clear, turnTo } = useListAddress();
+  const { clear, turnTo } = useListParams();
   const noMatches = (
-    <Blank icon={SearchX} title={t("noMatches.title")} hint={t("noMatches.hint")}>
+    <EmptyState icon={SearchX} title={t("noMatches.title")} hint={t("noMatches.hint")}>
       <Button onClick={clear}>{t("noMatches.clear")}</Button>
-    </Blank>
+    </EmptyState>
   );
   return (
     <Loaded query={query}>

@@ -1,6 +1,6 @@
 import { createRootRoute, createRoute, createRouter, redirect } from "@tanstack/react-router";
 import { useSignIn } from "@/services/sign-in-store";
-import { addresses } from "./addresses";
+import { searchParams } from "./search-params";
 import { CarParkForm, CarParkPage } from "./car-parks/car-park-page";
 import { CarParksPage } from "./car-parks/car-parks-page";
 import { HistoryPage } from "./history/history-page";
@@ -9,25 +9,25 @@ import { OperatorForm, OperatorPage } from "./operators/operator-page";
 import { OperatorsPage } from "./operators/operators-page";
 import { PriceChangePage } from "./prices/price-change-page";
 import { PricesPage } from "./prices/prices-page";
-import { CrashPage, MissingPage } from "./shell/dead-ends";
-import { Frame, StaffFrame } from "./shell/frames";
+import { CrashPage, MissingPage } from "./shell/error-pages";
+import { Layout, StaffLayout } from "./shell/layouts";
 import { SignInPage } from "./sign-in/sign-in-page";
 import { ZoneForm, ZonePage } from "./zone/zone-page";
 import { ZonesPage } from "./zones/zones-page";
 
-const root = createRootRoute({ component: Frame });
+const root = createRootRoute({ component: Layout });
 
 const signIn = createRoute({
   getParentRoute: () => root,
   path: "sign-in",
-  validateSearch: addresses.signIn,
+  validateSearch: searchParams.signIn,
   component: SignInPage,
 });
 
 const staff = createRoute({
   getParentRoute: () => root,
   id: "staff",
-  component: StaffFrame,
+  component: StaffLayout,
   beforeLoad({ location }) {
     if (!useSignIn.getState().token)
       throw redirect({ to: "/sign-in", search: { next: location.href } });
@@ -48,7 +48,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "zones",
-    validateSearch: addresses.zones,
+    validateSearch: searchParams.zones,
     component: ZonesPage,
   }),
   createRoute({ getParentRoute, path: "zones/new", component: ZoneForm }),
@@ -56,7 +56,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "prices",
-    validateSearch: addresses.list,
+    validateSearch: searchParams.list,
     component: PricesPage,
   }),
   createRoute({
@@ -67,7 +67,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "car-parks",
-    validateSearch: addresses.carParks,
+    validateSearch: searchParams.carParks,
     component: CarParksPage,
   }),
   createRoute({ getParentRoute, path: "car-parks/new", component: CarParkForm }),
@@ -75,7 +75,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "operators",
-    validateSearch: addresses.list,
+    validateSearch: searchParams.list,
     component: OperatorsPage,
   }),
   createRoute({ getParentRoute, path: "operators/new", component: OperatorForm }),
@@ -83,13 +83,13 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "import",
-    validateSearch: addresses.import,
+    validateSearch: searchParams.import,
     component: ImportPage,
   }),
   createRoute({
     getParentRoute,
     path: "history",
-    validateSearch: addresses.history,
+    validateSearch: searchParams.history,
     component: HistoryPage,
   }),
   createRoute({ getParentRoute, path: "$", component: MissingPage }),

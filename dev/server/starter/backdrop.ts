@@ -1,5 +1,5 @@
 import type { Dependencies } from "@kvarter/api/container/container";
-import { CITY_GROUND, PARKS, STREETS, WATER } from "./bearings.ts";
+import { CITY_GROUND, PARKS, STREETS, WATER } from "./landmarks.ts";
 import { sketchedLine, sketchedOutline } from "./sketch.ts";
 
 function features(

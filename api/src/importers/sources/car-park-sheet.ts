@@ -1,9 +1,8 @@
 import { Atlas, UNKNOWN_OPERATOR_ID } from "@kvarter/core";
 import type { CarParkAccess, EntryMethod, Operator, PrivateCarPark } from "@kvarter/core";
 import { danishOrder } from "../../repositories/catalogue/search.ts";
-import { catalogueOf, checkPlace, type Place } from "../batch.ts";
+import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place } from "../batch.ts";
 import { readSheet, writeSheet, type Row } from "../files/sheet.ts";
-import type { Batch, Known } from "../importer.ts";
 import { comparable, shortHash, slugOf } from "../names.ts";
 import { Skip, fileRefusal } from "../refusals.ts";
 import { SAME_BLOCK_METERS } from "../same-place.ts";
@@ -86,7 +85,7 @@ const NOTHING_KNOWN = {
 };
 
 /** A row updates the car park with its id, or else the one nearby with its name. */
-function rowReader(known: Known) {
+function rowReader(known: ExistingRecords) {
   const atlas = new Atlas([], known.carParks);
   const carParks = new Map(known.carParks.map((carPark) => [carPark.id, carPark]));
   const operators = new Map(known.operators.map((operator) => [operator.id, operator]));
@@ -116,7 +115,7 @@ function rowReader(known: Known) {
   };
 }
 
-export function readCarParkSheet(bytes: Uint8Array, known: Known, limit?: number): Batch {
+export function readCarParkSheet(bytes: Uint8Array, known: ExistingRecords, limit?: number): Batch {
   const rows = readSheet(bytes, COLUMNS, ["name", "lat", "lng"], limit);
   if (rows.length === 0) throw fileRefusal("empty", "The file is empty below its headings.");
   const readRow = rowReader(known);

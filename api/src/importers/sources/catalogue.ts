@@ -1,6 +1,6 @@
 import type { Catalogue } from "@kvarter/core";
 import { jsonOf } from "../files/text.ts";
-import type { Batch } from "../importer.ts";
+import type { Batch } from "../batch.ts";
 import { fileRefusal, refuseTooMany } from "../refusals.ts";
 
 const LISTS = ["zones", "rules", "operators", "privateCarParks"] as const;

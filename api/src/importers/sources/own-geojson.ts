@@ -1,7 +1,7 @@
 import { TEXT_LIMITS, type ZoneMapping } from "@kvarter/core";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import type { Feature } from "../files/feature.ts";
-import type { Known } from "../importer.ts";
+import type { ExistingRecords } from "../batch.ts";
 import { comparable, slugOf } from "../names.ts";
 import type { Layer } from "../pipeline.ts";
 import { TOWNS, type Town } from "../tariffs.ts";
@@ -11,7 +11,7 @@ export const datasetOf = ({ municipality, layer = "zones" }: ZoneMapping) =>
   slugOf(`${municipality} ${layer}`);
 
 /** Any publisher's zones, read from the properties that staff have pointed out. */
-export function ownGeojson(mapping: ZoneMapping, known: Known): Layer {
+export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer {
   const { municipality, nameProperty, idProperty, tariffProperty, signTextProperty } = mapping;
   const familiar = Object.values(TOWNS).find(
     (town) => comparable(town.municipality) === comparable(municipality),

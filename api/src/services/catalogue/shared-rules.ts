@@ -11,7 +11,7 @@ import {
 } from "../../repositories/catalogue/records.ts";
 import { pageOfPricedGroups, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
-import { accepted } from "../../validators/staff-refusal.ts";
+import { validOrRefused } from "../../validators/staff-refusal.ts";
 import type { CatalogueSearch } from "./catalogue-search.ts";
 import type { Journal } from "./journal.ts";
 import { staffRevision } from "./staff-fields.ts";
@@ -66,7 +66,7 @@ export function sharedRules({ db, journal, catalogueSearch }: Needs) {
     },
 
     apply(actor: string, input: unknown) {
-      const asked = accepted("Shared rules", checkSharedRulesChange(input));
+      const asked = validOrRefused("Shared rules", checkSharedRulesChange(input));
       const expected = rulesFingerprint(asked.from);
       return journal.record({ actor, action: "shared_rules" }, async (change) => {
         const operators = await readRecords(change.trx, "operator");

@@ -9,7 +9,7 @@ import type { JOBS } from "./import-jobs.ts";
 type Jobs = typeof JOBS;
 type ResultOf<Job extends keyof Jobs> = Awaited<ReturnType<Jobs[Job]>>;
 
-export interface JobOrder {
+export interface JobRequest {
   settings: Settings;
   job: keyof Jobs;
   input: unknown;
@@ -26,7 +26,7 @@ const WORKER_FILE = path.join(
 /** Each holds a whole file in memory. */
 const MOST_THREADS = 2;
 
-async function inThread(workerData: JobOrder, signal: AbortSignal): Promise<JobOutcome> {
+async function inThread(workerData: JobRequest, signal: AbortSignal): Promise<JobOutcome> {
   const worker = new Worker(WORKER_FILE, { workerData });
   try {
     const [outcome] = await once(worker, "message", { signal });

@@ -2,9 +2,9 @@ import { parentPort, workerData } from "node:worker_threads";
 import { openContainer } from "../../container/container.ts";
 import { Refusal } from "../../errors.ts";
 import { JOBS } from "./import-jobs.ts";
-import type { JobOrder, JobOutcome } from "./import-threads.ts";
+import type { JobRequest, JobOutcome } from "./import-threads.ts";
 
-const { settings, job, input }: JobOrder = workerData;
+const { settings, job, input }: JobRequest = workerData;
 const container = await openContainer(settings);
 let outcome: JobOutcome;
 try {

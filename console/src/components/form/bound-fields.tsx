@@ -4,14 +4,14 @@ import type { ComponentProps } from "react";
 import { useController, useFormContext, useFormState } from "react-hook-form";
 import { twMerge } from "tailwind-merge";
 import { Field, type Labelling } from "@/components/field";
-import { Input, Select, Tick } from "@/components/inputs";
+import { Input, Select, Checkbox } from "@/components/inputs";
 import { FORMATS } from "@/forms/formats";
 
 interface Named {
   name: string;
 }
 
-export function useComplaint(name: string): string | undefined {
+export function useFieldError(name: string): string | undefined {
   return useFormContext().getFieldState(name, useFormState({ name })).error?.message;
 }
 
@@ -36,15 +36,15 @@ export function BoundInput({ name, format = "text", ...rest }: TextProps) {
   );
 }
 
-export function TextEntry({ label, hint, className, ...rest }: Labelling & TextProps) {
+export function TextField({ label, hint, className, ...rest }: Labelling & TextProps) {
   return (
-    <Field {...{ label, hint, className }} error={useComplaint(rest.name)}>
+    <Field {...{ label, hint, className }} error={useFieldError(rest.name)}>
       <BoundInput {...rest} />
     </Field>
   );
 }
 
-export function SelectEntry({
+export function SelectField({
   name,
   label,
   hint,
@@ -59,9 +59,9 @@ export function SelectEntry({
   );
 }
 
-export function TickEntry({ name, ...rest }: Named & ComponentProps<typeof Tick>) {
+export function CheckboxField({ name, ...rest }: Named & ComponentProps<typeof Checkbox>) {
   const { value, ...field } = useController({ name }).field;
-  return <Tick checked={value} {...field} {...rest} />;
+  return <Checkbox checked={value} {...field} {...rest} />;
 }
 
 interface PillsProps<Value> extends Named {

@@ -7,7 +7,7 @@ import { createContext, use, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { twMerge } from "tailwind-merge";
 import { IconButton } from "@/components/button";
-import { Blank } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { useScheme } from "@/services/preferences";
 
 const FITTING = { padding: 36, maxZoom: 18, animate: false };
@@ -91,7 +91,7 @@ export function BackdropMap({ frame, follow, className, children, ...rest }: Bac
       </Map>
       {failed && !bounds && (
         <div className="absolute inset-0 flex">
-          <Blank icon={MapPinOff} title={t("map.failed")} hint={t("map.failedHint")} />
+          <EmptyState icon={MapPinOff} title={t("map.failed")} hint={t("map.failedHint")} />
         </div>
       )}
     </div>

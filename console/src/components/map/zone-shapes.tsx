@@ -5,7 +5,7 @@ import type { ExpressionSpecification, FilterSpecification } from "maplibre-gl";
 import { useLayoutEffect, useMemo } from "react";
 import { lists } from "@/services/lists";
 import { useViewBounds } from "./backdrop-map";
-import { collectionOf } from "./collection-of";
+import { featureCollection } from "./feature-collection";
 import { colorByKind } from "./map-colors";
 
 export const ZONE_LAYER = "zone-fills";
@@ -22,7 +22,7 @@ interface Props {
   filter?: ZoneFilter;
   markedId?: string;
   hiddenId?: string;
-  /** Only for bearings. */
+  /** Only to show what lies around. */
   faint?: boolean;
 }
 
@@ -30,7 +30,7 @@ export function ZoneShapes({ filter, markedId, hiddenId = "", faint }: Props) {
   const zones = useZonesInView(filter)?.zones;
   const data = useMemo(
     () =>
-      collectionOf(zones ?? [], ({ polygon, ...properties }) => ({
+      featureCollection(zones ?? [], ({ polygon, ...properties }) => ({
         geometry: polygon,
         properties,
       })),

@@ -18,13 +18,13 @@ export function CornersDialog({ outline, onChange, onClose }: Props) {
   const { t } = useTranslation("outline");
   const [original] = useState(() => writeOutline(outline, t("typed.holeWord")));
   const [text, setText] = useState(original);
-  const [complaint, setComplaint] = useState<string>();
+  const [error, setError] = useState<string>();
 
   function take() {
     const read = readOutline(text);
-    if ("badLine" in read) return setComplaint(t("typed.badLine", { line: read.badLine }));
+    if ("badLine" in read) return setError(t("typed.badLine", { line: read.badLine }));
     const { value, problems } = checkOutline(read.outline);
-    if (!value) return setComplaint(problemText({ ...problems[0]!, path: "polygon" }));
+    if (!value) return setError(problemText({ ...problems[0]!, path: "polygon" }));
     if (text !== original) onChange(value);
     onClose();
   }
@@ -41,7 +41,7 @@ export function CornersDialog({ outline, onChange, onClose }: Props) {
         </Button>
       }
     >
-      <Field label={t("typed.label")} hint={t("typed.hint")} error={complaint}>
+      <Field label={t("typed.label")} hint={t("typed.hint")} error={error}>
         <TextArea
           rows={10}
           className="font-mono text-[13px]"

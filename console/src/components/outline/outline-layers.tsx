@@ -1,7 +1,7 @@
 import type { Outline, ZoneKind } from "@kvarter/core";
 import { Layer, Source, useMap } from "@vis.gl/react-maplibre";
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from "react";
-import { collectionOf } from "@/components/map/collection-of";
+import { featureCollection } from "@/components/map/feature-collection";
 import { kindColor } from "@/components/map/map-colors";
 import { startDrawing } from "./drawing";
 import { ringsOf, type Ring } from "./rings";
@@ -12,8 +12,8 @@ export const RING_LAYER = "rings";
 export function OutlineShape({ outline, kind }: { outline: Outline | null; kind: ZoneKind }) {
   const [whole, rings] = useMemo(
     () => [
-      collectionOf(outline ? [outline] : [], (geometry) => ({ geometry, properties: {} })),
-      collectionOf(ringsOf(outline), ({ corners, ...properties }) => ({
+      featureCollection(outline ? [outline] : [], (geometry) => ({ geometry, properties: {} })),
+      featureCollection(ringsOf(outline), ({ corners, ...properties }) => ({
         geometry: { type: "Polygon", coordinates: [corners] },
         properties,
       })),
@@ -44,7 +44,7 @@ export function OutlineShape({ outline, kind }: { outline: Outline | null; kind:
 }
 
 /** Reshapes `ring`, or draws a new one if there is none. */
-export function Pen({ ring, onRing }: { ring?: Ring; onRing(ring: Ring): void }) {
+export function RingEditor({ ring, onRing }: { ring?: Ring; onRing(ring: Ring): void }) {
   const map = useMap().current!.getMap();
   const drawing = useRef<ReturnType<typeof startDrawing>>(null);
   const report = useEffectEvent(onRing);

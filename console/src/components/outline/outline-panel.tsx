@@ -5,14 +5,14 @@ import { Undo2 } from "lucide-react";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button";
-import { Complaint } from "@/components/field";
+import { FieldError } from "@/components/field";
 import { BackdropMap, MapNote } from "@/components/map/backdrop-map";
 import { Halo } from "@/components/map/halo";
 import { ZoneShapes } from "@/components/map/zone-shapes";
 import { Panel } from "@/components/panel";
 import { CornersDialog } from "./corners-dialog";
 import { cornerUnder } from "./drawing";
-import { OutlineShape, Pen, RING_LAYER } from "./outline-layers";
+import { OutlineShape, RingEditor, RING_LAYER } from "./outline-layers";
 import { OutlineTools } from "./outline-tools";
 import { outlineOf } from "./rings";
 import { useOutlineEditor } from "./use-outline-editor";
@@ -62,9 +62,9 @@ export function OutlinePanel({ zoneId, kind }: { zoneId?: string; kind: ZoneKind
         </>
       }
     >
-      {editor.complaint && (
+      {editor.error && (
         <div className="border-b px-4 py-2.5 sm:px-5">
-          <Complaint>{editor.complaint}</Complaint>
+          <FieldError>{editor.error}</FieldError>
         </div>
       )}
       <div onPointerDownCapture={() => (pressPicks.current = !drawing && !reshaping)}>
@@ -80,7 +80,7 @@ export function OutlinePanel({ zoneId, kind }: { zoneId?: string; kind: ZoneKind
           {pickedCorner && <Halo lng={pickedCorner[0]} lat={pickedCorner[1]} />}
           {(drawing || reshaping) && (
             <>
-              <Pen key={drawing} ring={reshaping?.corners} onRing={editor.takeRing} />
+              <RingEditor key={drawing} ring={reshaping?.corners} onRing={editor.takeRing} />
               <MapNote>{t(drawing ? "drawingHelp" : "reshapingHelp")}</MapNote>
             </>
           )}

@@ -76,7 +76,7 @@ export function useOutlineEditor() {
     pickCorner,
     removeCorner: canSpareCorner ? removeCorner : undefined,
     undo: earlier.length > 0 ? undo : undefined,
-    complaint: strayHole ? t("strayHole") : fieldState.error?.message,
+    error: strayHole ? t("strayHole") : fieldState.error?.message,
     /** Marks the control that takes the focus when the outline is refused. */
     focusTarget: field.ref,
   };

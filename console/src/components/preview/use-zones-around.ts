@@ -1,9 +1,25 @@
-import { Atlas, areaOf, partsOf, deepestPointOf, zoneArea } from "@kvarter/core";
-import type { LatLng, Outline } from "@kvarter/core";
+import {
+  Atlas,
+  ZoneIndex,
+  areaOf,
+  boundsAround,
+  partsOf,
+  deepestPointOf,
+  zoneArea,
+} from "@kvarter/core";
+import type { LatLng, Outline, StaffZone, ZoneOutlines } from "@kvarter/core";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { maxBy } from "es-toolkit";
 import { useMemo } from "react";
-import { zonesAt } from "@/services/zones-at";
+import { askStaffApi } from "@/services/http";
+import { records } from "@/services/records";
+
+/** Every zone that holds the point, with its rules. */
+async function zonesAt(point: LatLng, signal: AbortSignal): Promise<StaffZone[]> {
+  const query = { bounds: boundsAround(point, 1) };
+  const { zones } = await askStaffApi<ZoneOutlines>("/zone-outlines", { query, signal });
+  return Promise.all(new ZoneIndex(zones).at(point).map(({ id }) => records.zone.read(id, signal)));
+}
 
 function middleOf(outline: Outline): LatLng {
   const parts = partsOf(outline);

@@ -4,7 +4,7 @@ import { uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Panel } from "@/components/panel";
 import { useCheckedRules } from "@/components/rules/use-checked-rules";
-import { FailedLoad, Waiting } from "@/components/states";
+import { FailedLoad, Loading } from "@/components/states";
 import { PreviewPanel } from "./preview-panel";
 import { useZonesAround } from "./use-zones-around";
 
@@ -24,7 +24,7 @@ export function ZonePreview({ zone, editedIds }: Props) {
   if (!around) {
     return (
       <Panel flush title={t("preview.title")}>
-        {error ? <FailedLoad error={error} onRetry={() => void refetch()} /> : <Waiting />}
+        {error ? <FailedLoad error={error} onRetry={() => void refetch()} /> : <Loading />}
       </Panel>
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { TextEntry } from "@/components/form/bound-fields";
+import { TextField } from "@/components/form/bound-fields";
 import { Panel } from "@/components/panel";
 
 export function SourcePanel() {
@@ -7,10 +7,10 @@ export function SourcePanel() {
   return (
     <Panel title={t("fields.source")} about={t("source.about")}>
       <div className="grid gap-4 @sm:grid-cols-2 @2xl:grid-cols-[3fr_2fr_2fr_2fr]">
-        <TextEntry name="source.publisher" label={t("source.publisher")} />
-        <TextEntry name="source.licence" label={t("source.licence")} />
-        <TextEntry name="source.outlineDate" label={t("source.outlineDate")} format="date" />
-        <TextEntry name="source.priceYear" label={t("fields.priceYear")} format="number" />
+        <TextField name="source.publisher" label={t("source.publisher")} />
+        <TextField name="source.licence" label={t("source.licence")} />
+        <TextField name="source.outlineDate" label={t("source.outlineDate")} format="date" />
+        <TextField name="source.priceYear" label={t("fields.priceYear")} format="number" />
       </div>
     </Panel>
   );

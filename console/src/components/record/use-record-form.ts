@@ -1,11 +1,11 @@
 import type { Checked } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
+import { isEqual } from "es-toolkit";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner";
-import { fieldsThatDiffer, replayEdits } from "@/forms/replay-edits";
 import { useCheckedForm } from "@/forms/use-checked-form";
 import { announceChange } from "@/services/changes";
 import { isRefused } from "@/services/http";
@@ -91,4 +91,16 @@ export function useRecordForm<
   }
 
   return { form, saving, clash, discard };
+}
+
+function fieldsThatDiffer<Values extends object>(a: Values, b: Values) {
+  const fields = Object.keys(a) as (keyof Values & string)[];
+  return fields.filter((field) => !isEqual(a[field], b[field]));
+}
+
+/** `newer`, with every field that was edited since `start` as the editor has it. */
+function replayEdits<Values extends object>(start: Values, edited: Values, newer: Values) {
+  const replayed = { ...newer };
+  for (const field of fieldsThatDiffer(start, edited)) replayed[field] = edited[field];
+  return replayed;
 }

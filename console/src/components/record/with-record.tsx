@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Page } from "@/components/page";
 import { Surface } from "@/components/panel";
-import { Blank, FailedLoad, Waiting } from "@/components/states";
+import { EmptyState, FailedLoad, Loading } from "@/components/states";
 import { isRefused } from "@/services/http";
 import type { Records, StoredRecord } from "@/services/records";
 
@@ -25,20 +25,20 @@ export function WithRecord<Stored extends StoredRecord>({ records, show: Show }:
   if (!error)
     return (
       <Surface>
-        <Waiting />
+        <Loading />
       </Surface>
     );
   return (
     <Page title={t(`${type}.one`)} parent={{ label: t(`${type}.all`), link: { to: path } }}>
       <Surface>
         {isRefused(error, 404) ? (
-          <Blank icon={SearchX} title={t(`${type}.missing`)} hint={t("missingHint")}>
+          <EmptyState icon={SearchX} title={t(`${type}.missing`)} hint={t("missingHint")}>
             <Button asChild>
               <Link to="/history" search={{ recordType: type, recordId: id }}>
                 {t("seeHistory")}
               </Link>
             </Button>
-          </Blank>
+          </EmptyState>
         ) : (
           <FailedLoad error={error} onRetry={() => void refetch()} />
         )}

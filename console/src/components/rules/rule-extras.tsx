@@ -3,13 +3,13 @@ import { Plus, X } from "lucide-react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "@/components/button";
-import { Complaint, Field } from "@/components/field";
+import { FieldError, Field } from "@/components/field";
 import {
   BoundPills,
-  SelectEntry,
-  TextEntry,
-  TickEntry,
-  useComplaint,
+  SelectField,
+  TextField,
+  CheckboxField,
+  useFieldError,
 } from "@/components/form/bound-fields";
 import { choicesOf } from "@/components/inputs";
 import type { HasRules } from "@/forms/rule-values";
@@ -24,12 +24,12 @@ function PriceSteps({ name }: { name: `rules.${number}.priceSteps` }) {
         const step = { number: index + 1 };
         return (
           <div key={id} className="grid grid-cols-[1fr_1fr_auto] items-start gap-2">
-            <TextEntry
+            <TextField
               name={`${name}.${index}.afterMinutes`}
               label={t("steps.after", step)}
               format="minutes"
             />
-            <TextEntry
+            <TextField
               name={`${name}.${index}.pricePerHourDkk`}
               label={t("steps.price", step)}
               format="kroner"
@@ -43,7 +43,7 @@ function PriceSteps({ name }: { name: `rules.${number}.priceSteps` }) {
           </div>
         );
       })}
-      <Complaint>{useComplaint(name)}</Complaint>
+      <FieldError>{useFieldError(name)}</FieldError>
       <div className="flex flex-wrap items-center gap-x-3 gap-y-1">
         <Button
           size="small"
@@ -69,21 +69,21 @@ export function RuleExtras({ index }: { index: number }) {
   ];
   return (
     <div className="my-1.5 grid grid-cols-1 gap-4 rounded-row border bg-background/40 p-3 @lg:grid-cols-3 @lg:p-4">
-      <SelectEntry
+      <SelectField
         name={`${name}.ban`}
         label={t("fields.ban")}
         blank={t("allowed")}
         choices={bans}
       />
-      <TextEntry
+      <TextField
         name={`${name}.freeMinutes`}
         label={t("fields.freeMinutes")}
         hint={t("hints.freeMinutes")}
         format="minutes"
       />
-      <TextEntry name={`${name}.dailyMaxDkk`} label={t("fields.dailyMaxDkk")} format="kroner" />
+      <TextField name={`${name}.dailyMaxDkk`} label={t("fields.dailyMaxDkk")} format="kroner" />
       <PriceSteps name={`${name}.priceSteps`} />
-      <TickEntry
+      <CheckboxField
         name={`${name}.priceUnknown`}
         label={t("fields.priceUnknown")}
         className="col-span-full"
@@ -106,7 +106,7 @@ export function RuleExtras({ index }: { index: number }) {
           labelOf={(fuel) => names.fuel[fuel]}
         />
       </Field>
-      <TextEntry name={`${name}.note`} label={t("fields.note")} className="col-span-full" />
+      <TextField name={`${name}.note`} label={t("fields.note")} className="col-span-full" />
     </div>
   );
 }

@@ -5,8 +5,8 @@ import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { twMerge } from "tailwind-merge";
 import { IconButton } from "@/components/button";
-import { Complaint } from "@/components/field";
-import { BoundInput, BoundPills, TickEntry } from "@/components/form/bound-fields";
+import { FieldError } from "@/components/field";
+import { BoundInput, BoundPills, CheckboxField } from "@/components/form/bound-fields";
 import type { HasRules } from "@/forms/rule-values";
 import { usePhrases } from "@/i18n/language";
 import { RuleExtras } from "./rule-extras";
@@ -123,7 +123,7 @@ export function RuleRow({ index, kind, rule, warnings, onCopy, onRemove }: Props
           </Headed>
         ))}
         <Headed head={t("heads.discRequired")}>
-          <TickEntry
+          <CheckboxField
             name={`${name}.discRequired`}
             label={<span className="sr-only">{t("fields.discRequired")}</span>}
             className="py-1.5 pl-2"
@@ -148,10 +148,10 @@ export function RuleRow({ index, kind, rule, warnings, onCopy, onRemove }: Props
       </div>
       <div className="flex flex-col gap-1 not-empty:mt-1.5 @3xl:pl-7">
         {complaints.map((field) => (
-          <Complaint
+          <FieldError
             key={field}
             id={`${id}-${field}`}
-          >{`${t(`fields.${field}`)}: ${errors[field]?.message}`}</Complaint>
+          >{`${t(`fields.${field}`)}: ${errors[field]?.message}`}</FieldError>
         ))}
         {rule && <RuleRemarks index={index} kind={kind} rule={rule} warnings={warnings} />}
         {open && <RuleExtras index={index} />}

@@ -10,10 +10,10 @@ import { useState } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Complaint } from "@/components/field";
-import { useComplaint } from "@/components/form/bound-fields";
+import { FieldError } from "@/components/field";
+import { useFieldError } from "@/components/form/bound-fields";
 import { Panel } from "@/components/panel";
-import { Blank } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { ruleValues, type HasRules } from "@/forms/rule-values";
 import { RuleHeads, RuleRow } from "./rule-row";
 import { SignDialog } from "./sign-dialog";
@@ -38,7 +38,7 @@ export function RulesPanel({ kind, about, onUnread }: Props) {
   const checked = useCheckedRules().rules;
   const rules = checked.length === fields.length ? checked : [];
   const warnings = ruleWarnings(rules, kind);
-  const complaint = useComplaint("rules");
+  const error = useFieldError("rules");
   const focusOn = (index: number) => ({ focusName: `rules.${index}.start` });
 
   function takeSign(read: RuleContent[], how: "add" | "replace", unreadText: string | null) {
@@ -69,7 +69,7 @@ export function RulesPanel({ kind, about, onUnread }: Props) {
       }
     >
       {fields.length === 0 ? (
-        <Blank icon={ListChecks} title={t("none.title")} hint={t("none.hint")} />
+        <EmptyState icon={ListChecks} title={t("none.title")} hint={t("none.hint")} />
       ) : (
         <RuleHeads />
       )}
@@ -86,9 +86,9 @@ export function RulesPanel({ kind, about, onUnread }: Props) {
           onRemove={() => remove(index)}
         />
       ))}
-      {complaint && (
+      {error && (
         <div className="border-t px-5 py-3">
-          <Complaint>{complaint}</Complaint>
+          <FieldError>{error}</FieldError>
         </div>
       )}
       {readingSign && (

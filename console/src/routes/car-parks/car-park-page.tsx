@@ -7,12 +7,12 @@ import {
 } from "@kvarter/core";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
+import { SelectField, TextField } from "@/components/form/bound-fields";
 import { Columns } from "@/components/form/columns";
 import { choicesOf } from "@/components/inputs";
 import { Panel } from "@/components/panel";
 import { PreviewPanel } from "@/components/preview/preview-panel";
-import { OperatorEntry } from "@/components/record/operator-entry";
+import { OperatorField } from "@/components/record/operator-field";
 import { RecordPage } from "@/components/record/record-page";
 import { SourcePanel } from "@/components/record/source-panel";
 import { WithRecord } from "@/components/record/with-record";
@@ -56,15 +56,15 @@ export function CarParkForm({ record }: { record?: StaffCarPark }) {
       <Columns beside={<CarParkPreview />}>
         <Panel title={t("details")} about={t("carParks:detailsAbout")}>
           <div className="grid grid-cols-1 gap-4 @sm:grid-cols-2">
-            <TextEntry name="name" label={t("fields.name")} />
-            <OperatorEntry />
-            <SelectEntry
+            <TextField name="name" label={t("fields.name")} />
+            <OperatorField />
+            <SelectField
               name="entryMethod"
               label={t("fields.entryMethod")}
               blank={blank}
               choices={choicesOf(ENTRY_METHODS, (method) => names.entryMethod[method])}
             />
-            <SelectEntry
+            <SelectField
               name="access"
               label={t("fields.access")}
               blank={blank}
@@ -72,15 +72,15 @@ export function CarParkForm({ record }: { record?: StaffCarPark }) {
             />
           </div>
           <div className="grid grid-cols-1 gap-4 @lg:grid-cols-3">
-            <TextEntry
+            <TextField
               name="pricePerHourDkk"
               label={t("fields.pricePerHourDkk")}
               hint={t("carParks:priceHint")}
               placeholder={blank}
               format="kroner"
             />
-            <TextEntry name="openHours" label={t("fields.openHours")} placeholder={blank} />
-            <TextEntry
+            <TextField name="openHours" label={t("fields.openHours")} placeholder={blank} />
+            <TextField
               name="capacity"
               label={t("fields.capacity")}
               placeholder={blank}

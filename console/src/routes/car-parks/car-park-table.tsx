@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { useOperatorName } from "@/components/record/operator-names";
 import { mainDuty } from "@/components/rules/rule-words";
-import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { CellNote, Cell, Row, RowLink, Table } from "@/components/table";
 import { usePhrases } from "@/i18n/language";
 
 interface Props {
@@ -15,7 +15,7 @@ export function CarParkTable({ rows, onMark }: Props) {
   const { t } = useTranslation(["record", "carParks", "common"]);
   const phrases = usePhrases();
   const operatorName = useOperatorName();
-  const notKnown = <Aside>{t("common:notKnown")}</Aside>;
+  const notKnown = <CellNote>{t("common:notKnown")}</CellNote>;
   return (
     <Table
       label={t("carParks:title")}
@@ -35,7 +35,7 @@ export function CarParkTable({ rows, onMark }: Props) {
               <RowLink to="/car-parks/$id" params={{ id }}>
                 {name}
               </RowLink>
-              <Aside>{operatorName(operatorId)}</Aside>
+              <CellNote>{operatorName(operatorId)}</CellNote>
             </Cell>
             <Cell>{ruleSet.incomplete ? notKnown : mainDuty(phrases, ruleSet)}</Cell>
             <Cell className="tabular-nums @max-md:hidden">

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Layer, Source } from "@vis.gl/react-maplibre";
 import { useMemo } from "react";
 import { MapNote } from "@/components/map/backdrop-map";
-import { collectionOf } from "@/components/map/collection-of";
+import { featureCollection } from "@/components/map/feature-collection";
 import { ListMap } from "@/components/map/list-map";
 import { mapColor } from "@/components/map/map-colors";
 import { useRecordLayer } from "@/components/map/use-record-layer";
@@ -16,7 +16,7 @@ function CarParkDots({ filter }: { filter: CarParkQuery }) {
   const pins = useQuery(lists.carParkPins(filter)).data;
   const data = useMemo(
     () =>
-      collectionOf(pins ?? [], ({ id, name, location: { lat, lng } }) => ({
+      featureCollection(pins ?? [], ({ id, name, location: { lat, lng } }) => ({
         geometry: { type: "Point", coordinates: [lng, lat] },
         properties: { id, name },
       })),

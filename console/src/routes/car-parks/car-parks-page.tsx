@@ -11,9 +11,9 @@ import { Surface } from "@/components/panel";
 import { NewRecordButton } from "@/components/record/new-record-button";
 import { useOperatorChoices } from "@/components/record/operator-names";
 import { SearchBox } from "@/components/search-box";
-import { Blank } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { PagedRows } from "@/routes/paged-rows";
-import { useListAddress } from "@/routes/use-list-address";
+import { useListParams } from "@/routes/use-list-params";
 import { lists } from "@/services/lists";
 import { CarParkTable } from "./car-park-table";
 import { CarParksMap } from "./car-parks-map";
@@ -21,7 +21,7 @@ import { CarParksMap } from "./car-parks-map";
 export function CarParksPage() {
   const { t } = useTranslation(["carParks", "record"]);
   const { page, ...filter } = useSearch({ from: "/staff/car-parks" });
-  const { narrow, search } = useListAddress();
+  const { narrow, search } = useListParams();
   const carParks = useQuery(lists.carParks({ ...filter, page }));
   const operators = useOperatorChoices();
   const [markedId, setMarkedId] = useState<string>();
@@ -48,13 +48,13 @@ export function CarParksPage() {
             query={carParks}
             filter={filter}
             none={
-              <Blank icon={SquareParking} title={t("none.title")} hint={t("none.hint")}>
+              <EmptyState icon={SquareParking} title={t("none.title")} hint={t("none.hint")}>
                 <Button asChild>
                   <Link to="/import" search={{ source: "car-parks" }}>
                     {t("none.import")}
                   </Link>
                 </Button>
-              </Blank>
+              </EmptyState>
             }
           >
             {(rows) => <CarParkTable rows={rows} onMark={setMarkedId} />}

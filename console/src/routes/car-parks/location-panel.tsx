@@ -2,7 +2,7 @@ import { DENMARK_BOUNDS, boundsAround, boundsContain, type LatLng } from "@kvart
 import { useState, type ClipboardEvent } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TextEntry } from "@/components/form/bound-fields";
+import { TextField } from "@/components/form/bound-fields";
 import { BackdropMap } from "@/components/map/backdrop-map";
 import { ZoneShapes } from "@/components/map/zone-shapes";
 import { readCorner } from "@/components/outline/outline-text";
@@ -50,8 +50,8 @@ export function LocationPanel() {
         onPaste={pasteBoth}
         className="grid grid-cols-2 gap-4 border-t p-4 sm:p-5"
       >
-        <TextEntry name="location.lat" label={t("latitude")} format="number" />
-        <TextEntry name="location.lng" label={t("longitude")} format="number" />
+        <TextField name="location.lat" label={t("latitude")} format="number" />
+        <TextField name="location.lng" label={t("longitude")} format="number" />
       </div>
     </Panel>
   );

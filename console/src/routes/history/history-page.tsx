@@ -10,12 +10,12 @@ import { FilterBar, FilterTag } from "@/components/filters";
 import { Page } from "@/components/page";
 import { Surface } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
-import { Blank } from "@/components/states";
-import { Aside, Cell, Row, Table } from "@/components/table";
+import { EmptyState } from "@/components/states";
+import { CellNote, Cell, Row, Table } from "@/components/table";
 import { timeText } from "@/i18n/time-text";
 import { actorName } from "@/i18n/who-and-when";
 import { PagedRows } from "@/routes/paged-rows";
-import { useListAddress } from "@/routes/use-list-address";
+import { useListParams } from "@/routes/use-list-params";
 import { lists } from "@/services/lists";
 import { ChangeDialog } from "./change-dialog";
 import { changeExtent, changeTitle } from "./change-words";
@@ -46,13 +46,13 @@ function ChangeRow({ entry, onOpen }: { entry: ChangeEntry; onOpen(): void }) {
             >
               {changeTitle(entry)}
             </button>
-            <Aside>
+            <CellNote>
               {changeExtent(entry)}
               <span className="lg:hidden">
                 {" "}
                 · {actorName(entry.actor)} · {timeText(entry.at)}
               </span>
-            </Aside>
+            </CellNote>
           </div>
         </div>
       </Cell>
@@ -76,7 +76,7 @@ function ChangeRow({ entry, onOpen }: { entry: ChangeEntry; onOpen(): void }) {
 export function HistoryPage() {
   const { t } = useTranslation(["history", "record", "common"]);
   const { q, page, recordType, recordId } = useSearch({ from: "/staff/history" });
-  const { narrow, search } = useListAddress();
+  const { narrow, search } = useListParams();
   const record = recordType && recordId ? { recordType, recordId } : undefined;
   const changes = useQuery(lists.changes({ q, page, ...record }));
   const [opened, setOpened] = useState<ChangeEntry>();
@@ -101,7 +101,7 @@ export function HistoryPage() {
         <PagedRows
           query={changes}
           filter={{ q, record }}
-          none={<Blank icon={History} title={t("none.title")} hint={t("none.hint")} />}
+          none={<EmptyState icon={History} title={t("none.title")} hint={t("none.hint")} />}
         >
           {(rows) => (
             <Table label={t("title")} columns={columns}>

@@ -3,7 +3,7 @@ import { FileCheck, Upload } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile } from "@/components/badge";
-import { Complaint } from "@/components/field";
+import { FieldError } from "@/components/field";
 
 const ENDINGS = { geojson: ".geojson,.json", json: ".json", csv: ".csv,.txt" };
 
@@ -49,9 +49,9 @@ export function FileDrop({ format, file, onFile }: Props) {
         />
       </div>
       {refused && (
-        <Complaint>
+        <FieldError>
           {t("tooLarge", { name: refused.name, size: megabytes(refused.size), limit })}
-        </Complaint>
+        </FieldError>
       )}
     </>
   );

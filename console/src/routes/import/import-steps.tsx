@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Panel, Surface } from "@/components/panel";
-import { Waiting } from "@/components/states";
+import { Loading } from "@/components/states";
 import { announceChange } from "@/services/changes";
 import { runImport, summariseFile, type ImportOrder } from "@/services/imports";
 import { DownloadButton } from "./download-button";
@@ -87,7 +87,7 @@ export function ImportSteps({ source }: { source: ImportSource }) {
       )}
       {(summary.isPending || review.isPending) && (
         <Surface ref={bringIntoView}>
-          <Waiting label={t(file ? "reading" : "downloading")} />
+          <Loading label={t(file ? "reading" : "downloading")} />
         </Surface>
       )}
       {error && (

@@ -8,10 +8,10 @@ import { mapValues, pick } from "es-toolkit";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
+import { SelectField, TextField } from "@/components/form/bound-fields";
 import { LeaveGuard } from "@/components/form/leave-guard";
 import { Panel } from "@/components/panel";
-import { OperatorEntry } from "@/components/record/operator-entry";
+import { OperatorField } from "@/components/record/operator-field";
 import { readNumber } from "@/forms/typed-text";
 import { useCheckedForm } from "@/forms/use-checked-form";
 import { TariffTerms, type TypedTerms } from "./tariff-terms";
@@ -77,10 +77,10 @@ export function MappingForm({ summary, applied, onEdit, onReady }: Props) {
       <form noValidate onChange={onEdit} onSubmit={form.handleSubmit(onReady)}>
         <Panel title={t("mapping.title")} about={t("mapping.about", { count: summary.features })}>
           <div className="grid grid-cols-1 gap-4 @lg:grid-cols-2">
-            <TextEntry name="municipality" label={t("record:fields.municipality")} />
-            <OperatorEntry blank={t("mapping.theMunicipality")} />
+            <TextField name="municipality" label={t("record:fields.municipality")} />
+            <OperatorField blank={t("mapping.theMunicipality")} />
             {PROPERTY_FIELDS.map((name) => (
-              <SelectEntry
+              <SelectField
                 key={name}
                 name={name}
                 label={t(`mapping.${name}`)}
@@ -91,9 +91,9 @@ export function MappingForm({ summary, applied, onEdit, onReady }: Props) {
             {tariff && <TariffTerms property={tariff} />}
           </div>
           <div className="grid grid-cols-1 gap-4 @lg:grid-cols-[2fr_1fr_1fr]">
-            <TextEntry name="layer" label={t("mapping.layer")} hint={t("mapping.layerHint")} />
-            <TextEntry name="priceYear" label={t("record:fields.priceYear")} format="number" />
-            <TextEntry name="licence" label={t("record:source.licence")} />
+            <TextField name="layer" label={t("mapping.layer")} hint={t("mapping.layerHint")} />
+            <TextField name="priceYear" label={t("record:fields.priceYear")} format="number" />
+            <TextField name="licence" label={t("record:source.licence")} />
           </div>
           <Button type="submit" kind="main" className="self-end">
             {t("mapping.review")}

@@ -4,14 +4,22 @@ import {
   type ImportedRecord,
   type ImportReport,
   type Listing,
+  type SkipCause,
 } from "@kvarter/core";
 import type { Tone } from "@kvarter/core/colors";
 import { ChevronDown } from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
-import { usePhrases } from "@/i18n/language";
-import { skipCause } from "./skip-cause";
+import { problemText } from "@/i18n/failure-text";
+import { fieldName } from "@/i18n/field-name";
+import { i18n, usePhrases } from "@/i18n/language";
+
+function skipCause({ detail, expected, problem }: SkipCause): string | null {
+  if (problem) return `${fieldName(problem.path.split(".")[0]!)}: ${problemText(problem)}`;
+  if (expected === "number") return i18n.t("imports:notNumber", { detail });
+  return expected ? i18n.t("imports:notOneOf", { detail, words: expected }) : detail;
+}
 
 interface LinesProps<Item> {
   listing: Listing<Item>;

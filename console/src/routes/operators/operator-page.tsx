@@ -1,7 +1,7 @@
 import { OPERATOR_KINDS, checkOperator, type StaffOperator } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
+import { SelectField, TextField } from "@/components/form/bound-fields";
 import { Columns } from "@/components/form/columns";
 import { choicesOf } from "@/components/inputs";
 import { Panel } from "@/components/panel";
@@ -42,14 +42,14 @@ export function OperatorForm({ record }: { record?: StaffOperator }) {
       <Columns beside={uses}>
         <Panel title={t("details")}>
           <div className="grid grid-cols-1 gap-4 @sm:grid-cols-2">
-            <TextEntry name="name" label={t("fields.name")} />
-            <SelectEntry
+            <TextField name="name" label={t("fields.name")} />
+            <SelectField
               name="kind"
               label={t("fields.kind")}
               choices={choicesOf(OPERATOR_KINDS, (kind) => t(`operators:kinds.${kind}`))}
             />
           </div>
-          <TextEntry
+          <TextField
             name="paymentMethods"
             label={t("fields.paymentMethods")}
             hint={t("operators:paymentHint")}

@@ -11,11 +11,11 @@ import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { NewRecordButton } from "@/components/record/new-record-button";
 import { OperatorUses } from "@/components/record/operator-uses";
 import { SearchBox } from "@/components/search-box";
-import { Blank } from "@/components/states";
-import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { EmptyState } from "@/components/states";
+import { CellNote, Cell, Row, RowLink, Table } from "@/components/table";
 import { usePhrases } from "@/i18n/language";
 import { PagedRows } from "@/routes/paged-rows";
-import { useListAddress } from "@/routes/use-list-address";
+import { useListParams } from "@/routes/use-list-params";
 import { lists } from "@/services/lists";
 
 const OPERATOR_LOOK = {
@@ -43,7 +43,7 @@ export function OperatorsPage() {
   const { t } = useTranslation(["operators", "record"]);
   const { q = "", page = 1 } = useSearch({ from: "/staff/operators" });
   const { operatorName, wayToPay } = usePhrases();
-  const { search } = useListAddress();
+  const { search } = useListParams();
   const operators = useQuery({ ...lists.operators(), select: (all) => pageOf(all, q, page) });
   const columns = [
     { label: t("record:operator.one") },
@@ -62,7 +62,7 @@ export function OperatorsPage() {
         <PagedRows
           query={operators}
           filter={{ q }}
-          none={<Blank icon={Landmark} title={t("none.title")} hint={t("none.hint")} />}
+          none={<EmptyState icon={Landmark} title={t("none.title")} hint={t("none.hint")} />}
         >
           {(rows) => (
             <Table label={t("title")} columns={columns}>
@@ -72,9 +72,9 @@ export function OperatorsPage() {
                     <RowLink to="/operators/$id" params={{ id: operator.id }}>
                       {operatorName(operator)}
                     </RowLink>
-                    <Aside>
+                    <CellNote>
                       {operator.paymentMethods.map(wayToPay).join(", ") || t("noPaymentMethods")}
-                    </Aside>
+                    </CellNote>
                   </Cell>
                   <Cell className="max-sm:hidden">
                     <Badge {...OPERATOR_LOOK[operator.kind]}>{t(`kinds.${operator.kind}`)}</Badge>

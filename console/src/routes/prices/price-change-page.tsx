@@ -5,7 +5,7 @@ import { ListChecks } from "lucide-react";
 import { Controller, FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { TextEntry } from "@/components/form/bound-fields";
+import { TextField } from "@/components/form/bound-fields";
 import { Columns } from "@/components/form/columns";
 import { SaveBar } from "@/components/form/save-bar";
 import { Notice } from "@/components/notice";
@@ -24,7 +24,7 @@ import { isRefused } from "@/services/http";
 import { records } from "@/services/records";
 import { zonesSharingWith } from "@/services/shared-rules";
 import { PriceList } from "./price-list";
-import { ReachPanel } from "./reach-panel";
+import { AffectedZonesPanel } from "./affected-zones-panel";
 import { usePriceChange } from "./use-price-change";
 
 function NewPricesPreview({ zone }: { zone: StaffZone }) {
@@ -73,7 +73,7 @@ function PriceChangeForm({ zone, sharing }: { zone: StaffZone; sharing: SharingZ
             }
           >
             {pricesOnly && <PriceList rules={from} />}
-            <TextEntry
+            <TextField
               name="priceYear"
               label={t("record:fields.priceYear")}
               hint={t("yearHint")}
@@ -85,7 +85,11 @@ function PriceChangeForm({ zone, sharing }: { zone: StaffZone; sharing: SharingZ
           <Controller
             name="zoneIds"
             render={({ field }) => (
-              <ReachPanel zones={sharing} chosenIds={field.value} onChoose={field.onChange} />
+              <AffectedZonesPanel
+                zones={sharing}
+                chosenIds={field.value}
+                onChoose={field.onChange}
+              />
             )}
           />
         </Columns>

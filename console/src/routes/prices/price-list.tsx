@@ -3,8 +3,8 @@ import { ArrowRight } from "lucide-react";
 import { useId } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Complaint } from "@/components/field";
-import { BoundInput, useComplaint } from "@/components/form/bound-fields";
+import { FieldError } from "@/components/field";
+import { BoundInput, useFieldError } from "@/components/form/bound-fields";
 import { RuleHours } from "@/components/rules/rule-hours";
 import { wordsOfRules } from "@/components/rules/rule-words";
 import { usePhrases } from "@/i18n/language";
@@ -37,7 +37,7 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
           name={name}
           format="kroner"
           aria-label={t("inPlaceOf", { old })}
-          aria-describedby={`${id} ${id}-complaint`}
+          aria-describedby={`${id} ${id}-error`}
           className="h-11 w-24 text-right text-lg font-semibold tabular-nums"
           onFocus={({ target }) => target.select()}
           onChange={({ target }) =>
@@ -47,7 +47,7 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
         {t("kroner")}
       </div>
       <div className="w-full text-right empty:hidden">
-        <Complaint id={`${id}-complaint`}>{useComplaint(name)}</Complaint>
+        <FieldError id={`${id}-error`}>{useFieldError(name)}</FieldError>
       </div>
     </li>
   );

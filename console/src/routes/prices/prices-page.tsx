@@ -8,11 +8,11 @@ import { Page } from "@/components/page";
 import { Surface } from "@/components/panel";
 import { mainDuty } from "@/components/rules/rule-words";
 import { SearchBox } from "@/components/search-box";
-import { Blank } from "@/components/states";
-import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { EmptyState } from "@/components/states";
+import { CellNote, Cell, Row, RowLink, Table } from "@/components/table";
 import { usePhrases } from "@/i18n/language";
 import { PagedRows } from "@/routes/paged-rows";
-import { useListAddress } from "@/routes/use-list-address";
+import { useListParams } from "@/routes/use-list-params";
 import { lists } from "@/services/lists";
 import { priceSlots } from "./price-slots";
 import { PriceYear } from "./price-year";
@@ -27,9 +27,9 @@ function TariffLine({ tariff }: { tariff: TariffRow }) {
         <RowLink to="/prices/$id" params={{ id: tariff.zoneId }}>
           {tariff.names.join(", ")}
         </RowLink>
-        <Aside>
+        <CellNote>
           {[...tariff.municipalities, t("zone.count", { count: tariff.zones })].join(" · ")}
-        </Aside>
+        </CellNote>
         <span className="text-[13px] font-semibold text-info sm:hidden">
           {mainDuty(phrases, { ...tariff, kind: "paid" })}
         </span>
@@ -59,7 +59,7 @@ function TariffLine({ tariff }: { tariff: TariffRow }) {
 export function PricesPage() {
   const { t } = useTranslation(["prices", "record"]);
   const { q, page } = useSearch({ from: "/staff/prices" });
-  const { search } = useListAddress();
+  const { search } = useListParams();
   const tariffs = useQuery(lists.tariffs({ q, page }));
   const columns = [
     { label: t("zones") },
@@ -75,7 +75,7 @@ export function PricesPage() {
         <PagedRows
           query={tariffs}
           filter={{ q }}
-          none={<Blank icon={Banknote} title={t("none.title")} hint={t("none.hint")} />}
+          none={<EmptyState icon={Banknote} title={t("none.title")} hint={t("none.hint")} />}
         >
           {(rows) => (
             <Table label={t("title")} columns={columns}>

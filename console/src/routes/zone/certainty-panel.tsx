@@ -3,8 +3,13 @@ import { Plus, X } from "lucide-react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "@/components/button";
-import { Complaint } from "@/components/field";
-import { SelectEntry, TextEntry, TickEntry, useComplaint } from "@/components/form/bound-fields";
+import { FieldError } from "@/components/field";
+import {
+  SelectField,
+  TextField,
+  CheckboxField,
+  useFieldError,
+} from "@/components/form/bound-fields";
 import { choicesOf } from "@/components/inputs";
 import { Panel } from "@/components/panel";
 import type { ZoneValues } from "./zone-values";
@@ -17,12 +22,12 @@ function Reasons() {
       {fields.map(({ id }, index) => (
         <div key={id} className="flex items-start gap-2">
           <div className="grid min-w-0 flex-1 grid-cols-1 gap-4 @lg:grid-cols-2">
-            <SelectEntry
+            <SelectField
               name={`gaps.${index}.reason`}
               label={t("certainty.reason")}
               choices={choicesOf(GAP_REASONS, (reason) => t(`gaps.${reason}`))}
             />
-            <TextEntry name={`gaps.${index}.text`} label={t("certainty.quote")} />
+            <TextField name={`gaps.${index}.text`} label={t("certainty.quote")} />
           </div>
           <IconButton
             label={t("certainty.remove")}
@@ -32,7 +37,7 @@ function Reasons() {
           />
         </div>
       ))}
-      <Complaint>{useComplaint("gaps")}</Complaint>
+      <FieldError>{useFieldError("gaps")}</FieldError>
       <Button
         size="small"
         icon={Plus}
@@ -51,15 +56,15 @@ export function CertaintyPanel() {
   return (
     <Panel title={t("certainty.title")} about={t("certainty.about")}>
       <div className="grid grid-cols-1 gap-4 @lg:grid-cols-[3fr_2fr]">
-        <TextEntry name="note" label={t("record:fields.note")} />
-        <TextEntry
+        <TextField name="note" label={t("record:fields.note")} />
+        <TextField
           name="accuracyMeters"
           label={t("record:fields.accuracyMeters")}
           hint={t("certainty.accuracyHint")}
           format="number"
         />
       </div>
-      <TickEntry
+      <CheckboxField
         name="incomplete"
         label={t("record:fields.incomplete")}
         hint={t("certainty.incompleteHint")}

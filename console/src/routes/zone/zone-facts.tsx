@@ -2,10 +2,10 @@ import { ZONE_KINDS, hidesLargerZones, type ZoneKind } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { useId } from "react";
 import { useTranslation } from "react-i18next";
-import { SelectEntry, TextEntry } from "@/components/form/bound-fields";
+import { SelectField, TextField } from "@/components/form/bound-fields";
 import { choicesOf } from "@/components/inputs";
 import { Panel } from "@/components/panel";
-import { OperatorEntry } from "@/components/record/operator-entry";
+import { OperatorField } from "@/components/record/operator-field";
 import { usePhrases } from "@/i18n/language";
 import { lists } from "@/services/lists";
 
@@ -18,16 +18,16 @@ export function ZoneFacts({ kind }: { kind: ZoneKind }) {
   return (
     <Panel title={t("details")}>
       <div className="grid grid-cols-1 gap-4 @sm:grid-cols-2 @2xl:grid-cols-3">
-        <TextEntry name="name" label={t("fields.name")} />
-        <TextEntry name="municipality" label={t("fields.municipality")} list={listId} />
-        <TextEntry name="code" label={t("fields.code")} />
-        <SelectEntry
+        <TextField name="name" label={t("fields.name")} />
+        <TextField name="municipality" label={t("fields.municipality")} list={listId} />
+        <TextField name="code" label={t("fields.code")} />
+        <SelectField
           name="kind"
           label={t("fields.kind")}
           choices={choicesOf(ZONE_KINDS, (kind) => names.zoneKind[kind])}
         />
-        <OperatorEntry />
-        <SelectEntry
+        <OperatorField />
+        <SelectField
           name="overrides"
           label={t("fields.overrides")}
           blank={t("zones:overrides.usual", { usual })}

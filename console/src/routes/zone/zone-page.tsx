@@ -9,7 +9,7 @@ import { OutlinePanel } from "@/components/outline/outline-panel";
 import { ZonePreview } from "@/components/preview/zone-preview";
 import { RecordPage } from "@/components/record/record-page";
 import { SourcePanel } from "@/components/record/source-panel";
-import { Whereabouts } from "@/components/record/whereabouts";
+import { ZoneLocation } from "@/components/record/zone-location";
 import { WithRecord } from "@/components/record/with-record";
 import { RulesPanel } from "@/components/rules/rules-panel";
 import { records } from "@/services/records";
@@ -62,7 +62,7 @@ export function ZoneForm({ record }: { record?: StaffZone }) {
     <RecordPage
       editing={ZONE_EDITING}
       record={record}
-      about={record && <Whereabouts {...record} bounds={boundsOf(record.polygon)} />}
+      about={record && <ZoneLocation {...record} bounds={boundsOf(record.polygon)} />}
       actions={sharedRules}
     >
       <ZonePanels zoneId={record?.id} />

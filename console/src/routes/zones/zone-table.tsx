@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { RecordId } from "@/components/record/record-id";
-import { Whereabouts } from "@/components/record/whereabouts";
+import { ZoneLocation } from "@/components/record/zone-location";
 import { mainDuty } from "@/components/rules/rule-words";
-import { Aside, Cell, Row, RowLink, Table } from "@/components/table";
+import { CellNote, Cell, Row, RowLink, Table } from "@/components/table";
 import { statusLook } from "@/components/status-look";
 import { usePhrases } from "@/i18n/language";
 import { ATTENTION_LOOK } from "./attention-look";
@@ -61,22 +61,22 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
             </RowLink>
             <AttentionMarks attention={zone.attention} />
             {namesakes[zone.name]! > 1 && <RecordId id={zone.id} />}
-            <Aside>
-              <Whereabouts {...zone} />
+            <CellNote>
+              <ZoneLocation {...zone} />
               {zone.code && !zone.name.includes(zone.code) && (
                 <>
                   {" "}
                   · <span className="font-mono">{zone.code}</span>
                 </>
               )}
-            </Aside>
+            </CellNote>
           </Cell>
           <Cell className={WIDE_ONLY}>
             <Badge {...statusLook[zone.kind]}>{phrases.names.zoneKind[zone.kind]}</Badge>
           </Cell>
           <Cell>
             <span className="font-medium wrap-anywhere">{mainDuty(phrases, zone)}</span>
-            <Aside>{t("rules:count", { count: zone.rules.length })}</Aside>
+            <CellNote>{t("rules:count", { count: zone.rules.length })}</CellNote>
           </Cell>
           <Cell className={BIN_COLUMN}>
             <DeleteAction type="zone" record={zone} />

@@ -14,10 +14,10 @@ import { Surface } from "@/components/panel";
 import { NewRecordButton } from "@/components/record/new-record-button";
 import { useOperatorName } from "@/components/record/operator-names";
 import { SearchBox } from "@/components/search-box";
-import { Blank } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { usePhrases } from "@/i18n/language";
 import { PagedRows } from "@/routes/paged-rows";
-import { useListAddress } from "@/routes/use-list-address";
+import { useListParams } from "@/routes/use-list-params";
 import { lists } from "@/services/lists";
 import { ATTENTION_LOOK } from "./attention-look";
 import { ZoneTable } from "./zone-table";
@@ -27,7 +27,7 @@ export function ZonesPage() {
   const { t } = useTranslation(["zones", "record"]);
   const { names } = usePhrases();
   const { page, sort = "area", ...filter } = useSearch({ from: "/staff/zones" });
-  const { narrow, search } = useListAddress();
+  const { narrow, search } = useListParams();
   const descending = sort === "area" || sort === "updatedAt";
   const zones = useQuery(lists.zones({ ...filter, page, sort, descending }));
   const summary = useQuery(lists.zoneSummary()).data;
@@ -87,11 +87,11 @@ export function ZonesPage() {
             query={zones}
             filter={filter}
             none={
-              <Blank icon={Map} title={t("none.title")} hint={t("none.hint")}>
+              <EmptyState icon={Map} title={t("none.title")} hint={t("none.hint")}>
                 <Button asChild>
                   <Link to="/import">{t("none.import")}</Link>
                 </Button>
-              </Blank>
+              </EmptyState>
             }
           >
             {(rows) => <ZoneTable rows={rows} onMark={setMarkedId} />}

@@ -17,7 +17,7 @@ const text = maybe(
 
 const list = { q: text, page: maybe(v.pipe(v.number(), v.integer(), v.minValue(1))) };
 
-export const addresses = {
+export const searchParams = {
   signIn: v.object({ next: maybe(v.pipe(v.string(), v.regex(/^\/\w/))) }),
   list: v.object(list),
   zones: v.object({

@@ -4,18 +4,18 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Page } from "@/components/page";
 import { Surface } from "@/components/panel";
-import { Blank } from "@/components/states";
+import { EmptyState } from "@/components/states";
 
 export function MissingPage() {
   const { t } = useTranslation();
   return (
     <Page title={t("missing.heading")}>
       <Surface>
-        <Blank icon={Compass} title={t("missing.title")} hint={t("missing.hint")}>
+        <EmptyState icon={Compass} title={t("missing.title")} hint={t("missing.hint")}>
           <Button asChild kind="main">
             <Link to="/zones">{t("missing.home")}</Link>
           </Button>
-        </Blank>
+        </EmptyState>
       </Surface>
     </Page>
   );
@@ -25,11 +25,11 @@ export function CrashPage() {
   const { t } = useTranslation();
   return (
     <Surface>
-      <Blank icon={TriangleAlert} title={t("crash.title")} hint={t("crash.hint")}>
+      <EmptyState icon={TriangleAlert} title={t("crash.title")} hint={t("crash.hint")}>
         <Button icon={RotateCw} onClick={() => location.reload()}>
           {t("retry")}
         </Button>
-      </Blank>
+      </EmptyState>
     </Surface>
   );
 }

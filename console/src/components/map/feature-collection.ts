@@ -1,4 +1,4 @@
-export function collectionOf<Item>(
+export function featureCollection<Item>(
   items: readonly Item[],
   describe: (item: Item) => Pick<GeoJSON.Feature, "geometry" | "properties">,
 ): GeoJSON.FeatureCollection {

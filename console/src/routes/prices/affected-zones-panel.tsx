@@ -3,11 +3,11 @@ import { xor } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Tick } from "@/components/inputs";
+import { Checkbox } from "@/components/inputs";
 import { Panel } from "@/components/panel";
 import { Paging } from "@/components/paging";
 import { RecordId } from "@/components/record/record-id";
-import { Whereabouts } from "@/components/record/whereabouts";
+import { ZoneLocation } from "@/components/record/zone-location";
 import { PriceYear } from "./price-year";
 
 const ZONES_AT_A_TIME = 20;
@@ -18,7 +18,7 @@ interface Props {
   onChoose(zoneIds: string[]): void;
 }
 
-export function ReachPanel({ zones, chosenIds, onChoose }: Props) {
+export function AffectedZonesPanel({ zones, chosenIds, onChoose }: Props) {
   const { t } = useTranslation("prices");
   const [page, setPage] = useState(1);
   const all = chosenIds.length === zones.length;
@@ -38,11 +38,11 @@ export function ReachPanel({ zones, chosenIds, onChoose }: Props) {
       <ul className="divide-y">
         {zones.slice((page - 1) * ZONES_AT_A_TIME, page * ZONES_AT_A_TIME).map((zone) => (
           <li key={zone.id} className="flex items-center gap-3 px-4 py-1.5 sm:px-5">
-            <Tick
+            <Checkbox
               label={zone.name}
               hint={
                 <>
-                  <Whereabouts {...zone} />
+                  <ZoneLocation {...zone} />
                   <RecordId id={zone.id} />
                 </>
               }

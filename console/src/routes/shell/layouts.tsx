@@ -8,7 +8,7 @@ import { AccountMenu } from "./menus";
 import { PageTabs } from "./page-tabs";
 import { TopBar } from "./top-bar";
 
-export function Frame() {
+export function Layout() {
   return (
     <div className="flex min-h-dvh flex-col">
       <Outlet />
@@ -18,7 +18,7 @@ export function Frame() {
 }
 
 /** When the sign-in runs out, the page and its form stay as they are behind a dialog. */
-export function StaffFrame() {
+export function StaffLayout() {
   const { t } = useTranslation(["common", "signIn"]);
   const lapsed = useSignIn(({ token }) => !token);
   return (

@@ -8,7 +8,7 @@ import { starterCatalogue } from "./starter/catalogue.ts";
 const EXAMPLES_ORIGIN = "examples";
 
 /** Fills a new development database. Real files replace the sketches, town by town. */
-export async function loadFirstData(
+export async function seedCatalogue(
   deps: Dependencies,
   openData: string | null,
   onProgress: (step: string) => void,

@@ -1,7 +1,7 @@
 import { useNavigate } from "@tanstack/react-router";
 
 /** Moves through a list by changing its address. */
-export function useListAddress() {
+export function useListParams() {
   const navigate = useNavigate();
   const quietly = { to: ".", replace: true, resetScroll: false } as const;
   const narrow = (filter: object) =>
