@@ -2,7 +2,9 @@ import { readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 import { onBothDatabases, onPostgres, scratchFolder } from "../../../test/support/databases.ts";
-import { COPIED_TABLES, restoreBackup, writeBackup } from "../../src/db/backup.ts";
+import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
+import { MIGRATION_NAMES } from "../../src/db/migrate.ts";
+import { inScratchDatabase, tablesOf } from "../../src/db/scratch-database.ts";
 import { bodyOf, editingDesk, zone } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 import { everyRow } from "../support/probes.ts";
@@ -66,7 +68,7 @@ onBothDatabases("a backup", (engine) => {
   test("covers every table", async () => {
     const { server } = await editingDesk(engine);
     const tables = Object.keys(await everyRow(server.deps.db));
-    expect(new Set(["catalogueHead", ...COPIED_TABLES])).toEqual(new Set(tables));
+    expect(new Set(await inScratchDatabase(MIGRATION_NAMES, tablesOf))).toEqual(new Set(tables));
   });
 
   test("that is damaged changes nothing", async () => {

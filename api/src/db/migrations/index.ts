@@ -1,0 +1,13 @@
+import type { Migration } from "kysely";
+import * as catalogue from "./001-catalogue.ts";
+import * as accounts from "./002-accounts.ts";
+import * as backdrop from "./003-backdrop.ts";
+import * as zonesByPlace from "./004-zones-by-place.ts";
+
+/** Oldest first. Their names are the format of the database, and of its backups. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "001-catalogue": catalogue,
+  "002-accounts": accounts,
+  "003-backdrop": backdrop,
+  "004-zones-by-place": zonesByPlace,
+};
