@@ -19,6 +19,7 @@ export * from "./schemas/index.ts";
 export * from "./sign/index.ts";
 export * from "./stay/cost.ts";
 export * from "./stay/stay.ts";
+export * from "./sync/index.ts";
 export * from "./time/calendar.ts";
 export * from "./time/clock-text.ts";
 export * from "./time/copenhagen.ts";

@@ -22,7 +22,7 @@ test("the stand-in can be slow, be offline, or lose its answers", async () => {
   const answered = jest.fn();
   api.delayMs = 5000;
   api
-    .send({ method: "GET", path: "/zones?since=" })
+    .send({ method: "GET", path: "/zones?format=2&since=" })
     .then(({ body }) => answered(body.zones.length));
   await letTimePass(4999);
   expect(answered).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { copyFileSync, truncateSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { DatabaseSync } from "node:sqlite";
+import { SYNC_FORMAT } from "@kvarter/core";
 import { screen } from "@testing-library/react-native";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
@@ -65,7 +66,7 @@ describe("a sync that is cut off", () => {
     await launchAt(here, api);
     await expectCard("Example paid zone");
     const paths = api.calls.map((call) => call.path);
-    expect(paths.filter((path) => path === "/zones")).toHaveLength(1);
+    expect(paths.filter((path) => path === `/zones?format=${SYNC_FORMAT}`)).toHaveLength(1);
   });
 
   test.each([
@@ -187,4 +188,26 @@ test("a phone with no room for a first download answers from memory", async () =
   disk.full = true;
   await launchAt(here);
   await expectCard("Example paid zone");
+});
+
+test("records from a later release ask for an update, are kept whole, and spoil no others", async () => {
+  const api = examples();
+  api.zones.save({
+    zones: [{ ...paidZone, kind: "market" }],
+    rules: [{ ...paidRule, onlyInSnow: true }],
+  });
+  await launchAt(EXAMPLE_SPOTS.free, api);
+  await expectCard("Free now");
+  await tapMap(here);
+  await expectCard("Check the sign", "Update Kvarter to see all the rules here");
+  await press("Checklist");
+  expect(await screen.findByRole("checkbox", { name: /Check the sign/ })).toHaveTextContent(
+    /Update Kvarter/,
+  );
+
+  const db = new DatabaseSync(cacheFile());
+  const { body } = db.prepare("SELECT body FROM records WHERE key = ?").get(`zones/${paidZone.id}`);
+  db.close();
+  expect(JSON.parse(body)).toMatchObject({ kind: "market", rules: [{ onlyInSnow: true }] });
+  expect(body).not.toMatch(/incomplete|needsUpdate/);
 });

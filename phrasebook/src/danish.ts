@@ -91,6 +91,7 @@ export const danish: Vocabulary = {
     unspecified: "Vi kender ikke alle reglerne her",
     no_rules: "Vi kender ikke reglerne her",
     size_not_covered: "De gældende regler nævner ikke din type køretøj",
+    needs_update: "Opdater Kvarter for at se alle reglerne her",
   },
   holders: {
     electric: "elbiler",

@@ -95,6 +95,7 @@ export const english = {
     unspecified: "Not all the rules here are known",
     no_rules: "The rules here are not known",
     size_not_covered: "The rules in force do not mention your kind of vehicle",
+    needs_update: "Update Kvarter to see all the rules here",
   },
   holders: {
     electric: "electric cars",

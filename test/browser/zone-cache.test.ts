@@ -18,7 +18,7 @@ inChromium("the zone cache", (product) => {
   test("says that nothing is downloaded, then fills, and drops a deleted zone", async () => {
     const page = await product.openPhone({
       position: EXAMPLE_SPOTS.free,
-      before: (page) => page.route("**/zones", (route) => route.abort()),
+      before: (page) => page.route("**/zones*", (route) => route.abort()),
     });
     await expectText(page, "Not downloaded yet");
     await page.unrouteAll();

@@ -1,4 +1,4 @@
-import { attachRules } from "@kvarter/core";
+import { SYNC_FORMAT, attachRules } from "@kvarter/core";
 import { beforeAll, expect, test } from "vitest";
 import { EXAMPLE_CATALOGUE } from "../../dev/examples.ts";
 import { generateCatalogue } from "../support/generated-catalogue.ts";
@@ -7,12 +7,14 @@ import { contract, refusal } from "./support/subjects.ts";
 const idsOf = (records) => records.map(({ id }) => id).sort();
 
 contract("the zone feed", (api) => {
-  const ask = (since) => api.as().get(`/zones?since=${encodeURIComponent(since)}`);
+  const ask = (since) =>
+    api.as().get(`/zones?format=${SYNC_FORMAT}&since=${encodeURIComponent(since)}`);
   const page = async (since = "") => (await ask(since)).body;
   beforeAll(async () => void (await api.zones.save(EXAMPLE_CATALOGUE)));
 
   test("gives anyone the whole catalogue, and then nothing", async () => {
     const first = await page();
+    expect(first.format).toBe(SYNC_FORMAT);
     for (const [kind, records] of Object.entries(EXAMPLE_CATALOGUE)) {
       expect(idsOf(first[kind])).toEqual(idsOf(records));
     }

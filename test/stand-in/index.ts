@@ -45,7 +45,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     method: "get",
     path: "/zones",
     access: "public",
-    query: Joi.object({ since: Joi.string().isoDate().allow("") }),
+    query: Joi.object({ format: Joi.number().required(), since: Joi.string().isoDate().allow("") }),
     handle: (_services, { query }) => zones.page(query.since),
   };
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { attachRules } from "@kvarter/core";
+import { SYNC_FORMAT, attachRules } from "@kvarter/core";
 
 const KINDS = ["operators", "zones", "privateCarParks"];
 const FIRST_STAMP = Date.parse("2027-01-01T00:00:00Z");
@@ -50,7 +50,8 @@ export function createZoneFeed(catalogue, pageSize) {
       }
     }
     const next = new Date(taken.at(-1)?.stamp ?? clock).toISOString();
-    return { ...answer, catalogueId, next, more: waiting.length > taken.length };
+    const more = waiting.length > taken.length;
+    return { ...answer, format: SYNC_FORMAT, catalogueId, next, more };
   }
 
   replace(catalogue);

@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { readCursor, type Cursor } from "../services/catalogue/sync-cursor.ts";
+import { inFormat1 } from "../services/catalogue/sync-format-1.ts";
 import { syncPage } from "../validators/answers/catalogue.ts";
 import { controller } from "./controller.ts";
 
@@ -7,7 +8,12 @@ const NOT_A_CURSOR = { custom: "since must be an ISO time, or the `next` of an e
 
 export const changes = controller({
   summary: "Zones, rules, operators and car parks that changed since a time, one page at a time",
-  query: Joi.object<{ since?: Cursor }>({
+  query: Joi.object<{ format: number; since?: Cursor }>({
+    format: Joi.number()
+      .integer()
+      .min(1)
+      .default(1)
+      .description("The newest format that you can read."),
     since: Joi.string()
       .max(60)
       .empty("")
@@ -15,5 +21,8 @@ export const changes = controller({
       .description("An ISO time or the last page's `next`. Leave it out to get everything."),
   }),
   answer: syncPage,
-  handle: ({ catalogueReader }, { query }) => catalogueReader.changesSince(query.since),
+  async handle({ catalogueReader }, { query }) {
+    const page = await catalogueReader.changesSince(query.since);
+    return query.format === 1 ? inFormat1(page) : page;
+  },
 });

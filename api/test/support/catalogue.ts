@@ -1,4 +1,4 @@
-import { ruleContent, rulesOwnedBy } from "@kvarter/core";
+import { SYNC_FORMAT, ruleContent, rulesOwnedBy } from "@kvarter/core";
 import { expect, onTestFinished } from "vitest";
 import { openServer } from "./server.ts";
 
@@ -83,7 +83,8 @@ export function syncingPhone() {
     ...Object.fromEntries(LISTS.map((list) => [list, new Map()])),
     next: "",
     async takePage(client) {
-      const page = await bodyOf(client.get(`/zones?since=${encodeURIComponent(phone.next)}`));
+      const query = new URLSearchParams({ format: SYNC_FORMAT, since: phone.next });
+      const page = await bodyOf(client.get(`/zones?${query}`));
       const rules = Map.groupBy(page.rules, (rule) => rule.zoneId);
       for (const each of page.zones) each.rules = rules.get(each.id) ?? [];
       for (const list of LISTS) {

@@ -7,7 +7,7 @@ import type { Timeline } from "../timeline/timeline.ts";
 
 /** A reason to check the sign. */
 export interface Doubt extends Pick<Gap, "text"> {
-  reason: Gap["reason"] | "unspecified" | "no_rules" | "size_not_covered";
+  reason: Gap["reason"] | "unspecified" | "no_rules" | "size_not_covered" | "needs_update";
 }
 
 export interface Caveats {
@@ -18,8 +18,10 @@ export interface Caveats {
   privateLand: boolean;
 }
 
-function doubtsAbout({ kind, rules, incomplete, gaps }: SourcedRuleSet): Doubt[] {
-  if (incomplete && gaps?.length) return gaps;
+function doubtsAbout({ kind, rules, incomplete, gaps, needsUpdate }: SourcedRuleSet): Doubt[] {
+  const stated = (incomplete && gaps) || [];
+  if (needsUpdate) return [{ reason: "needs_update" }, ...stated];
+  if (stated.length > 0) return stated;
   if (rules.length === 0 && kind !== "free" && kind !== "no_parking") {
     return [{ reason: "no_rules" }];
   }

@@ -2,6 +2,7 @@ import type { Catalogue } from "./catalogue.ts";
 
 /** One page of `GET /zones?since=`. A zone always travels with all of its rules. */
 export interface SyncPage extends Catalogue {
+  format: number;
   /** Differs after a restore or on a new database. A phone that knew another starts again. */
   catalogueId: string;
   removed: { zones: string[]; operators: string[]; privateCarParks: string[] };

@@ -5,13 +5,13 @@ import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 
 /** A car park's own price holds at all hours, unless its rules name prices. No price is not free. */
-export function carParkRuleSet({ id, rules, pricePerHourDkk }: PrivateCarPark): RuleSet {
-  if (rules.some((rule) => rule.pricePerHourDkk !== null || rule.priceUnknown)) {
-    return { kind: "private", rules };
-  }
-  if (pricePerHourDkk === null) return { kind: "private", rules, incomplete: true };
+export function carParkRuleSet(carPark: PrivateCarPark & Pick<RuleSet, "needsUpdate">): RuleSet {
+  const { id, rules, pricePerHourDkk, needsUpdate } = carPark;
+  const ruleSet: RuleSet = { kind: "private", rules, needsUpdate };
+  if (rules.some((rule) => rule.pricePerHourDkk !== null || rule.priceUnknown)) return ruleSet;
+  if (pricePerHourDkk === null) return { ...ruleSet, incomplete: true };
   const flatPrice = { ...ruleContent({ pricePerHourDkk }), id: `${id}:price`, zoneId: id };
-  return { kind: "private", rules: [flatPrice, ...rules] };
+  return { ...ruleSet, rules: [flatPrice, ...rules] };
 }
 
 export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {

@@ -11,7 +11,8 @@ const allowsLonger = (signed: Rule, zoned: Rule) =>
  * A zone is signed only at its border, so its price and limit hold under a P that is silent about
  * them. A limit gives way only on the days on which the sign allows longer for all of its hours.
  */
-function stillHolding({ kind, rules, source }: RuledZone, sign: RuleSet): SourcedRuleSet[] {
+function stillHolding(zone: SourcedRuleSet, sign: RuleSet): SourcedRuleSet[] {
+  const { kind, rules, source, needsUpdate } = zone;
   const kept = rules
     .filter((rule) => !isBan(rule, kind))
     .flatMap((rule) => {
@@ -21,7 +22,7 @@ function stillHolding({ kind, rules, source }: RuledZone, sign: RuleSet): Source
       return [...uncovered, ...lifted];
     })
     .filter((rule) => asksPayment(rule) || rule.maxMinutes !== null);
-  return kept.length > 0 ? [{ kind, rules: kept, source }] : [];
+  return kept.length > 0 || needsUpdate ? [{ kind, rules: kept, source, needsUpdate }] : [];
 }
 
 /** A sign and the zones that it stands in. A ban only adds to them, and private land has none. */

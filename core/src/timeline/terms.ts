@@ -5,6 +5,8 @@ import type { VehicleTraits } from "../model/driver.ts";
 export interface RuleSet {
   kind: ZoneKind;
   incomplete?: boolean;
+  /** It holds something that only a later build understands, which could be any duty or ban. */
+  needsUpdate?: boolean;
   rules: readonly Rule[];
 }
 
@@ -85,7 +87,7 @@ export function combineTerms(
   const bans: Rule[] = [];
   const duties: Rule[] = [];
   let alwaysBanned = false;
-  let uncovered = false;
+  let uncovered = ruleSets.some((ruleSet) => ruleSet.needsUpdate);
   for (const { kind, rules } of ruleSets) {
     if (rules.length === 0) {
       alwaysBanned ||= kind === "no_parking";

@@ -1,4 +1,4 @@
-import { WORST_ACCURACY_METERS, boundsAround, doubtMeters } from "@kvarter/core";
+import { SYNC_FORMAT, WORST_ACCURACY_METERS, boundsAround, doubtMeters } from "@kvarter/core";
 import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
@@ -72,7 +72,7 @@ export function catalogueReader({ db }: { db: Db }) {
       // An operator that was written after its zones must not reach the phone after them.
       if (more) rows.push(...(await operatorsAfter(db, last)));
       const next = more ? cursorText(last) : isoOf(Math.max(stamp, last.stamp));
-      return { catalogueId, ...unpack(rows), next, more };
+      return { format: SYNC_FORMAT, catalogueId, ...unpack(rows), next, more };
     },
 
     whole(): Promise<Catalogue> {

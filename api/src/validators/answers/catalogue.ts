@@ -4,6 +4,7 @@ import * as v from "valibot";
 const text = v.string();
 
 export const syncPage = v.object({
+  format: v.pipe(v.number(), v.description("The newest that both you and the server know.")),
   catalogueId: v.pipe(text, v.description("Start again if it is not the one that you knew.")),
   zones: v.array(zoneSchema),
   rules: v.pipe(v.array(ruleSchema), v.description("All the rules of this page's zones.")),

@@ -1,9 +1,9 @@
-import { ZONE_KINDS, type SyncPage } from "@kvarter/core";
+import { SYNC_FORMAT, type SyncPage } from "@kvarter/core";
 import type { Api } from "../api";
-import { RECORD_KINDS, fileRecords } from "./records";
-import type { Bookmark, Delivery } from "./shelf";
+import { RECORD_KINDS, recordsToStore } from "./records";
+import type { SyncProgress, DownloadedPage } from "./zone-storage";
 
-export class OutOfReach extends Error {}
+export class ServerUnreachable extends Error {}
 
 /** A hotel's sign-in page or a proxy can answer in the server's place. */
 function isSyncPage(body: unknown): body is SyncPage {
@@ -11,25 +11,26 @@ function isSyncPage(body: unknown): body is SyncPage {
   const hasIds = (list: unknown) =>
     Array.isArray(list) && list.every((record) => typeof record?.id === "string");
   return (
-    typeof page?.catalogueId === "string" &&
+    page?.format === SYNC_FORMAT &&
+    typeof page.catalogueId === "string" &&
     typeof page.next === "string" &&
     typeof page.more === "boolean" &&
     RECORD_KINDS.every((kind) => hasIds(page[kind]) && Array.isArray(page.removed?.[kind])) &&
-    hasIds(page.rules) &&
-    page.zones.every(({ kind }) => ZONE_KINDS.includes(kind))
+    hasIds(page.rules)
   );
 }
 
-/** Fetches the page after the bookmark, or the first page if the server no longer knows it. */
+/** Fetches the next page, or the first if the server no longer knows where the phone left off. */
 export async function downloadPage(
   api: Api,
-  from: Bookmark | null,
+  from: SyncProgress | null,
   first = !from,
-): Promise<Delivery> {
+): Promise<DownloadedPage> {
   const resumed = first ? null : from;
-  const path = resumed ? `/zones?since=${encodeURIComponent(resumed.since)}` : "/zones";
+  const since = resumed ? `&since=${encodeURIComponent(resumed.since)}` : "";
+  const path = `/zones?format=${SYNC_FORMAT}${since}`;
   const { status, body: page } = await api.send({ method: "GET", path }).catch((cause) => {
-    throw new OutOfReach("The server did not answer.", { cause });
+    throw new ServerUnreachable("The server did not answer.", { cause });
   });
   const startAgain = () => downloadPage(api, from, true);
   if (resumed && status === 400) return startAgain();
@@ -37,16 +38,16 @@ export async function downloadPage(
   if (resumed && page.catalogueId !== resumed.catalogueId) return startAgain();
   if (page.more && page.next === resumed?.since) throw new Error("The pages lead nowhere.");
 
-  const effect = resumed ? (resumed.underWay ?? "update") : "replace";
+  const mode = resumed ? (resumed.underWay ?? "update") : "replace";
   return {
-    records: fileRecords(page),
+    records: recordsToStore(page),
     first,
-    finish: page.more ? null : effect,
-    bookmark: {
+    finish: page.more ? null : mode,
+    progress: {
       catalogueId: page.catalogueId,
       since: page.next,
       complete: Boolean(from?.complete) || !page.more,
-      underWay: page.more ? effect : null,
+      underWay: page.more ? mode : null,
       zones: page.more ? (resumed?.zones ?? 0) + page.zones.length : 0,
     },
   };

@@ -1,25 +1,25 @@
-import type { Bookmark, FiledRecord, Shelf } from "./shelf";
+import type { SyncProgress, StoredRecord, ZoneStorage } from "./zone-storage";
 
 /** For where SQLite cannot be opened: a second browser tab, or a page served over plain http. */
-export function createMemoryShelf(): Shelf {
+export function createMemoryStorage(): ZoneStorage {
   const cellOfKey = new Map<string, string | null>();
   const cells = new Map<string | null | undefined, Map<string, string>>();
-  let incoming: FiledRecord[][] = [];
-  let bookmark: Bookmark | null = null;
+  let incoming: StoredRecord[][] = [];
+  let progress: SyncProgress | null = null;
 
   return {
-    readBookmark: async () => bookmark,
+    readProgress: async () => progress,
 
     read: async (wanted) =>
       wanted.flatMap((cell) =>
         Array.from(cells.get(cell) ?? [], ([key, body]) => ({ key, cell, body })),
       ),
 
-    async store(delivery) {
-      bookmark = delivery.bookmark;
-      incoming = [...(delivery.first ? [] : incoming), delivery.records];
-      if (!delivery.finish) return;
-      if (delivery.finish === "replace") cells.clear();
+    async store(page) {
+      progress = page.progress;
+      incoming = [...(page.first ? [] : incoming), page.records];
+      if (!page.finish) return;
+      if (page.finish === "replace") cells.clear();
       for (const [key, cell, body] of incoming.splice(0).flat()) {
         cells.get(cellOfKey.get(key))?.delete(key);
         cellOfKey.set(key, cell);

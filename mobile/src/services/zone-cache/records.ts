@@ -1,6 +1,7 @@
 import { Atlas, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
+import { readSyncedCarPark, readSyncedZone } from "@kvarter/core";
 import type { Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
-import type { FiledRecord, Shelf } from "./shelf";
+import type { StoredRecord, ZoneStorage } from "./zone-storage";
 
 export interface CellContent {
   zones: RuledZone[];
@@ -13,27 +14,35 @@ export const RECORD_KINDS = ["zones", "operators", "privateCarParks"] as const;
 /** The cells that have been read. An empty one is null. */
 export type Cells = ReadonlyMap<string, CellContent | null>;
 
-export function fileRecords(page: SyncPage): FiledRecord[] {
-  const file = <Item extends { id: string }>(
+/** Records are stored whole, with all that this build does not know, for a later build to read. */
+export function recordsToStore(page: SyncPage): StoredRecord[] {
+  const rowsOf = <Item extends { id: string }>(
     kind: keyof CellContent,
     items: Item[],
     cellOf: (item: Item) => string,
   ) => [
-    ...page.removed[kind].map((id): FiledRecord => [`${kind}/${id}`, null, null]),
-    ...items.map((item): FiledRecord => [`${kind}/${item.id}`, cellOf(item), JSON.stringify(item)]),
+    ...page.removed[kind].map((id): StoredRecord => [`${kind}/${id}`, null, null]),
+    ...items.map((item): StoredRecord => [
+      `${kind}/${item.id}`,
+      cellOf(item),
+      JSON.stringify(item),
+    ]),
   ];
   return [
-    ...file("zones", attachRules(page), cellOfZone),
-    ...file("operators", page.operators, () => NATIONAL_CELL),
-    ...file("privateCarParks", page.privateCarParks, cellOfCarPark),
+    ...rowsOf("zones", attachRules(page), cellOfZone),
+    ...rowsOf("operators", page.operators, () => NATIONAL_CELL),
+    ...rowsOf("privateCarParks", page.privateCarParks, cellOfCarPark),
   ];
 }
 
-export async function readCells(shelf: Shelf, names: string[]): Promise<Cells> {
+export async function readCells(storage: ZoneStorage, names: string[]): Promise<Cells> {
   const cells = new Map<string, CellContent | null>(names.map((name) => [name, null]));
-  for (const { key, cell, body } of await shelf.read([...cells.keys()])) {
+  for (const { key, cell, body } of await storage.read([...cells.keys()])) {
     const content = cells.get(cell) ?? { zones: [], operators: [], privateCarParks: [] };
-    content[key.slice(0, key.indexOf("/")) as keyof CellContent].push(JSON.parse(body));
+    const record = JSON.parse(body);
+    if (key.startsWith("zones/")) content.zones.push(readSyncedZone(record));
+    else if (key.startsWith("operators/")) content.operators.push(record);
+    else content.privateCarParks.push(readSyncedCarPark(record));
     cells.set(cell, content);
   }
   return cells;

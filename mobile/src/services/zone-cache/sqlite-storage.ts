@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import type { Shelf } from "./shelf";
+import type { ZoneStorage } from "./zone-storage";
 
 const FILE = "zones.db";
-/** Raise it when the tables, the records or the cell names change. */
+/** Raise it when the tables or the cell names change. A new field in a record needs nothing. */
 const FORMAT = 1;
 
 const TABLES = `
@@ -17,14 +17,14 @@ const FINISH = {
 };
 
 /** Tells a file that will never work again from a passing fault, such as a full disk. */
-export function isDamage(error: unknown): boolean {
+export function isCorruption(error: unknown): boolean {
   return /malformed|not a database|no such (table|column)/.test(String(error));
 }
 
-export async function openSqliteShelf(): Promise<Shelf> {
+export async function openSqliteStorage(): Promise<ZoneStorage> {
   const db = await openDatabaseAsync(FILE);
   return {
-    async readBookmark() {
+    async readProgress() {
       const header = await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
       if (header?.user_version === 0) {
         await db.execAsync(`${TABLES} PRAGMA user_version = ${FORMAT};`);
@@ -41,7 +41,7 @@ export async function openSqliteShelf(): Promise<Shelf> {
         JSON.stringify(cells),
       ),
 
-    store: ({ records, bookmark, first, finish }) =>
+    store: ({ records, progress, first, finish }) =>
       db.withTransactionAsync(async () => {
         if (first) await db.execAsync("DELETE FROM incoming");
         await db.runAsync(
@@ -49,7 +49,7 @@ export async function openSqliteShelf(): Promise<Shelf> {
           JSON.stringify(records),
         );
         if (finish) await db.execAsync(`${FINISH[finish]} DELETE FROM records WHERE cell IS NULL;`);
-        await db.runAsync("REPLACE INTO bookmark VALUES (1, ?)", JSON.stringify(bookmark));
+        await db.runAsync("REPLACE INTO bookmark VALUES (1, ?)", JSON.stringify(progress));
       }),
 
     async destroy() {

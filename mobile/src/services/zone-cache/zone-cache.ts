@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { Api } from "../api";
-import { OutOfReach, downloadPage } from "./download";
-import { createMemoryShelf } from "./memory-shelf";
+import { ServerUnreachable, downloadPage } from "./download";
+import { createMemoryStorage } from "./memory-storage";
 import { readCells, type Cells } from "./records";
-import type { Bookmark, Delivery, Shelf } from "./shelf";
-import { isDamage, openSqliteShelf } from "./sqlite-shelf";
+import type { SyncProgress, DownloadedPage, ZoneStorage } from "./zone-storage";
+import { isCorruption, openSqliteStorage } from "./sqlite-storage";
 
 /** Only a complete cache gives answers: in any other, a spot with no zone proves nothing. */
 export type Coverage =
@@ -26,16 +26,16 @@ export class ZoneCache {
   private readonly api: Api;
   private readonly signal: AbortSignal;
   private readonly held = new Set<string[]>();
-  private shelf: Shelf = createMemoryShelf();
-  private bookmark: Bookmark | null = null;
+  private storage: ZoneStorage = createMemoryStorage();
+  private progress: SyncProgress | null = null;
   private rebuilt = false;
   private syncing: Promise<boolean> | null = null;
-  private lastTurn: Promise<unknown>;
+  private lastTask: Promise<unknown>;
 
   constructor(api: Api, signal: AbortSignal) {
     this.api = api;
     this.signal = signal;
-    this.lastTurn = this.open();
+    this.lastTask = this.open();
   }
 
   /** Reads the cells, and keeps them up to date until the returned function is called. */
@@ -49,7 +49,7 @@ export class ZoneCache {
   load(names: string[]): Promise<void> | null {
     const unread = () => names.filter((name) => !useCacheState.getState().cells.has(name));
     if (unread().length === 0) return null;
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       const { cells } = useCacheState.getState();
       if (cells.size > MOST_CELLS_IN_MEMORY) await this.read([names, ...this.held].flat());
       else if (unread().length > 0) await this.read(unread(), cells);
@@ -62,26 +62,28 @@ export class ZoneCache {
   }
 
   private async catchUp(): Promise<boolean> {
-    await this.lastTurn;
+    await this.lastTask;
     try {
       while (!this.signal.aborted) {
-        const from = this.bookmark;
-        this.reportGap({ state: "downloading", zones: from?.zones ?? 0 });
-        const delivery = await downloadPage(this.api, from);
+        const from = this.progress;
+        this.reportIncomplete({ state: "downloading", zones: from?.zones ?? 0 });
+        const page = await downloadPage(this.api, from);
         // If the cache was rebuilt meanwhile, the page follows on from nothing.
-        await this.inTurn(async () => this.bookmark === from && this.store(delivery));
-        if (delivery.finish && this.bookmark) return true;
+        await this.enqueue(async () => this.progress === from && this.store(page));
+        if (page.finish && this.progress) return true;
       }
     } catch (error) {
-      this.reportGap({ state: error instanceof OutOfReach ? "not_downloaded" : "failed" });
+      this.reportIncomplete({
+        state: error instanceof ServerUnreachable ? "not_downloaded" : "failed",
+      });
     }
     return false;
   }
 
   private async open() {
-    this.shelf = await openSqliteShelf().catch(createMemoryShelf);
+    this.storage = await openSqliteStorage().catch(createMemoryStorage);
     try {
-      this.bookmark = await this.shelf.readBookmark();
+      this.progress = await this.storage.readProgress();
       this.publish(new Map());
     } catch {
       await this.rebuild();
@@ -90,34 +92,34 @@ export class ZoneCache {
 
   private async read(names: string[], kept: Cells = new Map()) {
     try {
-      this.publish(new Map([...kept, ...(await readCells(this.shelf, names))]));
+      this.publish(new Map([...kept, ...(await readCells(this.storage, names))]));
     } catch {
       await this.rebuild();
     }
   }
 
-  private async store(delivery: Delivery) {
-    const unchanged = JSON.stringify(delivery.bookmark) === JSON.stringify(this.bookmark);
-    if (this.signal.aborted || (unchanged && delivery.records.length === 0)) return;
+  private async store(page: DownloadedPage) {
+    const unchanged = JSON.stringify(page.progress) === JSON.stringify(this.progress);
+    if (this.signal.aborted || (unchanged && page.records.length === 0)) return;
     try {
-      await this.shelf.store(delivery);
+      await this.storage.store(page);
     } catch (error) {
       // A complete cache on a full disk is worth more than an empty one.
-      if (isDamage(error) || !this.bookmark?.complete) return this.rebuild();
+      if (isCorruption(error) || !this.progress?.complete) return this.rebuild();
       throw error;
     }
-    this.bookmark = delivery.bookmark;
-    if (delivery.finish) await this.read([...this.held].flat());
+    this.progress = page.progress;
+    if (page.finish) await this.read([...this.held].flat());
   }
 
   /** Starts on a new file. If that one fails too, the storage is at fault and memory must do. */
   private async rebuild() {
-    const destroying = this.shelf.destroy();
+    const destroying = this.storage.destroy();
     const firstTime = !this.rebuilt;
     this.rebuilt = true;
-    this.bookmark = null;
-    this.shelf = createMemoryShelf();
-    this.reportGap({ state: "downloading", zones: 0 });
+    this.progress = null;
+    this.storage = createMemoryStorage();
+    this.reportIncomplete({ state: "downloading", zones: 0 });
     const [{ status }] = await Promise.allSettled([destroying]);
     if (firstTime && status === "fulfilled") await this.open();
     void this.sync();
@@ -125,18 +127,18 @@ export class ZoneCache {
 
   private publish(cells: Cells) {
     if (this.signal.aborted) return;
-    useCacheState.setState(this.bookmark?.complete ? { cells, coverage: COMPLETE } : { cells });
+    useCacheState.setState(this.progress?.complete ? { cells, coverage: COMPLETE } : { cells });
   }
 
   /** Says why there are no answers. A complete cache goes on answering whatever a sync meets. */
-  private reportGap(coverage: Coverage) {
-    if (!this.signal.aborted && !this.bookmark?.complete) useCacheState.setState({ coverage });
+  private reportIncomplete(coverage: Coverage) {
+    if (!this.signal.aborted && !this.progress?.complete) useCacheState.setState({ coverage });
   }
 
   /** One task at a time, so that no read falls inside a page's transaction. */
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const turn = this.lastTurn.then(task);
-    this.lastTurn = Promise.allSettled([turn]);
-    return turn;
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const queued = this.lastTask.then(task);
+    this.lastTask = Promise.allSettled([queued]);
+    return queued;
   }
 }

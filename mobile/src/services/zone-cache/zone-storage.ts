@@ -1,39 +1,39 @@
 /** A zone, operator or car park as JSON. With no cell and no body, it has been removed. */
-export type FiledRecord = [key: string, cell: string | null, body: string | null];
+export type StoredRecord = [key: string, cell: string | null, body: string | null];
 
 /** Whether a run of pages is a whole new catalogue, or changes to the one that can be read. */
-type Effect = "replace" | "update";
+type SyncMode = "replace" | "update";
 
 /** How far the phone has come in the server's catalogue. */
-export interface Bookmark {
+export interface SyncProgress {
   catalogueId: string;
   since: string;
   /** The records that can be read make up a whole catalogue, though perhaps an old one. */
   complete: boolean;
   /** Set from the first page of several until the last. */
-  underWay: Effect | null;
+  underWay: SyncMode | null;
   /** How many zones those pages have brought. */
   zones: number;
 }
 
-export interface Delivery {
-  records: FiledRecord[];
-  bookmark: Bookmark;
+export interface DownloadedPage {
+  records: StoredRecord[];
+  progress: SyncProgress;
   /** Drops any pages that were under way. */
   first: boolean;
   /** Set on the last page. */
-  finish: Effect | null;
+  finish: SyncMode | null;
 }
 
 /**
  * Where the cache is kept. Pages are set aside until the last one has come, since half a change,
  * such as old outlines gone and new ones missing, would give wrong answers.
  */
-export interface Shelf {
-  readBookmark(): Promise<Bookmark | null>;
+export interface ZoneStorage {
+  readProgress(): Promise<SyncProgress | null>;
   read(cells: string[]): Promise<{ key: string; cell: string; body: string }[]>;
   /** Stores all of the page or none of it. */
-  store(delivery: Delivery): Promise<void>;
+  store(page: DownloadedPage): Promise<void>;
   /** Throws away everything, the file included. */
   destroy(): Promise<void>;
 }
