@@ -12,7 +12,7 @@ export * from "./model/rules.ts";
 export * from "./model/wire.ts";
 export * from "./parking/index.ts";
 export * from "./place/answer.ts";
-export * from "./place/atlas.ts";
+export * from "./place/place-index.ts";
 export * from "./place/border.ts";
 export * from "./place/car-park.ts";
 export * from "./schemas/index.ts";

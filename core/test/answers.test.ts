@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
-import { Atlas, answerQuestion, attachRules } from "../src/index.ts";
+import { PlaceIndex, answerQuestion, attachRules } from "../src/index.ts";
 import catalogue from "./cases/catalogue.json" with { type: "json" };
 import { DEVICE_TIME_ZONES, runInTimeZone } from "./support/time-zones.ts";
 
@@ -11,10 +11,10 @@ const cases = readFileSync(new URL("cases/answers.jsonl", import.meta.url), "utf
 
 describe.each(DEVICE_TIME_ZONES)("on a device in %s", (timeZone) => {
   runInTimeZone(timeZone);
-  const atlas = new Atlas(attachRules(catalogue), catalogue.privateCarParks);
+  const placeIndex = new PlaceIndex(attachRules(catalogue), catalogue.privateCarParks);
 
   test.each(cases)("$name", ({ question, answer }) => {
-    expect(answerQuestion(atlas, { ...question, at: Date.parse(question.at) })).toMatchObject(
+    expect(answerQuestion(placeIndex, { ...question, at: Date.parse(question.at) })).toMatchObject(
       answer,
     );
   });

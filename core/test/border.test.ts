@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { Atlas, movedBy, nearbyBorder, ruleContent, rulesOwnedBy } from "../src/index.ts";
+import { PlaceIndex, movedBy, nearbyBorder, ruleContent, rulesOwnedBy } from "../src/index.ts";
 
 const HERE = { lat: 56, lng: 10 };
 const TUESDAY_10 = Date.parse("2027-01-12T10:00:00+01:00");
@@ -42,30 +42,32 @@ test.each([
   ["a ban", 15, { noParking: true }, {}, 5, true],
   ["another operator", 15, cheap, { operatorId: "other" }, 5, true],
 ])("%s", (_, meters, terms, more, accuracyMeters, named) => {
-  const atlas = new Atlas([
+  const placeIndex = new PlaceIndex([
     strip("here", -500, meters, cheap),
     strip("there", meters, 500, terms, more),
   ]);
-  const border = nearbyBorder(atlas, { ...HERE, accuracyMeters }, TUESDAY_10);
+  const border = nearbyBorder(placeIndex, { ...HERE, accuracyMeters }, TUESDAY_10);
   expect(
     border && [
       border.zone.id,
       Math.round(border.distanceMeters),
-      atlas.zonesAt(border.across)[0].id,
+      placeIndex.zonesAt(border.across)[0].id,
     ],
   ).toEqual(named ? ["there", meters, "there"] : null);
 });
 
 test("a paid zone begins where the free island that hides it ends", () => {
-  const atlas = new Atlas([
+  const placeIndex = new PlaceIndex([
     strip("around", -400, 400, dear),
     strip("island", -50, 12, {}, { kind: "free" }),
   ]);
-  expect(nearbyBorder(atlas, { ...HERE, accuracyMeters: 5 }, TUESDAY_10).zone.id).toBe("around");
+  expect(nearbyBorder(placeIndex, { ...HERE, accuracyMeters: 5 }, TUESDAY_10).zone.id).toBe(
+    "around",
+  );
 });
 
 test("a zone is named from a spot with no data", () => {
-  expect(nearbyBorder(new Atlas([strip("there", 6, 400, cheap)]), HERE, TUESDAY_10).zone.id).toBe(
-    "there",
-  );
+  expect(
+    nearbyBorder(new PlaceIndex([strip("there", 6, 400, cheap)]), HERE, TUESDAY_10).zone.id,
+  ).toBe("there");
 });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue.ts";
 import {
-  Atlas,
+  PlaceIndex,
   LABEL,
   MOST_CAR_PARKS,
   MOST_LABELS,
@@ -24,10 +24,10 @@ import {
 const at = Date.parse("2027-01-12T10:00:00+01:00");
 const { catalogue, randomPoint } = generateCatalogue({ kerbs: 30_000 });
 const zones = attachRules(catalogue);
-const town = new Atlas(zones);
+const town = new PlaceIndex(zones);
 const filed = Map.groupBy(zones, cellOfZone);
 
-const atlasOf = (cells) => new Atlas(cells.flatMap((cell) => filed.get(cell) ?? []));
+const placeIndexOf = (cells) => new PlaceIndex(cells.flatMap((cell) => filed.get(cell) ?? []));
 const viewOf = (metersPerPoint, centre = GENERATED_CENTRE) => {
   return { centre, metersPerPoint, width: 390, height: 440 };
 };
@@ -41,17 +41,17 @@ function rectangle(id, [west, south, east, north], terms) {
   return { id, kind: "paid", polygon, rules: rulesOwnedBy(id, [ruleContent(terms)]) };
 }
 
-function marksOn(atlas, view, taken = []) {
-  const sites = labelSites(atlas, view, shapesInView(atlas, view));
+function marksOn(placeIndex, view, taken = []) {
+  const sites = labelSites(placeIndex, view, shapesInView(placeIndex, view));
   const wording = (terms) => `${terms.pricePerHourDkk}/${terms.maxMinutes}`;
-  return placeMarks({ atlas, view, sites, at, vehicle: null, wording, taken });
+  return placeMarks({ placeIndex, view, sites, at, vehicle: null, wording, taken });
 }
 
 describe("cells", () => {
   test("those around a spot give the same answer and border as the whole town", () => {
     for (let n = 0; n < 1500; n++) {
       const spot = { ...randomPoint(), accuracyMeters: [undefined, 5, 90][n % 3] };
-      const near = atlasOf(cellsAround(spot));
+      const near = placeIndexOf(cellsAround(spot));
       expect(near.zonesAt(spot)).toEqual(town.zonesAt(spot));
       expect(nearbyBorder(near, spot, at)?.across).toEqual(nearbyBorder(town, spot, at)?.across);
     }
@@ -73,8 +73,8 @@ describe("cells", () => {
   });
 
   test.each([1, 7])("hold all that is drawn at %d metres a point", (scale) => {
-    const keysFrom = (atlas) => shapesInView(atlas, viewOf(scale)).map(({ key }) => key);
-    expect(keysFrom(atlasOf(cellsInView(viewOf(scale))))).toEqual(keysFrom(town));
+    const keysFrom = (placeIndex) => shapesInView(placeIndex, viewOf(scale)).map(({ key }) => key);
+    expect(keysFrom(placeIndexOf(cellsInView(viewOf(scale))))).toEqual(keysFrom(town));
   });
 });
 
@@ -116,23 +116,30 @@ describe("marks", () => {
   });
 
   test("a zone whose middle is out of view is labelled in the part that shows", () => {
-    const atlas = new Atlas([rectangle("east", [60, -5000, 9000, 5000], { pricePerHourDkk: 26 })]);
-    const [{ point }] = marksOn(atlas, viewOf(1)).labels;
+    const placeIndex = new PlaceIndex([
+      rectangle("east", [60, -5000, 9000, 5000], { pricePerHourDkk: 26 }),
+    ]);
+    const [{ point }] = marksOn(placeIndex, viewOf(1)).labels;
     expect(toScreen(viewOf(1), point).x).toBeGreaterThan(290);
     expect(toScreen(viewOf(1), point).x).toBeLessThan(350);
   });
 
   test("a zone inside another is labelled with the rules of both, and the outer one beside it", () => {
-    const atlas = new Atlas([
+    const placeIndex = new PlaceIndex([
       rectangle("outer", [-200, -200, 200, 200], { pricePerHourDkk: 45 }),
       rectangle("inner", [-60, -60, 60, 60], { maxMinutes: 60 }),
     ]);
-    expect(marksOn(atlas, viewOf(1)).labels.map(({ text }) => text)).toEqual(["45/null", "45/60"]);
+    expect(marksOn(placeIndex, viewOf(1)).labels.map(({ text }) => text)).toEqual([
+      "45/null",
+      "45/60",
+    ]);
   });
 
   test("a label steps aside for the position", () => {
-    const atlas = new Atlas([rectangle("zone", [-200, -200, 200, 200], { pricePerHourDkk: 45 })]);
-    const [{ point }] = marksOn(atlas, viewOf(1), [
+    const placeIndex = new PlaceIndex([
+      rectangle("zone", [-200, -200, 200, 200], { pricePerHourDkk: 45 }),
+    ]);
+    const [{ point }] = marksOn(placeIndex, viewOf(1), [
       { x: 195, y: 220, width: 40, height: 40 },
     ]).labels;
     const { x, y } = toScreen(viewOf(1), point);
@@ -145,7 +152,7 @@ describe("marks", () => {
       capacity: n,
       location: movedBy(GENERATED_CENTRE, (n % 20) * 100 - 1000, Math.floor(n / 20) * 100 - 1000),
     }));
-    const marked = marksOn(new Atlas([], carParks), viewOf(7)).carParks;
+    const marked = marksOn(new PlaceIndex([], carParks), viewOf(7)).carParks;
     expect(marked).toHaveLength(MOST_CAR_PARKS);
     expect(marked[0].id).toBe("park-399");
   });

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { Atlas, ZONE_KINDS, answerQuestion, attachRules } from "@kvarter/core";
+import { PlaceIndex, ZONE_KINDS, answerQuestion, attachRules } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { emptyDatabase, scratchFolder } from "../../test/support/databases.ts";
 import { copenhagenZones, fileOf } from "../../test/support/publisher-files.ts";
@@ -15,10 +15,14 @@ const townsOf = (zones) => [...new Set(zones.map((zone) => zone.municipality))].
 
 test("with no data folder, known places get their real terms on approximate outlines", async () => {
   const catalogue = await catalogueAfterStart({ env: await emptyDatabase() });
-  const atlas = new Atlas(attachRules(catalogue));
+  const placeIndex = new PlaceIndex(attachRules(catalogue));
   const termsAt = (lat, lng) => {
-    const answer = answerQuestion(atlas, { lat, lng, at: Date.parse("2027-01-12T10:00+01:00") });
-    return [atlas.zonesAt({ lat, lng })[0].code, answer.pricePerHourDkk, answer.maxMinutes];
+    const answer = answerQuestion(placeIndex, {
+      lat,
+      lng,
+      at: Date.parse("2027-01-12T10:00+01:00"),
+    });
+    return [placeIndex.zonesAt({ lat, lng })[0].code, answer.pricePerHourDkk, answer.maxMinutes];
   };
   expect(termsAt(55.6761, 12.5683)).toEqual(["Rød", 45, null]);
   expect(termsAt(55.668, 12.5595)).toEqual(["Grøn", 45, null]);

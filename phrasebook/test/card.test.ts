@@ -1,4 +1,4 @@
-import { Atlas, cardFactsAt, cardFactsAtSpot } from "@kvarter/core";
+import { PlaceIndex, cardFactsAt, cardFactsAtSpot } from "@kvarter/core";
 import { describe, expect, test } from "vitest";
 import {
   caseZones,
@@ -101,8 +101,11 @@ describe("the card", () => {
 
   test("as plain lines, tells of what lies around the spot too", () => {
     const spot = { lat: 55.4, lng: 10.39 };
-    const atlas = new Atlas([], [{ id: "a", name: "P-hus", location: { ...spot, lat: 55.4002 } }]);
-    const facts = cardFactsAtSpot(atlas, spot, instantOf("Tue 10:00"), {
+    const placeIndex = new PlaceIndex(
+      [],
+      [{ id: "a", name: "P-hus", location: { ...spot, lat: 55.4002 } }],
+    );
+    const facts = cardFactsAtSpot(placeIndex, spot, instantOf("Tue 10:00"), {
       fuel: "diesel",
       size: "car",
     });

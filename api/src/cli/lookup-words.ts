@@ -1,5 +1,5 @@
 import { MINUTE_MS, dropSeconds, cardFactsAtSpot, quoteStay } from "@kvarter/core";
-import type { Atlas, Operator, Question, Timeline } from "@kvarter/core";
+import type { PlaceIndex, Operator, Question, Timeline } from "@kvarter/core";
 import { phrasebook } from "@kvarter/phrasebook";
 
 const phrases = phrasebook("en");
@@ -12,9 +12,9 @@ function stayLine(timeline: Timeline, at: number, minutes: number): string {
   return `${stay}: ${cost.totalDkk > 0 ? "about " : ""}${phrases.money(cost.totalDkk)}`;
 }
 
-export function inWords(atlas: Atlas, operators: Operator[], question: Question): string {
+export function inWords(placeIndex: PlaceIndex, operators: Operator[], question: Question): string {
   const { at, vehicle, stayMinutes } = question;
-  const facts = cardFactsAtSpot(atlas, question, at, vehicle);
+  const facts = cardFactsAtSpot(placeIndex, question, at, vehicle);
   const operator = operators.find(({ id }) => id === facts.zones[0]?.operatorId);
   const lines = phrases.cardLines(facts, { operator: operator && phrases.operatorName(operator) });
   if (stayMinutes) lines.push(stayLine(facts.timeline, at, stayMinutes));

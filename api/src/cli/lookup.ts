@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { createInterface } from "node:readline";
 import { json } from "node:stream/consumers";
-import { Atlas, DENMARK_BOUNDS, answerQuestion, boundsContain } from "@kvarter/core";
+import { PlaceIndex, DENMARK_BOUNDS, answerQuestion, boundsContain } from "@kvarter/core";
 import type { Operator, Spot } from "@kvarter/core";
 import { catalogueReader } from "../services/catalogue/catalogue-reader.ts";
 import { checkedContents } from "../validators/catalogue-file.ts";
@@ -16,7 +16,7 @@ interface LookupOptions extends QuestionOptions {
 }
 
 interface Known {
-  atlas: Atlas;
+  placeIndex: PlaceIndex;
   operators: Operator[];
 }
 
@@ -26,27 +26,27 @@ async function catalogueIn(file: string): Promise<Known> {
   });
   const contents = checkedContents(parsed);
   const zones = contents.zone.map((zone) => ({ ...zone, updatedAt: "" }));
-  return { atlas: new Atlas(zones, contents.carPark), operators: contents.operator };
+  return { placeIndex: new PlaceIndex(zones, contents.carPark), operators: contents.operator };
 }
 
 function stored(around?: Spot): Promise<Known> {
   return withDatabase(async (db) => {
     const reader = catalogueReader({ db });
     const zones = await (around ? reader.zonesAround(around) : reader.zones());
-    const atlas = new Atlas(zones, await reader.carParks());
-    return { atlas, operators: await reader.operators() };
+    const placeIndex = new PlaceIndex(zones, await reader.carParks());
+    return { placeIndex, operators: await reader.operators() };
   });
 }
 
 /** A bad line is answered with its error, so that every other answer keeps its place. */
-async function answerLines({ atlas }: Known) {
+async function answerLines({ placeIndex }: Known) {
   let number = 0;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     number++;
     if (!line.trim()) continue;
     try {
-      const question = withWholeVehicle(atlas, questionOfLine(line.trim()));
-      console.log(JSON.stringify(answerQuestion(atlas, question)));
+      const question = withWholeVehicle(placeIndex, questionOfLine(line.trim()));
+      console.log(JSON.stringify(answerQuestion(placeIndex, question)));
     } catch (cause) {
       const error =
         cause instanceof SyntaxError ? "it is not valid JSON" : (cause as Error).message;
@@ -70,10 +70,10 @@ export async function lookup(position: string[], options: LookupOptions) {
   }
 
   const typed = questionOfArguments(position, asked);
-  const { atlas, operators } = await load(typed);
-  const question = withWholeVehicle(atlas, typed);
-  if (asJson) console.log(JSON.stringify(answerQuestion(atlas, question)));
-  else console.log((await import("./lookup-words.ts")).inWords(atlas, operators, question));
+  const { placeIndex, operators } = await load(typed);
+  const question = withWholeVehicle(placeIndex, typed);
+  if (asJson) console.log(JSON.stringify(answerQuestion(placeIndex, question)));
+  else console.log((await import("./lookup-words.ts")).inWords(placeIndex, operators, question));
   if (boundsContain(DENMARK_BOUNDS, { lat: question.lng, lng: question.lat })) {
     console.error(`Latitude comes first. Did you mean ${question.lng} ${question.lat}?`);
   }

@@ -1,9 +1,12 @@
 import { FUELS, VEHICLE_SIZES, exemptionFrom } from "@kvarter/core";
-import type { Atlas, Question, Rule } from "@kvarter/core";
+import type { PlaceIndex, Question, Rule } from "@kvarter/core";
 import type { TypedQuestion } from "./question.ts";
 
 /** Fills in a fuel or size that was left out, unless a rule at the point turns on it. */
-export function withWholeVehicle(atlas: Atlas, { vehicle, ...question }: TypedQuestion): Question {
+export function withWholeVehicle(
+  placeIndex: PlaceIndex,
+  { vehicle, ...question }: TypedQuestion,
+): Question {
   if (!vehicle?.fuel && !vehicle?.size) return question;
   const fuels = vehicle.fuel ? [vehicle.fuel] : FUELS;
   const sizes = vehicle.size ? [vehicle.size] : VEHICLE_SIZES;
@@ -12,7 +15,7 @@ export function withWholeVehicle(atlas: Atlas, { vehicle, ...question }: TypedQu
   const openTraitOf = (rule: Rule) => (vehicle.fuel ? { ...rule, exemptFuels: [] } : rule);
   const tellsApart = (rule: Rule) =>
     new Set(possible.map((traits) => exemptionFrom(openTraitOf(rule), traits))).size > 1;
-  if (atlas.zonesAt(question).some(({ rules }) => rules.some(tellsApart))) {
+  if (placeIndex.zonesAt(question).some(({ rules }) => rules.some(tellsApart))) {
     throw new Error(
       `the rules here depend on the ${vehicle.fuel ? "size" : "fuel"}, so give that too`,
     );

@@ -1,4 +1,4 @@
-import { Atlas, boundsOf } from "@kvarter/core";
+import { PlaceIndex, boundsOf } from "@kvarter/core";
 import type { Bounds, Outline, PrivateCarPark } from "@kvarter/core";
 import Flatbush from "flatbush";
 import type { EarlierZone } from "./batch.ts";
@@ -12,9 +12,9 @@ type Sighting = Pick<PrivateCarPark, "name" | "location" | "capacity">;
 
 /** Finds the car park that another source has given already. */
 export function carParkMatcher(carParks: PrivateCarPark[]) {
-  const atlas = new Atlas([], carParks);
+  const placeIndex = new PlaceIndex([], carParks);
   return ({ name, location, capacity }: Sighting) =>
-    atlas
+    placeIndex
       .carParksNear(location, SAME_BLOCK_METERS)
       .find(
         ({ carPark, distanceMeters }) =>

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { Atlas, nearbyBorder, ruleContent } from "@kvarter/core";
+import { PlaceIndex, nearbyBorder, ruleContent } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
@@ -48,18 +48,18 @@ onBothDatabases("the command", (engine) => {
     catalogue.zones.slice(-20).forEach((zone) => (zone.accuracyMeters = 300));
     await publish([], { catalogue });
     const { zones, zonesAround } = server.deps.catalogueReader;
-    const whole = new Atlas(await zones());
+    const whole = new PlaceIndex(await zones());
     const corners = catalogue.zones.slice(-60).map(({ polygon }) => polygon.coordinates[0][0]);
     const spots = [...corners.map(([lng, lat]) => ({ lat, lng })), ...corners.map(randomPoint)];
-    const seen = (atlas, spot) => [
-      atlas.zonesAt(spot),
-      nearbyBorder(atlas, spot, Date.UTC(2027, 0, 12, 9)),
+    const seen = (placeIndex, spot) => [
+      placeIndex.zonesAt(spot),
+      nearbyBorder(placeIndex, spot, Date.UTC(2027, 0, 12, 9)),
     ];
 
     for (const spot of spots) {
       const near = await zonesAround(spot);
       expect(near.length).toBeLessThan(60);
-      expect(seen(new Atlas(near), spot)).toEqual(seen(whole, spot));
+      expect(seen(new PlaceIndex(near), spot)).toEqual(seen(whole, spot));
     }
   });
 });

@@ -1,4 +1,4 @@
-import { Atlas, answerQuestion, attachRules } from "@kvarter/core";
+import { PlaceIndex, answerQuestion, attachRules } from "@kvarter/core";
 import { onTestFinished } from "vitest";
 import { emptyDatabase } from "../../../test/support/databases.ts";
 import { fileOf } from "../../../test/support/publisher-files.ts";
@@ -10,10 +10,10 @@ export const sunday = (time = "10:00") => Date.parse(`2027-01-17T${time}:00+01:0
 
 /** What a driver would be told by a catalogue. */
 export function driverView(catalogue) {
-  const atlas = new Atlas(attachRules(catalogue), catalogue.privateCarParks);
+  const placeIndex = new PlaceIndex(attachRules(catalogue), catalogue.privateCarParks);
   return (point, more) => ({
-    ...answerQuestion(atlas, { ...point, at: tuesday(), ...more }),
-    zone: atlas.zonesAt(point)[0],
+    ...answerQuestion(placeIndex, { ...point, at: tuesday(), ...more }),
+    zone: placeIndex.zonesAt(point)[0],
   });
 }
 

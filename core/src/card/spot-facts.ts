@@ -1,7 +1,7 @@
 import type { RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { NO_ARRIVALS } from "../parking/visit.ts";
-import type { Atlas, NearbyCarPark } from "../place/atlas.ts";
+import type { PlaceIndex, NearbyCarPark } from "../place/place-index.ts";
 import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
 import type { Instant } from "../time/instant.ts";
 import { asksPayment } from "../timeline/terms.ts";
@@ -20,20 +20,20 @@ export interface SpotFacts extends CardFacts {
 }
 
 export function cardFactsAtSpot(
-  atlas: Atlas,
+  placeIndex: PlaceIndex,
   spot: Spot,
   at: Instant,
   vehicle: VehicleTraits | null = null,
   arrivals = NO_ARRIVALS,
 ): SpotFacts {
-  const zones = atlas.zonesAt(spot);
+  const zones = placeIndex.zonesAt(spot);
   const timeline = new Timeline(zones, vehicle);
   return {
     ...cardFactsForDriver(arrivals, spot, timeline, at),
     zones,
     timeline,
-    border: nearbyBorder(atlas, spot, at, vehicle),
-    carParks: atlas.carParksNear(spot),
+    border: nearbyBorder(placeIndex, spot, at, vehicle),
+    carParks: placeIndex.carParksNear(spot),
     dieselTown: dieselTownAt(spot, vehicle),
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "../geo/measure.ts";
 import type { PrivateCarPark, Zone } from "../model/catalogue.ts";
 import type { Bounds } from "../model/geometry.ts";
-import { doubtMeters, type Spot } from "../place/border.ts";
+import { positionErrorMeters, type Spot } from "../place/border.ts";
 import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
 import { centreOf, drawnBounds, viewBounds, type MapView } from "./view.ts";
 
@@ -70,7 +70,7 @@ export function cellOfCarPark({ location }: PrivateCarPark): string {
 
 /** The cells that hold all that bears on a spot: its zones, nearby borders and car parks. */
 export function cellsAround(spot: Spot): string[] {
-  const doubt = Math.min(doubtMeters(spot), LONGEST_DOUBT_METERS);
+  const doubt = Math.min(positionErrorMeters(spot), LONGEST_DOUBT_METERS);
   return [
     NATIONAL_CELL,
     ...cellsReaching(AREA_GRIDS, boundsAround(spot, doubt + AREA_REACH_METERS)),

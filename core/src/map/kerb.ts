@@ -1,7 +1,7 @@
 import { metersBetween, partsOf } from "../geo/measure.ts";
 import type { Zone } from "../model/catalogue.ts";
 import type { LatLng, Position } from "../model/geometry.ts";
-import { zoneArea } from "../place/atlas.ts";
+import { zoneArea } from "../place/place-index.ts";
 
 const WIDEST_KERB_METERS = 6;
 

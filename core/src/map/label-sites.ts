@@ -2,7 +2,7 @@ import polylabel from "polylabel";
 import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, movedBy } from "../geo/measure.ts";
 import type { RuledZone } from "../model/catalogue.ts";
 import type { LatLng, OutlinePart, Position } from "../model/geometry.ts";
-import type { Atlas } from "../place/atlas.ts";
+import type { PlaceIndex } from "../place/place-index.ts";
 import type { MapShape } from "./shapes.ts";
 import { toGround, type MapView } from "./view.ts";
 
@@ -26,7 +26,7 @@ export function deepestPointOf(rings: OutlinePart): LatLng {
 }
 
 /** A grid of points over the view, each with the zone that names it. The deepest come first. */
-function sampleView(atlas: Atlas, view: MapView) {
+function sampleView(placeIndex: PlaceIndex, view: MapView) {
   const columns = Math.round(view.width / SAMPLE_STEP_POINTS);
   const rows = Math.round(view.height / SAMPLE_STEP_POINTS);
   const samples = Array.from({ length: columns * rows }, (_, index) => {
@@ -38,7 +38,7 @@ function sampleView(atlas: Atlas, view: MapView) {
     });
     const depth = Math.min(column + 1, columns - column, row + 1, rows - row);
     const offCentre = Math.hypot(column + 0.5 - columns / 2, row + 0.5 - rows / 2);
-    return { point, zone: atlas.zonesAt(point)[0], depth, offCentre };
+    return { point, zone: placeIndex.zonesAt(point)[0], depth, offCentre };
   });
   // One sweep from each corner carries the distance to the nearest border across the grid.
   for (const sweep of [samples, [...samples].reverse()]) {
@@ -57,11 +57,11 @@ function sampleView(atlas: Atlas, view: MapView) {
  * Where each drawn zone's label could stand, best first. Its middle comes first, because a label
  * there keeps still as the map moves. Then comes whatever can be seen of it, from the inside out.
  */
-export function labelSites(atlas: Atlas, view: MapView, shapes: MapShape[]) {
+export function labelSites(placeIndex: PlaceIndex, view: MapView, shapes: MapShape[]) {
   const sites = new Map<RuledZone, LatLng[]>();
   for (const { zone, rings } of shapes)
     sites.set(zone, [...(sites.get(zone) ?? []), deepestPointOf(rings)]);
-  for (const { zone, point } of sampleView(atlas, view)) {
+  for (const { zone, point } of sampleView(placeIndex, view)) {
     if (zone) sites.get(zone)?.push(point);
   }
   return sites;

@@ -1,7 +1,7 @@
 import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
-import { zoneArea, type Atlas } from "../place/atlas.ts";
+import { zoneArea, type PlaceIndex } from "../place/place-index.ts";
 import type { Instant } from "../time/instant.ts";
 import type { Status, Terms } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
@@ -33,7 +33,7 @@ export interface ZoneLabel {
 }
 
 interface MarkRequest {
-  atlas: Atlas;
+  placeIndex: PlaceIndex;
   view: MapView;
   /** From `labelSites`. */
   sites: Map<RuledZone, LatLng[]>;
@@ -57,7 +57,15 @@ function largestFirst(a: PrivateCarPark, b: PrivateCarPark): number {
 }
 
 /** Chooses the labels and car parks that fit in the view without touching. */
-export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...request }: MarkRequest) {
+export function placeMarks({
+  placeIndex,
+  view,
+  sites,
+  at,
+  vehicle,
+  wording,
+  ...request
+}: MarkRequest) {
   const taken = [...request.taken];
   // A callout right beside the pin would seem to speak for it.
   const shunnedByCallouts = [...request.taken];
@@ -78,7 +86,7 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
       const { x, y } = toScreen(view, point);
       const rise = callout ? LABEL.stem + LABEL.height / 2 : 0;
       const box = { x, y: y - rise, width: LABEL.padding, height: LABEL.height };
-      const zones = hasRoom(box) ? atlas.zonesAt(point) : [];
+      const zones = hasRoom(box) ? placeIndex.zonesAt(point) : [];
       if (zones[0] !== zone) continue;
       // The zones around it count too, so that the label says what a tap on that point would.
       const terms = new Timeline(zones, vehicle).termsAt(at);
@@ -110,7 +118,7 @@ export function placeMarks({ atlas, view, sites, at, vehicle, wording, ...reques
   const isSmall = (zone: RuledZone) =>
     zoneArea(zone) < (SMALL_ZONE_SIDE * view.metersPerPoint) ** 2;
   for (const zone of sites.keys()) if (!isSmall(zone)) label(zone, false);
-  atlas.carParksWithin(viewBounds(view)).sort(largestFirst).forEach(signpost);
+  placeIndex.carParksWithin(viewBounds(view)).sort(largestFirst).forEach(signpost);
   for (const zone of sites.keys()) if (isSmall(zone)) label(zone, true);
   return { labels, carParks };
 }

@@ -8,7 +8,7 @@ import {
 } from "../geo/measure.ts";
 import type { RuledZone } from "../model/catalogue.ts";
 import type { Bounds, OutlinePart, Position } from "../model/geometry.ts";
-import { zoneArea, type Atlas } from "../place/atlas.ts";
+import { zoneArea, type PlaceIndex } from "../place/place-index.ts";
 import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
 import { centreOf, drawnBounds, type MapView } from "./view.ts";
 
@@ -51,10 +51,10 @@ function simplified(part: OutlinePart, metersPerPoint: number): OutlinePart {
 }
 
 /** Largest zone first. If there are too many, those that are small and far from the centre go. */
-export function shapesInView(atlas: Atlas, view: MapView): MapShape[] {
+export function shapesInView(placeIndex: PlaceIndex, view: MapView): MapShape[] {
   const { centre, metersPerPoint } = view;
   const [west, south, east, north] = drawnBounds(view);
-  const candidates = atlas.zonesWithin([west, south, east, north]).flatMap((zone) => {
+  const candidates = placeIndex.zonesWithin([west, south, east, north]).flatMap((zone) => {
     const kerb = isKerb(zone);
     if (kerb && metersPerPoint > KERB_METERS_PER_POINT) return [];
     return partsOf(zone.polygon).flatMap((rings, index) => {

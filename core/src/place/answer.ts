@@ -5,7 +5,7 @@ import { planStay } from "../stay/stay.ts";
 import { copenhagenIso } from "../time/copenhagen.ts";
 import type { Instant } from "../time/instant.ts";
 import { Timeline } from "../timeline/timeline.ts";
-import type { Atlas } from "./atlas.ts";
+import type { PlaceIndex } from "./place-index.ts";
 
 export interface Question extends LatLng {
   at: Instant;
@@ -16,16 +16,16 @@ export interface Question extends LatLng {
 const isoOrNull = (at: Instant | null) => (at === null ? null : copenhagenIso(at));
 
 /** Everything about one point at one time, as plain JSON. */
-export function answerQuestion(atlas: Atlas, question: Question) {
+export function answerQuestion(placeIndex: PlaceIndex, question: Question) {
   const { at, stayMinutes, vehicle } = question;
-  const zones = atlas.zonesAt(question);
+  const zones = placeIndex.zonesAt(question);
   const timeline = new Timeline(zones, vehicle);
   const terms = timeline.termsAt(at);
   const stay = planStay(timeline, at);
   return {
     status: terms.status,
     zoneIds: zones.map((zone) => zone.id),
-    carParkIds: atlas.carParksNear(question).map(({ carPark }) => carPark.id),
+    carParkIds: placeIndex.carParksNear(question).map(({ carPark }) => carPark.id),
     pricePerHourDkk: terms.pricePerHourDkk,
     freeMinutes: terms.freeMinutes,
     maxMinutes: terms.maxMinutes,

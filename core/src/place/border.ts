@@ -6,10 +6,10 @@ import type { LatLng } from "../model/geometry.ts";
 import type { Instant } from "../time/instant.ts";
 import { dearestFirst, type Terms } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
-import type { Atlas } from "./atlas.ts";
+import type { PlaceIndex } from "./place-index.ts";
 
-const PIN_DOUBT_METERS = 10;
-const LEAST_GPS_DOUBT_METERS = 20;
+const PIN_ERROR_METERS = 10;
+const LEAST_GPS_ERROR_METERS = 20;
 /** A metre in eight directions: one of them crosses any edge, and none oversteps a kerb zone. */
 const STEPS = [0, 1, 2, 3, 4, 5, 6, 7].map((eighth) => (eighth * Math.PI) / 4);
 
@@ -40,34 +40,36 @@ function isStricter(there: Terms, here: Terms): boolean {
 }
 
 /** How far from the spot the car may really be. */
-export function doubtMeters({ accuracyMeters }: Spot): number {
-  if (accuracyMeters === undefined) return PIN_DOUBT_METERS;
-  return Math.max(accuracyMeters, LEAST_GPS_DOUBT_METERS);
+export function positionErrorMeters({ accuracyMeters }: Spot): number {
+  if (accuracyMeters === undefined) return PIN_ERROR_METERS;
+  return Math.max(accuracyMeters, LEAST_GPS_ERROR_METERS);
 }
 
 /** The nearest zone that the car may really be in, if it is stricter or has another operator. */
 export function nearbyBorder(
-  atlas: Atlas,
+  placeIndex: PlaceIndex,
   spot: Spot,
   at: Instant,
   vehicle: VehicleTraits | null = null,
 ): NearbyBorder | null {
-  const zonesHere = atlas.zonesAt(spot);
+  const zonesHere = placeIndex.zonesAt(spot);
   const termsHere = new Timeline(zonesHere, vehicle).termsAt(at);
-  const doubt = doubtMeters(spot);
-  const outlineDoubt = Math.max(0, ...zonesHere.map((zone) => zone.accuracyMeters ?? 0));
+  const positionError = positionErrorMeters(spot);
+  const outlineError = Math.max(0, ...zonesHere.map((zone) => zone.accuracyMeters ?? 0));
   // The edges of the zones here count too: a hidden zone begins where the one that hides it ends.
-  const edges = atlas
-    .zonesWithin(boundsAround(spot, doubt + atlas.worstAccuracyMeters))
+  const edges = placeIndex
+    .zonesWithin(boundsAround(spot, positionError + placeIndex.worstAccuracyMeters))
     .flatMap(({ polygon, accuracyMeters = 0 }) => {
-      return nearestEdge(polygon, spot, doubt + Math.max(accuracyMeters, outlineDoubt)) ?? [];
+      return (
+        nearestEdge(polygon, spot, positionError + Math.max(accuracyMeters, outlineError)) ?? []
+      );
     })
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
 
   for (const { point, distanceMeters } of edges) {
     for (const angle of STEPS) {
       const across = movedBy(point, Math.cos(angle), Math.sin(angle));
-      const zonesThere = atlas.zonesAt(across);
+      const zonesThere = placeIndex.zonesAt(across);
       const zone = zonesThere.find((candidate) => !zonesHere.includes(candidate));
       if (!zone) continue;
       const terms = new Timeline(zonesThere, vehicle).termsAt(at);

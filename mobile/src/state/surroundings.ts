@@ -1,4 +1,4 @@
-import { Atlas, cellsAround, type Operator, type Spot } from "@kvarter/core";
+import { PlaceIndex, cellsAround, type Operator, type Spot } from "@kvarter/core";
 import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { combine, contentsOf } from "@/services/zone-cache/records";
@@ -7,14 +7,14 @@ import { useCacheState, type Coverage } from "@/services/zone-cache/zone-cache";
 
 export interface Surroundings {
   /** Empty unless the coverage is complete. */
-  atlas: Atlas;
+  placeIndex: PlaceIndex;
   operators: ReadonlyMap<string, Operator>;
   coverage: Coverage;
   retry(): void;
 }
 
 const READING: Coverage = { state: "reading" };
-const NOWHERE = new Atlas([]);
+const NOWHERE = new PlaceIndex([]);
 
 const retry = () => void zoneCache().sync();
 
@@ -31,9 +31,14 @@ export function useSurroundings({ lat, lng, accuracyMeters }: Spot): Surrounding
     () => cellsAround({ lat, lng, accuracyMeters }),
     [lat, lng, accuracyMeters],
   );
-  const { atlas, operators } = useCells(names);
+  const { placeIndex, operators } = useCells(names);
   const coverage = useCacheState(({ cells, coverage }) =>
     coverage.state === "complete" && !names.every((name) => cells.has(name)) ? READING : coverage,
   );
-  return { atlas: coverage.state === "complete" ? atlas : NOWHERE, operators, coverage, retry };
+  return {
+    placeIndex: coverage.state === "complete" ? placeIndex : NOWHERE,
+    operators,
+    coverage,
+    retry,
+  };
 }

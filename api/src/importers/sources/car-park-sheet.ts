@@ -1,4 +1,4 @@
-import { Atlas, UNKNOWN_OPERATOR_ID } from "@kvarter/core";
+import { PlaceIndex, UNKNOWN_OPERATOR_ID } from "@kvarter/core";
 import type { CarParkAccess, EntryMethod, Operator, PrivateCarPark } from "@kvarter/core";
 import { danishOrder } from "../../repositories/catalogue/search.ts";
 import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place } from "../batch.ts";
@@ -86,7 +86,7 @@ const NOTHING_KNOWN = {
 
 /** A row updates the car park with its id, or else the one nearby with its name. */
 function rowReader(known: ExistingRecords) {
-  const atlas = new Atlas([], known.carParks);
+  const placeIndex = new PlaceIndex([], known.carParks);
   const carParks = new Map(known.carParks.map((carPark) => [carPark.id, carPark]));
   const operators = new Map(known.operators.map((operator) => [operator.id, operator]));
 
@@ -98,7 +98,7 @@ function rowReader(known: ExistingRecords) {
     const location = { lat: numberIn(cells, "lat")!, lng: numberIn(cells, "lng")! };
     const before = cells.id
       ? carParks.get(cells.id)
-      : atlas
+      : placeIndex
           .carParksNear(location, SAME_BLOCK_METERS)
           .find(({ carPark }) => comparable(carPark.name) === comparable(name))?.carPark;
 

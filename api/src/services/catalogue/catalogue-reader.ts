@@ -1,4 +1,9 @@
-import { SYNC_FORMAT, WORST_ACCURACY_METERS, boundsAround, doubtMeters } from "@kvarter/core";
+import {
+  SYNC_FORMAT,
+  WORST_ACCURACY_METERS,
+  boundsAround,
+  positionErrorMeters,
+} from "@kvarter/core";
 import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
@@ -90,7 +95,7 @@ export function catalogueReader({ db }: { db: Db }) {
 
     /** All that bears on a spot, which reaches further where outlines are approximate. */
     async zonesAround(spot: Spot) {
-      const within = (meters: number) => boundsAround(spot, doubtMeters(spot) + meters);
+      const within = (meters: number) => boundsAround(spot, positionErrorMeters(spot) + meters);
       const rough = await zonesWithin(within(WORST_ACCURACY_METERS), { onlyApproximate: true });
       const worst = rough.reduce((most, zone) => Math.max(most, zone.accuracyMeters ?? 0), 0);
       return zonesWithin(within(worst + BEYOND_BORDER_METERS));

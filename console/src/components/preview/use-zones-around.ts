@@ -1,5 +1,5 @@
 import {
-  Atlas,
+  PlaceIndex,
   ZoneIndex,
   areaOf,
   boundsAround,
@@ -37,7 +37,7 @@ export function useZonesAround(outline: Outline | null, exceptIds: readonly stri
       if (!outline || !middle) return [];
       const area = areaOf(outline);
       const larger = zones.filter((zone) => !exceptIds.includes(zone.id) && zoneArea(zone) >= area);
-      return new Atlas(larger).zonesAt(middle);
+      return new PlaceIndex(larger).zonesAt(middle);
     },
   });
 }

@@ -34,9 +34,10 @@ export function aimCamera(
 
 /** Centres on a point, at a scale that suits the zones there: a lot is shown closer than a district. */
 export function showPoint(point: LatLng, widest = Infinity) {
-  const { atlas } = combine(contentsOf(useCacheState.getState().cells, cellsAround(point)));
-  const nearby = atlas.zonesWithin(boundsAround(point, NEARBY_METERS));
-  const zone = atlas.zonesAt(point).at(-1) ?? nearby.sort((a, b) => zoneArea(b) - zoneArea(a))[0];
+  const { placeIndex } = combine(contentsOf(useCacheState.getState().cells, cellsAround(point)));
+  const nearby = placeIndex.zonesWithin(boundsAround(point, NEARBY_METERS));
+  const zone =
+    placeIndex.zonesAt(point).at(-1) ?? nearby.sort((a, b) => zoneArea(b) - zoneArea(a))[0];
   const fitting = zone ? Math.max(Math.sqrt(zoneArea(zone)) / ZONE_POINTS, STREET_SCALE) : Infinity;
   aimCamera(point, Math.min(fitting, NEIGHBOURHOOD_SCALE, widest));
 }

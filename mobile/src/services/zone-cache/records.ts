@@ -1,4 +1,4 @@
-import { Atlas, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
+import { PlaceIndex, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
 import { readSyncedCarPark, readSyncedZone } from "@kvarter/core";
 import type { Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
 import type { StoredRecord, ZoneStorage } from "./zone-storage";
@@ -57,7 +57,7 @@ export function combine(contents: CellContent[]) {
   const carParks = contents.flatMap((cell) => cell.privateCarParks);
   const operators = contents.flatMap((cell) => cell.operators);
   return {
-    atlas: new Atlas(zones, carParks),
+    placeIndex: new PlaceIndex(zones, carParks),
     operators: new Map(operators.map((operator) => [operator.id, operator])),
   };
 }

@@ -20,8 +20,8 @@ function circleAround(spot: Spot, meters: number): Position[] {
 /** The zones in view, and highlights for the zone at the spot and for the spot's accuracy. */
 export function useZoneAreas(view: MapView, spot: Spot | null) {
   const palette = usePalette();
-  const { atlas } = useCells(useMemo(() => cellsInView(view), [view]));
-  const shapes = useMemo(() => shapesInView(atlas, view), [atlas, view]);
+  const { placeIndex } = useCells(useMemo(() => cellsInView(view), [view]));
+  const shapes = useMemo(() => shapesInView(placeIndex, view), [placeIndex, view]);
   const zones = useMemo(
     () =>
       shapes.map(({ key, rings, zone, kerb }): Area => {
@@ -30,7 +30,7 @@ export function useZoneAreas(view: MapView, spot: Spot | null) {
     [shapes, palette],
   );
 
-  const current = spot && atlas.zonesAt(spot)[0];
+  const current = spot && placeIndex.zonesAt(spot)[0];
   const unsure = (spot?.accuracyMeters ?? 0) / view.metersPerPoint > size.tile / 2 ? spot : null;
   const highlights = useMemo(() => {
     const areas = shapes
@@ -41,5 +41,5 @@ export function useZoneAreas(view: MapView, spot: Spot | null) {
     return [...areas, { key: "accuracy", rings, ...accuracyPaint(palette) }];
   }, [shapes, current, unsure, palette]);
 
-  return { atlas, shapes, zones, highlights };
+  return { placeIndex, shapes, zones, highlights };
 }

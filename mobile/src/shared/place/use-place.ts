@@ -21,15 +21,17 @@ export interface Place {
 
 /** Undefined for the moment that it takes to read the cache. */
 export function usePlace(place: PlaceRef): Place | undefined {
-  const { atlas, operators, coverage } = useSurroundings(place.spot);
+  const { placeIndex, operators, coverage } = useSurroundings(place.spot);
   const vehicle = useActiveVehicle();
   const { spot } = place;
   const carParkId = place.kind === "car_park" ? place.carParkId : null;
   const sign = place.kind === "sign" ? place.sign : null;
 
   const found = useMemo(() => {
-    const zones = carParkId ? [] : zonesUnderSign(sign, atlas.zonesAt(spot));
-    const carPark = atlas.carParksNear(spot).find((near) => near.carPark.id === carParkId)?.carPark;
+    const zones = carParkId ? [] : zonesUnderSign(sign, placeIndex.zonesAt(spot));
+    const carPark = placeIndex
+      .carParksNear(spot)
+      .find((near) => near.carPark.id === carParkId)?.carPark;
     const named = carPark ?? zones[0];
     return {
       name: named?.name ?? null,
@@ -42,6 +44,6 @@ export function usePlace(place: PlaceRef): Place | undefined {
         (carPark && carParkTimeline(carPark, vehicle)) ??
         (sign ? signTimeline(sign, zones, vehicle) : new Timeline(zones, vehicle)),
     };
-  }, [atlas, operators, spot, carParkId, sign, vehicle]);
+  }, [placeIndex, operators, spot, carParkId, sign, vehicle]);
   return coverage.state === "reading" ? undefined : found;
 }

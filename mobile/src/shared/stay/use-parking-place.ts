@@ -8,7 +8,9 @@ export function useParkingPlace(wanted: PlaceRef) {
   const surroundings = useSurroundings(spot);
   const outOfReach =
     wanted.kind === "car_park" &&
-    !surroundings.atlas.carParksNear(spot).some(({ carPark }) => carPark.id === wanted.carParkId);
+    !surroundings.placeIndex
+      .carParksNear(spot)
+      .some(({ carPark }) => carPark.id === wanted.carParkId);
   const place = usePlace(outOfReach ? { kind: "spot", spot } : wanted);
   // A sign brings its own rules.
   const downloaded = wanted.kind === "sign" || surroundings.coverage.state === "complete";

@@ -30,8 +30,8 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
     () => tallerView(view, frame.top - top, frame.bottom - bottom),
     [view, frame, top, bottom],
   );
-  const { atlas, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
-  const marks = useMapMarks({ atlas, view: uncovered, shapes, pin, fix, buttons });
+  const { placeIndex, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
+  const marks = useMapMarks({ placeIndex, view: uncovered, shapes, pin, fix, buttons });
   useKeepInView(uncovered, pin ?? fix);
   useReadAhead(view);
   return (

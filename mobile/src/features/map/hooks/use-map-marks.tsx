@@ -1,5 +1,5 @@
 import { labelSites, placeMarks, toScreen } from "@kvarter/core";
-import type { Atlas, LatLng, MapShape, MapView, ScreenBox } from "@kvarter/core";
+import type { PlaceIndex, LatLng, MapShape, MapView, ScreenBox } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ import { useViewedTime } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
 
 interface Scene {
-  atlas: Atlas;
+  placeIndex: PlaceIndex;
   view: MapView;
   shapes: MapShape[];
   pin: LatLng | null;
@@ -20,7 +20,12 @@ interface Scene {
   buttons: Size;
 }
 
-function takenBoxes({ view, pin, fix, buttons }: Omit<Scene, "atlas" | "shapes">): ScreenBox[] {
+function takenBoxes({
+  view,
+  pin,
+  fix,
+  buttons,
+}: Omit<Scene, "placeIndex" | "shapes">): ScreenBox[] {
   const { width, height } = view;
   const credits = { x: width / 2, y: height - space.sm, width, height: space.lg };
   const corner = {
@@ -38,17 +43,17 @@ function takenBoxes({ view, pin, fix, buttons }: Omit<Scene, "atlas" | "shapes">
 }
 
 /** The labels and car parks in view, clear of the pin, the position and the controls. */
-export function useMapMarks({ atlas, view, shapes, pin, fix, buttons }: Scene): Mark[] {
+export function useMapMarks({ placeIndex, view, shapes, pin, fix, buttons }: Scene): Mark[] {
   const { t } = useTranslation("map");
   const navigation = useNavigation();
   const { mapLabel } = usePhrases();
   const { at } = useViewedTime();
   const vehicle = useActiveVehicle();
-  const sites = useMemo(() => labelSites(atlas, view, shapes), [atlas, view, shapes]);
+  const sites = useMemo(() => labelSites(placeIndex, view, shapes), [placeIndex, view, shapes]);
 
   return useMemo(() => {
     const taken = takenBoxes({ view, pin, fix, buttons });
-    const placed = placeMarks({ atlas, view, sites, at, vehicle, wording: mapLabel, taken });
+    const placed = placeMarks({ placeIndex, view, sites, at, vehicle, wording: mapLabel, taken });
     return [
       ...placed.labels.map(({ zone, point, ...look }) => ({
         key: `label/${zone.id}/${Object.values(look)}`,
@@ -68,5 +73,5 @@ export function useMapMarks({ atlas, view, shapes, pin, fix, buttons }: Scene): 
         },
       })),
     ];
-  }, [atlas, view, sites, at, vehicle, mapLabel, pin, fix, buttons, t, navigation]);
+  }, [placeIndex, view, sites, at, vehicle, mapLabel, pin, fix, buttons, t, navigation]);
 }

@@ -48,7 +48,8 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const banned = place !== undefined && isBannedAt(place.timeline, now);
   const draft = useParkingDraft(spot, banned ? undefined : place?.timeline, now);
   const allowed = draft !== null && draft.terms.status !== "no_parking";
-  const border = wanted.kind === "spot" && nearbyBorder(surroundings.atlas, spot, now, vehicle);
+  const border =
+    wanted.kind === "spot" && nearbyBorder(surroundings.placeIndex, spot, now, vehicle);
   const remindersOff = obstacle === "denied" || obstacle === "failed";
   const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
 

@@ -31,13 +31,13 @@ interface PlaceCardProps {
 export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const phrases = usePhrases();
   const navigation = useNavigation();
-  const { atlas, operators, coverage, retry } = useSurroundings(spot);
+  const { placeIndex, operators, coverage, retry } = useSurroundings(spot);
   const { at, previewing } = useViewedTime();
   const vehicle = useActiveVehicle();
   const arrivals = useArrivals(previewing);
   const cardFacts = useMemo(
-    () => cardFactsAtSpot(atlas, spot, at, vehicle, arrivals),
-    [atlas, spot, at, vehicle, arrivals],
+    () => cardFactsAtSpot(placeIndex, spot, at, vehicle, arrivals),
+    [placeIndex, spot, at, vehicle, arrivals],
   );
   if (coverage.state !== "complete") return <CoverageNotice coverage={coverage} retry={retry} />;
 

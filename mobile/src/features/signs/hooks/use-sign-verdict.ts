@@ -19,10 +19,10 @@ export function useSignVerdict(spot: Spot) {
   const now = useNow();
   const parking = useParking();
   const { signs, noPaymentSeen } = usePole();
-  const { atlas } = useSurroundings(spot);
+  const { placeIndex } = useSurroundings(spot);
   const reading = useMemo(
-    () => readSignpost({ signs, noPaymentSeen }, atlas.zonesAt(spot)),
-    [signs, noPaymentSeen, atlas, spot],
+    () => readSignpost({ signs, noPaymentSeen }, placeIndex.zonesAt(spot)),
+    [signs, noPaymentSeen, placeIndex, spot],
   );
   const text = signs
     .flatMap(({ face, symbols, scope }, at) => [

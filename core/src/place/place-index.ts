@@ -24,7 +24,7 @@ export function hidesLargerZones(zone: Pick<Zone, "kind" | "overrides">): boolea
 }
 
 /** Answers "what is here?" for a set of zones and car parks: a country, or one neighbourhood. */
-export class Atlas {
+export class PlaceIndex {
   /** How far any outline may lie from where it is drawn. */
   readonly worstAccuracyMeters: number;
   private readonly zones: ZoneIndex<RuledZone>;
