@@ -29,7 +29,7 @@ test("the stand-in can be slow, be offline, or lose its answers", async () => {
   await letTimePass(1);
   expect(answered).toHaveBeenCalledWith(EXAMPLE_CATALOGUE.zones.length);
 
-  const { token } = await api.letIn(email);
+  const { token } = await api.issueToken(email);
   const add = (name) => api.send(post("/vehicles", { name, fuel: "gas" }, token));
   Object.assign(api, { delayMs: 0, offline: true });
   await expect(add("Never sent")).rejects.toThrow("Network");

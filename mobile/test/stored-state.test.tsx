@@ -24,7 +24,7 @@ test("what a phone stored in the first format opens whole, and its queue is deli
   jest.useFakeTimers({ now: new Date(at) });
   const api = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
   await api.setPlan(EMAIL, "active");
-  const { token } = await api.letIn(EMAIL);
+  const { token } = await api.issueToken(EMAIL);
   await tokenStore.write(token);
   await AsyncStorage.multiSet(
     Object.entries(firstFormat).map(([key, value]) => [key, JSON.stringify(value)]),
@@ -71,7 +71,7 @@ async function restoreWholePhone() {
 
   const server = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
   await server.setPlan(EMAIL, "expired");
-  const { token } = await server.letIn(EMAIL);
+  const { token } = await server.issueToken(EMAIL);
   server.offline = true;
   const isStoredToken = (call) => call.token === wholePhone.keychain["kvarter.token"];
   const api = { send: (call) => server.send(isStoredToken(call) ? { ...call, token } : call) };

@@ -100,7 +100,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     codeFor: (email) => codes.get(email),
     setPlan: (email, status) => tablesMade.then(() => setPlan(deps, email, status)),
     /** Resolves with `{token, user}`, skipping the mailed code. */
-    letIn: (email) => tablesMade.then(() => deps.accounts.issueToken(email)),
+    issueToken: (email) => tablesMade.then(() => deps.accounts.issueToken(email)),
   };
   return standIn;
 }

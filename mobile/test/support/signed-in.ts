@@ -21,7 +21,7 @@ export async function launchSignedIn({
 } = {}) {
   jest.useFakeTimers({ now: new Date(at) - vehicles.length });
   await api.setPlan(EMAIL, "active");
-  const other = await api.letIn(EMAIL);
+  const other = await api.issueToken(EMAIL);
   const elsewhere = async (method, path, body) =>
     (await api.answer({ method, path, body, token: other.token })).body;
   for (const vehicle of vehicles) {
@@ -31,7 +31,7 @@ export async function launchSignedIn({
   }
   await api.setPlan(EMAIL, plan);
 
-  const { token, user } = await api.letIn(EMAIL);
+  const { token, user } = await api.issueToken(EMAIL);
   await tokenStore.write(token);
   await AsyncStorage.setItem("kvarter.account", JSON.stringify({ state: { user }, version: 1 }));
   const restart = (changes) => launchApp({ ...options, api, at: Date.now(), ...changes });
