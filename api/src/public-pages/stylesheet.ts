@@ -1,11 +1,12 @@
+import { BRAND, TONE_COLORS } from "@kvarter/core/colors";
 import { html } from "@remix-run/html-template";
 
 export const FONT_PATH = "/fonts/inter.woff2";
 
 const DARK = `color-scheme: dark; --page: #010102; --card: #0F1011; --outline: #23252A;
-  --main: #F7F8F8; --second: #D0D6E0; --quiet: #8A8F98; --accent: #828FFF;`;
+  --main: #F7F8F8; --second: #D0D6E0; --quiet: #8A8F98; --accent: ${TONE_COLORS.dark.accent.text};`;
 const LIGHT = `color-scheme: light; --page: #E4E8F0; --card: #FFFFFF; --outline: #0F172A1C;
-  --main: #101318; --second: #202734; --quiet: #4B5563; --accent: #4A56BB;`;
+  --main: #101318; --second: #202734; --quiet: #4B5563; --accent: ${TONE_COLORS.light.accent.text};`;
 
 export const STYLESHEET = html.raw`<style>
 @font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(${FONT_PATH}) }
@@ -42,7 +43,7 @@ a:focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
 .pill { padding: 0 16px; border-radius: 999px }
 .button {
   justify-content: center; min-height: 48px; padding: 8px; border-radius: 12px;
-  font-size: 1rem; text-align: center; color: #FFFFFF; background: #5E6AD2;
+  font-size: 1rem; text-align: center; color: ${BRAND.text}; background: ${BRAND.fill};
 }
 
 .card, .rows > div { display: grid; gap: 4px; padding: 16px }
@@ -55,6 +56,6 @@ ol { padding: 0; counter-reset: step }
 ol li { display: flex; align-items: baseline; gap: 12px; margin-bottom: 16px }
 ol li::before {
   content: counter(step); counter-increment: step; flex: 0 0 2em; border-radius: 999px;
-  font-weight: 600; line-height: 2; text-align: center; color: var(--accent); background: #5E6AD226;
+  font-weight: 600; line-height: 2; text-align: center; color: var(--accent); background: ${BRAND.fill}26;
 }
 </style>`;
