@@ -63,6 +63,7 @@ test("acceptance check 11: without location there is a banner, and a tap shows r
   await tapMap(EXAMPLE_SPOTS.paid);
   await expectCard("Paid until 18:00");
   await press(BANNER);
+  await press("Open settings");
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 

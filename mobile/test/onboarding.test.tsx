@@ -22,9 +22,10 @@ test("each permission is asked for on its own panel, and the map then knows the 
   const timesAsked = await firstLaunch();
   await press("Get started");
   expect(timesAsked()).toEqual([0, 0]);
-  await press("Allow location");
+  await press("Continue");
+  await screen.findByRole("heading", { name: "Back in time" });
   expect(timesAsked()).toEqual([1, 0]);
-  await press("Allow notifications");
+  await press("Continue");
   expect(await screen.findByText("Max 2 hours")).toBeOnTheScreen();
   expect(timesAsked()).toEqual([1, 1]);
 });
@@ -46,7 +47,7 @@ test("a refused permission stops nothing", async () => {
   await firstLaunch();
   location.answer = "denied";
   await press("Get started");
-  await press("Allow location");
+  await press("Continue");
   await press("Skip");
   expect(await screen.findByText("Turn on location to see rules where you are.")).toBeOnTheScreen();
 });

@@ -211,7 +211,7 @@ if (Platform.OS === "android") {
     await expectShown("The reminder may be late");
     await confirmParking();
     expect(notifications.waiting()).toMatchObject([{ exact: false }]);
-    await press("Allow exact alarms");
+    await press("Open settings");
     await letTimePass(100);
     expect(notifications.waiting()).toMatchObject([{ exact: true }]);
     expect(screen.queryByText("The reminder may be late")).toBeNull();

@@ -24,10 +24,11 @@ inChromium("the driver's account", (product) => {
     await expectScreen(page, "Get started");
     await page.getByRole("heading", { name: "May I park here?" }).hover();
     await page.mouse.wheel(390, 0);
-    await expectText(page, "Allow location");
+    await expectText(page, "Continue");
     await press(page, "Switch to light theme");
     await press(page, "Skip");
-    await expectScreen(page, "Allow notifications");
+    await page.getByRole("heading", { name: "Back in time" }).waitFor();
+    await expectScreen(page, "Continue");
     await press(page, "Skip");
     await expectText(page, "Turn on location to see rules where you are.");
 

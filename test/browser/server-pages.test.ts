@@ -1,6 +1,7 @@
 import { createTransport } from "nodemailer";
 import { expect, test } from "vitest";
 import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { signInAs } from "./support/sign-in.ts";
 
 inChromium("the server's own pages", (product) => {
   test("the inbox shows each mail as it comes, and as text", async () => {
@@ -17,6 +18,26 @@ inChromium("the server's own pages", (product) => {
     await expectText(page, subject);
     expect(await page.locator("b").count()).toBe(0);
     await expectAccessible(page);
+  });
+
+  test("the deletion page's steps delete an account with no app installed", async () => {
+    const page = await product.openPage();
+    await page.goto("/privacy?theme=light");
+    await expectAccessible(page);
+    await press(page, "Deleting your account", "link");
+    await expectText(page, "How to do it");
+    await expectAccessible(page);
+
+    const opened = page.context().waitForEvent("page");
+    await press(page.getByRole("main"), "Open Kvarter in the browser", "link");
+    const app = await opened;
+    const steps = await page.locator("ol").innerText();
+    const [skip, account, ...deletion] = steps.match(/(?<=“).+?(?=”)/g);
+    await press(app, skip);
+    await press(app, account, "tab");
+    await signInAs(product, app, "leaving@example.com");
+    for (const button of deletion) await press(app, button);
+    await expectText(app, "Your account is deleted");
   });
 
   test("Swagger UI calls the API, and the content policy blocks nothing of it", async () => {

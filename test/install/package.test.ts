@@ -56,6 +56,7 @@ test.each([
       expect((await fetch(url + script)).headers.get("content-type")).toContain("javascript");
     }
     expect(await answerFrom(`${url}/docs/`)).toContain("swagger-ui");
+    expect(await answerFrom(`${url}/fonts/inter.woff2`)).toContain("wOF2");
     expect(await answerFrom(`${url}/map/layers/coast`)).toContain("DNK");
     server.kill();
     expect((await server).exitCode).toBe(0);

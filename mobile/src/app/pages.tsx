@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AboutPage } from "@/features/about/pages/about-page";
 import { SignInPage } from "@/features/account/pages/sign-in-page";
 import { ChecklistPage } from "@/features/checklist/pages/checklist-page";
 import { OnboardingPage } from "@/features/onboarding/pages/onboarding-page";
@@ -34,6 +35,7 @@ export function Pages() {
           <Stack.Screen name="VehicleForm" component={VehicleFormPage} />
           <Stack.Screen name="Paywall" component={PaywallPage} />
           <Stack.Screen name="SignIn" component={SignInPage} />
+          <Stack.Screen name="About" component={AboutPage} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingPage} />

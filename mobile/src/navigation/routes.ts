@@ -27,6 +27,7 @@ export type StackRoutes = SubscriberRoutes & {
   ZoneDetail: { spot: Spot };
   CarParkDetail: { spot: Spot; carParkId: string };
   GeneralRules: undefined;
+  About: undefined;
   Checklist: { place: PlaceRef };
   Paywall: { next?: Destination };
   SignIn: { next?: Destination };

@@ -16,7 +16,7 @@ export interface Reminders {
   permission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   punctuality(): Promise<Punctuality>;
-  /** The remedy for "may_be_late". Resolves when the driver has answered. */
+  /** The remedy for "may_be_late". Opens the phone's settings, and resolves on return. */
   requestExactAlarms(): Promise<void>;
   /** Replaces the session's earlier reminder. If `fireAt` has passed, it fires at once. */
   schedule(sessionId: string, fireAt: Instant, text: ReminderText): Promise<ScheduleResult>;

@@ -1,3 +1,4 @@
+import { create } from "zustand";
 import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { services } from "@/services/services";
@@ -5,17 +6,18 @@ import { openSystemSettings } from "@/services/system-settings";
 import { refreshPosition, removePin, useFocus } from "@/state/focus";
 import { showPoint, useCamera } from "./camera-store";
 
-/** Returns to the position. Once the phone has stopped asking for it, only its settings can help. */
-export async function locateMe() {
-  const { fix } = useFocus.getState();
-  if (fix) {
-    removePin();
-    showPoint(fix, useCamera.getState().settled.metersPerPoint);
-  } else if ((await services().position.requestPermission()) === "granted") {
+/** Whether the map is offering the way to the phone's settings. */
+export const useSettingsOffer = create(() => ({ shown: false }));
+
+/** A first refusal is taken as the answer. A driver who comes back learns where to change it. */
+async function askForPosition() {
+  const { position } = services();
+  const wasRefused = (await position.permission()) === "denied";
+  if ((await position.requestPermission()) === "granted") {
     removePin();
     await refreshPosition();
   } else if (openSystemSettings) {
-    openSystemSettings();
+    useSettingsOffer.setState({ shown: wasRefused });
   } else {
     toast({
       tone: "caution",
@@ -23,4 +25,11 @@ export async function locateMe() {
       text: i18n.t("map:blocked.text"),
     });
   }
+}
+
+export async function locateMe() {
+  const { fix } = useFocus.getState();
+  if (!fix) return askForPosition();
+  removePin();
+  showPoint(fix, useCamera.getState().settled.metersPerPoint);
 }

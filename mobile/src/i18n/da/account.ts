@@ -74,10 +74,6 @@ export const account: typeof english = {
     dark: "Mørkt",
     light: "Lyst",
   },
-  credits: {
-    title: "Data",
-    text: "Zoner og priser kommer fra kommunerne København, Frederiksberg, Aarhus og Vejle. Visse parkeringsanlæg og kystlinjen: ©\u00a0OpenStreetMap-bidragydere. Det er altid skiltene på stedet, der gælder.",
-  },
   signOut: {
     action: "Log ud",
     question: "Vil du logge ud?",

@@ -1,3 +1,4 @@
+export { about } from "./about";
 export { account } from "./account";
 export { checklist } from "./checklist";
 export { common } from "./common";

@@ -15,6 +15,11 @@ export const map: typeof english = {
     title: "Placering er blokeret",
     text: "Giv adgang i browserens indstillinger for siden.",
   },
+  settingsOffer: {
+    title: "Placering er slået fra",
+    text: "Du kan slå den til i telefonens indstillinger. Ellers kan du trykke på kortet, hvor bilen holder.",
+    decline: "Ikke nu",
+  },
   noSpot: {
     searching: { title: "Finder din placering…", text: "Eller tryk på kortet for at se reglerne." },
     not_found: { title: "Ingen placering endnu", text: "Tryk på kortet, hvor bilen holder." },

@@ -125,7 +125,6 @@ export const parking: typeof english = {
   late: {
     title: "Påmindelsen kan blive forsinket",
     note: "Android kan holde den tilbage i op til en time, hvis Kvarter ikke må sætte alarmer og påmindelser.",
-    allow: "Tillad præcise alarmer",
   },
   browser: {
     title: "Lad siden være åben",

@@ -70,10 +70,6 @@ export const account = {
     dark: "Dark",
     light: "Light",
   },
-  credits: {
-    title: "Data",
-    text: "Zones and prices come from the municipalities of Copenhagen, Frederiksberg, Aarhus and Vejle. Some car parks and the coastline: ©\u00a0OpenStreetMap contributors. The signs on the spot always come first.",
-  },
   signOut: {
     action: "Sign out",
     question: "Sign out?",

@@ -13,6 +13,11 @@ export const map = {
     title: "Location is blocked",
     text: "Allow it in the browser's settings for this site.",
   },
+  settingsOffer: {
+    title: "Location is off",
+    text: "You can turn it on in the phone's settings. Without it, tap the map where the car is.",
+    decline: "Not now",
+  },
   noSpot: {
     searching: { title: "Finding your position…", text: "Or tap the map to see the rules there." },
     not_found: { title: "No position yet", text: "Tap the map where the car is." },

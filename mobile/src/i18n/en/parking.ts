@@ -123,7 +123,6 @@ export const parking = {
   late: {
     title: "The reminder may be late",
     note: "Android can hold it back for up to an hour, unless Kvarter may set alarms and reminders.",
-    allow: "Allow exact alarms",
   },
   browser: {
     title: "Keep this page open",

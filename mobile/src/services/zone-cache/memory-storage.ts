@@ -1,4 +1,4 @@
-import type { SyncProgress, StoredRecord, ZoneStorage } from "./zone-storage";
+import type { SyncProgress, StoredRecord, StoredSource, ZoneStorage } from "./zone-storage";
 
 /** For where SQLite cannot be opened: a second browser tab, or a page served over plain http. */
 export function createMemoryStorage(): ZoneStorage {
@@ -14,6 +14,17 @@ export function createMemoryStorage(): ZoneStorage {
       wanted.flatMap((cell) =>
         Array.from(cells.get(cell) ?? [], ([key, body]) => ({ key, cell, body })),
       ),
+
+    async readSources() {
+      const sources = new Map<string, StoredSource>();
+      for (const bodies of cells.values()) {
+        for (const body of bodies.values()) {
+          const { publisher, licence = null } = JSON.parse(body).source ?? {};
+          if (publisher) sources.set(`${publisher}\n${licence}`, { publisher, licence });
+        }
+      }
+      return [...sources.values()];
+    },
 
     async store(page) {
       progress = page.progress;

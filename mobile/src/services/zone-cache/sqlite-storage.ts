@@ -41,6 +41,12 @@ export async function openSqliteStorage(): Promise<ZoneStorage> {
         JSON.stringify(cells),
       ),
 
+    readSources: () =>
+      db.getAllAsync(
+        `SELECT DISTINCT body ->> '$.source.publisher' AS publisher, body ->> '$.source.licence' AS licence
+         FROM records WHERE publisher IS NOT NULL`,
+      ),
+
     store: ({ records, progress, first, finish }) =>
       db.withTransactionAsync(async () => {
         if (first) await db.execAsync("DELETE FROM incoming");

@@ -56,6 +56,10 @@ export class ZoneCache {
     });
   }
 
+  sources() {
+    return this.enqueue(() => this.storage.readSources());
+  }
+
   /** Resolves with whether the phone has caught up with the server. */
   sync(): Promise<boolean> {
     return (this.syncing ??= this.catchUp().finally(() => (this.syncing = null)));

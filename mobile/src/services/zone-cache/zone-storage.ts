@@ -25,6 +25,11 @@ export interface DownloadedPage {
   finish: SyncMode | null;
 }
 
+export interface StoredSource {
+  publisher: string;
+  licence: string | null;
+}
+
 /**
  * Where the cache is kept. Pages are set aside until the last one has come, since half a change,
  * such as old outlines gone and new ones missing, would give wrong answers.
@@ -32,6 +37,8 @@ export interface DownloadedPage {
 export interface ZoneStorage {
   readProgress(): Promise<SyncProgress | null>;
   read(cells: string[]): Promise<{ key: string; cell: string; body: string }[]>;
+  /** Each source that the records name, once. This goes through them all. */
+  readSources(): Promise<StoredSource[]>;
   /** Stores all of the page or none of it. */
   store(page: DownloadedPage): Promise<void>;
   /** Throws away everything, the file included. */

@@ -2,8 +2,10 @@ import { emailProblem, tidyEmail } from "@kvarter/core";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
+import { Column } from "@/components/stack";
 import { TextField } from "@/components/text-field";
 import { TileRow } from "@/components/tile-row";
+import { useOpenPublicPage } from "@/hooks/use-open-public-page";
 import { useLanguage } from "@/i18n/language";
 import { askForCode } from "@/state/account/sign-in";
 
@@ -14,7 +16,8 @@ interface EmailPaneProps {
 }
 
 export function EmailPane({ email, autoFocus, onSent }: EmailPaneProps) {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "about"]);
+  const openPublicPage = useOpenPublicPage();
   const language = useLanguage();
   const form = useForm({ defaultValues: { email } });
   const { field, fieldState } = useController({
@@ -53,7 +56,16 @@ export function EmailPane({ email, autoFocus, onSent }: EmailPaneProps) {
         autoCorrect={false}
         enterKeyHint="send"
       />
-      <Button label={t("email.send")} busy={busy} onPress={() => send()} />
+      <Column gap="sm">
+        <Button label={t("email.send")} busy={busy} onPress={() => send()} />
+        <Button
+          compact
+          look="plain"
+          icon="shield-checkmark-outline"
+          label={t("about:pages.privacy.title")}
+          onPress={() => openPublicPage("privacy")}
+        />
+      </Column>
     </>
   );
 }

@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { LinkCard } from "@/components/link-card";
 import { Page } from "@/components/page";
 import { Section } from "@/components/section";
-import { Text } from "@/components/text";
 import { useSyncNotice } from "@/shared/account/use-sync-notice";
 import { useUser } from "@/state/account/store";
 import { AppearanceSettings } from "../components/appearance-settings";
@@ -18,7 +19,8 @@ interface AccountPageProps {
 }
 
 export function AccountPage({ planBadge, planRow, reminderSettings }: AccountPageProps) {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "about"]);
+  const navigation = useNavigation();
   const user = useUser();
   const syncNotice = useSyncNotice();
   return (
@@ -29,11 +31,12 @@ export function AccountPage({ planBadge, planRow, reminderSettings }: AccountPag
       {user && <Section overline={t("plan")}>{planRow}</Section>}
       {user && <Section overline={t("notifications")}>{reminderSettings}</Section>}
       <AppearanceSettings />
-      <Section overline={t("credits.title")}>
-        <Text variant="note" ink="quiet">
-          {t("credits.text")}
-        </Text>
-      </Section>
+      <LinkCard
+        icon="help-circle-outline"
+        title={t("about:title")}
+        note={t("about:note")}
+        onPress={() => navigation.navigate("About")}
+      />
       {user && <SignOutButton />}
       {user && <DeletionCard />}
     </Page>

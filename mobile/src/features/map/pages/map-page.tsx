@@ -7,6 +7,7 @@ import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { CardSheet } from "../components/card-sheet";
 import { FocusCard, type FocusCardProps } from "../components/focus-card";
+import { LocationOffDialog } from "../components/location-off-dialog";
 import { CornerButtons, TopBar } from "../components/map-controls";
 import { PositionNotice } from "../components/position-notice";
 import { ZoneMap } from "../components/zone-map";
@@ -54,6 +55,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
       <CardSheet layout={sheet}>
         <FocusCard PlaceCard={PlaceCard} />
       </CardSheet>
+      <LocationOffDialog />
     </View>
   );
 }

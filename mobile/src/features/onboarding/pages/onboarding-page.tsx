@@ -17,17 +17,15 @@ import { ReminderDrawing } from "../drawings/reminder-drawing";
 import { ZonesDrawing } from "../drawings/zones-drawing";
 
 const PANELS = [
-  { name: "rules", Drawing: ZonesDrawing, icon: undefined, ask: async () => {} },
+  { name: "rules", Drawing: ZonesDrawing, ask: async () => {} },
   {
     name: "location",
     Drawing: LocationDrawing,
-    icon: "locate-outline",
     ask: () => services().position.requestPermission().then(refreshPosition),
   },
   {
     name: "reminders",
     Drawing: ReminderDrawing,
-    icon: "notifications-outline",
     ask: () => services().reminders.requestPermission(),
   },
 ] as const;
@@ -81,7 +79,6 @@ export function OnboardingPage() {
       <Column gap="sm" style={styles.actions}>
         <Button
           look="emphatic"
-          icon={panel.icon}
           label={t(`${panel.name}.action`)}
           onPress={() => panel.ask().then(moveOn, moveOn)}
         />

@@ -64,7 +64,7 @@ export function ReminderNotice({ obstacle }: { obstacle: Obstacle }) {
           icon="alarm-outline"
           title={t("late.title")}
           note={t("late.note")}
-          action={{ label: t("late.allow"), onPress: askForExactAlarms }}
+          action={{ label: t("common:openSettings"), onPress: askForExactAlarms }}
         />
       );
     case "only_while_open":
