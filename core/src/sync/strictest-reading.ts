@@ -1,6 +1,7 @@
 // What is left of a record for a build that knows only part of it. Every guess asks more of the
 // driver, never less: a ban with dates that the build cannot read holds on every date.
 import { RULE_DAYS, type PrivateCarPark, type Rule, type RuledZone } from "../model/catalogue.ts";
+import { always } from "../when/index.ts";
 import { isKnown, withoutUnknownValues, type KnownFields } from "./known-shape.ts";
 
 export type KnownRecord = KnownFields & { rules: KnownFields };
@@ -12,7 +13,7 @@ function strictestRule(rule: Rule, known: KnownFields): Rule {
   return {
     ...kept,
     ...(kept.days.length < rule.days.length && { days: [...RULE_DAYS] }),
-    ...(!(kept.start && kept.end) && { days: [...RULE_DAYS], start: "00:00", end: "24:00" }),
+    ...(!(kept.start && kept.end) && always()),
     ...(kept.reservedFor !== rule.reservedFor && { noParking: true }),
   };
 }
