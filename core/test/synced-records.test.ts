@@ -81,3 +81,10 @@ test("empty fields, more about the source and larger numbers are understood", ()
   const zone = zoneWith(rule, { source: { publisher: "Example", telephone: "1" } });
   expect(readSyncedZone(zone)).toBe(zone);
 });
+
+test("what was simplified for the first release reads in full once the app is updated", () => {
+  const [zone, carPark, polygon] = [zoneWith({}), carParkWith({}), { type: "Polygon" }];
+  const simplified = { incomplete: true, pricePerHourDkk: null, rules: [] };
+  expect(readSyncedZone({ ...simplified, polygon, original: zone })).toEqual({ ...zone, polygon });
+  expect(readSyncedCarPark({ ...simplified, original: carPark })).toEqual(carPark);
+});
