@@ -56,6 +56,9 @@ export function cardPhrases(words: Vocabulary) {
 
   function follows({ at, terms, next }: CardFacts): string | null {
     if (!next) return terms.status === "no_data" || terms.status === "unknown" ? null : say.steady;
+    // "Rules not known from 18:00" would suggest that they are known until then.
+    const nothingKnownNext = next.terms.status === "unknown" && next.terms.rules.length === 0;
+    if (terms.status === "unknown" && nothingKnownNext) return null;
     if (terms.status === "free" || terms.reservedFor) {
       return `${until(next.start, at)}, ${say.thereafter(summary(next.terms))}`;
     }

@@ -124,3 +124,11 @@ test.each([
 ])("an overdue car's figure is when its time ran out (%s, %s)", (language, place, figure) => {
   expect(card(language, place, "Tue 13:00", { arrived: "Tue 10:05" })).toContain(figure);
 });
+
+test.each([
+  ["en", "Check the sign | Update Kvarter to see all the rules here | Paid · 20 kr/h"],
+  ["da", "Tjek skiltet | Opdater Kvarter for at se alle reglerne her | Betaling · 20 kr./t"],
+])("a zone from a later release asks for an update in %s", (language, expected) => {
+  const words = card(language, { ...caseZones.paid, needsUpdate: true }, "Tue 10:00");
+  expect(words).toBe(expected);
+});
