@@ -73,12 +73,15 @@ module.exports = {
       { path: "^mobile/src/features/([^/]+)/" },
       { path: "^mobile/src/features/", pathNot: "^mobile/src/features/$1/" },
     ),
+    // No other rule sees an import that is not resolved.
+    forbid("aliases-resolve", {}, { path: "^@/", couldNotResolve: true }),
     forbid("no-cycles", {}, { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } }),
   ],
   options: {
     doNotFollow: { path: "node_modules" },
     exclude: { path: "^[^/]+/(dist|\\.expo)/" },
     tsPreCompilationDeps: true,
+    webpackConfig: { fileName: ".dependency-cruiser.alias.cjs" },
     enhancedResolveOptions: {
       exportsFields: ["exports"],
       conditionNames: ["import", "require", "default"],
