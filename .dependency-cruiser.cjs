@@ -32,6 +32,11 @@ module.exports = {
       { path: workspaces("api", "mobile", "console"), pathNot: "^$1/" },
     ),
     forbid(
+      "only-the-server-loads-wire-schemas",
+      { path: "^[^/]+/src", pathNot: "^(api|core/src/wire)/" },
+      { path: "^core/src/wire/", dependencyTypesNot: ["type-only"] },
+    ),
+    forbid(
       "routers-name-only-controllers",
       { path: api("routers") },
       { pathNot: api("routers", "controllers") },

@@ -9,7 +9,6 @@ export * from "./model/catalogue.ts";
 export * from "./model/driver.ts";
 export * from "./model/geometry.ts";
 export * from "./model/rules.ts";
-export * from "./model/wire.ts";
 export * from "./parking/index.ts";
 export * from "./place/answer.ts";
 export * from "./place/place-index.ts";

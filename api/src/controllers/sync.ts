@@ -1,7 +1,7 @@
+import { syncPageSchema } from "@kvarter/core/wire";
 import Joi from "joi";
 import { readCursor, type Cursor } from "../services/catalogue/sync-cursor.ts";
 import { inFormat1 } from "../services/catalogue/sync-format-1.ts";
-import { syncPage } from "../validators/answers/catalogue.ts";
 import { controller } from "./controller.ts";
 
 const NOT_A_CURSOR = { custom: "since must be an ISO time, or the `next` of an earlier page" };
@@ -20,7 +20,7 @@ export const changes = controller({
       .custom((text, helpers) => readCursor(text) ?? helpers.message(NOT_A_CURSOR))
       .description("An ISO time or the last page's `next`. Leave it out to get everything."),
   }),
-  answer: syncPage,
+  answer: syncPageSchema,
   async handle({ catalogueReader }, { query }) {
     const page = await catalogueReader.changesSince(query.since);
     return query.format === 1 ? inFormat1(page) : page;

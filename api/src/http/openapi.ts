@@ -1,4 +1,5 @@
-import Joi, { type Schema } from "joi";
+import { errorBodySchema } from "@kvarter/core/wire";
+import type { Schema } from "joi";
 import type { Access, Endpoint } from "../routers/endpoint.ts";
 import { jsonSchemaOf, withFieldsOf, type JsonSchema } from "./json-schema.ts";
 
@@ -8,12 +9,6 @@ const WHO_MAY_CALL: Record<Access, string> = {
   subscriber: "Needs a token, and a trial or subscription.",
   staff: "Needs the token of a member of staff.",
 };
-
-const refusal = Joi.object({
-  code: Joi.string().required(),
-  message: Joi.string().required(),
-  fields: Joi.object().pattern(Joi.any(), Joi.string()),
-}).unknown();
 
 const asJson = (schema: JsonSchema) => ({ "application/json": { schema } });
 
@@ -60,7 +55,9 @@ export function describeApi(endpoints: Endpoint[]) {
     paths,
     components: {
       securitySchemes: { token: { type: "http", scheme: "bearer" } },
-      responses: { refusal: { description: "Refused.", content: asJson(jsonSchemaOf(refusal)) } },
+      responses: {
+        refusal: { description: "Refused.", content: asJson(jsonSchemaOf(errorBodySchema)) },
+      },
     },
   };
 }

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import cases from "../../../core/test/cases/catalogue.json" with { type: "json" };
 import { onBothDatabases } from "../../../test/support/databases.ts";
-import { TOWN, carPark, dayPrice, editingDesk, square, zone } from "../support/catalogue.ts";
+import { TOWN, carPark, dayPrice, openCatalogue, square, zone } from "../support/catalogue.ts";
 
 const idsIn = ({ added, changed, removed, kept }) =>
   Object.fromEntries(
@@ -18,7 +18,7 @@ const idsIn = ({ added, changed, removed, kept }) =>
 
 onBothDatabases("an import", (engine) => {
   test("comes out as it went in, and changes nothing the second time", async () => {
-    const { server, publish, whole } = await editingDesk(engine);
+    const { server, publish, whole } = await openCatalogue(engine);
     await publish([], { catalogue: cases });
     const exported = await whole();
     const before = await server.anyone.get("/zones");
@@ -33,7 +33,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("adds, changes and removes within its origin, as its dry run foretold", async () => {
-    const { publish, whole } = await editingDesk(engine);
+    const { publish, whole } = await openCatalogue(engine);
     await publish([zone("same"), zone("redrawn"), zone("gone"), zone("unreadable")]);
     await publish([zone("foreign")], { origin: "another" });
     const before = await whole();
@@ -51,7 +51,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("keeps staff's price and its year while a new outline and name arrive", async () => {
-    const { publish, edit, read } = await editingDesk(engine);
+    const { publish, edit, read } = await openCatalogue(engine);
     const source = { publisher: "Town", outlineDate: "2026-03", priceYear: 2026 };
     await publish([zone("blue", { source })]);
     await edit("zones/blue", { rules: [dayPrice(28)], source: { ...source, priceYear: 2027 } });
@@ -71,7 +71,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("keeps staff's outline while a new price arrives", async () => {
-    const { publish, edit, read } = await editingDesk(engine);
+    const { publish, edit, read } = await openCatalogue(engine);
     await publish([zone("a", { note: "Unwanted" })]);
     const asAFormSendsIt = {
       incomplete: false,
@@ -88,7 +88,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("neither brings back what staff deleted nor removes what they edited", async () => {
-    const { staff, publish, edit, whole } = await editingDesk(engine);
+    const { staff, publish, edit, whole } = await openCatalogue(engine);
     await publish([zone("deleted"), zone("edited")]);
     await staff.delete("/staff/zones/deleted");
     await edit("zones/edited", { name: "Ours" });
@@ -100,7 +100,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("brings back a deleted operator only for a place that needs it", async () => {
-    const { staff, publish, whole } = await editingDesk(engine);
+    const { staff, publish, whole } = await openCatalogue(engine);
     await publish([]);
     await staff.delete("/staff/operators/town");
 
@@ -111,7 +111,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("of staff's own file counts as their edit", async () => {
-    const { publish, edit, read } = await editingDesk(engine);
+    const { publish, edit, read } = await openCatalogue(engine);
     const garage = (more) => ({ privateCarParks: [carPark("garage", more)] });
     await publish([], garage());
     await edit("car-parks/garage", { pricePerHourDkk: 10 });
@@ -123,7 +123,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("of a town's zones replaces that town's approximate outlines and no others", async () => {
-    const { publish } = await editingDesk(engine);
+    const { publish } = await openCatalogue(engine);
     const rough = [zone("rough"), zone("elsewhere", { municipality: "Aarhus" })];
     await publish(rough, { origin: "starter", privateCarParks: [carPark("garage")] });
 
@@ -133,7 +133,7 @@ onBothDatabases("an import", (engine) => {
   });
 
   test("with one fault is refused whole, naming the record", async () => {
-    const { publish, whole } = await editingDesk(engine);
+    const { publish, whole } = await openCatalogue(engine);
     const sound = Array.from({ length: 600 }, (_, n) => zone(`z${n}`));
     const faults = [
       [zone("last", { operatorId: "nobody" }), 'Zone "last": operatorId names an operator'],

@@ -5,19 +5,19 @@ import { onBothDatabases, onPostgres, scratchFolder } from "../../../test/suppor
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
 import { MIGRATION_NAMES } from "../../src/db/migrate.ts";
 import { inScratchDatabase, tablesOf } from "../../src/db/scratch-database.ts";
-import { bodyOf, editingDesk, zone } from "../support/catalogue.ts";
+import { bodyOf, openCatalogue, zone } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 import { everyRow } from "../support/probes.ts";
 
 const newFile = () => path.join(scratchFolder(), "kvarter.backup");
 
-async function deskInUse(engine, name) {
-  const desk = await editingDesk(engine);
-  await desk.publish(Array.from({ length: 600 }, (_, n) => zone(`${name}-${n}`)));
-  const driver = await desk.server.driver();
+async function catalogueInUse(engine, name) {
+  const setup = await openCatalogue(engine);
+  await setup.publish(Array.from({ length: 600 }, (_, n) => zone(`${name}-${n}`)));
+  const driver = await setup.server.driver();
   const vehicle = await bodyOf(driver.post("/vehicles", { name, fuel: "gas", size: "van" }));
   await bodyOf(driver.post("/sessions", { vehicleId: vehicle.id, lat: 56.0051, lng: 10.0049 }));
-  return { ...desk, lastEdit: await desk.edit(`zones/${name}-1`, { name: "Blå 🅿️\u2028zone" }) };
+  return { ...setup, lastEdit: await setup.edit(`zones/${name}-1`, { name: "Blå 🅿️\u2028zone" }) };
 }
 
 async function contentsOf({ server }) {
@@ -30,7 +30,10 @@ async function contentsOf({ server }) {
 
 function testRestoring(fromEngine, toEngine) {
   test(`from ${fromEngine} replaces everything in ${toEngine}, as a new catalogue`, async () => {
-    const [source, target] = [await deskInUse(fromEngine, "a"), await deskInUse(toEngine, "b")];
+    const [source, target] = [
+      await catalogueInUse(fromEngine, "a"),
+      await catalogueInUse(toEngine, "b"),
+    ];
     const [saved, replaced] = [await contentsOf(source), await contentsOf(target)];
     const file = newFile();
 
@@ -55,29 +58,29 @@ onBothDatabases("a backup", (engine) => {
   testRestoring(engine, engine);
 
   test("that was restored by mistake can be undone", async () => {
-    const [wrong, desk] = [await editingDesk(engine), await deskInUse(engine, "a")];
-    const [file, before] = [newFile(), await contentsOf(desk)];
+    const [wrong, setup] = [await openCatalogue(engine), await catalogueInUse(engine, "a")];
+    const [file, before] = [newFile(), await contentsOf(setup)];
     await writeBackup(wrong.server.deps.db, file);
 
-    const { stdout } = await kvarter(desk.server.env, ["restore", file]);
-    expect((await contentsOf(desk)).rows).not.toEqual(before.rows);
-    await kvarter(desk.server.env, ["restore", stdout.split("To undo this, restore ")[1]]);
-    expect((await contentsOf(desk)).rows).toEqual(before.rows);
+    const { stdout } = await kvarter(setup.server.env, ["restore", file]);
+    expect((await contentsOf(setup)).rows).not.toEqual(before.rows);
+    await kvarter(setup.server.env, ["restore", stdout.split("To undo this, restore ")[1]]);
+    expect((await contentsOf(setup)).rows).toEqual(before.rows);
   });
 
   test("covers every table", async () => {
-    const { server } = await editingDesk(engine);
+    const { server } = await openCatalogue(engine);
     const tables = Object.keys(await everyRow(server.deps.db));
     expect(new Set(await inScratchDatabase(MIGRATION_NAMES, tablesOf))).toEqual(new Set(tables));
   });
 
   test("that is damaged changes nothing", async () => {
-    const desk = await deskInUse(engine, "a");
-    const { db } = desk.server.deps;
+    const setup = await catalogueInUse(engine, "a");
+    const { db } = setup.server.deps;
     const file = newFile();
     await writeBackup(db, file);
-    await desk.edit("zones/a-2", { name: "After the backup" });
-    const before = await contentsOf(desk);
+    await setup.edit("zones/a-2", { name: "After the backup" });
+    const before = await contentsOf(setup);
     const bytes = readFileSync(file);
     const flipped = (at) => bytes.with(at, ~bytes.at(at));
 
@@ -92,11 +95,11 @@ onBothDatabases("a backup", (engine) => {
       writeFileSync(file, damaged);
       await expect(restoreBackup(db, file, newFile())).rejects.toThrow("not a Kvarter backup");
     }
-    expect(await contentsOf(desk)).toEqual(before);
+    expect(await contentsOf(setup)).toEqual(before);
   });
 
   test("replaces an earlier backup, but no other file", async () => {
-    const { db } = (await editingDesk(engine)).server.deps;
+    const { db } = (await openCatalogue(engine)).server.deps;
     const file = newFile();
     expect(await writeBackup(db, file)).toBe(await writeBackup(db, file));
 

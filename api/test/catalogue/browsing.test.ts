@@ -1,15 +1,17 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
-import { TOWN, carPark, dayPrice, editingDesk, square, zone } from "../support/catalogue.ts";
+import { TOWN, carPark, dayPrice, openCatalogue, square, zone } from "../support/catalogue.ts";
 
 const pricedIn = (priceYear) => ({ source: { publisher: "Town", priceYear } });
 
-async function deskWith(engine, zones, more) {
-  const desk = await editingDesk(engine, { parts: { now: () => Date.parse("2026-12-31T23:30Z") } });
-  await desk.publish(zones, more);
+async function catalogueWith(engine, zones, more) {
+  const setup = await openCatalogue(engine, {
+    parts: { now: () => Date.parse("2026-12-31T23:30Z") },
+  });
+  await setup.publish(zones, more);
   const names = async (query, list = "zones") =>
-    (await desk.read(`${list}?${new URLSearchParams(query)}`)).rows.map((row) => row.name);
-  return { ...desk, names };
+    (await setup.read(`${list}?${new URLSearchParams(query)}`)).rows.map((row) => row.name);
+  return { ...setup, names };
 }
 
 onBothDatabases("staff's lists", (engine) => {
@@ -25,7 +27,7 @@ onBothDatabases("staff's lists", (engine) => {
       "O'Neill\\",
     ];
     const zones = titles.map((name, n) => zone(`z${n}`, { name, code: `K${n}` }));
-    const { names } = await deskWith(engine, zones, {
+    const { names } = await catalogueWith(engine, zones, {
       privateCarParks: [carPark("P-hus Ørestad"), carPark("Other")],
     });
 
@@ -49,7 +51,7 @@ onBothDatabases("staff's lists", (engine) => {
 
   test("are paged in Danish order", async () => {
     const titles = ["Amager", "bro 9", "Bro 10", "Zone", "Ærø", "Østerbro", "Åparken"];
-    const { names, read, staff } = await deskWith(
+    const { names, read, staff } = await catalogueWith(
       engine,
       titles.toReversed().map((it) => zone(it)),
     );
@@ -69,7 +71,7 @@ onBothDatabases("staff's lists", (engine) => {
       zone("approximate", { accuracyMeters: 100, ...pricedIn(2027) }),
       zone("free", { kind: "free", rules: [], municipality: "Ærø" }),
     ];
-    const { names, read } = await deskWith(engine, zones, {
+    const { names, read } = await catalogueWith(engine, zones, {
       operators: [TOWN, { ...TOWN, id: "firm" }],
     });
 
@@ -92,7 +94,7 @@ onBothDatabases("staff's lists", (engine) => {
       zone("large", { polygon: square(10, 56, 0.5) }),
       zone("far", { polygon: square(12) }),
     ];
-    const { read, staff } = await deskWith(engine, [...small, ...others]);
+    const { read, staff } = await catalogueWith(engine, [...small, ...others]);
 
     const { zones, total } = await read("zone-outlines?bounds=9.9,55.9,10.005,56.005");
     expect([zones.length, total, zones[0].id]).toEqual([1500, 1601, "large"]);

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
 import { endpoints } from "../../src/routers/endpoints.ts";
-import { TOWN, bodyOf, carPark, dayPrice, editingDesk, zone } from "../support/catalogue.ts";
+import { TOWN, bodyOf, carPark, dayPrice, openCatalogue, zone } from "../support/catalogue.ts";
 
 onBothDatabases("editing", (engine) => {
   test("every staff route refuses a driver's token, and a caller with none", async () => {
-    const { server } = await editingDesk(engine);
+    const { server } = await openCatalogue(engine);
     const driver = await server.driver({ plan: "active" });
     const routes = endpoints.filter(({ path }) => path.startsWith("/staff"));
 
@@ -18,7 +18,7 @@ onBothDatabases("editing", (engine) => {
   });
 
   test("a new zone gets an id, and its rules get theirs", async () => {
-    const { staff, read } = await editingDesk(engine);
+    const { staff, read } = await openCatalogue(engine);
     await bodyOf(staff.post("/staff/operators", TOWN));
     const copied = dayPrice(20, { id: "other:0", zoneId: "other" });
 
@@ -36,7 +36,7 @@ onBothDatabases("editing", (engine) => {
   });
 
   test("price steps out of order, or two at one minute, are refused, naming the step", async () => {
-    const { staff, publish } = await editingDesk(engine);
+    const { staff, publish } = await openCatalogue(engine);
     await publish([]);
     const withSteps = (...minutes) => {
       const priceSteps = minutes.map((afterMinutes) => ({ afterMinutes, pricePerHourDkk: 15 }));
@@ -58,7 +58,7 @@ onBothDatabases("editing", (engine) => {
   });
 
   test("the second of two editors is told who was first, and overwrites nothing", async () => {
-    const { server, staff, publish, read, edit } = await editingDesk(engine);
+    const { server, staff, publish, read, edit } = await openCatalogue(engine);
     await publish([zone("a")]);
     const second = await server.staff("second@example.com");
     const opened = await read("zones/a");
@@ -79,7 +79,7 @@ onBothDatabases("editing", (engine) => {
   });
 
   test("saving without a change is no step in the history", async () => {
-    const { publish, read, edit } = await editingDesk(engine);
+    const { publish, read, edit } = await openCatalogue(engine);
     await publish([zone("a")]);
     const before = await read("zones/a");
 
@@ -88,7 +88,7 @@ onBothDatabases("editing", (engine) => {
   });
 
   test("an operator in use cannot be deleted, and a missing one cannot be named", async () => {
-    const { staff, publish, read } = await editingDesk(engine);
+    const { staff, publish, read } = await openCatalogue(engine);
     await publish([zone("A"), zone("B"), zone("D"), zone("E")], {
       privateCarParks: [carPark("C")],
     });

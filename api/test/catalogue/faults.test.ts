@@ -5,7 +5,7 @@ import { openContainer } from "../../src/container/container.ts";
 import { connect } from "../../src/db/connect.ts";
 import { advanceHead } from "../../src/repositories/catalogue/head.ts";
 import { readSettings } from "../../src/settings.ts";
-import { TOWN, bodyOf, carPark, editingDesk, syncingPhone, zone } from "../support/catalogue.ts";
+import { TOWN, bodyOf, carPark, openCatalogue, syncingPhone, zone } from "../support/catalogue.ts";
 import { kvarter, serverProcess } from "../support/cli.ts";
 import { times } from "../support/probes.ts";
 import { clientOf } from "../support/server.ts";
@@ -47,7 +47,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
   });
 
   test("eight editors on two server processes and a polling phone lose no change", async () => {
-    const { server, staff, publish } = await editingDesk(engine);
+    const { server, staff, publish } = await openCatalogue(engine);
     await publish([], { privateCarParks: [carPark("garage", { capacity: 0 })] });
     const servers = await times(2, () => serverProcess(server.env));
     const clients = servers.map(({ url }) => clientOf(url, staff.token));
@@ -94,7 +94,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
   });
 
   test("while another connection writes, reads are answered and writes wait their turn", async () => {
-    const { server, staff, publish, read } = await editingDesk(engine);
+    const { server, staff, publish, read } = await openCatalogue(engine);
     await publish([zone("a")]);
     const driver = await server.driver();
     const longImport = await anotherConnection(server.env).startTransaction().execute();
@@ -114,7 +114,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
   });
 
   test("a database from a newer version is refused", async () => {
-    const { server } = await editingDesk(engine);
+    const { server } = await openCatalogue(engine);
     await sql`insert into kysely_migration values ('999-future', '2099')`.execute(server.deps.db);
     expect(await kvarter(server.env, ["export"])).toMatchObject({
       exitCode: 1,

@@ -2,7 +2,7 @@ import path from "node:path";
 import { expect, test } from "vitest";
 import { onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
 import { restoreBackup } from "../../src/db/backup.ts";
-import { bodyOf, editingDesk, syncingPhone } from "../support/catalogue.ts";
+import { bodyOf, openCatalogue, syncingPhone } from "../support/catalogue.ts";
 import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
 import { clientOf } from "../support/server.ts";
 
@@ -34,17 +34,17 @@ async function expectWhole({ server, read, undo }) {
 
 onBothDatabases("the first release's", (engine) => {
   test("database opens whole, and everyone stays signed in", async () => {
-    const desk = await editingDesk(engine, { env: await firstReleaseDatabase(engine), parts });
-    await expectWhole(desk);
+    const setup = await openCatalogue(engine, { env: await firstReleaseDatabase(engine), parts });
+    await expectWhole(setup);
     for (const token of Object.values(FIRST_RELEASE.tokens)) {
-      await bodyOf(clientOf(desk.server.url, token).get("/account"));
+      await bodyOf(clientOf(setup.server.url, token).get("/account"));
     }
   });
 
   test("backup restores whole", async () => {
-    const desk = await editingDesk(engine, { parts });
+    const setup = await openCatalogue(engine, { parts });
     const wayBack = path.join(scratchFolder(), "way.backup");
-    await restoreBackup(desk.server.deps.db, FIRST_RELEASE.backup, wayBack);
-    await expectWhole(await editingDesk(engine, { env: desk.server.env, parts }));
+    await restoreBackup(setup.server.deps.db, FIRST_RELEASE.backup, wayBack);
+    await expectWhole(await openCatalogue(engine, { env: setup.server.env, parts }));
   });
 });

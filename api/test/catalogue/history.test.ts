@@ -4,7 +4,7 @@ import {
   TOWN,
   bodyOf,
   dayPrice,
-  editingDesk,
+  openCatalogue,
   square,
   syncingPhone,
   zone,
@@ -12,7 +12,7 @@ import {
 
 onBothDatabases("the history", (engine) => {
   test("says who changed what, and when", async () => {
-    const { staff, publish, edit, read } = await editingDesk(engine);
+    const { staff, publish, edit, read } = await openCatalogue(engine);
     await publish([zone("a"), zone("b")]);
     const first = await edit("zones/a", { name: "Åen", polygon: square(11) });
     await edit("zones/a", { name: "Later" });
@@ -32,7 +32,7 @@ onBothDatabases("the history", (engine) => {
   });
 
   test("an undone deletion returns to the phone, and imports may update it again", async () => {
-    const { server, staff, publish, undo } = await editingDesk(engine);
+    const { server, staff, publish, undo } = await openCatalogue(engine);
     await publish([zone("a")]);
     const deletion = await bodyOf(staff.delete("/staff/zones/a"));
     const phone = syncingPhone();
@@ -48,7 +48,7 @@ onBothDatabases("the history", (engine) => {
   });
 
   test("an undo never overwrites later work, but steps can be undone from the last", async () => {
-    const { publish, edit, read, undo } = await editingDesk(engine);
+    const { publish, edit, read, undo } = await openCatalogue(engine);
     await publish([zone("a")]);
     const first = await edit("zones/a", { rules: [dayPrice(25)] });
     const second = await edit("zones/a", { rules: [dayPrice(30)] });
@@ -65,7 +65,7 @@ onBothDatabases("the history", (engine) => {
   });
 
   test("a large import is undone as one step, or not at all", async () => {
-    const { publish, edit, undo, whole } = await editingDesk(engine);
+    const { publish, edit, undo, whole } = await openCatalogue(engine);
     const names = async () => (await whole()).zones.map((it) => it.name).sort();
     await publish([zone("kept"), zone("dropped")]);
     const added = Array.from({ length: 1100 }, (_, n) => zone(`z${n}`));
@@ -80,7 +80,7 @@ onBothDatabases("the history", (engine) => {
   });
 
   test("no undo leaves a place without its operator", async () => {
-    const { staff, publish, undo, whole } = await editingDesk(engine);
+    const { staff, publish, undo, whole } = await openCatalogue(engine);
     const first = await publish([zone("a")]);
     await publish([zone("b")], { origin: "another" });
 

@@ -6,7 +6,7 @@ import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/sup
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
 import { questionOfArguments } from "../../src/cli/question.ts";
 import { withWholeVehicle } from "../../src/cli/whole-vehicle.ts";
-import { editingDesk } from "../support/catalogue.ts";
+import { openCatalogue } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 
 const caseFile = (name) => path.resolve(import.meta.dirname, "../../../core/test/cases", name);
@@ -27,7 +27,7 @@ const lookUp = async (args, options) =>
 
 onBothDatabases("the command", (engine) => {
   test("answers every case from the database, and from its export", async () => {
-    const { server, publish } = await editingDesk(engine);
+    const { server, publish } = await openCatalogue(engine);
     await publish([], { catalogue });
     const { stdout } = await kvarter({ ...server.env, LOG_LEVEL: "trace" }, ["export"]);
     const zones = catalogue.zones.map((it) => ({ ...it, updatedAt: expect.any(String) }));
@@ -43,7 +43,7 @@ onBothDatabases("the command", (engine) => {
   });
 
   test("reads only the zones around a point, and misses none that bear on it", async () => {
-    const { server, publish } = await editingDesk(engine);
+    const { server, publish } = await openCatalogue(engine);
     const { catalogue, randomPoint } = generateCatalogue({ kerbs: 3000, large: 10 });
     catalogue.zones.slice(-20).forEach((zone) => (zone.accuracyMeters = 300));
     await publish([], { catalogue });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
-import { bodyOf, dayPrice, editingDesk, zone } from "../support/catalogue.ts";
+import { bodyOf, dayPrice, openCatalogue, zone } from "../support/catalogue.ts";
 
 const tariff = (price) => [dayPrice(price), dayPrice(18, { start: "18:00", end: "23:00" })];
 
@@ -19,20 +19,20 @@ const ZONES = [
 ];
 
 async function cityDesk(engine) {
-  const desk = await editingDesk(engine);
-  await desk.publish(ZONES);
+  const setup = await openCatalogue(engine);
+  await setup.publish(ZONES);
   return {
-    ...desk,
-    sharing: async (id) => (await desk.read(`zones/${id}/sharing`)).map((it) => it.id),
+    ...setup,
+    sharing: async (id) => (await setup.read(`zones/${id}/sharing`)).map((it) => it.id),
     raise: (zoneIds, from, to) =>
-      desk.staff.post("/staff/shared-rules", {
+      setup.staff.post("/staff/shared-rules", {
         zoneIds,
         from: tariff(from),
         rules: tariff(to),
         priceYear: 2027,
       }),
     async dayPrices() {
-      const rules = (await desk.read("zones")).rows.flatMap((row) => row.rules);
+      const rules = (await setup.read("zones")).rows.flatMap((row) => row.rules);
       return rules.filter((rule) => rule.start === "08:00").map((rule) => rule.pricePerHourDkk);
     },
   };

@@ -3,7 +3,7 @@ import { copyFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 import { scratchFolder } from "../../../test/support/databases.ts";
-import { bodyOf, editingDesk, syncingPhone, zone } from "../support/catalogue.ts";
+import { bodyOf, openCatalogue, syncingPhone, zone } from "../support/catalogue.ts";
 
 test("a database of the first format opens with its accounts, catalogue and history", async () => {
   const home = scratchFolder();
@@ -11,7 +11,7 @@ test("a database of the first format opens with its accounts, catalogue and hist
     new URL("../fixtures/format-1.sqlite", import.meta.url),
     path.join(home, "kvarter.db"),
   );
-  const { server, read, undo, publish } = await editingDesk("SQLite", {
+  const { server, read, undo, publish } = await openCatalogue("SQLite", {
     env: { KVARTER_HOME: home },
     parts: { now: () => Date.parse("2027-01-12T10:00:00Z") },
   });

@@ -1,10 +1,10 @@
 import { SYNC_FORMAT, attachRules, readSyncedCarPark, readSyncedZone } from "@kvarter/core";
 import { expect, test } from "vitest";
-import { bodyOf, carPark, dayPrice, editingDesk, zone } from "../support/catalogue.ts";
+import { bodyOf, carPark, dayPrice, openCatalogue, zone } from "../support/catalogue.ts";
 
 /** Both formats of a zone and a car park, stored with fields that only a later server would take. */
 async function pagesWith({ rule, ...records }) {
-  const { server, publish } = await editingDesk();
+  const { server, publish } = await openCatalogue();
   const rules = [dayPrice(20, { freeMinutes: 60, maxMinutes: 180 })];
   await publish([zone("a", { rules })], { privateCarParks: [carPark("b", { rules })] });
   const { db } = server.deps;

@@ -5,7 +5,7 @@ import {
   bodyOf,
   carPark,
   dayPrice,
-  editingDesk,
+  openCatalogue,
   syncingPhone,
   zone,
 } from "../support/catalogue.ts";
@@ -14,7 +14,7 @@ const manyZones = (count, more) => Array.from({ length: count }, (_, n) => zone(
 
 onBothDatabases("GET /zones", (engine) => {
   test("splits one import over compressed pages, each zone with its rules and operator", async () => {
-    const { server, publish } = await editingDesk(engine);
+    const { server, publish } = await openCatalogue(engine);
     await publish(manyZones(2500));
     const phone = syncingPhone();
 
@@ -28,7 +28,7 @@ onBothDatabases("GET /zones", (engine) => {
   });
 
   test("loses nothing that changes between two pages", async () => {
-    const { server, staff, publish, edit } = await editingDesk(engine);
+    const { server, staff, publish, edit } = await openCatalogue(engine);
     await publish(manyZones(2100));
     const phone = syncingPhone();
     await phone.takePage(server.anyone);
@@ -46,7 +46,7 @@ onBothDatabases("GET /zones", (engine) => {
   });
 
   test("keeps a page of large outlines small", async () => {
-    const { server, publish } = await editingDesk(engine);
+    const { server, publish } = await openCatalogue(engine);
     const ring = Array.from({ length: 5000 }, (_, n) => [
       10 + Math.cos(n / 800) / 9,
       56 + Math.sin(n / 800) / 9,
@@ -62,7 +62,7 @@ onBothDatabases("GET /zones", (engine) => {
   });
 
   test("a deleted rule, zone, car park or operator leaves the phone at the next sync", async () => {
-    const { server, staff, publish, edit } = await editingDesk(engine);
+    const { server, staff, publish, edit } = await openCatalogue(engine);
     const rules = [dayPrice(20), dayPrice(10, { days: [6] })];
     await publish([zone("a", { rules }), zone("b")], {
       operators: [TOWN, { ...TOWN, id: "spare" }],
@@ -84,7 +84,7 @@ onBothDatabases("GET /zones", (engine) => {
 
   test("takes a plain time, and stamps later even when the clock stands or goes back", async () => {
     let clock = Date.parse("2027-01-12T09:00:00Z");
-    const { server, publish, edit } = await editingDesk(engine, { parts: { now: () => clock } });
+    const { server, publish, edit } = await openCatalogue(engine, { parts: { now: () => clock } });
     await publish([zone("a"), zone("b"), zone("c")]);
     const { updatedAt } = await edit("zones/b", { name: "Second" });
     clock -= 60_000;

@@ -52,7 +52,7 @@ export async function bodyOf(request) {
 }
 
 /** A server of this test's own, with a signed-in editor. */
-export async function editingDesk(engine, options) {
+export async function openCatalogue(engine, options) {
   const server = await openServer(engine, options);
   onTestFinished(server.close);
   const staff = await server.staff();

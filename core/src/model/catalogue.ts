@@ -31,7 +31,6 @@ export const CAR_PARK_ACCESS = ["public", "customers"] as const;
 export type CarParkAccess = (typeof CAR_PARK_ACCESS)[number];
 
 export const OPERATOR_KINDS = ["municipal", "private"] as const;
-export type OperatorKind = (typeof OPERATOR_KINDS)[number];
 
 export const GAP_REASONS = [
   "unread_text",
@@ -42,7 +41,6 @@ export const GAP_REASONS = [
   "reserved_hours",
   "residents",
 ] as const;
-export type GapReason = (typeof GAP_REASONS)[number];
 
 /** Why a zone is incomplete. */
 export type Gap = InferOutput<typeof records.gapSchema>;

@@ -1,11 +1,11 @@
 import * as v from "valibot";
 import { ATTENTIONS } from "../editing/attention.ts";
 import { ZONE_SORTS } from "../editing/choices.ts";
-import type { ErrorBody } from "../model/wire.ts";
 import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.ts";
 import { count, filterText, timestamp } from "../schemas/fields.ts";
 import type { Problem } from "../schemas/problems.ts";
 import { ruleSchema } from "../schemas/rule.ts";
+import type { ErrorBody } from "./error.ts";
 import { undoableSchema, type RecordRef, type UndoObstacle } from "./history.ts";
 import { pagingSchema, searchQuerySchema } from "./paging.ts";
 

@@ -1,9 +1,11 @@
-import { carParkSchema, operatorSchema, ruleSchema, zoneSchema } from "@kvarter/core";
 import * as v from "valibot";
+import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.ts";
+import { ruleSchema } from "../schemas/rule.ts";
 
 const text = v.string();
 
-export const syncPage = v.object({
+/** One page of `GET /zones?since=`. */
+export const syncPageSchema = v.object({
   format: v.pipe(v.number(), v.description("The newest that both you and the server know.")),
   catalogueId: v.pipe(text, v.description("Start again if it is not the one that you knew.")),
   zones: v.array(zoneSchema),
@@ -14,3 +16,4 @@ export const syncPage = v.object({
   next: text,
   more: v.boolean(),
 });
+export type SyncPage = v.InferOutput<typeof syncPageSchema>;
