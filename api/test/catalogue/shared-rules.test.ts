@@ -18,7 +18,7 @@ const ZONES = [
   zone("unknown-2", { rules: [] }),
 ];
 
-async function cityDesk(engine) {
+async function openCity(engine) {
   const setup = await openCatalogue(engine);
   await setup.publish(ZONES);
   return {
@@ -40,7 +40,7 @@ async function cityDesk(engine) {
 
 onBothDatabases("a change of shared rules", (engine) => {
   test("reaches all three Blå zones, survives a re-import, and is undone in one step", async () => {
-    const { sharing, raise, dayPrices, publish, read, undo } = await cityDesk(engine);
+    const { sharing, raise, dayPrices, publish, read, undo } = await openCity(engine);
 
     const change = await bodyOf(raise(await sharing("blue-2"), 26, 28));
     await publish(ZONES);
@@ -57,7 +57,7 @@ onBothDatabases("a change of shared rules", (engine) => {
   });
 
   test("can leave a zone out, and is refused whole if one has changed meanwhile", async () => {
-    const { sharing, raise, dayPrices } = await cityDesk(engine);
+    const { sharing, raise, dayPrices } = await openCity(engine);
     expect(await sharing("red")).toEqual(["green", "red"]);
     expect(await sharing("unknown-1")).toEqual(["unknown-1"]);
 
@@ -72,7 +72,7 @@ onBothDatabases("a change of shared rules", (engine) => {
   });
 
   test("starts from a list of the tariffs in use", async () => {
-    const { read } = await cityDesk(engine);
+    const { read } = await openCity(engine);
     const dearest = { names: ["Grøn", "Rød"], zones: 2, priceYear: null, rules: tariff(45) };
 
     expect(await read("tariffs")).toMatchObject({
