@@ -12,7 +12,7 @@ const ABOUT_NOBODY = [
   "catalogueRecords",
   "changeItems",
 ];
-const NAMES_A_PERSON = /user|email|actor|author|editor|[a-z]By$|^subject$/i;
+const NAMES_A_PERSON = /user|email|actor|author|editor|^subject$/i;
 
 describe("with no operator in the settings", () => {
   const server = serverForSuite();

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
+import { createMemoryStorage } from "@/services/zone-cache/memory-storage";
 import { EXAMPLE_CATALOGUE } from "../../dev/examples";
 import { launchApp, press } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
@@ -45,7 +46,7 @@ test("the sign-in form links to the privacy page, and shows its address if nothi
   expect(await screen.findByText("https://kvarter.example/privacy")).toBeOnTheScreen();
 });
 
-test("each publisher of what the phone holds is credited once, also far from the map", async () => {
+test("each publisher of what the phone holds is credited once", async () => {
   const sources = [{ publisher: "Example Town" }, { publisher: "Example Town", licence: "CC0" }];
   const { zones, privateCarParks } = EXAMPLE_CATALOGUE;
   const catalogue = {
@@ -55,7 +56,15 @@ test("each publisher of what the phone holds is credited once, also far from the
   };
   await launchApp({ api: createStandIn({ catalogue }) });
   await openAbout();
-  for (const text of ["Example Town", "CC0", "Garages"]) {
+  for (const text of ["Example Town", "Partly under CC0", "Garages"]) {
     expect(await screen.findAllByText(text)).toHaveLength(1);
   }
+});
+
+test("a cache that is held in memory names its sources too", async () => {
+  const sources = [{ publisher: "Example Town" }, { publisher: "Example Town" }, undefined];
+  const records = sources.map((source, id) => [`zones/${id}`, "cell", JSON.stringify({ source })]);
+  const storage = createMemoryStorage();
+  await storage.store({ records, first: true, finish: "replace" });
+  expect(await storage.readSources()).toEqual([{ publisher: "Example Town", licence: null }]);
 });

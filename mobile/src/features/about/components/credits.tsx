@@ -11,7 +11,7 @@ const MAPS = Platform.select<("coast" | "streets" | "google" | "apple")[]>({
   default: [onGoogleMap ? "google" : "apple"],
 });
 
-function Credit({ name, note }: { name: string; note?: string | null }) {
+function Credit({ name, note }: { name: string; note: string }) {
   return (
     <Column gap="none">
       <Text variant="small" weight="medium">
@@ -34,8 +34,12 @@ export function DataCredits() {
       <Text variant="note" ink="quiet">
         {t(`data.${state}`)}
       </Text>
-      {sources.map(({ publisher, licence }) => (
-        <Credit key={`${publisher} ${licence}`} name={publisher} note={licence} />
+      {sources.map(({ publisher, licence, inPart }) => (
+        <Credit
+          key={publisher}
+          name={publisher}
+          note={licence && inPart ? t("data.inPart", { licence }) : licence}
+        />
       ))}
     </Card>
   );

@@ -5,17 +5,16 @@ import type { StoredSource } from "@/services/zone-cache/zone-storage";
 
 interface DataSources {
   state: "reading" | "listed" | "none" | "failed";
-  sources: StoredSource[];
+  sources: ReturnType<typeof byPublisher>;
 }
 
 /** One line for each publisher, in the alphabet's order. */
-function byPublisher(sources: StoredSource[]): StoredSource[] {
-  return [...new Set(sources.map(({ publisher }) => publisher))].sort().map((publisher) => ({
-    publisher,
-    licence: sources
-      .flatMap((source) => (source.publisher === publisher && source.licence) || [])
-      .join(", "),
-  }));
+function byPublisher(sources: StoredSource[]) {
+  return [...new Set(sources.map(({ publisher }) => publisher))].sort().map((publisher) => {
+    const theirs = sources.filter((source) => source.publisher === publisher);
+    const licences = theirs.flatMap(({ licence }) => licence ?? []);
+    return { publisher, licence: licences.join(", "), inPart: licences.length < theirs.length };
+  });
 }
 
 /** Who published the zones and car parks that this phone holds. */
