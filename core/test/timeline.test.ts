@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import {
+  CONDITIONS,
   FUELS,
   RULE_DAYS,
   Timeline,
@@ -17,17 +18,35 @@ const sometimes = (value, odds = 4) =>
   fc.oneof({ arbitrary: fc.constant(undefined), weight: odds }, value);
 const edges = ["00:00", "02:00", "02:30", "03:00", "07:00", "08:10", "12:00", "17:45", "23:00"];
 
+// Easter with the spring clock change, Ascension, the autumn change, New Year and a leap day.
+const FIRST_DAYS = [
+  "2027-03-24",
+  "2027-05-04",
+  "2027-10-28",
+  "2027-12-23",
+  "2027-12-28",
+  "2028-02-25",
+  "2028-03-23",
+];
+const nearbyDay = fc.integer({ min: -3, max: 4 });
+
 const rule = fc
   .record({
     days: fc.subarray([...RULE_DAYS], { minLength: 1 }),
     start: fc.constantFrom(...edges),
     end: fc.constantFrom(...edges, "23:59", "24:00"),
     maxMinutes: fc.constantFrom(null, null, 15, 60, 180, 1440),
-    pricePerHourDkk: fc.constantFrom(null, 6, 12.55, 45),
+    pricePerHourDkk: fc.constantFrom(null, null, 0, 6, 6, 12.55, 12.55, 45, 45),
     discRequired: fc.boolean(),
     exemptFuels: fc.subarray(["electric"]),
     allowedSizes: fc.oneof(fc.constant([]), fc.subarray([...VEHICLE_SIZES])),
     noParking: sometimes(fc.constant(true), 9),
+    reservedFor: sometimes(fc.constantFrom("electric", "motorcycle", "disabled", "taxi"), 9),
+    begins: sometimes(nearbyDay, 3),
+    lasts: sometimes(fc.nat(6), 3),
+    seasonEnds: sometimes(fc.tuple(nearbyDay, nearbyDay)),
+    billingMinutes: sometimes(fc.constantFrom(15, 60, 1440), 1),
+    conditions: sometimes(fc.subarray([...CONDITIONS])),
     priceUnknown: sometimes(fc.constant(true), 12),
     freeMinutes: sometimes(fc.constantFrom(30, 120)),
     dailyMaxDkk: sometimes(fc.constantFrom(20, 130)),
@@ -53,31 +72,45 @@ const zones = fc
   )
   .map((drawn) => drawn.map((zone, n) => ({ ...zone, rules: rulesOwnedBy(`z${n}`, zone.rules) })));
 
-// Easter with the spring clock change, Ascension, the autumn change, and the turn of the year.
 const arrival = fc
-  .tuple(
-    fc.constantFrom("2027-03-24", "2027-05-04", "2027-10-28", "2027-12-23", "2028-03-23"),
-    fc.nat(5 * 1440),
-  )
+  .tuple(fc.constantFrom(...FIRST_DAYS), fc.nat(5 * 1440))
   .map(([date, minutes]) => Date.parse(date) + minutes * 60_000);
+
+/** Dates are drawn as days from the arrival, so that most of them fall within the stay. */
+function datedAround(at, zones) {
+  const date = (days) => new Date(at + days * 86_400_000).toISOString().slice(0, 10);
+  const dated = ({ begins, lasts, seasonEnds, ...rule }) => ({
+    ...rule,
+    ...(begins !== undefined && { validFrom: date(begins) }),
+    ...(lasts !== undefined && { validUntil: date((begins ?? -3) + lasts) }),
+    ...(seasonEnds && {
+      season: { from: date(seasonEnds[0]).slice(5), until: date(seasonEnds[1]).slice(5) },
+    }),
+  });
+  return zones.map((zone) => ({ ...zone, rules: zone.rules.map(dated) }));
+}
 
 const vehicle = fc.option(
   fc.record({ fuel: fc.constantFrom(...FUELS), size: fc.constantFrom(...VEHICLE_SIZES) }),
 );
 
+const driver = fc.record({ vehicle, holderOf: fc.subarray(["disabled"]) });
+
 test("terms, stay and cost agree with a minute-by-minute evaluation, in any record order", () => {
   fc.assert(
-    fc.property(zones, vehicle, arrival, fc.nat(3000), (zones, vehicle, at, stayMinutes) => {
+    fc.property(zones, driver, arrival, fc.nat(3000), (drawn, driver, at, stayMinutes) => {
+      const { vehicle, holderOf } = driver;
+      const zones = datedAround(at, drawn);
       const reversed = zones
         .toReversed()
         .map((zone) => ({ ...zone, rules: zone.rules.toReversed() }));
-      const timeline = new Timeline(reversed, vehicle);
+      const timeline = new Timeline(reversed, vehicle).asHolder(holderOf);
       expect({
         ...timeline.termsAt(at),
         ...planStay(timeline, at),
         until: timeline.nextChange(at),
         costDkk: estimateCost(timeline, at, stayMinutes).totalDkk,
-      }).toMatchObject(answerByTheMinute(zones, vehicle, at, stayMinutes));
+      }).toMatchObject(answerByTheMinute(zones, vehicle, at, stayMinutes, holderOf));
     }),
     { seed: 510, numRuns: 500 },
   );

@@ -2,6 +2,7 @@ import { clockText, type CardFacts, type Instant, type Status } from "@kvarter/c
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { remarkPhrases, type Remark } from "./remarks.ts";
+import { rulePhrases } from "./rules.ts";
 import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
@@ -31,6 +32,7 @@ export function cardPhrases(words: Vocabulary) {
   const { summary, ban } = termsFragments(words);
   const { status, change } = termsPhrases(words);
   const { doubts, remarks } = remarkPhrases(words);
+  const { priceYears } = rulePhrases(words);
   const say = words.card;
 
   const until = (end: Instant | null, from: Instant) =>
@@ -102,7 +104,7 @@ export function cardPhrases(words: Vocabulary) {
         joinWithDots(
           facts.privateLand && say.privateLand,
           vehicleName && say.forVehicle(vehicleName),
-          facts.pastPriceYear !== null && say.priceYear(facts.pastPriceYear),
+          priceYears(facts),
           facts.approximateOutline && say.approximateOutline,
         ) || null,
     }),

@@ -15,6 +15,8 @@ export const danish: Vocabulary = {
     everyDay: "Alle dage",
     exceptHolidays: "Alle dage undtagen helligdage",
     allDay: "Hele døgnet",
+    through: (date) => `til og med ${date}`,
+    everyYear: (season) => `${season} hvert år`,
   },
   terms: {
     paid: "betaling",
@@ -39,8 +41,20 @@ export const danish: Vocabulary = {
     hourByHour: (prices, last) => `time for time: ${prices}, derefter ${last}`,
     priceAfter: (price, duration) => `${price} efter ${duration}`,
     dailyMax: (amount) => `højst ${amount} pr. dag`,
+    startedHour: "hver påbegyndt time",
+    startedBlock: (duration) => `hver påbegyndt periode på ${duration}`,
+    paidInFull: (block) => `${block} betales fuldt ud`,
+    lapsed: (date) => `Udløb ${date}`,
+    priceYear: (year) => `${year}-pris`,
+    yourBay: "Du må bruge pladsen",
     exempt: (fuels) => `${fuels} er undtaget`,
     onlyFor: (sizes) => `Gælder kun for ${sizes}`,
+  },
+  conditions: {
+    customers: "Kun for kunder",
+    charging: "Kun under opladning",
+    marked_bays: "Kun i afmærkede båse",
+    registration: "Nummerpladen skal registreres",
   },
   uncharged: {
     free_minutes: "Gratis, men skal registreres",
@@ -66,6 +80,7 @@ export const danish: Vocabulary = {
     privateLand: "privat område",
     forVehicle: (name) => `for ${name}`,
     priceYear: (year) => `${year}-priser`,
+    olderPrice: (price, year) => `${price} er en ${year}-pris`,
     approximateOutline: "omtrentlig grænse",
   },
   spot: {
@@ -91,6 +106,7 @@ export const danish: Vocabulary = {
     unspecified: "Vi kender ikke alle reglerne her",
     no_rules: "Vi kender ikke reglerne her",
     size_not_covered: "De gældende regler nævner ikke din type køretøj",
+    lapsed: "De regler eller priser, vi har, gælder for andre datoer",
     needs_update: "Opdater Kvarter for at se alle reglerne her",
   },
   holders: {

@@ -15,6 +15,8 @@ export const english = {
     everyDay: "Every day",
     exceptHolidays: "Every day except holidays",
     allDay: "All day",
+    through: (date: string) => `up to and including ${date}`,
+    everyYear: (season: string) => `${season} every year`,
   },
   terms: {
     paid: "paid",
@@ -39,8 +41,20 @@ export const english = {
     hourByHour: (prices: string, last: string) => `hour by hour: ${prices}, then ${last}`,
     priceAfter: (price: string, duration: string) => `${price} after ${duration}`,
     dailyMax: (amount: string) => `at most ${amount} a day`,
+    startedHour: "each started hour",
+    startedBlock: (duration: string) => `each started ${duration}`,
+    paidInFull: (block: string) => `${block} is paid in full`,
+    lapsed: (date: string) => `Ended ${date}`,
+    priceYear: (year: number) => `${year} price`,
+    yourBay: "You may use this bay",
     exempt: (fuels: string) => `${fuels} vehicles exempt`,
     onlyFor: (sizes: string) => `Applies only to ${sizes}`,
+  },
+  conditions: {
+    customers: "Customers only",
+    charging: "Only while charging",
+    marked_bays: "Marked bays only",
+    registration: "The number plate must be registered",
   },
   uncharged: {
     free_minutes: "Free, but register",
@@ -66,6 +80,7 @@ export const english = {
     privateLand: "private land",
     forVehicle: (name: string) => `for ${name}`,
     priceYear: (year: number) => `${year} prices`,
+    olderPrice: (price: string, year: number) => `${price} is a ${year} price`,
     approximateOutline: "approximate outline",
   },
   spot: {
@@ -95,6 +110,7 @@ export const english = {
     unspecified: "Not all the rules here are known",
     no_rules: "The rules here are not known",
     size_not_covered: "The rules in force do not mention your kind of vehicle",
+    lapsed: "The rules or prices that we have are for other dates",
     needs_update: "Update Kvarter to see all the rules here",
   },
   holders: {

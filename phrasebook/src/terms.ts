@@ -1,11 +1,12 @@
+import { feeOf, type MeteredFee } from "@kvarter/core";
 import type { ComingTerms, DayChart, Instant, RuleContent, Terms } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { capitalised, nonEmpty } from "./sentence.ts";
 import { timePhrases } from "./times.ts";
 
-function priceRange(rule: RuleContent): [lowest: number, highest: number] {
-  const prices = [rule, ...(rule.priceSteps ?? [])].map((price) => price.pricePerHourDkk ?? 0);
+function priceRange(fee: MeteredFee): [lowest: number, highest: number] {
+  const prices = [fee, ...fee.steps].map((price) => price.pricePerHourDkk);
   return [Math.min(...prices), Math.max(...prices)];
 }
 
@@ -16,8 +17,9 @@ export function termsFragments(words: Vocabulary) {
 
   /** "45 kr/h", or "10–27 kr/h" where it changes during the stay. */
   function price(rule: RuleContent): string {
-    if (rule.priceUnknown) return say.paid;
-    const [lowest, highest] = priceRange(rule);
+    const fee = feeOf(rule);
+    if (fee.kind !== "metered") return fee.kind === "unknown" ? say.paid : hourlyPrice(0);
+    const [lowest, highest] = priceRange(fee);
     return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
   }
 
@@ -61,8 +63,9 @@ export function termsPhrases(words: Vocabulary) {
   }
 
   function priceLabel(rule: RuleContent, amount: typeof money): string {
-    if (rule.priceUnknown) return words.names.status.paid;
-    const [lowest, highest] = priceRange(rule);
+    const fee = feeOf(rule);
+    if (fee.kind !== "metered") return words.names.status.paid;
+    const [lowest, highest] = priceRange(fee);
     return lowest < highest ? words.terms.priceFrom(amount(lowest)) : amount(lowest);
   }
 
@@ -84,7 +87,7 @@ export function termsPhrases(words: Vocabulary) {
     /** "30 kr/h" or "No charge". Null if that is not known. */
     charge(terms: Terms): string | null {
       if (terms.status === "no_parking") return status(terms);
-      if (terms.priceRule) return terms.priceRule.priceUnknown ? null : price(terms.priceRule);
+      if (terms.priceRule) return terms.pricePerHourDkk === null ? null : price(terms.priceRule);
       const known = terms.status === "free" || terms.status === "time_limited";
       return known && !terms.incomplete ? words.uncharged.no_charge : null;
     },

@@ -4,11 +4,13 @@ import {
   calendarDate,
   clockText,
   clockTimesOf,
+  dayOfText,
+  inLeapYear,
   textOfMinute,
   wallClock,
   weekdayOf,
 } from "@kvarter/core";
-import type { CalendarDay, Instant, RuleDay, RuleWindow } from "@kvarter/core";
+import type { CalendarDay, Dates, Instant, RuleDay, RuleWindow } from "@kvarter/core";
 import type { Day, Month } from "date-fns";
 import type { Vocabulary } from "./english.ts";
 import { capitalised, joinWithAnd, nonEmpty } from "./sentence.ts";
@@ -41,6 +43,22 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
     return `${weekday(weekdayOf(day), width)} ${dayAndMonth(day, width)}`;
   }
 
+  /** "2027-01-12" gives "12 Jan 2027". */
+  const fullDate = (text: string) => `${dayAndMonth(dayOfText(text))} ${text.slice(0, 4)}`;
+
+  function validity({ validFrom, validUntil }: Dates): string | undefined {
+    if (!validFrom) return validUntil && time.through(fullDate(validUntil));
+    if (!validUntil) return time.from(fullDate(validFrom));
+    return [...new Set([validFrom, validUntil])].map(fullDate).join(" – ");
+  }
+
+  /** "From 1 Jan 2028", "1 May – 30 Sep every year". Null for a rule that holds on every date. */
+  function dates({ season, ...range }: Dates): string | null {
+    const ends = season && [season.from, season.until].map(inLeapYear).map(dayOfText);
+    const yearly = ends && time.everyYear(ends.map((day) => dayAndMonth(day)).join(" – "));
+    return capitalised(nonEmpty([yearly, validity(range)]).join(", ")) || null;
+  }
+
   /**
    * The day of `at` as seen from `from`: null on the same day, then "Wed", and from a week away
    * "19 Jan". Never "tomorrow", which misleads in a preview and in a reminder that is read later.
@@ -54,6 +72,8 @@ export function timePhrases({ locale: { localize }, time, and }: Vocabulary) {
 
   return {
     date,
+    dates,
+    fullDate,
     dayAndMonth,
     dayUnlessSame,
     /** "18:00", "midnight", "Wed 08:00" or "19 Jan 08:00", as seen from `from`. */

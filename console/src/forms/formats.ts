@@ -7,6 +7,8 @@ export const plainText = (value: Amount) => String(value ?? "");
 export const kronerText = (dkk: Amount) => (dkk == null ? "" : currentPhrases().number(dkk));
 export const minutesText = (minutes: Amount) =>
   minutes == null ? "" : currentPhrases().shortDuration(minutes);
+export const dayOfYearText = (day: string | undefined) =>
+  day?.split("-").map(Number).reverse().join(".") ?? "";
 
 const rewritten =
   (read: (typed: string) => Amount, write: (value: Amount) => string) => (typed: string) =>

@@ -52,6 +52,13 @@ export function readDate(typed: string): string | undefined {
   return parts.map((part) => part.padStart(2, "0")).join("-");
 }
 
+/** "31.5", "31/05" and "31. 5." become MM-DD. The day comes first, as on a Danish sign. */
+export function readDayOfYear(typed: string): string | undefined {
+  if (!typed.trim()) return undefined;
+  const [, day, month] = /^(\d\d?)[-./ ]+(\d\d?)\.?$/.exec(typed.trim()) ?? [];
+  return day && month ? `${month.padStart(2, "0")}-${day.padStart(2, "0")}` : typed;
+}
+
 export function readDegrees(typed: string): number | undefined {
   return typed.trim() ? Number(typed.replace(",", ".")) : undefined;
 }

@@ -1,19 +1,17 @@
 import type { Gap } from "../model/catalogue.ts";
-import { calendarDate } from "../time/calendar.ts";
-import { wallClock } from "../time/copenhagen.ts";
 import type { Instant } from "../time/instant.ts";
-import { asksPayment, type SourcedRuleSet } from "../timeline/terms.ts";
+import type { SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
+import { priceYearsAt, type PriceYears } from "./price-years.ts";
 
 /** A reason to check the sign. */
 export interface Doubt extends Pick<Gap, "text"> {
-  reason: Gap["reason"] | "unspecified" | "no_rules" | "size_not_covered" | "needs_update";
+  reason:
+    Gap["reason"] | "unspecified" | "no_rules" | "size_not_covered" | "needs_update" | "lapsed";
 }
 
-export interface Caveats {
+export interface Caveats extends PriceYears {
   doubts: Doubt[];
-  /** The year of the oldest prices here, if that year is past. */
-  pastPriceYear: number | null;
   approximateOutline: boolean;
   privateLand: boolean;
 }
@@ -31,18 +29,14 @@ function doubtsAbout({ kind, rules, incomplete, gaps, needsUpdate }: SourcedRule
 export function caveatsAt(timeline: Timeline, at: Instant): Caveats {
   const ruleSets: readonly SourcedRuleSet[] = timeline.ruleSets;
   const doubts = ruleSets.flatMap(doubtsAbout);
+  if (timeline.termsAt(at).lapsed) doubts.push({ reason: "lapsed" });
   // Where the data is whole, only the size of the vehicle can leave the terms unknown.
   if (doubts.length === 0 && timeline.termsAt(at).status === "unknown") {
     doubts.push({ reason: "size_not_covered" });
   }
-  const priceYear = Math.min(
-    ...ruleSets
-      .filter(({ rules }) => rules.some((rule) => asksPayment(rule) && !rule.priceUnknown))
-      .map(({ source }) => source?.priceYear ?? Infinity),
-  );
   return {
     doubts,
-    pastPriceYear: priceYear < calendarDate(wallClock(at).day).year ? priceYear : null,
+    ...priceYearsAt(timeline, at),
     privateLand: ruleSets.some(({ kind }) => kind === "private"),
     approximateOutline: ruleSets.some(({ accuracyMeters }) => accuracyMeters),
   };

@@ -3,13 +3,14 @@ import { wallClock } from "../time/copenhagen.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import type { Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
+import { isValidOn } from "../when/index.ts";
 
 /** Minutes are the wall clock's, so every day is 1440 wide, also when the clocks change. */
 export interface DayBand {
   startMinute: number;
   endMinute: number;
   terms: Terms;
-  /** The price as a share of the highest price at the place, from 0 to 1. */
+  /** The price as a share of the highest price at the place on that date, from 0 to 1. */
   relativePrice: number;
 }
 
@@ -46,10 +47,13 @@ function chooseTicks(...days: DayBand[][]): number[] {
 }
 
 export function dayChart(timeline: Timeline, day: CalendarDay): DayChart {
-  const rules = timeline.ruleSets.flatMap((ruleSet) => ruleSet.rules);
-  const highestPrice = Math.max(1, ...rules.map((rule) => rule.pricePerHourDkk ?? 0));
+  const periods = timeline.periodsOn(day);
+  const valid = timeline.ruleSets.flatMap(({ rules }) => rules.filter((it) => isValidOn(it, day)));
+  // Last night's price may hold into a date on which it is no longer valid.
+  const priced = [...valid, ...periods.map(({ terms }) => terms)];
+  const highestPrice = Math.max(1, ...priced.map((it) => it.pricePerHourDkk ?? 0));
   const bands: DayBand[] = [];
-  for (const { end, terms } of timeline.periodsOn(day)) {
+  for (const { end, terms } of periods) {
     const startMinute = bands.at(-1)?.endMinute ?? 0;
     const endMinute = wallClock(end).minute || DAY_MINUTES;
     const relativePrice = terms.priceRule

@@ -1,10 +1,14 @@
 import { groupsOf } from "../groups.ts";
-import type { Rule } from "../model/catalogue.ts";
+import type { Rule, RuleContent } from "../model/catalogue.ts";
 import { dutyKey } from "../editing/same-rules.ts";
+import type { CalendarDay } from "../time/calendar.ts";
 import type { Instant } from "../time/instant.ts";
-import { combineTerms, type RuleSet, type Status } from "../timeline/terms.ts";
+import { asksPayment, combineTerms, statesFee } from "../timeline/terms.ts";
+import type { RuleSet, SourcedRuleSet, Status } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
-import { hoursLines, inForceAt, inWeekOrder, type HoursLine } from "../when/index.ts";
+import { allInForce, hasEnded, hoursLines, hoursOf, inForceAt } from "../when/index.ts";
+import { inWeekOrder, isOver, overlaps, type HoursLine } from "../when/index.ts";
+import { pastYearOfPrice } from "./price-years.ts";
 
 /** Rules that ask the same, with their hours gathered. */
 export interface RuleLine extends HoursLine<Rule> {
@@ -12,6 +16,10 @@ export interface RuleLine extends HoursLine<Rule> {
   rule: Rule;
   /** What the line alone would make of the place. */
   status: Status;
+  /** Set by `ruleLinesOn`: its last day is past, and no rule has taken its place. */
+  lapsed?: boolean;
+  /** Set by `ruleLinesOn`: the year of its price, if that year is past. */
+  pastPriceYear?: number | null;
 }
 
 export function ruleLines({ kind, rules }: RuleSet): RuleLine[] {
@@ -19,10 +27,29 @@ export function ruleLines({ kind, rules }: RuleSet): RuleLine[] {
     .flatMap(hoursLines)
     .map((hours) => {
       const rule = hours.pieces[0]!;
-      const { status } = combineTerms([{ kind, rules: [rule] }], () => true, null);
+      const { status } = combineTerms([{ kind, rules: [rule] }], allInForce([rule]));
       return { ...hours, rule, status };
     })
     .sort(inWeekOrder);
+}
+
+/** Whether a rule is history: it is over, and another speaks for its hours. */
+export function isSuperseded(rule: RuleContent, rules: readonly RuleContent[], day: CalendarDay) {
+  const succeeds = (other: RuleContent) =>
+    !hasEnded(other, day) &&
+    (statesFee(other) || !asksPayment(rule)) &&
+    overlaps(hoursOf(rule), hoursOf(other));
+  return isOver(rule, day) && rules.some(succeeds);
+}
+
+/** The lines for a driver on that day: without last year's price, if this year has its own. */
+export function ruleLinesOn({ kind, rules, source }: SourcedRuleSet, day: CalendarDay): RuleLine[] {
+  const shown = rules.filter((rule) => !isSuperseded(rule, rules, day));
+  return ruleLines({ kind, rules: shown }).map((line) => ({
+    ...line,
+    lapsed: isOver(line.rule, day),
+    pastPriceYear: pastYearOfPrice(line.rule, source, day),
+  }));
 }
 
 /** Whether the line holds at that time and binds the timeline's vehicle. A ban sets the rest aside. */

@@ -12,10 +12,10 @@ function holdTogether(a: RuleContent, b: RuleContent): boolean {
   return sizesOf(a).some((size) => sizesOf(b).includes(size)) && overlaps(a, b);
 }
 
-/** With no price, limit, disc or ban, its hours read as free. A price of 0 says so on purpose. */
+/** With no price, limit, disc, ban or condition, its hours read as free. A price of 0 says so on purpose. */
 function lacksDuty(rule: RuleContent, kind: ZoneKind): boolean {
   if (kind === "free" || isBan(rule, kind) || rule.priceUnknown || rule.discRequired) return false;
-  return rule.pricePerHourDkk === null && rule.maxMinutes === null;
+  return rule.pricePerHourDkk === null && rule.maxMinutes === null && !rule.conditions?.length;
 }
 
 export function ruleWarnings(rules: readonly RuleContent[], kind: ZoneKind): RuleWarning[] {

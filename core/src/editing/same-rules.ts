@@ -24,9 +24,14 @@ export function dutyKey(rule: RuleContent): unknown[] {
     priceSteps: (rule.priceSteps ?? []).map((step) => [step.afterMinutes, step.pricePerHourDkk]),
     dailyMaxDkk: rule.dailyMaxDkk,
   };
+  const tidy: RuleContent = {
+    ...rule,
+    billingMinutes: rule.billingMinutes === 1 ? undefined : rule.billingMinutes,
+    conditions: rule.conditions?.length ? [...rule.conditions].sort() : undefined,
+  };
   // Any other field counts only where it is set, so that adding one leaves stored hashes valid.
-  const others = DUTY_FIELDS.filter((field) => !(field in byPosition) && rule[field] !== undefined);
-  return [...Object.values(byPosition), ...others.map((field) => [field, rule[field]])];
+  const others = DUTY_FIELDS.filter((field) => !(field in byPosition) && tidy[field] !== undefined);
+  return [...Object.values(byPosition), ...others.map((field) => [field, tidy[field]])];
 }
 
 /** Equal for two lists that say the same, whatever their ids and order. Databases store its hash. */

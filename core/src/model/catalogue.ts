@@ -24,6 +24,10 @@ export const BAY_HOLDERS = [
 ] as const;
 export type BayHolder = (typeof BAY_HOLDERS)[number];
 
+/** What else a driver must see to. None of them changes the terms. */
+export const CONDITIONS = ["customers", "charging", "marked_bays", "registration"] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
 export const ENTRY_METHODS = ["ticket", "camera", "app"] as const;
 export type EntryMethod = (typeof ENTRY_METHODS)[number];
 

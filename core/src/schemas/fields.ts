@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { inLeapYear, isRealDate } from "../time/date-text.ts";
 import { code } from "./problems.ts";
 
 export const TEXT_LIMITS = { id: 120, code: 40, name: 200, note: 1000 };
@@ -57,6 +58,20 @@ export const someOf = <const Options extends v.PicklistOptions>(options: Options
 
 /** An id of dots alone could not be named in an address. */
 export const recordId = v.pipe(text(TEXT_LIMITS.id), v.regex(/[^.]/, code("bad_characters")));
+
+/** YYYY-MM-DD */
+export const realDate = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-\d\d-\d\d$/, code("not_whole_date")),
+  v.check(isRealDate, code("no_such_date")),
+);
+
+/** MM-DD */
+export const dayOfYear = v.pipe(
+  v.string(),
+  v.regex(/^\d\d-\d\d$/, code("not_day_of_year")),
+  v.check((day) => isRealDate(inLeapYear(day)), code("no_such_date")),
+);
 
 export const priceYear = wholeNumber(2000, 2100);
 

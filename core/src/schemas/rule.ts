@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { BAY_HOLDERS, type PriceStep } from "../model/catalogue.ts";
+import { BAY_HOLDERS, CONDITIONS, type PriceStep } from "../model/catalogue.ts";
 import { FUELS, VEHICLE_SIZES } from "../model/driver.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import { whenSchema } from "../when/schema.ts";
@@ -55,6 +55,9 @@ export const ruleContentSchema = v.object({
   freeMinutes: v.optional(wholeNumber(0, DAY_MINUTES)),
   priceSteps: v.optional(priceSteps),
   dailyMaxDkk: v.optional(kroner(1)),
+  /** Payment is for each started block of so many minutes. */
+  billingMinutes: v.optional(wholeNumber(1, DAY_MINUTES)),
+  conditions: v.optional(someOf(CONDITIONS)),
 });
 
 const id = text(TEXT_LIMITS.name);
@@ -85,5 +88,12 @@ export const ruleDraftSchema = v.pipe(
       code("price_contradicts"),
     ),
     ["pricePerHourDkk"],
+  ),
+  v.forward(
+    v.check(
+      ({ validFrom, validUntil }) => !validFrom || !validUntil || validFrom <= validUntil,
+      code("ends_before_start"),
+    ),
+    ["validUntil"],
   ),
 );

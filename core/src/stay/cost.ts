@@ -1,6 +1,6 @@
-import type { Rule } from "../model/catalogue.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { feeOf, type Fee } from "../timeline/fee.ts";
 import type { Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
@@ -10,6 +10,8 @@ export interface CostLine {
   end: Instant;
   /** 0 unless the line is charged. */
   pricePerHourDkk: number;
+  /** Over 1 where each started block of so many minutes is charged whole. */
+  billingMinutes: number;
   costDkk: number;
 }
 
@@ -28,75 +30,89 @@ interface Meter {
   paidMinutes: number;
   paidMinutesToday: number;
   unitsToday: number;
+  /** What is left of the block that was last charged. It runs down also outside paid hours. */
+  prepaidMinutes: number;
 }
 
 /** A price that holds for the next so many minutes, up to a ceiling. */
-interface Rate extends Pick<CostLine, "kind" | "pricePerHourDkk"> {
+interface Rate extends Pick<CostLine, "kind" | "pricePerHourDkk" | "billingMinutes"> {
   minutes: number;
   unitsLeft: number;
 }
 
-function gratis(kind: CostLine["kind"], minutes = Infinity): Rate {
-  return { kind, pricePerHourDkk: 0, minutes, unitsLeft: 0 };
+function gratis(kind: CostLine["kind"], minutes = Infinity, billingMinutes = 1): Rate {
+  return { kind, pricePerHourDkk: 0, billingMinutes, minutes, unitsLeft: 0 };
 }
 
-function currentRate(rule: Rule | null, meter: Meter): Rate {
-  if (!rule) return gratis("no_charge");
-  const freeLeft = (rule.freeMinutes ?? 0) - meter.paidMinutes;
+function currentRate(fee: Fee, meter: Meter): Rate {
+  if (fee.kind !== "metered") return gratis("no_charge");
+  const { steps, billingMinutes } = fee;
+  const freeLeft = fee.freeMinutes - meter.paidMinutes;
   if (freeLeft > 0) return gratis("free_minutes", freeLeft);
-  const unitsLeft = toUnits(rule.dailyMaxDkk ?? Infinity) - meter.unitsToday;
-  if (unitsLeft <= 0) return gratis("daily_cap");
+  const unitsLeft = toUnits(fee.dailyMaxDkk ?? Infinity) - meter.unitsToday;
+  if (unitsLeft <= 0) return gratis("daily_cap", Infinity, billingMinutes);
 
-  const steps = rule.priceSteps ?? [];
   const reached = steps.filter((step) => step.afterMinutes <= meter.paidMinutesToday).length;
-  const pricePerHourDkk = (steps[reached - 1] ?? rule).pricePerHourDkk ?? 0;
+  const { pricePerHourDkk } = steps[reached - 1] ?? fee;
   const toNextStep = (steps[reached]?.afterMinutes ?? Infinity) - meter.paidMinutesToday;
-  const toCap = Math.ceil(unitsLeft / unitsPerMinute(pricePerHourDkk));
-  return { kind: "charged", pricePerHourDkk, minutes: Math.min(toNextStep, toCap), unitsLeft };
+  const minutes = Math.min(toNextStep, Math.ceil(unitsLeft / unitsPerMinute(pricePerHourDkk)));
+  return { kind: "charged", pricePerHourDkk, billingMinutes, minutes, unitsLeft };
 }
 
-function obstacleIn({ status, priceRule, incomplete }: Terms): CostObstacle | null {
+function obstacleIn({ status, incomplete }: Terms, fee: Fee): CostObstacle | null {
   if (status === "no_parking") return "banned";
   if (status === "unknown" || status === "no_data") return "rules_unknown";
-  return (priceRule ? priceRule.priceUnknown : incomplete) ? "price_unknown" : null;
+  return fee.kind === "unknown" || (fee.kind !== "metered" && incomplete) ? "price_unknown" : null;
 }
+
+const isAtRate = (line: CostLine, rate: Rate) =>
+  line.kind === rate.kind &&
+  line.pricePerHourDkk === rate.pricePerHourDkk &&
+  line.billingMinutes === rate.billingMinutes;
 
 /** What a stay costs, rounded once. The lines add up to the total. */
 export function estimateCost(timeline: Timeline, arrivedAt: Instant, stayMinutes: number): Cost {
   let start = dropSeconds(arrivedAt);
   const departure = start + stayMinutes * MINUTE_MS;
-  const meter: Meter = { paidMinutes: 0, paidMinutesToday: 0, unitsToday: 0 };
+  const meter: Meter = { paidMinutes: 0, paidMinutesToday: 0, unitsToday: 0, prepaidMinutes: 0 };
   const lines: CostLine[] = [];
   let units = 0;
   let oreBeforeLine = 0;
 
-  while (start < departure) {
-    const { terms, end: sliceEnd } = timeline.sliceFrom(start);
-    const obstacle = obstacleIn(terms);
-    if (obstacle) return { totalDkk: null, obstacle, from: start };
-    if (wallClock(start).minute === 0) meter.paidMinutesToday = meter.unitsToday = 0;
-
-    const { kind, pricePerHourDkk, ...rate } = currentRate(terms.priceRule, meter);
-    const end = Math.min(sliceEnd, departure, start + rate.minutes * MINUTE_MS);
-    const minutes = (end - start) / MINUTE_MS;
-    const charge = Math.min(minutes * unitsPerMinute(pricePerHourDkk), rate.unitsLeft);
-
+  /** Charges every block that starts at this rate within so many minutes. */
+  function charge(rate: Rate, within: number) {
+    const { kind, pricePerHourDkk, billingMinutes } = rate;
     let line = lines.at(-1);
-    if (line?.kind !== kind || line.pricePerHourDkk !== pricePerHourDkk) {
-      line = { kind, start, end, pricePerHourDkk, costDkk: 0 };
+    if (!line || !isAtRate(line, rate)) {
+      line = { kind, start, end: start, pricePerHourDkk, billingMinutes, costDkk: 0 };
       lines.push(line);
       oreBeforeLine = toOre(units);
     }
-    units += charge;
-    line.end = end;
+    const blocks = Math.ceil(Math.min(within, rate.minutes) / billingMinutes);
+    meter.prepaidMinutes = blocks * billingMinutes;
+    const due = Math.min(meter.prepaidMinutes * unitsPerMinute(pricePerHourDkk), rate.unitsLeft);
+    units += due;
+    meter.unitsToday += due;
     line.costDkk = (toOre(units) - oreBeforeLine) / 100;
+  }
 
-    if (terms.priceRule) {
+  while (start < departure) {
+    const { terms, end } = timeline.sliceFrom(start);
+    const fee = feeOf(terms.priceRule);
+    const obstacle = obstacleIn(terms, fee);
+    if (obstacle) return { totalDkk: null, obstacle, from: start };
+    if (wallClock(start).minute === 0) meter.paidMinutesToday = meter.unitsToday = 0;
+
+    const sliceMinutes = (Math.min(end, departure) - start) / MINUTE_MS;
+    if (meter.prepaidMinutes === 0) charge(currentRate(fee, meter), sliceMinutes);
+    const minutes = Math.min(sliceMinutes, meter.prepaidMinutes);
+    meter.prepaidMinutes -= minutes;
+    if (fee.kind === "metered") {
       meter.paidMinutes += minutes;
       meter.paidMinutesToday += minutes;
-      meter.unitsToday += charge;
     }
-    start = end;
+    start += minutes * MINUTE_MS;
+    lines.at(-1)!.end = start;
   }
   return { totalDkk: toOre(units) / 100, lines };
 }

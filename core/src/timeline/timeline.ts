@@ -1,4 +1,4 @@
-import type { Rule } from "../model/catalogue.ts";
+import type { BayHolder, Rule } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { CalendarDay } from "../time/calendar.ts";
 import { instantAt, nextClockChange, wallClock } from "../time/copenhagen.ts";
@@ -20,12 +20,24 @@ export interface Period {
 export class Timeline {
   readonly ruleSets: readonly RuleSet[];
   readonly vehicle: VehicleTraits | null;
+  /** The reserved bays that the driver says they may use. */
+  readonly holderOf: readonly BayHolder[];
   private readonly timetable: Timetable<Rule, Terms>;
 
-  constructor(ruleSets: readonly RuleSet[], vehicle: VehicleTraits | null = null) {
+  constructor(
+    ruleSets: readonly RuleSet[],
+    vehicle: VehicleTraits | null = null,
+    holderOf: readonly BayHolder[] = [],
+  ) {
     this.ruleSets = ruleSets;
     this.vehicle = vehicle;
+    this.holderOf = holderOf;
     this.timetable = new Timetable(ruleSets.flatMap(({ rules }) => rules));
+  }
+
+  /** The same place for a driver who says "I may use this bay". */
+  asHolder(holderOf: readonly BayHolder[]): Timeline {
+    return new Timeline(this.ruleSets, this.vehicle, holderOf);
   }
 
   termsAt(at: Instant): Terms {
@@ -56,7 +68,7 @@ export class Timeline {
   sliceFrom(start: Instant): Period {
     const { day, minute } = wallClock(start);
     const part = this.timetable.partAt(day, minute);
-    part.outcome ??= combineTerms(this.ruleSets, (rule) => part.inForce.has(rule), this.vehicle);
+    part.outcome ??= combineTerms(this.ruleSets, part, this.vehicle, this.holderOf);
     const end = Math.min(start + (part.endMinute - minute) * MINUTE_MS, nextClockChange(start));
     return { start, end, terms: part.outcome };
   }

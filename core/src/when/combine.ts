@@ -3,6 +3,7 @@ import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
 import { weekdayAfter } from "../time/calendar.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
 import { isOccasionalNight, isOvernight, splitAtMidnight } from "./compare.ts";
+import { coversDates, datesOf, spansBetween } from "./dates.ts";
 import { clockTimesOf, windowOf, type RuleWindow, type When } from "./when.ts";
 
 /** Unbroken hours that begin on one day. */
@@ -37,8 +38,11 @@ function stretchesOf<Timed extends When>(rules: readonly Timed[]): Stretch<Timed
 
 /** The same hours, with those that overlap or touch joined. Nights are left as they are. */
 export function joinHours(whens: readonly When[]): When[] {
-  const daytime = stretchesOf(whens.filter((when) => !isOvernight(when)));
-  return [...daytime.map((stretch) => onDay(stretch.day, stretch)), ...whens.filter(isOvernight)];
+  const daytime = whens.filter((when) => !isOvernight(when));
+  const joined = groupsOf(daytime, datesOf).flatMap((alike) =>
+    stretchesOf(alike).map((stretch) => ({ ...onDay(stretch.day, stretch), ...datesOf(alike[0]) })),
+  );
+  return [...joined, ...whens.filter(isOvernight)];
 }
 
 /** Rules that differ only in their days become one. */
@@ -51,6 +55,12 @@ export function joinDays<Timed extends When>(rules: readonly Timed[]): Timed[] {
 
 /** "Øvrig tid": the hours that `taken` leaves. An occasional night's mornings are among them. */
 export function otherTimes(taken: readonly When[]): When[] {
+  return spansBetween(taken).flatMap((span) =>
+    otherHours(taken.filter((when) => coversDates(when, span))).map((it) => ({ ...it, ...span })),
+  );
+}
+
+function otherHours(taken: readonly When[]): When[] {
   const certain = taken
     .flatMap((when) => splitAtMidnight(when).slice(0, isOccasionalNight(when) ? 1 : 2))
     .sort((a, b) => a.start - b.start);
@@ -87,11 +97,15 @@ function joinNights<Timed>(stretches: readonly Stretch<Timed>[]): Stretch<Timed>
 export interface HoursLine<Timed> {
   days: RuleDay[];
   windows: RuleWindow[];
-  /** The rules that the line stands for, cut into one for each day. */
+  /** The rules that the line stands for, cut into one for each day. They have the same dates. */
   pieces: Timed[];
 }
 
 export function hoursLines<Timed extends When>(rules: readonly Timed[]): HoursLine<Timed>[] {
+  return groupsOf(rules, datesOf).flatMap(linesOnSameDates);
+}
+
+function linesOnSameDates<Timed extends When>(rules: readonly Timed[]): HoursLine<Timed>[] {
   const stretches = joinNights(stretchesOf(rules));
   stretches.sort((a, b) => a.start - b.start || a.day - b.day);
   const byWindow = groupsOf(stretches, ({ start, end }) => [start, end]);

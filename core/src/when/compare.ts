@@ -1,6 +1,7 @@
 import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
-import { weekdayAfter } from "../time/calendar.ts";
+import { weekdayAfter, type CalendarDay } from "../time/calendar.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
+import { coversDates, datesMeet, hasEnded, isDated } from "./dates.ts";
 import { windowOf, type RuleWindow, type When } from "./when.ts";
 
 const isDaily = ({ days }: When) => RULE_DAYS.every((day) => days.includes(day));
@@ -10,9 +11,13 @@ export const isOvernight = (when: When) => windowOf(when).end > DAY_MINUTES;
 /** Its mornings depend on which day came before, so no other rule can name just those. */
 export const isOccasionalNight = (when: When) => isOvernight(when) && !isDaily(when);
 
+/** Not even the tail of its last night reaches that day. */
+export const isOver = (when: When, day: CalendarDay) =>
+  hasEnded(when, isOvernight(when) ? day - 1 : day);
+
 export function holdsAlways(when: When): boolean {
   const { start, end } = windowOf(when);
-  return isDaily(when) && end - start === DAY_MINUTES;
+  return isDaily(when) && !isDated(when) && end - start === DAY_MINUTES;
 }
 
 export const hasSundayWithoutHolidays = ({ days }: When) => days.includes(7) && !days.includes(8);
@@ -43,24 +48,26 @@ function anyParts(a: When, b: When, test: (x: DaysAndWindow, y: DaysAndWindow) =
 
 const intersect = (a: RuleWindow, b: RuleWindow) => a.start < b.end && b.start < a.end;
 
-/** Whether some minute of the week, or of a holiday, is in both. */
+/** Whether some minute of the week, or of a holiday, is in both, on dates that meet. */
 export function overlaps(a: When, b: When): boolean {
+  if (!datesMeet(a, b)) return false;
   return anyParts(a, b, (x, y) => intersect(x, y) && x.days.some((day) => y.days.includes(day)));
 }
 
-/** Whatever their days, the windows overlap on the clock or meet at midnight. */
+/** Whatever their days and dates, the windows overlap on the clock or meet at midnight. */
 export function sameTimeOfDay(a: When, b: When): boolean {
   const runsInto = (evening: When, morning: When) =>
     windowOf(evening).end === DAY_MINUTES && windowOf(morning).start === 0;
   return anyParts(a, b, intersect) || runsInto(a, b) || runsInto(b, a);
 }
 
-/** A rule on the days on which one of `covers` takes in its whole window, and on its other days. */
+/** A rule on the days on which one of `covers` takes in its window and dates, and on the others. */
 export function splitByCover<Timed extends When>(rule: Timed, covers: readonly When[]) {
   const inner = windowOf(rule);
   const coveredDays = covers.flatMap((cover) => {
     const outer = windowOf(cover);
-    return outer.start <= inner.start && inner.end <= outer.end ? cover.days : [];
+    const takesIn = outer.start <= inner.start && inner.end <= outer.end;
+    return takesIn && coversDates(cover, rule) ? cover.days : [];
   });
   const part = (covered: boolean): Timed[] => {
     const days = rule.days.filter((day) => coveredDays.includes(day) === covered);

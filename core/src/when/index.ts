@@ -2,10 +2,13 @@ export {
   hasSundayWithoutHolidays,
   holdsAlways,
   isOccasionalNight,
+  isOver,
   overlaps,
   sameTimeOfDay,
   splitByCover,
 } from "./compare.ts";
 export * from "./combine.ts";
+export { datesOf, hasBegun, hasEnded, isDated, isValidOn } from "./dates.ts";
+export type { Dates, Season } from "./dates.ts";
 export * from "./timetable.ts";
 export * from "./when.ts";

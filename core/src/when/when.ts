@@ -4,12 +4,11 @@ import { ruleDayOf, type CalendarDay } from "../time/calendar.ts";
 import { minuteOfText, textOfMinute } from "../time/clock-text.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import { DAY_MINUTES, type Instant } from "../time/instant.ts";
-import { whenSchema } from "./schema.ts";
+import { datesOf, hasBegun, hasEnded, isInSeason } from "./dates.ts";
+import type { whenSchema } from "./schema.ts";
 
 /** When a rule holds. Only this folder reads these fields to decide anything. */
 export type When = InferOutput<typeof whenSchema>;
-
-const WHEN_FIELDS = Object.keys(whenSchema.entries) as (keyof When)[];
 
 /** Minutes from the midnight that begins the rule's day. An overnight window ends past 1440. */
 export interface RuleWindow {
@@ -19,16 +18,15 @@ export interface RuleWindow {
 
 export const always = (): When => ({ days: [...RULE_DAYS], start: "00:00", end: "24:00" });
 
+/** A rule's days and window, on every date. */
+export const hoursOf = ({ days, start, end }: When): When => ({ days, start, end });
+
 /** A rule without what it asks. */
-export function whenOf(rule: When): When {
-  const given = WHEN_FIELDS.filter((field) => rule[field] !== undefined);
-  return Object.fromEntries(given.map((field) => [field, rule[field]])) as When;
-}
+export const whenOf = (rule: When): When => ({ ...hoursOf(rule), ...datesOf(rule) });
 
 /** Equal for two that say the same. Databases store its hash, so an absent field adds nothing. */
 export function whenKey(when: When): unknown[] {
-  const { days, start, end, ...others } = whenOf(when);
-  return [[...days].sort(), start, end, ...Object.entries(others)];
+  return [[...when.days].sort(), when.start, when.end, ...Object.entries(datesOf(when))];
 }
 
 const edgeMinute = (text: string) => (text === "23:59" ? DAY_MINUTES : minuteOfText(text));
@@ -47,16 +45,23 @@ export function clockTimesOf({ start, end }: RuleWindow): Pick<When, "start" | "
   };
 }
 
-/** Tells whose windows open on a date. This is the only place where a rule meets the calendar. */
-export function opensOn(day: CalendarDay): (when: When) => boolean {
+/** An `ended` window would have opened, had its rule not passed its `validUntil`. */
+export type Opening = "open" | "closed" | "ended";
+
+/** Tells whose windows open on a date. This is the only place where a window meets the calendar. */
+export function openingOn(day: CalendarDay): (when: When) => Opening {
   const ruleDay = ruleDayOf(day);
-  return ({ days }) => days.includes(ruleDay);
+  return (when) => {
+    if (!when.days.includes(ruleDay) || !hasBegun(when, day) || !isInSeason(when, day)) {
+      return "closed";
+    }
+    return hasEnded(when, day) ? "ended" : "open";
+  };
 }
 
 export function inForceAt(when: When, at: Instant): boolean {
   const { day, minute } = wallClock(at);
   const { start, end } = windowOf(when);
-  return minute >= start
-    ? minute < end && opensOn(day)(when)
-    : minute + DAY_MINUTES < end && opensOn(day - 1)(when);
+  const daysAgo = minute >= start ? 0 : 1;
+  return minute + daysAgo * DAY_MINUTES < end && openingOn(day - daysAgo)(when) === "open";
 }

@@ -27,36 +27,80 @@ export const publicHolidays = remembered((year) =>
 const dayNumber = (date) =>
   publicHolidays(date.slice(0, 4)).includes(date) ? 8 : new Date(date).getUTCDay() || 7;
 
+const dayOf = (date) => ({ date, number: dayNumber(date), ofYear: date.slice(5) });
+
 const hourOnTheWall = remembered((hour) => {
   const [date, time] = clock.format(hour * 60 * MINUTE).split(" ");
   const dayBefore = new Date(Date.parse(date) - DAY).toISOString().slice(0, 10);
-  return { today: dayNumber(date), yesterday: dayNumber(dayBefore), hour: time.slice(0, 2) };
+  return { today: dayOf(date), yesterday: dayOf(dayBefore), hour: time.slice(0, 2) };
 });
 
-export function isInForce({ days, start, end }, at) {
-  const { today, yesterday, hour } = hourOnTheWall(Math.floor(at / MINUTE / 60));
-  const time = `${hour}:${String((at / MINUTE) % 60).padStart(2, "0")}`;
-  const close = end === "23:59" ? "24:00" : end;
-  if (close > start) return days.includes(today) && time >= start && time < close;
-  return (days.includes(today) && time >= start) || (days.includes(yesterday) && time < close);
+const isValid = (rule, date) => !(date < rule.validFrom || date > rule.validUntil);
+
+function inSeason({ season }, day) {
+  if (!season) return true;
+  if (season.from <= season.until) return day >= season.from && day <= season.until;
+  return !(day > season.until && day < season.from);
 }
 
-function termsAt(zones, vehicle, at) {
+/** The date on which the window that covers `at` began, whatever the rule's own dates. */
+function dateOfWindow(rule, at) {
+  const { today, yesterday, hour } = hourOnTheWall(Math.floor(at / MINUTE / 60));
+  const time = `${hour}:${String((at / MINUTE) % 60).padStart(2, "0")}`;
+  const close = rule.end === "23:59" ? "24:00" : rule.end;
+  const overnight = close <= rule.start;
+  let day = null;
+  if (time >= rule.start && (overnight || time < close)) day = today;
+  else if (overnight && time < close) day = yesterday;
+  return day && rule.days.includes(day.number) && inSeason(rule, day.ofYear) ? day.date : null;
+}
+
+export function isInForce(rule, at) {
+  const date = dateOfWindow(rule, at);
+  return date !== null && isValid(rule, date);
+}
+
+function hasLapsed({ kind, rules }, hasPriceNow, at) {
+  const { date } = hourOnTheWall(Math.floor(at / MINUTE / 60)).today;
+  const noneValid = (some) => some.length > 0 && !some.some((rule) => isValid(rule, date));
+  if (noneValid(rules)) return true;
+  if (hasPriceNow) return false;
+  const priced = rules.filter((rule) => rule.priceUnknown || rule.pricePerHourDkk > 0);
+  if (kind === "paid" && noneValid(priced)) return true;
+  return priced.some((rule) => rule.validUntil && dateOfWindow(rule, at) > rule.validUntil);
+}
+
+function termsAt(zones, vehicle, holderOf, at) {
   const coversSize = (rule) =>
     !vehicle || !rule.allowedSizes.length || rule.allowedSizes.includes(vehicle.size);
-  const binds = (rule) => coversSize(rule) && !rule.exemptFuels.includes(vehicle?.fuel);
+  const isOwnBay = ({ reservedFor }) =>
+    holderOf.includes(reservedFor) ||
+    (reservedFor === "electric" && vehicle?.fuel === "electric") ||
+    (reservedFor === "motorcycle" && vehicle?.size === "motorcycle");
+  const binds = (rule) =>
+    coversSize(rule) && !rule.exemptFuels.includes(vehicle?.fuel) && !isOwnBay(rule);
+  const hasPrice = (rule) =>
+    (rule.priceUnknown || rule.pricePerHourDkk !== null) && coversSize(rule);
   const duties = [];
+  const banned = [];
   let unknown = false;
+  let incomplete = false;
   for (const zone of zones) {
     const inForce = zone.rules.filter((rule) => isInForce(rule, at));
-    const bans = inForce.filter((rule) => rule.noParking || zone.kind === "no_parking");
+    const bans = inForce.filter(
+      (it) => it.noParking || it.reservedFor || zone.kind === "no_parking",
+    );
     const others = inForce.filter((rule) => !bans.includes(rule));
-    if (bans.some(binds) || (zone.kind === "no_parking" && !zone.rules.length)) {
-      return { status: "no_parking", price: null, free: 0, limit: null, disc: false };
-    }
+    banned.push(...bans.filter(binds).map((ban) => ban.reservedFor));
+    if (zone.kind === "no_parking" && !zone.rules.length) banned.push(undefined);
     if (!zone.rules.length && zone.kind !== "free") unknown = true;
     if (others.length && !others.some(coversSize)) unknown = true;
+    if (zone.incomplete || hasLapsed(zone, inForce.some(hasPrice), at)) incomplete = true;
     duties.push(...others.filter(binds));
+  }
+  if (banned.length > 0) {
+    const reserved = banned.every(Boolean) ? banned[0] : undefined;
+    return { status: "no_parking", price: null, free: 0, limit: null, disc: false, reserved };
   }
   const rank = (rule) => (rule.priceUnknown ? 1e9 : rule.pricePerHourDkk);
   const [priced] = duties
@@ -69,7 +113,7 @@ function termsAt(zones, vehicle, at) {
     );
   const [limit = null] = duties.flatMap((rule) => rule.maxMinutes ?? []).sort((a, b) => a - b);
   let status = priced ? "paid" : limit ? "time_limited" : "free";
-  if (unknown || (status === "free" && zones.some((zone) => zone.incomplete))) status = "unknown";
+  if (unknown || (status === "free" && incomplete)) status = "unknown";
   return {
     status,
     price: priced && !priced.priceUnknown ? priced.pricePerHourDkk : null,
@@ -77,6 +121,7 @@ function termsAt(zones, vehicle, at) {
     limit,
     disc: vehicle?.size !== "motorcycle" && duties.some((rule) => rule.discRequired),
     priced,
+    incomplete,
   };
 }
 
@@ -93,36 +138,38 @@ function firstUnlawfulMinute(minutes, toQuarter) {
   });
 }
 
-function costOf(minutes, arrival, incomplete) {
-  let [total, paid, totalToday, paidToday] = [0, 0, 0, 0];
-  for (const [n, { status, priced }] of minutes.entries()) {
+function costOf(minutes, arrival) {
+  let [total, paid, totalToday, paidToday, blockEnd] = [0, 0, 0, 0, 0];
+  for (const [n, { status, priced, incomplete }] of minutes.entries()) {
     if (status === "no_parking" || status === "unknown") return null;
     if (priced ? priced.priceUnknown : incomplete) return null;
     const hours = (arrival / MINUTE + n) / 60;
     if (Number.isInteger(hours) && hourOnTheWall(hours).hour === "00") totalToday = paidToday = 0;
     if (!priced) continue;
-    const step = priced.priceSteps?.findLast(({ afterMinutes }) => afterMinutes <= paidToday);
-    const rate = paid < priced.freeMinutes ? 0 : Math.round((step ?? priced).pricePerHourDkk * 100);
-    const charge = Math.max(
-      0,
-      Math.min(rate, (priced.dailyMaxDkk ?? Infinity) * 6000 - totalToday),
-    );
-    total += charge;
-    totalToday += charge;
+    if (n >= blockEnd && paid >= (priced.freeMinutes ?? 0)) {
+      const step = priced.priceSteps?.findLast(({ afterMinutes }) => afterMinutes <= paidToday);
+      const block = priced.billingMinutes ?? 1;
+      const whole = block * Math.round((step ?? priced).pricePerHourDkk * 100);
+      const left = (priced.dailyMaxDkk ?? Infinity) * 6000 - totalToday;
+      const charge = Math.max(0, Math.min(whole, left));
+      total += charge;
+      totalToday += charge;
+      blockEnd = n + block;
+    }
     paid++;
     paidToday++;
   }
   return Math.round(total / 60) / 100;
 }
 
-export function answerByTheMinute(zones, vehicle, arrival, stayMinutes) {
+export function answerByTheMinute(zones, vehicle, arrival, stayMinutes, holderOf = []) {
   const minutes = Array.from({ length: HORIZON_MINUTES }, (_, n) =>
-    termsAt(zones, vehicle, arrival + n * MINUTE),
+    termsAt(zones, vehicle, holderOf, arrival + n * MINUTE),
   );
   const instant = (n) => (n < 0 ? null : arrival + n * MINUTE);
   const toQuarter = (n) => n + ((15 - ((arrival / MINUTE + n) % 15)) % 15);
   const [now] = minutes;
-  const noticed = ["status", "price", "free", "limit", "disc"];
+  const noticed = ["status", "price", "free", "limit", "disc", "reserved"];
   const moveBy = firstUnlawfulMinute(minutes, toQuarter);
   const lawful = moveBy < 0 ? minutes : minutes.slice(0, moveBy);
   const firstDisc = lawful.findIndex(({ disc }) => disc);
@@ -132,14 +179,11 @@ export function answerByTheMinute(zones, vehicle, arrival, stayMinutes) {
     pricePerHourDkk: now.price,
     maxMinutes: now.limit,
     discRequired: now.disc,
+    reservedFor: now.reserved ?? null,
     until: instant(minutes.findIndex((terms) => noticed.some((key) => terms[key] !== now[key]))),
     discTime: firstDisc < 0 ? null : instant(toQuarter(firstDisc)),
     moveBy: instant(moveBy),
     expiresAt: moveBy === 0 ? null : (instant(limitEnds) ?? instant(moveBy)),
-    costDkk: costOf(
-      minutes.slice(0, stayMinutes),
-      arrival,
-      zones.some((zone) => zone.incomplete),
-    ),
+    costDkk: costOf(minutes.slice(0, stayMinutes), arrival),
   };
 }

@@ -1,4 +1,4 @@
-import { BAY_HOLDERS, FUELS, VEHICLE_SIZES } from "@kvarter/core";
+import { BAY_HOLDERS, CONDITIONS, FUELS, VEHICLE_SIZES } from "@kvarter/core";
 import { Plus, X } from "lucide-react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -58,17 +58,42 @@ function PriceSteps({ name }: { name: `rules.${number}.priceSteps` }) {
   );
 }
 
+const DATE_FIELDS = [
+  { field: "validFrom", format: "date" },
+  { field: "validUntil", format: "date" },
+  { field: "season.from", format: "text" },
+  { field: "season.until", format: "text" },
+] as const;
+
+function RuleDates({ name }: { name: string }) {
+  const { t } = useTranslation("rules");
+  return (
+    <div className="col-span-full grid grid-cols-2 gap-4 @2xl:grid-cols-4">
+      {DATE_FIELDS.map(({ field, format }) => (
+        <TextField
+          key={field}
+          name={`${name}.${field}`}
+          label={t(`fields.${field}`)}
+          hint={t(`hints.${field}`)}
+          format={format}
+        />
+      ))}
+    </div>
+  );
+}
+
 /** The fields that most rules leave alone. */
 export function RuleExtras({ index }: { index: number }) {
   const { t } = useTranslation("rules");
-  const { names, bayHolder } = usePhrases();
+  const { names, bayHolder, condition } = usePhrases();
   const name = `rules.${index}` as const;
   const bans = [
     { value: "everyone", label: names.zoneKind.no_parking },
     ...choicesOf(BAY_HOLDERS, (holder) => `${names.reserved}: ${bayHolder(holder).toLowerCase()}`),
   ];
   return (
-    <div className="my-1.5 grid grid-cols-1 gap-4 rounded-row border bg-background/40 p-3 @lg:grid-cols-3 @lg:p-4">
+    <div className="my-1.5 grid grid-cols-1 gap-4 rounded-row border bg-background/40 p-3 @lg:grid-cols-2 @lg:p-4 @2xl:grid-cols-4">
+      <RuleDates name={name} />
       <SelectField
         name={`${name}.ban`}
         label={t("fields.ban")}
@@ -82,6 +107,12 @@ export function RuleExtras({ index }: { index: number }) {
         format="minutes"
       />
       <TextField name={`${name}.dailyMaxDkk`} label={t("fields.dailyMaxDkk")} format="kroner" />
+      <TextField
+        name={`${name}.billingMinutes`}
+        label={t("fields.billingMinutes")}
+        hint={t("hints.billingMinutes")}
+        format="minutes"
+      />
       <PriceSteps name={`${name}.priceSteps`} />
       <CheckboxField
         name={`${name}.priceUnknown`}
@@ -105,6 +136,9 @@ export function RuleExtras({ index }: { index: number }) {
           options={FUELS}
           labelOf={(fuel) => names.fuel[fuel]}
         />
+      </Field>
+      <Field label={t("fields.conditions")} className="col-span-full">
+        <BoundPills name={`${name}.conditions`} options={CONDITIONS} labelOf={condition} />
       </Field>
       <TextField name={`${name}.note`} label={t("fields.note")} className="col-span-full" />
     </div>

@@ -1,4 +1,11 @@
-import { Timeline, lineInForce, ruleLines, type Instant, type RuleSet } from "@kvarter/core";
+import {
+  Timeline,
+  lineInForce,
+  ruleLinesOn,
+  wallClock,
+  type Instant,
+  type RuleSet,
+} from "@kvarter/core";
 import type { RuleWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
@@ -20,7 +27,7 @@ interface RuleListProps {
 export function RuleList({ ruleSet, timeline, at }: RuleListProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const lines = ruleLines(ruleSet);
+  const lines = ruleLinesOn(ruleSet, wallClock(at).day);
   if (lines.length === 0) {
     const { status } = new Timeline([ruleSet]).termsAt(at);
     return (
@@ -36,7 +43,7 @@ export function RuleList({ ruleSet, timeline, at }: RuleListProps) {
       {lines.map((line, index) => (
         <RuleRow
           key={index}
-          words={phrases.ruleLine(line, timeline.vehicle)}
+          words={phrases.ruleLine(line, timeline.vehicle, timeline.holderOf)}
           tone={lineInForce(line, timeline, at) ? statusLook[line.status].tone : undefined}
         />
       ))}
