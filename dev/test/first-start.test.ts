@@ -24,9 +24,9 @@ test("with no data folder, known places get their real terms on approximate outl
     });
     return [placeIndex.zonesAt({ lat, lng })[0].code, answer.pricePerHourDkk, answer.maxMinutes];
   };
-  expect(termsAt(55.6761, 12.5683)).toEqual(["Rød", 45, null]);
-  expect(termsAt(55.668, 12.5595)).toEqual(["Grøn", 45, null]);
-  expect(termsAt(55.69, 12.553)).toEqual(["Blå", 26, null]);
+  expect(termsAt(55.6761, 12.5683)).toEqual(["Rød", 47, null]);
+  expect(termsAt(55.668, 12.5595)).toEqual(["Grøn", 47, null]);
+  expect(termsAt(55.69, 12.553)).toEqual(["Blå", 27, null]);
   expect(termsAt(55.703, 12.548)).toEqual(["Gul", 17, null]);
   expect(termsAt(55.6875, 12.4915)).toEqual(["VL", null, 180]);
   expect(termsAt(55.6786, 12.5333)).toEqual(["2000", 10, null]);

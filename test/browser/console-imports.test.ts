@@ -48,16 +48,16 @@ function suite(product) {
 
     await press(page, "Prices", "link");
     await press(page, "Blå zone", "link");
-    await field(page, "New price in place of 26 kr").fill("");
+    await field(page, "New price in place of 27 kr").fill("");
     await press(page, "Apply to 3 zones");
     await expectText(page, "Fill this in.");
-    await field(page, "New price in place of 26 kr").fill("29,-");
+    await field(page, "New price in place of 27 kr").fill("29,-");
     await field(page, "Price year").fill("2027");
     await expectText(panel(page, "What changes"), "29 kr/h");
     await expectAccessible(page);
     await press(page, "Apply to 3 zones");
     await expectText(page, "3 zones are updated");
-    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6]));
+    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6, 26]));
 
     publisher.layers.p_zoner_kbh = copenhagenZones();
     publisher.layers.p_zoner_kbh[1].geometry = square(spot(1), 230);
@@ -66,7 +66,7 @@ function suite(product) {
     await press(page, "Changed 1");
     await press(page, "Kept 3");
     await applyImport(page);
-    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6]));
+    expect(await bluePrices()).toEqual(Array(3).fill([2027, 29, 18, 6, 26]));
 
     const phone = await product.openPhone({ position: spot(1) });
     await expectText(phone, "Blå zone");

@@ -68,7 +68,7 @@ inChromium("the map", (product) => {
 
   test("acceptance check 11: without location there is a banner, and a tap shows rules", async () => {
     const page = await product.openPhone({ viewport: { width: 320, height: 568 } });
-    await expectText(mapOf(page), "45 kr/h");
+    await expectText(mapOf(page), "47 kr/h");
     await tapMap(page, EXAMPLE_SPOTS.paid);
     await expectCard(page, "Paid until 18:00");
     await expectText(page, "Turn on location to see rules where you are.");
@@ -103,7 +103,7 @@ onOpenData("on the real files", (openData) =>
       test("answers for a zone and for a kerb", async () => {
         const page = await product.openPhone();
         await tapMap(page, CITY_HALL_SQUARE);
-        await expectCard(page, "Rød zone", "Københavns Kommune", "Paid until 18:00", "45 kr");
+        await expectCard(page, "Rød zone", "Københavns Kommune", "Paid until 18:00", "47 kr");
 
         const kerb = { lat: 55.645073, lng: 12.614802 };
         await tapMap(page, kerb);

@@ -9,12 +9,18 @@ const FREDERIKSBERG = { lat: 55.6786, lng: 12.5333 };
 const AMAGERBROGADE = { lat: 55.645073, lng: 12.614802 };
 
 function realPlaces(product) {
-  test("Rådhuspladsen shows Rød zone's price at once, and a night there costs 234 kr", async () => {
+  test("Rådhuspladsen shows Rød zone's price at once, and a night there costs 238 kr", async () => {
     const page = await product.openPhone();
     const [card, stay] = [cardOn(page), page.getByTestId("stay-estimate")];
     await tapMap(page, RAADHUSPLADSEN);
     await expectTexts(card, "Rød zone", "Københavns Kommune", "Paid until 18:00");
-    await expectTexts(card, "45 kr", "per hour", "then 18 kr/h until 23:00", "2026 prices");
+    await expectTexts(
+      card,
+      "47 kr",
+      "per hour",
+      "then 18 kr/h until 23:00",
+      "18 kr/h is a 2026 price",
+    );
 
     await previewTime(page, "Tuesday 12 January", "17");
     await openDetail(page);
@@ -22,7 +28,7 @@ function realPlaces(product) {
     await press(stay, "Until…", "radio");
     await pickTime(page, "Wednesday 13 January", "09");
     await press(page, "Done");
-    await expectTexts(stay, "Your stay · until Wed 09:00", "234 kr", "9 h · 6 kr/h", "54 kr");
+    await expectTexts(stay, "Your stay · until Wed 09:00", "238 kr", "9 h · 6 kr/h", "54 kr");
     await expectAccessible(page);
   });
 

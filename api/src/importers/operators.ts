@@ -1,5 +1,7 @@
 import { UNKNOWN_OPERATOR_ID, type Operator } from "@kvarter/core";
+import { mapValues } from "es-toolkit/object";
 import { comparable, slugOf } from "./names.ts";
+import { TOWNS } from "./towns/index.ts";
 
 const municipal = (id: string, name: string, paymentMethods: string[]): Operator => ({
   id,
@@ -16,15 +18,7 @@ const company = (id: string, name: string): Operator => ({
 });
 
 export const OPERATORS = {
-  copenhagen: municipal("kk", "Københavns Kommune", ["EasyPark", "Pay machine"]),
-  frederiksberg: municipal("frederiksberg", "Frederiksberg Kommune", [
-    "EasyPark",
-    "OK",
-    "Oparko",
-    "APCOA",
-  ]),
-  aarhus: municipal("aarhus", "Aarhus Kommune", ["EasyPark", "OK", "ParkMan", "ParkPark"]),
-  vejle: municipal("vejle", "Vejle Kommune", ["EasyPark"]),
+  ...mapValues(TOWNS, (town) => town.operator),
   qPark: company("q-park", "Q-Park"),
   jeudan: company("jeudan", "Jeudan"),
   apcoa: company("apcoa", "APCOA"),

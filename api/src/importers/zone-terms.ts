@@ -2,7 +2,7 @@ import { TEXT_LIMITS, asksPayment, readSign } from "@kvarter/core";
 import type { Duty, Gap, RuleContent, Source, ZoneDraft, ZoneKind } from "@kvarter/core";
 import { memoize } from "es-toolkit/function";
 import type { Place } from "./batch.ts";
-import { PRICE_YEAR, type Town } from "./tariffs.ts";
+import type { Town } from "./towns/index.ts";
 
 /** What is known of a zone's terms, and what is not. */
 export interface ZoneTerms {
@@ -53,7 +53,7 @@ type TownZone = Pick<ZoneDraft, "polygon" | "rules" | "gaps" | "code" | "note"> 
 
 /** A zone that a town runs and publishes. */
 export function townZone(
-  { municipality, operator }: Town,
+  { municipality, operator, priceYear }: Town,
   { gaps = [], ...zone }: TownZone,
 ): Place {
   const priced = zone.rules.some(({ pricePerHourDkk }) => pricePerHourDkk);
@@ -66,7 +66,7 @@ export function townZone(
       kind: zone.kind ?? kindOf({ rules: zone.rules, gaps }),
       source: {
         publisher: operator.name,
-        ...(priced && { priceYear: PRICE_YEAR }),
+        ...(priced && { priceYear }),
         ...zone.source,
       },
       ...(gaps.length > 0 && { incomplete: true, gaps }),

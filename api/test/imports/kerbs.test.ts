@@ -61,7 +61,7 @@ test("a bay reaches 2.5 m to each side, ends with its line, and adds to the zone
   expect([await statusAt(9.9, 2.4), await statusAt(0, -2.4)]).toEqual(["no_parking", "no_parking"]);
   expect([await statusAt(10.1, 0), await statusAt(0, 2.6)]).toEqual(["paid", "paid"]);
   expect(await ask(here, { vehicle: { fuel: "electric", size: "car" } })).toMatchObject({
-    pricePerHourDkk: 45,
+    pricePerHourDkk: 47,
     maxMinutes: 180,
   });
 });

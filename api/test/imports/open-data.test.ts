@@ -56,11 +56,11 @@ onOpenData("the publishers' real files", (folder) => {
       { lat: 55.6786, lng: 12.5333 },
     ];
     expect(ask(townHall)).toMatchObject({
-      pricePerHourDkk: 45,
+      pricePerHourDkk: 47,
       until: "2027-01-12T18:00:00+01:00",
       zone: { name: "Rød zone", operatorId: "kk" },
     });
-    expect(ask(townHall, { at: tuesday("17:00"), stayMinutes: 16 * 60 }).costDkk).toBe(234);
+    expect(ask(townHall, { at: tuesday("17:00"), stayMinutes: 16 * 60 }).costDkk).toBe(238);
     expect(ask(frederiksberg, { stayMinutes: 180 }).costDkk).toBe(46);
     expect(ask(frederiksberg, { stayMinutes: 480 }).costDkk).toBe(130);
   });

@@ -1,5 +1,5 @@
 import { OPERATORS } from "@kvarter/api/importers/operators";
-import { PRICE_YEAR, TOWNS, type Town } from "@kvarter/api/importers/tariffs";
+import { TOWNS, type Town } from "@kvarter/api/importers/towns/index";
 import { asksPayment, rulesOwnedBy, type Catalogue, type RuledZone } from "@kvarter/core";
 import { STARTER_CAR_PARKS } from "./car-parks.ts";
 import { AARHUS_PAID, COPENHAGEN_LIMITED, COPENHAGEN_PAID, FREDERIKSBERG } from "./outlines.ts";
@@ -30,7 +30,7 @@ function starterZone([town, code, name, sketch]: Sketched, index: number): Ruled
     operatorId: town.operator.id,
     polygon: sketchedOutline(sketch),
     accuracyMeters: ACCURACY_METERS,
-    source: { publisher: "Kvarter", ...(paid && { priceYear: PRICE_YEAR }) },
+    source: { publisher: "Kvarter", ...(paid && { priceYear: town.priceYear }) },
     updatedAt: "2027-01-01T00:00:00Z",
   };
 }

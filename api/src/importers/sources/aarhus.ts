@@ -1,6 +1,6 @@
 import type { Feature } from "../files/feature.ts";
 import type { Layer } from "../pipeline.ts";
-import { TOWNS } from "../tariffs.ts";
+import { TOWNS } from "../towns/index.ts";
 import { tariffOf, townZone } from "../zone-terms.ts";
 
 const nameOf = (feature: Feature) => feature.text("navn")?.concat(" zone") ?? null;

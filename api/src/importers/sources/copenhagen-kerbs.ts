@@ -5,7 +5,7 @@ import type { Feature } from "../files/feature.ts";
 import { OPERATORS } from "../operators.ts";
 import type { Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
-import { TOWNS } from "../tariffs.ts";
+import { TOWNS } from "../towns/index.ts";
 import { gap, hasBareHours, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
 
 /** What a value of `p_ordning` or `restriktionstype` says, or leaves to the sign text. */

@@ -2,7 +2,7 @@ import type { ZoneKind } from "@kvarter/core";
 import type { Feature } from "../files/feature.ts";
 import type { Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
-import { TOWNS } from "../tariffs.ts";
+import { TOWNS } from "../towns/index.ts";
 import { tariffOf, townZone } from "../zone-terms.ts";
 
 /** The other categories concern permits. "Uden for betalingszoner" does not mean free. */

@@ -1,5 +1,5 @@
 import type { Layer } from "../pipeline.ts";
-import { TOWNS } from "../tariffs.ts";
+import { TOWNS } from "../towns/index.ts";
 import { tariffOf, townZone } from "../zone-terms.ts";
 
 const NAME = "Frederiksberg";

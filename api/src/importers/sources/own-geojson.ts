@@ -4,7 +4,7 @@ import type { Feature } from "../files/feature.ts";
 import type { ExistingRecords } from "../batch.ts";
 import { comparable, slugOf } from "../names.ts";
 import type { Layer } from "../pipeline.ts";
-import { TOWNS, type Town } from "../tariffs.ts";
+import { TOWNS, type Town } from "../towns/index.ts";
 import { gap, tariffOf, termsOfSign, townZone } from "../zone-terms.ts";
 
 export const datasetOf = ({ municipality, layer = "zones" }: ZoneMapping) =>

@@ -2,7 +2,7 @@ import { asksPayment, holdsAlways, rulesFingerprint } from "@kvarter/core";
 import type { Gap, RuleContent } from "@kvarter/core";
 import type { Feature } from "../files/feature.ts";
 import type { Layer } from "../pipeline.ts";
-import { TOWNS } from "../tariffs.ts";
+import { TOWNS } from "../towns/index.ts";
 import { gap, hasBareHours, termsOfSign, townZone, type ZoneTerms } from "../zone-terms.ts";
 
 function termsOfLot(feature: Feature): ZoneTerms {
