@@ -11,6 +11,7 @@ export * from "./model/geometry.ts";
 export * from "./model/rules.ts";
 export * from "./parking/index.ts";
 export * from "./place/answer.ts";
+export * from "./place/place.ts";
 export * from "./place/place-index.ts";
 export * from "./place/border.ts";
 export * from "./place/car-park.ts";

@@ -1,25 +1,19 @@
 import { describe, expect, test } from "vitest";
 import {
   Timeline,
-  aimAhead,
-  arrivalOfStay,
   buildChecklist,
   copenhagenIso,
   countdownAt,
-  deadlinesAhead,
   longestLeadLeft,
-  movedBy,
   planParking,
-  planReminder,
+  planReminders,
   planStay,
+  remindersAhead,
   ruleContent,
   rulesOwnedBy,
   sessionAfterSync,
-  stayFrom,
   storedTimes,
   timesOf,
-  visitFrom,
-  visitGoesOn,
 } from "../src/index.ts";
 
 /** "13:05" is on Tuesday 12 January 2027, and "13T08:00" is the morning after. */
@@ -82,30 +76,34 @@ test("a session keeps when payment starts, and reads back as it was stored", () 
 });
 
 describe("the reminder", () => {
+  const stored = (time) => copenhagenIso(at(time));
+  const inWords = (planned) =>
+    planned.map((one) => `${one.about} ${short(one.deadline)} at ${short(one.fireAt)}`).join(", ");
+
+  // prettier-ignore
   test.each([
-    [plain, 15, false, "move 15:15 at 15:00"],
-    [plain, 30, true, "move 15:15 at 14:45"],
-    [capped, 15, false, "limit_ends 18:00 at 17:45"],
-    [capped, 5, true, "move 13T10:00 at 13T09:55"],
-  ])("comes a lead before its deadline (%#)", (times, leadMinutes, remindAtMoveBy, expected) => {
-    const { about, deadline, fireAt } = planReminder(times, { leadMinutes, remindAtMoveBy });
-    expect(`${about} ${short(deadline)} at ${short(fireAt)}`).toBe(expected);
+    [plain, {}, "move 15:15 at 15:00"],
+    [plain, { leadMinutes: 30, remindAtMoveBy: true }, "move 15:15 at 14:45"],
+    [capped, {}, "limit_ends 18:00 at 17:45, move 13T10:00 at 13T09:45"],
+    [capped, { leadMinutes: 5, remindAtMoveBy: true }, "move 13T10:00 at 13T09:55"],
+    [{ ...capped, moveBy: null }, { remindAtMoveBy: true }, "limit_ends 18:00 at 17:45"],
+    [unlimited, { paymentStartsAt: stored("08:00") }, "payment_starts 08:00 at 07:45"],
+    [plain, { paidUntil: stored("14:05") }, "paid_time_ends 14:05 at 13:50, move 15:15 at 15:00"],
+    [plain, { paidUntil: stored("15:15") }, "move 15:15 at 15:00"],
+    [plain, { paidUntil: stored("17:00") }, "move 15:15 at 15:00"],
+  ])("comes a lead before each deadline (%#)", (times, choice, expected) => {
+    expect(inWords(planReminders(times, { leadMinutes: 15, ...choice }))).toBe(expected);
   });
 
   test("is not set without a limit, or in a ban", () => {
     for (const times of [unlimited, planParking(place(RUSH_HOUR), at("16:00"))]) {
-      expect(planReminder(times, { leadMinutes: 15, remindAtMoveBy: true })).toBeNull();
-      expect(deadlinesAhead(times, times.arrival)).toEqual([]);
+      expect(planReminders(times, { leadMinutes: 15, remindAtMoveBy: true })).toEqual([]);
     }
   });
 
-  test("can be aimed only at what lies ahead", () => {
-    expect(deadlinesAhead(plain, at("13:05")).map(short)).toEqual(["15:15"]);
-    expect(deadlinesAhead(capped, at("17:59")).map(short)).toEqual(["18:00", "13T10:00"]);
-    expect(deadlinesAhead(capped, at("18:00")).map(short)).toEqual(["13T10:00"]);
-    const choice = { leadMinutes: 15, remindAtMoveBy: false };
-    expect(aimAhead(capped, choice, at("17:59")).remindAtMoveBy).toBe(false);
-    expect(aimAhead(capped, choice, at("18:00")).remindAtMoveBy).toBe(true);
+  test("can be changed for as long as a deadline lies ahead", () => {
+    const ahead = (now) => remindersAhead(capped, { leadMinutes: 15 }, at(now)).length;
+    expect(["17:59", "18:00", "13T10:00"].map(ahead)).toEqual([2, 1, 0]);
   });
 
   test("offers the longest lead that does not fire at once", () => {
@@ -130,40 +128,6 @@ test.each([
   const { phase, mark, share } = countdownAt(times, 15, at(now));
   expect(`${phase} ${short(mark)}`).toBe(expected);
   expect(share).toBeCloseTo(expectedShare);
-});
-
-describe("an arrival", () => {
-  const spot = { lat: 55.68, lng: 12.57 };
-  const goesOn = (visit, now, meters = 0, timeline = place(TWO_HOURS)) =>
-    visitGoesOn(visit, movedBy(spot, meters, 0), timeline, at(now));
-  const visit = visitFrom(spot, at("13:05"));
-
-  test("is remembered nearby for an hour", () => {
-    expect(goesOn(visit, "13:20", 40)).toBe(true);
-    expect(goesOn(visit, "13:20", 200)).toBe(false);
-    expect(goesOn(visit, "14:05")).toBe(false);
-    expect(goesOn(visit, "13:00")).toBe(false);
-  });
-
-  test("is remembered until long after the time has run out, once the car is parked", () => {
-    const parked = { visit: null, session: { ...spot, ...storedTimes(plain) } };
-    const arrivalAt = (now) => arrivalOfStay(parked, spot, place(TWO_HOURS), at(now));
-    expect(["15:14", "17:30", "13T07:00"].map(arrivalAt)).toEqual([at("13:05"), at("13:05"), null]);
-  });
-
-  test("is given no longer than its session, which a sign may have cut short", () => {
-    const parked = { visit: null, session: { ...spot, ...storedTimes(plain) } };
-    const moveBy = (maxMinutes, meters = 0, arrival = "13:05") => {
-      const timeline = place({ ...TWO_HOURS, maxMinutes });
-      return short(stayFrom(parked, movedBy(spot, meters, 0), timeline, at(arrival)).moveBy);
-    };
-    expect([moveBy(180), moveBy(60)]).toEqual(["15:15", "14:15"]);
-    expect([moveBy(180, 200), moveBy(180, 0, "14:00")]).toEqual(["16:15", "17:00"]);
-  });
-
-  test("is not taken from a time when parking there was banned", () => {
-    expect(goesOn(visitFrom(spot, at("16:55")), "17:05", 0, place(RUSH_HOUR))).toBe(false);
-  });
 });
 
 describe("after a sync the phone shows", () => {

@@ -11,6 +11,7 @@ import {
   signAt,
   skipTo,
   tuesday,
+  wednesday,
 } from "./support/parking";
 import { launchApp, press } from "./support/phone";
 import { createStandIn } from "./support/stand-in";
@@ -49,23 +50,23 @@ test("ticks and the arrival last for the stay, and no longer", async () => {
   expect(await discItem()).not.toBeChecked();
 });
 
-test("the arrival is carried neither to another place nor to much later", async () => {
+test("the arrival is carried neither to another place nor past 12 hours after its deadline", async () => {
   await arrive();
   await press("Checklist");
   await press("Done");
   await skipTo(tuesday("13:20"));
-  await openFor("ParkHere", { kind: "spot", spot: EXAMPLE_SPOTS.electricExempt });
+  await openFor("ParkHere", { spot: EXAMPLE_SPOTS.electricExempt });
   await expectShown("Arrived 13:20");
   await tapMap(EXAMPLE_SPOTS.twoHours);
   await expectShown("Arrived 13:05");
-  await skipTo(tuesday("15:40"));
-  await expectShown("Arrived 15:40");
+  await skipTo(wednesday("03:15"));
+  await expectShown("Arrived 03:15");
 });
 
 test.each([
   [
     "a paid zone",
-    { kind: "spot", spot: EXAMPLE_SPOTS.paid },
+    { spot: EXAMPLE_SPOTS.paid },
     [
       "Pay Example Kommune",
       "20 kr/h",
@@ -76,12 +77,12 @@ test.each([
   ],
   [
     "a car park",
-    { kind: "car_park", spot: EXAMPLE_SPOTS.carPark, carParkId: "example-car-park" },
+    { spot: EXAMPLE_SPOTS.carPark, carParkId: "example-car-park" },
     ["Pay Example Parking", "30 kr/h", "Entry: Plate camera"],
   ],
   [
     "a spot with no data",
-    { kind: "spot", spot: { lat: 56, lng: 9 } },
+    { spot: { lat: 56, lng: 9 } },
     ["Check the sign", "No rule data for this spot."],
   ],
   [
@@ -89,7 +90,7 @@ test.each([
     signAt(EXAMPLE_SPOTS.paid, "betaling", { kind: "private" }),
     ["Pay the operator"],
   ],
-  ["a ban", { kind: "spot", spot: EXAMPLE_SPOTS.noParking }, ["Do not park here"]],
+  ["a ban", { spot: EXAMPLE_SPOTS.noParking }, ["Do not park here"]],
 ])("the checklist for %s", async (_, place, texts) => {
   await arrive();
   await openFor("Checklist", place);
@@ -130,7 +131,7 @@ test("the list is for the active vehicle", async () => {
 
 test("rules that are not downloaded yet are not called missing", async () => {
   await launchApp();
-  await openFor("Checklist", { kind: "spot", spot: EXAMPLE_SPOTS.twoHours });
+  await openFor("Checklist", { spot: EXAMPLE_SPOTS.twoHours });
   await expectShown("Not downloaded yet");
   expect(screen.queryByText("No rule data for this spot.")).toBeNull();
 });

@@ -72,7 +72,6 @@ test("the arrival can be put back, and the driver is told if the time has then r
 test("the rules follow the pin: refused in a ban, and only the position where there is no limit", async () => {
   const { elsewhere } = await arrive();
   await openFor("ParkHere", {
-    kind: "car_park",
     spot: EXAMPLE_SPOTS.carPark,
     carParkId: "example-car-park",
   });
@@ -119,7 +118,7 @@ test("an expired session outlives a restart and stays until the driver has left"
 });
 
 describe("when the limit's hours end before the time runs out", () => {
-  test("the reminder says so, expiry is no offence, and the reminder can be aimed anew", async () => {
+  test("the reminder says so, expiry is no offence, and the next can be moved", async () => {
     await arrive({ time: "17:05" });
     await parkFromMap();
     await expectShown("Limit ends 18:00");
@@ -138,7 +137,7 @@ describe("when the limit's hours end before the time runs out", () => {
   test("Park here can aim the reminder at the move", async () => {
     await arrive({ time: "17:05" });
     await press("Park here");
-    await press("Before I must move, Wed 10:00", "radio");
+    await press("Only before I must move, Wed 10:00", "radio");
     await confirmParking();
     expect(remindersDue()).toEqual([wednesday("09:45")]);
   });

@@ -13,6 +13,7 @@ import firstFormat from "./fixtures/stored-state-format-1.json";
 import wholePhone from "./fixtures/whole-phone-format-1.json";
 import { setPosition } from "./support/fake-location";
 import { library, notifications } from "./support/fake-notifications";
+import { expectCard } from "./support/map-card";
 import { expectShown, remindersDue, tuesday, wakeUp } from "./support/parking";
 import { launchApp, press } from "./support/phone";
 import { EMAIL, signInAs } from "./support/signed-in";
@@ -92,7 +93,15 @@ describe("a phone that holds every kind of data in the first format", () => {
   test("keeps every field, its token and its purchase", async () => {
     await restoreWholePhone();
     await loadStoredState();
-    const { "kvarter.local-billing": receipt, ...stored } = wholePhone.storage;
+    const { "kvarter.local-billing": receipt, ...all } = wholePhone.storage;
+    const { "kvarter.parking": parking, ...stored } = all;
+    const { session, reminder, ticks, newestStart } = parking.state;
+    expect(states()["kvarter.parking"]).toMatchObject({
+      stay: session,
+      reminders: [reminder],
+      ticks: ticks.kinds,
+      newestStart,
+    });
     for (const [key, { state }] of Object.entries(stored)) expect(states()[key]).toEqual(state);
     expect(await localBilling.restore()).toBe(receipt);
     expect(await tokenStore.read()).toBe("token-from-the-first-release");
@@ -104,7 +113,8 @@ describe("a phone that holds every kind of data in the first format", () => {
   test("keeps its one reminder, and delivers its receipt and each kind of write", async () => {
     const { server, launch, ask } = await restoreWholePhone();
     await launch();
-    expect(notifications.waiting()).toMatchObject(wholePhone.notifications);
+    const [{ content, trigger }] = wholePhone.notifications;
+    expect(notifications.waiting()).toMatchObject([{ content, trigger }]);
 
     server.offline = false;
     await wakeUp();
@@ -118,6 +128,35 @@ describe("a phone that holds every kind of data in the first format", () => {
     const { refused } = wholePhone.storage["kvarter.write-queue"].state;
     expect(states()["kvarter.write-queue"]).toMatchObject({ writes: [], refused });
     expect(remindersDue()).toEqual([tuesday("14:45")]);
+  });
+
+  test("keeps the deadline of a sign, which that format did not store", async () => {
+    const { server, launch } = await restoreWholePhone();
+    const deadline = new Date(tuesday("14:15")).toISOString();
+    await damage("kvarter.write-queue", (queue) => (queue.writes = []));
+    await damage(
+      "kvarter.parking",
+      ({ session }) => (session.moveBy = session.expiresAt = deadline),
+    );
+    await setPosition(EXAMPLE_SPOTS.twoHours);
+    server.offline = false;
+    await launch();
+    await expectCard("14:15");
+    await expectShown("Move by 14:15");
+    expect(remindersDue()).toEqual([tuesday("13:45")]);
+  });
+
+  test.each([
+    ["keeps an arrival with a tick as its stay", (state) => state, "15:15"],
+    ["takes no mere look for an arrival", (state) => (state.ticks = null), "15:30"],
+  ])("%s", async (_, change, moveBy) => {
+    const { server, launch } = await restoreWholePhone();
+    await damage("kvarter.write-queue", (queue) => (queue.writes = []));
+    await damage("kvarter.parking", (state) => change(Object.assign(state, { session: null })));
+    await setPosition(EXAMPLE_SPOTS.twoHours);
+    server.offline = false;
+    await launch();
+    await expectCard(moveBy);
   });
 });
 
@@ -170,11 +209,11 @@ describe("damage loses only the part that is damaged", () => {
 
   test("the name of a session's place, but a session is never kept without its deadline", async () => {
     const key = "kvarter.parking";
-    await damage(key, ({ session }) => (session.placeLabel = 7));
-    await expectLoaded(key, { session: { ...whole[key].session, placeLabel: null } });
+    await damage(key, ({ stay }) => (stay.placeLabel = 7));
+    await expectLoaded(key, { stay: { ...whole[key].stay, placeLabel: null } });
     for (const junk of [undefined, "soon"]) {
-      await damage(key, ({ session }) => (session.moveBy = junk));
-      await expectLoaded(key, { session: null });
+      await damage(key, ({ stay }) => (stay.moveBy = junk));
+      await expectLoaded(key, { stay: null });
     }
   });
 

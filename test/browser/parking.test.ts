@@ -114,8 +114,8 @@ inChromium("parking", (product) => {
     await confirmParking(page, "15:00");
     await press(page, "Map", "tab");
     await openParkHere(page);
-    await expectText(page, "This ends your current parking: Example 2-hour zone");
     await tapMap(page, EXAMPLE_SPOTS.electricExempt);
+    await expectText(page, "This ends your current parking: Example 2-hour zone");
     await expectText(page, "3 hours");
     await confirmParking(page, "16:00");
     await expect

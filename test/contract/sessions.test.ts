@@ -1,10 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { MINUTE_MS } from "@kvarter/core";
+import { MINUTE_MS, ruleContent, rulesOwnedBy } from "@kvarter/core";
 import { beforeEach, expect, test } from "vitest";
 import { times } from "../../api/test/support/probes.ts";
 import { contract, refusal } from "./support/subjects.ts";
 
 const SPOT = { lat: 55.675912, lng: 12.569123 };
+const SIGN = {
+  kind: "free",
+  incomplete: true,
+  gaps: [{ reason: "unread_text", text: "juli" }],
+  rules: rulesOwnedBy("sign", [ruleContent({ maxMinutes: 60 })]),
+};
 const inMinutes = (minutes) => new Date(Date.now() + minutes * MINUTE_MS).toISOString();
 
 contract("parking sessions", (api) => {
@@ -40,6 +46,18 @@ contract("parking sessions", (api) => {
       remindAtMoveBy: true,
       notificationId: "reminder-1",
       state: "active",
+      carParkId: "israels-plads",
+      sign: SIGN,
+      mayUseBay: "disabled",
+      followsRules: true,
+      moveReason: "limit",
+      doubt: "rules",
+      terms: [{ from: inMinutes(9000), status: "free", maxMinutes: null, discRequired: false }],
+      paidUntil: inMinutes(9200),
+      paymentStartsAt: inMinutes(9101),
+      note: "Level −2, bay 14",
+      endedAt: null,
+      costDkk: null,
     };
     expect(await start(session)).toEqual(session);
     expect((await driver.get(`/sessions/${session.id}`)).body).toEqual(session);
@@ -53,6 +71,38 @@ contract("parking sessions", (api) => {
       leadMinutes: 20,
     });
     expect(Object.keys(fields)).toEqual(["lat", "startedAt", "expiresAt", "leadMinutes"]);
+  });
+
+  test.each([
+    [{ sign: { ...SIGN, rules: [{ ...SIGN.rules[0], maxMinutes: -5 }] } }, /sign.*maxMinutes/],
+    [{ sign: { ...SIGN, rules: Array(41).fill(SIGN.rules[0]) } }, /sign.*rules/],
+    [{ sign: "2 timer" }, /sign/],
+    [{ note: "x".repeat(81) }, /note.*80/],
+  ])("a sign or note that cannot be right is refused (%#)", async (fields, message) => {
+    expect((await start(fields)).message).toMatch(message);
+    expect(await listed()).toEqual([]);
+  });
+
+  test("ending takes the time and cost with it, and nothing else", async () => {
+    const session = await start();
+    const summary = { state: "ended", endedAt: inMinutes(0), costDkk: 70.5 };
+    await change(session, { ...summary, leadMinutes: 5 });
+    expect(await listed()).toEqual([{ ...session, ...summary }]);
+  });
+
+  test("a start that waited in a queue is ended if the driver has parked and left since", async () => {
+    await change(await start({ createdAt: inMinutes(-10) }), { state: "ended" });
+    expect(await start({ createdAt: inMinutes(-70) })).toMatchObject({ state: "ended" });
+  });
+
+  test("without the plan its arrival and figures can still be corrected", async () => {
+    const session = await start();
+    await api.setPlan(driver.email, "expired");
+    const corrected = { startedAt: inMinutes(-45), moveBy: inMinutes(75) };
+    expect((await change(session, corrected)).body).toMatchObject(corrected);
+    for (const fields of [{ lat: 56 }, { paymentStartsAt: inMinutes(60) }]) {
+      expect(await change(session, fields)).toMatchObject(refusal(403, "plan_required"));
+    }
   });
 
   test("a new one ends the old one, also when its arrival was put back", async () => {

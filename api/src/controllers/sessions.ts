@@ -25,7 +25,7 @@ export const read = controller({
 });
 
 export const change = controller({
-  summary: 'End a session with state "ended" or, with the plan, change the given fields',
+  summary: 'Change a session, or end it with state "ended". Its spot and reminder need the plan',
   params: schemas.recordPath,
   body: schemas.sessionChange,
   answer: sessionSchema,

@@ -9,9 +9,13 @@ export interface AccountTables {
   /** Outlives a deleted vehicle or session, so that a replayed write cannot bring it back. */
   takenIds: { id: string; userId: string };
   vehicles: Vehicle;
-  sessions: Omit<ParkingSession, "state" | "remindAtMoveBy"> & {
+  sessions: Omit<ParkingSession, "state" | "remindAtMoveBy" | "followsRules" | "sign" | "terms"> & {
     ended: number;
     remindAtMoveBy: number;
+    followsRules: number;
+    /** Both as JSON. */
+    sign: string | null;
+    terms: string | null;
   };
   /** A `subject` is a keyed digest of an e-mail or network address, never the address itself. */
   signInCodes: { subject: string; digest: string; triesLeft: number; expiresAt: string };

@@ -52,10 +52,13 @@ export const PERSONAL_DATA: PersonalData[] = [
     tables: ["sessions"],
     title: { en: "Where and when you parked", da: "Hvor og hvornår du har parkeret" },
     text: {
-      en: "Each time you use “Park here”: the exact position, the place, the vehicle, the times and your reminder, so that your parking follows your account.",
-      da: "Hver gang du bruger »Parkér her«: den præcise placering, stedet, køretøjet, tidspunkterne og din påmindelse, så din parkering følger din konto.",
+      en: "Each time you use “Park here”: the exact position, the place, the vehicle, the times, the terms, the estimated cost and your reminder. Also any sign that you read there, your note, and the kind of reserved bay, such as a disabled bay, if you said that you may use it. With these your parking follows your account, and you can look back at it.",
+      da: "Hver gang du bruger »Parkér her«: den præcise placering, stedet, køretøjet, tidspunkterne, vilkårene, den anslåede pris og din påmindelse. Desuden et skilt, du har læst på stedet, din note og typen af reserveret plads, f.eks. en handicapplads, hvis du har sagt, at du må bruge den. Så følger din parkering din konto, og du kan se den igen senere.",
     },
-    kept: WITH_THE_ACCOUNT,
+    kept: {
+      en: "Kept until you delete the stay or your account",
+      da: "Gemmes, til du sletter parkeringen eller din konto",
+    },
   },
   {
     tables: ["takenIds"],

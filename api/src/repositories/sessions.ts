@@ -2,13 +2,27 @@ import type { ParkingSession } from "@kvarter/core";
 import type { Db } from "../db/connect.ts";
 import type { Tables } from "../db/tables.ts";
 
-function toRow({ state, remindAtMoveBy, ...rest }: ParkingSession): Tables["sessions"] {
-  return { ...rest, ended: Number(state === "ended"), remindAtMoveBy: Number(remindAtMoveBy) };
+function toRow({ state, ...session }: ParkingSession): Tables["sessions"] {
+  return {
+    ...session,
+    ended: Number(state === "ended"),
+    remindAtMoveBy: Number(session.remindAtMoveBy),
+    followsRules: Number(session.followsRules),
+    sign: session.sign && JSON.stringify(session.sign),
+    terms: JSON.stringify(session.terms),
+  };
 }
 
 /** "Expired" is never stored: it follows from the clock. */
-function fromRow({ ended, remindAtMoveBy, ...rest }: Tables["sessions"]): ParkingSession {
-  return { ...rest, state: ended ? "ended" : "active", remindAtMoveBy: Boolean(remindAtMoveBy) };
+function fromRow({ ended, ...row }: Tables["sessions"]): ParkingSession {
+  return {
+    ...row,
+    state: ended ? "ended" : "active",
+    remindAtMoveBy: Boolean(row.remindAtMoveBy),
+    followsRules: Boolean(row.followsRules),
+    sign: JSON.parse(row.sign ?? "null"),
+    terms: JSON.parse(row.terms ?? "[]"),
+  };
 }
 
 export function sessionsOf(db: Db, userId: string) {
@@ -19,6 +33,8 @@ export function sessionsOf(db: Db, userId: string) {
       read(mine().orderBy("ended").orderBy("createdAt", "desc").orderBy("id").limit(count)),
     find: async (id: string) => (await read(mine().where("id", "=", id)))[0],
     findOpen: async () => (await read(mine().where("ended", "=", 0)))[0],
+    findNewer: async (createdAt: string) =>
+      (await read(mine().where("createdAt", ">", createdAt).limit(1)))[0],
 
     insert: (session: ParkingSession) =>
       db

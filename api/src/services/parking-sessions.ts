@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sessionStateAt } from "@kvarter/core";
 import type { Instant, ParkingSession, SessionFields, SessionStart, User } from "@kvarter/core";
+import { pick } from "es-toolkit/object";
 import { Refusal } from "../errors.ts";
 import type { DriverRecords, OwnRecords } from "../repositories/driver-records.ts";
 import { requirePlan } from "./accounts.ts";
@@ -9,17 +10,44 @@ const SESSIONS_LISTED = 100;
 
 const UNSTATED = {
   vehicleId: null,
+  carParkId: null,
+  sign: null,
+  mayUseBay: null,
+  followsRules: false,
   zoneId: null,
   placeLabel: null,
   discTime: null,
   expiresAt: null,
   moveBy: null,
+  moveReason: null,
   paidFrom: null,
+  doubt: null,
+  terms: [],
   leadMinutes: 15,
   remindAtMoveBy: false,
+  paidUntil: null,
+  paymentStartsAt: null,
   notificationId: null,
+  note: null,
   state: "active",
+  endedAt: null,
+  costDkk: null,
 } satisfies Partial<SessionFields>;
+
+const WITH_THE_PLAN = [
+  "lat",
+  "lng",
+  "leadMinutes",
+  "remindAtMoveBy",
+  "paidUntil",
+  "notificationId",
+] satisfies (keyof SessionFields)[];
+
+/** Without the plan a session is kept true, but it cannot be moved or given a new reminder. */
+function needsPlan(fields: Partial<SessionFields>, stored: ParkingSession): boolean {
+  const asksForReminder = Boolean(fields.paymentStartsAt) && !stored.paymentStartsAt;
+  return asksForReminder || WITH_THE_PLAN.some((name) => name in fields);
+}
 
 async function ownSession(own: OwnRecords, id: string) {
   const session = await own.sessions.find(id);
@@ -63,21 +91,25 @@ export function parkingSessions({
         const given = { ...UNSTATED, id, startedAt, createdAt: startedAt, ...request, userId };
         const session = await withoutUnknownVehicle(own, given);
         const rival = session.state !== "ended" && (await own.sessions.findOpen());
-        if (rival && rival.createdAt > session.createdAt) session.state = "ended";
+        // A start that waited in a queue is over if the driver has parked since, even if they left.
+        const overtaken = request.createdAt
+          ? await own.sessions.findNewer(request.createdAt)
+          : rival && rival.createdAt > session.createdAt;
+        if (overtaken) session.state = "ended";
         else if (rival) await own.sessions.replace({ ...rival, state: "ended" });
         await own.sessions.insert(session);
         return asOfNow(session);
       }),
 
-    /** Ending needs no plan, changes nothing else, and is final. */
+    /** Ending needs no plan, takes only the time, cost and terms with it, and is final. */
     change: (user: User, id: string, fields: Partial<SessionFields>) =>
       driverRecords.change(user.id, async (own) => {
         const stored = await ownSession(own, id);
         const isEnding = fields.state === "ended";
-        if (!isEnding) requirePlan(user, now());
+        if (!isEnding && needsPlan(fields, stored)) requirePlan(user, now());
         if (stored.state === "ended") return stored;
         const session: ParkingSession = isEnding
-          ? { ...stored, state: "ended" }
+          ? { ...stored, ...pick(fields, ["endedAt", "costDkk", "terms"]), state: "ended" }
           : await withoutUnknownVehicle(own, { ...stored, ...fields });
         await own.sessions.replace(session);
         return asOfNow(session);

@@ -1,7 +1,7 @@
 // Joi checks requests. Where core declares a request's fields, Joi's are made from that declaration.
 import { mapValues } from "es-toolkit/object";
 import Joi from "joi";
-import type * as v from "valibot";
+import * as v from "valibot";
 import { instant, uuid } from "./fields.ts";
 
 /** What we read of a valibot schema or of a step in its pipe. */
@@ -39,13 +39,28 @@ function withStep(schema: Joi.Schema, step: Declared): Joi.Schema {
   }
 }
 
+/** A nested value is left to core, which names the first part of it that is wrong. */
+function checkedByCore(shape: Joi.Schema, declared: Declared): Joi.Schema {
+  return shape.custom((value, helpers) => {
+    const { output, issues } = v.safeParse(declared as v.GenericSchema, value, {
+      abortEarly: true,
+    });
+    if (!issues) return output;
+    const part = v.getDotPath(issues[0]) ?? "its length";
+    return helpers.message({ custom: "{{#label}} is wrong in {{#part}}" }, { part });
+  });
+}
+
 function joiOf(declared: Declared): Joi.Schema {
   const { type, pipe, wrapped, options = [] } = declared;
+  if (type === "object") return checkedByCore(Joi.object(), declared);
+  if (type === "array") return checkedByCore(Joi.array(), declared);
   if (pipe) return pipe.slice(1).reduce(withStep, joiOf(pipe[0]!));
   switch (type) {
     case "optional":
       return joiOf(wrapped!);
     case "nullable":
+    case "nullish":
       return joiOf(wrapped!).allow(null);
     case "string":
       return Joi.string().min(0);

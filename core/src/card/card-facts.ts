@@ -1,7 +1,5 @@
 import type { Rule } from "../model/catalogue.ts";
-import type { LatLng } from "../model/geometry.ts";
-import { arrivalOfStay, stayFrom, type Arrivals } from "../parking/visit.ts";
-import { planStay, type Stay } from "../stay/stay.ts";
+import { planStay, type StayPlan } from "../stay/stay.ts";
 import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
 import { asksPayment, type Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
@@ -23,7 +21,7 @@ export type KeyFigure =
 export interface CardFacts extends Caveats {
   at: Instant;
   terms: Terms;
-  stay: Stay;
+  stay: StayPlan;
   figure: KeyFigure | null;
   /** What follows, and until when. Null if nothing changes before the horizon. */
   next: (ComingTerms & { end: Instant | null }) | null;
@@ -33,7 +31,11 @@ export interface CardFacts extends Caveats {
   laterRestriction: ComingTerms | null;
 }
 
-function keyFigure({ status, priceRule }: Terms, { moveBy }: Stay, at: Instant): KeyFigure | null {
+function keyFigure(
+  { status, priceRule }: Terms,
+  { moveBy }: StayPlan,
+  at: Instant,
+): KeyFigure | null {
   // A large figure promises that it is the whole answer.
   if (status !== "paid" && status !== "time_limited" && status !== "free") return null;
   if (moveBy !== null && moveBy <= at) return { kind: "ran_out", at: moveBy };
@@ -50,7 +52,7 @@ function firstPayment(timeline: Timeline, at: Instant): ComingTerms | null {
   return null;
 }
 
-function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): ComingTerms | null {
+function forcingRestriction(timeline: Timeline, { arrival, moveBy }: StayPlan): ComingTerms | null {
   if (moveBy === null) return null;
   return [...timeline.periods(arrival, moveBy + MINUTE_MS)].reduce((earlier, period) => {
     const { status, maxMinutes } = period.terms;
@@ -60,21 +62,10 @@ function forcingRestriction(timeline: Timeline, { arrival, moveBy }: Stay): Comi
 
 /** Limit and disc count from `arrivedAt`, which is earlier for a car that stands there already. */
 export function cardFactsAt(timeline: Timeline, at: Instant, arrivedAt = at): CardFacts {
-  return factsDuring(planStay(timeline, arrivedAt), timeline, at);
+  return cardFactsDuring(planStay(timeline, arrivedAt), timeline, at);
 }
 
-/** For the car that stands at `spot` if there is one, and else for a new arrival. */
-export function cardFactsForDriver(
-  arrivals: Arrivals,
-  spot: LatLng,
-  timeline: Timeline,
-  at: Instant,
-): CardFacts {
-  const arrival = arrivalOfStay(arrivals, spot, timeline, at) ?? at;
-  return factsDuring(stayFrom(arrivals, spot, timeline, arrival), timeline, at);
-}
-
-function factsDuring(stay: Stay, timeline: Timeline, at: Instant): CardFacts {
+export function cardFactsDuring(stay: StayPlan, timeline: Timeline, at: Instant): CardFacts {
   const terms = timeline.termsAt(at);
   const start = timeline.nextChange(at);
   const next =

@@ -1,6 +1,6 @@
 import { estimateCost, type Cost } from "../stay/cost.ts";
 import { planStay } from "../stay/stay.ts";
-import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { MINUTE_MS, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
 export interface StayQuote {
@@ -9,15 +9,15 @@ export interface StayQuote {
   overstay: { moveBy: Instant; reason: "ban" | "limit" } | null;
 }
 
-/** A car that stands there already brings the stay that it is on. */
+/** A car that stands there already brings its plan: steps and free time count from its arrival. */
 export function quoteStay(
   timeline: Timeline,
   from: Instant,
   to: Instant,
-  { moveBy, moveReason } = planStay(timeline, from),
+  { arrival, moveBy, moveReason } = planStay(timeline, from),
 ): StayQuote {
   return {
-    cost: estimateCost(timeline, from, (to - dropSeconds(from)) / MINUTE_MS),
+    cost: estimateCost(timeline, arrival, (to - arrival) / MINUTE_MS),
     overstay: moveReason && moveBy !== null && moveBy < to ? { moveBy, reason: moveReason } : null,
   };
 }

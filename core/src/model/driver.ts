@@ -1,5 +1,6 @@
 import type { InferOutput } from "valibot";
 import type { sessionSchema, userSchema, vehicleSchema } from "../schemas/driver.ts";
+import type * as stays from "../schemas/stay.ts";
 
 export const FUELS = ["petrol", "diesel", "electric", "hybrid", "plugin_hybrid", "gas"] as const;
 export type Fuel = (typeof FUELS)[number];
@@ -17,5 +18,13 @@ export type Vehicle = InferOutput<typeof vehicleSchema>;
 
 /** All that the rules need to know about a vehicle. */
 export type VehicleTraits = Pick<Vehicle, "fuel" | "size">;
+
+export type SignRules = InferOutput<typeof stays.signRulesSchema>;
+export type KeptTerms = InferOutput<typeof stays.keptTermsSchema>;
+export type StayFacts = InferOutput<typeof stays.stayFactsSchema>;
+export type StayFigures = InferOutput<typeof stays.stayFiguresSchema>;
+
+/** Where the driver's car stands, and since when. There is one at a time. */
+export type Stay = InferOutput<typeof stays.staySchema>;
 
 export type ParkingSession = InferOutput<typeof sessionSchema>;

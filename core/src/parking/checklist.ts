@@ -1,4 +1,4 @@
-import type { Stay } from "../stay/stay.ts";
+import type { StayPlan } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
 import type { Terms } from "../timeline/terms.ts";
 import type { Period, Timeline } from "../timeline/timeline.ts";
@@ -33,12 +33,12 @@ export function isBannedAt(timeline: Timeline, at: Instant): boolean {
 }
 
 /** The periods through which the car may stand. */
-export function lawfulPeriods(timeline: Timeline, { arrival, moveBy }: Stay): Period[] {
+export function lawfulPeriods(timeline: Timeline, { arrival, moveBy }: StayPlan): Period[] {
   return [...timeline.periods(arrival, moveBy ?? undefined)];
 }
 
 /** What to do before walking away, then what lies ahead in order of time. Empty in a ban. */
-export function buildChecklist(timeline: Timeline, stay: Stay): ChecklistItem[] {
+export function buildChecklist(timeline: Timeline, stay: StayPlan): ChecklistItem[] {
   const periods = lawfulPeriods(timeline, stay);
   const terms = periods[0]?.terms;
   if (!terms) return [];
@@ -70,7 +70,7 @@ export function isInDoubt({ status, incomplete }: Terms): boolean {
   return incomplete || status === "unknown" || status === "no_data";
 }
 
-function changesAhead(stay: Stay, periods: Period[]): ChecklistItem[] {
+function changesAhead(stay: StayPlan, periods: Period[]): ChecklistItem[] {
   const turns = (turned: (terms: Terms, before: Terms) => boolean) =>
     periods.filter(({ terms }, index) => index > 0 && turned(terms, periods[index - 1]!.terms));
   const onset = (holds: (terms: Terms) => boolean) =>

@@ -1,45 +1,43 @@
-import { LEAD_MINUTES, type LeadMinutes } from "../model/driver.ts";
-import type { Stay } from "../stay/stay.ts";
+import { LEAD_MINUTES, type LeadMinutes, type ParkingSession } from "../model/driver.ts";
 import { MINUTE_MS, type Instant } from "../time/instant.ts";
+import { timeOf, type ParkingTimes } from "./times.ts";
 
-type Deadlines = Pick<Stay, "expiresAt" | "moveBy">;
-
-export interface ReminderChoice {
-  leadMinutes: LeadMinutes;
-  remindAtMoveBy: boolean;
-}
+export type ReminderChoice = Pick<ParkingSession, "leadMinutes" | "remindAtMoveBy"> &
+  Partial<Pick<ParkingSession, "paidUntil" | "paymentStartsAt">>;
 
 export interface PlannedReminder {
-  about: "move" | "limit_ends";
+  about: "move" | "limit_ends" | "paid_time_ends" | "payment_starts";
   deadline: Instant;
   /** If this has passed, the reminder fires at once. */
   fireAt: Instant;
 }
 
-/** Null when no limit or ban lies ahead. */
-export function planReminder(
-  { expiresAt, moveBy }: Deadlines,
-  { leadMinutes, remindAtMoveBy }: ReminderChoice,
-): PlannedReminder | null {
-  if (expiresAt === null) return null;
-  const deadline = remindAtMoveBy ? (moveBy ?? expiresAt) : expiresAt;
-  return {
-    about: deadline === moveBy ? "move" : "limit_ends",
-    deadline,
-    fireAt: deadline - leadMinutes * MINUTE_MS,
-  };
+/** Each time that a session's reminder sounds, soonest first. None with no limit or ban ahead. */
+export function planReminders(
+  { expiresAt, moveBy }: Pick<ParkingTimes, "expiresAt" | "moveBy">,
+  { leadMinutes, remindAtMoveBy, paidUntil = null, paymentStartsAt = null }: ReminderChoice,
+): PlannedReminder[] {
+  const planned: PlannedReminder[] = [];
+  function add(about: PlannedReminder["about"], deadline: Instant | null) {
+    // Nothing is said about a time at which the car must be gone.
+    if (deadline === null || deadline > (moveBy ?? Infinity)) return;
+    if (planned.some((other) => other.deadline === deadline)) return;
+    planned.push({ about, deadline, fireAt: deadline - leadMinutes * MINUTE_MS });
+  }
+  if (expiresAt !== null) add("move", moveBy);
+  if (!remindAtMoveBy || moveBy === null) add("limit_ends", expiresAt);
+  add("paid_time_ends", timeOf(paidUntil));
+  add("payment_starts", timeOf(paymentStartsAt));
+  return planned.sort((a, b) => a.deadline - b.deadline);
 }
 
-/** The times that a reminder can still be aimed at: the expiry, then `moveBy` if that is later. */
-export function deadlinesAhead({ expiresAt, moveBy }: Deadlines, now: Instant): Instant[] {
-  if (expiresAt === null) return [];
-  return [...new Set([expiresAt, moveBy ?? expiresAt])].filter((deadline) => deadline > now);
+export function remindersAhead(times: ParkingTimes, choice: ReminderChoice, now: Instant) {
+  return planReminders(times, choice).filter(({ deadline }) => deadline > now);
 }
 
-/** Once the expiry has passed, only `moveBy` is left to aim at. */
-export function aimAhead(stay: Deadlines, choice: ReminderChoice, now: Instant): ReminderChoice {
-  const expired = stay.expiresAt !== null && stay.expiresAt <= now;
-  return { leadMinutes: choice.leadMinutes, remindAtMoveBy: choice.remindAtMoveBy || expired };
+/** Whether the limit's hours have yet to end, and will before the car must move. */
+export function limitEndsFirst({ expiresAt, moveBy }: ParkingTimes, now: Instant): boolean {
+  return expiresAt !== null && expiresAt !== moveBy && now < expiresAt;
 }
 
 /** The longest lead that would not fire at once, if there is one. */

@@ -1,52 +1,6 @@
 import type { ParkingSession } from "../model/driver.ts";
-import { planStay, type Stay } from "../stay/stay.ts";
 import { MINUTE_MS, type Instant } from "../time/instant.ts";
-import type { Timeline } from "../timeline/timeline.ts";
-import { lawfulPeriods } from "./checklist.ts";
-
-/** All that a session keeps of the rules, so that it can be shown without them. */
-export interface ParkingTimes extends Pick<Stay, "arrival" | "discTime" | "expiresAt" | "moveBy"> {
-  /** The first minute of the stay at which payment is due. */
-  paidFrom: Instant | null;
-}
-
-type StoredTimes = Pick<
-  ParkingSession,
-  "startedAt" | "discTime" | "expiresAt" | "moveBy" | "paidFrom"
->;
-
-export function planParking(timeline: Timeline, arrivedAt: Instant): ParkingTimes {
-  const stay = planStay(timeline, arrivedAt);
-  const { arrival, discTime, expiresAt, moveBy } = stay;
-  const paid = lawfulPeriods(timeline, stay).find(({ terms }) => terms.priceRule);
-  return { arrival, discTime, expiresAt, moveBy, paidFrom: paid?.start ?? null };
-}
-
-export function storedTimes(times: ParkingTimes): StoredTimes {
-  const write = (at: Instant | null) => (at === null ? null : new Date(at).toISOString());
-  return {
-    startedAt: new Date(times.arrival).toISOString(),
-    discTime: write(times.discTime),
-    expiresAt: write(times.expiresAt),
-    moveBy: write(times.moveBy),
-    paidFrom: write(times.paidFrom),
-  };
-}
-
-export function timesOf(session: StoredTimes): ParkingTimes {
-  const read = (text: string | null) => (text === null ? null : Date.parse(text));
-  return {
-    arrival: Date.parse(session.startedAt),
-    discTime: read(session.discTime),
-    expiresAt: read(session.expiresAt),
-    moveBy: read(session.moveBy),
-    paidFrom: read(session.paidFrom),
-  };
-}
-
-export function paymentHasBegun({ paidFrom }: ParkingTimes, now: Instant): boolean {
-  return paidFrom !== null && paidFrom <= now;
-}
+import type { ParkingTimes } from "./times.ts";
 
 export type ParkingPhase = "open_ended" | "limit_ending" | "running" | "due_soon" | "overdue";
 

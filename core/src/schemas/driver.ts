@@ -1,10 +1,9 @@
 import * as v from "valibot";
 import { FUELS, LEAD_MINUTES, VEHICLE_SIZES } from "../model/driver.ts";
-import { between, timestamp } from "./fields.ts";
+import { between, reference, timestamp, uuid } from "./fields.ts";
+import { staySchema } from "./stay.ts";
 
-const uuid = v.pipe(v.string(), v.uuid());
-const label = v.pipe(v.string(), v.maxLength(200));
-const reference = v.pipe(label, v.nonEmpty());
+export const SESSION_NOTE_MAX = 80;
 
 export const userSchema = v.object({
   id: uuid,
@@ -27,26 +26,26 @@ export const vehicleSchema = v.object({
   createdAt: timestamp,
 });
 
+/** A subscriber's stay, with its reminder. */
 export const sessionSchema = v.object({
   id: uuid,
   userId: uuid,
-  vehicleId: v.nullable(uuid),
-  lat: between(-90, 90),
-  lng: between(-180, 180),
-  zoneId: v.nullable(reference),
-  placeLabel: v.nullable(label),
   /** When "Park here" was pressed. It orders sessions, since `startedAt` can be put back. */
   createdAt: timestamp,
-  startedAt: timestamp,
-  discTime: v.nullable(timestamp),
-  expiresAt: v.nullable(timestamp),
-  /** When standing there becomes unlawful. Later than `expiresAt` when the limit's hours end first. */
-  moveBy: v.nullable(timestamp),
-  /** The first minute of the stay at which payment is due. */
-  paidFrom: v.nullable(timestamp),
+  ...staySchema.entries,
   leadMinutes: v.picklist(LEAD_MINUTES),
-  /** Aims the reminder at `moveBy` and not at `expiresAt`. */
+  /** Leaves out the reminder before `expiresAt` where `moveBy` is later. */
   remindAtMoveBy: v.boolean(),
+  /** Set if the driver wants a reminder before the time that they have paid to. */
+  paidUntil: v.nullish(timestamp, null),
+  /** Set if the driver wants a reminder before payment starts. */
+  paymentStartsAt: v.nullish(timestamp, null),
   notificationId: v.nullable(reference),
+  /** A floor or a bay, in the driver's words. */
+  note: v.nullish(v.pipe(v.string(), v.maxLength(SESSION_NOTE_MAX)), null),
   state: v.picklist(["active", "expired", "ended"]),
+  /** Null unless the driver said when they left. */
+  endedAt: v.nullish(timestamp, null),
+  /** The estimate for the whole stay, once it has ended and if its prices were known. */
+  costDkk: v.nullish(between(0, 100_000_000), null),
 });

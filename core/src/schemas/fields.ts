@@ -79,5 +79,11 @@ export const count = v.pipe(v.number(), v.integer());
 
 export const timestamp = v.pipe(v.string(), v.isoTimestamp());
 
+export const uuid = v.pipe(v.string(), v.uuid());
+
+export const label = v.pipe(v.string(), v.maxLength(TEXT_LIMITS.name));
+
+export const reference = v.pipe(label, v.nonEmpty());
+
 /** What a list is searched or filtered by. */
 export const filterText = v.optional(v.pipe(v.string(), v.maxLength(TEXT_LIMITS.name)));

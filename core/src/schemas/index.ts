@@ -3,3 +3,4 @@ export * from "./driver.ts";
 export { TEXT_LIMITS } from "./fields.ts";
 export type { Checked, Problem, ProblemCode } from "./problems.ts";
 export { ruleSchema } from "./rule.ts";
+export { staySchema } from "./stay.ts";

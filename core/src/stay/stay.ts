@@ -1,7 +1,8 @@
 import { MINUTE_MS, dropSeconds, roundUpToQuarter, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
-export interface Stay {
+/** What the rules make of an arrival. */
+export interface StayPlan {
   arrival: Instant;
   /** What to set the disc to, if one is needed before the car must move. */
   discTime: Instant | null;
@@ -14,7 +15,7 @@ export interface Stay {
   expiresAt: Instant | null;
 }
 
-export function planStay(timeline: Timeline, arrivedAt: Instant): Stay {
+export function planStay(timeline: Timeline, arrivedAt: Instant): StayPlan {
   const arrival = dropSeconds(arrivedAt);
   const limitedOnArrival = timeline.termsAt(arrival).maxMinutes !== null;
   const rules = timeline.ruleSets.flatMap((ruleSet) => ruleSet.rules);
@@ -23,7 +24,7 @@ export function planStay(timeline: Timeline, arrivedAt: Instant): Stay {
   const deadlines = new Map<number, Instant>();
   let discTime: Instant | null = null;
   let limitEndsAt: Instant | null = null;
-  let move: Pick<Stay, "moveBy" | "moveReason"> = { moveBy: null, moveReason: null };
+  let move: Pick<StayPlan, "moveBy" | "moveReason"> = { moveBy: null, moveReason: null };
 
   for (const { start, end, terms } of timeline.periods(arrival)) {
     if (terms.status === "no_parking") {

@@ -59,12 +59,13 @@ export function createDeviceReminders(clock = systemClock): Reminders {
 
     async schedule(sessionId, fireAt, text) {
       if ((await permission()) !== "granted") return { status: "denied" };
+      const identifier = `${sessionId}/${fireAt}`;
       const waitMs = fireAt - clock.now();
       const atOnce = waitMs < SHORTEST_WAIT_MS;
       // On Android, a notification that is shown at once leaves an alarm of the same id standing.
-      if (atOnce) await Notifications.cancelScheduledNotificationAsync(sessionId);
+      if (atOnce) await Notifications.cancelScheduledNotificationAsync(identifier);
       const id = await Notifications.scheduleNotificationAsync({
-        identifier: sessionId,
+        identifier,
         content: { ...text, sound: true, interruptionLevel: "timeSensitive" },
         trigger: atOnce
           ? { channelId }

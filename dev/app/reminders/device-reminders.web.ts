@@ -38,8 +38,9 @@ export function createDeviceReminders(clock = systemClock): Reminders {
     },
     punctuality: async () => "only_while_open",
     requestExactAlarms: async () => {},
-    async schedule(id, fireAt, text) {
+    async schedule(sessionId, fireAt, text) {
       if ((await permission()) !== "granted") return { status: "denied" };
+      const id = `${sessionId}/${fireAt}`;
       clearTimeout(timers.get(id));
       const timer = setTimeout(() => show(id, text), fireAt - clock.now());
       timers.set(id, timer);

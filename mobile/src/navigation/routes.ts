@@ -1,12 +1,6 @@
-import type { RuleSet, Spot } from "@kvarter/core";
+import type { PlaceRef, Spot } from "@kvarter/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-
-/** Whose rules a page is about: the zones at a spot, a car park, or a sign that the driver read. */
-export type PlaceRef =
-  | { kind: "spot"; spot: Spot }
-  | { kind: "car_park"; spot: Spot; carParkId: string }
-  | { kind: "sign"; spot: Spot; sign: RuleSet };
 
 export type TabRoutes = Record<"Map" | "Parking" | "Vehicles" | "Account", undefined>;
 

@@ -18,7 +18,7 @@ export interface Reminders {
   punctuality(): Promise<Punctuality>;
   /** The remedy for "may_be_late". Opens the phone's settings, and resolves on return. */
   requestExactAlarms(): Promise<void>;
-  /** Replaces the session's earlier reminder. If `fireAt` has passed, it fires at once. */
+  /** Replaces the session's reminder for that moment. If `fireAt` has passed, it fires at once. */
   schedule(sessionId: string, fireAt: Instant, text: ReminderText): Promise<ScheduleResult>;
   /** Also takes the reminder off the screen if it has fired. */
   cancel(id: string): Promise<void>;

@@ -34,8 +34,16 @@ function move<Mark extends keyof typeof latest>(mark: Mark, spot: (typeof latest
   else show();
 }
 
+let pinnedAt = 0;
+
 export function placePin({ lat, lng }: LatLng) {
+  pinnedAt = services().clock.now();
   move("pin", { lat, lng });
+}
+
+/** Whether the driver may have driven on, and forgotten the pin. */
+export function pinIsOld(): boolean {
+  return useFocus.getState().pin !== null && services().clock.now() - pinnedAt > STALE_AFTER_MS.pin;
 }
 
 export function removePin() {

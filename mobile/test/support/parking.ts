@@ -1,9 +1,11 @@
-import { copenhagenIso, readSign, rulesOwnedBy } from "@kvarter/core";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { copenhagenIso, movedBy, readSign, rulesOwnedBy } from "@kvarter/core";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
 import { navigator } from "@/navigation/navigator";
-import { EXAMPLE_SPOTS } from "../../../dev/examples";
+import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../../dev/examples";
 import { setPosition } from "./fake-location";
-import { notifications } from "./fake-notifications";
+import { notifications, resetNotifications } from "./fake-notifications";
+import { wipeDatabases } from "./fake-sqlite";
 import { letTimePass, press, reconnect } from "./phone";
 import { launchSignedIn } from "./signed-in";
 
@@ -14,6 +16,26 @@ export const wednesday = (time) => `2027-01-13T${time}:00+01:00`;
 export async function arrive({ spot = EXAMPLE_SPOTS.twoHours, time = "13:05", ...options } = {}) {
   await setPosition(spot);
   return launchSignedIn({ at: tuesday(time), ...options });
+}
+
+export const northOf = (spot, meters) => movedBy(spot, 0, meters);
+
+/** The examples, with a change to each rule of one zone. */
+export const exampleWith = (zoneId, change) => ({
+  ...EXAMPLE_CATALOGUE,
+  rules: EXAMPLE_CATALOGUE.rules.map((rule) =>
+    rule.zoneId === zoneId ? { ...rule, ...change } : rule,
+  ),
+});
+
+/** Starts the app on a phone that holds nothing but the driver's sign-in. */
+export async function takeAnotherPhone(user, launch) {
+  await cleanup();
+  wipeDatabases();
+  resetNotifications();
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem("kvarter.account", JSON.stringify({ state: { user }, version: 1 }));
+  await launch();
 }
 
 export async function confirmParking() {
@@ -36,7 +58,7 @@ export function openFor(page, place) {
 
 export function signAt(spot, text, more) {
   const sign = { kind: "time_limited", rules: rulesOwnedBy("sign", readSign(text).rules), ...more };
-  return { kind: "sign", spot, sign };
+  return { spot, sign };
 }
 
 /** Sets the clock without running each second's tick on the way. */
@@ -58,7 +80,10 @@ export async function putArrivalBack(time) {
 }
 
 export const remindersDue = () =>
-  notifications.waiting().map(({ trigger }) => copenhagenIso(trigger.date));
+  notifications
+    .waiting()
+    .map(({ trigger }) => copenhagenIso(trigger.date))
+    .sort();
 export const remindersShown = () => notifications.shown().map(({ title }) => title);
 
 export async function expectShown(...texts) {

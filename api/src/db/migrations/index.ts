@@ -3,6 +3,7 @@ import * as catalogue from "./001-catalogue.ts";
 import * as accounts from "./002-accounts.ts";
 import * as backdrop from "./003-backdrop.ts";
 import * as zonesByPlace from "./004-zones-by-place.ts";
+import * as sessionStays from "./005-session-stays.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "002-accounts": accounts,
   "003-backdrop": backdrop,
   "004-zones-by-place": zonesByPlace,
+  "005-session-stays": sessionStays,
 };

@@ -1,24 +1,24 @@
-import { Timeline, bareSign, visitFrom, visitGoesOn } from "@kvarter/core";
-import type { Instant, PostedSign, SignFace, Signpost, Spot, Visit } from "@kvarter/core";
+import { HOUR_MS, bareSign, isFarFrom } from "@kvarter/core";
+import type { Instant, PostedSign, SignFace, Signpost, Spot } from "@kvarter/core";
 import { create } from "zustand";
 
 interface PoleDraft extends Signpost {
   /** The sign that the controls change. One past the last while its face is being picked. */
   current: number;
-  visit: Visit | null;
+  opened: { spot: Spot; at: Instant } | null;
 }
 
 const BLANK = { signs: [], noPaymentSeen: false, current: 0 };
 
-export const usePole = create<PoleDraft>(() => ({ ...BLANK, visit: null }));
+export const usePole = create<PoleDraft>(() => ({ ...BLANK, opened: null }));
 
 export const clearPole = () => usePole.setState(BLANK);
 
 /** What was entered is kept for a driver who comes back to the same pole, and for no other. */
 export function openPoleAt(spot: Spot, now: Instant) {
-  const { visit } = usePole.getState();
-  if (visit && visitGoesOn(visit, spot, new Timeline([]), now)) return;
-  usePole.setState({ ...BLANK, visit: visitFrom(spot, now) });
+  const { opened } = usePole.getState();
+  if (opened && Math.abs(now - opened.at) < HOUR_MS && !isFarFrom(opened.spot, spot)) return;
+  usePole.setState({ ...BLANK, opened: { spot, at: now } });
 }
 
 export const selectSign = (current: number) => usePole.setState({ current });

@@ -7,6 +7,12 @@ export const checklist: typeof english = {
   title: "Tjekliste",
   theOperator: "operatøren",
   disc: { picture: "En p-skive, der står på {{time}}" },
+  replace: {
+    title: "Holder bilen her nu?",
+    text: "Det afslutter din nuværende parkering og dens påmindelse: {{place}}.",
+    keep: "Jeg kigger bare",
+    confirm: "Jeg holder her",
+  },
   items: {
     set_disc: setDisc,
     set_disc_ahead: setDisc,

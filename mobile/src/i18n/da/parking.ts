@@ -5,6 +5,8 @@ const moveBy = "Flyt senest {{time}}";
 export const parking: typeof english = {
   title: "Parkering",
   unnamedPlace: "Din plads",
+  yourSign: "Dit skilt",
+  otherVehicle: "Det er {{name}}, der holder her",
   moveBy,
   paidFrom: "Betaling fra {{time}}",
   start: {
@@ -19,7 +21,24 @@ export const parking: typeof english = {
     goBySigns: "Følg skiltene.",
     onlyPosition: "Vi gemmer kun, hvor bilen holder. Du får ingen påmindelse.",
   },
+  whichSpot: {
+    question: "Hvor holder bilen?",
+    note: "Nålen er {{distance}} fra dig.",
+    here: "Hvor jeg er",
+    pin: "Ved nålen",
+  },
+  hasLeft: {
+    question: "Har bilen været væk siden {{time}}?",
+    limit: "Tiden begynder ikke forfra, fordi du flytter den et par meter.",
+    note: "Hvis ikke, regnes parkeringen stadig fra dengang.",
+    no: "Nej, holder stadig",
+    yes: "Ja, lige parkeret",
+  },
+  changed: { title: "Vilkårene for din parkering er ændret", seen: "Forstået" },
+  doubt: { fee: "Prisen kendes ikke", rules: "Vi ved ikke alt, så tjek skiltet" },
   arrival: {
+    supposed: "Ved ankomst {{time}}",
+    supposedNote: "Sæt et flueben, når du har parkeret.",
     at: "Ankomst {{time}}",
     justNow: "Lige nu",
     ago: "For {{duration}} siden",
@@ -34,7 +53,7 @@ export const parking: typeof english = {
       title: "Din tid udløb {{time}}",
       note: "Med ankomst {{arrival}} skulle bilen allerede være flyttet.",
     },
-    banned: { title: "Parkering var forbudt {{time}}", note: "Vælg en senere ankomst." },
+    banned: { title: "Parkering var forbudt {{time}}", note: "Vælg en anden ankomst." },
   },
   facts: {
     limit: "Maks. tid",
@@ -59,8 +78,8 @@ export const parking: typeof english = {
     lead: "Hvor længe før",
     aim: "Hvad du vil mindes om",
     question: "Hvor længe før vil du have besked?",
-    beforeLimitEnds: "Før tidsgrænsen ophører {{time}}",
-    beforeMove: "Før jeg skal flytte bilen {{time}}",
+    beforeBoth: "Før tidsgrænsen ophører {{time}}, og igen før {{moveBy}}",
+    beforeMove: "Kun før jeg skal flytte bilen {{time}}",
     at: "{{lead}} før, {{time}}",
     was: "Var {{time}}",
     now: "Straks",
@@ -93,7 +112,6 @@ export const parking: typeof english = {
     title: "Tidsgrænsen ophørte {{time}}",
     note: "Du har ikke holdt for længe.",
     paying: "Du har ikke holdt for længe, men betalingstiderne gælder.",
-    remind: "Mind mig om at flytte bilen",
   },
   empty: {
     title: "Ingen aktiv parkering",
@@ -109,7 +127,11 @@ export const parking: typeof english = {
     },
     reminder: { title: "En påmindelse i god tid", note: "Den virker også uden dækning." },
   },
-  ban: { title: "Her må du ikke parkere", text: "{{headline}}. Find en anden plads." },
+  ban: {
+    title: "Her må du ikke parkere",
+    text: "{{headline}}. Find en anden plads.",
+    from: "Parkering forbudt fra {{time}}",
+  },
   settings: {
     title: "Påmindelser",
     allowed: "Notifikationer er slået til",
@@ -136,9 +158,15 @@ export const parking: typeof english = {
   },
   notification: {
     channel: "Påmindelser om parkering",
-    runsOut: "Din tid udløber kl. {{time}}",
+    about: {
+      move: "Din tid udløber kl. {{time}}",
+      limit_ends: "Tidsbegrænsningen ophører kl. {{time}}",
+      paid_time_ends: "Du har betalt til kl. {{time}}",
+      payment_starts: "Betalingen begynder kl. {{time}}",
+    },
     move: "Flyt bilen inden da",
-    limitEnds: "Tidsbegrænsningen ophører kl. {{time}}",
+    ban: "Derefter er parkering forbudt",
+    payOrMove: "Betal, eller flyt bilen",
     stillPaid: "Betalingstiderne gælder stadig",
     nothingAhead: "Vi kender ingen senere tidsgrænse",
   },

@@ -5,6 +5,12 @@ export const checklist = {
   title: "Checklist",
   theOperator: "the operator",
   disc: { picture: "A parking disc set to {{time}}" },
+  replace: {
+    title: "Is the car here now?",
+    text: "This ends your current parking and its reminder: {{place}}.",
+    keep: "Just looking",
+    confirm: "I'm parked here",
+  },
   items: {
     set_disc: setDisc,
     set_disc_ahead: setDisc,

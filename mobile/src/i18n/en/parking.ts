@@ -3,6 +3,8 @@ const moveBy = "Move by {{time}}";
 export const parking = {
   title: "Parking",
   unnamedPlace: "Your spot",
+  yourSign: "Your sign",
+  otherVehicle: "It is {{name}} that is parked here",
   moveBy,
   paidFrom: "Paid from {{time}}",
   start: {
@@ -17,7 +19,24 @@ export const parking = {
     goBySigns: "Go by the signs.",
     onlyPosition: "Only the car’s position is recorded. No reminder is set.",
   },
+  whichSpot: {
+    question: "Where is the car?",
+    note: "The pin is {{distance}} from you.",
+    here: "Where I am",
+    pin: "At the pin",
+  },
+  hasLeft: {
+    question: "Has the car left since {{time}}?",
+    limit: "Moving it a few metres does not restart the time limit.",
+    note: "If not, the stay still counts from then.",
+    no: "No, still here",
+    yes: "Yes, just parked",
+  },
+  changed: { title: "The terms of your stay have changed", seen: "Got it" },
+  doubt: { fee: "The fee is not known", rules: "Not all is known, so check the sign" },
   arrival: {
+    supposed: "If you arrive {{time}}",
+    supposedNote: "Tick an item once you have parked.",
     at: "Arrived {{time}}",
     justNow: "Just now",
     ago: "{{duration}} ago",
@@ -32,7 +51,7 @@ export const parking = {
       title: "Your time ran out at {{time}}",
       note: "Counted from your arrival, {{arrival}}, the car should have been moved.",
     },
-    banned: { title: "Parking was not allowed at {{time}}", note: "Choose a later arrival." },
+    banned: { title: "Parking was not allowed at {{time}}", note: "Choose another arrival." },
   },
   facts: {
     limit: "Time limit",
@@ -57,8 +76,8 @@ export const parking = {
     lead: "How long before",
     aim: "What to be reminded of",
     question: "How long before would you like to know?",
-    beforeLimitEnds: "Before the limit ends, {{time}}",
-    beforeMove: "Before I must move, {{time}}",
+    beforeBoth: "Before the limit ends, {{time}}, and again before {{moveBy}}",
+    beforeMove: "Only before I must move, {{time}}",
     at: "{{lead}} before, {{time}}",
     was: "Was {{time}}",
     now: "At once",
@@ -91,7 +110,6 @@ export const parking = {
     title: "The limit ended at {{time}}",
     note: "You have not overstayed.",
     paying: "You have not overstayed, but payment hours apply.",
-    remind: "Remind me before I must move",
   },
   empty: {
     title: "You are not parked",
@@ -107,7 +125,11 @@ export const parking = {
     },
     reminder: { title: "A reminder in good time", note: "It needs no signal." },
   },
-  ban: { title: "Do not park here", text: "{{headline}}. Find another spot." },
+  ban: {
+    title: "Do not park here",
+    text: "{{headline}}. Find another spot.",
+    from: "No parking from {{time}}",
+  },
   settings: {
     title: "Reminders",
     allowed: "Notifications are on",
@@ -134,9 +156,15 @@ export const parking = {
   },
   notification: {
     channel: "Parking reminders",
-    runsOut: "Your time runs out at {{time}}",
+    about: {
+      move: "Your time runs out at {{time}}",
+      limit_ends: "The time limit ends at {{time}}",
+      paid_time_ends: "You have paid until {{time}}",
+      payment_starts: "Payment starts at {{time}}",
+    },
     move: "Move the car before then",
-    limitEnds: "The time limit ends at {{time}}",
+    ban: "Parking is banned from then",
+    payOrMove: "Pay, or move the car",
     stillPaid: "Payment hours still apply",
     nothingAhead: "No further limit is known",
   },

@@ -1,10 +1,9 @@
-import { isBannedAt, type Timeline } from "@kvarter/core";
+import { isBannedAt, type PlaceRef, type Timeline } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { memo, useLayoutEffect, useRef, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { useNow } from "@/hooks/use-now";
-import type { PlaceRef } from "@/navigation/routes";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { returnToNow } from "@/state/viewed-time";
 

@@ -1,49 +1,64 @@
-import { Timeline, carParkTimeline, signTimeline, zonesUnderSign } from "@kvarter/core";
-import type { Operator, PrivateCarPark, RuledZone } from "@kvarter/core";
+import { isAtStay, placeAfter, placeDuring, placeOf } from "@kvarter/core";
+import type { Place as RuledPlace, Operator, PlaceRef, Stay, Vehicle } from "@kvarter/core";
 import { useMemo } from "react";
-import type { PlaceRef } from "@/navigation/routes";
-import { useSurroundings } from "@/state/surroundings";
-import { useActiveVehicle } from "@/state/vehicles/store";
+import { useStay } from "@/state/stay/store";
+import { useSurroundings, type Surroundings } from "@/state/surroundings";
+import { useActiveVehicle, useVehicle } from "@/state/vehicles/store";
 
-export interface Place {
-  /** Null where there is neither a zone nor a car park. */
-  name: string | null;
-  zoneId: string | null;
+export interface Place extends RuledPlace, Surroundings {
   operator: Operator | null;
-  /** By id. On a kerb inside a paid zone, it is the larger zone's operator who is paid. */
-  operators: ReadonlyMap<string, Operator>;
-  /** The zones at the spot, smallest first. None for a car park, whose rules are its own. */
-  zones: RuledZone[];
-  carPark: PrivateCarPark | null;
-  /** For the active vehicle. */
-  timeline: Timeline;
+  /** The one that the timeline is for: the stay's own, or else the active one. */
+  vehicle: Vehicle | null;
 }
 
-/** Undefined for the moment that it takes to read the cache. */
-export function usePlace(place: PlaceRef): Place | undefined {
-  const { placeIndex, operators, coverage } = useSurroundings(place.spot);
-  const vehicle = useActiveVehicle();
-  const { spot } = place;
-  const carParkId = place.kind === "car_park" ? place.carParkId : null;
-  const sign = place.kind === "sign" ? place.sign : null;
+interface PlaceOptions {
+  /** For a new arrival even where the driver's car stands, as in a preview. */
+  anew?: boolean;
+  /** A stay to go by if the driver has none. */
+  orStay?: Stay | null;
+}
 
-  const found = useMemo(() => {
-    const zones = carParkId ? [] : zonesUnderSign(sign, placeIndex.zonesAt(spot));
-    const carPark = placeIndex
-      .carParksNear(spot)
-      .find((near) => near.carPark.id === carParkId)?.carPark;
-    const named = carPark ?? zones[0];
-    return {
-      name: named?.name ?? null,
-      zoneId: zones[0]?.id ?? null,
-      operator: (named && operators.get(named.operatorId)) ?? null,
-      operators,
-      zones,
-      carPark: carPark ?? null,
-      timeline:
-        (carPark && carParkTimeline(carPark, vehicle)) ??
-        (sign ? signTimeline(sign, zones, vehicle) : new Timeline(zones, vehicle)),
-    };
-  }, [placeIndex, operators, spot, carParkId, sign, vehicle]);
-  return coverage.state === "reading" ? undefined : found;
+/**
+ * The place and, if the driver's stay is there, that stay with its spot, sign and vehicle.
+ * Undefined for the moment that it takes to read the cache.
+ */
+export function usePlace(
+  { spot, carParkId, sign, mayUseBay }: PlaceRef,
+  { anew = false, orStay = null }: PlaceOptions = {},
+): Place | undefined {
+  const { placeIndex, operators, coverage, retry } = useSurroundings(spot);
+  const driversStay = useStay() ?? orStay;
+  const parkedVehicle = useVehicle(driversStay?.vehicleId);
+  const activeVehicle = useActiveVehicle();
+
+  return useMemo(() => {
+    if (coverage.state === "reading") return undefined;
+    const wanted = { spot, carParkId, sign, mayUseBay };
+    const here = driversStay && isAtStay(driversStay, wanted, placeIndex) ? driversStay : null;
+    const stay = anew ? null : here;
+    const vehicle = stay ? parkedVehicle : activeVehicle;
+    const meant = here ? (stay ? placeDuring : placeAfter)(here, wanted) : wanted;
+    const place = placeOf(placeIndex, meant, vehicle);
+    const named = place.carPark ?? place.zones[0];
+    const operator = (named && operators.get(named.operatorId)) ?? null;
+    return { ...place, stay, vehicle, operator, placeIndex, operators, coverage, retry };
+  }, [
+    spot,
+    carParkId,
+    sign,
+    mayUseBay,
+    anew,
+    driversStay,
+    parkedVehicle,
+    activeVehicle,
+    placeIndex,
+    operators,
+    coverage,
+    retry,
+  ]);
+}
+
+/** Whether there is an answer to give. A sign brings its own rules, unless the map has added to them. */
+export function hasRules({ coverage, sign, stay }: Place): boolean {
+  return coverage.state === "complete" || (sign !== null && !stay?.zoneId);
 }

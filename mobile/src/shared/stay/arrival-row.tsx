@@ -1,4 +1,5 @@
-import { EARLIEST_ARRIVAL_MS, MINUTE_MS, type Instant } from "@kvarter/core";
+import { EARLIEST_ARRIVAL_MS, MINUTE_MS, isBannedAt } from "@kvarter/core";
+import type { Instant, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,38 +8,54 @@ import { Pill } from "@/components/choice-pills";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
+import { toast } from "@/components/toast";
 import { usePhrases } from "@/hooks/use-phrases";
 import { corner, space } from "@/theme/tokens";
 import { TimedText } from "./timed-text";
 
 interface ArrivalRowProps {
   arrival: Instant;
+  /** The driver has not said that they are parked. */
+  supposed?: boolean;
+  timeline: Timeline;
   now: Instant;
   onChange(arrival: Instant): void;
 }
 
-export function ArrivalRow({ arrival, now, onChange }: ArrivalRowProps) {
+export function ArrivalRow({ arrival, supposed, timeline, now, onChange }: ArrivalRowProps) {
   const { t } = useTranslation("parking");
   const { moment, shortDuration } = usePhrases();
   const [picking, setPicking] = useState(false);
   const minutesAgo = (now - arrival) / MINUTE_MS;
+  const ago =
+    minutesAgo > 0
+      ? t("arrival.ago", { duration: shortDuration(minutesAgo) })
+      : t("arrival.justNow");
+
+  /** No stay begins in a ban. */
+  function pick(at: Instant) {
+    if (!isBannedAt(timeline, at)) return onChange(at);
+    const title = t("arrival.banned.title", { time: moment(at, now) });
+    toast({ tone: "bad", title, text: t("arrival.banned.note") });
+  }
+
   return (
     <Card style={styles.card}>
       <Row gap="sm" wrap>
         <Column gap="none" style={styles.words}>
-          <TimedText text={t("arrival.at", { time: moment(arrival, now) })} />
+          <TimedText
+            text={t(supposed ? "arrival.supposed" : "arrival.at", { time: moment(arrival, now) })}
+          />
           <Text variant="note" ink="quiet">
-            {minutesAgo > 0
-              ? t("arrival.ago", { duration: shortDuration(minutesAgo) })
-              : t("arrival.justNow")}
+            {supposed ? t("arrival.supposedNote") : ago}
           </Text>
         </Column>
         <Row gap="sm">
-          {minutesAgo > 0 && (
+          {minutesAgo > 0 && !supposed && (
             <Pill
               label={t("arrival.now")}
               aria-label={t("arrival.nowInFull")}
-              onPress={() => onChange(now)}
+              onPress={() => pick(now)}
             />
           )}
           <Pill
@@ -56,7 +73,7 @@ export function ArrivalRow({ arrival, now, onChange }: ArrivalRowProps) {
           min={now - EARLIEST_ARRIVAL_MS}
           max={now}
           stepMinutes={5}
-          onPick={onChange}
+          onPick={pick}
           onClose={() => setPicking(false)}
         />
       )}
@@ -66,5 +83,5 @@ export function ArrivalRow({ arrival, now, onChange }: ArrivalRowProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.md, borderRadius: corner.control },
-  words: { flexGrow: 1 },
+  words: { flexGrow: 1, flexBasis: "45%" },
 });

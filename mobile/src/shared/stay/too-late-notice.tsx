@@ -1,10 +1,10 @@
-import type { Instant, Stay } from "@kvarter/core";
+import type { Instant, StayPlan } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { usePhrases } from "@/hooks/use-phrases";
 
 interface TooLateNoticeProps {
-  times: Pick<Stay, "arrival" | "moveBy">;
+  times: Pick<StayPlan, "arrival" | "moveBy">;
   now: Instant;
   onArrive(arrival: Instant): void;
 }

@@ -1,8 +1,15 @@
 import type { Vehicle } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 
-/** "Nordvest · Family car" */
-export function usePlaceLine(placeName?: string | null, vehicle?: Vehicle | null): string {
+interface Named {
+  name: string | null;
+  sign: object | null;
+  vehicle: Vehicle | null;
+}
+
+/** "Nordvest · Your sign · Family car" */
+export function usePlaceLine({ name, sign, vehicle }: Partial<Named> = {}): string {
   const { t } = useTranslation("parking");
-  return [placeName ?? t("unnamedPlace"), vehicle?.name].filter(Boolean).join(" · ");
+  const place = [name, sign && t("yourSign")].filter(Boolean).join(" · ");
+  return [place || t("unnamedPlace"), vehicle?.name].filter(Boolean).join(" · ");
 }

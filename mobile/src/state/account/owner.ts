@@ -1,5 +1,5 @@
 import { useWriteQueue } from "@/services/write-queue";
-import { useParking } from "../stay/store";
+import { currentSession } from "../stay/store";
 import { useVehicleStore } from "../vehicles/store";
 import { useAccount } from "./store";
 
@@ -17,7 +17,7 @@ export function holdsAccountData(): boolean {
 export function ownerId(): string | undefined {
   return (
     useAccount.getState().user?.id ??
-    useParking.getState().session?.userId ??
+    currentSession()?.userId ??
     useVehicleStore.getState().vehicles?.[0]?.userId
   );
 }

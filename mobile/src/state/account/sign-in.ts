@@ -1,7 +1,7 @@
 import type { CodeAttempt, CodeRequest, ErrorBody, SignedIn } from "@kvarter/core";
 import { services } from "@/services/services";
 import { tokenStore } from "@/services/token-store";
-import { ownerId } from "./owner";
+import { holdsAccountData, ownerId } from "./owner";
 import { forgetAccount } from "./sign-out";
 import { useAccount, useToken } from "./store";
 
@@ -32,7 +32,8 @@ export async function signInWithCode(attempt: CodeAttempt) {
 }
 
 async function adopt({ token, user }: SignedIn) {
-  if (ownerId() !== user.id) await forgetAccount();
+  // A stay that began before anyone signed in belongs to whoever now does.
+  if (holdsAccountData() && ownerId() !== user.id) await forgetAccount();
   // A keychain that fails costs a sign-in at the next launch. It should not cost this one too.
   await tokenStore.write(token).catch(() => {});
   // A returning driver's choice of vehicle may still be in the queue.

@@ -1,70 +1,114 @@
-import { sessionAfterSync, storedTimes, visitFrom } from "@kvarter/core";
-import type { LatLng, ParkingSession, ParkingTimes, ReminderChoice } from "@kvarter/core";
+import { changedFields, factsOf, figuresOf, isSession, sessionAfterSync } from "@kvarter/core";
+import { dropSeconds, hasPlan, summaryOf } from "@kvarter/core";
+import type { ChecklistKind, ParkingSession, ReminderChoice, Stay } from "@kvarter/core";
 import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
-import { useParking } from "./store";
+import { useAccount } from "../account/store";
+import { knownFiguresOf, knownPlaceOf } from "./rules";
+import { currentSession, useParking } from "./store";
 
-interface NewParking extends Pick<
-  ParkingSession,
-  "userId" | "vehicleId" | "zoneId" | "placeLabel"
-> {
-  spot: LatLng;
-  times: ParkingTimes;
-  choice: ReminderChoice;
-}
+const NO_STAY = { stay: null, ticks: [], termsChanged: false, left: null };
 
-const NOT_PARKED = { session: null, visit: null, ticks: null };
+const DISC_TICKS: string[] = ["set_disc", "set_disc_ahead"] satisfies ChecklistKind[];
 
 function queueChange({ id }: ParkingSession, body: Partial<ParkingSession>) {
   queueWrite({ method: "PATCH", path: `/sessions/${id}`, body, ifPresent: true });
 }
 
-export function park({ userId, spot, times, choice, ...named }: NewParking) {
-  const { session: running, newestStart } = useParking.getState();
-  // Ended by a write of its own, which holds even if the server refuses the new start.
-  if (running) queueChange(running, { state: "ended" });
+/** Ended by a write of its own, which holds even if the server refuses what comes next. */
+function endSession(session: ParkingSession, summary: Partial<ParkingSession> = {}) {
+  queueChange(session, { ...summary, state: "ended" });
+}
+
+/** A disc that was set to another time has yet to be set. */
+function ticksKept(ticks: string[], before: Stay, after: Stay): string[] {
+  if (before.discTime === null || before.discTime === after.discTime) return ticks;
+  return ticks.filter((kind) => !DISC_TICKS.includes(kind));
+}
+
+/** The new stay takes the place of any other. */
+export function beginStay(stay: Stay, ticks: string[] = []) {
+  const running = currentSession();
+  if (running) endSession(running);
+  useParking.setState({ ...NO_STAY, stay, ticks });
+}
+
+/** Changes what is said about the stay, and its figures with it. Returns it as it then is. */
+export function changeStay(before: Stay, said: Partial<ParkingSession>): Stay {
+  const changes = changedFields(before, { ...said, ...knownFiguresOf({ ...before, ...said }) });
+  if (!changes) return before;
+  const stay = { ...before, ...changes };
+  if (isSession(before)) queueChange(before, changes);
+  useParking.setState(({ ticks }) => ({ stay, ticks: ticksKept(ticks, before, stay) }));
+  return stay;
+}
+
+export function toggleTick(kind: ChecklistKind) {
+  useParking.setState(({ ticks }) => ({
+    ticks: ticks.includes(kind) ? ticks.filter((other) => other !== kind) : [...ticks, kind],
+  }));
+}
+
+/** Starts a session. If the car has not moved, `goesOn` is the stay whose ticks and note it keeps. */
+export function park(userId: string, stay: Stay, choice: ReminderChoice, goesOn: Stay | null) {
+  const { ticks, left, newestStart } = useParking.getState();
+  const { note = null, paidUntil = null, paymentStartsAt = null } = isSession(goesOn) ? goesOn : {};
   // The newest start wins on the server, so a clock that was set back must not make this one old.
   const createdAt = Math.max(services().clock.now(), newestStart + 1);
   const body = {
     id: newId(),
     createdAt: new Date(createdAt).toISOString(),
-    lat: spot.lat,
-    lng: spot.lng,
-    ...named,
-    ...storedTimes(times),
+    ...factsOf(stay),
+    ...figuresOf(stay),
+    ...{ note, paidUntil, paymentStartsAt },
     ...choice,
   };
+  const running = { notificationId: null, state: "active", endedAt: null, costDkk: null } as const;
+  const session: ParkingSession = { ...body, ...running, userId };
+  beginStay(session, goesOn ? ticksKept(left?.ticks ?? ticks, goesOn, stay) : []);
   queueWrite({ method: "POST", path: "/sessions", body });
-  useParking.setState({
-    session: { ...body, userId, notificationId: null, state: "active" },
-    visit: visitFrom(spot, times.arrival),
-    newestStart: createdAt,
-  });
+  useParking.setState({ newestStart: createdAt });
 }
 
-export function changeReminder(session: ParkingSession, choice: ReminderChoice) {
-  queueChange(session, choice);
-  useParking.setState({ session: { ...session, ...choice } });
+export function leave(stay: Stay) {
+  const leftAt = dropSeconds(services().clock.now());
+  if (isSession(stay)) endSession(stay, summaryOf(stay, knownPlaceOf(stay), leftAt));
+  useParking.setState(({ ticks }) => ({ ...NO_STAY, left: { stay, ticks, leftAt } }));
 }
 
-export function leave(session: ParkingSession) {
-  queueChange(session, { state: "ended" });
-  useParking.setState(NOT_PARKED);
+/** The stay goes on as it was. An ended session is final, so a new one carries it, given the plan. */
+export function undoLeaving() {
+  const { left } = useParking.getState();
+  const { user } = useAccount.getState();
+  if (!left) return;
+  const { stay, ticks } = left;
+  if (isSession(stay) && hasPlan(user, services().clock.now())) {
+    const { userId, leadMinutes, remindAtMoveBy } = stay;
+    park(userId, stay, { leadMinutes, remindAtMoveBy }, stay);
+  } else beginStay({ ...factsOf(stay), ...figuresOf(stay) }, ticks);
 }
 
 export function forgetParking() {
-  useParking.setState({ ...NOT_PARKED, newestStart: 0 });
+  useParking.setState({ ...NO_STAY, newestStart: 0 });
+}
+
+/** A phone that has the rules keeps its own figures, or two would take turns correcting each other. */
+function reconciled(own: ParkingSession, onServer: ParkingSession): ParkingSession {
+  const knowsBest =
+    own.followsRules && !changedFields(own, factsOf(onServer)) && knownPlaceOf(onServer);
+  const session = knowsBest ? { ...onServer, ...figuresOf(own) } : onServer;
+  return changedFields(own, session) ? session : own;
 }
 
 export function receiveSessions(onServer: ParkingSession[]) {
-  useParking.setState(({ session: before, visit, newestStart }) => {
-    const session = sessionAfterSync(before, onServer);
-    const starts = onServer.map(({ createdAt }) => Date.parse(createdAt));
-    return {
-      session,
-      visit: before && before.id !== session?.id ? null : visit,
-      newestStart: Math.max(newestStart, ...starts),
-    };
-  });
+  const { ticks, newestStart } = useParking.getState();
+  const own = currentSession();
+  const session = sessionAfterSync(own, onServer);
+  const starts = onServer.map(({ createdAt }) => Date.parse(createdAt));
+  useParking.setState({ newestStart: Math.max(newestStart, ...starts) });
+  if (own && session?.id === own.id) {
+    const stay = reconciled(own, session);
+    useParking.setState({ stay, ticks: ticksKept(ticks, own, stay) });
+  } else if (own || session) useParking.setState({ ...NO_STAY, stay: session });
 }

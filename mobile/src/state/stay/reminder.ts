@@ -1,11 +1,12 @@
-import { hasPlan, planReminder, timesOf } from "@kvarter/core";
+import { hasPlan, planReminders, timesOf } from "@kvarter/core";
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import type { PermissionState } from "@/services/position";
 import type { Punctuality } from "@/services/reminders";
 import { services } from "@/services/services";
 import { useAccount } from "../account/store";
-import { reminderText } from "./reminder-text";
-import { useParking } from "./store";
+import { reminderText } from "./stay-words";
+import { currentSession, useParking } from "./store";
 
 interface ReminderHealth {
   /** Null until the phone has answered. */
@@ -20,36 +21,48 @@ export const useReminderHealth = create<ReminderHealth>(() => ({
   failed: false,
 }));
 
-async function dropReminders(pending: string[]) {
-  const given = useParking.getState().reminder;
-  for (const id of new Set(given ? [given.id, ...pending] : pending)) {
-    await services().reminders.cancel(id);
+type Given = ReturnType<typeof useParking.getState>["reminders"];
+
+/** Cancels each reminder that the phone holds or shows, apart from `kept`. */
+async function keepOnly(kept: Given, pending: string[] = []) {
+  const given = useParking.getState().reminders;
+  for (const id of new Set([...given.map((one) => one.id), ...pending])) {
+    if (!kept.some((one) => one.id === id)) await services().reminders.cancel(id);
   }
-  if (given) useParking.setState({ reminder: null });
+  if (!shallow(given, kept)) useParking.setState({ reminders: kept });
 }
 
 async function matchSession() {
   const { reminders, clock } = services();
   const pending = await reminders.pending();
-  const { session, reminder } = useParking.getState();
-  const planned = session && planReminder(timesOf(session), session);
-  if (!planned) return dropReminders(pending);
-
-  const given = reminder?.sessionId === session.id ? reminder : null;
-  if (!given) await dropReminders(pending);
+  const session = currentSession();
+  if (!session) return keepOnly([], pending);
 
   const now = clock.now();
-  if (given?.fireAt === planned.fireAt) {
-    if (given.fireAt <= now && !pending.includes(given.id)) return;
+  const plan = planReminders(timesOf(session), session);
+  const given = useParking.getState().reminders.filter((one) => one.sessionId === session.id);
+  // A reminder that is running follows its deadline also once the plan has ended.
+  const maySet = given.length > 0 || hasPlan(useAccount.getState().user, now);
+  let kept = given.filter((one) => plan.some(({ fireAt }) => fireAt === one.fireAt));
+  await keepOnly(kept, pending);
+
+  for (const planned of plan) {
+    const { fireAt, deadline } = planned;
+    const same = kept.find((one) => one.fireAt === fireAt);
     // Setting it again mends an alarm that Android cleared, and takes up a new language or permission.
-  } else {
-    if (planned.deadline <= now || !hasPlan(useAccount.getState().user, now)) return;
-    if (given) await dropReminders(pending);
-  }
-  const { fireAt } = planned;
-  const result = await reminders.schedule(session.id, fireAt, reminderText(session, planned, now));
-  if (result.status === "scheduled") {
-    useParking.setState({ reminder: { id: result.id, sessionId: session.id, fireAt } });
+    const due = same ? fireAt > now || pending.includes(same.id) : maySet && deadline > now;
+    if (!due) continue;
+    const result = await reminders.schedule(
+      session.id,
+      fireAt,
+      reminderText(session, planned, now),
+    );
+    if (result.status !== "scheduled" || result.id === same?.id) continue;
+    kept = [
+      ...kept.filter((one) => one !== same),
+      { id: result.id, sessionId: session.id, fireAt },
+    ];
+    await keepOnly(kept);
   }
 }
 
@@ -67,7 +80,7 @@ async function reconcileOnce() {
 
 let lastInLine = Promise.resolve();
 
-/** Leaves the phone with the session's reminder and no other. It never waits for the server. */
+/** Leaves the phone with the session's reminders and no other. It never waits for the server. */
 export function reconcileReminder(): Promise<void> {
   return (lastInLine = lastInLine.then(reconcileOnce));
 }

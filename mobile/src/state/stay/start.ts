@@ -6,8 +6,9 @@ import { onWakeUp } from "@/services/wake-ups";
 import { useAccount } from "../account/store";
 import { registerSyncedStore } from "../sync/synced-stores";
 import { forgetParking, receiveSessions } from "./actions";
+import { followRules } from "./follow-rules";
 import { reconcileReminder } from "./reminder";
-import { useParking } from "./store";
+import { currentSession, useParking } from "./store";
 
 function showSession() {
   // A driver whose time is running out has none for the welcome.
@@ -29,11 +30,14 @@ export function startParking(signal: AbortSignal) {
     },
   });
 
+  followRules(signal);
   onWakeUp(signal, reconcile);
   i18n.on("languageChanged", reconcile);
   const stops = [
     () => i18n.off("languageChanged", reconcile),
-    useParking.subscribe((now, before) => now.session !== before.session && reconcile()),
+    useParking.subscribe(
+      (now, before) => currentSession(now) !== currentSession(before) && reconcile(),
+    ),
     useAccount.subscribe(
       (now, before) => now.user?.planStatus !== before.user?.planStatus && reconcile(),
     ),

@@ -1,33 +1,60 @@
-import { NO_ARRIVALS, sessionSchema, type Arrivals } from "@kvarter/core";
+import { isSession, sessionSchema, stayGoesOn, staySchema } from "@kvarter/core";
+import type { ParkingSession, Stay } from "@kvarter/core";
 import * as v from "valibot";
+import { useNow } from "@/hooks/use-now";
 import { createStoredState, orNull, soundItems } from "@/services/stored-state";
+import { intoOneStay } from "./migrations";
 
-// A session can do without these. A damaged time would read as "no deadline", so that costs it all.
-const session = v.object({
-  ...sessionSchema.entries,
+// A stay can do without these. A damaged time or sign would read as "no deadline", so that costs it all.
+const names = {
   placeLabel: orNull(v.string()),
   zoneId: orNull(v.string()),
   vehicleId: orNull(v.string()),
-  notificationId: orNull(v.string()),
-});
+};
 
-const spot = v.object({ lat: v.number(), lng: v.number(), accuracyMeters: v.optional(v.number()) });
+const stay = v.union([
+  v.object({
+    ...sessionSchema.entries,
+    ...names,
+    notificationId: orNull(v.string()),
+    note: orNull(v.string()),
+  }),
+  v.object({ ...staySchema.entries, ...names }),
+]);
+
+const ticks = v.fallback(soundItems(v.string()), []);
 
 export const useParking = createStoredState("parking", {
   fields: {
-    /** Stays, also once it has expired, until the driver has left or parked again. */
-    session: orNull(session),
-    /** The reminder that this phone has been given. It is kept after it fires, so it fires once. */
-    reminder: orNull(v.object({ id: v.string(), sessionId: v.string(), fireAt: v.number() })),
-    visit: orNull(v.object({ spot, arrival: v.number(), lapsesAt: v.number() })),
-    /** What is ticked on the checklist of one stay, which is named by its place and arrival. */
-    ticks: orNull(v.object({ stay: v.string(), kinds: soundItems(v.string()) })),
+    /** The one stay. It is a session once a subscriber has pressed "Park here". */
+    stay: orNull(stay),
+    /** What is ticked on its checklist. */
+    ticks,
+    /** Its terms have changed behind the driver's back, and they have yet to say that they saw it. */
+    termsChanged: v.fallback(v.boolean(), false),
+    /** The stay that the driver left, until another begins. */
+    left: orNull(v.object({ stay, ticks, leftAt: v.number() })),
+    /** The reminders that this phone has been given. Each is kept after it fires, so it fires once. */
+    reminders: v.fallback(
+      soundItems(v.object({ id: v.string(), sessionId: v.string(), fireAt: v.number() })),
+      [],
+    ),
     /** The `createdAt` of the account's newest session that this phone knows of. */
     newestStart: v.fallback(v.number(), 0),
   },
+  migrations: [intoOneStay],
 });
 
-/** What is remembered of where the driver has parked. A preview is about a new arrival. */
-export function useArrivals(previewing: boolean): Arrivals {
-  return useParking((parking) => (previewing ? NO_ARRIVALS : parking));
+export function currentSession({ stay } = useParking.getState()): ParkingSession | null {
+  return isSession(stay) ? stay : null;
+}
+
+export function useSession(): ParkingSession | null {
+  return useParking(currentSession);
+}
+
+/** The driver's stay, unless it has lapsed. */
+export function useStay(): Stay | null {
+  const now = useNow();
+  return useParking(({ stay }) => (stay && stayGoesOn(stay, now) ? stay : null));
 }

@@ -15,9 +15,12 @@ export function useVehicles(): Vehicle[] {
   return useVehicleStore(({ vehicles }) => vehicles ?? NONE);
 }
 
+export function useVehicle(id: string | null | undefined): Vehicle | null {
+  return useVehicles().find((vehicle) => vehicle.id === id) ?? null;
+}
+
 /** The vehicle that rules are tailored to. Without the plan there is none. */
 export function useActiveVehicle(): Vehicle | null {
-  const activeId = useUser()?.activeVehicleId;
-  const active = useVehicles().find(({ id }) => id === activeId);
-  return useHasPlan() && active ? active : null;
+  const active = useVehicle(useUser()?.activeVehicleId);
+  return useHasPlan() ? active : null;
 }

@@ -1,27 +1,41 @@
-import type { Instant, Spot } from "@kvarter/core";
+import type { Instant } from "@kvarter/core";
 import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
+import { QuestionDialog } from "@/components/overlay";
 import { Column } from "@/components/stack";
-import type { Place } from "@/shared/place/use-place";
 import { ArrivalRow } from "@/shared/stay/arrival-row";
+import { OtherVehicleLine, TermsChangedNotice } from "@/shared/stay/stay-notices";
+import { HasCarLeft } from "@/shared/stay/stay-question";
 import { TooLateNotice } from "@/shared/stay/too-late-notice";
+import { undoLeaving } from "@/state/stay/actions";
 import { useItemWords } from "../hooks/use-item-words";
-import { useStayChecklist } from "../hooks/use-stay-checklist";
+import type { StayChecklistState } from "../hooks/use-stay-checklist";
 import { ParkingDisc } from "./parking-disc";
 import { TickRow } from "./tick-row";
 
-export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; now: Instant }) {
-  const { stay, items, ticked, toggle, setArrival } = useStayChecklist(spot, place, now);
-  const wordsFor = useItemWords(place, stay.arrival, now);
+export function StayChecklist({ list, now }: { list: StayChecklistState; now: Instant }) {
+  const { place, plan, items, ticked, justLeft, replacing, toggle, setArrival } = list;
+  const { t } = useTranslation(["checklist", "parking"]);
+  const wordsFor = useItemWords(place, plan.arrival, now);
   return (
     <Column gap="lg">
-      {stay.discTime !== null && (
+      {justLeft && (
+        <HasCarLeft
+          stay={justLeft}
+          now={now}
+          value={null}
+          onChange={(hasLeft) => (hasLeft ? setArrival(plan.arrival) : undoLeaving())}
+        />
+      )}
+      {plan.discTime !== null && (
         <Column align="center">
-          <ParkingDisc time={stay.discTime} until={stay.expiresAt} />
+          <ParkingDisc time={plan.discTime} until={plan.expiresAt} />
         </Column>
       )}
       <Column>
-        <TooLateNotice times={stay} now={now} onArrive={setArrival} />
+        {place.stay && <TermsChangedNotice stay={place.stay} now={now} />}
+        <TooLateNotice times={plan} now={now} onArrive={setArrival} />
         {items.length > 0 && (
           <Card flush>
             {items.map((item, index) => (
@@ -37,8 +51,27 @@ export function StayChecklist({ spot, place, now }: { spot: Spot; place: Place; 
             ))}
           </Card>
         )}
-        <ArrivalRow arrival={stay.arrival} now={now} onChange={setArrival} />
+        <ArrivalRow
+          arrival={plan.arrival}
+          supposed={!place.stay}
+          timeline={place.timeline}
+          now={now}
+          onChange={setArrival}
+        />
+        {place.stay && <OtherVehicleLine stay={place.stay} />}
       </Column>
+      {replacing && (
+        <QuestionDialog
+          title={t("replace.title")}
+          text={t("replace.text", {
+            place: replacing.session.placeLabel ?? t("parking:unnamedPlace"),
+          })}
+          cancelLabel={t("replace.keep")}
+          confirmLabel={t("replace.confirm")}
+          onConfirm={replacing.onConfirm}
+          onClose={replacing.onClose}
+        />
+      )}
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { View, useWindowDimensions } from "react-native";
 import { NoticeLine } from "@/components/notice";
 import { usePhrases } from "@/hooks/use-phrases";
 import { placePin, useFocus } from "@/state/focus";
-import { useParking } from "@/state/stay/store";
+import { useSession } from "@/state/stay/store";
 import { TIGHT_TEXT_SCALE, corner } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { COPENHAGEN, showPoint } from "../camera-store";
@@ -24,7 +24,7 @@ function useNotice(): ComponentProps<typeof NoticeLine> | null {
   const { t } = useTranslation("map");
   const { distance } = usePhrases();
   const { fontScale, height } = useWindowDimensions();
-  const parked = useParking(({ session }) => session !== null);
+  const parked = useSession() !== null;
   // Then the banner gives way to the card, once there is one.
   const cramped = fontScale > TIGHT_TEXT_SCALE || (parked && height < SHORT_SCREEN);
   const off = useFocus(({ search, pin }) => search === "off" && !(pin && cramped));

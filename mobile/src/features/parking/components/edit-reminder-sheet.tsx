@@ -1,13 +1,13 @@
-import { aimAhead, planReminder, timesOf } from "@kvarter/core";
-import type { ParkingSession, ReminderChoice } from "@kvarter/core";
+import { timesOf, type ParkingSession, type ReminderChoice } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Sheet } from "@/components/overlay";
 import { useNow } from "@/hooks/use-now";
-import { changeReminder } from "@/state/stay/actions";
+import { changeStay } from "@/state/stay/actions";
 import { useParking } from "@/state/stay/store";
 import { ReminderForm } from "./reminder-form";
+import { ReminderNotice, useReminderObstacle } from "./reminder-notice";
 
 export function EditReminderSheet({
   session,
@@ -18,26 +18,26 @@ export function EditReminderSheet({
 }) {
   const { t } = useTranslation(["parking", "common"]);
   const now = useNow();
-  const setFor = useParking(({ reminder }) => reminder?.fireAt);
-  const [wanted, setWanted] = useState<ReminderChoice>(session);
-  const times = timesOf(session);
-  const choice = aimAhead(times, wanted, now);
-  const planned = planReminder(times, choice);
-  if (!planned) return null;
+  const given = useParking(({ reminders }) => reminders);
+  const obstacle = useReminderObstacle();
+  const [choice, setChoice] = useState<ReminderChoice>(session);
+  const off = obstacle === "denied" || obstacle === "undetermined";
   return (
     <Sheet title={t("session.edit")} note={t("reminder.question")} onClose={onClose}>
+      {off && <ReminderNotice obstacle={obstacle} />}
       <ReminderForm
-        times={times}
+        times={timesOf(session)}
         choice={choice}
-        planned={planned}
         now={now}
-        spent={planned.fireAt === setFor && setFor <= now}
-        onChange={setWanted}
+        given={given}
+        silent={off}
+        onChange={setChoice}
       />
       <Button
         label={t("common:save")}
         onPress={() => {
-          changeReminder(session, choice);
+          const { leadMinutes, remindAtMoveBy } = choice;
+          changeStay(session, { leadMinutes, remindAtMoveBy });
           onClose();
         }}
       />

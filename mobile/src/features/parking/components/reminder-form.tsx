@@ -1,5 +1,5 @@
-import { MINUTE_MS, deadlinesAhead, longestLeadLeft } from "@kvarter/core";
-import type { Instant, ParkingTimes, PlannedReminder, ReminderChoice } from "@kvarter/core";
+import { MINUTE_MS, limitEndsFirst, longestLeadLeft, remindersAhead } from "@kvarter/core";
+import type { Instant, ParkingTimes, ReminderChoice } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { RadioList } from "@/components/radio-list";
@@ -11,19 +11,23 @@ import { LeadPills } from "./lead-pills";
 interface ReminderFormProps {
   times: ParkingTimes;
   choice: ReminderChoice;
-  planned: PlannedReminder;
   now: Instant;
-  /** The reminder as chosen has fired already, and so will not fire again. */
-  spent?: boolean;
+  /** What the phone has been given. One that has fired will not fire again. */
+  given?: readonly { fireAt: Instant }[];
+  /** The phone would not let a reminder through, so none is promised. */
+  silent: boolean;
   onChange(choice: ReminderChoice): void;
 }
 
-export function ReminderForm({ times, choice, planned, now, spent, onChange }: ReminderFormProps) {
+export function ReminderForm({ times, choice, now, given, silent, onChange }: ReminderFormProps) {
   const { t } = useTranslation("parking");
   const { duration, moment, shortDuration } = usePhrases();
   const when = (at: Instant) => ({ time: moment(at, now) });
-  const [limitEnd, moveBy] = deadlinesAhead(times, now);
-  const atOnce = planned.fireAt <= now && !spent;
+  const { expiresAt, moveBy } = times;
+  const [planned] = remindersAhead(times, choice, now);
+  if (!planned) return null;
+  const spent = planned.fireAt <= now && given?.some(({ fireAt }) => fireAt === planned.fireAt);
+  const atOnce = planned.fireAt <= now && !spent && !silent;
   const shorter = longestLeadLeft(planned.deadline, now);
   const firing = atOnce ? "reminder.now" : spent ? "reminder.was" : "reminder.at";
   return (
@@ -32,8 +36,11 @@ export function ReminderForm({ times, choice, planned, now, spent, onChange }: R
       aside={
         <TimedText
           variant="note"
-          ink={atOnce ? "caution" : "second"}
-          text={t(firing, { ...when(planned.fireAt), lead: shortDuration(choice.leadMinutes) })}
+          ink={atOnce || silent ? "caution" : "second"}
+          text={t(silent ? "facts.reminderOff" : firing, {
+            ...when(planned.fireAt),
+            lead: shortDuration(choice.leadMinutes),
+          })}
         />
       }
     >
@@ -60,11 +67,14 @@ export function ReminderForm({ times, choice, planned, now, spent, onChange }: R
           }
         />
       )}
-      {limitEnd !== undefined && moveBy !== undefined && (
+      {limitEndsFirst(times, now) && expiresAt !== null && moveBy !== null && (
         <RadioList
           label={t("reminder.aim")}
           choices={[
-            { value: false, label: t("reminder.beforeLimitEnds", when(limitEnd)) },
+            {
+              value: false,
+              label: t("reminder.beforeBoth", { ...when(expiresAt), moveBy: moment(moveBy, now) }),
+            },
             { value: true, label: t("reminder.beforeMove", when(moveBy)) },
           ]}
           value={choice.remindAtMoveBy}

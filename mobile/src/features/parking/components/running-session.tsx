@@ -1,4 +1,4 @@
-import { countdownAt, deadlinesAhead, paymentHasBegun, timesOf } from "@kvarter/core";
+import { isOverdue, paymentHasBegun, remindersAhead, timesOf } from "@kvarter/core";
 import type { ParkingSession } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
@@ -10,10 +10,12 @@ import { Column } from "@/components/stack";
 import { toast } from "@/components/toast";
 import { useNow } from "@/hooks/use-now";
 import { MiniMap } from "@/shared/map/mini-map";
+import { TermsChangedNotice } from "@/shared/stay/stay-notices";
 import { usePlaceLine } from "@/shared/stay/use-place-line";
 import { useHasPlan } from "@/state/account/store";
 import { leave } from "@/state/stay/actions";
-import { useVehicles } from "@/state/vehicles/store";
+import { useVehicle } from "@/state/vehicles/store";
+import { BanAheadLine } from "./ban-ahead-line";
 import { CountdownCard } from "./countdown-card";
 import { EditReminderSheet } from "./edit-reminder-sheet";
 import { LimitEndedNotice } from "./limit-ended-notice";
@@ -26,13 +28,13 @@ export function RunningSession({ session }: { session: ParkingSession }) {
   const now = useNow();
   const entitled = useHasPlan();
   const obstacle = useReminderObstacle();
-  const vehicle = useVehicles().find(({ id }) => id === session.vehicleId);
+  const vehicle = useVehicle(session.vehicleId);
   const [editing, setEditing] = useState(false);
   const spot = useMemo(() => ({ lat: session.lat, lng: session.lng }), [session.lat, session.lng]);
 
   const times = timesOf(session);
-  const overdue = countdownAt(times, session.leadMinutes, now).phase === "overdue";
-  const remindable = deadlinesAhead(times, now).length > 0;
+  const overdue = isOverdue(times, now);
+  const remindable = remindersAhead(times, session, now).length > 0;
   const reminderNotice = remindable && obstacle && <ReminderNotice obstacle={obstacle} />;
 
   const edit = () => (entitled ? setEditing(true) : navigation.navigate("Paywall", {}));
@@ -45,7 +47,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
 
   return (
     <Page
-      overline={usePlaceLine(session.placeLabel, vehicle)}
+      overline={usePlaceLine({ name: session.placeLabel, sign: session.sign, vehicle })}
       title={t(overdue ? "session.timeUp" : "session.parked")}
       dock={
         <>
@@ -55,11 +57,13 @@ export function RunningSession({ session }: { session: ParkingSession }) {
       }
     >
       <Column>
+        <TermsChangedNotice stay={session} now={now} />
         <CountdownCard session={session} />
         {overdue && (
           <Notice tone="bad" title={t("session.moveNow")} note={t("session.moveNowNote")} />
         )}
-        {!overdue && <LimitEndedNotice session={session} now={now} onRemind={edit} />}
+        {!overdue && <LimitEndedNotice times={times} now={now} />}
+        <BanAheadLine stay={session} now={now} />
         {remindable && !entitled && (
           <Notice
             tone="accent"

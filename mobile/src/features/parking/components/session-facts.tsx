@@ -1,4 +1,4 @@
-import { clockText, type Instant, type ParkingTimes } from "@kvarter/core";
+import { clockText, limitEndsFirst, type Instant, type ParkingTimes } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid, type Fact } from "@/components/facts";
 import { usePhrases } from "@/hooks/use-phrases";
@@ -9,7 +9,7 @@ export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant
   const { arrival, discTime, expiresAt, moveBy, paidFrom } = times;
   const { t } = useTranslation("parking");
   const { moment } = usePhrases();
-  const fireAt = useParking(({ reminder }) => reminder?.fireAt);
+  const given = useParking(({ reminders }) => reminders);
   const off = useReminderHealth(
     ({ permission }) => permission !== null && permission !== "granted",
   );
@@ -17,9 +17,10 @@ export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant
   /** What the phone really holds, which is not always what the driver asked for. */
   function reminder(): Pick<Fact, "value" | "ink"> {
     if (off && expiresAt !== null) return { value: t("facts.reminderOff"), ink: "caution" };
-    if (fireAt === undefined) return { value: t("facts.none") };
-    const time = moment(fireAt, now);
-    return { value: fireAt > now ? time : t("facts.reminderPast") };
+    if (given.length === 0) return { value: t("facts.none") };
+    const ahead = given.map(({ fireAt }) => fireAt).filter((fireAt) => fireAt > now);
+    const moments = ahead.sort((a, b) => a - b).map((fireAt) => moment(fireAt, now));
+    return { value: moments.join("\n") || t("facts.reminderPast") };
   }
 
   const facts: Fact[] = [];
@@ -33,7 +34,7 @@ export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant
     facts.push({ icon: "card-outline", label: t("facts.payment"), value, ink: "info" });
   }
   // Until the limit's hours end, the ring counts down to that and not to the move.
-  if (moveBy !== null && expiresAt !== null && now < expiresAt && expiresAt < moveBy) {
+  if (moveBy !== null && limitEndsFirst(times, now)) {
     facts.push({ icon: "flag-outline", label: t("facts.moveBy"), value: moment(moveBy, now) });
   }
   if (facts.length % 2 === 1) {

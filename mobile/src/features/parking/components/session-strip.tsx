@@ -5,15 +5,15 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { useParking } from "@/state/stay/store";
-import { useVehicles } from "@/state/vehicles/store";
+import { useSession } from "@/state/stay/store";
+import { useVehicle } from "@/state/vehicles/store";
 import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { useCountdown } from "../hooks/use-countdown";
 
 /** Floats on the map while the car is parked, and leads to the session. */
 export function SessionStrip() {
-  const session = useParking((parking) => parking.session);
+  const session = useSession();
   return session && <Strip session={session} />;
 }
 
@@ -23,7 +23,7 @@ function Strip({ session }: { session: ParkingSession }) {
   const navigation = useNavigation();
   const { phase, tone, figure, note, spoken } = useCountdown(session);
   const { wash, outline } = usePalette().tones[tone];
-  const plate = useVehicles().find(({ id }) => id === session.vehicleId)?.plate;
+  const plate = useVehicle(session.vehicleId)?.plate;
   const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
   const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (

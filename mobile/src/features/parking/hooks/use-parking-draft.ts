@@ -1,37 +1,45 @@
-import {
-  aimAhead,
-  arrivalOfStay,
-  planParking,
-  planReminder,
-  visitFrom,
-  visitGoesOn,
-} from "@kvarter/core";
-import type { Instant, Spot, Timeline } from "@kvarter/core";
+import { isBannedAt, limitMayGoOn, remindersAhead } from "@kvarter/core";
+import { stayAt, stillParked, timesOf } from "@kvarter/core";
+import type { Instant, PlaceRef, ReminderChoice } from "@kvarter/core";
 import { useState } from "react";
 import { usePreferences } from "@/services/preferences";
+import { usePlace, type Place } from "@/shared/place/use-place";
+import { useArrival } from "@/shared/stay/use-arrival";
+import { park } from "@/state/stay/actions";
 import { useParking } from "@/state/stay/store";
 
-/** The arrival and reminder that "Park here" would start with. Null without a timeline. */
-export function useParkingDraft(spot: Spot, timeline: Timeline | undefined, now: Instant) {
-  const arrivals = useParking();
-  const leadMinutes = usePreferences((preferences) => preferences.leadMinutes);
-  const [wanted, setChoice] = useState({ leadMinutes, remindAtMoveBy: false });
-  const [statedArrival, setArrival] = useState<Instant | null>(null);
-  // The disc time that the driver has been shown must not move on while they set the disc.
-  const [openedAt] = useState(now);
-  if (!timeline) return null;
+/** The place that "Park here" means, and whether the car may have stood there all along. */
+export function useParkingPlace(wanted: PlaceRef, now: Instant) {
+  const { stay, left } = useParking();
+  const [answer, onChange] = useState<boolean | null>(null);
+  const orStay = left && limitMayGoOn(left, now) ? left.stay : null;
+  const place = usePlace(wanted, { anew: answer === true, orStay });
+  const earlier = answer ? (stay ?? orStay) : place?.stay;
+  if (!earlier) return { place, hasCarLeft: null };
 
-  const fresh = visitGoesOn(visitFrom(spot, openedAt), spot, timeline, now) ? openedAt : now;
-  const arrival = statedArrival ?? arrivalOfStay(arrivals, spot, timeline, now) ?? fresh;
-  const times = planParking(timeline, arrival);
-  const choice = aimAhead(times, wanted, now);
-  const planned = planReminder(times, choice);
+  const parked = earlier === orStay ? "unknown" : stillParked(earlier, now);
+  const value = answer ?? (parked === "unknown" ? null : false);
+  return { place, hasCarLeft: parked === "sure" ? null : { stay: earlier, value, onChange } };
+}
+
+/** The stay and reminder that "Park here" would start with. Null in a ban. */
+export function useParkingDraft(place: Place | undefined, now: Instant) {
+  const leadMinutes = usePreferences((preferences) => preferences.leadMinutes);
+  const [choice, setChoice] = useState<ReminderChoice>({ leadMinutes, remindAtMoveBy: false });
+  const [statedArrival, setArrival] = useState<Instant | null>(null);
+  const arrival = useArrival(place, now);
+  if (!place || isBannedAt(place.timeline, now)) return null;
+
+  const stay = stayAt(place, statedArrival ?? arrival, place.vehicle?.id ?? null);
+  const times = timesOf(stay);
   return {
+    stay,
     times,
-    terms: timeline.termsAt(times.arrival),
+    terms: place.timeline.termsAt(times.arrival),
     choice,
-    planned: planned && planned.deadline > now ? planned : null,
+    planned: remindersAhead(times, choice, now)[0] ?? null,
     setArrival,
     setChoice,
+    start: (userId: string) => park(userId, stay, choice, place.stay),
   };
 }

@@ -1,4 +1,4 @@
-import { caveatsAt, isBannedAt, nearbyBorder, type Spot } from "@kvarter/core";
+import { caveatsAt, nearbyBorder } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -15,21 +15,22 @@ import { MiniMap } from "@/shared/map/mini-map";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
 import { DoubtsNotice } from "@/shared/place/doubts-notice";
 import { StatusBadge } from "@/shared/place/status-badge";
+import { hasRules } from "@/shared/place/use-place";
 import { ArrivalRow } from "@/shared/stay/arrival-row";
 import { BanStop } from "@/shared/stay/ban-stop";
+import { HasCarLeft, StayQuestion } from "@/shared/stay/stay-question";
 import { TooLateNotice } from "@/shared/stay/too-late-notice";
-import { useParkingPlace } from "@/shared/stay/use-parking-place";
 import { usePlaceLine } from "@/shared/stay/use-place-line";
 import { useHasPlan, useUser } from "@/state/account/store";
-import { park } from "@/state/stay/actions";
 import { askForReminders } from "@/state/stay/reminder";
-import { useParking } from "@/state/stay/store";
-import { useActiveVehicle } from "@/state/vehicles/store";
+import { currentSession } from "@/state/stay/store";
+import { BanAheadLine } from "../components/ban-ahead-line";
 import { PositionOnlyNotice } from "../components/position-only-notice";
 import { ReminderForm } from "../components/reminder-form";
 import { ReminderNotice, useReminderObstacle } from "../components/reminder-notice";
 import { StayFacts } from "../components/stay-facts";
-import { useParkingDraft } from "../hooks/use-parking-draft";
+import { useParkingDraft, useParkingPlace } from "../hooks/use-parking-draft";
+import { useParkingSpot } from "../hooks/use-parking-spot";
 
 export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const { t } = useTranslation("parking");
@@ -37,46 +38,49 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const now = useNow();
   const user = useUser();
   const entitled = useHasPlan();
-  const vehicle = useActiveVehicle();
   const obstacle = useReminderObstacle();
   // Read once, or the page would speak of its own session as it slides away.
-  const [running] = useState(useParking.getState().session);
+  const [running] = useState(currentSession);
   const [started, setStarted] = useState(false);
-  const [spot, setSpot] = useState<Spot>(route.params.place.spot);
+  const { spot, setSpot, pointedAt, whichSpot } = useParkingSpot(route.params.place.spot);
   const wanted = { ...route.params.place, spot };
-  const { place, surroundings, downloaded } = useParkingPlace(wanted);
-  const banned = place !== undefined && isBannedAt(place.timeline, now);
-  const draft = useParkingDraft(spot, banned ? undefined : place?.timeline, now);
+  const { place: found, hasCarLeft } = useParkingPlace(wanted, now);
+  // A stay keeps its own spot while the driver walks about, but not against their word.
+  const place = found && pointedAt ? { ...found, spot } : found;
+  const asking = whichSpot?.value === null || hasCarLeft?.value === null;
+  const draft = useParkingDraft(asking ? undefined : place, now);
   const allowed = draft !== null && draft.terms.status !== "no_parking";
   const border =
-    wanted.kind === "spot" && nearbyBorder(surroundings.placeIndex, spot, now, vehicle);
+    place &&
+    !asking &&
+    !place.carPark &&
+    !place.sign &&
+    nearbyBorder(place.placeIndex, place.spot, now, place.vehicle);
   const remindersOff = obstacle === "denied" || obstacle === "failed";
   const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
 
   function start() {
-    if (!place || !draft) return;
+    if (!draft) return;
     if (!user || !entitled) {
       return navigation.replace("Paywall", {
         next: { name: "ParkHere", params: { place: wanted } },
       });
     }
     setStarted(true);
-    const { times, choice, planned } = draft;
-    const names = { zoneId: place.zoneId, placeLabel: place.name, vehicleId: vehicle?.id ?? null };
-    park({ userId: user.id, spot, times, choice, ...names });
-    if (planned && obstacle === "undetermined") askForReminders();
+    draft.start(user.id);
+    if (draft.planned && obstacle === "undetermined") askForReminders();
     navigation.popTo("Tabs", { screen: "Parking" });
   }
 
   return (
     <Page
       back
-      overline={usePlaceLine(place?.name, vehicle)}
+      overline={usePlaceLine(place)}
       title={t("start.title")}
-      aside={place && downloaded && <StatusBadge terms={place.timeline.termsAt(now)} />}
+      aside={place && hasRules(place) && <StatusBadge terms={place.timeline.termsAt(now)} />}
       dock={
         <Column fill gap="sm">
-          {running && allowed && (
+          {running && allowed && !place?.stay && (
             <RemarkLine
               tone="caution"
               icon="swap-horizontal-outline"
@@ -105,8 +109,21 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
       }
     >
       <Column>
+        {whichSpot && (
+          <StayQuestion
+            label={t("whichSpot.question")}
+            note={t("whichSpot.note", { distance: phrases.distance(whichSpot.distanceMeters) })}
+            choices={[
+              { value: true, label: t("whichSpot.here"), icon: "locate-outline" },
+              { value: false, label: t("whichSpot.pin"), icon: "location-outline" },
+            ]}
+            value={whichSpot.value}
+            onChange={whichSpot.onChange}
+          />
+        )}
+        {hasCarLeft && whichSpot?.value !== null && <HasCarLeft {...hasCarLeft} now={now} />}
         <Column gap="sm">
-          <MiniMap spot={spot} onMove={setSpot} />
+          <MiniMap spot={place?.spot ?? spot} onMove={setSpot} />
           <Text variant="note" ink="quiet">
             {t("start.movePin")}
           </Text>
@@ -118,26 +135,32 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
             onPress={() => setSpot(border.across)}
           />
         )}
-        {place && !downloaded && (
+        {place && !hasRules(place) && (
           <Card>
-            <CoverageNotice {...surroundings} />
+            <CoverageNotice {...place} />
           </Card>
         )}
-        {banned && <BanStop timeline={place.timeline} now={now} />}
+        {place && !asking && !draft && <BanStop timeline={place.timeline} now={now} />}
         {draft && <TooLateNotice times={draft.times} now={now} onArrive={draft.setArrival} />}
         {place && allowed && <DoubtsNotice caveats={caveatsAt(place.timeline, now)} />}
         {allowed && draft.terms.status !== "no_data" && <StayFacts {...draft} now={now} />}
-        {draft?.times.moveBy === null && !draft.planned && (
-          <PositionOnlyNotice terms={draft.terms} downloaded={downloaded} />
+        {allowed && <BanAheadLine stay={draft.stay} now={now} />}
+        {place && draft?.times.moveBy === null && !draft.planned && (
+          <PositionOnlyNotice terms={draft.terms} downloaded={hasRules(place)} />
         )}
       </Column>
-      {draft && (
+      {place && draft && (
         <Column>
           {draft.planned && (
-            <ReminderForm {...draft} planned={draft.planned} now={now} onChange={draft.setChoice} />
+            <ReminderForm {...draft} now={now} silent={remindersOff} onChange={draft.setChoice} />
           )}
           {obstacle !== "only_while_open" && reminderNotice}
-          <ArrivalRow arrival={draft.times.arrival} now={now} onChange={draft.setArrival} />
+          <ArrivalRow
+            arrival={draft.times.arrival}
+            timeline={place.timeline}
+            now={now}
+            onChange={draft.setArrival}
+          />
           {obstacle === "only_while_open" && reminderNotice}
         </Column>
       )}

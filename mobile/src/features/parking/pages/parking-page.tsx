@@ -5,7 +5,7 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { EmptyCard } from "@/components/states";
 import { TileRow } from "@/components/tile-row";
-import { useParking } from "@/state/stay/store";
+import { useSession } from "@/state/stay/store";
 import { RunningSession } from "../components/running-session";
 
 const STEPS = [
@@ -15,7 +15,7 @@ const STEPS = [
 ] as const;
 
 export function ParkingPage() {
-  const session = useParking((parking) => parking.session);
+  const session = useSession();
   return session ? <RunningSession key={session.id} session={session} /> : <NotParked />;
 }
 

@@ -1,16 +1,14 @@
-import { dieselTownAt, cardFactsForDriver, type CardFacts } from "@kvarter/core";
+import { cardFactsOf, dieselTownAt, type CardFacts, type PlaceRef } from "@kvarter/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { usePhrases } from "@/hooks/use-phrases";
-import type { PlaceRef } from "@/navigation/routes";
 import { DoubtsNotice } from "@/shared/place/doubts-notice";
 import { PlaceActions } from "@/shared/place/place-actions";
 import { StatusBadge } from "@/shared/place/status-badge";
 import type { Place } from "@/shared/place/use-place";
-import { useArrivals } from "@/state/stay/store";
 import { useViewedTime } from "@/state/viewed-time";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
@@ -33,18 +31,12 @@ const nothingIsKnown = ({ terms, next }: CardFacts) =>
   terms.status === "unknown" && terms.rules.length === 0 && !next;
 
 /** What the pages of a zone and of a car park share. */
-export function DetailFrame({
-  placeRef,
-  place: { timeline },
-  lead,
-  rules,
-  about,
-  ...heading
-}: DetailFrameProps) {
+export function DetailFrame({ placeRef, place, lead, rules, about, ...heading }: DetailFrameProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const { at, previewing } = useViewedTime();
-  const cardFacts = cardFactsForDriver(useArrivals(previewing), placeRef.spot, timeline, at);
+  const { timeline } = place;
+  const cardFacts = cardFactsOf(place, at);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
   return (
     <Page

@@ -1,4 +1,4 @@
-import { cardFactsAtSpot, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
+import { spotFactsOf, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,10 +12,8 @@ import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
 import { GeneralRulesLink } from "@/shared/place/general-rules-link";
 import { PlaceActions } from "@/shared/place/place-actions";
+import { usePlace } from "@/shared/place/use-place";
 import { Remarks } from "@/shared/place/verdict";
-import { useArrivals } from "@/state/stay/store";
-import { useSurroundings } from "@/state/surroundings";
-import { useActiveVehicle } from "@/state/vehicles/store";
 import { useViewedTime } from "@/state/viewed-time";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
@@ -31,31 +29,28 @@ interface PlaceCardProps {
 export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const phrases = usePhrases();
   const navigation = useNavigation();
-  const { placeIndex, operators, coverage, retry } = useSurroundings(spot);
   const { at, previewing } = useViewedTime();
-  const vehicle = useActiveVehicle();
-  const arrivals = useArrivals(previewing);
-  const cardFacts = useMemo(
-    () => cardFactsAtSpot(placeIndex, spot, at, vehicle, arrivals),
-    [placeIndex, spot, at, vehicle, arrivals],
-  );
-  if (coverage.state !== "complete") return <CoverageNotice coverage={coverage} retry={retry} />;
+  const place = usePlace({ spot }, { anew: previewing });
+  const cardFacts = useMemo(() => place && spotFactsOf(place, place.placeIndex, at), [place, at]);
+  if (!place || !cardFacts) return null;
+  if (place.coverage.state !== "complete") return <CoverageNotice {...place} />;
 
-  const {
-    zones: [zone],
-    border,
-    carParks,
-  } = cardFacts;
-  const words = phrases.card(cardFacts, { previewing, vehicleName: vehicle?.name });
+  const { border, carParks } = cardFacts;
+  const known = place.zoneId !== null || place.sign !== null;
+  const words = phrases.card(cardFacts, { previewing, vehicleName: place.vehicle?.name });
   return (
     <Column testID="place-card" gap="sm">
       {previewing && <PreviewStrip at={at} />}
-      {zone ? (
+      {known ? (
         <ZoneSummary
           cardFacts={cardFacts}
           words={words}
-          operator={operators.get(zone.operatorId)}
-          onPress={() => navigation.navigate("ZoneDetail", { spot })}
+          place={place}
+          onPress={() =>
+            place.zoneId
+              ? navigation.navigate("ZoneDetail", { spot })
+              : navigation.navigate("Checklist", { place: { spot } })
+          }
         />
       ) : (
         <NoData headline={words.headline} dieselTown={cardFacts.dieselTown} />
@@ -80,9 +75,9 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
           }
         />
       ))}
-      {zone ? (
+      {known ? (
         <Row wrap>
-          <PlaceActions place={{ kind: "spot", spot }} timeline={cardFacts.timeline} />
+          <PlaceActions place={{ spot }} timeline={cardFacts.timeline} />
         </Row>
       ) : (
         <WaysToFindOut spot={spot} />

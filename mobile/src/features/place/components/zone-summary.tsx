@@ -1,4 +1,4 @@
-import type { Operator, SpotFacts } from "@kvarter/core";
+import type { SpotFacts } from "@kvarter/core";
 import type { CardWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
@@ -9,6 +9,7 @@ import { usePhrases } from "@/hooks/use-phrases";
 import { useNarrow } from "@/hooks/use-screen-size";
 import { DayBar } from "@/shared/place/day-bar";
 import { StatusBadge } from "@/shared/place/status-badge";
+import type { Place } from "@/shared/place/use-place";
 import { Verdict } from "@/shared/place/verdict";
 import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
@@ -16,13 +17,13 @@ import { space } from "@/theme/tokens";
 interface ZoneSummaryProps {
   cardFacts: SpotFacts;
   words: CardWords;
-  operator?: Operator;
+  place: Place;
   onPress(): void;
 }
 
 /** The part of the card that opens Zone detail. */
-export function ZoneSummary({ cardFacts, words, operator, onPress }: ZoneSummaryProps) {
-  const { t } = useTranslation("place");
+export function ZoneSummary({ cardFacts, words, place, onPress }: ZoneSummaryProps) {
+  const { t } = useTranslation(["place", "parking"]);
   const phrases = usePhrases();
   // There the badge would squeeze the name, and the headline says the status anyway.
   const narrow = useNarrow();
@@ -37,10 +38,10 @@ export function ZoneSummary({ cardFacts, words, operator, onPress }: ZoneSummary
       <Row gap="sm">
         <Column fill gap="none">
           <Text variant="overline" ink="quiet">
-            {phrases.operatorName(operator)}
+            {place.sign ? t("parking:yourSign") : phrases.operatorName(place.operator)}
           </Text>
           <Text variant="title" numberOfLines={2}>
-            {cardFacts.zones[0]?.name}
+            {place.name ?? t("parking:unnamedPlace")}
           </Text>
         </Column>
         <Row gap="xs">

@@ -17,9 +17,9 @@ import { HowToPay, SourceLines } from "../components/payment-and-source";
 export function CarParkDetailPage({ route }: PageProps<"CarParkDetail">) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { at } = useViewedTime();
-  const placeRef = { kind: "car_park", ...route.params } as const;
-  const place = usePlace(placeRef);
+  const { at, previewing } = useViewedTime();
+  const placeRef = route.params;
+  const place = usePlace(placeRef, { anew: previewing });
   if (!place?.carPark) {
     return (
       <MissingPlace spot={placeRef.spot} title={t("carPark.title")} text={t("carPark.gone")} />

@@ -10,23 +10,23 @@ import { usePhrases } from "@/hooks/use-phrases";
 import type { PageProps } from "@/navigation/routes";
 import { RuleList } from "@/shared/place/rule-list";
 import { usePlace } from "@/shared/place/use-place";
-import { useActiveVehicle } from "@/state/vehicles/store";
 import { useViewedTime } from "@/state/viewed-time";
 import { DetailFrame } from "../components/detail-frame";
 import { MissingPlace } from "../components/missing-place";
 import { HowToPay, SourceLines } from "../components/payment-and-source";
 
 export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
-  const { t } = useTranslation("place");
+  const { t } = useTranslation(["place", "parking"]);
   const phrases = usePhrases();
-  const placeRef = { kind: "spot", ...route.params } as const;
-  const place = usePlace(placeRef);
-  const vehicle = useActiveVehicle();
+  const { at, previewing } = useViewedTime();
+  const placeRef = route.params;
+  const place = usePlace(placeRef, { anew: previewing });
   const zone = place?.zones[0];
   if (!place || !zone) {
     return <MissingPlace spot={placeRef.spot} title={t("zone.title")} text={t("zone.gone")} />;
   }
 
+  const { vehicle, sign } = place;
   const paidZone = paymentZone(place.zones);
   return (
     <DetailFrame
@@ -45,6 +45,11 @@ export function ZoneDetailPage({ route, navigation }: PageProps<"ZoneDetail">) {
       }
       rules={
         <Column gap="xl">
+          {sign && (
+            <Section overline={t("parking:yourSign")}>
+              <RuleList ruleSet={sign} timeline={place.timeline} at={at} />
+            </Section>
+          )}
           {place.zones.map((each) => (
             <ZoneRules key={each.id} zone={each} timeline={place.timeline} around={each !== zone} />
           ))}

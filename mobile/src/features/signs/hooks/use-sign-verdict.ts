@@ -1,15 +1,8 @@
-import {
-  arrivalOfStay,
-  dieselTownAt,
-  cardFactsForSign,
-  readSignpost,
-  type Spot,
-} from "@kvarter/core";
+import { cardFactsOf, dieselTownAt, readSignpost, type Spot } from "@kvarter/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/use-now";
 import { usePlace } from "@/shared/place/use-place";
-import { useParking } from "@/state/stay/store";
 import { useSurroundings } from "@/state/surroundings";
 import { usePole } from "../store";
 
@@ -17,7 +10,6 @@ import { usePole } from "../store";
 export function useSignVerdict(spot: Spot) {
   const { t } = useTranslation("signs");
   const now = useNow();
-  const parking = useParking();
   const { signs, noPaymentSeen } = usePole();
   const { placeIndex } = useSurroundings(spot);
   const reading = useMemo(
@@ -32,13 +24,12 @@ export function useSignVerdict(spot: Spot) {
       ...symbols.map((symbol) => t(`symbols.names.${symbol}`)),
     ])
     .join(", ");
-  const placeRef = { kind: "sign", spot, sign: reading.ruleSet } as const;
+  const placeRef = { spot, sign: reading.ruleSet };
   const place = usePlace(placeRef);
   if (!place || signs.length === 0) return { text, verdict: null };
 
-  const arrival = arrivalOfStay(parking, spot, place.timeline, now) ?? now;
   const dieselTown = dieselTownAt(spot, place.timeline.vehicle);
-  const cardFacts = { ...cardFactsForSign(place.timeline, now, arrival), dieselTown };
+  const cardFacts = { ...cardFactsOf(place, now), dieselTown };
   return { text, verdict: { ...reading, placeRef, place, cardFacts } };
 }
 
