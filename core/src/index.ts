@@ -15,6 +15,8 @@ export * from "./place/place.ts";
 export * from "./place/place-index.ts";
 export * from "./place/border.ts";
 export * from "./place/car-park.ts";
+export * from "./place/opening.ts";
+export * from "./place/stock-names.ts";
 export * from "./schemas/index.ts";
 export * from "./sign/index.ts";
 export * from "./stay/cost.ts";

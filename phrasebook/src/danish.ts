@@ -1,3 +1,4 @@
+import { STOCK_NAMES } from "@kvarter/core";
 import { da } from "date-fns/locale/da";
 import type { Vocabulary } from "./english.ts";
 
@@ -88,6 +89,14 @@ export const danish: Vocabulary = {
     carPark: (name, distance) => `${name}, ${distance} herfra`,
     diesel: (town) => `Miljøzone i ${town}: Dieselbiler skal have partikelfilter`,
   },
+  opening: {
+    always: "Døgnåbent",
+    closes: (moment) => `Lukker ${moment}`,
+    opens: (moment) => `åbner ${moment}`,
+    closed: "Lukket",
+    closedNow: "Lukket nu",
+  },
+  stockNames: STOCK_NAMES,
   operators: { unknown: "Ukendt operatør", payMachine: "P-automat" },
   towns: {
     copenhagen: "København og på Frederiksberg",

@@ -89,6 +89,21 @@ export const english = {
     carPark: (name: string, distance: string) => `${name}, ${distance} away`,
     diesel: (town: string) => `Environmental zone in ${town}: a diesel needs a particle filter`,
   },
+  opening: {
+    always: "Open at all hours",
+    closes: (moment: string) => `Closes ${moment}`,
+    opens: (moment: string) => `opens ${moment}`,
+    closed: "Closed",
+    closedNow: "Closed now",
+  },
+  stockNames: {
+    lot: "Car park",
+    multiStorey: "Multi-storey car park",
+    underground: "Underground car park",
+    rooftop: "Rooftop car park",
+    layBy: "Lay-by",
+    streetSide: "Roadside",
+  },
   operators: {
     unknown: "Operator not known",
     payMachine: "Pay machine",

@@ -1,6 +1,7 @@
 import { cardPhrases } from "./card.ts";
 import { danish } from "./danish.ts";
 import { english, type Vocabulary } from "./english.ts";
+import { placePhrases } from "./places.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { rulePhrases } from "./rules.ts";
 import { spotPhrases } from "./spot.ts";
@@ -19,6 +20,7 @@ function compile(words: Vocabulary) {
     names: words.names,
     ...quantityPhrases(words),
     ...timePhrases(words),
+    ...placePhrases(words),
     ...termsPhrases(words),
     ...rulePhrases(words),
     ...cardPhrases(words),

@@ -10,5 +10,6 @@ export {
 export * from "./combine.ts";
 export { datesOf, hasBegun, hasEnded, isDated, isValidOn } from "./dates.ts";
 export type { Dates, Season } from "./dates.ts";
+export * from "./opening-hours.ts";
 export * from "./timetable.ts";
 export * from "./when.ts";
