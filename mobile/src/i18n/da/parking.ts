@@ -108,6 +108,11 @@ export const parking: typeof english = {
     lapsedNote:
       "Parkeringen fortsætter, og en påmindelse, der er sat, kommer stadig. Du kan ikke sætte en ny.",
   },
+  car: {
+    mark: "Din bil",
+    show: "Vis din bil",
+    showBoth: "Din bil holder {{distance}} herfra. Vis den og mig",
+  },
   limitEnded: {
     title: "Tidsgrænsen ophørte {{time}}",
     note: "Du har ikke holdt for længe.",

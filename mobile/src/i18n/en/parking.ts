@@ -106,6 +106,11 @@ export const parking = {
     lapsedNote:
       "This parking keeps running, as does a reminder already set. No new one can be set.",
   },
+  car: {
+    mark: "Your car",
+    show: "Show your car",
+    showBoth: "Your car is {{distance}} away. Show it and me",
+  },
   limitEnded: {
     title: "The limit ended at {{time}}",
     note: "You have not overstayed.",

@@ -5,29 +5,41 @@ import { View } from "react-native";
 import { useSize } from "@/hooks/use-size";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { STREET_SCALE, viewThrough } from "./canvas/drawing";
+import { viewThrough } from "./canvas/drawing";
 import { MapCanvas } from "./canvas/map-canvas";
+import { cameraForBoth, carMark } from "./car-mark";
 import { spotMarks } from "./map-marks";
 import { useZoneAreas } from "./use-zone-areas";
 
-const HEIGHT = 160;
+const HEIGHT = { oneMark: 160, twoMarks: 220 };
 
-/** The streets around a spot. With `onMove`, a tap chooses another spot. */
-export function MiniMap({ spot, onMove }: { spot: Spot; onMove?(spot: LatLng): void }) {
+interface MiniMapProps {
+  spot: Spot;
+  /** The car stands on the spot. */
+  parked?: boolean;
+  /** The driver's position, to keep in view too. */
+  position?: LatLng | null;
+  /** With it, a tap chooses another spot. */
+  onMove?(spot: LatLng): void;
+}
+
+/** The streets around a spot. */
+export function MiniMap({ spot, parked, position = null, onMove }: MiniMapProps) {
   const styles = useSheet();
   const { t } = useTranslation("map");
   const [{ width }, measure] = useSize();
   const { lat, lng } = spot;
-  const frame = useMemo(() => ({ width, height: HEIGHT, top: 0, bottom: 0 }), [width]);
+  const height = position ? HEIGHT.twoMarks : HEIGHT.oneMark;
+  const frame = useMemo(() => ({ width, height, top: 0, bottom: 0 }), [width, height]);
   const camera = useMemo(
-    () => ({ centre: { lat, lng }, metersPerPoint: STREET_SCALE }),
-    [lat, lng],
+    () => cameraForBoth({ lat, lng }, position ?? { lat, lng }, frame),
+    [lat, lng, position, frame],
   );
   const [settled, setSettled] = useState(camera);
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
   const { zones, highlights } = useZoneAreas(view, spot);
   return (
-    <View onLayout={measure} style={[styles.frame, !onMove && styles.picture]}>
+    <View onLayout={measure} style={[styles.frame, { height }, !onMove && styles.picture]}>
       <MapCanvas
         still
         label={t("miniMap")}
@@ -35,7 +47,7 @@ export function MiniMap({ spot, onMove }: { spot: Spot; onMove?(spot: LatLng): v
         camera={camera}
         zones={zones}
         highlights={highlights}
-        marks={spotMarks(spot)}
+        marks={parked ? [carMark(spot), ...spotMarks(null, position)] : spotMarks(spot)}
         onTap={(point) => onMove?.(point)}
         onSettle={setSettled}
       />
@@ -45,7 +57,6 @@ export function MiniMap({ spot, onMove }: { spot: Spot; onMove?(spot: LatLng): v
 
 const useSheet = paletteStyles((palette) => ({
   frame: {
-    height: HEIGHT,
     overflow: "hidden",
     borderRadius: corner.card,
     borderWidth: 1,

@@ -11,6 +11,7 @@ import { settleCamera, useCamera } from "../camera-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks } from "../hooks/use-map-marks";
 import { useReadAhead } from "../hooks/use-read-ahead";
+import { useCarMarks } from "./car-on-map";
 
 interface ZoneMapProps {
   frame: Frame;
@@ -32,6 +33,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
   );
   const { placeIndex, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
   const marks = useMapMarks({ placeIndex, view: uncovered, shapes, pin, fix, buttons });
+  const car = useCarMarks();
   useKeepInView(uncovered, pin ?? fix);
   useReadAhead(view);
   return (
@@ -41,7 +43,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
       camera={aimed}
       zones={zones}
       highlights={highlights}
-      marks={[...marks, ...spotMarks(pin, fix)]}
+      marks={[...marks, ...car, ...spotMarks(pin, fix)]}
       creditsLift={bottom}
       onTap={placePin}
       onSettle={settleCamera}

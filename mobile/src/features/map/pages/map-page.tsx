@@ -5,6 +5,7 @@ import { Column } from "@/components/stack";
 import { useSize } from "@/hooks/use-size";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
+import { CarButton } from "../components/car-on-map";
 import { CardSheet } from "../components/card-sheet";
 import { FocusCard, type FocusCardProps } from "../components/focus-card";
 import { LocationOffDialog } from "../components/location-off-dialog";
@@ -16,7 +17,7 @@ import { useMapStarted } from "../hooks/use-map-started";
 import { useSheetLayout } from "../hooks/use-sheet-layout";
 
 const ONE_BUTTON = { width: size.touch, height: size.touch };
-const STACKED_BUTTONS_HEIGHT = 2 * size.touch + space.huge;
+const STACKED_BUTTONS_HEIGHT = 3 * size.touch + space.huge;
 /** A browser scrolls a box whose overflow is only hidden, to reach a button in the folded sheet. */
 const CLIP = Platform.select({ web: "clip", default: "hidden" }) as "hidden";
 
@@ -50,6 +51,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
         onLayout={measureButtons}
         style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
       >
+        <CarButton frame={frame} />
         <CornerButtons />
       </View>
       <CardSheet layout={sheet}>
@@ -65,6 +67,6 @@ const useSheet = paletteStyles((palette) => {
   return {
     page: { flex: 1, overflow: CLIP, backgroundColor: palette.map.land },
     bar: { ...floating, left: space.lg },
-    buttons: { ...floating, gap: space.sm },
+    buttons: { ...floating, alignItems: "flex-end", gap: space.sm },
   };
 });
