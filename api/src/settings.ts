@@ -18,6 +18,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     },
     secret: env.KVARTER_SECRET || "",
     proxyHops: Number(env.KVARTER_PROXY_HOPS || 0),
+    mapFile: env.KVARTER_MAP_FILE || undefined,
     mapStyleUrl: env.KVARTER_MAP_STYLE_URL || undefined,
     copenhagenWfsUrl: env.COPENHAGEN_WFS_URL || "https://wfs-kbhkort.kk.dk/k101/ows",
     host: env.HOST || "127.0.0.1",

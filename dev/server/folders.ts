@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 import { releaseSites } from "@kvarter/api/release-sites";
 
@@ -7,6 +8,11 @@ export const openDataFolder = path.resolve(
   checkout,
   process.env.KVARTER_OPEN_DATA || "../shared/data",
 );
+
+export function mapFileIn(openData: string | null): string | undefined {
+  const file = openData && path.join(openData, "basemap.pmtiles");
+  return file && existsSync(file) ? file : undefined;
+}
 
 export const developmentSites = {
   ...releaseSites,

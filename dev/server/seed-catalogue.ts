@@ -2,7 +2,6 @@ import type { Dependencies } from "@kvarter/api/container/container";
 import { importOpenDataFolder } from "@kvarter/api/importers/open-data-folder";
 import type { Catalogue } from "@kvarter/core";
 import { EXAMPLE_CATALOGUE } from "../examples.ts";
-import { drawStarterBackdrop } from "./starter/backdrop.ts";
 import { starterCatalogue } from "./starter/catalogue.ts";
 
 const EXAMPLES_ORIGIN = "examples";
@@ -13,7 +12,7 @@ export async function seedCatalogue(
   openData: string | null,
   onProgress: (step: string) => void,
 ) {
-  const { db, catalogueReader, catalogueWriter, backdropLayers } = deps;
+  const { db, catalogueReader, catalogueWriter } = deps;
   const loadedBefore = db.selectFrom("changes").select("id").where("origin", "=", EXAMPLES_ORIGIN);
   if (await loadedBefore.executeTakeFirst()) return;
 
@@ -23,7 +22,6 @@ export async function seedCatalogue(
   onProgress("Loading the starter set");
   const { zones } = await catalogueReader.whole();
   await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
-  if ((await backdropLayers.digests()).length === 0) await drawStarterBackdrop(deps);
   if (openData) await importOpenDataFolder(deps, openData, onProgress);
   // Last, so that a first start that was cut short is begun again.
   await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);

@@ -3,14 +3,15 @@ import { listen } from "@kvarter/api/http/server";
 import { readSettings } from "@kvarter/api/settings";
 import { checkServerSettings } from "@kvarter/api/validators/settings";
 import { seedCatalogue } from "./seed-catalogue.ts";
-import { developmentSites } from "./folders.ts";
+import { developmentSites, mapFileIn } from "./folders.ts";
 import { localReceipts } from "./local-receipts.ts";
 import { seedLogins } from "./logins.ts";
 import { startMailCatcher } from "./mail-catcher.ts";
+import { mapSketch } from "./starter/backdrop.ts";
 
 interface StackOptions {
   env: NodeJS.ProcessEnv;
-  /** A folder of publishers' files to import on the first start. */
+  /** A folder of publishers' files to import on the first start, and perhaps the street map. */
   openData?: string | null;
   onProgress?(step: string): void;
   onCode?(address: string, code: string): void;
@@ -33,8 +34,12 @@ export async function startStack({
   await using opened = new AsyncDisposableStack();
   const mail = await startMailCatcher(onCode);
   opened.defer(mail.close);
-  const settings = readSettings({ ...env, SMTP_URL: env.SMTP_URL || mail.smtpUrl });
-  const container = await openContainer(settings, { receiptChecker: localReceipts });
+  const settings = readSettings({
+    ...env,
+    SMTP_URL: env.SMTP_URL || mail.smtpUrl,
+    KVARTER_MAP_FILE: env.KVARTER_MAP_FILE || mapFileIn(openData),
+  });
+  const container = await openContainer(settings, { receiptChecker: localReceipts, mapSketch });
   opened.defer(container.dispose);
   await seedCatalogue(container.cradle, openData, onProgress);
   await seedLogins(container.cradle);

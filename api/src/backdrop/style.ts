@@ -1,100 +1,59 @@
+import { ZONE_SLOTS, slotLayer } from "@kvarter/core";
 import { MAP_COLORS, type Scheme } from "@kvarter/core/colors";
+import { pensFor, type Pen, type Subject } from "./pens.ts";
 
-export const STORED_LAYERS = ["districts", "blocks", "parks", "water", "streets"] as const;
+/** Copenhagen's own map, as `copenhagen-backdrop` imports it. */
+export const STORED_LAYERS = ["districts", "blocks", "parks", "water"] as const;
 export type StoredLayer = (typeof STORED_LAYERS)[number];
 
-export const BACKDROP_LAYERS = ["coast", "names", ...STORED_LAYERS] as const;
+export const BACKDROP_LAYERS = ["coast", "names", "sketch", ...STORED_LAYERS] as const;
 export type BackdropLayer = (typeof BACKDROP_LAYERS)[number];
 
-/** The style names no glyph server, so MapLibre sets text in whichever of these the page loaded. */
-const FONTS = ["Inter_500Medium", "Inter Variable"];
+/** MapLibre's sources by name. `tiles` is the map file, and the others are GeoJSON. */
+export type Sources = Partial<Record<BackdropLayer | "tiles", object>>;
 
-const GREATER_COPENHAGEN = {
-  type: "Polygon",
-  coordinates: [
-    [
-      [12, 55.4],
-      [13, 55.4],
-      [13, 56],
-      [12, 56],
-      [12, 55.4],
-    ],
-  ],
+/** The map file and the sketch hold every subject. Each other source holds one. */
+const SUBJECTS: Record<string, Subject> = {
+  coast: "earth",
+  districts: "earth",
+  blocks: "buildings",
+  parks: "landuse",
+  water: "water",
+  names: "places",
 };
 
-const COAST_CREDIT = "© OpenStreetMap contributors";
-const CITY_CREDIT = "Københavns Kommune";
+/** Further out than this, the coast and the towns show the country better than a map file does. */
+const COUNTRY_ZOOM = 7;
 
-/** A MapLibre style that draws the layers for which there is an address. */
-export function backdropStyle(theme: Scheme, addresses: Partial<Record<BackdropLayer, string>>) {
-  const colors = MAP_COLORS[theme];
-  const area = (source: BackdropLayer, color: unknown, minzoom = 0) => ({
-    id: `backdrop-${source}`,
-    type: "fill",
-    source,
-    minzoom,
-    paint: { "fill-color": color },
-  });
-  const lettering = (layout: object) => ({
-    type: "symbol",
-    layout: { "text-field": ["get", "name"], "text-font": FONTS, "text-size": 12, ...layout },
-    paint: { "text-color": colors.name, "text-halo-color": colors.land, "text-halo-width": 1.2 },
-  });
-  const names = (rank: string, minzoom: number, maxzoom: number, layout: object) => ({
-    id: `backdrop-${rank}-names`,
-    source: "names",
-    filter: ["==", ["get", "rank"], rank],
-    minzoom,
-    maxzoom,
-    ...lettering(layout),
-  });
+function layerFrom(sources: Sources, source: string, { subject, filter = true, ...pen }: Pen) {
+  const layer = { ...pen, id: `${source}-${pen.id}`, source, filter, metadata: { subject } };
+  if (source === "tiles") {
+    return { ...layer, "source-layer": subject, minzoom: Math.max(pen.minzoom ?? 0, COUNTRY_ZOOM) };
+  }
+  if (source === "sketch") {
+    return { ...layer, filter: ["all", ["==", ["get", "subject"], subject], filter] };
+  }
+  if (SUBJECTS[source] !== subject) return [];
+  return source === "names" && sources.tiles ? { ...layer, maxzoom: COUNTRY_ZOOM } : layer;
+}
 
-  // The gaps between the city's blocks draw its streets better than lines do.
-  const streets = {
-    source: "streets",
-    filter: addresses.blocks ? ["!", ["within", GREATER_COPENHAGEN]] : true,
-  };
-
-  const layers = [
-    area("coast", ["match", ["get", "country"], "DNK", colors.land, colors.abroad]),
-    area("districts", colors.land, 10),
-    area("blocks", colors.building, 11),
-    area("parks", colors.green, 10),
-    area("water", colors.water, 10),
-    {
-      id: "backdrop-streets",
-      type: "line",
-      ...streets,
-      minzoom: 10,
-      layout: { "line-cap": "round", "line-join": "round" },
-      paint: {
-        "line-color": colors.street,
-        "line-width": ["interpolate", ["exponential", 1.7], ["zoom"], 10, 0.7, 17, 22],
-      },
-    },
-    {
-      id: "backdrop-street-names",
-      ...streets,
-      minzoom: 13,
-      ...lettering({ "symbol-placement": "line", "symbol-spacing": 400 }),
-    },
-    names("district", 10.5, 12.5, { "text-transform": "uppercase", "text-letter-spacing": 0.08 }),
-    names("town", 6.5, 14, {}),
-    names("city", 0, 10.5, { "text-size": 15 }),
-  ];
-
-  const attribution = addresses.blocks ? `${COAST_CREDIT} · ${CITY_CREDIT}` : COAST_CREDIT;
+/** The one MapLibre style. It draws all its sources alike, the later over the earlier. */
+export function backdropStyle(theme: Scheme, sources: Sources) {
+  const { ground, ways, names } = pensFor(theme);
+  const drawn = (pens: Pen[]) =>
+    pens.flatMap((pen) =>
+      Object.keys(sources).flatMap((source) => layerFrom(sources, source, pen)),
+    );
   return {
     version: 8,
-    sources: Object.fromEntries(
-      Object.entries(addresses).map(([name, data]) => [
-        name,
-        { type: "geojson", data, attribution },
-      ]),
-    ),
+    sources,
     layers: [
-      { id: "backdrop-sea", type: "background", paint: { "background-color": colors.water } },
-      ...layers.filter(({ source }) => source in addresses),
+      { id: "sea", type: "background", paint: { "background-color": MAP_COLORS[theme].water } },
+      ...drawn(ground),
+      slotLayer(ZONE_SLOTS.fills),
+      ...drawn(ways),
+      slotLayer(ZONE_SLOTS.lines),
+      ...drawn(names),
     ],
   };
 }

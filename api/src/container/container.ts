@@ -4,7 +4,7 @@ import { connect, type Db } from "../db/connect.ts";
 import { migrate } from "../db/migrate.ts";
 import { DOWNLOAD_POLICY } from "../importers/download.ts";
 import { backdropLayers } from "../repositories/backdrop-layers.ts";
-import { backdrop } from "../services/backdrop.ts";
+import { backdrop, type MapSketch } from "../services/backdrop.ts";
 import { catalogueEditor } from "../services/catalogue/catalogue-editor.ts";
 import { catalogueReader } from "../services/catalogue/catalogue-reader.ts";
 import { catalogueSearch } from "../services/catalogue/catalogue-search.ts";
@@ -25,7 +25,9 @@ const repositories = {
 
 const services = {
   ...accountServices,
-  backdrop: asFunction(backdrop).singleton(),
+  backdrop: asFunction(backdrop)
+    .singleton()
+    .disposer((map) => map.close()),
   catalogueEditor: asFunction(catalogueEditor).singleton(),
   catalogueReader: asFunction(catalogueReader).singleton(),
   catalogueSearch: asFunction(catalogueSearch).singleton(),
@@ -35,6 +37,7 @@ const services = {
   journal: asFunction(journal).singleton(),
   maintenance: asFunction(maintenance).singleton(),
   sharedRules: asFunction(sharedRules).singleton(),
+  mapSketch: asValue<MapSketch | null>(null),
   downloadPolicy: asValue(DOWNLOAD_POLICY),
   importThreads: asFunction(importThreads)
     .singleton()

@@ -30,7 +30,7 @@ export interface Controller<Body = unknown, Query = unknown, Params = unknown> {
   answer?: GenericSchema;
   /** 200 unless given, and 204 when `handle` returns nothing. */
   status?: number;
-  /** Returns data to send as JSON, a `RawJson`, a `File` to download or a `URL` to go to. */
+  /** Returns data to send as JSON, a `RawAnswer`, a `File` to download or a `URL` to go to. */
   handle(services: Services, call: Call<Body, Query, Params>): unknown;
 }
 
@@ -41,8 +41,8 @@ export function controller<Body, Query, Params>(
   return described;
 }
 
-/** JSON that is already text or bytes, with headers of its own such as Cache-Control. */
-export class RawJson {
+/** An answer that is already text or bytes. It is JSON unless its own headers say otherwise. */
+export class RawAnswer {
   readonly content: string | Buffer;
   readonly headers: Record<string, string>;
 

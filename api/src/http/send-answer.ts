@@ -1,7 +1,7 @@
 import { promisify } from "node:util";
 import compression from "compression";
 import type { Response } from "express";
-import { RawJson } from "../controllers/controller.ts";
+import { RawAnswer } from "../controllers/controller.ts";
 
 const WORTH_COMPRESSING = 1024;
 const compress = promisify(compression());
@@ -13,7 +13,7 @@ export async function sendAnswer(response: Response, answer: unknown) {
 
   let content: string | Uint8Array;
   response.setHeader("Content-Type", "application/json; charset=utf-8");
-  if (answer instanceof RawJson) {
+  if (answer instanceof RawAnswer) {
     response.set(answer.headers);
     content = answer.content;
   } else if (answer instanceof File) {

@@ -41,6 +41,7 @@ function urlOf({ address, family, port }: AddressInfo) {
 
 export async function listen(services: Services, sites?: Sites) {
   const { host, port } = services.settings;
+  await services.backdrop.open();
   const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, assemble(services, sites));
   server.listen(port, host);
   await once(server, "listening").catch((cause: NodeJS.ErrnoException) => {

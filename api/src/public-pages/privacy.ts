@@ -5,8 +5,8 @@ const FOR_EVERYONE = [
   {
     title: { en: "Your position", da: "Din placering" },
     text: {
-      en: "The app downloads the zones and finds the rules on your phone. It reads your position only if you allow it, and only while it is open. Looking at the map does not send it to us.",
-      da: "Appen henter zonerne og finder reglerne på din telefon. Den aflæser kun din placering, hvis du tillader det, og kun mens den er åben. Den sendes ikke til os, når du ser på kortet.",
+      en: "The app downloads the zones and finds the rules on your phone. It reads your position only if you allow it, and only while it is open. Looking at the map on a phone does not send it to us. A browser asks us for the part of the street map that it shows, which may be where you are. We do not store which part.",
+      da: "Appen henter zonerne og finder reglerne på din telefon. Den aflæser kun din placering, hvis du tillader det, og kun mens den er åben. Den sendes ikke til os, når du ser på kortet på en telefon. En browser beder os om den del af gadekortet, den viser, og det kan være der, hvor du er. Vi gemmer ikke, hvilken del det er.",
     },
   },
   {
@@ -47,8 +47,8 @@ const OTHERS = [
   {
     title: { en: "Google or Apple, for the map", da: "Google eller Apple, til kortet" },
     text: {
-      en: "The map under the zones comes from Google on Android, and from Apple or Google on iPhone. They get your IP address, facts about your device and the area that you look at, under their own privacy policies. In a browser the map comes from us.",
-      da: "Kortet under zonerne kommer fra Google på Android og fra Apple eller Google på iPhone. De får din IP-adresse, oplysninger om din enhed og det område, du ser på, efter deres egne privatlivspolitikker. I en browser kommer kortet fra os.",
+      en: "The map under the zones comes from Google on Android, and from Apple or Google on iPhone. They get your IP address, facts about your device and the area that you look at, under their own privacy policies. In a browser the map comes from our own servers.",
+      da: "Kortet under zonerne kommer fra Google på Android og fra Apple eller Google på iPhone. De får din IP-adresse, oplysninger om din enhed og det område, du ser på, efter deres egne privatlivspolitikker. I en browser kommer kortet fra vores egne servere.",
     },
   },
   {

@@ -7,6 +7,7 @@ export const publicEndpoints = [
   endpoint("get", "/zones", "public", sync.changes),
   endpoint("get", "/map/style.json", "public", backdrop.style),
   endpoint("get", "/map/layers/:layer", "public", backdrop.layer),
+  endpoint("get", "/map/tiles/:z/:x/:y", "public", backdrop.tile),
   endpoint("get", "/health", "public", health.alive),
   endpoint("get", "/ready", "public", health.ready),
 ];

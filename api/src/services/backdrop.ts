@@ -1,39 +1,112 @@
 import { hash } from "node:crypto";
 import type { Scheme } from "@kvarter/core/colors";
+import { memoize } from "es-toolkit";
 import type { Feature } from "geojson";
+import { openMapFile, type MapFile } from "../backdrop/map-file.ts";
 import { placeNames } from "../backdrop/place-names.ts";
-import { backdropStyle, type BackdropLayer, type StoredLayer } from "../backdrop/style.ts";
+import { STORED_LAYERS, backdropStyle } from "../backdrop/style.ts";
+import type { BackdropLayer, Sources, StoredLayer } from "../backdrop/style.ts";
 import { Refusal } from "../errors.ts";
 import type { BackdropLayers } from "../repositories/backdrop-layers.ts";
+import type { Settings } from "../settings.ts";
+
+/** The best map that the server has: the map file, Copenhagen's blocks, or just the coast. */
+export type Basis = "file" | "blocks" | "coast";
+
+/** What a composition root draws on that map. Each feature has a `subject`, and a map file's properties. */
+export type MapSketch = (basis: Basis) => { features: Feature[]; credit?: string };
+
+const OSM_CREDIT = "© OpenStreetMap contributors";
+const CITY_CREDIT = "Københavns Kommune";
+
+const digestOf = (geojson: string) => hash("sha256", geojson).slice(0, 16);
 
 /** Five decimals are about a metre, which is all that a backdrop needs. */
 const toMetre = (_key: string, value: unknown) =>
   typeof value === "number" ? Math.round(value * 1e5) / 1e5 : value;
 
+const collectionOf = (features: object[], replacer?: typeof toMetre) =>
+  JSON.stringify({ type: "FeatureCollection", features }, replacer);
+
+const geojsonSource = (layer: BackdropLayer, digest?: string) => ({
+  type: "geojson",
+  data: `/map/layers/${layer}${digest ? `?v=${digest}` : ""}`,
+});
+
+interface Parts {
+  backdropLayers: BackdropLayers;
+  mapSketch: MapSketch | null;
+  settings: Settings;
+}
+
 export type Backdrop = ReturnType<typeof backdrop>;
 
-/** The plain map under the zones in a browser. Phones use the platform's own map. */
-export function backdrop({ backdropLayers }: { backdropLayers: BackdropLayers }) {
+/** The map under the zones in a browser. Phones use the platform's own map. */
+export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
+  let file: MapFile | undefined;
+  const names = collectionOf(placeNames);
+
+  const sketchOn = memoize((basis: Basis) => {
+    if (!mapSketch) return null;
+    const { features, credit } = mapSketch(basis);
+    const geojson = collectionOf(features);
+    return { geojson, digest: digestOf(geojson), credit };
+  });
+
+  async function contents() {
+    const stored = file ? [] : await backdropLayers.digests();
+    const digests = new Map(stored.map(({ name, digest }) => [name, digest]));
+    return {
+      digests,
+      sketch: sketchOn(file ? "file" : digests.has("blocks") ? "blocks" : "coast"),
+    };
+  }
+
   return {
+    /** Refuses a map file that cannot be drawn. Only a server needs it open. */
+    async open() {
+      if (settings.mapFile) file ??= await openMapFile(settings.mapFile);
+    },
+
+    close: () => file?.close(),
+
     async style(theme: Scheme) {
-      const stored = await backdropLayers.digests();
-      return backdropStyle(theme, {
-        coast: "/map/layers/coast",
-        names: "/map/layers/names",
-        ...Object.fromEntries(
-          stored.map(({ name, digest }) => [name, `/map/layers/${name}?v=${digest}`]),
-        ),
-      });
+      const { digests, sketch } = await contents();
+      const credits = [sketch?.credit, OSM_CREDIT, digests.has("blocks") && CITY_CREDIT];
+      // The coast also lies under the map file, so that land beyond the file's edge is not sea.
+      const sources: Sources = {
+        coast: { ...geojsonSource("coast"), attribution: credits.filter(Boolean).join(" · ") },
+        names: geojsonSource("names", digestOf(names)),
+      };
+      if (file) {
+        const tiles = [`/map/tiles/{z}/{x}/{y}?v=${file.digest}`];
+        sources.tiles = { type: "vector", tiles, ...file.extent };
+      }
+      for (const layer of STORED_LAYERS) {
+        if (digests.has(layer)) sources[layer] = geojsonSource(layer, digests.get(layer));
+      }
+      if (sketch) sources.sketch = geojsonSource("sketch", sketch.digest);
+      return backdropStyle(theme, sources);
+    },
+
+    async tile(z: number, x: number, y: number) {
+      if (!file) throw new Refusal("not_found", "This server has no map file.");
+      if (Math.max(x, y) >= 2 ** z) throw new Refusal("not_found", "There is no such tile.");
+      const bytes = await file.tile(z, x, y);
+      return bytes ? { bytes: Buffer.from(bytes), encoding: file.encoding } : { bytes: "" };
     },
 
     async geojsonOf(layer: BackdropLayer): Promise<string> {
-      if (layer === "names") return JSON.stringify(placeNames);
+      if (layer === "names") return names;
       if (layer === "coast") {
         const coast = await import("../backdrop/coast.json", { with: { type: "json" } });
         return JSON.stringify(coast.default);
       }
-      const geojson = await backdropLayers.geojsonOf(layer);
-      if (!geojson) throw new Refusal("not_found", `The layer ${layer} has not been imported.`);
+      const geojson =
+        layer === "sketch"
+          ? (await contents()).sketch?.geojson
+          : await backdropLayers.geojsonOf(layer);
+      if (!geojson) throw new Refusal("not_found", `This server has no layer ${layer}.`);
       return geojson;
     },
 
@@ -48,8 +121,8 @@ export function backdrop({ backdropLayers }: { backdropLayers: BackdropLayers })
         properties: { name: properties?.name },
         geometry,
       }));
-      const geojson = JSON.stringify({ type: "FeatureCollection", features: drawn }, toMetre);
-      const digest = hash("sha256", geojson).slice(0, 16);
+      const geojson = collectionOf(drawn, toMetre);
+      const digest = digestOf(geojson);
       const before = (await backdropLayers.digests()).find((layer) => layer.name === name);
       if (before?.digest === digest) return "unchanged";
       if (!dryRun) await backdropLayers.save({ name, geojson, digest });

@@ -10,7 +10,9 @@ const dark = {
   street: "#4A5261",
   streetEdge: "#191C22",
   mainRoad: "#646E80",
+  railway: "#363C48",
   name: "#C9CFD9",
+  quietName: "#99A3B2",
 };
 
 /** The map under the zones. It is muted, so that only the zones carry colour. */
@@ -26,6 +28,8 @@ export const MAP_COLORS: Record<Scheme, typeof dark> = {
     street: "#FFFFFF",
     streetEdge: "#C9CCD3",
     mainRoad: "#FFFFFF",
+    railway: "#C9CCD3",
     name: "#4B5563",
+    quietName: "#525C6A",
   },
 };

@@ -1,3 +1,4 @@
+export * from "./backdrop.ts";
 export * from "./cells.ts";
 export * from "./label-sites.ts";
 export * from "./marks.ts";

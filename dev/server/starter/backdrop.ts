@@ -1,20 +1,23 @@
-import type { Dependencies } from "@kvarter/api/container/container";
+import type { MapSketch } from "@kvarter/api/services/backdrop";
 import { CITY_GROUND, PARKS, STREETS, WATER } from "./landmarks.ts";
 import { sketchedLine, sketchedOutline } from "./sketch.ts";
 
-function features(
-  sketches: Record<string, string>,
-  draw: typeof sketchedLine | typeof sketchedOutline,
-) {
+function features(subject: string, kind: string, sketches: Record<string, string>) {
   return Object.entries(sketches).map(([key, sketch]) => ({
-    properties: { name: key.split(",")[0] },
-    geometry: draw(sketch),
+    type: "Feature" as const,
+    properties: { subject, kind, name: key.split(",")[0] },
+    geometry: (subject === "roads" ? sketchedLine : sketchedOutline)(sketch),
   }));
 }
 
-export async function drawStarterBackdrop({ backdrop }: Dependencies) {
-  await backdrop.replaceLayer("districts", features({ København: CITY_GROUND }, sketchedOutline));
-  await backdrop.replaceLayer("water", features(WATER, sketchedOutline));
-  await backdrop.replaceLayer("parks", features(PARKS, sketchedOutline));
-  await backdrop.replaceLayer("streets", features(STREETS, sketchedLine));
-}
+export const mapSketch: MapSketch = (basis) => ({
+  features:
+    basis !== "coast"
+      ? []
+      : [
+          ...features("earth", "earth", { København: CITY_GROUND }),
+          ...features("water", "water", WATER),
+          ...features("landuse", "park", PARKS),
+          ...features("roads", "major_road", STREETS),
+        ],
+});

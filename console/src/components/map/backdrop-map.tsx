@@ -1,4 +1,4 @@
-import { boundsAround, type Bounds } from "@kvarter/core";
+import { PLAIN_BACKDROP, boundsAround, type Bounds } from "@kvarter/core";
 import { Map, useMap, type MapProps } from "@vis.gl/react-maplibre";
 import { MapPinOff, Minus, Plus, Scan } from "lucide-react";
 import type { MapLibreEvent } from "maplibre-gl";
@@ -9,6 +9,7 @@ import { twMerge } from "tailwind-merge";
 import { IconButton } from "@/components/button";
 import { EmptyState } from "@/components/states";
 import { useScheme } from "@/services/preferences";
+import { Streets } from "./streets";
 
 const FITTING = { padding: 36, maxZoom: 18, animate: false };
 
@@ -41,7 +42,7 @@ export interface BackdropMapProps extends MapProps {
   className?: string;
 }
 
-/** The app's backdrop. Its children wait for the style, but not for the backdrop's large layers. */
+/** The app's backdrop. Its children are drawn at once, whether or not the streets have come. */
 export function BackdropMap({ frame, follow, className, children, ...rest }: BackdropMapProps) {
   const { t, i18n } = useTranslation();
   const scheme = useScheme();
@@ -61,7 +62,7 @@ export function BackdropMap({ frame, follow, className, children, ...rest }: Bac
       <Map
         key={look}
         workerUrl={workerUrl}
-        mapStyle={`/map/style.json?theme=${scheme}`}
+        mapStyle={PLAIN_BACKDROP[scheme]}
         initialViewState={{ bounds: frame ?? lastView, fitBoundsOptions: frame && FITTING }}
         minZoom={5}
         maxPitch={0}
@@ -84,6 +85,7 @@ export function BackdropMap({ frame, follow, className, children, ...rest }: Bac
       >
         {bounds && (
           <ViewContext value={bounds}>
+            <Streets scheme={scheme} />
             {children}
             <ZoomButtons frame={frame} follow={follow} />
           </ViewContext>

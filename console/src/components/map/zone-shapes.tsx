@@ -1,4 +1,4 @@
-import type { ZoneFilter } from "@kvarter/core";
+import { ZONE_SLOTS, type ZoneFilter } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { Layer, Source, useMap } from "@vis.gl/react-maplibre";
 import type { ExpressionSpecification, FilterSpecification } from "maplibre-gl";
@@ -37,7 +37,6 @@ export function ZoneShapes({ filter, markedId, hiddenId = "", faint }: Props) {
     [zones],
   );
   const map = useMap().current!;
-  const labels = map.getLayersOrder().find((id) => map.getLayer(id)?.type === "symbol");
   const color = colorByKind();
   const shown: FilterSpecification = ["!=", ["get", "id"], hiddenId];
 
@@ -54,14 +53,14 @@ export function ZoneShapes({ filter, markedId, hiddenId = "", faint }: Props) {
       <Layer
         id={ZONE_LAYER}
         type="fill"
-        beforeId={labels}
+        beforeId={ZONE_SLOTS.fills}
         filter={shown}
         paint={{ "fill-color": color, "fill-opacity": ifMarked(0.32, faint ? 0.04 : 0.12) }}
       />
       <Layer
         id="zone-lines"
         type="line"
-        beforeId={labels}
+        beforeId={ZONE_SLOTS.lines}
         filter={shown}
         paint={{
           "line-color": color,

@@ -6,9 +6,9 @@ import { Text } from "@/components/text";
 import { onGoogleMap } from "@/services/map-provider";
 import { useDataSources } from "../hooks/use-data-sources";
 
-const MAPS = Platform.select<("coast" | "streets" | "google" | "apple")[]>({
-  web: ["coast", "streets"],
-  default: [onGoogleMap ? "google" : "apple"],
+const MAPS = Platform.select<("osm" | "copenhagen" | "towns" | "google" | "apple")[]>({
+  web: ["osm", "copenhagen", "towns"],
+  default: [onGoogleMap ? "google" : "apple", "towns"],
 });
 
 function Credit({ name, note }: { name: string; note: string }) {

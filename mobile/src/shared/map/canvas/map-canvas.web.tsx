@@ -1,18 +1,15 @@
 import "maplibre-gl/dist/maplibre-gl.css";
-import { metersPerDegreeLng, toGround } from "@kvarter/core";
-import { AttributionControl, Layer, Map, Marker, Source } from "@vis.gl/react-maplibre";
-import type { ErrorEvent, MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
+import { ZONE_SLOTS, metersPerDegreeLng, toGround } from "@kvarter/core";
+import { Layer, Map, Marker, Source } from "@vis.gl/react-maplibre";
+import type { MapRef } from "@vis.gl/react-maplibre";
 import { memo, useEffect, useEffectEvent, useState } from "react";
-import { serverUrl } from "@/services/server-url";
-import { font, space, typeface } from "@/theme/tokens";
-import { usePalette } from "@/theme/use-palette";
+import { BackdropNotes } from "./backdrop/backdrop-notes";
+import { useBackdrop } from "./backdrop/use-backdrop";
 import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps } from "./drawing";
 import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
 
 /** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
 const WORKER_URL = "/dist/maplibre-gl-worker.mjs";
-
-const NO_BACKDROP: StyleSpecification = { version: 8, sources: {}, layers: [] };
 
 /** At zoom 0, the 360 degrees of the world are 512 points wide. */
 const widestScale = (lat: number) => (metersPerDegreeLng(lat) * 360) / 512;
@@ -26,11 +23,9 @@ function aimOf({ frame, camera }: Pick<CanvasProps, "frame" | "camera">) {
 
 export function MapCanvas(props: CanvasProps) {
   const { frame, camera, still, onTap, onSettle } = props;
-  const palette = usePalette();
   const [map, setMap] = useState<MapRef | null>(null);
   const [unusable, setUnusable] = useState(false);
-  const [missingStyle, setMissingStyle] = useState<string>();
-  const styleUrl = `${serverUrl}/map/style.json?theme=${palette.scheme}`;
+  const backdrop = useBackdrop(map);
   const aim = aimOf(props);
 
   const glide = useEffectEvent(() => map?.easeTo({ ...aim, duration: GLIDE_MS }));
@@ -46,19 +41,12 @@ export function MapCanvas(props: CanvasProps) {
   const reframe = useEffectEvent(report);
   useEffect(() => reframe(), [frame]);
 
-  function fallBackOnError({ target, error }: ErrorEvent) {
-    if (!target) setUnusable(true);
-    else if (!target.getStyle() || ("url" in error && error.url === styleUrl)) {
-      setMissingStyle(styleUrl);
-    }
-  }
-
   if (unusable) return <FlatCanvas {...props} />;
   return (
     <Map
       ref={setMap}
       workerUrl={WORKER_URL}
-      mapStyle={missingStyle === styleUrl ? NO_BACKDROP : styleUrl}
+      mapStyle={backdrop}
       style={{ position: "absolute", isolation: "isolate" }}
       locale={{ "Map.Title": props.label }}
       initialViewState={{ latitude: aim.center.lat, longitude: aim.center.lng, zoom: aim.zoom }}
@@ -76,7 +64,7 @@ export function MapCanvas(props: CanvasProps) {
       }}
       onClick={({ lngLat }) => onTap({ lat: lngLat.lat, lng: lngLat.wrap().lng })}
       onMoveEnd={report}
-      onError={fallBackOnError}
+      onError={({ target }) => setUnusable(!target)}
     >
       <Areas id="zones" areas={props.zones} />
       <Areas id="highlights" areas={props.highlights} />
@@ -95,20 +83,7 @@ export function MapCanvas(props: CanvasProps) {
           <MarkContent mark={mark} />
         </Marker>
       ))}
-      <AttributionControl
-        compact={false}
-        position="bottom-left"
-        style={{
-          marginBottom: `${(props.creditsLift ?? 0) + space.xs}px`,
-          padding: `0 ${space.sm}px`,
-          font: `${typeface.caption.fontSize}px ${font.regular}`,
-          letterSpacing: "-0.03em",
-          color: palette.text.quiet,
-          textShadow: `0 0 2px ${palette.card}, 0 0 4px ${palette.card}`,
-          background: "none",
-          pointerEvents: "none",
-        }}
-      />
+      <BackdropNotes lift={props.creditsLift ?? 0} />
     </Map>
   );
 }
@@ -121,9 +96,15 @@ const Areas = memo(function Areas({ id, areas }: { id: string; areas: Area[] }) 
   }));
   return (
     <Source id={id} type="geojson" data={{ type: "FeatureCollection", features }}>
-      <Layer id={id} type="fill" paint={{ "fill-color": ["get", "fill"] }} />
+      <Layer
+        id={id}
+        beforeId={ZONE_SLOTS.fills}
+        type="fill"
+        paint={{ "fill-color": ["get", "fill"] }}
+      />
       <Layer
         id={`${id}-outlines`}
+        beforeId={ZONE_SLOTS.lines}
         type="line"
         layout={{ "line-join": "round" }}
         paint={{ "line-color": ["get", "stroke"], "line-width": ["get", "strokeWidth"] }}
