@@ -13,7 +13,7 @@ import {
   cellsInView,
   labelSites,
   movedBy,
-  nearbyBorder,
+  bordersNear,
   placeMarks,
   ruleContent,
   rulesOwnedBy,
@@ -53,7 +53,7 @@ describe("cells", () => {
       const spot = { ...randomPoint(), accuracyMeters: [undefined, 5, 90][n % 3] };
       const near = placeIndexOf(cellsAround(spot));
       expect(near.zonesAt(spot)).toEqual(town.zonesAt(spot));
-      expect(nearbyBorder(near, spot, at)?.across).toEqual(nearbyBorder(town, spot, at)?.across);
+      expect(bordersNear(near, spot)).toEqual(bordersNear(town, spot));
     }
   });
 

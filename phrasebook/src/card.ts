@@ -1,19 +1,15 @@
-import { clockText, type CardFacts, type Instant, type Status } from "@kvarter/core";
+import type { CardFacts, Instant, Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
-import { remarkPhrases, type Remark } from "./remarks.ts";
+import { remarkPhrases, type Answer, type Remark } from "./remarks.ts";
 import { rulePhrases } from "./rules.ts";
-import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
+import { capitalised, joinWithDots } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
-export interface CardWords {
+export interface CardWords extends Answer {
   status: Status;
   badge: string;
-  headline: string;
-  /** `status` is the one whose colour the figure takes. */
-  figure: { value: string; caption: string; status: Status } | null;
-  follows: string | null;
   remarks: Remark[];
   /** The quiet remarks: "2026 prices · approximate outline". */
   footnote: string | null;
@@ -28,10 +24,10 @@ interface CardOptions {
 
 export function cardPhrases(words: Vocabulary) {
   const { money } = quantityPhrases(words);
-  const { moment, dayUnlessSame } = timePhrases(words);
+  const { moment } = timePhrases(words);
   const { summary, ban } = termsFragments(words);
   const { status, change } = termsPhrases(words);
-  const { doubts, remarks } = remarkPhrases(words);
+  const { deadlineFigure, doubts, remarks } = remarkPhrases(words);
   const { priceYears } = rulePhrases(words);
   const say = words.card;
 
@@ -56,8 +52,8 @@ export function cardPhrases(words: Vocabulary) {
     }
   }
 
-  function follows({ at, terms, next }: CardFacts): string | null {
-    if (!next) return terms.status === "no_data" || terms.status === "unknown" ? null : say.steady;
+  function follows({ at, terms, next, doubts }: CardFacts): string | null {
+    if (!next) return terms.status === "no_data" || doubts.length > 0 ? null : say.steady;
     // "Rules not known from 18:00" would suggest that they are known until then.
     const nothingKnownNext = next.terms.status === "unknown" && next.terms.rules.length === 0;
     if (terms.status === "unknown" && nothingKnownNext) return null;
@@ -73,14 +69,7 @@ export function cardPhrases(words: Vocabulary) {
     if (!figure) return null;
     if (figure.kind === "no_charge")
       return { value: money(0), caption: say.perHour, status: "free" };
-    if (figure.kind !== "price") {
-      const over = figure.kind === "ran_out";
-      return {
-        value: clockText(figure.at),
-        caption: nonEmpty([over ? say.ranOut : say.moveBy, dayUnlessSame(figure.at, at)]).join(" "),
-        status: over ? "no_parking" : "time_limited",
-      };
-    }
+    if (figure.kind !== "price") return deadlineFigure(figure.at, at);
     const { pricePerHourDkk, priceSteps: [step] = [], freeMinutes } = figure.rule;
     const stepCaption =
       step?.afterMinutes === 60 && !freeMinutes ? words.terms.firstHour : say.perHourAtFirst;

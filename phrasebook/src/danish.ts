@@ -77,6 +77,12 @@ export const danish: Vocabulary = {
     arrived: (time) => `ankomst ${time}`,
     discAt: (time) => `p-skive på ${time}`,
     setDisc: (time) => `stil p-skiven på ${time}`,
+    yourBay: (reserved) => `${reserved}: Du må bruge pladsen`,
+    ownLimitUnknown: {
+      kerb: "Tidsgrænsen ved denne kantsten kendes ikke",
+      place: "Stedets egen tidsgrænse kendes ikke",
+    },
+    asAWhole: (zone) => `${zone} generelt`,
     diesel: "Diesel: Husk byens miljøzone",
     privateLand: "privat område",
     forVehicle: (name) => `for ${name}`,
@@ -86,7 +92,10 @@ export const danish: Vocabulary = {
   },
   spot: {
     border: (zone, terms, distance) => `${zone}, ${terms}, begynder ${distance} herfra`,
-    carPark: (name, distance) => `${name}, ${distance} herfra`,
+    away: (name, distance) => `${name}, ${distance} herfra`,
+    ownTerms: "p-anlæg med egne vilkår",
+    otherOperator: "anden operatør",
+    otherCode: (code) => `betales som ${code}`,
     diesel: (town) => `Miljøzone i ${town}: Dieselbiler skal have partikelfilter`,
   },
   opening: {

@@ -76,6 +76,12 @@ export const english = {
     arrived: (time: string) => `arrived ${time}`,
     discAt: (time: string) => `disc at ${time}`,
     setDisc: (time: string) => `set disc to ${time}`,
+    yourBay: (reserved: string) => `${reserved}: you may use this bay`,
+    ownLimitUnknown: {
+      kerb: "This kerb’s own time limit is not known",
+      place: "This place’s own time limit is not known",
+    },
+    asAWhole: (zone: string) => `${zone} as a whole`,
     diesel: "Diesel: mind the environmental zone",
     privateLand: "private land",
     forVehicle: (name: string) => `for ${name}`,
@@ -86,7 +92,10 @@ export const english = {
   spot: {
     border: (zone: string, terms: string, distance: string) =>
       `${zone}, ${terms}, starts ${distance} away`,
-    carPark: (name: string, distance: string) => `${name}, ${distance} away`,
+    away: (name: string, distance: string) => `${name}, ${distance} away`,
+    ownTerms: "a car park with terms of its own",
+    otherOperator: "another operator",
+    otherCode: (code: string) => `paid for as ${code}`,
     diesel: (town: string) => `Environmental zone in ${town}: a diesel needs a particle filter`,
   },
   opening: {

@@ -3,13 +3,14 @@ import { danish } from "./danish.ts";
 import { english, type Vocabulary } from "./english.ts";
 import { placePhrases } from "./places.ts";
 import { quantityPhrases } from "./quantities.ts";
+import { ruleGroupPhrases } from "./rule-groups.ts";
 import { rulePhrases } from "./rules.ts";
 import { spotPhrases } from "./spot.ts";
 import { termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
 export type { CardWords } from "./card.ts";
-export type { Remark } from "./remarks.ts";
+export type { Answer, Remark } from "./remarks.ts";
 export type { RuleWords } from "./rules.ts";
 
 export type Language = "en" | "da";
@@ -23,6 +24,7 @@ function compile(words: Vocabulary) {
     ...placePhrases(words),
     ...termsPhrases(words),
     ...rulePhrases(words),
+    ...ruleGroupPhrases(words),
     ...cardPhrases(words),
     ...spotPhrases(words),
   };

@@ -1,26 +1,56 @@
-import { UNKNOWN_OPERATOR_ID, type Operator } from "@kvarter/core";
-import type { EnvironmentalTown, NearbyBorder, NearbyCarPark, SpotFacts } from "@kvarter/core";
+import { UNKNOWN_OPERATOR_ID, paymentZone, type Operator } from "@kvarter/core";
+import type {
+  EnvironmentalTown,
+  Instant,
+  NearbyCarPark,
+  Neighbour,
+  SpotFacts,
+} from "@kvarter/core";
 import { cardPhrases } from "./card.ts";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { capitalised, nonEmpty } from "./sentence.ts";
 import { termsFragments } from "./terms.ts";
+import { timePhrases } from "./times.ts";
 
 export function spotPhrases(words: Vocabulary) {
   const { distance } = quantityPhrases(words);
   const { summary } = termsFragments(words);
   const { card } = cardPhrases(words);
+  const { moment } = timePhrases(words);
+  const say = words.spot;
 
-  /** "Gul zone, 17 kr/h, starts 15 m away" */
-  const border = ({ zone, terms, distanceMeters }: NearbyBorder) =>
-    words.spot.border(zone.name, summary({ ...terms, freeMinutes: 0 }), distance(distanceMeters));
-  /** "Israels Plads, 30 m away" */
+  /** "17 kr/h", "no parking from 15:00" */
+  function termsThere({ terms, ahead, concern, place }: Neighbour, at: Instant): string {
+    if (ahead && concern === "move") {
+      const restriction = { ...ahead.terms, priceRule: null, freeMinutes: 0 };
+      return summary(restriction, words.time.from(moment(ahead.start, at)));
+    }
+    const code = concern === "code" && paymentZone(place.zones)?.code;
+    return nonEmpty([
+      summary({ ...terms, freeMinutes: 0 }),
+      concern === "operator" && say.otherOperator,
+      code && say.otherCode(code),
+    ]).join(", ");
+  }
+
+  const away = (name: string, meters: number) => say.away(name, distance(meters));
+
+  /** "Gul zone, 15 m away: 17 kr/h" */
+  function neighbour(other: Neighbour, at: Instant): string {
+    const { name, distanceMeters, place, concern } = other;
+    const weighty = concern === "move" || concern === "price";
+    const terms = (weighty || !place.carPark) && termsThere(other, at);
+    return `${away(name, distanceMeters)}: ${nonEmpty([place.carPark && say.ownTerms, terms]).join(", ")}`;
+  }
+
   const nearbyCarPark = ({ carPark, distanceMeters }: NearbyCarPark) =>
-    words.spot.carPark(carPark.name, distance(distanceMeters));
+    `${away(carPark.name, distanceMeters)}: ${say.ownTerms}`;
   const dieselNotice = (town: EnvironmentalTown) => words.spot.diesel(words.towns[town]);
 
   return {
-    border,
+    neighbour,
+    neighbourTerms: (other: Neighbour, at: Instant) => capitalised(termsThere(other, at)),
     nearbyCarPark,
     dieselNotice,
     operatorName: (operator?: Pick<Operator, "id" | "name"> | null) =>
@@ -38,7 +68,7 @@ export function spotPhrases(words: Vocabulary) {
         follows,
         capitalised(figureParts.join(" ")),
         ...remarks.filter(({ kind }) => kind !== "diesel").map(({ text }) => text),
-        facts.border && border(facts.border),
+        facts.neighbour && neighbour(facts.neighbour, facts.at),
         ...facts.carParks.map(nearbyCarPark),
         facts.dieselTown && dieselNotice(facts.dieselTown),
         footnote,

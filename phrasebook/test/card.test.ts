@@ -1,4 +1,4 @@
-import { PlaceIndex, cardFactsAt, cardFactsAtSpot } from "@kvarter/core";
+import { PlaceIndex, cardFactsAt, cardFactsAtSpot, limitSign } from "@kvarter/core";
 import { describe, expect, test } from "vitest";
 import {
   caseZones,
@@ -21,6 +21,14 @@ function card(language, place, at, { vehicle, arrived = at, ...options } = {}) {
 
 const dated = { ...caseZones.paid, source: { priceYear: 2026 }, accuracyMeters: 100 };
 const unread = { ...caseZones["half-known"], gaps: [{ reason: "unread_text", text: "juli" }] };
+const district = { ...caseZones["two-hours"], name: "Sundby" };
+// prettier-ignore
+const visitorsKerb = {
+  ...ruleSetOf("time_limited"),
+  incomplete: true,
+  gaps: [{ reason: "limit_unknown" }],
+  polygon: { type: "Polygon", coordinates: [[[10, 56], [10.001, 56], [10.001, 56.00004], [10, 56.00004], [10, 56]]] },
+};
 
 describe("the card", () => {
   // prettier-ignore
@@ -50,6 +58,9 @@ describe("the card", () => {
     [unread, "Tue 20:00", "Check the sign | Max 2 hours from Wed 08:00 | Some words were not understood: “juli” | Set disc to 08:00 · move by Wed 10:00"],
     ["no-rules", "Tue 10:00", "Check the sign | The rules here are not known"],
     [["no-rules", "city"], "Tue 10:00", "Check the sign | 18 kr/h from 18:00 | The rules here are not known | Paid · 45 kr/h"],
+    [ruleSetOf("no_parking", { reservedFor: "taxi", start: "08:00", end: "12:00" }, { start: "12:00", end: "18:00" }), "Tue 10:00", "Reserved: taxis | until 12:00, then no parking"],
+    [limitSign(60), "Tue 13:05", "Max 1 hour | [14:15 move by] | Check the sign. The fee is not known | Set disc to 13:15"],
+    [[visitorsKerb, district], "Tue 10:00", "Check the sign | This kerb’s own time limit is not known | Sundby as a whole: max 2 hours · set disc to 10:00 · move by 12:00"],
     [[], "Tue 10:00", "No rule data for this spot."],
   ])("in English, case %#", (place, at, words) => expect(card("en", place, at)).toBe(words));
 
@@ -66,6 +77,26 @@ describe("the card", () => {
     expect(card("en", "two-hours", "Tue 14:00", { arrived: "Tue 13:05" })).toBe(
       "Max 2 hours | [15:15 move by] | Free from 18:00 | No charge · arrived 13:05 · disc at 13:15",
     );
+  });
+
+  test.each([
+    ["electric", { fuel: "electric", size: "car" }, "electric cars"],
+    ["motorcycle", { fuel: "petrol", size: "motorcycle" }, "motorcycles"],
+  ])("says that a bay reserved for %s is theirs", (reservedFor, vehicle, holders) => {
+    const place = [ruleSetOf("no_parking", { reservedFor }), "paid"];
+    expect(card("en", place, "Tue 10:00", { vehicle })).toBe(
+      `Paid until 18:00 | [20 kr per hour] | then free until Wed 08:00 | Reserved for ${holders}: you may use this bay`,
+    );
+  });
+
+  test("gives a limit beside a price large type too", () => {
+    const kerb = ruleSetOf("time_limited", { maxMinutes: 15, discRequired: true });
+    const facts = cardFactsAt(timelineOf([kerb, "paid"]), instantOf("Tue 10:05"));
+    expect(phrasebook("en").card(facts).remarks[0].large).toMatchObject({
+      headline: "Max 15 minutes",
+      figure: { value: "10:30", caption: "move by" },
+      follows: "Set disc to 10:15",
+    });
   });
 
   test("names the vehicle that it is tailored to", () => {
@@ -111,7 +142,7 @@ describe("the card", () => {
     });
     expect(phrasebook("en").cardLines(facts)).toEqual([
       "No rule data for this spot.",
-      "P-hus, 22 m away",
+      "P-hus, 22 m away: a car park with terms of its own",
       "Environmental zone in Odense: a diesel needs a particle filter",
     ]);
   });

@@ -16,7 +16,7 @@ inChromium("reading a sign", (product) => {
     const drawing = page.getByRole("img", { name: "The sign as entered" });
     await expectText(page, "No rule data for this spot.");
     await page.route(/\/(zones|account|vehicles|sessions)\b/, (route) => route.abort());
-    await press(page, "Read the sign here");
+    await press(page, "Read a sign here");
     await press(page, "Parking", "radio");
     await press(page, "2 timer", "checkbox");
     await field(page, "Other words").fill("lordag 8-14\nkun for kunder");

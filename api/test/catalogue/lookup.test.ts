@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { PlaceIndex, nearbyBorder, ruleContent } from "@kvarter/core";
+import { PlaceIndex, bordersNear, ruleContent } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
@@ -51,10 +51,7 @@ onBothDatabases("the command", (engine) => {
     const whole = new PlaceIndex(await zones());
     const corners = catalogue.zones.slice(-60).map(({ polygon }) => polygon.coordinates[0][0]);
     const spots = [...corners.map(([lng, lat]) => ({ lat, lng })), ...corners.map(randomPoint)];
-    const seen = (placeIndex, spot) => [
-      placeIndex.zonesAt(spot),
-      nearbyBorder(placeIndex, spot, Date.UTC(2027, 0, 12, 9)),
-    ];
+    const seen = (placeIndex, spot) => [placeIndex.zonesAt(spot), bordersNear(placeIndex, spot)];
 
     for (const spot of spots) {
       const near = await zonesAround(spot);

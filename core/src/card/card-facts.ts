@@ -1,6 +1,7 @@
 import type { Rule } from "../model/catalogue.ts";
+import { forcingRestriction } from "../stay/restriction.ts";
 import { planStay, type StayPlan } from "../stay/stay.ts";
-import { MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { dropSeconds, type Instant } from "../time/instant.ts";
 import { asksPayment, type Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { caveatsAt, type Caveats } from "./caveats.ts";
@@ -50,14 +51,6 @@ function firstPayment(timeline: Timeline, at: Instant): ComingTerms | null {
     if (period.terms.priceRule) return period;
   }
   return null;
-}
-
-function forcingRestriction(timeline: Timeline, { arrival, moveBy }: StayPlan): ComingTerms | null {
-  if (moveBy === null) return null;
-  return [...timeline.periods(arrival, moveBy + MINUTE_MS)].reduce((earlier, period) => {
-    const { status, maxMinutes } = period.terms;
-    return status !== "no_parking" && maxMinutes === earlier.terms.maxMinutes ? earlier : period;
-  });
 }
 
 /** Limit and disc count from `arrivedAt`, which is earlier for a car that stands there already. */

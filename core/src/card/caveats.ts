@@ -1,6 +1,7 @@
-import type { Gap } from "../model/catalogue.ts";
+import { isKerb } from "../map/kerb.ts";
+import type { Gap, RuledZone } from "../model/catalogue.ts";
 import type { Instant } from "../time/instant.ts";
-import type { SourcedRuleSet } from "../timeline/terms.ts";
+import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { priceYearsAt, type PriceYears } from "./price-years.ts";
 
@@ -14,6 +15,8 @@ export interface Caveats extends PriceYears {
   doubts: Doubt[];
   approximateOutline: boolean;
   privateLand: boolean;
+  /** Set where the spot's own limit is not known, so that the one shown is a larger zone's. */
+  borrowedLimit: { from: string; atKerb: boolean } | null;
 }
 
 function doubtsAbout({ kind, rules, incomplete, gaps, needsUpdate }: SourcedRuleSet): Doubt[] {
@@ -26,17 +29,32 @@ function doubtsAbout({ kind, rules, incomplete, gaps, needsUpdate }: SourcedRule
   return incomplete ? [{ reason: "unspecified" }] : [];
 }
 
+const isZone = (ruleSet: RuleSet): ruleSet is RuledZone => "polygon" in ruleSet;
+
+function borrowedLimit(ruleSets: readonly SourcedRuleSet[]): Caveats["borrowedLimit"] {
+  const limited = ruleSets.findIndex(({ rules }) => rules.some((rule) => rule.maxMinutes !== null));
+  const lender = ruleSets[limited];
+  if (!lender || !isZone(lender)) return null;
+  const own = ruleSets
+    .slice(0, limited)
+    .filter(isZone)
+    .find((zone) => doubtsAbout(zone).some(({ reason }) => reason === "limit_unknown"));
+  return own ? { from: lender.name, atKerb: isKerb(own) } : null;
+}
+
 export function caveatsAt(timeline: Timeline, at: Instant): Caveats {
   const ruleSets: readonly SourcedRuleSet[] = timeline.ruleSets;
   const doubts = ruleSets.flatMap(doubtsAbout);
-  if (timeline.termsAt(at).lapsed) doubts.push({ reason: "lapsed" });
+  const { lapsed, incomplete, status } = timeline.termsAt(at);
+  if (lapsed) doubts.push({ reason: "lapsed" });
+  // A car park outside the hours that its rules put a price on.
+  if (doubts.length === 0 && incomplete) doubts.push({ reason: "fee_unknown" });
   // Where the data is whole, only the size of the vehicle can leave the terms unknown.
-  if (doubts.length === 0 && timeline.termsAt(at).status === "unknown") {
-    doubts.push({ reason: "size_not_covered" });
-  }
+  if (doubts.length === 0 && status === "unknown") doubts.push({ reason: "size_not_covered" });
   return {
     doubts,
     ...priceYearsAt(timeline, at),
+    borrowedLimit: borrowedLimit(ruleSets),
     privateLand: ruleSets.some(({ kind }) => kind === "private"),
     approximateOutline: ruleSets.some(({ accuracyMeters }) => accuracyMeters),
   };

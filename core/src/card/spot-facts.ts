@@ -2,11 +2,11 @@ import type { RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { planAt } from "../parking/figures.ts";
 import type { PlaceIndex, NearbyCarPark } from "../place/place-index.ts";
-import { nearbyBorder, type NearbyBorder, type Spot } from "../place/border.ts";
+import type { Spot } from "../place/border.ts";
+import { weightiestNeighbour, type Neighbour } from "../place/neighbours.ts";
 import { placeOf, type Place } from "../place/place.ts";
 import { cardFactsForSign } from "../sign/verdict.ts";
 import type { Instant } from "../time/instant.ts";
-import { asksPayment } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { dieselTownAt, type EnvironmentalTown } from "./environmental-zones.ts";
 import { cardFactsDuring, type CardFacts } from "./card-facts.ts";
@@ -16,7 +16,9 @@ export interface SpotFacts extends CardFacts {
   /** Smallest first. The first names the place. */
   zones: RuledZone[];
   timeline: Timeline;
-  border: NearbyBorder | null;
+  /** Of the places that the car may really be in, the one that matters most. */
+  neighbour: Neighbour | null;
+  /** Those within reach, apart from `neighbour`. */
   carParks: NearbyCarPark[];
   dieselTown: EnvironmentalTown | null;
 }
@@ -31,12 +33,15 @@ export function cardFactsOf(place: Place, at: Instant): CardFacts {
 
 export function spotFactsOf(place: Place, placeIndex: PlaceIndex, at: Instant): SpotFacts {
   const { spot, zones, timeline } = place;
+  const neighbour = weightiestNeighbour(place, placeIndex, at);
   return {
     ...cardFactsOf(place, at),
     zones,
     timeline,
-    border: nearbyBorder(placeIndex, spot, at, timeline.vehicle),
-    carParks: placeIndex.carParksNear(spot),
+    neighbour,
+    carParks: placeIndex
+      .carParksNear(spot)
+      .filter(({ carPark }) => carPark !== neighbour?.place.carPark),
     dieselTown: dieselTownAt(spot, timeline.vehicle),
   };
 }
@@ -49,9 +54,4 @@ export function cardFactsAtSpot(
   vehicle: VehicleTraits | null = null,
 ): SpotFacts {
   return spotFactsOf(placeOf(placeIndex, { spot }, vehicle), placeIndex, at);
-}
-
-/** On a kerb inside a paid zone, it is the larger zone that a payment app asks for. */
-export function paymentZone(zones: readonly RuledZone[]): RuledZone | undefined {
-  return zones.find(({ kind, rules }) => kind === "paid" || rules.some(asksPayment));
 }

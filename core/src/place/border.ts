@@ -1,11 +1,7 @@
 import { boundsAround, movedBy } from "../geo/measure.ts";
 import { nearestEdge } from "../geo/nearest-edge.ts";
 import type { RuledZone } from "../model/catalogue.ts";
-import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
-import type { Instant } from "../time/instant.ts";
-import { dearestFirst, type Terms } from "../timeline/terms.ts";
-import { Timeline } from "../timeline/timeline.ts";
 import type { PlaceIndex } from "./place-index.ts";
 
 const PIN_ERROR_METERS = 10;
@@ -18,25 +14,11 @@ export interface Spot extends LatLng {
   accuracyMeters?: number;
 }
 
-export interface NearbyBorder {
+export interface Border {
   zone: RuledZone;
-  terms: Terms;
   distanceMeters: number;
-  /** A point just across the border, at which `zone` and `terms` hold. */
+  /** A point just inside `zone`. */
   across: LatLng;
-}
-
-/** Whether `there` asks anything of a driver that `here` does not. */
-function isStricter(there: Terms, here: Terms): boolean {
-  if (here.status === "no_parking") return false;
-  if (there.status === "no_parking") return true;
-  return (
-    (there.status === "unknown" && here.status !== "unknown") ||
-    (there.priceRule !== null &&
-      (here.priceRule === null || dearestFirst(there.priceRule, here.priceRule) < 0)) ||
-    (there.maxMinutes ?? Infinity) < (here.maxMinutes ?? Infinity) ||
-    (there.discRequired && !here.discRequired)
-  );
 }
 
 /** How far from the spot the car may really be. */
@@ -45,15 +27,9 @@ export function positionErrorMeters({ accuracyMeters }: Spot): number {
   return Math.max(accuracyMeters, LEAST_GPS_ERROR_METERS);
 }
 
-/** The nearest zone that the car may really be in, if it is stricter or has another operator. */
-export function nearbyBorder(
-  placeIndex: PlaceIndex,
-  spot: Spot,
-  at: Instant,
-  vehicle: VehicleTraits | null = null,
-): NearbyBorder | null {
+/** Each zone that the car may really be in, though the spot is not. Nearest first. */
+export function bordersNear(placeIndex: PlaceIndex, spot: Spot): Border[] {
   const zonesHere = placeIndex.zonesAt(spot);
-  const termsHere = new Timeline(zonesHere, vehicle).termsAt(at);
   const positionError = positionErrorMeters(spot);
   const outlineError = Math.max(0, ...zonesHere.map((zone) => zone.accuracyMeters ?? 0));
   // The edges of the zones here count too: a hidden zone begins where the one that hides it ends.
@@ -66,17 +42,16 @@ export function nearbyBorder(
     })
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
 
+  const seen = new Set(zonesHere.map(({ id }) => id));
+  const borders: Border[] = [];
   for (const { point, distanceMeters } of edges) {
     for (const angle of STEPS) {
       const across = movedBy(point, Math.cos(angle), Math.sin(angle));
-      const zonesThere = placeIndex.zonesAt(across);
-      const zone = zonesThere.find((candidate) => !zonesHere.includes(candidate));
+      const zone = placeIndex.zonesAt(across).find(({ id }) => !seen.has(id));
       if (!zone) continue;
-      const terms = new Timeline(zonesThere, vehicle).termsAt(at);
-      if (zone.operatorId !== zonesHere[0]?.operatorId || isStricter(terms, termsHere)) {
-        return { zone, terms, distanceMeters, across };
-      }
+      seen.add(zone.id);
+      borders.push({ zone, distanceMeters, across });
     }
   }
-  return null;
+  return borders;
 }

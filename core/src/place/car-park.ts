@@ -1,17 +1,23 @@
 import type { PrivateCarPark } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { ruleContent } from "../model/rules.ts";
-import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";
+import { statesFee, type RuleSet, type SourcedRuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 
-/** A car park's own price holds at all hours, unless its rules name prices. No price is not free. */
+/** A car park's own price holds whenever no rule has one. No price is not free. */
 export function carParkRuleSet(carPark: PrivateCarPark & Pick<RuleSet, "needsUpdate">): RuleSet {
   const { id, rules, pricePerHourDkk, needsUpdate } = carPark;
   const ruleSet: RuleSet = { kind: "private", rules, needsUpdate };
-  if (rules.some((rule) => rule.pricePerHourDkk !== null || rule.priceUnknown)) return ruleSet;
-  if (pricePerHourDkk === null) return { ...ruleSet, incomplete: true };
+  const pricedByRules = rules.some(statesFee);
+  if (pricePerHourDkk === null) {
+    return pricedByRules ? { ...ruleSet, otherHours: null } : { ...ruleSet, incomplete: true };
+  }
   const flatPrice = { ...ruleContent({ pricePerHourDkk }), id: `${id}:price`, zoneId: id };
-  return { ...ruleSet, rules: [flatPrice, ...rules] };
+  return {
+    ...ruleSet,
+    rules: [flatPrice, ...rules],
+    ...(pricedByRules && { otherHours: flatPrice }),
+  };
 }
 
 export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {

@@ -1,6 +1,7 @@
 import { CONDITIONS, type Condition } from "../model/catalogue.ts";
 import type { BayHolder, Rule, RuleContent, Zone, ZoneKind } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
+import { sizesOf } from "../model/rules.ts";
 import type { Standing } from "../when/index.ts";
 import { compareFees, feeOf, freeMinutesOf, isDue } from "./fee.ts";
 
@@ -11,6 +12,8 @@ export interface RuleSet {
   /** It holds something that only a later build understands, which could be any duty or ban. */
   needsUpdate?: boolean;
   rules: readonly Rule[];
+  /** The one of `rules` that sets the price only while no other does. Null if that is not known. */
+  otherHours?: Rule | null;
 }
 
 /** A zone tells how far it can be trusted. A sign does not. */
@@ -99,6 +102,11 @@ function hasLapsed(
   return (kind === "paid" && allOutOfDate(priced)) || priced.some((rule) => ended.has(rule));
 }
 
+/** Whether `otherHours` must give way. With no vehicle given, the price is that for a car. */
+function hasOwnPrice(inForce: readonly Rule[], size: VehicleTraits["size"] = "car"): boolean {
+  return inForce.some((rule) => statesFee(rule) && sizesOf(rule).includes(size));
+}
+
 const NO_DATA: Terms = {
   status: "no_data",
   pricePerHourDkk: null,
@@ -128,12 +136,17 @@ export function combineTerms(
   const heldBays: Rule[] = [];
   let alwaysBanned = false;
   let uncovered = ruleSets.some((ruleSet) => ruleSet.needsUpdate);
-  for (const { kind, rules } of ruleSets) {
+  let unpriced = false;
+  for (const { kind, rules, otherHours } of ruleSets) {
     if (rules.length === 0) {
       alwaysBanned ||= kind === "no_parking";
       uncovered ||= kind !== "free";
     }
-    const inForce = rules.filter((rule) => standing.inForce.has(rule));
+    const inForce = rules.filter((rule) => rule !== otherHours && standing.inForce.has(rule));
+    if (otherHours !== undefined && !hasOwnPrice(inForce, vehicle?.size)) {
+      if (otherHours) inForce.push(otherHours);
+      else unpriced = true;
+    }
     const permits = inForce.filter((rule) => !isBan(rule, kind));
     uncovered ||= permits.length > 0 && !permits.some((rule) => coversSize(rule, vehicle));
     for (const rule of inForce) {
@@ -145,7 +158,7 @@ export function combineTerms(
   for (const rules of [bans, duties, heldBays]) rules.sort((a, b) => (a.id < b.id ? -1 : 1));
 
   const lapsed = ruleSets.some((ruleSet) => hasLapsed(ruleSet, standing, vehicle));
-  const incomplete = lapsed || ruleSets.some((ruleSet) => ruleSet.incomplete);
+  const incomplete = lapsed || unpriced || ruleSets.some((ruleSet) => ruleSet.incomplete);
   if (alwaysBanned || bans.length > 0) {
     const onlyReserved = !alwaysBanned && bans.every((ban) => ban.reservedFor);
     const reservedFor = (onlyReserved && bans[0]?.reservedFor) || null;

@@ -50,6 +50,8 @@ export function Notice({ tone, icon = "alert-circle-outline", title, note, actio
 }
 
 interface NoticeLineProps extends Pick<NoticeProps, "tone" | "icon"> {
+  /** In the tone's colour, before the text. */
+  lead?: string;
   text: string;
   onPress?(): void;
 }
@@ -58,22 +60,29 @@ interface NoticeLineProps extends Pick<NoticeProps, "tone" | "icon"> {
 export function NoticeLine({
   tone,
   icon = "alert-circle-outline",
+  lead,
   text,
   onPress,
 }: NoticeLineProps) {
   const styles = useSheet();
   const style = [styles.line, useTint(tone)];
+  const rest = lead ? ` · ${text}` : text;
   const content = (
     <>
       <Icon name={icon} size={18} ink={tone} />
       <Text variant="note" weight="medium" style={styles.lineText}>
-        {text}
+        {lead ? (
+          <Text variant="note" weight="semibold" ink={tone}>
+            {lead}
+          </Text>
+        ) : null}
+        {rest}
       </Text>
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable aria-label={text} onPress={onPress} style={style}>
+    <Touchable aria-label={(lead ?? "") + rest} onPress={onPress} style={style}>
       {content}
       <Icon name="chevron-forward" size={16} />
     </Touchable>

@@ -18,8 +18,8 @@ export type Destination = {
 export type StackRoutes = SubscriberRoutes & {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
-  ZoneDetail: { spot: Spot };
-  CarParkDetail: { spot: Spot; carParkId: string };
+  ZoneDetail: PlaceRef;
+  CarParkDetail: PlaceRef & { carParkId: string };
   GeneralRules: undefined;
   About: undefined;
   Checklist: { place: PlaceRef };

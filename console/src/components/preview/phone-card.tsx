@@ -9,6 +9,7 @@ const REMARK_LOOK = {
   price: statusLook.paid,
   limit: statusLook.time_limited,
   ban: statusLook.no_parking,
+  bay: statusLook.free,
   doubt: statusLook.unknown,
   diesel: statusLook.unknown,
 };

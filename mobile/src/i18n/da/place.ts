@@ -3,12 +3,23 @@ import type { place as english } from "../en/place";
 export const place: typeof english = {
   checklist: "Tjekliste",
   parkHere: "Parkér her",
+  parkNow: "Parkér nu",
   opensDetail: "Viser alle regler på stedet",
   checkSign: "Tjek skiltet",
   notKnown: "Ikke oplyst",
   noData: {
     hint: "Det betyder ikke, at det er gratis. Følg skiltene.",
-    readSign: "Læs skiltet her",
+    near: "Nær {{town}}",
+    question: "Hvad står der på skiltet?",
+    general: "Generelle regler",
+    readSign: "Læs skiltet",
+    readSignHere: "Læs skiltet her",
+  },
+  more: { open: "+{{folded}} mere", title: "Også på dette sted" },
+  bay: { claim: "Jeg må bruge pladsen", undo: "Jeg må alligevel ikke bruge pladsen" },
+  offline: {
+    since: "Offline · reglerne er sidst tjekket {{time}}",
+    undated: "Offline · reglerne kan være ændret",
   },
   coverage: {
     soFar: "Zoner indtil nu: {{zones}}",

@@ -1,12 +1,23 @@
 export const place = {
   checklist: "Checklist",
   parkHere: "Park here",
+  parkNow: "Park now",
   opensDetail: "Shows all the rules here",
   checkSign: "Check the sign",
   notKnown: "Not known",
   noData: {
     hint: "That does not mean it is free. Go by the signs.",
-    readSign: "Read the sign here",
+    near: "Near {{town}}",
+    question: "What does the sign say?",
+    general: "General rules",
+    readSign: "Read a sign",
+    readSignHere: "Read a sign here",
+  },
+  more: { open: "+{{folded}} more", title: "Also at this spot" },
+  bay: { claim: "I may use this bay", undo: "This bay is not for me after all" },
+  offline: {
+    since: "Offline · rules last checked {{time}}",
+    undated: "Offline · the rules may have changed",
   },
   coverage: {
     soFar: "Zones so far: {{zones}}",

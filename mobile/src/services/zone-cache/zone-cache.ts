@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import type { Api } from "../api";
 import { ServerUnreachable, downloadPage } from "./download";
+import { noteCheck } from "./freshness";
 import { createMemoryStorage } from "./memory-storage";
 import { readCells, type Cells } from "./records";
 import type { SyncProgress, DownloadedPage, ZoneStorage } from "./zone-storage";
@@ -62,7 +63,13 @@ export class ZoneCache {
 
   /** Resolves with whether the phone has caught up with the server. */
   sync(): Promise<boolean> {
-    return (this.syncing ??= this.catchUp().finally(() => (this.syncing = null)));
+    return (this.syncing ??= this.check().finally(() => (this.syncing = null)));
+  }
+
+  private async check(): Promise<boolean> {
+    const caughtUp = await this.catchUp();
+    if (!this.signal.aborted) noteCheck(caughtUp);
+    return caughtUp;
   }
 
   private async catchUp(): Promise<boolean> {

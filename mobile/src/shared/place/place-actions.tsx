@@ -1,28 +1,41 @@
-import { isBannedAt, type PlaceRef, type Timeline } from "@kvarter/core";
+import { isBannedAt, type Instant, type PlaceRef, type Timeline } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useLayoutEffect, useRef, type RefObject } from "react";
+import { memo, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
+import { useLatest } from "@/hooks/use-latest";
 import { useNow } from "@/hooks/use-now";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { returnToNow } from "@/state/viewed-time";
 
+interface PlaceActionsProps {
+  place: PlaceRef;
+  timeline: Timeline;
+  /** The later time that the screen speaks of, if any. */
+  previewAt?: Instant | null;
+}
+
 /** Checklist and Park here. Both are about the present, so each ends a preview. */
-export function PlaceActions({ place, timeline }: { place: PlaceRef; timeline: Timeline }) {
-  // Read only on a press, so that a tap on the map does not render the animated buttons again.
-  const latestPlace = useRef(place);
-  useLayoutEffect(() => {
-    latestPlace.current = place;
-  });
-  return <ActionButtons place={latestPlace} banned={isBannedAt(timeline, useNow())} />;
+export function PlaceActions({ place, timeline, previewAt = null }: PlaceActionsProps) {
+  const latestPlace = useLatest(place);
+  const banned = isBannedAt(timeline, useNow());
+  const previewing = previewAt !== null;
+  // They would say the opposite of the answer above them.
+  if (previewing && (banned || isBannedAt(timeline, previewAt))) return null;
+  return <ActionButtons place={latestPlace} banned={banned} previewing={previewing} />;
 }
 
 interface ActionButtonsProps {
   place: RefObject<PlaceRef>;
   banned: boolean;
+  previewing: boolean;
 }
 
-const ActionButtons = memo(function ActionButtons({ place, banned }: ActionButtonsProps) {
+const ActionButtons = memo(function ActionButtons({
+  place,
+  banned,
+  previewing,
+}: ActionButtonsProps) {
   const { t } = useTranslation("place");
   const navigation = useNavigation();
   const openWithPlan = useOpenWithPlan();
@@ -42,7 +55,7 @@ const ActionButtons = memo(function ActionButtons({ place, banned }: ActionButto
         <Button
           fill
           icon="timer-outline"
-          label={t("parkHere")}
+          label={t(previewing ? "parkNow" : "parkHere")}
           onPress={() => {
             returnToNow();
             openWithPlan({ name: "ParkHere", params: { place: place.current } });

@@ -1,4 +1,4 @@
-import type { CardWords, Remark } from "@kvarter/phrasebook";
+import type { Answer, CardWords, Remark } from "@kvarter/phrasebook";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { IconName } from "@/components/icon";
 import { RemarkLine } from "@/components/remark-line";
@@ -13,6 +13,7 @@ const REMARK_LOOKS: Record<Remark["kind"], { tone: ToneName; icon: IconName }> =
   limit: statusLook.time_limited,
   ban: statusLook.no_parking,
   doubt: statusLook.unknown,
+  bay: statusLook.free,
   diesel: { tone: "caution", icon: "leaf-outline" },
 };
 
@@ -20,39 +21,59 @@ const REMARK_LOOKS: Record<Remark["kind"], { tone: ToneName; icon: IconName }> =
 const LETTER_WIDTH = 0.52;
 const MARGINS = 48;
 
+const lettersOf = ({ headline, figure }: Answer) =>
+  headline.length * typeface.pageTitle.fontSize +
+  (figure?.value.length ?? 0) * typeface.figure.fontSize;
+
 /** The answer itself: headline, big figure, what follows, and what the driver must also know. */
-export function Verdict({ words }: { words: CardWords }) {
-  const Answer = useLargeText() ? StackedAnswer : TwoColumnAnswer;
+export function Verdict({ words, compact }: { words: CardWords; compact?: boolean }) {
+  const Shown = useLargeText() ? StackedAnswer : TwoColumnAnswer;
+  const { width, fontScale } = useWindowDimensions();
+  const answers = [words, ...words.remarks.flatMap(({ large }) => large ?? [])];
+  const remarks = words.remarks.filter(({ large }) => !large);
+  const widest = Math.max(...answers.map(lettersOf)) * LETTER_WIDTH * fontScale;
+  const small = Boolean(compact) || answers.length > 1;
+  const roomy = !small && widest <= Math.min(width, size.column) - MARGINS;
   return (
-    <Column gap="sm">
-      <Answer {...words} />
-      {words.remarks.length > 0 && <Remarks remarks={words.remarks} />}
+    <Column gap={compact ? "xs" : "sm"}>
+      {answers.map((answer, index) => (
+        <Shown key={index} answer={answer} roomy={roomy} small={small} />
+      ))}
+      {remarks.length > 0 && <Remarks remarks={remarks} />}
     </Column>
   );
 }
 
-function TwoColumnAnswer({ headline, figure, follows }: CardWords) {
-  const { width, fontScale } = useWindowDimensions();
-  const letters =
-    headline.length * typeface.pageTitle.fontSize +
-    (figure?.value.length ?? 0) * typeface.figure.fontSize;
-  const roomy = letters * LETTER_WIDTH * fontScale <= Math.min(width, size.column) - MARGINS;
+interface AnswerProps {
+  answer: Answer;
+  /** The headline has room for its full size. */
+  roomy: boolean;
+  small: boolean;
+}
+
+function TwoColumnAnswer({ answer: { headline, figure, follows }, roomy, small }: AnswerProps) {
+  const beneath = small ? "note" : "small";
   return (
     <Column gap="none">
       <Row spread align="baseline">
         <Text variant={roomy ? "pageTitle" : "title"}>{headline}</Text>
         {figure && (
-          <Text variant="figure" ink={statusLook[figure.status].tone} style={styles.whole}>
+          <Text
+            variant={small ? "pageTitle" : "figure"}
+            weight="bold"
+            ink={statusLook[figure.status].tone}
+            style={styles.whole}
+          >
             {figure.value}
           </Text>
         )}
       </Row>
       <Row spread align="flex-start">
-        <Text variant="small" ink="quiet" style={styles.rest}>
+        <Text variant={beneath} ink="quiet" style={styles.rest}>
           {follows}
         </Text>
         {figure && (
-          <Text variant="small" ink="quiet" align="right" style={styles.caption}>
+          <Text variant={beneath} ink="quiet" align="right" style={styles.caption}>
             {figure.caption}
           </Text>
         )}
@@ -62,7 +83,7 @@ function TwoColumnAnswer({ headline, figure, follows }: CardWords) {
 }
 
 /** Once both columns wrap, they can be read across: "move by" runs into "19:00". */
-function StackedAnswer({ headline, figure, follows }: CardWords) {
+function StackedAnswer({ answer: { headline, figure, follows } }: AnswerProps) {
   return (
     <Column gap="none">
       <Text variant="title">{headline}</Text>

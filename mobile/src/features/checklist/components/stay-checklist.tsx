@@ -1,9 +1,12 @@
-import type { Instant } from "@kvarter/core";
+import { weightiestNeighbour, type Instant } from "@kvarter/core";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
 import { QuestionDialog } from "@/components/overlay";
+import { RemarkLine } from "@/components/remark-line";
 import { Column } from "@/components/stack";
+import { usePhrases } from "@/hooks/use-phrases";
+import { SmallPrint } from "@/shared/place/small-print";
 import { ArrivalRow } from "@/shared/stay/arrival-row";
 import { OtherVehicleLine, TermsChangedNotice } from "@/shared/stay/stay-notices";
 import { HasCarLeft } from "@/shared/stay/stay-question";
@@ -18,6 +21,8 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
   const { place, plan, items, ticked, justLeft, replacing, toggle, setArrival } = list;
   const { t } = useTranslation(["checklist", "parking"]);
   const wordsFor = useItemWords(place, plan.arrival, now);
+  const phrases = usePhrases();
+  const neighbour = weightiestNeighbour(place, place.placeIndex, now);
   return (
     <Column gap="lg">
       {justLeft && (
@@ -36,6 +41,13 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
       <Column>
         {place.stay && <TermsChangedNotice stay={place.stay} now={now} />}
         <TooLateNotice times={plan} now={now} onArrive={setArrival} />
+        {neighbour && (
+          <RemarkLine
+            tone="caution"
+            icon="alert-circle-outline"
+            text={phrases.neighbour(neighbour, now)}
+          />
+        )}
         {items.length > 0 && (
           <Card flush>
             {items.map((item, index) => (
@@ -59,6 +71,7 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
           onChange={setArrival}
         />
         {place.stay && <OtherVehicleLine stay={place.stay} />}
+        <SmallPrint place={place} at={now} />
       </Column>
       {replacing && (
         <QuestionDialog

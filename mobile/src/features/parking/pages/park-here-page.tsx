@@ -1,4 +1,4 @@
-import { caveatsAt, nearbyBorder } from "@kvarter/core";
+import { caveatsAt, weightiestNeighbour, type Place } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -14,6 +14,7 @@ import type { PageProps } from "@/navigation/routes";
 import { MiniMap } from "@/shared/map/mini-map";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
 import { DoubtsNotice } from "@/shared/place/doubts-notice";
+import { SmallPrint } from "@/shared/place/small-print";
 import { StatusBadge } from "@/shared/place/status-badge";
 import { hasRules } from "@/shared/place/use-place";
 import { ArrivalRow } from "@/shared/stay/arrival-row";
@@ -50,14 +51,14 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const asking = whichSpot?.value === null || hasCarLeft?.value === null;
   const draft = useParkingDraft(asking ? undefined : place, now);
   const allowed = draft !== null && draft.terms.status !== "no_parking";
-  const border =
-    place &&
-    !asking &&
-    !place.carPark &&
-    !place.sign &&
-    nearbyBorder(place.placeIndex, place.spot, now, place.vehicle);
+  const neighbour = place && !asking && weightiestNeighbour(place, place.placeIndex, now);
   const remindersOff = obstacle === "denied" || obstacle === "failed";
   const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
+
+  function moveTo({ spot, carPark }: Place) {
+    setSpot(spot);
+    navigation.setParams({ place: { ...route.params.place, carParkId: carPark?.id } });
+  }
 
   function start() {
     if (!draft) return;
@@ -128,11 +129,11 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
             {t("start.movePin")}
           </Text>
         </Column>
-        {border && (
+        {neighbour && (
           <NoticeLine
             tone="caution"
-            text={phrases.border(border)}
-            onPress={() => setSpot(border.across)}
+            text={phrases.neighbour(neighbour, now)}
+            onPress={() => moveTo(neighbour.place)}
           />
         )}
         {place && !hasRules(place) && (
@@ -145,6 +146,7 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
         {place && allowed && <DoubtsNotice caveats={caveatsAt(place.timeline, now)} />}
         {allowed && draft.terms.status !== "no_data" && <StayFacts {...draft} now={now} />}
         {allowed && <BanAheadLine stay={draft.stay} now={now} />}
+        {place && allowed && <SmallPrint place={place} at={now} />}
         {place && draft?.times.moveBy === null && !draft.planned && (
           <PositionOnlyNotice terms={draft.terms} downloaded={hasRules(place)} />
         )}

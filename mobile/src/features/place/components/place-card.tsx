@@ -1,128 +1,110 @@
-import { spotFactsOf, type EnvironmentalTown, type LatLng, type Spot } from "@kvarter/core";
+import { metersBetween, positionErrorMeters, spotFactsOf } from "@kvarter/core";
+import type { BayHolder, LatLng, PlaceRef, Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Button } from "@/components/button";
-import { NoticeLine } from "@/components/notice";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
+import { useShort } from "@/hooks/use-screen-size";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
-import { GeneralRulesLink } from "@/shared/place/general-rules-link";
 import { PlaceActions } from "@/shared/place/place-actions";
-import { usePlace } from "@/shared/place/use-place";
+import { usePlace, type Place } from "@/shared/place/use-place";
 import { Remarks } from "@/shared/place/verdict";
 import { useViewedTime } from "@/state/viewed-time";
-import { statusLook } from "@/theme/status-look";
-import { space } from "@/theme/tokens";
+import { useCardLines } from "../hooks/use-card-lines";
+import { QuietLines, RankedLines } from "./card-lines";
+import { NoZoneCard } from "./no-zone-card";
 import { PreviewStrip } from "./preview-strip";
 import { ZoneSummary } from "./zone-summary";
 
 interface PlaceCardProps {
   spot: Spot;
-  /** Moves the pin, to show the zone across a nearby border. */
+  /** Moves the pin, to show another place. */
   onShowSpot(spot: LatLng): void;
 }
 
 export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
-  const phrases = usePhrases();
-  const navigation = useNavigation();
-  const { at, previewing } = useViewedTime();
-  const place = usePlace({ spot }, { anew: previewing });
-  const cardFacts = useMemo(() => place && spotFactsOf(place, place.placeIndex, at), [place, at]);
-  if (!place || !cardFacts) return null;
+  const { previewing } = useViewedTime();
+  const [claim, setClaim] = useState<PlaceRef | null>(null);
+  const atClaim = claim && metersBetween(claim.spot, spot) <= positionErrorMeters(spot);
+  const wanted = { spot, mayUseBay: atClaim ? claim.mayUseBay : null };
+  const place = usePlace(wanted, { anew: previewing });
+  if (!place) return null;
   if (place.coverage.state !== "complete") return <CoverageNotice {...place} />;
+  return (
+    <AnswerCard
+      wanted={wanted}
+      place={place}
+      onShowSpot={onShowSpot}
+      onClaimBay={(mayUseBay) => setClaim({ spot, mayUseBay })}
+    />
+  );
+}
 
-  const { border, carParks } = cardFacts;
-  const known = place.zoneId !== null || place.sign !== null;
-  const words = phrases.card(cardFacts, { previewing, vehicleName: place.vehicle?.name });
+interface AnswerCardProps extends Pick<PlaceCardProps, "onShowSpot"> {
+  wanted: PlaceRef;
+  place: Place;
+  onClaimBay(holder: BayHolder | null): void;
+}
+
+function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
+  const { t } = useTranslation("place");
+  const navigation = useNavigation();
+  const short = useShort();
+  const { at, previewing } = useViewedTime();
+  const facts = useMemo(() => spotFactsOf(place, place.placeIndex, at), [place, at]);
+  const words = usePhrases().card(facts, { previewing, vehicleName: place.vehicle?.name });
+  const { ranked, quiet } = useCardLines({ place, facts }, handlers);
+  // On a short screen the time pill alone tells of a preview.
+  const preview = previewing && !short && <PreviewStrip at={at} />;
+
+  if (facts.terms.status === "no_data") {
+    return (
+      <Column testID="place-card" gap="sm">
+        {preview}
+        <NoZoneCard spot={wanted.spot} facts={facts} headline={words.headline}>
+          <RankedLines lines={ranked} most={1} />
+          <Text variant="small" ink="quiet">
+            {t("noData.hint")}
+          </Text>
+        </NoZoneCard>
+        <QuietLines lines={quiet} />
+      </Column>
+    );
+  }
+
+  // Where room is short, what can wait goes under the buttons.
+  const later = words.remarks.filter(
+    ({ kind }) => short && (kind === "price" || kind === "diesel"),
+  );
+  const remarks = words.remarks.filter((remark) => !later.includes(remark));
+  const smallPrint = (
+    <QuietLines
+      lines={words.footnote ? [{ rank: "quiet", text: words.footnote }, ...quiet] : quiet}
+    />
+  );
   return (
     <Column testID="place-card" gap="sm">
-      {previewing && <PreviewStrip at={at} />}
-      {known ? (
-        <ZoneSummary
-          cardFacts={cardFacts}
-          words={words}
-          place={place}
-          onPress={() =>
-            place.zoneId
-              ? navigation.navigate("ZoneDetail", { spot })
-              : navigation.navigate("Checklist", { place: { spot } })
-          }
-        />
-      ) : (
-        <NoData headline={words.headline} dieselTown={cardFacts.dieselTown} />
-      )}
-      {border && (
-        <NoticeLine
-          tone="caution"
-          text={phrases.border(border)}
-          onPress={() => onShowSpot(border.across)}
-        />
-      )}
-      {carParks.map((near) => (
-        <NoticeLine
-          key={near.carPark.id}
-          {...statusLook.private}
-          text={phrases.nearbyCarPark(near)}
-          onPress={() =>
-            navigation.navigate("CarParkDetail", {
-              spot: near.carPark.location,
-              carParkId: near.carPark.id,
-            })
-          }
-        />
-      ))}
-      {known ? (
-        <Row wrap>
-          <PlaceActions place={{ spot }} timeline={cardFacts.timeline} />
-        </Row>
-      ) : (
-        <WaysToFindOut spot={spot} />
-      )}
-    </Column>
-  );
-}
-
-function NoData({
-  headline,
-  dieselTown,
-}: {
-  headline: string;
-  dieselTown: EnvironmentalTown | null;
-}) {
-  const { t } = useTranslation("place");
-  const phrases = usePhrases();
-  return (
-    <Column gap="xs" style={styles.noData}>
-      <Text role="heading" variant="title">
-        {headline}
-      </Text>
-      <Text variant="small" ink="quiet">
-        {t("noData.hint")}
-      </Text>
-      {dieselTown && (
-        <Remarks remarks={[{ kind: "diesel", text: phrases.dieselNotice(dieselTown) }]} />
-      )}
-    </Column>
-  );
-}
-
-function WaysToFindOut({ spot }: { spot: Spot }) {
-  const { t } = useTranslation("place");
-  const openWithPlan = useOpenWithPlan();
-  return (
-    <>
-      <GeneralRulesLink />
-      <Button
-        icon="reader-outline"
-        label={t("noData.readSign")}
-        onPress={() => openWithPlan({ name: "ReadSign", params: { spot } })}
+      {preview}
+      <ZoneSummary
+        place={place}
+        facts={facts}
+        words={{ ...words, remarks }}
+        short={short}
+        onPress={() =>
+          place.zoneId
+            ? navigation.navigate("ZoneDetail", wanted)
+            : navigation.navigate("Checklist", { place: wanted })
+        }
       />
-    </>
+      {!short && smallPrint}
+      <RankedLines lines={ranked} most={short || remarks.length > 1 ? 1 : 2} />
+      <Row wrap>
+        <PlaceActions place={wanted} timeline={place.timeline} previewAt={previewing ? at : null} />
+      </Row>
+      {later.length > 0 && <Remarks remarks={later} />}
+      {short && smallPrint}
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ noData: { marginBottom: space.xs } });

@@ -15,14 +15,16 @@ import { statusLook } from "@/theme/status-look";
 import { space } from "@/theme/tokens";
 
 interface ZoneSummaryProps {
-  cardFacts: SpotFacts;
+  facts: SpotFacts;
   words: CardWords;
   place: Place;
+  /** Leaves the day bar to the detail. */
+  short: boolean;
   onPress(): void;
 }
 
 /** The part of the card that opens Zone detail. */
-export function ZoneSummary({ cardFacts, words, place, onPress }: ZoneSummaryProps) {
+export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummaryProps) {
   const { t } = useTranslation(["place", "parking"]);
   const phrases = usePhrases();
   // There the badge would squeeze the name, and the headline says the status anyway.
@@ -37,10 +39,10 @@ export function ZoneSummary({ cardFacts, words, place, onPress }: ZoneSummaryPro
     >
       <Row gap="sm">
         <Column fill gap="none">
-          <Text variant="overline" ink="quiet">
+          <Text variant="overline" ink="quiet" numberOfLines={short ? 1 : 2}>
             {place.sign ? t("parking:yourSign") : phrases.operatorName(place.operator)}
           </Text>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title" numberOfLines={short ? 1 : 2}>
             {place.name ?? t("parking:unnamedPlace")}
           </Text>
         </Column>
@@ -48,20 +50,13 @@ export function ZoneSummary({ cardFacts, words, place, onPress }: ZoneSummaryPro
           {narrow ? (
             <Icon name={look.icon} size={24} ink={look.tone} />
           ) : (
-            <StatusBadge terms={cardFacts.terms} />
+            <StatusBadge terms={facts.terms} />
           )}
           <Icon name="chevron-forward" size={16} ink="quiet" />
         </Row>
       </Row>
-      <Verdict words={words} />
-      <Column gap="xs">
-        <DayBar timeline={cardFacts.timeline} at={cardFacts.at} inset={space.lg} />
-        {words.footnote && (
-          <Text variant="caption" weight="regular" ink="quiet">
-            {words.footnote}
-          </Text>
-        )}
-      </Column>
+      <Verdict words={words} compact={short} />
+      {!short && <DayBar timeline={facts.timeline} at={facts.at} inset={space.lg} />}
     </Pressable>
   );
 }
