@@ -11,6 +11,7 @@ export * from "./model/catalogue.ts";
 export * from "./model/driver.ts";
 export * from "./model/geometry.ts";
 export * from "./model/rules.ts";
+export * from "./nearby/index.ts";
 export * from "./parking/index.ts";
 export * from "./place/answer.ts";
 export * from "./place/place.ts";

@@ -2,6 +2,7 @@ import { cardPhrases } from "./card.ts";
 import { danish } from "./danish.ts";
 import { english, type Vocabulary } from "./english.ts";
 import { placePhrases } from "./places.ts";
+import { nearbyPhrases } from "./nearby.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { ruleGroupPhrases } from "./rule-groups.ts";
 import { rulePhrases } from "./rules.ts";
@@ -11,6 +12,7 @@ import { timePhrases } from "./times.ts";
 
 export type { CardWords } from "./card.ts";
 export type { Answer, Remark } from "./remarks.ts";
+export type { NearbyWords } from "./nearby.ts";
 export type { RuleWords } from "./rules.ts";
 
 export type Language = "en" | "da";
@@ -27,6 +29,7 @@ function compile(words: Vocabulary) {
     ...ruleGroupPhrases(words),
     ...cardPhrases(words),
     ...spotPhrases(words),
+    ...nearbyPhrases(words),
   };
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MINUTES, FUELS, HORIZON_DAYS, VEHICLE_SIZES } from "@kvarter/core";
+import { DENMARK_BOUNDS, boundsContain, type LatLng } from "@kvarter/core";
 import * as v from "valibot";
 import { readInstant } from "../validators/instant.ts";
 
@@ -7,6 +8,8 @@ export interface QuestionOptions {
   stay?: string;
   fuel?: string;
   size?: string;
+  json?: boolean;
+  catalogue?: string;
 }
 
 /** Clock changes and holidays are worked out by today's rules, which fit no distant year. */
@@ -78,4 +81,10 @@ export function questionOfArguments(words: string[], { at, stay, fuel, size }: Q
 export function questionOfLine(line: string) {
   const parsed = JSON.parse(line);
   return checked(parsed?.question ?? parsed);
+}
+
+export function warnIfSwapped({ lat, lng }: LatLng) {
+  if (boundsContain(DENMARK_BOUNDS, { lat: lng, lng: lat })) {
+    console.error(`Latitude comes first. Did you mean ${lng} ${lat}?`);
+  }
 }

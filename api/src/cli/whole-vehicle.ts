@@ -2,10 +2,11 @@ import { FUELS, VEHICLE_SIZES, exemptionFrom } from "@kvarter/core";
 import type { PlaceIndex, Question, Rule } from "@kvarter/core";
 import type { TypedQuestion } from "./question.ts";
 
-/** Fills in a fuel or size that was left out, unless a rule at the point turns on it. */
+/** Fills in a fuel or size that was left out, unless a rule of the zones turns on it. */
 export function withWholeVehicle(
   placeIndex: PlaceIndex,
   { vehicle, ...question }: TypedQuestion,
+  zones = () => placeIndex.zonesAt(question),
 ): Question {
   if (!vehicle?.fuel && !vehicle?.size) return question;
   const fuels = vehicle.fuel ? [vehicle.fuel] : FUELS;
@@ -15,7 +16,7 @@ export function withWholeVehicle(
   const openTraitOf = (rule: Rule) => (vehicle.fuel ? { ...rule, exemptFuels: [] } : rule);
   const tellsApart = (rule: Rule) =>
     new Set(possible.map((traits) => exemptionFrom(openTraitOf(rule), traits))).size > 1;
-  if (placeIndex.zonesAt(question).some(({ rules }) => rules.some(tellsApart))) {
+  if (zones().some(({ rules }) => rules.some(tellsApart))) {
     throw new Error(
       `the rules here depend on the ${vehicle.fuel ? "size" : "fuel"}, so give that too`,
     );

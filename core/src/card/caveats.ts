@@ -1,4 +1,4 @@
-import { isKerb } from "../map/kerb.ts";
+import { isKerb } from "../map/zone-size.ts";
 import type { Gap, RuledZone } from "../model/catalogue.ts";
 import type { Instant } from "../time/instant.ts";
 import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";

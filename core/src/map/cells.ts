@@ -8,9 +8,10 @@ import {
   metersPerDegreeLng,
 } from "../geo/measure.ts";
 import type { PrivateCarPark, Zone } from "../model/catalogue.ts";
-import type { Bounds } from "../model/geometry.ts";
+import type { Bounds, LatLng } from "../model/geometry.ts";
+import { NEARBY_METERS } from "../nearby/sites.ts";
 import { positionErrorMeters, type Spot } from "../place/border.ts";
-import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
+import { KERB_METERS_PER_POINT, isKerb } from "./zone-size.ts";
 import { centreOf, drawnBounds, viewBounds, type MapView } from "./view.ts";
 
 /** Holds what has no place, and what is too large for any grid. It is always read. */
@@ -76,6 +77,12 @@ export function cellsAround(spot: Spot): string[] {
     ...cellsReaching(AREA_GRIDS, boundsAround(spot, doubt + AREA_REACH_METERS)),
     ...cellsReaching(KERB_GRIDS, boundsAround(spot, Math.min(doubt, LONGEST_KERB_REACH_METERS))),
   ];
+}
+
+/** The cells that hold every place that could be offered near a point. */
+export function cellsNearby(point: LatLng): string[] {
+  const grids = [...AREA_GRIDS, ...KERB_GRIDS];
+  return [NATIONAL_CELL, ...cellsReaching(grids, boundsAround(point, NEARBY_METERS))];
 }
 
 /** The cells that hold what can be seen at the view's scale. Their number does not grow with it. */

@@ -4,3 +4,4 @@ export * from "./label-sites.ts";
 export * from "./marks.ts";
 export * from "./shapes.ts";
 export * from "./view.ts";
+export * from "./zone-size.ts";

@@ -9,7 +9,7 @@ import {
 import type { RuledZone } from "../model/catalogue.ts";
 import type { Bounds, OutlinePart, Position } from "../model/geometry.ts";
 import { zoneArea, type PlaceIndex } from "../place/place-index.ts";
-import { KERB_METERS_PER_POINT, isKerb } from "./kerb.ts";
+import { KERB_METERS_PER_POINT, isKerb } from "./zone-size.ts";
 import { centreOf, drawnBounds, type MapView } from "./view.ts";
 
 /** On a phone each shape is a native view, and a few hundred are all that stay smooth. */

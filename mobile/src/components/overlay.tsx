@@ -17,13 +17,14 @@ interface OverlayProps {
   children?: ReactNode;
 }
 
-function Overlay({
-  title,
-  note,
-  onClose,
-  centred,
-  children,
-}: OverlayProps & { centred?: boolean }) {
+interface SheetProps extends OverlayProps {
+  /** These two stay in view, above and below the children, which scroll. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+function Overlay(props: SheetProps & { centred?: boolean }) {
+  const { title, note, header, footer, onClose, centred, children } = props;
   const styles = useSheet();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -63,13 +64,15 @@ function Overlay({
             </Column>
             <RoundButton icon="close" label={t("close")} onPress={onClose} />
           </Row>
+          {header && <View style={styles.header}>{header}</View>}
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
+            contentContainerStyle={[styles.body, Boolean(footer) && styles.aboveFooter]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -77,7 +80,7 @@ function Overlay({
 }
 
 /** A panel from the bottom, as tall as its content. It is open for as long as it is rendered. */
-export function Sheet(props: OverlayProps) {
+export function Sheet(props: SheetProps) {
   return <Overlay {...props} />;
 }
 
@@ -137,4 +140,12 @@ const useSheet = paletteStyles((palette) => ({
   dialog: { maxWidth: Math.min(size.popup, size.column - space.xxl), borderRadius: corner.control },
   head: { paddingLeft: space.xl, paddingRight: space.lg, paddingTop: space.lg },
   body: { gap: space.lg, padding: space.xl, paddingTop: space.lg },
+  header: { paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xs },
+  aboveFooter: { gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.outline,
+  },
 }));

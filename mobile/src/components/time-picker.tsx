@@ -1,187 +1,42 @@
-import {
-  holidayOn,
-  instantAt,
-  calendarDate,
-  textOfMinute,
-  wallClock,
-  weekdayOf,
-} from "@kvarter/core";
-import type { CalendarDay, Instant } from "@kvarter/core";
-import { phrasebook } from "@kvarter/phrasebook";
-import { useState, type ReactNode } from "react";
+import { clockText, wallClock, type Instant } from "@kvarter/core";
+import { clamp } from "es-toolkit/math";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View, useWindowDimensions } from "react-native";
-import { useLanguage } from "@/i18n/language";
-import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
-import { paletteStyles } from "@/theme/use-palette";
+import { usePhrases } from "@/hooks/use-phrases";
 import { Button } from "./button";
 import { Sheet } from "./overlay";
-import { Column, Row } from "./stack";
-import { Text, type Ink } from "./text";
+import { TimeGrid, type TimeRange } from "./time-grid";
 
-interface TimePickerProps {
+interface TimePickerProps extends TimeRange {
   title: string;
   confirmLabel?: string;
   value: Instant;
-  min: Instant;
-  max: Instant;
-  stepMinutes?: 5 | 15;
   /** Called on confirming, before `onClose`. */
   onPick(at: Instant): void;
   onClose(): void;
 }
 
-const count = (length: number) => Array.from({ length }, (_, index) => index);
-
-/** A sheet for choosing a day and time in Copenhagen, wherever the phone's own clock is set. */
+/** A sheet for choosing one day and time. */
 export function TimePicker(props: TimePickerProps) {
-  const { min, max, stepMinutes = 15 } = props;
-  const styles = useSheet();
-  const { t } = useTranslation(["place", "common"]);
-  const phrases = phrasebook(useLanguage());
-  const narrow = useWindowDimensions().width < 7 * size.touch + 2 * space.xl;
-  const [wanted, setWanted] = useState(props.value);
-  const at = Math.min(Math.max(wanted, min), max);
-  const { day, minute } = wallClock(at);
-  const hourStart = minute - (minute % 60);
-  const stepStart = minute - (minute % stepMinutes);
+  const { title, confirmLabel, value, onPick, onClose, ...range } = props;
+  const { t } = useTranslation();
+  const phrases = usePhrases();
+  const [wanted, setWanted] = useState(value);
+  const at = clamp(wanted, range.min, range.max);
 
-  /** A choice that stands for a stretch of a day, and moves the time to `target` on that day. */
-  const choice = (on: CalendarDay, start: number, minutes: number, target: number) => ({
-    chosen: on === day && minute >= start && minute < start + minutes,
-    disabled: instantAt(on, start + minutes) <= min || instantAt(on, start) > max,
-    onPress: () => setWanted(instantAt(on, target)),
-  });
-
-  const [firstDay, lastDay] = [wallClock(min).day, wallClock(max).day];
-  const monday = firstDay - weekdayOf(firstDay) + 1;
-  const days = count(lastDay + 8 - weekdayOf(lastDay) - monday).map((offset) => monday + offset);
+  function confirm() {
+    onPick(at);
+    onClose();
+  }
 
   return (
     <Sheet
-      title={props.title}
-      note={`${phrases.date(day, "wide")} · ${textOfMinute(minute)}`}
-      onClose={props.onClose}
+      title={title}
+      note={`${phrases.date(wallClock(at).day, "wide")} · ${clockText(at)}`}
+      onClose={onClose}
+      footer={<Button label={confirmLabel ?? t("done")} onPress={confirm} />}
     >
-      <Column gap="sm" style={narrow && styles.wide}>
-        {firstDay < lastDay && (
-          <Grid label={t("picker.day")}>
-            {days.slice(0, 7).map((each) => (
-              <Text
-                key={`name ${each}`}
-                aria-hidden
-                variant="caption"
-                ink="quiet"
-                align="center"
-                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-                style={styles.weekday}
-              >
-                {phrases.dayName(weekdayOf(each))}
-              </Text>
-            ))}
-            {days.map((each) => (
-              <Cell
-                key={each}
-                columns={7}
-                text={String(calendarDate(each).dayOfMonth)}
-                label={phrases.date(each, "wide")}
-                ink={holidayOn(each) || weekdayOf(each) === 7 ? "bad" : "main"}
-                {...choice(each, 0, 24 * 60, stepStart)}
-              />
-            ))}
-          </Grid>
-        )}
-        <Grid label={t("picker.hour")}>
-          {count(24).map((hour) => (
-            <Cell
-              key={hour}
-              columns={6}
-              text={phrases.tick(hour * 60)}
-              {...choice(day, hour * 60, 60, hour * 60 + (stepStart % 60))}
-            />
-          ))}
-        </Grid>
-        <Grid label={t("picker.minute")}>
-          {count(60 / stepMinutes).map((step) => {
-            const start = hourStart + step * stepMinutes;
-            return (
-              <Cell
-                key={step}
-                columns={4}
-                text={textOfMinute(start)}
-                {...choice(day, start, stepMinutes, start)}
-                chosen={start === minute}
-              />
-            );
-          })}
-        </Grid>
-      </Column>
-      <Button
-        label={props.confirmLabel ?? t("common:done")}
-        onPress={() => {
-          props.onPick(at);
-          props.onClose();
-        }}
-      />
+      <TimeGrid {...range} value={at} onChange={setWanted} />
     </Sheet>
   );
 }
-
-function Grid({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Row role="radiogroup" aria-label={label} gap="none" wrap style={useSheet().grid}>
-      {children}
-    </Row>
-  );
-}
-
-interface CellProps {
-  columns: number;
-  text: string;
-  label?: string;
-  ink?: Ink;
-  chosen: boolean;
-  disabled: boolean;
-  onPress(): void;
-}
-
-function Cell({ columns, text, label = text, ink, chosen, disabled, onPress }: CellProps) {
-  const styles = useSheet();
-  return (
-    <Pressable
-      role="radio"
-      aria-label={label}
-      aria-checked={chosen}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.cell, { width: columnWidth(columns) }, disabled && styles.disabled]}
-    >
-      {({ pressed }) => (
-        <View style={[styles.face, pressed && styles.pressed, chosen && styles.chosen]}>
-          <Text
-            variant="mono"
-            ink={chosen ? "onAccent" : ink}
-            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          >
-            {text}
-          </Text>
-        </View>
-      )}
-    </Pressable>
-  );
-}
-
-/** A hair under an equal share, so that rounding never wraps the last column. */
-const columnWidth = (columns: number) => `${99.9 / columns}%` as const;
-
-const useSheet = paletteStyles((palette) => ({
-  // Into the sheet's margins, so that seven days each have room for a thumb.
-  wide: { marginHorizontal: -space.lg },
-  grid: { borderRadius: corner.card, backgroundColor: palette.track },
-  weekday: { width: columnWidth(7), paddingTop: space.sm },
-  cell: { height: size.touch, padding: space.xs },
-  face: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: corner.pill },
-  pressed: { backgroundColor: palette.tones.accent.fill },
-  chosen: { backgroundColor: palette.accent },
-  disabled: { opacity: 0.3 },
-}));

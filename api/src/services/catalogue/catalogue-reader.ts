@@ -101,6 +101,7 @@ export function catalogueReader({ db }: { db: Db }) {
       return zonesWithin(within(worst + BEYOND_BORDER_METERS));
     },
 
+    zonesWithin,
     zonesFrom: (origin: string) => zoneBoxesFrom(db, origin),
     zones: () => readRecords(db, "zone"),
     carParks: () => readRecords(db, "carPark"),

@@ -3,6 +3,7 @@ export { account } from "./account";
 export { checklist } from "./checklist";
 export { common } from "./common";
 export { map } from "./map";
+export { nearby } from "./nearby";
 export { onboarding } from "./onboarding";
 export { parking } from "./parking";
 export { place } from "./place";

@@ -1,0 +1,66 @@
+import { priceYearsAt, type PriceYears } from "../card/price-years.ts";
+import { quoteStay, type StayQuote } from "../card/stay-quote.ts";
+import { CONDITIONS, type BayHolder, type Condition } from "../model/catalogue.ts";
+import { planStay } from "../stay/stay.ts";
+import type { Instant } from "../time/instant.ts";
+import type { Status, Terms } from "../timeline/terms.ts";
+import type { Timeline } from "../timeline/timeline.ts";
+
+/** A stay that the driver is thinking of, at no place yet. */
+export interface StaySpan {
+  from: Instant;
+  until: Instant;
+}
+
+/** What comes of such a stay at one place. */
+export interface StayOutcome extends PriceYears, Pick<StayQuote, "overstay"> {
+  /** On arrival. */
+  terms: Terms;
+  /** Null if it is not known, or the stay is not allowed. */
+  costDkk: number | null;
+  /** Whether both the cost and all the terms are known. */
+  known: boolean;
+  /** The prices per hour that are charged, in their order. */
+  hourlyPrices: number[];
+  moveBy: Instant | null;
+  needsDisc: boolean;
+  /** Free time counts as `registration`, since it is free only to those who register. */
+  conditions: Condition[];
+  heldBay: BayHolder | null;
+}
+
+export function outcomeOf(timeline: Timeline, { from, until }: StaySpan): StayOutcome {
+  const plan = planStay(timeline, from);
+  const { cost, overstay } = quoteStay(timeline, from, until, plan);
+  const met: Terms[] = [];
+  let start = plan.arrival;
+  do {
+    const { terms, end } = timeline.sliceFrom(start);
+    met.push(terms);
+    start = end;
+  } while (start < until);
+
+  const costDkk = overstay ? null : cost.totalDkk;
+  const lines = cost.totalDkk === null ? [] : cost.lines;
+  const asks = (terms: Terms, condition: Condition) =>
+    terms.conditions.includes(condition) || (condition === "registration" && terms.freeMinutes > 0);
+  return {
+    ...priceYearsAt(timeline, from),
+    terms: met[0]!,
+    overstay,
+    costDkk,
+    known: costDkk !== null && !met.some(({ incomplete }) => incomplete),
+    hourlyPrices: lines.flatMap((line) => line.pricePerHourDkk || []),
+    moveBy: plan.moveBy,
+    needsDisc: met.some(({ discRequired }) => discRequired),
+    conditions: CONDITIONS.filter((condition) => met.some((terms) => asks(terms, condition))),
+    heldBay: met.find(({ heldBay }) => heldBay)?.heldBay ?? null,
+  };
+}
+
+/** The status whose colour and icon the whole stay takes. */
+export function statusOfStay({ overstay, known, costDkk, terms }: StayOutcome): Status {
+  if (overstay) return "no_parking";
+  if (costDkk || (costDkk === null && terms.status === "paid")) return "paid";
+  return known ? "free" : "no_data";
+}

@@ -1,0 +1,98 @@
+import { MINUTE_MS, adviceFor, isHere, placeHere, shortlist, statusOfStay } from "@kvarter/core";
+import type { NearbyPlace } from "@kvarter/core";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/button";
+import { Sheet } from "@/components/overlay";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { usePhrases } from "@/hooks/use-phrases";
+import { useShort } from "@/hooks/use-screen-size";
+import { useSurroundings } from "@/state/surroundings";
+import { useViewedTime } from "@/state/viewed-time";
+import { space } from "@/theme/tokens";
+import { PlaceList, type NearbyProps } from "./place-list";
+import { useNearby } from "./use-nearby";
+
+/** A town centre has hundreds of kerbs, and nobody reads further than this. */
+const LONGEST_LIST = 40;
+
+/** The card while a stay is chosen. Its children are warnings, and come before any saving. */
+export function StayCard({ spot, onShowSpot, children }: NearbyProps & { children?: ReactNode }) {
+  const { t } = useTranslation("nearby");
+  const phrases = usePhrases();
+  const { at, until } = useViewedTime();
+  const { placeIndex } = useSurroundings(spot);
+  const { question, places } = useNearby(spot, { from: at, until: until ?? at });
+  const here = useMemo(
+    () => placeHere(placeIndex.zonesAt(question.spot), question),
+    [placeIndex, question],
+  );
+  const advice = places && adviceFor(here, places);
+  const most = useShort() ? 2 : 4;
+  const shown = useMemo(
+    () => (places ? shortlist(here, places, most) : here ? [here] : []),
+    [here, places, most],
+  );
+  const [listingAll, setListingAll] = useState(false);
+
+  // The card keeps its height from one tap to the next while the list is on its way.
+  const [lastLength, setLastLength] = useState(most);
+  if (places && shown.length !== lastLength) setLastLength(shown.length);
+
+  const all = places?.slice(0, LONGEST_LIST) ?? [];
+  const alone = places?.every(isHere);
+  const length = t("yourStay", { duration: phrases.duration((question.until - at) / MINUTE_MS) });
+  const list = {
+    spot,
+    best: advice?.place,
+    describe: (place: NearbyPlace) => ({
+      ...phrases.placeForStay(place, at),
+      status: statusOfStay(place.outcome),
+    }),
+    onShowSpot(point: NearbyPlace["point"]) {
+      setListingAll(false);
+      onShowSpot(point);
+    },
+  };
+
+  return (
+    <Column testID="stay-card" gap="sm">
+      <Column gap="none">
+        <Text variant="overline" ink="quiet">
+          {length}
+        </Text>
+        <Text role="heading" variant="title" ink={here?.outcome.overstay ? "bad" : "main"}>
+          {phrases.stayHeadline(here, children ? null : advice)}
+        </Text>
+      </Column>
+      {children}
+      {Math.max(lastLength, shown.length) > 0 && (
+        <PlaceList {...list} places={shown} blanks={lastLength - shown.length} />
+      )}
+      <Row spread gap="sm">
+        <Text variant="note" ink="quiet">
+          {t(alone ? "nothing" : "straightLine")}
+        </Text>
+        {all.some((place) => !shown.includes(place)) && (
+          <Button
+            look="plain"
+            label={t("showAll")}
+            onPress={() => setListingAll(true)}
+            style={styles.more}
+          />
+        )}
+      </Row>
+      {listingAll && (
+        <Sheet title={t("all")} note={length} onClose={() => setListingAll(false)}>
+          <PlaceList {...list} places={all} />
+        </Sheet>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: { marginTop: -space.sm, marginBottom: -space.md, marginRight: -space.sm },
+});

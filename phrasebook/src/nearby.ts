@@ -1,0 +1,112 @@
+import { USUAL_STAY_MINUTES, isDistrict, isHere } from "@kvarter/core";
+import type { Advice, Instant, NearbyPlace, StayOutcome } from "@kvarter/core";
+import type { Vocabulary } from "./english.ts";
+import { placePhrases } from "./places.ts";
+import { quantityPhrases } from "./quantities.ts";
+import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
+import { termsFragments, termsPhrases } from "./terms.ts";
+import { timePhrases } from "./times.ts";
+
+/** One row of a list of places. */
+export interface NearbyWords {
+  name: string;
+  note: string;
+  figure: string | null;
+  distance: string;
+}
+
+export function nearbyPhrases(words: Vocabulary) {
+  const { distance, duration, hourlyPrice, money, number } = quantityPhrases(words);
+  const { moment } = timePhrases(words);
+  const { ban, summary } = termsFragments(words);
+  const { mapLabel } = termsPhrases(words);
+  const { placeName } = placePhrases(words);
+  const say = words.nearby;
+
+  /** A straight line is only a rough guide to the walk. */
+  const roughly = (meters: number) => distance(Math.max(10, Math.round(meters / 10) * 10));
+
+  function rates({ hourlyPrices }: StayOutcome): string | null {
+    if (hourlyPrices.length === 0) return null;
+    const [lowest, highest] = [Math.min(...hourlyPrices), Math.max(...hourlyPrices)];
+    return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
+  }
+
+  function stayLabel({ overstay, costDkk, needsDisc, conditions, terms }: StayOutcome): string {
+    if (overstay) return say.notAllowed;
+    if (costDkk === null) return words.names.status[terms.status === "paid" ? "paid" : "unknown"];
+    // "0 kr" alone would read as if there were nothing to see to.
+    const duty = conditions[0] ? say.conditions[conditions[0]] : needsDisc && say.disc;
+    return nonEmpty([money(costDkk), costDkk === 0 && duty]).join(" · ");
+  }
+
+  /** Who may park there, and how far the figure can be trusted. */
+  const provisos = ({ heldBay, conditions, pastPriceYear }: StayOutcome) => [
+    heldBay && ban(heldBay),
+    ...conditions.map((condition) => say.conditions[condition]),
+    pastPriceYear !== null && words.card.priceYear(pastPriceYear),
+  ];
+
+  function stayNotes(outcome: StayOutcome, from: Instant) {
+    const { overstay, moveBy, costDkk, known, needsDisc, terms } = outcome;
+    const move = moveBy !== null && say.moveBy(moment(moveBy, from));
+    if (overstay) return [terms.status === "no_parking" ? ban(terms.reservedFor) : move];
+    return [
+      costDkk === null ? say.costUnknown : rates(outcome),
+      !known && say.checkSign,
+      needsDisc && say.setDisc,
+      move,
+      ...provisos(costDkk ? outcome : { ...outcome, pastPriceYear: null }),
+    ];
+  }
+
+  return {
+    /** "90 kr", "0 kr · disc", "Not allowed" */
+    stayLabel,
+    /** A place by what a stay comes to there. */
+    placeForStay(place: NearbyPlace, from: Instant): NearbyWords {
+      const { outcome, carPark, distanceMeters } = place;
+      const kind = isHere(place) ? say.yourSpot : carPark && say.carPark;
+      const total = outcome.costDkk === null ? null : money(outcome.costDkk);
+      return {
+        name: placeName(place.name),
+        note: joinWithDots(kind, ...stayNotes(outcome, from)) || words.uncharged.no_charge,
+        figure: outcome.overstay ? say.notAllowed : total,
+        distance: isHere(place) ? say.here : roughly(distanceMeters),
+      };
+    },
+    /** A place by its terms on arrival. */
+    placeOnArrival({ name, outcome, zones, carPark, distanceMeters }: NearbyPlace): NearbyWords {
+      const { terms } = outcome;
+      const { source } = carPark ?? zones[0]!;
+      const oneFigure = terms.priceRule ? { ...terms, maxMinutes: null } : terms;
+      return {
+        name: placeName(name),
+        note: joinWithDots(summary(terms), ...provisos(outcome), source?.publisher),
+        figure: terms.status === "unknown" ? null : mapLabel(oneFigure),
+        distance: roughly(distanceMeters),
+      };
+    },
+    /** "Save 90 kr in Nordvest". A warning comes before a saving. */
+    stayHeadline(here: NearbyPlace | null, advice: Advice | null): string {
+      if (!here) return words.card.noData;
+      if (here.outcome.overstay) return say.notAllowedHere;
+      if (!here.outcome.known) return say.unknownHere;
+      if (advice?.kind !== "cheaper") return say.costHere(money(here.outcome.costDkk!));
+      const { place, savingDkk } = advice;
+      const [zone] = place.zones;
+      return (zone && isDistrict(zone) ? say.save : say.saveAt)(
+        money(savingDkk),
+        placeName(place.name),
+      );
+    },
+    /** "Cheaper nearby" and "27 kr/h in 360 m", for a driver who has chosen no stay. */
+    advice({ kind, place: { outcome, distanceMeters } }: Advice) {
+      const allowed = capitalised(say.allowed(duration(USUAL_STAY_MINUTES)));
+      return {
+        lead: kind === "cheaper" ? say.cheaper : allowed,
+        text: say.away(rates(outcome) ?? stayLabel(outcome), roughly(distanceMeters)),
+      };
+    },
+  };
+}
