@@ -2,11 +2,9 @@ import type { Rule, RuleContent, Source } from "../model/catalogue.ts";
 import { calendarDate, type CalendarDay } from "../time/calendar.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import type { Instant } from "../time/instant.ts";
-import { feeOf } from "../timeline/fee.ts";
+import { feeOf, yearOfPrice } from "../timeline/fee.ts";
 import { asksPayment, type SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
-
-type YearSource = Pick<Source, "priceYear"> | undefined;
 
 export interface PriceYears {
   /** The year of the oldest price that the card names, if that year is past. */
@@ -15,13 +13,7 @@ export interface PriceYears {
   olderPrices: { rule: Rule; year: number }[];
 }
 
-/** Null if the rule names no price, or nothing tells its year. */
-export function yearOfPrice(rule: RuleContent, source: YearSource): number | null {
-  if (feeOf(rule).kind !== "metered") return null;
-  return rule.validFrom ? Number(rule.validFrom.slice(0, 4)) : (source?.priceYear ?? null);
-}
-
-export function pastYearOfPrice(rule: RuleContent, source: YearSource, day: CalendarDay) {
+export function pastYearOfPrice(rule: RuleContent, source: Source | undefined, day: CalendarDay) {
   const year = yearOfPrice(rule, source);
   return year !== null && year < calendarDate(day).year ? year : null;
 }

@@ -1,13 +1,14 @@
 import { groupsOf } from "../groups.ts";
-import type { Rule, RuleContent } from "../model/catalogue.ts";
+import type { Rule } from "../model/catalogue.ts";
+import { isSuperseded } from "../editing/price-schedule.ts";
 import { dutyKey } from "../editing/same-rules.ts";
 import type { CalendarDay } from "../time/calendar.ts";
 import type { Instant } from "../time/instant.ts";
-import { asksPayment, combineTerms, statesFee } from "../timeline/terms.ts";
+import { combineTerms } from "../timeline/terms.ts";
 import type { RuleSet, SourcedRuleSet, Status } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
-import { allInForce, hasEnded, hoursLines, hoursOf, inForceAt } from "../when/index.ts";
-import { inWeekOrder, isOver, overlaps, type HoursLine } from "../when/index.ts";
+import { allInForce, hoursLines, inForceAt } from "../when/index.ts";
+import { inWeekOrder, isOver, type HoursLine } from "../when/index.ts";
 import { pastYearOfPrice } from "./price-years.ts";
 
 /** Rules that ask the same, with their hours gathered. */
@@ -33,18 +34,9 @@ export function ruleLines({ kind, rules }: RuleSet): RuleLine[] {
     .sort(inWeekOrder);
 }
 
-/** Whether a rule is history: it is over, and another speaks for its hours. */
-export function isSuperseded(rule: RuleContent, rules: readonly RuleContent[], day: CalendarDay) {
-  const succeeds = (other: RuleContent) =>
-    !hasEnded(other, day) &&
-    (statesFee(other) || !asksPayment(rule)) &&
-    overlaps(hoursOf(rule), hoursOf(other));
-  return isOver(rule, day) && rules.some(succeeds);
-}
-
 /** The lines for a driver on that day: without last year's price, if this year has its own. */
 export function ruleLinesOn({ kind, rules, source }: SourcedRuleSet, day: CalendarDay): RuleLine[] {
-  const shown = rules.filter((rule) => !isSuperseded(rule, rules, day));
+  const shown = rules.filter((rule) => !isOver(rule, day) || !isSuperseded(rule, rules, day));
   return ruleLines({ kind, rules: shown }).map((line) => ({
     ...line,
     lapsed: isOver(line.rule, day),

@@ -1,12 +1,16 @@
 import type { RuledZone } from "../model/catalogue.ts";
-import { asksPayment } from "../timeline/terms.ts";
+import { calendarDate, type CalendarDay } from "../time/calendar.ts";
+import { feeOf, yearOfPrice } from "../timeline/fee.ts";
+import { lapsedRules } from "./price-schedule.ts";
 
+/** Databases store one bit for each, so add new ones last. */
 export const ATTENTIONS = [
   "no_rules",
   "unknown_price",
   "old_prices",
   "incomplete",
   "approximate",
+  "lapsed",
 ] as const;
 export type Attention = (typeof ATTENTIONS)[number];
 
@@ -16,16 +20,20 @@ type ZoneFacts = Pick<
 >;
 
 export function statesPrice({ rules }: ZoneFacts): boolean {
-  return rules.some((rule) => asksPayment(rule) && !rule.priceUnknown);
+  return rules.some((rule) => feeOf(rule).kind === "metered");
 }
 
-/** The year of a zone's prices, if it states any. */
-export function priceYearOf(zone: ZoneFacts): number | null {
-  return statesPrice(zone) ? (zone.source?.priceYear ?? null) : null;
+/** The year of a zone's oldest price, among those that no later one is set to replace. */
+export function priceYearOf({ rules, source }: Pick<ZoneFacts, "rules" | "source">): number | null {
+  const yearsOf = (some: typeof rules) => some.flatMap((rule) => yearOfPrice(rule, source) ?? []);
+  const running = yearsOf(rules.filter((rule) => !rule.validUntil));
+  return running.sort()[0] ?? yearsOf(rules).sort().at(-1) ?? null;
 }
 
-/** What is missing from a zone. Unlike old prices, none of it depends on the date. */
-export function shortcomingsOf(zone: ZoneFacts): Record<Exclude<Attention, "old_prices">, boolean> {
+/** What is missing from a zone. Unlike old and lapsed prices, none of it depends on the date. */
+export function shortcomingsOf(
+  zone: ZoneFacts,
+): Record<Exclude<Attention, "old_prices" | "lapsed">, boolean> {
   const { kind, rules, gaps = [] } = zone;
   return {
     no_rules: rules.length === 0 && kind !== "free" && kind !== "no_parking",
@@ -36,7 +44,11 @@ export function shortcomingsOf(zone: ZoneFacts): Record<Exclude<Attention, "old_
   };
 }
 
-export function attentionsOf(zone: ZoneFacts, thisYear: number): Attention[] {
-  const needs = { ...shortcomingsOf(zone), old_prices: (priceYearOf(zone) ?? thisYear) < thisYear };
+export function attentionsOf(zone: ZoneFacts, today: CalendarDay): Attention[] {
+  const needs = {
+    ...shortcomingsOf(zone),
+    old_prices: (priceYearOf(zone) ?? Infinity) < calendarDate(today).year,
+    lapsed: lapsedRules(zone.rules, today).length > 0,
+  };
   return ATTENTIONS.filter((attention) => needs[attention]);
 }

@@ -32,6 +32,7 @@ export type CarParkDraft = v.InferOutput<typeof draftSchemas.carPark>;
 export type OperatorDraft = v.InferOutput<typeof draftSchemas.operator>;
 export type SharedRulesChange = v.InferOutput<typeof sharedRulesChangeSchema>;
 
+export const checkDate = checkerOf(field.realDate);
 export const checkRules = checkerOf(ruleDrafts);
 export const checkOutline = checkerOf(outlineSchema);
 export const checkZone = checkerOf(draftSchemas.zone);

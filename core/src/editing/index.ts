@@ -1,5 +1,7 @@
 export * from "./attention.ts";
 export * from "./choices.ts";
 export * from "./drafts.ts";
+export * from "./price-list.ts";
+export * from "./price-schedule.ts";
 export * from "./rule-warnings.ts";
 export { rulesFingerprint } from "./same-rules.ts";

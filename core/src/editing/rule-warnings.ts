@@ -2,11 +2,12 @@ import type { RuleContent, ZoneKind } from "../model/catalogue.ts";
 import { sizesOf } from "../model/rules.ts";
 import { isBan } from "../timeline/terms.ts";
 import { hasSundayWithoutHolidays, overlaps } from "../when/index.ts";
+import { unlikelyJumps } from "./price-list.ts";
 
 /** Lawful, but often a slip. `rule` and `other` are places in the list, and `other` comes first. */
 export type RuleWarning =
   | { code: "overlap"; rule: number; other: number }
-  | { code: "sunday_without_holidays" | "no_duty"; rule: number };
+  | { code: "sunday_without_holidays" | "no_duty" | "unlikely_price"; rule: number };
 
 function holdTogether(a: RuleContent, b: RuleContent): boolean {
   return sizesOf(a).some((size) => sizesOf(b).includes(size)) && overlaps(a, b);
@@ -25,6 +26,7 @@ export function ruleWarnings(rules: readonly RuleContent[], kind: ZoneKind): Rul
     if (other !== -1) warnings.push({ code: "overlap", rule, other });
     if (hasSundayWithoutHolidays(content)) warnings.push({ code: "sunday_without_holidays", rule });
     if (lacksDuty(content, kind)) warnings.push({ code: "no_duty", rule });
+    if (unlikelyJumps([], [content]).length > 0) warnings.push({ code: "unlikely_price", rule });
   });
   return warnings;
 }

@@ -62,7 +62,7 @@ export const recordId = v.pipe(text(TEXT_LIMITS.id), v.regex(/[^.]/, code("bad_c
 /** YYYY-MM-DD */
 export const realDate = v.pipe(
   v.string(),
-  v.regex(/^\d{4}-\d\d-\d\d$/, code("not_whole_date")),
+  v.regex(/^[12]\d{3}-\d\d-\d\d$/, code("not_whole_date")),
   v.check(isRealDate, code("no_such_date")),
 );
 

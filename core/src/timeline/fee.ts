@@ -1,4 +1,4 @@
-import type { PriceStep, RuleContent } from "../model/catalogue.ts";
+import type { PriceStep, RuleContent, Source } from "../model/catalogue.ts";
 
 export interface MeteredFee {
   kind: "metered";
@@ -36,6 +36,12 @@ export function feeOf(rule: RuleContent | null): Fee {
     dailyMaxDkk: rule.dailyMaxDkk ?? null,
     billingMinutes: rule.billingMinutes ?? 1,
   };
+}
+
+/** Null if the rule names no price, or nothing tells its year. */
+export function yearOfPrice(rule: RuleContent, source: Source | undefined): number | null {
+  if (feeOf(rule).kind !== "metered") return null;
+  return rule.validFrom ? Number(rule.validFrom.slice(0, 4)) : (source?.priceYear ?? null);
 }
 
 export const isDue = (fee: Fee) => fee.kind === "metered" || fee.kind === "unknown";

@@ -2,9 +2,9 @@ import { groupsOf } from "../groups.ts";
 import { RULE_DAYS, type RuleDay } from "../model/catalogue.ts";
 import { weekdayAfter } from "../time/calendar.ts";
 import { DAY_MINUTES } from "../time/instant.ts";
-import { isOccasionalNight, isOvernight, splitAtMidnight } from "./compare.ts";
-import { coversDates, datesOf, spansBetween } from "./dates.ts";
-import { clockTimesOf, windowOf, type RuleWindow, type When } from "./when.ts";
+import { isOccasionalNight, isOvernight, splitAtMidnight, splitByCover } from "./compare.ts";
+import { coversDates, datesOf, spansBetween, withoutValidity } from "./dates.ts";
+import { clockTimesOf, whenOf, windowOf, type RuleWindow, type When } from "./when.ts";
 
 /** Unbroken hours that begin on one day. */
 interface Stretch<Timed> extends RuleWindow {
@@ -74,6 +74,16 @@ function otherHours(taken: readonly When[]): When[] {
     gaps.push({ start: reached, end: DAY_MINUTES });
     return gaps.filter(({ start, end }) => start < end).map((gap) => onDay(day, gap));
   });
+}
+
+/** What `covers` leave of those hours, whatever the first and last days of either. */
+export function withoutHours(hours: readonly When[], covers: readonly When[]): When[] {
+  const yearly = (when: When) => withoutValidity(whenOf(when));
+  const taken = covers.map(yearly);
+  const left = hours.flatMap((when) => splitByCover(yearly(when), taken).uncovered);
+  const divisible = left.filter((when) => !isOccasionalNight(when));
+  const parts = divisible.length > 0 ? otherTimes([...taken, ...otherTimes(divisible)]) : [];
+  return joinDays([...parts, ...left.filter(isOccasionalNight)]);
 }
 
 /** Holidays stay split at midnight: the morning after one belongs to whatever day that is. */

@@ -19,6 +19,12 @@ export function datesOf({ validFrom, validUntil, season }: Dates): Dates {
   };
 }
 
+/** In every year: a season stays. */
+export function withoutValidity<Timed extends Dates>(dated: Timed): Timed {
+  const { validFrom, validUntil, ...rest } = dated;
+  return rest as Timed;
+}
+
 export const isDated = (dates: Dates) =>
   Boolean(dates.validFrom ?? dates.validUntil ?? dates.season);
 
@@ -61,12 +67,19 @@ export function coversDates(outer: Dates, inner: Dates): boolean {
   return !datesMeet({ season: offSeason }, inner);
 }
 
+const inOrder = (edges: (string | undefined)[]) =>
+  [...new Set(edges)].filter((edge): edge is string => Boolean(edge)).sort();
+
+/** The dates on which one of `all` begins, or no longer holds. */
+export const changeDates = (all: readonly Dates[]) =>
+  inOrder(all.flatMap((it) => [it.validFrom, it.validUntil && addDays(it.validUntil, 1)]));
+
 /** Cuts the calendar into spans within which none of `all` begins or ends. */
 export function spansBetween(all: readonly Dates[]): Dates[] {
-  const edges = (of: (dates: Dates) => (string | undefined)[]) =>
-    [...new Set(all.flatMap(of))].filter((edge) => edge !== undefined).sort();
-  const starts = edges((it) => [it.validFrom, it.validUntil && addDays(it.validUntil, 1)]);
-  const turns = edges(({ season }) => [season?.from, season && shiftDayOfYear(season.until, 1)]);
+  const starts = changeDates(all);
+  const turns = inOrder(
+    all.flatMap(({ season }) => (season ? [season.from, shiftDayOfYear(season.until, 1)] : [])),
+  );
   const seasons = turns.map((from, index) => ({
     from,
     until: shiftDayOfYear(turns[(index + 1) % turns.length]!, -1),

@@ -8,7 +8,16 @@ export {
   splitByCover,
 } from "./compare.ts";
 export * from "./combine.ts";
-export { datesOf, hasBegun, hasEnded, isDated, isValidOn } from "./dates.ts";
+export {
+  changeDates,
+  datesOf,
+  hasBegun,
+  hasEnded,
+  isDated,
+  isValidOn,
+  spansBetween,
+  withoutValidity,
+} from "./dates.ts";
 export type { Dates, Season } from "./dates.ts";
 export * from "./opening-hours.ts";
 export * from "./timetable.ts";

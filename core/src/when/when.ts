@@ -18,11 +18,10 @@ export interface RuleWindow {
 
 export const always = (): When => ({ days: [...RULE_DAYS], start: "00:00", end: "24:00" });
 
-/** A rule's days and window, on every date. */
-export const hoursOf = ({ days, start, end }: When): When => ({ days, start, end });
-
 /** A rule without what it asks. */
-export const whenOf = (rule: When): When => ({ ...hoursOf(rule), ...datesOf(rule) });
+export function whenOf(rule: When): When {
+  return { days: rule.days, start: rule.start, end: rule.end, ...datesOf(rule) };
+}
 
 /** Equal for two that say the same. Databases store its hash, so an absent field adds nothing. */
 export function whenKey(when: When): unknown[] {

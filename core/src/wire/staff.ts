@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { ATTENTIONS } from "../editing/attention.ts";
-import { ZONE_SORTS } from "../editing/choices.ts";
+import { PRICE_LIST_STATES, ZONE_SORTS } from "../editing/choices.ts";
 import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.ts";
 import { count, filterText, timestamp } from "../schemas/fields.ts";
 import type { Problem } from "../schemas/problems.ts";
@@ -80,16 +80,25 @@ export const sharingZoneSchema = v.object({
   ...v.pick(zoneSchema, ["id", "name", "municipality", "operatorId"]).entries,
   bounds,
   priceYear,
+  /** Equal for the zones of one town, operator and code. Null if the zone states no price. */
+  priceList: v.nullable(v.string()),
 });
 export type SharingZone = v.InferOutput<typeof sharingZoneSchema>;
 
 export const sharedRulesOutcomeSchema = v.object({ changed: count, ...undoableSchema.entries });
 export type SharedRulesOutcome = v.InferOutput<typeof sharedRulesOutcomeSchema>;
 
-/** The zones that share one set of rules with a price. */
+export const tariffQuerySchema = v.object({
+  ...searchQuerySchema.entries,
+  state: v.optional(v.picklist(PRICE_LIST_STATES)),
+});
+export type TariffQuery = v.InferOutput<typeof tariffQuerySchema>;
+
+/** A price list: the zones of one town, operator and code that have the same priced rules. */
 export const tariffRowSchema = v.object({
   /** One of them. */
   zoneId: v.string(),
+  ...v.pick(zoneSchema, ["operatorId", "code", "kind", "source"]).entries,
   rules,
   /** The first five distinct names. */
   names,
