@@ -23,7 +23,7 @@ export interface Answer {
 /** Something that a driver must know besides the card's headline. */
 export interface Remark {
   /** Tells a screen which icon and colour to give it. */
-  kind: "price" | "limit" | "ban" | "doubt" | "bay" | "diesel";
+  kind: "price" | "limit" | "ban" | "doubt" | "bay" | "condition" | "diesel";
   text: string;
   /** The same in large type, where it weighs as much as the headline: a limit beside a price. */
   large?: Answer;
@@ -33,7 +33,7 @@ export function remarkPhrases(words: Vocabulary) {
   const { moment, dayUnlessSame } = timePhrases(words);
   const { price, limit, ban } = termsFragments(words);
   const { change } = termsPhrases(words);
-  const { priceDetails } = rulePhrases(words);
+  const { condition, priceDetails } = rulePhrases(words);
   const say = words.card;
 
   function deadlineFigure(moveBy: Instant, at: Instant): Answer["figure"] {
@@ -113,6 +113,10 @@ export function remarkPhrases(words: Vocabulary) {
       })),
       ...(bay ? [{ kind: "bay", text: capitalised(bay) } as const] : []),
       ...stayRemarks(facts).filter(({ text }) => text),
+      ...nonEmpty([joinWithDots(...terms.conditions.map(condition))]).map((text): Remark => ({
+        kind: "condition",
+        text,
+      })),
       ...prices.map((text): Remark => ({ kind: "price", text })),
       ...(facts.dieselTown ? [{ kind: "diesel", text: say.diesel } as const] : []),
     ];

@@ -101,7 +101,8 @@ export function rulePhrases(words: Vocabulary) {
       holderOf: readonly BayHolder[] = [],
     ): RuleWords {
       const { rule, lapsed, pastPriceYear } = line;
-      const [duty = say.nothingAsked, ...rest] = duties(line);
+      const nothing = feeOf(rule).kind === "free" ? words.uncharged.no_charge : say.nothingAsked;
+      const [duty = nothing, ...rest] = duties(line);
       const spared = whoIsSpared(rule);
       const reason = exemptionFrom(rule, vehicle, holderOf);
       const exemption = reason === "bay" ? say.yourBay : reason && spared[reason];

@@ -1,5 +1,6 @@
 import { dayChart, cardFactsAt, wallClock, type Instant, type Timeline } from "@kvarter/core";
 import type { Remark } from "@kvarter/phrasebook";
+import { CircleAlert } from "lucide-react";
 import { Badge } from "@/components/badge";
 import { statusLook } from "@/components/status-look";
 import { usePhrases } from "@/i18n/language";
@@ -11,6 +12,7 @@ const REMARK_LOOK = {
   ban: statusLook.no_parking,
   bay: statusLook.free,
   doubt: statusLook.unknown,
+  condition: { tone: "caution", icon: CircleAlert },
   diesel: statusLook.unknown,
 };
 

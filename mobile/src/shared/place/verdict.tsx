@@ -14,6 +14,7 @@ const REMARK_LOOKS: Record<Remark["kind"], { tone: ToneName; icon: IconName }> =
   ban: statusLook.no_parking,
   doubt: statusLook.unknown,
   bay: statusLook.free,
+  condition: { tone: "caution", icon: "alert-circle-outline" },
   diesel: { tone: "caution", icon: "leaf-outline" },
 };
 
