@@ -5,8 +5,8 @@ import * as schemas from "../validators/staff.ts";
 import { controller } from "./controller.ts";
 
 export const tariffs = controller({
-  summary: "List each set of rules with a price, and the zones that share it",
-  query: schemas.searchQuery,
+  summary: "List the price lists, and the zones on each",
+  query: schemas.tariffQuery,
   answer: wire.pagedSchema(wire.tariffRowSchema),
   handle: ({ sharedRules }, { query }) => sharedRules.tariffs(query),
 });

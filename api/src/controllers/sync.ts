@@ -1,3 +1,4 @@
+import { wallClock } from "@kvarter/core";
 import { syncPageSchema } from "@kvarter/core/wire";
 import Joi from "joi";
 import { readCursor, type Cursor } from "../services/catalogue/sync-cursor.ts";
@@ -21,8 +22,8 @@ export const changes = controller({
       .description("An ISO time or the last page's `next`. Leave it out to get everything."),
   }),
   answer: syncPageSchema,
-  async handle({ catalogueReader }, { query }) {
+  async handle({ catalogueReader, now }, { query }) {
     const page = await catalogueReader.changesSince(query.since);
-    return query.format === 1 ? inFormat1(page) : page;
+    return query.format === 1 ? inFormat1(page, wallClock(now()).day) : page;
   },
 });

@@ -40,6 +40,12 @@ export interface ListingRow {
   rulesKey: string | null;
   statesPrice: number | null;
   priceYear: number | null;
+  /** Set if it states a price. */
+  priceList: string | null;
+  /** These three are YYYY-MM-DD. */
+  lapsedFrom: string | null;
+  lapsedUntil: string | null;
+  lastChangeOn: string | null;
   /** One bit for each of `ATTENTIONS`. */
   shortcomings: number | null;
 }

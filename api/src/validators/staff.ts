@@ -19,7 +19,7 @@ const bounds = words.description("west,south,east,north").custom((text: string, 
 });
 
 export const pageQuery = joiQueryOf(wire.pagingSchema);
-export const searchQuery = joiQueryOf(wire.searchQuerySchema);
+export const tariffQuery = joiQueryOf(wire.tariffQuerySchema);
 export const carParkQuery = joiQueryOf(wire.carParkQuerySchema);
 export const zoneQuery = joiQueryOf(wire.zoneQuerySchema);
 const zoneFilter = joiQueryOf(wire.zoneFilterSchema);

@@ -4,6 +4,8 @@ import * as accounts from "./002-accounts.ts";
 import * as backdrop from "./003-backdrop.ts";
 import * as zonesByPlace from "./004-zones-by-place.ts";
 import * as sessionStays from "./005-session-stays.ts";
+import * as priceLists from "./006-price-lists.ts";
+import * as tariffsOf2027 from "./007-tariffs-of-2027.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +14,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "003-backdrop": backdrop,
   "004-zones-by-place": zonesByPlace,
   "005-session-stays": sessionStays,
+  "006-price-lists": priceLists,
+  "007-tariffs-of-2027": tariffsOf2027,
 };

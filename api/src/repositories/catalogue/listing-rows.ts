@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { ATTENTIONS, areaOf, boundsOf, priceYearOf, statesPrice } from "@kvarter/core";
+import { changeDates, lapsedDates, priceListOf } from "@kvarter/core";
 import { rulesFingerprint, shortcomingsOf, type Attention } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
@@ -16,6 +17,7 @@ export function rulesKeyOf({ kind, rules }: Contents["zone"]): string {
 function zoneColumns(zone: Contents["zone"]) {
   const [west, south, east, north] = boundsOf(zone.polygon);
   const lacking: Partial<Record<Attention, boolean>> = shortcomingsOf(zone);
+  const lapsed = lapsedDates(zone.rules);
   return {
     searchText: searchTextOf(zone.name, zone.code, zone.municipality, zone.id),
     municipality: zone.municipality,
@@ -28,6 +30,10 @@ function zoneColumns(zone: Contents["zone"]) {
     rulesKey: rulesKeyOf(zone),
     statesPrice: Number(statesPrice(zone)),
     priceYear: priceYearOf(zone),
+    priceList: statesPrice(zone) ? priceListOf(zone) : null,
+    lapsedFrom: lapsed?.validFrom ?? null,
+    lapsedUntil: lapsed?.validUntil ?? null,
+    lastChangeOn: changeDates(zone.rules).at(-1) ?? null,
     shortcomings: ATTENTIONS.reduce((bits, it) => bits | (lacking[it] ? attentionBit(it) : 0), 0),
   };
 }

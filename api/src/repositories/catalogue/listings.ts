@@ -1,5 +1,5 @@
-import { ATTENTIONS } from "@kvarter/core";
-import type { Attention, Bounds, RecordType } from "@kvarter/core";
+import { ATTENTIONS, calendarDate, dateText } from "@kvarter/core";
+import type { Attention, Bounds, CalendarDay, RecordType } from "@kvarter/core";
 import type { ZoneFilter, ZoneQuery, ZoneSummary } from "@kvarter/core";
 import { sql, type SqlBool } from "kysely";
 import type { Db } from "../../db/connect.ts";
@@ -22,28 +22,29 @@ const listedRefs = (db: Db) => db.selectFrom("catalogueListings").select(["type"
 const hasShortcoming = (attention: Attention) =>
   sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;
 
-function needs(attention: Attention, thisYear: number) {
-  return attention === "old_prices"
-    ? sql<SqlBool>`"priceYear" < ${thisYear}`
-    : hasShortcoming(attention);
+export function needs(attention: Attention, today: CalendarDay) {
+  if (attention === "old_prices") return sql<SqlBool>`"priceYear" < ${calendarDate(today).year}`;
+  if (attention !== "lapsed") return hasShortcoming(attention);
+  const date = dateText(today);
+  return sql<SqlBool>`("lapsedFrom" <= ${date} and coalesce("lapsedUntil", ${date}) >= ${date})`;
 }
 
 function meets([west, south, east, north]: Bounds) {
   return sql<SqlBool>`east >= ${west} and west <= ${east} and north >= ${south} and south <= ${north}`;
 }
 
-function matching(db: Db, type: RecordType, filter: ZoneFilter, thisYear: number) {
+function matching(db: Db, type: RecordType, filter: ZoneFilter, today: CalendarDay) {
   let query = listed(db, type);
   for (const column of ["kind", "municipality", "operatorId"] as const) {
     if (filter[column]) query = query.where(column, "=", filter[column]);
   }
   if (filter.q) query = query.where(holdsWords(filter.q));
-  if (filter.attention) query = query.where(needs(filter.attention, thisYear));
+  if (filter.attention) query = query.where(needs(filter.attention, today));
   return query.select("id");
 }
 
-export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, thisYear: number) {
-  const sorted = matching(db, type, query, thisYear)
+export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, today: CalendarDay) {
+  const sorted = matching(db, type, query, today)
     .orderBy(SORT_COLUMNS[query.sort ?? "name"], query.descending ? "desc" : "asc")
     .orderBy("sortName")
     .orderBy("id");
@@ -69,19 +70,19 @@ export function zonesIn(db: Db, bounds: Bounds, { onlyApproximate = false } = {}
 export async function largestZonesIn(
   db: Db,
   { bounds, ...filter }: ZoneFilter & { bounds: Bounds },
-  thisYear: number,
+  today: CalendarDay,
   limit: number,
 ) {
-  const inView = matching(db, "zone", filter, thisYear).where(meets(bounds));
+  const inView = matching(db, "zone", filter, today).where(meets(bounds));
   const rows = await inView.orderBy("area", "desc").orderBy("id").limit(limit).execute();
   return { rows, total: await countOf(inView) };
 }
 
-export async function summariseZones(db: Db, thisYear: number): Promise<ZoneSummary> {
+export async function summariseZones(db: Db, today: CalendarDay): Promise<ZoneSummary> {
   const { total, ...attention } = await listed(db, "zone")
     .select((eb) => eb.fn.countAll<number>().as("total"))
     .select((eb) =>
-      ATTENTIONS.map((it) => eb.fn.countAll<number>().filterWhere(needs(it, thisYear)).as(it)),
+      ATTENTIONS.map((it) => eb.fn.countAll<number>().filterWhere(needs(it, today)).as(it)),
     )
     .executeTakeFirstOrThrow();
   const towns = await listed(db, "zone").select("municipality").distinct().execute();

@@ -1,4 +1,4 @@
-import { DENMARK_BOUNDS, attentionsOf, boundsOf, calendarDate, wallClock } from "@kvarter/core";
+import { DENMARK_BOUNDS, attentionsOf, boundsOf, wallClock } from "@kvarter/core";
 import type {
   Bounds,
   CarParkPin,
@@ -21,7 +21,7 @@ export type CatalogueSearch = ReturnType<typeof catalogueSearch>;
 
 /** What staff read. */
 export function catalogueSearch({ db, now }: { db: Db; now: () => number }) {
-  const thisYear = () => calendarDate(wallClock(now()).day).year;
+  const today = () => wallClock(now()).day;
 
   return {
     async record<Type extends RecordType>(type: Type, id: string) {
@@ -31,20 +31,20 @@ export function catalogueSearch({ db, now }: { db: Db; now: () => number }) {
     },
 
     async zones(query: ZoneQuery): Promise<Paged<ZoneRow>> {
-      const page = await listings.pageOfIds(db, "zone", query, thisYear());
+      const page = await listings.pageOfIds(db, "zone", query, today());
       const rows = (await recordsOf(db, "zone", page.rows)).map(({ polygon, ...zone }) => ({
         ...zone,
         bounds: boundsOf(polygon),
-        attention: attentionsOf(zone, thisYear()),
+        attention: attentionsOf(zone, today()),
       }));
       return { ...page, rows };
     },
 
-    zoneSummary: () => listings.summariseZones(db, thisYear()),
+    zoneSummary: () => listings.summariseZones(db, today()),
 
     async zoneOutlines(filter: ZoneFilter & { bounds?: Bounds }): Promise<ZoneOutlines> {
       const view = { ...filter, bounds: filter.bounds ?? DENMARK_BOUNDS };
-      const { rows, total } = await listings.largestZonesIn(db, view, thisYear(), MOST_OUTLINES);
+      const { rows, total } = await listings.largestZonesIn(db, view, today(), MOST_OUTLINES);
       const zones = await recordsOf(db, "zone", rows);
       return {
         total,
@@ -53,13 +53,13 @@ export function catalogueSearch({ db, now }: { db: Db; now: () => number }) {
     },
 
     async carParks(query: CarParkQuery): Promise<Paged<StaffCarPark>> {
-      const page = await listings.pageOfIds(db, "carPark", query, thisYear());
+      const page = await listings.pageOfIds(db, "carPark", query, today());
       return { ...page, rows: await recordsOf(db, "carPark", page.rows) };
     },
 
     async carParkPins(query: CarParkQuery): Promise<CarParkPin[]> {
       const all = { pageSize: MOST_PINS, ...query };
-      const { rows } = await listings.pageOfIds(db, "carPark", all, thisYear());
+      const { rows } = await listings.pageOfIds(db, "carPark", all, today());
       const carParks = await recordsOf(db, "carPark", rows);
       return carParks.map(({ id, name, location }) => ({ id, name, location }));
     },

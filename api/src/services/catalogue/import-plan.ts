@@ -8,6 +8,7 @@ import { findRecords, readRecords, type Content } from "../../repositories/catal
 import type { ContentLists } from "../../validators/catalogue-file.ts";
 import { TYPE_NAMES, checkedContent } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
+import { priceListJoiner } from "./joining.ts";
 import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { EVERY_FIELD, keepStaffFields, staffRevision } from "./staff-fields.ts";
 
@@ -49,6 +50,7 @@ export class ImportPlan {
   }
 
   async run(db: Db, save: (type: RecordType, revisions: Revision[]) => unknown) {
+    const onItsPriceList = await priceListJoiner(db);
     const inBatches = async <Item extends { id: string }>(
       type: RecordType,
       items: Item[],
@@ -62,7 +64,9 @@ export class ImportPlan {
         );
         await save(
           type,
-          batch.flatMap((it) => revise(it, stored.get(it.id) ?? NEVER_STORED) ?? []),
+          batch
+            .flatMap((it) => revise(it, stored.get(it.id) ?? NEVER_STORED) ?? [])
+            .map(onItsPriceList),
         );
       }
     };

@@ -1,5 +1,5 @@
-import { checkSharedRulesChange, rulesFingerprint } from "@kvarter/core";
-import type { Operator, Paged, Paging, SharedRulesChange, TariffRow } from "@kvarter/core";
+import { checkSharedRulesChange, priceListOf, rulesFingerprint, wallClock } from "@kvarter/core";
+import type { Operator, Paged, SharedRulesChange, TariffQuery, TariffRow } from "@kvarter/core";
 import { chunk, uniq } from "es-toolkit/array";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
 import { Refusal } from "../../errors.ts";
@@ -9,7 +9,7 @@ import {
   recordsOf,
   type Contents,
 } from "../../repositories/catalogue/records.ts";
-import { pageOfPricedGroups, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
+import { pageOfPriceLists, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
 import { validOrRefused } from "../../validators/staff-refusal.ts";
 import type { CatalogueSearch } from "./catalogue-search.ts";
@@ -21,11 +21,17 @@ type StoredZone = Contents["zone"];
 const NAMES_SHOWN = 5;
 
 async function tariffOf(db: Db, zone: StoredZone): Promise<TariffRow> {
-  const sharing = await zonesSharingRules(db, zone);
+  const { id: zoneId, operatorId, code, kind, source, rules } = zone;
+  const priceList = priceListOf(zone);
+  const sharing = (await zonesSharingRules(db, zone)).filter((it) => it.priceList === priceList);
   const [oldestYear = null] = uniq(sharing.flatMap((it) => it.priceYear ?? [])).sort();
   return {
-    zoneId: zone.id,
-    rules: zone.rules,
+    zoneId,
+    operatorId,
+    code,
+    kind,
+    source,
+    rules,
     names: uniq(sharing.map((it) => it.name)).slice(0, NAMES_SHOWN),
     municipalities: uniq(sharing.map((it) => it.municipality)),
     zones: sharing.length,
@@ -45,14 +51,15 @@ interface Needs {
   db: Db;
   journal: Journal;
   catalogueSearch: CatalogueSearch;
+  now: () => number;
 }
 
 /** One change of rules for many zones, as when a town's prices rise. */
-export function sharedRules({ db, journal, catalogueSearch }: Needs) {
+export function sharedRules({ db, journal, catalogueSearch, now }: Needs) {
   return {
-    tariffs(query: Paging & { q?: string }): Promise<Paged<TariffRow>> {
+    tariffs(query: TariffQuery): Promise<Paged<TariffRow>> {
       return inSnapshot(db, async (snapshot) => {
-        const page = await pageOfPricedGroups(snapshot, query);
+        const page = await pageOfPriceLists(snapshot, query, wallClock(now()).day);
         const rows = [];
         for (const zone of await recordsOf(snapshot, "zone", page.rows)) {
           rows.push(await tariffOf(snapshot, zone));

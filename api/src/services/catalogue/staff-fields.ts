@@ -7,11 +7,20 @@ import type { Revision } from "./journal.ts";
 /** Marks a record that staff made or deleted: an import may touch none of it. */
 export const EVERY_FIELD = "*";
 
-/** Fields that make sense only together: staff's prices must not get the publisher's year. */
-const GROUPS = [
-  ["kind", "rules", "pricePerHourDkk", "incomplete", "gaps", "source.priceYear"],
-  ["polygon", "accuracyMeters", "source.outlineDate"],
+export const PRICE_FIELDS = [
+  "kind",
+  "rules",
+  "pricePerHourDkk",
+  "incomplete",
+  "gaps",
+  "source.priceYear",
 ];
+
+export const hasStaffPrices = (staffFields: string) =>
+  staffFields === EVERY_FIELD || staffFields.split(" ").includes("rules");
+
+/** Fields that make sense only together: staff's prices must not get the publisher's year. */
+const GROUPS = [PRICE_FIELDS, ["polygon", "accuracyMeters", "source.outlineDate"]];
 
 const SOURCE = "source.";
 

@@ -1,7 +1,21 @@
 // Apps of sync format 1 ignore the fields that they do not know, and refuse a page with a new kind
 // of zone. The server therefore judges for them, and says "Check the sign" in terms that they have.
 import { attachRules, isKnown, strictestCarPark, strictestZone } from "@kvarter/core";
-import type { Gap, KnownFields, KnownRecord, PrivateCarPark, Rule } from "@kvarter/core";
+import {
+  lapsedRules,
+  priceYearOf,
+  rulesValidOn,
+  scheduledDays,
+  withoutValidity,
+} from "@kvarter/core";
+import type {
+  CalendarDay,
+  Gap,
+  KnownFields,
+  KnownRecord,
+  PrivateCarPark,
+  Rule,
+} from "@kvarter/core";
 import type { RuledZone, SyncPage, Synced } from "@kvarter/core";
 
 const oneOf = (choices: string) => new Set(choices.split(" "));
@@ -49,10 +63,24 @@ const ASK_TO_UPDATE: Gap = {
   text: "Opdater Kvarter for at se alle regler. / Update Kvarter to see all the rules.",
 };
 
-function simplifyZone(zone: RuledZone): Synced<RuledZone> {
+/** Where every change of rules lies in the past and none has lapsed, the dates say nothing more. */
+function withDatesSettled(zone: RuledZone, today: CalendarDay): RuledZone {
+  const { rules, source } = zone;
+  const unsettled = [...scheduledDays(rules, today), ...lapsedRules(rules, today)];
+  if (unsettled.length > 0) return zone;
+  return {
+    ...zone,
+    source: source && { ...source, priceYear: priceYearOf(zone) ?? undefined },
+    rules: rulesValidOn(rules, today).map(withoutValidity),
+  };
+}
+
+function simplifyZone(zone: RuledZone, today: CalendarDay): Synced<RuledZone> {
   if (isKnown(zone, ZONE)) return zone;
   const { polygon, ...original } = zone;
-  const { gaps = [], ...strictest } = strictestZone(zone, ZONE);
+  const settled = withDatesSettled(zone, today);
+  if (isKnown(settled, ZONE)) return { ...settled, original };
+  const { gaps = [], ...strictest } = strictestZone(settled, ZONE);
   return { ...strictest, gaps: [ASK_TO_UPDATE, ...gaps], original };
 }
 
@@ -67,8 +95,8 @@ function simplifyCarPark(original: PrivateCarPark): Synced<PrivateCarPark> {
   return { ...strictest, pricePerHourDkk: null, rules: rules.map(unpriced), original };
 }
 
-export function inFormat1(page: SyncPage): SyncPage {
-  const zones = attachRules(page).map(simplifyZone);
+export function inFormat1(page: SyncPage, today: CalendarDay): SyncPage {
+  const zones = attachRules(page).map((zone) => simplifyZone(zone, today));
   return {
     ...page,
     format: 1,
