@@ -56,7 +56,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: "prices",
-    validateSearch: searchParams.list,
+    validateSearch: searchParams.prices,
     component: PricesPage,
   }),
   createRoute({

@@ -2,6 +2,7 @@
 import {
   ATTENTIONS,
   IMPORT_SOURCE_NAMES,
+  PRICE_LIST_STATES,
   RECORD_TYPES,
   ZONE_KINDS,
   ZONE_SORTS,
@@ -28,6 +29,7 @@ export const searchParams = {
     attention: maybe(v.picklist(ATTENTIONS)),
     sort: maybe(v.picklist(ZONE_SORTS)),
   }),
+  prices: v.object({ ...list, state: maybe(v.picklist(PRICE_LIST_STATES)) }),
   carParks: v.object({ ...list, operatorId: text }),
   import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)) }),
   history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),

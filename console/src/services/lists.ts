@@ -9,6 +9,7 @@ import type {
   Paged,
   Paging,
   StaffCarPark,
+  TariffQuery,
   TariffRow,
   ZoneFilter,
   ZoneOutlines,
@@ -34,7 +35,7 @@ export const lists = {
   zoneSummary: () => live<ZoneSummary>("/zone-summary"),
   zoneOutlines: (bounds: Bounds, filter?: ZoneFilter) =>
     live<ZoneOutlines>("/zone-outlines", { ...filter, bounds }),
-  tariffs: (query: Pick<ZoneFilter, "q"> & Paging) => live<Paged<TariffRow>>("/tariffs", query),
+  tariffs: (query: TariffQuery) => live<Paged<TariffRow>>("/tariffs", query),
   carParks: (query: CarParkQuery) => live<Paged<StaffCarPark>>("/car-parks", query),
   carParkPins: (query: CarParkQuery) => live<CarParkPin[]>("/car-park-pins", query),
   operators: () => live<OperatorRow[]>("/operators"),

@@ -1,5 +1,5 @@
-import { FUELS, VEHICLE_SIZES, wallClock } from "@kvarter/core";
-import type { Timeline, VehicleTraits } from "@kvarter/core";
+import { FUELS, VEHICLE_SIZES, instantAt, wallClock } from "@kvarter/core";
+import type { CalendarDay, Timeline, VehicleTraits } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Select } from "@/components/inputs";
@@ -16,16 +16,20 @@ interface Props {
   name: string;
   operatorId: string;
   about?: string;
+  /** The day to show first. By default, today. */
+  day?: CalendarDay;
   timelineFor(vehicle: VehicleTraits | null): Timeline;
   /** Set while the form holds a rule that cannot be read. */
   outdated: boolean;
 }
 
-export function PreviewPanel({ name, operatorId, about, timelineFor, outdated }: Props) {
+export function PreviewPanel({ name, operatorId, about, day, timelineFor, outdated }: Props) {
   const { t } = useTranslation("rules");
   const { names } = usePhrases();
   const operator = useOperatorName()(operatorId);
-  const [at, setAt] = useState(Date.now);
+  const [at, setAt] = useState(() =>
+    day ? instantAt(day, wallClock(Date.now()).minute) : Date.now(),
+  );
   const [vehicle, setVehicle] = useState<VehicleTraits | null>(null);
   const timeline = timelineFor(vehicle);
 

@@ -1,5 +1,5 @@
-import { Timeline, hidesLargerZones } from "@kvarter/core";
-import type { Outline, SourcedRuleSet, Zone } from "@kvarter/core";
+import { Timeline, hidesLargerZones, rulesOwnedBy } from "@kvarter/core";
+import type { CalendarDay, Outline, RuleContent, SourcedRuleSet, Zone } from "@kvarter/core";
 import { uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Panel } from "@/components/panel";
@@ -13,12 +13,17 @@ interface Props {
     Pick<Zone, "name" | "operatorId" | "overrides"> & { polygon: Outline | null };
   /** The stored zones whose rules the form replaces. */
   editedIds: readonly string[];
+  /** The day to show first. By default, today. */
+  day?: CalendarDay;
+  /** All the zone's rules, where the form holds only some. */
+  outcomeOf?(edited: RuleContent[]): RuleContent[];
 }
 
 /** A zone with the form's rules, together with the zones around it, as on a phone. */
-export function ZonePreview({ zone, editedIds }: Props) {
+export function ZonePreview({ zone, editedIds, day, outcomeOf }: Props) {
   const { t } = useTranslation("rules");
-  const { rules, outdated } = useCheckedRules();
+  const { rules: edited, outdated } = useCheckedRules();
+  const rules = outcomeOf ? rulesOwnedBy("draft", outcomeOf(edited)) : edited;
   const { data, error, refetch } = useZonesAround(zone.polygon, editedIds);
   const around = hidesLargerZones(zone) ? [] : data;
   if (!around) {
@@ -31,6 +36,8 @@ export function ZonePreview({ zone, editedIds }: Props) {
   const names = uniq(around.map(({ name }) => name));
   return (
     <PreviewPanel
+      key={day}
+      day={day}
       name={zone.name}
       operatorId={zone.operatorId}
       outdated={outdated}

@@ -63,6 +63,7 @@ export const rules: typeof english = {
   warnings: {
     overlap: "Overlapper regel {{other}}. Hvor begge gælder, vinder den strengeste.",
     sunday_without_holidays: "Gælder om søndagen, men ikke på helligdage.",
+    unlikely_price: "Det er en meget høj timepris. Mangler der et komma?",
     no_duty: "Uden pris, tidsgrænse eller forbud kræver reglen intet af bilisterne.",
   },
   addHolidays: "Tilføj helligdage",

@@ -22,6 +22,7 @@ export const zones: typeof english = {
     old_prices: "Sidste års priser",
     incomplete: "Ufuldstændig",
     approximate: "Omtrentligt omrids",
+    lapsed: "Udløbet",
   },
   crowded: "De {{shown, number}} største af {{total, number}}. Zoom ind for at se resten.",
   none: {

@@ -61,6 +61,7 @@ export const rules = {
   warnings: {
     overlap: "Overlaps rule {{other}}. Where both hold, the stricter one wins.",
     sunday_without_holidays: "Holds on Sundays but not on public holidays.",
+    unlikely_price: "That is a very high price for an hour. Is a decimal point missing?",
     no_duty: "With no price, limit or ban, this rule asks nothing of drivers.",
   },
   addHolidays: "Add holidays",

@@ -20,6 +20,7 @@ export const zones = {
     old_prices: "Last year's prices",
     incomplete: "Incomplete",
     approximate: "Approximate outline",
+    lapsed: "Lapsed",
   },
   crowded: "The {{shown, number}} largest of {{total, number}}. Zoom in for the rest.",
   none: {

@@ -1,11 +1,13 @@
-import type { RuleContent, SharingZone, StaffZone } from "@kvarter/core";
+import { calendarDate, lapsedRules, unlikelyJumps, withoutValidity } from "@kvarter/core";
+import type { RuleContent, SharedRulesChange, SharingZone, StaffZone } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { uniq } from "es-toolkit";
 import { ListChecks } from "lucide-react";
+import { useState } from "react";
 import { Controller, FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { TextField } from "@/components/form/bound-fields";
+import { CheckboxField, TextField } from "@/components/form/bound-fields";
 import { Columns } from "@/components/form/columns";
 import { SaveBar } from "@/components/form/save-bar";
 import { Notice } from "@/components/notice";
@@ -17,27 +19,75 @@ import { RuleDifferences, ruleDifferences } from "@/components/rules/rule-differ
 import { RulesPanel } from "@/components/rules/rules-panel";
 import { useCheckedRules } from "@/components/rules/use-checked-rules";
 import { Loaded } from "@/components/states";
-import { readNumber } from "@/forms/typed-text";
-import { failureText } from "@/i18n/failure-text";
 import { usePhrases } from "@/i18n/language";
-import { isRefused } from "@/services/http";
+import { dayText, today } from "@/i18n/time-text";
 import { records } from "@/services/records";
 import { zonesSharingWith } from "@/services/shared-rules";
-import { PriceList } from "./price-list";
 import { AffectedZonesPanel } from "./affected-zones-panel";
+import { ChangeFailure } from "./change-failure";
+import { JumpQuestion } from "./jump-question";
+import { PriceList } from "./price-list";
+import { ScheduledPanel } from "./scheduled-panel";
 import { usePriceChange } from "./use-price-change";
 
-function NewPricesPreview({ zone }: { zone: StaffZone }) {
-  const [typedYear, zoneIds] = useWatch({ name: ["priceYear", "zoneIds"] });
-  const source = { publisher: "", priceYear: readNumber(typedYear) ?? zone.source?.priceYear };
-  return <ZonePreview zone={{ ...zone, source }} editedIds={[zone.id, ...zoneIds]} />;
+interface Props {
+  zone: StaffZone;
+  sharing: SharingZone[];
+  change: ReturnType<typeof usePriceChange>;
 }
 
-function WhatChanges({ from, kind }: { from: RuleContent[] } & Pick<StaffZone, "kind">) {
+/** Another town or code may have the same rules by chance, and sets its prices for itself. */
+function zonesOnList(zone: StaffZone, sharing: SharingZone[]) {
+  const priceList = sharing.find(({ id }) => id === zone.id)?.priceList;
+  return sharing.filter(
+    (it) => it.municipality === zone.municipality && it.priceList === priceList,
+  );
+}
+
+function PricesPanel({ zone, change }: Omit<Props, "sharing">) {
   const { t } = useTranslation("prices");
-  const differences = ruleDifferences(usePhrases(), from, useCheckedRules().rules, kind);
+  const { pricesOnly, day } = change;
   return (
-    <Panel title={t("changes.title")}>
+    <Panel
+      flush
+      title={t(pricesOnly ? "title" : "when")}
+      about={pricesOnly ? t("listAbout") : undefined}
+      actions={
+        pricesOnly && (
+          <Button size="small" icon={ListChecks} onClick={change.editWholeRules}>
+            {t("editWholeRules")}
+          </Button>
+        )
+      }
+    >
+      {pricesOnly && <PriceList rules={change.before} source={zone.source} />}
+      <div className="flex flex-col gap-3 p-4 not-first:border-t sm:px-5">
+        <TextField
+          name="from"
+          label={t("from")}
+          hint={t(day < today() ? "backdated" : "fromHint", { date: dayText(day - 1) })}
+          format="date"
+          onChange={({ target }) => change.typeDate(target.value)}
+          className="[&>input]:w-36"
+        />
+        {change.canRenew && (
+          <CheckboxField
+            name="renew"
+            label={t("renew", { year: calendarDate(day).year })}
+            hint={t("yearHint")}
+          />
+        )}
+      </div>
+    </Panel>
+  );
+}
+
+function WhatChanges({ zone, change, after }: Omit<Props, "sharing"> & { after: RuleContent[] }) {
+  const { t } = useTranslation("prices");
+  const [from, to] = [change.before.map(withoutValidity), after.map(withoutValidity)];
+  const differences = ruleDifferences(usePhrases(), from, to, zone.kind);
+  return (
+    <Panel title={t("changes.title")} about={t("fromDate", { date: dayText(change.day) })}>
       {differences.length > 0 ? (
         <RuleDifferences differences={differences} />
       ) : (
@@ -47,65 +97,75 @@ function WhatChanges({ from, kind }: { from: RuleContent[] } & Pick<StaffZone, "
   );
 }
 
-function PriceChangeForm({ zone, sharing }: { zone: StaffZone; sharing: SharingZone[] }) {
-  const { t } = useTranslation(["prices", "record", "rules"]);
-  const { form, from, applying, pricesOnly, editWholeRules } = usePriceChange(zone, sharing);
-  const count = useWatch({ control: form.control, name: "zoneIds" }).length;
+function PriceChangeFields({ zone, sharing, change }: Props) {
+  const { t } = useTranslation(["prices", "rules"]);
+  const { form, day, applying } = change;
+  const [zoneIds, renew] = useWatch({ control: form.control, name: ["zoneIds", "renew"] });
+  const edited = useCheckedRules().rules;
+  const jumps = unlikelyJumps(change.before, edited);
+  const [doubted, setDoubted] = useState<SharedRulesChange | null>(null);
+  const preview = (
+    <ZonePreview
+      zone={zone}
+      editedIds={[zone.id, ...zoneIds]}
+      day={day}
+      outcomeOf={(rules) => change.outcome(rules, renew)}
+    />
+  );
+
+  function apply(checked: SharedRulesChange) {
+    setDoubted(null);
+    applying.mutate(checked);
+  }
+
   return (
-    <FormProvider {...form}>
-      <form
-        noValidate
-        onSubmit={form.handleSubmit((change) => applying.mutate(change))}
-        className="flex flex-col gap-5"
-      >
-        <Columns beside={<NewPricesPreview zone={zone} />}>
-          {!pricesOnly && <RulesPanel kind={zone.kind} about={t("rules:about")} />}
-          <Panel
-            flush
-            title={t("title")}
-            about={pricesOnly ? t("listAbout") : undefined}
-            actions={
-              pricesOnly && (
-                <Button size="small" icon={ListChecks} onClick={editWholeRules}>
-                  {t("editWholeRules")}
-                </Button>
-              )
-            }
-          >
-            {pricesOnly && <PriceList rules={from} />}
-            <TextField
-              name="priceYear"
-              label={t("record:fields.priceYear")}
-              hint={t("yearHint")}
-              format="number"
-              className="p-4 not-first:border-t sm:px-5 [&>input]:w-24"
-            />
-          </Panel>
-          <WhatChanges from={from} kind={zone.kind} />
-          <Controller
-            name="zoneIds"
-            render={({ field }) => (
-              <AffectedZonesPanel
-                zones={sharing}
-                chosenIds={field.value}
-                onChoose={field.onChange}
-              />
-            )}
-          />
-        </Columns>
-        <SaveBar
-          label={t("apply", { count })}
-          busy={applying.isPending}
-          idleText={t("reachesPhones")}
-        >
-          {count === 0 && <Notice tone="caution" title={t("reach.needed")} />}
-          {applying.isError && (
-            <Notice tone="bad" title={t("record:saveFailed")}>
-              {isRefused(applying.error, 409) ? t("overtaken") : failureText(applying.error)}
-            </Notice>
+    <form
+      noValidate
+      onSubmit={form.handleSubmit((checked) => (jumps.length > 0 ? setDoubted : apply)(checked))}
+      className="flex flex-col gap-5"
+    >
+      <Columns beside={preview}>
+        {lapsedRules(zone.rules, today()).length > 0 && (
+          <Notice tone="caution" title={t("lapsed.title")}>
+            {t("lapsed.about")}
+          </Notice>
+        )}
+        <ScheduledPanel zone={zone} zoneIds={zoneIds} />
+        {!change.pricesOnly && <RulesPanel kind={zone.kind} about={t("rules:about")} />}
+        <PricesPanel zone={zone} change={change} />
+        <WhatChanges zone={zone} change={change} after={edited} />
+        <Controller
+          name="zoneIds"
+          render={({ field }) => (
+            <AffectedZonesPanel zones={sharing} chosenIds={field.value} onChoose={field.onChange} />
           )}
-        </SaveBar>
-      </form>
+        />
+      </Columns>
+      <SaveBar
+        label={t("apply", { count: zoneIds.length })}
+        busy={applying.isPending}
+        idleText={t("reachesPhones")}
+      >
+        {zoneIds.length === 0 && <Notice tone="caution" title={t("reach.needed")} />}
+        <ChangeFailure error={applying.error} />
+      </SaveBar>
+      {doubted && (
+        <JumpQuestion
+          jumps={jumps}
+          onConfirm={() => apply(doubted)}
+          onClose={() => setDoubted(null)}
+        />
+      )}
+    </form>
+  );
+}
+
+function PriceChangeForm({ zone, sharing }: Omit<Props, "change">) {
+  const onTheList = zonesOnList(zone, sharing);
+  const change = usePriceChange(zone, onTheList);
+  return (
+    <FormProvider {...change.form}>
+      <PriceChangeFields zone={zone} sharing={uniq([...onTheList, ...sharing])} change={change} />
     </FormProvider>
   );
 }
@@ -113,13 +173,15 @@ function PriceChangeForm({ zone, sharing }: { zone: StaffZone; sharing: SharingZ
 function PriceChange({ record: zone }: { record: StaffZone }) {
   const { t } = useTranslation("prices");
   const sharing = useQuery(zonesSharingWith(zone.id));
-  const names = uniq([zone, ...(sharing.data ?? [])].map(({ name }) => name));
+  const names = uniq([zone, ...zonesOnList(zone, sharing.data ?? [])].map(({ name }) => name));
   return (
     <Page
       title={names.length > 2 ? t("andOthers", { name: zone.name }) : names.join(", ")}
       parent={{ label: t("all"), link: { to: "/prices" } }}
     >
-      <Loaded query={sharing}>{(zones) => <PriceChangeForm zone={zone} sharing={zones} />}</Loaded>
+      <Loaded query={sharing}>
+        {(zones) => <PriceChangeForm key={zone.updatedAt} zone={zone} sharing={zones} />}
+      </Loaded>
     </Page>
   );
 }

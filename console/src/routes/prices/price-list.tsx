@@ -1,4 +1,5 @@
-import { ruleContent, whenOf, type RuleContent } from "@kvarter/core";
+import { ruleContent, whenOf, withoutValidity, yearOfPrice } from "@kvarter/core";
+import type { RuleContent, Source } from "@kvarter/core";
 import { ArrowRight } from "lucide-react";
 import { useId } from "react";
 import { useFormContext } from "react-hook-form";
@@ -9,20 +10,23 @@ import { RuleHours } from "@/components/rules/rule-hours";
 import { wordsOfRules } from "@/components/rules/rule-words";
 import { usePhrases } from "@/i18n/language";
 import { priceSlots, type PriceSlot } from "./price-slots";
+import { PriceYear } from "./price-year";
 
-function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: PriceSlot }) {
+function PriceLine({ slot, source }: { slot: PriceSlot; source?: Source }) {
+  const { kind, amount, afterMinutes = 0, uses } = slot;
   const { t } = useTranslation("prices");
   const phrases = usePhrases();
   const { setValue } = useFormContext();
   const id = useId();
-  const name = uses[0]!.field;
-  const hours = uses.map(({ rule }) => ruleContent(whenOf(rule)));
+  const { field: name, rule: first } = uses[0]!;
+  const hours = uses.map(({ rule }) => ruleContent(withoutValidity(whenOf(rule))));
   const old = phrases.money(amount);
   return (
     <li className="flex flex-wrap items-center justify-end gap-x-4 gap-y-2 px-4 py-3.5 sm:px-5">
       <div id={id} className="min-w-0 flex-1 basis-56">
         <p className="caps mb-0.5 text-muted-foreground">
           {t(`slots.${kind}`, { after: phrases.duration(afterMinutes) })}
+          {first.season && ` · ${phrases.dates({ season: first.season })}`}
         </p>
         {wordsOfRules(phrases, hours).map(({ days, windows }) => (
           <p key={days}>
@@ -31,7 +35,8 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
         ))}
       </div>
       <div className="flex items-center gap-2.5 text-muted-foreground">
-        <span className="text-base tabular-nums">{old}</span>
+        <PriceYear year={yearOfPrice(first, source)} />
+        <span className="min-w-14 text-right text-base whitespace-nowrap tabular-nums">{old}</span>
         <ArrowRight />
         <BoundInput
           name={name}
@@ -54,11 +59,11 @@ function PriceLine({ slot: { kind, amount, afterMinutes = 0, uses } }: { slot: P
 }
 
 /** Each price once. Typing a new one writes it into every rule of the form that has it. */
-export function PriceList({ rules }: { rules: RuleContent[] }) {
+export function PriceList({ rules, source }: { rules: RuleContent[]; source?: Source }) {
   return (
     <ul className="divide-y">
       {priceSlots(rules).map((slot) => (
-        <PriceLine key={slot.uses[0]!.field} slot={slot} />
+        <PriceLine key={slot.uses[0]!.field} slot={slot} source={source} />
       ))}
     </ul>
   );

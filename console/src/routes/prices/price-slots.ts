@@ -1,4 +1,5 @@
-import { sameTimeOfDay, type RuleContent } from "@kvarter/core";
+import { calendarDate, feeOf, sameTimeOfDay, yearOfPrice } from "@kvarter/core";
+import type { CalendarDay, RuleContent, Source } from "@kvarter/core";
 import { groupBy, partition } from "es-toolkit";
 
 /** One amount on the price list, however many rules repeat it. */
@@ -40,11 +41,17 @@ function joinByTimeOfDay(equal: PriceSlot[]): PriceSlot[] {
 export function priceSlots(rules: readonly RuleContent[]): PriceSlot[] {
   const amounts = rules.flatMap(amountsIn);
   const place = (slot: PriceSlot) => amounts.findIndex(({ uses }) => uses[0] === slot.uses[0]);
-  const equal = groupBy(
-    amounts,
-    ({ kind, amount, afterMinutes }) => `${kind} ${amount} ${afterMinutes}`,
+  const equal = groupBy(amounts, ({ kind, amount, afterMinutes, uses }) =>
+    JSON.stringify([kind, amount, afterMinutes, uses[0]!.rule.season]),
   );
   return Object.values(equal)
     .flatMap(joinByTimeOfDay)
     .sort((a, b) => place(a) - place(b));
+}
+
+/** Whether the rule has a price from before that day's year, or from no known year. */
+export function isOfEarlierYear(rule: RuleContent, source: Source | undefined, day: CalendarDay) {
+  return (
+    feeOf(rule).kind === "metered" && (yearOfPrice(rule, source) ?? 0) < calendarDate(day).year
+  );
 }

@@ -14,6 +14,7 @@ import { WithRecord } from "@/components/record/with-record";
 import { RulesPanel } from "@/components/rules/rules-panel";
 import { records } from "@/services/records";
 import { CertaintyPanel } from "./certainty-panel";
+import { PriceListOffer } from "./price-list-offer";
 import { ZoneFacts } from "./zone-facts";
 import { ZONE_EDITING, uncheckedZone, type ZoneValues } from "./zone-values";
 
@@ -41,6 +42,7 @@ function ZonePanels({ zoneId }: { zoneId?: string }) {
   return (
     <Columns beside={<DraftPreview zoneId={zoneId} />}>
       <ZoneFacts kind={kind} />
+      <PriceListOffer />
       <OutlinePanel zoneId={zoneId} kind={kind} />
       <RulesPanel kind={kind} about={t("about")} onUnread={noteUnread} />
       <CertaintyPanel />

@@ -2,6 +2,7 @@ import type { Attention } from "@kvarter/core";
 import type { Tone } from "@kvarter/core/colors";
 import {
   CalendarClock,
+  CalendarX,
   CircleDashed,
   CircleHelp,
   ListX,
@@ -15,4 +16,5 @@ export const ATTENTION_LOOK: Record<Attention, { tone: Tone; icon: LucideIcon }>
   old_prices: { tone: "caution", icon: CalendarClock },
   incomplete: { tone: "accent", icon: CircleDashed },
   approximate: { tone: "good", icon: SquareDashed },
+  lapsed: { tone: "bad", icon: CalendarX },
 };
