@@ -1,5 +1,6 @@
+import type { Condition } from "../model/catalogue.ts";
 import type { StayPlan } from "../stay/stay.ts";
-import type { Instant } from "../time/instant.ts";
+import { DAY_MS, type Instant } from "../time/instant.ts";
 import type { Terms } from "../timeline/terms.ts";
 import type { Period, Timeline } from "../timeline/timeline.ts";
 
@@ -8,6 +9,7 @@ export type ChecklistKind =
   | "set_disc_ahead"
   | "register"
   | "pay"
+  | Condition
   | "check_sign"
   | "free"
   | "free_until"
@@ -50,6 +52,7 @@ export function buildChecklist(timeline: Timeline, stay: StayPlan): ChecklistIte
     add(terms.discRequired ? "set_disc" : "set_disc_ahead", stay.discTime);
   if (terms.freeMinutes > 0) add("register");
   if (terms.priceRule) add("pay");
+  items.push(...conditionItems(timeline, stay));
   const doubtful = periods.find((period) => isInDoubt(period.terms));
   if (doubtful) items.push({ kind: "check_sign", at: doubtful.start, terms: doubtful.terms });
   if (terms.status === "free") {
@@ -68,6 +71,17 @@ export function buildChecklist(timeline: Timeline, stay: StayPlan): ChecklistIte
 
 export function isInDoubt({ status, incomplete }: Terms): boolean {
   return incomplete || status === "unknown" || status === "no_data";
+}
+
+/** Those of the first 24 hours. They change no terms, so one may begin in the middle of a period. */
+function conditionItems(timeline: Timeline, { arrival, moveBy }: StayPlan): ChecklistItem[] {
+  const items = new Map<Condition, ChecklistItem>();
+  for (let at = arrival; at < Math.min(moveBy ?? Infinity, arrival + DAY_MS);) {
+    const { terms, end } = timeline.sliceFrom(at);
+    for (const kind of terms.conditions) if (!items.has(kind)) items.set(kind, { kind, at, terms });
+    at = end;
+  }
+  return [...items.values()];
 }
 
 function changesAhead(stay: StayPlan, periods: Period[]): ChecklistItem[] {

@@ -60,6 +60,14 @@ export function useItemWords(
       case "paid_from":
         if (timeline.termsAt(arrival).priceRule) return [priceOf(terms)];
         return [priceOf(terms), ...howToPay(terms.priceRule!)];
+      case "customers":
+      case "charging":
+      case "marked_bays":
+      case "registration":
+        return [
+          t(`notes.${kind}`),
+          item.at > arrival && t("notes.appliesFrom", { time: phrases.moment(item.at, now) }),
+        ];
       case "check_sign":
         return doubts(item);
       case "move_for_limit":
