@@ -1,5 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { readClock, readDate, readKroner, readMinutes } from "../src/forms/typed-text.ts";
+import {
+  readClock,
+  readDate,
+  readDayOfYear,
+  readKroner,
+  readMinutes,
+} from "../src/forms/typed-text.ts";
 
 function reads(read, cases) {
   describe(read.name, () => {
@@ -57,5 +63,13 @@ reads(readDate, {
   "2026-6": "2026-06",
   "2026": "2026",
   "i går": "i går",
+  "": undefined,
+});
+
+reads(readDayOfYear, {
+  "1.5": "05-01",
+  "31. 12.": "12-31",
+  "01/05": "05-01",
+  maj: "maj",
   "": undefined,
 });

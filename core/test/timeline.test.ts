@@ -159,3 +159,12 @@ test.each([
   const timeline = new Timeline([carParkRuleSet({ id: "p", pricePerHourDkk, rules })]);
   expect(timeline.termsAt(TUESDAY_10).status).toBe(status);
 });
+
+test("a started hour is one line, also where it outlasts its price", () => {
+  const timeline = paidZone({ end: "10:30", pricePerHourDkk: 30, billingMinutes: 60 });
+  const { lines } = estimateCost(timeline, TUESDAY_10, 90);
+  expect(lines).toMatchObject([
+    { kind: "charged", billingMinutes: 60, end: TUESDAY_10 + 3_600_000, costDkk: 30 },
+    { kind: "no_charge", costDkk: 0 },
+  ]);
+});

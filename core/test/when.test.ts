@@ -163,3 +163,36 @@ describe("against a minute-by-minute reference", () => {
     });
   });
 });
+
+describe("with dates and seasons", () => {
+  const date = fc.constantFrom("2027-12-29", "2027-12-31", "2028-01-01", "2028-01-03");
+  const maybe = (value) => fc.option(value, { nil: undefined, freq: 2 });
+  const dayOfYear = date.map((text) => text.slice(5));
+  const dated = fc
+    .record({
+      hours: fc.constantFrom("00-24", "08-18", "12-20").map((hours) => when(`12345678 ${hours}`)),
+      validFrom: maybe(date),
+      validUntil: maybe(date),
+      season: maybe(fc.record({ from: dayOfYear, until: dayOfYear })),
+    })
+    .filter(({ validFrom, validUntil }) => !(validFrom > validUntil))
+    .map(({ hours, ...dates }) => ({ ...hours, ...dates }));
+  const HOURS = Array.from({ length: 240 }, (_, n) => Date.parse("2027-12-27") + n * 3_600_000);
+  const inForce = (whens) => HOURS.map((at) => whens.some((each) => isInForce(each, at)));
+
+  test("hours are compared and combined only on the dates on which they hold", () => {
+    const property = fc.property(dated, dated, (a, b) => {
+      const [inA, inB, inEither] = [[a], [b], [a, b]].map(inForce);
+      const lines = hoursLines([a, b]).flatMap(({ days, windows, pieces }) =>
+        windows.map((window) => ({ ...pieces[0], days, ...clockTimesOf(window) })),
+      );
+      expect(inForce(lines)).toEqual(inEither);
+      expect(inForce(joinHours([a, b]))).toEqual(inEither);
+      expect(inForce(otherTimes([a, b]))).toEqual(inEither.map((taken) => !taken));
+      if (!overlaps(a, b)) expect(inA.some((holds, n) => holds && inB[n])).toBe(false);
+      if (splitByCover(a, [b]).covered.length > 0) expect(inEither).toEqual(inB);
+      if (holdsAlways(a)) expect(inA).not.toContain(false);
+    });
+    fc.assert(property, { seed: 510, numRuns: 150 });
+  });
+});

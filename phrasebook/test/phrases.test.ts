@@ -95,6 +95,10 @@ describe("a rule", () => {
     [{ pricePerHourDkk: 0, priceSteps: [{ afterMinutes: 90, pricePerHourDkk: 12 }] }, "0–12 kr/h | 0 kr/h, 12 kr/h after 1 h 30 min"],
     [{ pricePerHourDkk: 9, dailyMaxDkk: 60 }, "9 kr/h | At most 60 kr a day"],
     [{ priceUnknown: true }, "Paid | Price not known: see the sign or the payment app"],
+    [{ pricePerHourDkk: 24, billingMinutes: 15, conditions: ["customers"] }, "24 kr/h | Each started 15 min is paid in full | Customers only"],
+    [{ pricePerHourDkk: 0, validFrom: "2028-01-01" }, "No charge | From 1 Jan 2028"],
+    [{ maxMinutes: 60, season: { from: "11-01", until: "02-29" }, validUntil: "2028-12-31" }, "Max 1 hour | 1 Nov – 29 Feb every year, up to and including 31 Dec 2028"],
+    [{ noParking: true, validFrom: "2027-02-08", validUntil: "2027-02-10" }, "No parking | 8 Feb 2027 – 10 Feb 2027"],
     [{ noParking: true, note: "Fejning" }, "No parking | Fejning"],
     [{ maxMinutes: 60, exemptFuels: ["electric", "gas"] }, "Max 1 hour | Electric and gas vehicles exempt"],
   ])("%j", (rule, words) => {
