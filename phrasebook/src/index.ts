@@ -6,6 +6,7 @@ import { nearbyPhrases } from "./nearby.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { ruleGroupPhrases } from "./rule-groups.ts";
 import { rulePhrases } from "./rules.ts";
+import { joinWithAnd } from "./sentence.ts";
 import { spotPhrases } from "./spot.ts";
 import { termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
@@ -21,6 +22,8 @@ export type Phrases = ReturnType<typeof compile>;
 function compile(words: Vocabulary) {
   return {
     names: words.names,
+    /** "a, b and c" */
+    list: (items: readonly string[]) => joinWithAnd(items, words.and),
     ...quantityPhrases(words),
     ...timePhrases(words),
     ...placePhrases(words),

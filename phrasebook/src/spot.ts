@@ -8,6 +8,7 @@ import type {
 } from "@kvarter/core";
 import { cardPhrases } from "./card.ts";
 import type { Vocabulary } from "./english.ts";
+import { placePhrases } from "./places.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { capitalised, nonEmpty } from "./sentence.ts";
 import { termsFragments } from "./terms.ts";
@@ -18,6 +19,7 @@ export function spotPhrases(words: Vocabulary) {
   const { summary } = termsFragments(words);
   const { card } = cardPhrases(words);
   const { moment } = timePhrases(words);
+  const { placeName } = placePhrases(words);
   const say = words.spot;
 
   /** "17 kr/h", "no parking from 15:00" */
@@ -34,7 +36,7 @@ export function spotPhrases(words: Vocabulary) {
     ]).join(", ");
   }
 
-  const away = (name: string, meters: number) => say.away(name, distance(meters));
+  const away = (name: string, meters: number) => say.away(placeName(name), distance(meters));
 
   /** "Gul zone, 15 m away: 17 kr/h" */
   function neighbour(other: Neighbour, at: Instant): string {

@@ -21,3 +21,16 @@ export function quoteStay(
     overstay: moveReason && moveBy !== null && moveBy < to ? { moveBy, reason: moveReason } : null,
   };
 }
+
+const QUOTED_MINUTES = [30, 60, 120, 240];
+const USUAL_MINUTES = 120;
+
+/** The lengths of stay to offer, and the one to begin with: two hours, or less if that is not allowed. */
+export function lengthsToQuote(moveBy: Instant | null, at: Instant) {
+  const allowed = moveBy !== null && moveBy > at ? (moveBy - at) / MINUTE_MS : Infinity;
+  const lengths = QUOTED_MINUTES.map((length, index) =>
+    index ? length : Math.min(length, allowed),
+  );
+  const first = lengths.findLast((length) => length <= Math.min(allowed, USUAL_MINUTES))!;
+  return { lengths, first };
+}

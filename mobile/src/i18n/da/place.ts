@@ -6,7 +6,6 @@ export const place: typeof english = {
   parkNow: "Parkér nu",
   opensDetail: "Viser alle regler på stedet",
   checkSign: "Tjek skiltet",
-  notKnown: "Ikke oplyst",
   noData: {
     hint: "Det betyder ikke, at det er gratis. Følg skiltene.",
     near: "Nær {{town}}",
@@ -52,6 +51,8 @@ export const place: typeof english = {
   },
   stay: {
     title: "Parkering til {{time}}",
+    titleSince: "Parkering fra {{since}} til {{time}}",
+    notAllowed: "Ikke tilladt",
     length: "Parkeringens varighed",
     until: "Indtil…",
     pickTitle: "Parkér indtil",
@@ -68,7 +69,7 @@ export const place: typeof english = {
   rules: {
     title: "Alle regler",
     forVehicle: "Regler for {{name}}",
-    note: "Bemærk",
+    otherHours: "Øvrig tid",
     inForce: "Gælder",
     alsoHere: "Gælder også her",
     none: {
@@ -92,7 +93,7 @@ export const place: typeof english = {
     municipality: "Kommune",
     source: "Kilde",
     licence: "Licens",
-    priceYear: "Priser fra",
+    id: "Reference i Kvarter",
     outlineDate: "Kortlagt",
     outline: "Zonegrænse",
     approximate: "Omtrentlig, inden for {{distance}}",
@@ -102,6 +103,10 @@ export const place: typeof english = {
     diesel:
       "Kvarter kan ikke se, om din bil opfylder kravet. Slå nummerpladen op på miljoezoner.dk.",
   },
+  closeBy: {
+    title: "Lige ved",
+    note: "En position kan være nogle meter forkert, så bilen kan holde et af disse steder.",
+  },
   zone: { title: "Zone", gone: "Zonen er ikke længere med i Kvarter. Følg skiltene." },
   carPark: {
     title: "P-anlæg",
@@ -109,6 +114,10 @@ export const place: typeof english = {
     price: "Pris",
     hours: "Åbningstid",
     capacity: "Pladser",
+    limit: "Tidsgrænse",
+    access: "Adgang",
+    notKnown: "Ikke oplyst: {{facts}}.",
+    missing: { price: "pris", hours: "åbningstid", entry: "indkørsel", operator: "operatør" },
     ownTerms: "Operatøren fastsætter vilkårene",
     ownTermsNote: "Se pris, tidsbegrænsning og krav om registrering på skiltet ved indkørslen.",
     gone: "P-anlægget er ikke længere med i Kvarter.",

@@ -4,7 +4,6 @@ export const place = {
   parkNow: "Park now",
   opensDetail: "Shows all the rules here",
   checkSign: "Check the sign",
-  notKnown: "Not known",
   noData: {
     hint: "That does not mean it is free. Go by the signs.",
     near: "Near {{town}}",
@@ -50,6 +49,8 @@ export const place = {
   },
   stay: {
     title: "Your stay · until {{time}}",
+    titleSince: "Your stay · {{since}} to {{time}}",
+    notAllowed: "Not allowed",
     length: "Length of stay",
     until: "Until…",
     pickTitle: "Stay until",
@@ -66,7 +67,7 @@ export const place = {
   rules: {
     title: "All rules",
     forVehicle: "Rules for {{name}}",
-    note: "Note",
+    otherHours: "All other hours",
     inForce: "In force",
     alsoHere: "Also applies here",
     none: {
@@ -90,7 +91,7 @@ export const place = {
     municipality: "Municipality",
     source: "Source",
     licence: "Licence",
-    priceYear: "Prices from",
+    id: "Reference in Kvarter",
     outlineDate: "Mapped",
     outline: "Outline",
     approximate: "Approximate, within {{distance}}",
@@ -99,6 +100,10 @@ export const place = {
       "Not every reserved bay or ban is on the map, so a kerb with nothing marked may still have rules of its own.",
     diesel: "Kvarter cannot tell whether yours qualifies. Look up its plate at miljoezoner.dk.",
   },
+  closeBy: {
+    title: "Close by",
+    note: "A position can be some metres off, so the car may be in one of these.",
+  },
   zone: { title: "Zone", gone: "This zone is no longer listed. Go by the signs." },
   carPark: {
     title: "Car park",
@@ -106,6 +111,15 @@ export const place = {
     price: "Price",
     hours: "Opening hours",
     capacity: "Spaces",
+    limit: "Time limit",
+    access: "Access",
+    notKnown: "Not known: {{facts}}.",
+    missing: {
+      price: "price",
+      hours: "opening hours",
+      entry: "entry method",
+      operator: "operator",
+    },
     ownTerms: "The operator sets the terms",
     ownTermsNote: "Read the sign at the entrance for the price, any limit and how to register.",
     gone: "This car park is no longer listed.",

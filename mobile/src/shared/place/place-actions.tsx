@@ -6,7 +6,7 @@ import { Button } from "@/components/button";
 import { useLatest } from "@/hooks/use-latest";
 import { useNow } from "@/hooks/use-now";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
-import { returnToNow } from "@/state/viewed-time";
+import { endPreview } from "@/state/viewed-time";
 
 interface PlaceActionsProps {
   place: PlaceRef;
@@ -47,7 +47,7 @@ const ActionButtons = memo(function ActionButtons({
         icon="checkbox-outline"
         label={t("checklist")}
         onPress={() => {
-          returnToNow();
+          endPreview();
           navigation.navigate("Checklist", { place: place.current });
         }}
       />
@@ -57,7 +57,7 @@ const ActionButtons = memo(function ActionButtons({
           icon="timer-outline"
           label={t(previewing ? "parkNow" : "parkHere")}
           onPress={() => {
-            returnToNow();
+            endPreview();
             openWithPlan({ name: "ParkHere", params: { place: place.current } });
           }}
         />

@@ -1,96 +1,109 @@
-import {
-  Timeline,
-  lineInForce,
-  ruleLinesOn,
-  wallClock,
-  type Instant,
-  type RuleSet,
-} from "@kvarter/core";
+import { Timeline, lineInForce, ruleLinesOn, wallClock } from "@kvarter/core";
+import type { Instant, SourcedRuleSet } from "@kvarter/core";
 import type { RuleWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { statusLook } from "@/theme/status-look";
-import { corner, space, type ToneName } from "@/theme/tokens";
-import { paletteStyles } from "@/theme/use-palette";
 import { usePhrases } from "@/hooks/use-phrases";
+import { statusLook } from "@/theme/status-look";
+import { space, type ToneName } from "@/theme/tokens";
+import { paletteStyles, usePalette } from "@/theme/use-palette";
 
 interface RuleListProps {
-  ruleSet: RuleSet;
+  ruleSet: SourcedRuleSet;
   /** The whole place, which tells which rules are in force and which vehicle they are read for. */
   timeline: Timeline;
   at: Instant;
 }
 
 export function RuleList({ ruleSet, timeline, at }: RuleListProps) {
+  const styles = useSheet();
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const lines = ruleLinesOn(ruleSet, wallClock(at).day);
-  if (lines.length === 0) {
+  const { day } = wallClock(at);
+  const groups = phrases.ruleGroups(ruleLinesOn(ruleSet, day), day, timeline);
+  if (groups.length === 0) {
     const { status } = new Timeline([ruleSet]).termsAt(at);
     return (
-      <Card>
-        <Text variant="small" ink="second">
-          {t(`rules.none.${status === "free" || status === "no_parking" ? status : "unknown"}`)}
-        </Text>
-      </Card>
+      <Text variant="small" ink="second">
+        {t(`rules.none.${status === "free" || status === "no_parking" ? status : "unknown"}`)}
+      </Text>
     );
   }
+  const otherHours = { days: t("rules.otherHours"), windows: [] };
   return (
-    <Column role="list" gap="sm">
-      {lines.map((line, index) => (
-        <RuleRow
-          key={index}
-          words={phrases.ruleLine(line, timeline.vehicle, timeline.holderOf)}
-          tone={lineInForce(line, timeline, at) ? statusLook[line.status].tone : undefined}
-        />
+    <Card flush>
+      {groups.map(({ shared, rows }, groupIndex) => (
+        <Column key={groupIndex} gap="none" style={[styles.group, groupIndex > 0 && styles.parted]}>
+          {shared.length > 0 && (
+            <Text variant="note" weight="medium" ink="second" style={styles.row}>
+              {shared.join("\n")}
+            </Text>
+          )}
+          <Column role="list" gap="none">
+            {rows.map(({ line, ...words }, index) => (
+              <RuleRow
+                key={index}
+                {...words}
+                {...(line.rule.id === ruleSet.otherHours?.id && otherHours)}
+                tone={lineInForce(line, timeline, at) ? statusLook[line.status].tone : undefined}
+              />
+            ))}
+          </Column>
+        </Column>
       ))}
-    </Column>
+    </Card>
   );
 }
 
-/** Only a rule in force has a `tone`. */
-function RuleRow({ words, tone }: { words: RuleWords; tone?: ToneName }) {
+interface RuleRowProps extends RuleWords {
+  priceYear: string | null;
+  /** Only a rule in force has one. */
+  tone?: ToneName;
+}
+
+function RuleRow({ days, windows, duty, details, exemption, priceYear, tone }: RuleRowProps) {
   const styles = useSheet();
   const { t } = useTranslation("place");
-  const { days, windows, duty, details, exemption } = words;
+  const { tones } = usePalette();
   const ink = exemption ? "quiet" : "main";
   return (
-    <Card
+    <Column
       accessible
       role="listitem"
-      edge={tone}
-      style={[styles.rule, exemption !== null && styles.greyed]}
+      gap="none"
+      style={[styles.row, tone && { backgroundColor: tones[tone].wash }]}
     >
       <Row spread align="flex-start">
-        <Column gap="none" style={styles.half}>
-          <Text variant="small" weight="semibold" ink={ink}>
-            {days}
+        <Text variant="small" weight="medium" ink={ink}>
+          {days}
+        </Text>
+        <Text
+          variant="small"
+          weight="semibold"
+          align="right"
+          ink={tone ?? ink}
+          style={[styles.duty, exemption !== null && styles.struck]}
+        >
+          {duty}
+        </Text>
+      </Row>
+      <Row gap="sm" align="flex-start">
+        <Text variant="note" weight="mono" ink="quiet" style={styles.windows}>
+          {windows.join(", ")}
+        </Text>
+        {priceYear && (
+          <Text variant="note" ink="quiet">
+            {priceYear}
           </Text>
-          {windows.map((window) => (
-            <Text key={window} variant="mono" ink="quiet">
-              {window}
-            </Text>
-          ))}
-        </Column>
-        <Column gap="none" align="flex-end" style={styles.half}>
-          <Text
-            variant="small"
-            weight="semibold"
-            align="right"
-            ink={tone ?? ink}
-            style={exemption !== null && styles.struck}
-          >
-            {duty}
+        )}
+        {tone && (
+          <Text variant="note" weight="medium" ink={tone}>
+            {t("rules.inForce")}
           </Text>
-          {tone && (
-            <Text variant="note" ink={tone}>
-              {t("rules.inForce")}
-            </Text>
-          )}
-        </Column>
+        )}
       </Row>
       {details.map((detail) => (
         <Text key={detail} variant="note" ink={exemption ? "quiet" : "second"}>
@@ -105,18 +118,15 @@ function RuleRow({ words, tone }: { words: RuleWords; tone?: ToneName }) {
           </Text>
         </Row>
       )}
-    </Card>
+    </Column>
   );
 }
 
 const useSheet = paletteStyles((palette) => ({
-  rule: { gap: space.xs, paddingVertical: space.md, borderRadius: corner.control },
-  greyed: {
-    borderStyle: "dashed",
-    borderColor: palette.tones.neutral.outline,
-    backgroundColor: "transparent",
-    boxShadow: "none",
-  },
-  half: { flexShrink: 1 },
+  group: { paddingVertical: space.sm },
+  parted: { borderTopWidth: 1, borderColor: palette.outline },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  duty: { flexShrink: 0, maxWidth: "60%" },
+  windows: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
 }));

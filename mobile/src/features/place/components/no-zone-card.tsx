@@ -1,4 +1,10 @@
-import { COMMON_LIMITS_MINUTES, limitSign, type Spot, type SpotFacts } from "@kvarter/core";
+import {
+  COMMON_LIMITS_MINUTES,
+  limitSign,
+  nearestTown,
+  type Spot,
+  type SpotFacts,
+} from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +18,7 @@ import { usePhrases } from "@/hooks/use-phrases";
 import { useNarrow } from "@/hooks/use-screen-size";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { Remarks } from "@/shared/place/verdict";
-import { returnToNow } from "@/state/viewed-time";
+import { endPreview } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
 
 interface NoZoneCardProps {
@@ -25,10 +31,17 @@ interface NoZoneCardProps {
 
 /** Where the map has no rules: what lies near, and the ways to go by the sign instead. */
 export function NoZoneCard({ spot, facts: { dieselTown }, headline, children }: NoZoneCardProps) {
+  const { t } = useTranslation("place");
   const phrases = usePhrases();
+  const town = nearestTown(spot);
   return (
     <>
       <Column gap="none">
+        {town && (
+          <Text variant="overline" ink="quiet">
+            {t("noData.near", { town: town.name })}
+          </Text>
+        )}
         <Text role="heading" variant="title">
           {headline}
         </Text>
@@ -50,7 +63,7 @@ const WaysOn = memo(function WaysOn({ spot }: { spot: RefObject<Spot> }) {
   const narrow = useNarrow();
 
   function goBy(minutes: number) {
-    returnToNow();
+    endPreview();
     navigation.navigate("Checklist", { place: { spot: spot.current, sign: limitSign(minutes) } });
   }
 

@@ -1,42 +1,33 @@
 import type { Operator, Source } from "@kvarter/core";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { ValueLine } from "@/components/facts";
+import { Icon } from "@/components/icon";
 import { Section } from "@/components/section";
-import { Row } from "@/components/stack";
+import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { corner, space } from "@/theme/tokens";
-import { paletteStyles } from "@/theme/use-palette";
 import { usePhrases } from "@/hooks/use-phrases";
 
-export function HowToPay({
-  operator,
-  children,
-}: {
-  operator?: Operator | null;
-  children?: ReactNode;
-}) {
-  const styles = useSheet();
+export function HowToPay({ operator, code }: { operator?: Operator | null; code?: string }) {
   const { t } = useTranslation("place");
-  const phrases = usePhrases();
-  const methods = operator?.paymentMethods ?? [];
+  const { wayToPay } = usePhrases();
+  const ways = operator?.paymentMethods.map(wayToPay).join(" · ");
   return (
     <Card>
       <Section overline={t("about.pay")}>
-        <Row wrap gap="sm">
-          {methods.map((method) => (
-            <Text key={method} variant="small" weight="medium" style={styles.method}>
-              {phrases.wayToPay(method)}
+        <Column gap="xs">
+          <Row gap="sm">
+            <Icon name="wallet-outline" ink="quiet" />
+            <Text
+              variant="small"
+              weight={ways ? "medium" : "regular"}
+              ink={ways ? "main" : "quiet"}
+            >
+              {ways || t("about.payUnknown")}
             </Text>
-          ))}
-          {methods.length === 0 && (
-            <Text variant="small" ink="quiet">
-              {t("about.payUnknown")}
-            </Text>
-          )}
-        </Row>
-        {children}
+          </Row>
+          {code ? <ValueLine mono label={t("about.zoneCode")} value={code} /> : null}
+        </Column>
       </Section>
     </Card>
   );
@@ -45,25 +36,14 @@ export function HowToPay({
 export function SourceLines({ source }: { source: Source }) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { publisher, licence, priceYear, outlineDate } = source;
+  const { publisher, licence, outlineDate } = source;
   return (
     <>
       <ValueLine label={t("about.source")} value={publisher} />
       {licence ? <ValueLine label={t("about.licence")} value={licence} /> : null}
-      {priceYear ? <ValueLine label={t("about.priceYear")} value={String(priceYear)} /> : null}
       {outlineDate ? (
         <ValueLine label={t("about.outlineDate")} value={phrases.sourceDate(outlineDate)} />
       ) : null}
     </>
   );
 }
-
-const useSheet = paletteStyles((palette) => ({
-  method: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: corner.chip,
-    overflow: "hidden",
-    backgroundColor: palette.tones.neutral.fill,
-  },
-}));

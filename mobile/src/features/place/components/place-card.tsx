@@ -14,6 +14,8 @@ import { Remarks } from "@/shared/place/verdict";
 import { useViewedTime } from "@/state/viewed-time";
 import { useCardLines } from "../hooks/use-card-lines";
 import { QuietLines, RankedLines } from "./card-lines";
+import { NearestKnown } from "./nearby/nearest-known";
+import { StayCard } from "./nearby/stay-card";
 import { NoZoneCard } from "./no-zone-card";
 import { PreviewStrip } from "./preview-strip";
 import { ZoneSummary } from "./zone-summary";
@@ -52,22 +54,40 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
   const { t } = useTranslation("place");
   const navigation = useNavigation();
   const short = useShort();
-  const { at, previewing } = useViewedTime();
+  const { at, until, previewing } = useViewedTime();
   const facts = useMemo(() => spotFactsOf(place, place.placeIndex, at), [place, at]);
   const words = usePhrases().card(facts, { previewing, vehicleName: place.vehicle?.name });
   const { ranked, quiet } = useCardLines({ place, facts }, handlers);
   // On a short screen the time pill alone tells of a preview.
   const preview = previewing && !short && <PreviewStrip at={at} />;
+  const around = { spot: wanted.spot, onShowSpot: handlers.onShowSpot };
+
+  if (until !== null) {
+    const warnings = ranked.filter(({ rank }) => rank === "warning");
+    return (
+      <Column testID="place-card" gap="sm">
+        <StayCard {...around}>
+          {warnings.length > 0 && <RankedLines lines={warnings} most={1} />}
+        </StayCard>
+        <QuietLines lines={quiet.filter(({ onPress }) => !onPress)} />
+      </Column>
+    );
+  }
 
   if (facts.terms.status === "no_data") {
+    const rows = (short ? 1 : 2) - Math.min(ranked.length, 1);
     return (
       <Column testID="place-card" gap="sm">
         {preview}
         <NoZoneCard spot={wanted.spot} facts={facts} headline={words.headline}>
           <RankedLines lines={ranked} most={1} />
-          <Text variant="small" ink="quiet">
-            {t("noData.hint")}
-          </Text>
+          {rows > 0 && (
+            <NearestKnown {...around} most={rows}>
+              <Text variant="small" ink="quiet">
+                {t("noData.hint")}
+              </Text>
+            </NearestKnown>
+          )}
         </NoZoneCard>
         <QuietLines lines={quiet} />
       </Column>

@@ -1,18 +1,19 @@
-import { HORIZON_MS, MINUTE_MS, quoteStay } from "@kvarter/core";
+import { DAY_MS, HORIZON_MS, MINUTE_MS, costByDay, lengthsToQuote, quoteStay } from "@kvarter/core";
 import type { CostLine, CardFacts, Instant, Timeline } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
 import { ChoicePills } from "@/components/choice-pills";
-import { NoticeLine } from "@/components/notice";
+import { RemarkLine } from "@/components/remark-line";
 import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
 import { usePhrases } from "@/hooks/use-phrases";
+import { useViewedTime } from "@/state/viewed-time";
+import { statusLook } from "@/theme/status-look";
 
-const STAY_MINUTES = [30, 60, 120, 240];
-
+/** Opens on the stay that is chosen on the map, if there is one. */
 export function StayEstimate({
   timeline,
   cardFacts,
@@ -20,28 +21,57 @@ export function StayEstimate({
   timeline: Timeline;
   cardFacts: CardFacts;
 }) {
-  const { at, terms, stay } = cardFacts;
+  const { at, stay } = cardFacts;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  // Two hours to begin with, or the longest choice that the limit allows.
-  const [minutes, setMinutes] = useState(() => {
-    const longest = Math.min(120, terms.maxMinutes ?? Infinity);
-    return STAY_MINUTES.findLast((choice) => choice <= longest) ?? 30;
-  });
-  const [chosenEnd, setChosenEnd] = useState<Instant | null>(null);
+  const { lengths, first } = lengthsToQuote(stay.moveBy, at);
+  const [chosenLength, setChosenLength] = useState<number | null>(null);
+  const [chosenEnd, setChosenEnd] = useState<Instant | null>(useViewedTime().until);
   const [picking, setPicking] = useState(false);
+  const minutes = lengths.find((length) => length === chosenLength) ?? first;
   const untilChosen = chosenEnd !== null && chosenEnd > at;
   const end = untilChosen ? chosenEnd : at + minutes * MINUTE_MS;
   const { cost, overstay } = quoteStay(timeline, at, end, stay);
+  const total = overstay
+    ? t("stay.notAllowed")
+    : cost.totalDkk !== null && phrases.money(cost.totalDkk);
+
+  function explanation() {
+    if (overstay) {
+      const time = phrases.moment(overstay.moveBy, at);
+      return (
+        <RemarkLine
+          {...statusLook.no_parking}
+          text={t(`stay.overstay.${overstay.reason}`, { time })}
+        />
+      );
+    }
+    if (cost.totalDkk !== null) return <Breakdown timeline={timeline} lines={cost.lines} at={at} />;
+    return (
+      cost.obstacle !== "banned" && (
+        <Text variant="note" ink="second">
+          {t(`stay.obstacle.${cost.obstacle}`)}
+        </Text>
+      )
+    );
+  }
 
   return (
     <Card testID="stay-estimate">
       <Section
-        overline={t("stay.title", { time: phrases.moment(end, at) })}
+        overline={t(stay.arrival < at ? "stay.titleSince" : "stay.title", {
+          since: phrases.moment(stay.arrival, at),
+          time: phrases.moment(end, at),
+        })}
         aside={
-          cost.totalDkk !== null && (
-            <Text aria-live="polite" variant="title" weight="bold">
-              {phrases.money(cost.totalDkk)}
+          total && (
+            <Text
+              aria-live="polite"
+              variant={overstay ? "body" : "title"}
+              weight="bold"
+              ink={overstay ? "bad" : "main"}
+            >
+              {total}
             </Text>
           )
         }
@@ -49,32 +79,17 @@ export function StayEstimate({
         <ChoicePills<number | "until">
           label={t("stay.length")}
           choices={[
-            ...STAY_MINUTES.map((value) => ({ value, label: phrases.shortDuration(value) })),
+            ...lengths.map((value) => ({ value, label: phrases.shortDuration(value) })),
             { value: "until", label: t("stay.until") },
           ]}
           value={untilChosen ? "until" : minutes}
           onChange={(choice) => {
             if (choice === "until") return setPicking(true);
-            setMinutes(choice);
+            setChosenLength(choice);
             setChosenEnd(null);
           }}
         />
-        {overstay && (
-          <NoticeLine
-            tone="bad"
-            text={t(`stay.overstay.${overstay.reason}`, {
-              time: phrases.moment(overstay.moveBy, at),
-            })}
-          />
-        )}
-        {cost.totalDkk !== null && cost.lines.some(({ kind }) => kind !== "no_charge") && (
-          <Breakdown lines={cost.lines} at={at} />
-        )}
-        {cost.totalDkk === null && cost.obstacle !== "banned" && (
-          <Text variant="note" ink="second">
-            {t(`stay.obstacle.${cost.obstacle}`)}
-          </Text>
-        )}
+        {explanation()}
       </Section>
       {picking && (
         <TimePicker
@@ -90,27 +105,47 @@ export function StayEstimate({
   );
 }
 
-function Breakdown({ lines, at }: { lines: readonly CostLine[]; at: Instant }) {
+interface BreakdownProps {
+  timeline: Timeline;
+  lines: readonly CostLine[];
+  at: Instant;
+}
+
+/** Rate by rate or, for a stay of more than a day, date by date. */
+function Breakdown({ timeline, lines, at }: BreakdownProps) {
   const { t } = useTranslation("place");
-  const phrases = usePhrases();
+  const { costRate, date, money, shortDuration, span } = usePhrases();
+  if (lines.every(({ kind }) => kind === "no_charge")) return null;
+
+  const [arrival, departure] = [lines[0]!.start, lines.at(-1)!.end];
+  const length = (start: Instant, end: Instant) => shortDuration((end - start) / MINUTE_MS);
+  const rows =
+    departure - arrival > DAY_MS
+      ? costByDay(timeline, arrival, departure).map(({ day, start, end, costDkk }) => {
+          return { label: `${date(day)} · ${length(start, end)}`, hours: null, costDkk };
+        })
+      : lines.map((line) => ({
+          label: `${length(line.start, line.end)} · ${costRate(line)}`,
+          hours: lines.length > 1 && span(line.start, line.end, at),
+          costDkk: line.costDkk,
+        }));
   return (
     <Column gap="sm">
       <Divider />
-      {lines.map((line) => (
-        <Row key={line.start} align="flex-start">
+      {rows.map(({ label, hours, costDkk }, index) => (
+        <Row key={index} align="flex-start">
           <Column fill gap="none">
             <Text variant="small" ink="second">
-              {phrases.shortDuration((line.end - line.start) / MINUTE_MS)} ·{" "}
-              {phrases.costRate(line)}
+              {label}
             </Text>
-            {lines.length > 1 && (
+            {hours && (
               <Text variant="caption" weight="mono" ink="quiet">
-                {phrases.span(line.start, line.end, at)}
+                {hours}
               </Text>
             )}
           </Column>
           <Text variant="small" weight="medium">
-            {phrases.money(line.costDkk)}
+            {money(costDkk)}
           </Text>
         </Row>
       ))}

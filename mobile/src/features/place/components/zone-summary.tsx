@@ -43,7 +43,7 @@ export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummary
             {place.sign ? t("parking:yourSign") : phrases.operatorName(place.operator)}
           </Text>
           <Text variant="title" numberOfLines={short ? 1 : 2}>
-            {place.name ?? t("parking:unnamedPlace")}
+            {place.name ? phrases.placeName(place.name) : t("parking:unnamedPlace")}
           </Text>
         </Column>
         <Row gap="xs">

@@ -4,6 +4,7 @@ import { usePhrases } from "@/hooks/use-phrases";
 import { LINE_RANKS, type CardLine, type CardSubject } from "@/shared/place/card-line";
 import { useBayLine } from "@/shared/place/use-bay-line";
 import { useOfflineNote } from "@/shared/place/use-offline-note";
+import { useSavingLine } from "../components/nearby/use-saving-line";
 
 interface Handlers {
   onShowSpot(spot: LatLng): void;
@@ -16,6 +17,7 @@ export function useCardLines(subject: CardSubject, { onShowSpot, onClaimBay }: H
   const lines: (CardLine | null)[] = [
     ...useSurroundingLines(subject, onShowSpot),
     useBayLine(subject.place, subject.facts.at, onClaimBay),
+    useSavingLine(subject),
     offline ? { rank: "quiet", text: offline } : null,
   ];
   return {
