@@ -11,6 +11,7 @@ const ABOUT_NOBODY = [
   "catalogueListings",
   "catalogueRecords",
   "changeItems",
+  "savedSources",
 ];
 const NAMES_A_PERSON = /user|email|actor|author|editor|^subject$/i;
 

@@ -1,5 +1,5 @@
 import { IMPORT_SOURCE_NAMES } from "@kvarter/core";
-import { Argument, type Command } from "commander";
+import { Argument, Option, type Command } from "commander";
 
 export function addImportVerbs(program: Command) {
   program
@@ -8,7 +8,16 @@ export function addImportVerbs(program: Command) {
     .addArgument(new Argument("<source>", "what the data is").choices(IMPORT_SOURCE_NAMES))
     .argument("[file]", "without one, Copenhagen's layers are downloaded from the city")
     .option("--dry-run", "report, but change nothing")
-    .option("--mapping <json>", "for the source geojson: which properties to read")
+    .option("--allow-removal", "let it remove over a fifth of what the source gave before")
+    .option(
+      "--mapping <json>",
+      "for geojson, which properties to read; for car-parks, which columns",
+    )
+    .addOption(
+      new Option("--saved <name>", "for geojson: use the mapping of an earlier import").conflicts(
+        "mapping",
+      ),
+    )
     .action(async (source, file, options) =>
       (await import("./import.ts")).importSource(source, file, options),
     );

@@ -1,22 +1,28 @@
 import { readFile } from "node:fs/promises";
 import type { ImportSource } from "@kvarter/core";
 import { reportLines } from "../importers/report-words.ts";
-import { checkedMapping } from "../validators/zone-mapping.ts";
+import { checkedMapping } from "../validators/import-mapping.ts";
 import { withDependencies } from "./with-dependencies.ts";
 
 export async function importSource(
   source: ImportSource,
   path: string | undefined,
-  options: { dryRun?: boolean; mapping?: string },
+  options: { dryRun?: boolean; allowRemoval?: boolean; mapping?: string; saved?: string },
 ) {
   const request = {
     source,
     file: path === undefined ? undefined : await readFile(path),
-    mapping: options.mapping ? checkedMapping(options.mapping) : undefined,
+    ...checkedMapping(source, options.mapping),
     dryRun: options.dryRun,
+    allowRemoval: options.allowRemoval,
     actor: "command line",
     onProgress: console.error,
   };
-  const report = await withDependencies(({ importer }) => importer.run(request));
+  const report = await withDependencies(async ({ importer, savedSources }) =>
+    importer.run({
+      ...request,
+      ...(options.saved && { mapping: await savedSources.mappingOf(options.saved) }),
+    }),
+  );
   console.log(reportLines(report).join("\n"));
 }

@@ -14,6 +14,7 @@ import { journal } from "../services/catalogue/journal.ts";
 import { sharedRules } from "../services/catalogue/shared-rules.ts";
 import { importThreads } from "../services/imports/import-threads.ts";
 import { importer } from "../services/imports/importer.ts";
+import { savedSources } from "../services/imports/saved-sources.ts";
 import { maintenance } from "../services/maintenance.ts";
 import type { Settings } from "../settings.ts";
 import { accountRepositories, accountServices } from "./accounts.ts";
@@ -36,6 +37,7 @@ const services = {
   importer: asFunction(importer).singleton(),
   journal: asFunction(journal).singleton(),
   maintenance: asFunction(maintenance).singleton(),
+  savedSources: asFunction(savedSources).singleton(),
   sharedRules: asFunction(sharedRules).singleton(),
   mapSketch: asValue<MapSketch | null>(null),
   downloadPolicy: asValue(DOWNLOAD_POLICY),

@@ -9,6 +9,13 @@ export const changes = controller({
   handle: ({ history }, { query }) => history.changes(query),
 });
 
+export const change = controller({
+  summary: "Read one change, and whether it has been undone",
+  params: schemas.changePath,
+  answer: wire.changeEntrySchema,
+  handle: ({ history }, { params }) => history.change(params.id),
+});
+
 export const changedRecords = controller({
   summary: "List what a change did to each record",
   params: schemas.changePath,

@@ -6,12 +6,14 @@ import {
 } from "@kvarter/core";
 import * as wire from "@kvarter/core/wire";
 import Joi from "joi";
+import * as v from "valibot";
 import type { Services } from "../container/container.ts";
-import { checkedMapping } from "../validators/zone-mapping.ts";
+import { checkedMapping } from "../validators/import-mapping.ts";
 import { controller, type Call } from "./controller.ts";
 
 interface ImportQuery {
   apply?: string;
+  allowRemoval?: boolean;
   mapping?: string;
 }
 
@@ -26,8 +28,11 @@ const apply = Joi.string()
   .hex()
   .max(64)
   .description("The fingerprint of a review. Without it, nothing is changed");
+const allowRemoval = Joi.boolean().description(
+  "Lets it remove over a fifth of what the source gave before",
+);
 const mapping = Joi.string().description(
-  "For the source geojson: which properties to read, as JSON",
+  "As JSON: for the source geojson, which properties to read; for car-parks, which columns",
 );
 
 const upload = { upload: true, maxBodyBytes: MAX_UPLOAD_BYTES };
@@ -39,10 +44,11 @@ function reviewOrApply(
   return importThreads.run("import", {
     source: params.source,
     file: body,
-    mapping: query.mapping ? checkedMapping(query.mapping) : undefined,
+    ...checkedMapping(params.source, query.mapping),
     actor: user.email,
     dryRun: !query.apply,
     reviewed: query.apply,
+    allowRemoval: query.allowRemoval,
   });
 }
 
@@ -50,7 +56,7 @@ export const fromFile = controller({
   summary: "Review a file, or apply one that was reviewed",
   ...upload,
   params: sourceAmong(IMPORT_SOURCE_NAMES),
-  query: Joi.object<ImportQuery>({ apply, mapping }),
+  query: Joi.object<ImportQuery>({ apply, allowRemoval, mapping }),
   answer: wire.importReportSchema,
   handle: reviewOrApply,
 });
@@ -58,7 +64,7 @@ export const fromFile = controller({
 export const fromPublisher = controller({
   summary: "Review the publisher's current data, or apply what was reviewed",
   params: sourceAmong(IMPORT_SOURCE_NAMES.filter((source) => IMPORT_SOURCES[source].downloadable)),
-  query: Joi.object<ImportQuery>({ apply }),
+  query: Joi.object<ImportQuery>({ apply, allowRemoval }),
   answer: wire.importReportSchema,
   handle: reviewOrApply,
 });
@@ -68,6 +74,22 @@ export const fileProperties = controller({
   ...upload,
   answer: wire.fileSummarySchema,
   handle: ({ importThreads }, { body }: Call<Buffer>) => importThreads.run("summary", body),
+});
+
+export const savedSources = controller({
+  summary: "List the towns' mappings, as they were last applied",
+  answer: v.array(wire.savedSourceSchema),
+  handle: ({ savedSources }) => savedSources.list(),
+});
+
+export const forgetSource = controller({
+  summary: "Forget a town's mapping. What it imported stays",
+  params: Joi.object<{ id: string }>({
+    id: Joi.string()
+      .pattern(/^[\w-]{1,80}$/)
+      .required(),
+  }),
+  handle: ({ savedSources }, { params }) => savedSources.forget(params.id),
 });
 
 export const exportCatalogue = controller({

@@ -1,4 +1,10 @@
-import type { ChangeAction, ChangeEffect, RecordType, ZoneKind } from "@kvarter/core";
+import type {
+  ChangeAction,
+  ChangeEffect,
+  ChangeSubject,
+  RecordType,
+  ZoneKind,
+} from "@kvarter/core";
 
 /** Milliseconds since 1970, strictly later for each write. It is also that change's id. */
 export type Stamp = number;
@@ -55,18 +61,18 @@ export interface ChangeRow extends Record<ChangeEffect, number> {
   actor: string;
   action: ChangeAction;
   origin: string | null;
-  subjectType: RecordType;
+  subjectType: ChangeSubject["type"];
   subjectId: string;
   subjectName: string;
   searchText: string;
   undoes: Stamp | null;
 }
 
-/** A record as it was before a change. */
+/** A record, or a layer of the backdrop, as it was before a change. */
 export interface ChangeItemRow extends RecordState {
   changeId: Stamp;
   position: number;
-  type: RecordType;
+  type: ChangeSubject["type"];
   id: string;
   name: string;
   effect: ChangeEffect;

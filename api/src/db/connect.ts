@@ -1,6 +1,6 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import { Kysely } from "kysely";
+import { CompiledQuery, Kysely, type Compilable } from "kysely";
 import type { Settings } from "../settings.ts";
 import { postgresDialect } from "./postgres-dialect.ts";
 import { sqliteDialect } from "./sqlite-dialect.ts";
@@ -24,4 +24,13 @@ export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Resul
     .setAccessMode("read only")
     .setIsolationLevel("repeatable read")
     .execute(read);
+}
+
+/** A write that has been built and not yet run. */
+export type Statement = Compilable & { execute(): Promise<unknown> };
+
+/** Its text and values alone, which take a fraction of the memory. */
+export function readyToRun(statement: Statement) {
+  const { sql, parameters } = statement.compile();
+  return CompiledQuery.raw(sql, [...parameters]);
 }

@@ -1,6 +1,8 @@
+import { boundsOf, centreOf } from "@kvarter/core";
 import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
 import type { CarParkDraft, Catalogue, Checked, Operator, ZoneDraft } from "@kvarter/core";
 import type { Bounds, ImportReport, PrivateCarPark } from "@kvarter/core";
+import { isAbroad } from "./abroad.ts";
 import { Skip } from "./refusals.ts";
 
 /** What the catalogue holds already, as far as an importer needs to know. */
@@ -9,6 +11,7 @@ export interface ExistingRecords {
   operators: Operator[];
   operatorNamed(name: string | null | undefined): Operator;
   carParks: (PrivateCarPark & { origin: string | null })[];
+  deletedCarParks(): Promise<PrivateCarPark[]>;
   /** The zones that this origin gave last time. */
   earlierZones(): Promise<EarlierZone[]>;
 }
@@ -24,6 +27,8 @@ export interface Batch {
   skipped: ImportReport["skipped"];
   /** The records of features that could not be read this time. */
   retain: string[];
+  /** What else the review says about the file. */
+  remarks?: Partial<Pick<ImportReport, "unread" | "columns" | "renamed">>;
 }
 
 /** What an importer makes of one feature or row. */
@@ -51,6 +56,10 @@ export function checkPlace(place: Place, id?: string) {
       ? checkZone({ ...place.zone, ...shared })
       : checkCarPark({ ...place.carPark, ...shared }),
   );
+  const { lat, lng } =
+    "zone" in place ? centreOf(boundsOf(place.zone.polygon)) : place.carPark.location;
+  if (isAbroad({ lat, lng }))
+    throw new Skip("outside_denmark", `${lat.toFixed(4)}, ${lng.toFixed(4)}`);
 }
 
 export function catalogueOf(places: Iterable<[id: string, place: Place]>): Catalogue {

@@ -30,22 +30,31 @@ export const OPERATORS = {
   unknown: company(UNKNOWN_OPERATOR_ID, "Ukendt operatør"),
 };
 
-/** Finds an operator however its name is spelt, and makes one for a name that is new. */
-export function operatorFinder(stored: readonly Operator[]) {
-  const byName = new Map<string, Operator>();
-  for (const { id, name, kind, paymentMethods } of [...Object.values(OPERATORS), ...stored]) {
-    byName.set(comparable(name), { id, name, kind, paymentMethods });
+/**
+ * Finds an operator however its name is spelt, and makes one for a name that is new. One that staff
+ * have renamed is still found by its former names, and by its id, which was made from the first.
+ */
+export function operatorFinder(
+  stored: readonly Operator[],
+  formerNames: readonly Pick<Operator, "id" | "name">[] = [],
+) {
+  const byId = new Map(
+    stored.map(({ id, name, kind, paymentMethods }) => [id, { id, name, kind, paymentMethods }]),
+  );
+  const byName = new Map(Object.values(OPERATORS).map((it) => [comparable(it.name), it]));
+  for (const { id, name } of [...formerNames, ...stored]) {
+    if (byId.has(id)) byName.set(comparable(name), byId.get(id)!);
   }
   const ids = new Set([...stored, ...byName.values()].map(({ id }) => id));
 
   return (name: string | null | undefined): Operator => {
     const key = comparable(name ?? "");
     if (!name || !key) return OPERATORS.unknown;
-    if (!byName.has(key)) {
-      const id = slugOf(name, ids);
-      ids.add(id);
-      byName.set(key, key.endsWith("kommune") ? municipal(id, name, []) : company(id, name));
-    }
+    const known = byName.get(key) ?? byId.get(slugOf(name));
+    if (known) return known;
+    const id = slugOf(name, ids);
+    ids.add(id);
+    byName.set(key, key.endsWith("kommune") ? municipal(id, name, []) : company(id, name));
     return byName.get(key)!;
   };
 }

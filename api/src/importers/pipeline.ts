@@ -3,6 +3,7 @@ import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place }
 import type { Feature } from "./files/feature.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 import { carParkMatcher, idsByShape } from "./same-place.ts";
+import { matchRows } from "./same-row.ts";
 import { SkipList } from "./skip-list.ts";
 
 /** All that is particular to one publisher's GeoJSON. */
@@ -34,6 +35,7 @@ export async function readLayer(
   const skips = new SkipList();
   const places = new Map<string, Place>();
   const anonymous: Extract<Place, { zone: unknown }>[] = [];
+  const anonymousCarParks: Extract<Place, { carPark: unknown }>[] = [];
   const flawed: { id?: string; name: string | null }[] = [];
 
   features.forEach((feature, index) => {
@@ -48,9 +50,13 @@ export async function readLayer(
       if (id && places.has(id)) throw new Skip("repeated_id", id);
       if (id) places.set(id, place);
       else if ("zone" in place) anonymous.push(place);
+      else anonymousCarParks.push(place);
     });
     if (reason && isFlaw(reason)) flawed.push({ id, name });
   });
+  const own = known.carParks.filter(({ origin }) => origin === known.origin);
+  const sightings = anonymousCarParks.map(({ carPark }) => carPark);
+  matchRows(sightings, own, []).forEach(({ id }, at) => places.set(id, anonymousCarParks[at]!));
   const allKnown = skips.groups.some(({ reason }) => reason === "already_known");
   if (places.size + anonymous.length === 0 && !allKnown) throw skips.nothingUsable("feature");
 

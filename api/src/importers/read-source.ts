@@ -1,9 +1,9 @@
-import type { ImportSource, ZoneMapping } from "@kvarter/core";
+import type { ImportSource, SheetMapping, ZoneMapping } from "@kvarter/core";
 import { Refusal } from "../errors.ts";
 import type { ImportScope } from "../services/catalogue/import-plan.ts";
 import { downloadLayer, type Download } from "./download.ts";
 import type { Feature } from "./files/feature.ts";
-import { featuresOf } from "./files/geojson.ts";
+import { featuresOf, unreadProperties } from "./files/geojson.ts";
 import { jsonOf } from "./files/text.ts";
 import type { Batch, ExistingRecords } from "./batch.ts";
 import { readLayer } from "./pipeline.ts";
@@ -24,6 +24,9 @@ export interface ImportInput {
   file?: Uint8Array;
   /** For the source `geojson`. */
   mapping?: ZoneMapping;
+  /** For the source `car-parks`. */
+  sheet?: SheetMapping;
+  /** Set for an upload, which has other limits too. */
   maxFeatures?: number;
   download: Download;
 }
@@ -70,7 +73,9 @@ export function originOf(input: ImportInput): string {
 export async function layersOf(input: ImportInput): Promise<Feature[][]> {
   const { source, file, maxFeatures, download } = input;
   const published = PUBLISHED_LAYERS[source];
-  if (file || !published) return [featuresOf(jsonOf(fileOf(input)), maxFeatures)];
+  if (file || !published) {
+    return [featuresOf(jsonOf(fileOf(input), { isUpload: Boolean(maxFeatures) }), maxFeatures)];
+  }
   return Array.fromAsync(published, async (name) =>
     featuresOf(await downloadLayer(name, download)),
   );
@@ -84,7 +89,7 @@ export async function batchOf(
   if (source === "catalogue") return readCatalogueFile(fileOf(input), maxFeatures);
   if (source === "car-parks") {
     return {
-      ...readCarParkSheet(fileOf(input), known, maxFeatures),
+      ...(await readCarParkSheet(fileOf(input), known, input.sheet, maxFeatures)),
       removeMissing: false,
       byStaff: true,
     };
@@ -93,6 +98,8 @@ export async function batchOf(
     source === "geojson"
       ? ownGeojson(mappingOf(input), known)
       : LAYERS[source as keyof typeof LAYERS];
-  const batch = await readLayer(layer, (await layersOf(input)).flat(), known);
-  return { ...batch, replacesStarter: layer.replacesStarter };
+  const features = (await layersOf(input)).flat();
+  const batch = await readLayer(layer, features, known);
+  const remarks = { unread: unreadProperties(features) };
+  return { ...batch, remarks, replacesStarter: layer.replacesStarter };
 }

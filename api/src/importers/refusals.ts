@@ -3,9 +3,12 @@ import { Refusal } from "../errors.ts";
 
 const CODES: Partial<Record<FileFault, Refusal["code"]>> = {
   too_many_features: "too_large",
+  too_deep: "too_large",
+  too_much: "too_large",
   no_answer: "publisher_failed",
   partial_download: "publisher_failed",
   changed_since_review: "conflict",
+  large_removal: "conflict",
 };
 
 /** Stops a whole import before anything is written. */
@@ -19,9 +22,12 @@ export function fileRefusal(
 
 export function refuseTooMany(count: number, limit = Infinity) {
   if (count <= limit) return;
-  const [found, most] = [count, limit].map((number) => number.toLocaleString("en"));
-  throw fileRefusal("too_many_features", `There are ${found} records, and the limit is ${most}.`);
+  const most = limit.toLocaleString("en");
+  throw fileRefusal("too_many_features", `The file has more than ${most} records. Split it up.`);
 }
+
+export const tooMuch = () =>
+  fileRefusal("too_much", "The file holds more than the server can read at once. Split it up.");
 
 /** Thrown to leave out one feature or row. Not an Error: most kerbs are skipped, and stacks are slow. */
 export class Skip {

@@ -1,5 +1,6 @@
 import { MAX_LISTED_RECORDS, TEXT_LIMITS, isFlaw } from "@kvarter/core";
 import type { ImportReport, SkipCause, SkipReason, SkippedFeature } from "@kvarter/core";
+import type { FileFaultDetails } from "@kvarter/core";
 import { describeProblem } from "../validators/problem-words.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 
@@ -10,12 +11,14 @@ export const SKIP_WORDS: Record<SkipReason, string> = {
   on_street: "on the street",
   unnamed: "no name and no private operator",
   already_known: "already known from another source",
+  filtered_out: "left out by the filter",
   no_shape: "no shape",
   bad_shape: "a shape that cannot be used",
   outside_denmark: "outside Denmark",
   missing_value: "a missing value",
   bad_value: "a value that cannot be used",
   uneven_row: "more or fewer cells than the headings",
+  split_decimal: "a price that its comma has split into two cells",
   repeated_id: "an id that is used twice",
 };
 
@@ -65,12 +68,13 @@ export class SkipList {
     );
   }
 
-  nothingUsable(unit: string) {
+  nothingUsable(unit: string, details?: FileFaultDetails) {
     const causes = this.groups.map(
       ({ reason, count, items }) =>
         `${SKIP_WORDS[reason]} (${count}, such as ${describeSkipped(items[0]!, unit)})`,
     );
     return fileRefusal("nothing_usable", `Nothing in the file can be used: ${causes.join("; ")}.`, {
+      ...details,
       skipped: this.groups,
     });
   }

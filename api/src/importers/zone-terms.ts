@@ -51,12 +51,18 @@ type TownZone = Pick<ZoneDraft, "polygon" | "rules" | "gaps" | "code" | "note"> 
   source?: Partial<Source>;
 };
 
+export function townSource(
+  { operator, priceYear }: Town,
+  rules: RuleContent[],
+  more?: Partial<Source>,
+): Source {
+  const priced = rules.some(({ pricePerHourDkk }) => pricePerHourDkk);
+  return { publisher: operator.name, ...(priced && { priceYear }), ...more };
+}
+
 /** A zone that a town runs and publishes. */
-export function townZone(
-  { municipality, operator, priceYear }: Town,
-  { gaps = [], ...zone }: TownZone,
-): Place {
-  const priced = zone.rules.some(({ pricePerHourDkk }) => pricePerHourDkk);
+export function townZone(town: Town, { gaps = [], ...zone }: TownZone): Place {
+  const { municipality, operator } = town;
   return {
     operator,
     zone: {
@@ -64,11 +70,7 @@ export function townZone(
       name: zone.name ?? municipality,
       municipality,
       kind: zone.kind ?? kindOf({ rules: zone.rules, gaps }),
-      source: {
-        publisher: operator.name,
-        ...(priced && { priceYear }),
-        ...zone.source,
-      },
+      source: townSource(town, zone.rules, zone.source),
       ...(gaps.length > 0 && { incomplete: true, gaps }),
     },
   };

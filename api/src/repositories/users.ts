@@ -1,7 +1,7 @@
+import { searchTextOf } from "@kvarter/core";
 import { sql } from "kysely";
 import type { Db } from "../db/connect.ts";
 import type { Tables } from "../db/tables.ts";
-import { searchTextOf } from "./catalogue/search.ts";
 
 /** An editor's changes stay in the catalogue's history, under this name. */
 const FORMER_EDITOR = "deleted account";

@@ -35,12 +35,15 @@ export const staffEndpoints = [
   endpoint("delete", "/staff/operators/:id", "staff", operator.remove),
 
   endpoint("get", "/staff/changes", "staff", history.changes),
+  endpoint("get", "/staff/changes/:id", "staff", history.change),
   endpoint("get", "/staff/changes/:id/records", "staff", history.changedRecords),
   endpoint("post", "/staff/changes/:id/undo", "staff", history.undo),
 
   endpoint("post", "/staff/imports/:source/file", "staff", imports.fromFile),
   endpoint("post", "/staff/imports/:source/publisher", "staff", imports.fromPublisher),
   endpoint("post", "/staff/imports/geojson/properties", "staff", imports.fileProperties),
+  endpoint("get", "/staff/saved-sources", "staff", imports.savedSources),
+  endpoint("delete", "/staff/saved-sources/:id", "staff", imports.forgetSource),
   endpoint("get", "/staff/exports/catalogue.json", "staff", imports.exportCatalogue),
   endpoint("get", "/staff/exports/car-parks.csv", "staff", imports.exportCarParks),
   endpoint("get", "/staff/exports/car-parks-template.csv", "staff", imports.carParkTemplate),

@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import type { Scheme } from "@kvarter/core/colors";
 import { memoize } from "es-toolkit";
 import type { Feature } from "geojson";
@@ -7,7 +6,7 @@ import { placeNames } from "../backdrop/place-names.ts";
 import { STORED_LAYERS, backdropStyle } from "../backdrop/style.ts";
 import type { BackdropLayer, Sources, StoredLayer } from "../backdrop/style.ts";
 import { Refusal } from "../errors.ts";
-import type { BackdropLayers } from "../repositories/backdrop-layers.ts";
+import { digestOf, type BackdropLayers } from "../repositories/backdrop-layers.ts";
 import type { Settings } from "../settings.ts";
 
 /** The best map that the server has: the map file, Copenhagen's blocks, or just the coast. */
@@ -19,14 +18,24 @@ export type MapSketch = (basis: Basis) => { features: Feature[]; credit?: string
 const OSM_CREDIT = "© OpenStreetMap contributors";
 const CITY_CREDIT = "Københavns Kommune";
 
-const digestOf = (geojson: string) => hash("sha256", geojson).slice(0, 16);
-
 /** Five decimals are about a metre, which is all that a backdrop needs. */
 const toMetre = (_key: string, value: unknown) =>
   typeof value === "number" ? Math.round(value * 1e5) / 1e5 : value;
 
 const collectionOf = (features: object[], replacer?: typeof toMetre) =>
   JSON.stringify({ type: "FeatureCollection", features }, replacer);
+
+type Shapes = readonly Pick<Feature, "geometry" | "properties">[];
+
+/** A layer as it is stored, with only each feature's shape and name. */
+export function layerText(features: Shapes): string {
+  const drawn = features.map(({ geometry, properties }) => ({
+    type: "Feature",
+    properties: { name: properties?.name },
+    geometry,
+  }));
+  return collectionOf(drawn, toMetre);
+}
 
 const geojsonSource = (layer: BackdropLayer, digest?: string) => ({
   type: "geojson",
@@ -110,23 +119,7 @@ export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
       return geojson;
     },
 
-    /** Keeps only each feature's shape and name. */
-    async replaceLayer(
-      name: StoredLayer,
-      features: readonly Pick<Feature, "geometry" | "properties">[],
-      { dryRun = false } = {},
-    ): Promise<"added" | "changed" | "unchanged"> {
-      const drawn = features.map(({ geometry, properties }) => ({
-        type: "Feature",
-        properties: { name: properties?.name },
-        geometry,
-      }));
-      const geojson = collectionOf(drawn, toMetre);
-      const digest = digestOf(geojson);
-      const before = (await backdropLayers.digests()).find((layer) => layer.name === name);
-      if (before?.digest === digest) return "unchanged";
-      if (!dryRun) await backdropLayers.save({ name, geojson, digest });
-      return before ? "changed" : "added";
-    },
+    replaceLayer: (name: StoredLayer, features: Shapes) =>
+      backdropLayers.save(name, layerText(features)),
   };
 }

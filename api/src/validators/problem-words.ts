@@ -27,6 +27,7 @@ const PREDICATES: Record<ProblemCode, string> = {
   no_area: "encloses no area",
   outside_denmark: "lies outside Denmark",
   axes_swapped: "has latitude and longitude swapped",
+  not_in_file: "names a property that the file does not have",
   unknown_operator: "names an operator that does not exist",
 };
 

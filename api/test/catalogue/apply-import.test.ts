@@ -9,7 +9,7 @@ const idsIn = ({ added, changed, removed, kept }) =>
       .filter(([, tally]) => tally.count > 0)
       .map(([heading, tally]) => [
         heading,
-        tally.records
+        tally.items
           .map((it) => it.id)
           .sort()
           .join(),
@@ -27,7 +27,7 @@ onBothDatabases("an import", (engine) => {
     expect(exported).toStrictEqual({ ...cases, zones });
     for (const origin of ["publisher", "another"]) {
       const again = await publish([], { catalogue: exported, origin });
-      expect(again).toMatchObject({ unchanged: 36, operators: 0, changeId: null });
+      expect(again).toMatchObject({ unchanged: 36, operators: { count: 0 }, changeId: null });
     }
     expect((await server.anyone.get("/zones")).body).toEqual(before.body);
   });

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
 import { SKIP_WORDS, describeSkipped } from "../../src/importers/skip-list.ts";
 import { feature, point, samplesBySource, spot } from "../../../test/support/publisher-files.ts";
-import { writeCarParkSheet } from "../../src/importers/sources/car-park-sheet.ts";
+import { carParkTemplate, writeCarParkSheet } from "../../src/importers/sources/car-park-sheet.ts";
 import { effects, importer, skipCounts } from "../support/importing.ts";
 
 const lot = (tags, n, at = spot(n)) =>
@@ -120,12 +120,13 @@ describe("a sheet of car parks", () => {
 
   test.each([
     ["", "empty"],
-    [writeCarParkSheet(), "empty"],
+    [carParkTemplate(), "empty"],
     ["P-hus;55,6;12,5", "no_header"],
     ["name;navn;lat;lng\nA;B;55,6;12,5", "repeated_column"],
     ['name;lat;lng\n"A;55,6;12,5\nB;55,6;12,5', "open_quote"],
     ["name,lat,lng\nA,55,6,12,5", "nothing_usable"],
-    [Buffer.from("name;lat;lng\nSøen;55,6;12,5", "latin1"), "not_utf8"],
+    [Buffer.from("d0cf11e0a1b11ae10000000000000000", "hex"), "not_text"],
+    ["PK\x03\x04 and no more", "bad_workbook"],
   ])("is refused as a whole: %j", async (text, fault) => {
     const { run } = await importer();
     await expect(run("car-parks", text)).rejects.toMatchObject({ fields: { file: fault } });

@@ -5,3 +5,4 @@ export * from "./price-list.ts";
 export * from "./price-schedule.ts";
 export * from "./rule-warnings.ts";
 export { rulesFingerprint } from "./same-rules.ts";
+export * from "./typed-words.ts";

@@ -6,6 +6,7 @@ const OMISSION_REASONS = [
   "on_street",
   "unnamed",
   "already_known",
+  "filtered_out",
 ] as const;
 
 /** Left out because something is wrong with it. The record that it had before stays. */
@@ -16,6 +17,7 @@ const FLAW_REASONS = [
   "missing_value",
   "bad_value",
   "uneven_row",
+  "split_decimal",
   "repeated_id",
 ] as const;
 
@@ -27,7 +29,8 @@ export const isFlaw = (reason: SkipReason) => FLAW_REASONS.some((flaw) => flaw =
 /** Why a whole file or download is refused. A refusal carries it as `fields.file`. */
 export type FileFault =
   | "empty"
-  | "not_utf8"
+  | "not_text"
+  | "bad_workbook"
   | "not_json"
   | "truncated"
   | "not_geojson"
@@ -39,8 +42,19 @@ export type FileFault =
   | "swapped_axes"
   | "nothing_usable"
   | "too_many_features"
+  | "too_deep"
+  | "too_much"
   | "no_answer"
   | "partial_download"
-  | "changed_since_review";
+  | "changed_since_review"
+  | "large_removal";
+
+/** What an import can do to a record, in the order of a review: what is lost comes first. */
+export const IMPORT_EFFECTS = ["removed", "kept", "changed", "added"] as const;
+export type ImportEffect = (typeof IMPORT_EFFECTS)[number];
+
+/** Staff have edited it, deleted it, or edited what the source no longer has. */
+export const CLASHES = ["edited", "deleted", "missing"] as const;
+export type Clash = (typeof CLASHES)[number];
 
 export const MAX_LISTED_RECORDS = 200;

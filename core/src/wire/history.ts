@@ -1,10 +1,25 @@
 import * as v from "valibot";
-import { CHANGE_EFFECTS, RECORD_TYPES, type ChangeEffect } from "../editing/choices.ts";
+import { CHANGE_EFFECTS, RECORD_TYPES } from "../editing/choices.ts";
 import { count, filterText, timestamp } from "../schemas/fields.ts";
 import { pagingSchema } from "./paging.ts";
 
 const recordRef = v.object({ type: v.picklist(RECORD_TYPES), id: v.string(), name: v.string() });
 export type RecordRef = v.InferOutput<typeof recordRef>;
+
+/** What a change can touch: a record, or a layer of the map behind the zones. */
+export const subjectSchema = v.object({
+  ...recordRef.entries,
+  type: v.picklist([...RECORD_TYPES, "backdrop"]),
+});
+export type ChangeSubject = v.InferOutput<typeof subjectSchema>;
+
+/** An outline is named without its values. */
+export const differenceSchema = v.object({
+  field: v.string(),
+  before: v.optional(v.unknown()),
+  after: v.optional(v.unknown()),
+});
+export type FieldDifference = v.InferOutput<typeof differenceSchema>;
 
 /** Part of the answer to every write. */
 export const undoableSchema = v.object({
@@ -19,7 +34,7 @@ export const changeEntrySchema = v.object({
   actor: v.string(),
   action: v.picklist(["create", "edit", "delete", "shared_rules", "import", "undo"]),
   /** The first record that it touched. */
-  subject: recordRef,
+  subject: subjectSchema,
   /** The source of an import, also on the step that undoes one. */
   origin: v.nullable(v.string()),
   undoes: v.nullable(count),
@@ -40,38 +55,15 @@ export const changeQuerySchema = v.object({
 export type ChangeQuery = v.InferOutput<typeof changeQuerySchema>;
 
 export const changedRecordSchema = v.object({
-  ...recordRef.entries,
+  ...subjectSchema.entries,
   effect: v.picklist(CHANGE_EFFECTS),
-  /** Set for `changed`. An outline is named without its values. */
-  differences: v.array(
-    v.object({
-      field: v.string(),
-      before: v.optional(v.unknown()),
-      after: v.optional(v.unknown()),
-    }),
-  ),
+  /** Set for `changed`. */
+  differences: v.array(differenceSchema),
 });
 export type ChangedRecord = v.InferOutput<typeof changedRecordSchema>;
 
 export type UndoObstacle =
   | { reason: "already_undone" }
-  | { reason: "changed_since"; record: RecordRef; updatedAt: string; updatedBy: string }
+  | { reason: "changed_since"; record: ChangeSubject; updatedAt: string; updatedBy: string }
   /** `record` would be left without its operator. */
   | { reason: "operator_needed"; record: RecordRef };
-
-export interface RecordTally {
-  count: number;
-  /** The first `MAX_LISTED_RECORDS`. */
-  records: RecordRef[];
-}
-
-/** What an import did or would do to zones and car parks. */
-export interface ImportOutcome extends Record<ChangeEffect, RecordTally> {
-  /** Staff's edit or deletion stands against the file. Other fields may still be `changed`. */
-  kept: RecordTally;
-  unchanged: number;
-  /** How many operators were added or changed. */
-  operators: number;
-  /** Null after a dry run, and when nothing changed. */
-  changeId: number | null;
-}

@@ -5,6 +5,7 @@ import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.
 import { count, filterText, timestamp } from "../schemas/fields.ts";
 import type { Problem } from "../schemas/problems.ts";
 import { ruleSchema } from "../schemas/rule.ts";
+import { bounds } from "./bounds.ts";
 import type { ErrorBody } from "./error.ts";
 import { undoableSchema, type RecordRef, type UndoObstacle } from "./history.ts";
 import { pagingSchema, searchQuerySchema } from "./paging.ts";
@@ -12,10 +13,6 @@ import { pagingSchema, searchQuerySchema } from "./paging.ts";
 const rules = v.array(ruleSchema);
 const names = v.array(v.string());
 const priceYear = v.nullable(count);
-const bounds = v.pipe(
-  v.strictTuple([v.number(), v.number(), v.number(), v.number()]),
-  v.description("West, south, east, north."),
-);
 
 const provenance = v.object({
   /** Sent back with an edit, which is refused if the record has changed since. */

@@ -1,11 +1,10 @@
 // Brings Copenhagen's day prices for 2027 and Aarhus's free Sundays to the zones that still have
 // the first release's rules. It writes its own step in the history, since the journal moves on.
-import { rulesOwnedBy, ruleSchema, type Rule, type RuledZone } from "@kvarter/core";
+import { rulesOwnedBy, ruleSchema, searchTextOf, type Rule, type RuledZone } from "@kvarter/core";
 import { partition, sortBy } from "es-toolkit/array";
 import type { Kysely } from "kysely";
 import * as v from "valibot";
 import { rulesKeyOf } from "../../repositories/catalogue/listing-rows.ts";
-import { searchTextOf } from "../../repositories/catalogue/search.ts";
 
 type Row = Record<string, string | number | null>;
 type Table = "catalogueHead" | "catalogueRecords" | "catalogueListings" | "changes" | "changeItems";

@@ -1,6 +1,7 @@
 import { boundsOfRings } from "@kvarter/core";
 import type { LatLng, Outline, OutlinePart, Position } from "@kvarter/core";
 import { Skip } from "../refusals.ts";
+import { inPieces } from "./long-lines.ts";
 import { rounded, type Projection } from "./projection.ts";
 import { widenLines } from "./widen-lines.ts";
 
@@ -9,13 +10,16 @@ export class Feature {
   readonly id: unknown;
   readonly properties: Record<string, unknown>;
   readonly geometry: { type?: unknown; coordinates?: unknown };
+  /** The properties that have been read, of this feature or any other in its file. */
+  readonly asked: Set<string>;
   readonly #project: Projection;
 
-  constructor(raw: unknown, project: Projection) {
+  constructor(raw: unknown, project: Projection, asked = new Set<string>()) {
     const { id, properties, geometry } = Object(raw);
     this.id = id;
     this.properties = Object(properties);
     this.geometry = Object(geometry);
+    this.asked = asked;
     this.#project = project;
   }
 
@@ -25,6 +29,7 @@ export class Feature {
 
   /** Null when missing or blank. */
   text(property: string): string | null {
+    this.asked.add(property);
     const value = this.has(property) ? this.properties[property] : null;
     if (value === null) return null;
     return typeof value === "object"
@@ -47,7 +52,9 @@ export class Feature {
   /** A line counts as the strip along it. */
   outline(): Outline {
     const parts =
-      this.#shape === "LineString" ? widenLines(this.#members(this.#line)) : this.#polygons();
+      this.#shape === "LineString"
+        ? inPieces(this.#members(this.#line)).flatMap((lines) => widenLines(lines))
+        : this.#polygons();
     if (parts.length === 0) throw new Skip("no_shape");
     return parts.length > 1
       ? { type: "MultiPolygon", coordinates: parts }
@@ -56,11 +63,14 @@ export class Feature {
 
   /** An area counts as its middle. */
   location(): LatLng {
-    const rings =
-      this.#shape === "Point" ? [this.#members(this.#position)] : this.#polygons().flat();
+    const rings = this.isPoint ? [this.#members(this.#position)] : this.#polygons().flat();
     const [west, south, east, north] = boundsOfRings(rings);
     const [lng, lat] = rounded([(west + east) / 2, (south + north) / 2]);
     return { lat, lng };
+  }
+
+  get isPoint(): boolean {
+    return this.#shape === "Point";
   }
 
   get #shape(): string {

@@ -1,4 +1,4 @@
-import { MAX_LISTED_VALUES, type FileSummary } from "@kvarter/core";
+import { MAX_LISTED_VALUES, TEXT_LIMITS, type FileSummary } from "@kvarter/core";
 import { fileRefusal, refuseTooMany } from "../refusals.ts";
 import { Feature } from "./feature.ts";
 import { projectionOf } from "./projection.ts";
@@ -19,8 +19,11 @@ export function featuresOf(json: unknown, limit?: number): Feature[] {
   if (listed.length === 0) throw fileRefusal("empty", "The file is empty: it has no features.");
   refuseTooMany(listed.length, limit);
 
-  const project = projectionOf(crs);
-  const features = listed.map((raw) => new Feature(raw, project));
+  // The first GeoJSON also let each feature, or each geometry, name the system.
+  const first = Object(listed[0]);
+  const project = projectionOf(crs ?? first.crs ?? first.geometry?.crs);
+  const asked = new Set<string>();
+  const features = listed.map((raw) => new Feature(raw, project, asked));
   const positions = features.map(firstPosition);
   const abroad = positions.filter(([x, y]) => !project(x, y));
   if (abroad.filter(([x, y]) => project(y, x)).length > positions.length - abroad.length) {
@@ -30,6 +33,17 @@ export function featuresOf(json: unknown, limit?: number): Feature[] {
     );
   }
   return features;
+}
+
+/** The properties that hold something, and that no importer has looked at. Their values stay unread. */
+export function unreadProperties(features: Feature[]): string[] {
+  const unread = new Set<string>();
+  for (const { properties, asked } of features) {
+    for (const name in properties) {
+      if (!asked.has(name) && (properties[name] ?? "") !== "") unread.add(name);
+    }
+  }
+  return [...unread].slice(0, MAX_LISTED_VALUES).map((name) => name.slice(0, TEXT_LIMITS.name));
 }
 
 export function summarise(features: Feature[]): FileSummary {
@@ -51,5 +65,6 @@ export function summarise(features: Feature[]): FileSummary {
       values: values.sort((a, b) => b.count - a.count).slice(0, MAX_LISTED_VALUES),
     };
   });
-  return { features: features.length, properties };
+  const points = features.filter(({ isPoint }) => isPoint).length;
+  return { features: features.length, points, properties };
 }

@@ -13,11 +13,17 @@ export function rounded([lng, lat]: Position): Position {
   return [Math.round(lng * 1e7) / 1e7, Math.round(lat * 1e7) / 1e7];
 }
 
+/** GeoJSON has spelt it as a name, a code, a URN and a link over the years. */
+function nameOf(crs: unknown): string {
+  const { name, code, urn, href } = Object(Object(crs).properties);
+  const given: unknown = name ?? code ?? urn ?? href ?? crs ?? "EPSG:4326";
+  return typeof given === "object" ? "a system with no name" : String(given).slice(-80);
+}
+
 /** Metres are taken as EPSG:25832 unless the file names another zone: Danish exports often name none. */
 export function projectionOf(crs: unknown): Projection {
-  const named: unknown = Object(crs).properties?.name;
-  const name = typeof named === "string" ? named.slice(-80) : "EPSG:4326";
-  const code = name.match(/\d+$/)?.[0] ?? "";
+  const name = nameOf(crs);
+  const code = name.match(/(\d{2,})(\/[a-z]\w*)?\/?$/)?.[1] ?? "";
   if (!DEGREES.includes(code) && !UTM_ZONES[code]) {
     const message = `The file's coordinates are in ${JSON.stringify(name)}. Export it as EPSG:4326 or EPSG:25832.`;
     throw fileRefusal("unknown_projection", message);

@@ -1,97 +1,130 @@
+import { TEXT_LIMITS, type ReadColumn, type SheetColumn, type SheetMapping } from "@kvarter/core";
+import { maxBy } from "es-toolkit/array";
 import Papa from "papaparse";
-import { comparable } from "../names.ts";
-import { fileRefusal, refuseTooMany } from "../refusals.ts";
-import { textOf } from "./text.ts";
+import { fileRefusal } from "../refusals.ts";
+import { HEADINGS, columnsOf } from "./headings.ts";
+import { MOST_ROWS_ABOVE_HEADER, tablesOf, type Table } from "./tables.ts";
 
-const SEPARATORS = [";", ",", "\t", "|"];
-const MOST_ROWS_ABOVE_HEADER = 20;
-
-/** As in "Pris (kr.)". */
-const UNIT = /\([^()]*\)/;
+export const REQUIRED_COLUMNS = ["name", "lat", "lng"] as const;
+const MOST_COLUMNS = 200;
+const EXAMPLE_LENGTH = 40;
 
 /** A spreadsheet runs a cell that begins like this. Our own guard, the apostrophe, is guarded too. */
 const FORMULA = /^[=+\-@\t\r']/;
 
-/** Each column's headings. The first is the one that we write. */
-export type Columns<Key extends string> = Record<Key, readonly string[]>;
+/** A column that the file does not have is left out. */
+export type Cells = Partial<Record<SheetColumn, string>>;
 
-export interface Row<Key extends string> {
+export interface Row {
   /** As a spreadsheet numbers it. */
   number: number;
-  /** A column that the file does not have is left out. */
-  cells: Partial<Record<Key, string>>;
+  cells: Cells;
   /** It has more or fewer cells than the header, so they may stand in the wrong columns. */
   misaligned: boolean;
+  /** How it reads if a comma in its price was taken for a separator, where it is long enough for that. */
+  rejoined?: Cells;
 }
 
 /** As Danish Excel opens it: semicolons, and a byte order mark. */
-export function writeSheet<Key extends string>(
-  columns: Columns<Key>,
-  rows: Row<Key>["cells"][],
-): string {
-  const keys = Object.keys(columns) as Key[];
-  const table = [
-    keys.map((key) => columns[key][0]),
-    ...rows.map((row) => keys.map((key) => row[key])),
-  ];
+export function writeSheet(columns: readonly SheetColumn[], rows: Cells[]): string {
+  const table = [HEADINGS, ...rows].map((row) => columns.map((column) => row[column]));
   return `\ufeff${Papa.unparse(table, { delimiter: ";", escapeFormulae: FORMULA })}\r\n`;
 }
 
 function cellOf(text = ""): string {
-  const cell = text.trim();
+  const cell = text.normalize("NFC").replaceAll("\u00a0", " ").trim();
   return cell.startsWith("'") && FORMULA.test(cell.slice(1)) ? cell.slice(1) : cell;
 }
 
-export function readSheet<Key extends string>(
-  bytes: Uint8Array,
-  columns: Columns<Key>,
-  required: NoInfer<Key>[],
-  limit?: number,
-): Row<Key>[] {
-  const text = textOf(bytes).replace(/\r\n?/g, "\n");
-  const keyOf = (heading: string) =>
-    (Object.keys(columns) as Key[]).find((key) =>
-      columns[key].some((name) => comparable(name) === comparable(heading.replace(UNIT, ""))),
-    );
-
-  for (const delimiter of SEPARATORS) {
-    const top = Papa.parse<string[]>(text, { delimiter, preview: MOST_ROWS_ABOVE_HEADER }).data.map(
-      (row) => row.slice(0, 200).map(keyOf),
-    );
-    const headerAt = top.findIndex((keys) => required.every((key) => keys.includes(key)));
-    if (headerAt === -1) continue;
-
-    const keys = top[headerAt]!;
-    const repeated = keys.find((key, at) => key && keys.indexOf(key) < at);
-    if (repeated)
-      throw fileRefusal(
-        "repeated_column",
-        `Row ${headerAt + 1} has two columns for "${columns[repeated][0]}".`,
-        { row: headerAt + 1 },
-      );
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-    if (errors[0]) {
-      const row = errors[0].row! + 1;
-      throw fileRefusal(
-        "open_quote",
-        `Row ${row} has a quotation mark that is not closed properly.`,
-        { row },
-      );
-    }
-    refuseTooMany(data.length - headerAt - 2, limit);
-    return data
-      .map((row, index) => {
-        const cells = keys.flatMap((key, at) => (key ? [[key, cellOf(row[at])]] : []));
-        const misaligned =
-          row.length < keys.findLastIndex(Boolean) + 1 ||
-          row.slice(keys.length).some((cell) => cell.trim());
-        return { number: index + 1, cells: Object.fromEntries(cells), misaligned };
-      })
-      .filter(({ number, cells }) => number > headerAt + 1 && Object.values(cells).some(Boolean));
-  }
-  const headings = required.map((key) => columns[key][0]).join(", ");
-  throw fileRefusal(
-    "no_header",
-    `The file has no row with the headings ${headings}. The template shows them.`,
+/** One that is blank or repeated gets its column's number, so that it can be named and assigned. */
+function headingsIn(cells: string[]): string[] {
+  const texts = cells.slice(0, MOST_COLUMNS).map((cell) => cellOf(cell.slice(0, TEXT_LIMITS.name)));
+  return texts.map((text, at) =>
+    text && texts.indexOf(text) === at ? text : `${text} (${at + 1})`.trim(),
   );
+}
+
+function refuseFaultyHeader(row: number, columns: ReadColumn[]) {
+  const found = columns.flatMap(({ column }) => column ?? []);
+  const missing = REQUIRED_COLUMNS.filter((column) => !found.includes(column));
+  if (missing.length > 0) {
+    const message = `The file has no column for ${missing.join(", ")}. The template shows the headings.`;
+    throw fileRefusal("no_header", message, { columns, faultyColumns: missing });
+  }
+  const repeated = found.find((column, at) => found.indexOf(column) < at);
+  if (repeated) {
+    const both = columns.filter(({ column }) => column === repeated).map(({ heading }) => heading);
+    const message = `Row ${row} has more than one column for "${HEADINGS[repeated]}": ${both.join(", ")}.`;
+    throw fileRefusal("repeated_column", message, { row, columns, faultyColumns: [repeated] });
+  }
+}
+
+function rowsOf({ rows, separator }: Table, keys: (SheetColumn | null)[]): Row[] {
+  // Rows that are added to an export by hand have no version.
+  const needed = keys.findLastIndex((key) => key && key !== "version") + 1;
+  const shortest = rows.reduce(
+    (least, { cells }) => (cells.length < needed ? least : Math.min(least, cells.length)),
+    keys.length,
+  );
+  const priceAt = separator === "," ? keys.indexOf("price") : -1;
+  const named = (cells: string[]): Cells =>
+    Object.fromEntries(keys.flatMap((key, at) => (key ? [[key, cellOf(cells[at])]] : [])));
+
+  return rows.map(({ number, cells }) => {
+    const price = `${cells[priceAt]},${cells[priceAt + 1]}`;
+    const maybeSplit = cells.length > shortest && /\d,(\d\d?|-)(?![\d./:-])/.test(price);
+    return {
+      number,
+      cells: named(cells),
+      misaligned: cells.length < needed || cells.slice(keys.length).some((cell) => cell.trim()),
+      ...(maybeSplit && { rejoined: named(cells.toSpliced(priceAt, 2, price)) }),
+    };
+  });
+}
+
+export async function readSheet(
+  bytes: Uint8Array,
+  assigned: SheetMapping["columns"],
+  limit?: number,
+) {
+  /** The required columns count most, then the other known ones, and then any text. */
+  function asHeader(cells: string[]): number {
+    const found = new Set(columnsOf(headingsIn(cells), assigned).filter(Boolean));
+    const required = REQUIRED_COLUMNS.filter((column) => found.has(column)).length;
+    const texts = cells.slice(0, MOST_COLUMNS).filter((cell) => /\p{L}/u.test(cell)).length;
+    return required * 1e6 + found.size * 1e3 + texts;
+  }
+
+  const tables = (await tablesOf(bytes, asHeader, limit)).filter(({ rows }) => rows.length > 0);
+  const candidates = tables.flatMap((table) =>
+    table.rows.slice(0, MOST_ROWS_ABOVE_HEADER).map((header, at) => ({ table, header, at })),
+  );
+  const best = maxBy(candidates, ({ header }) => asHeader(header.cells));
+  if (!best) throw fileRefusal("empty", "The file is empty.");
+
+  const body = best.table.rows.slice(best.at + 1);
+  const headings = headingsIn(best.header.cells);
+  const keys = columnsOf(headings, assigned);
+  const columns = headings
+    .map((heading, at) => {
+      const example = body.find(({ cells }) => cells[at]?.trim())?.cells[at];
+      return {
+        heading,
+        column: keys[at] ?? null,
+        example: cellOf(example).slice(0, EXAMPLE_LENGTH),
+      };
+    })
+    .filter(({ column, example }) => column ?? example);
+  refuseFaultyHeader(best.header.number, columns);
+
+  return {
+    rows: rowsOf({ ...best.table, rows: body }, keys).filter(({ cells }) =>
+      Object.values(cells).some(Boolean),
+    ),
+    columns,
+    unread: [
+      ...columns.flatMap(({ heading, column }) => (column ? [] : heading)),
+      ...tables.flatMap((table) => (table === best.table ? [] : table.name!)),
+    ],
+  };
 }

@@ -1,21 +1,26 @@
+import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 import { fileRefusal } from "../refusals.ts";
+import { refuseHeavyJson } from "./limits.ts";
+
+const ENCODINGS = ["UTF-8", "windows-1252", "UTF-16LE", "UTF-16"];
 
 export function textOf(bytes: Uint8Array): string {
-  let text: string;
-  try {
-    // As a stream, so that a file cut within a letter is reported as cut.
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw fileRefusal(
-      "not_utf8",
-      'The file is not UTF-8 text. Save it as UTF-8 (in Excel, "CSV UTF-8").',
-    );
+  // By default it looks at the first 200 KB only, and the first "ø" may come later.
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length + 1,
+  });
+  if (!encoding) {
+    throw fileRefusal("not_text", "The file is not text. Save a spreadsheet as .xlsx or CSV.");
   }
+  const text = iconv.decode(bytes, encoding);
   if (!text.trim()) throw fileRefusal("empty", "The file is empty.");
   return text;
 }
 
-export function jsonOf(bytes: Uint8Array): unknown {
+export function jsonOf(bytes: Uint8Array, { isUpload = false } = {}): unknown {
+  refuseHeavyJson(bytes, isUpload);
   const text = textOf(bytes).trim();
   try {
     return JSON.parse(text);

@@ -1,13 +1,13 @@
-import type { Catalogue } from "@kvarter/core";
+import { checkProvenance, type Catalogue } from "@kvarter/core";
+import { validOrRefused } from "../../validators/staff-refusal.ts";
 import { jsonOf } from "../files/text.ts";
-import type { Batch } from "../batch.ts";
 import { fileRefusal, refuseTooMany } from "../refusals.ts";
 
 const LISTS = ["zones", "rules", "operators", "privateCarParks"] as const;
 
 /** Our own export. The catalogue checks each record itself, and takes all of them or none. */
-export function readCatalogueFile(bytes: Uint8Array, limit?: number): Batch {
-  const catalogue: Catalogue = Object(jsonOf(bytes));
+export function readCatalogueFile(bytes: Uint8Array, limit?: number) {
+  const catalogue: Catalogue = Object(jsonOf(bytes, { isUpload: Boolean(limit) }));
   const missing = LISTS.find((list) => !Array.isArray(catalogue[list]));
   if (missing)
     throw fileRefusal(
@@ -17,5 +17,6 @@ export function readCatalogueFile(bytes: Uint8Array, limit?: number): Batch {
   if (LISTS.every((list) => catalogue[list].length === 0))
     throw fileRefusal("empty", "The catalogue is empty.");
   refuseTooMany(catalogue.zones.length + catalogue.privateCarParks.length, limit);
-  return { catalogue, skipped: [], retain: [] };
+  const { provenance } = validOrRefused("The export", checkProvenance(catalogue));
+  return { catalogue, provenance, skipped: [], retain: [] };
 }

@@ -1,18 +1,24 @@
-import { TEXT_LIMITS, type ZoneMapping } from "@kvarter/core";
+import { TEXT_LIMITS, problemsForZones, type ZoneMapping } from "@kvarter/core";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import type { Feature } from "../files/feature.ts";
-import type { ExistingRecords } from "../batch.ts";
+import type { ExistingRecords, Place } from "../batch.ts";
 import { comparable, slugOf } from "../names.ts";
 import type { Layer } from "../pipeline.ts";
+import { Skip } from "../refusals.ts";
 import { TOWNS, type Town } from "../towns/index.ts";
-import { gap, tariffOf, termsOfSign, townZone } from "../zone-terms.ts";
+import { gap, tariffOf, termsOfSign, townSource, townZone } from "../zone-terms.ts";
 
-export const datasetOf = ({ municipality, layer = "zones" }: ZoneMapping) =>
-  slugOf(`${municipality} ${layer}`);
+export const datasetOf = ({
+  municipality,
+  layer = "zones",
+}: Pick<ZoneMapping, "municipality" | "layer">) => slugOf(`${municipality} ${layer}`);
 
-/** Any publisher's zones, read from the properties that staff have pointed out. */
+const textIn = (feature: Feature, property?: string) => (property ? feature.text(property) : null);
+
+/** Any publisher's zones and car parks, read from the properties that staff have pointed out. */
 export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer {
   const { municipality, nameProperty, idProperty, tariffProperty, signTextProperty } = mapping;
+  const { codeProperty, capacityProperty, filter } = mapping;
   const familiar = Object.values(TOWNS).find(
     (town) => comparable(town.municipality) === comparable(municipality),
   );
@@ -24,40 +30,88 @@ export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer 
 
   const town: Town = { municipality, tariffs: {}, ...familiar, operator };
   const tariffTexts = new Map(Object.entries(mapping.tariffTexts ?? {}));
-  const chosen = [nameProperty, idProperty, tariffProperty, signTextProperty].flatMap(
-    (name) => name ?? [],
-  );
+  const chosen = [
+    nameProperty,
+    idProperty,
+    tariffProperty,
+    signTextProperty,
+    codeProperty,
+    capacityProperty,
+    filter?.property,
+  ].flatMap((name) => name ?? []);
+  const unseen = new Set(chosen);
   const nameOf = (feature: Feature) => feature.text(nameProperty);
+
+  function termsOf(feature: Feature) {
+    const code = textIn(feature, tariffProperty);
+    const typed = code && tariffTexts.get(code)?.trim();
+    const builtIn = code && !typed ? tariffOf(town, code) : [];
+    const tariff = typed ? termsOfSign(typed) : { rules: builtIn, gaps: [] };
+    const sign = termsOfSign(textIn(feature, signTextProperty));
+    const gaps = [...tariff.gaps, ...sign.gaps];
+    if (code && tariff.rules.length + tariff.gaps.length === 0) gaps.push(gap("fee_unknown"));
+    const source = {
+      licence: mapping.licence,
+      ...(builtIn.length === 0 && { priceYear: mapping.priceYear }),
+    };
+    return { tariffCode: code, rules: [...tariff.rules, ...sign.rules], gaps, source };
+  }
+
+  function readZone(feature: Feature): Place {
+    const polygon = feature.outline();
+    const problems = problemsForZones(mapping);
+    if (problems.length > 0) throw refusalOf("Mapping", problems);
+    const { tariffCode, rules, gaps, source } = termsOf(feature);
+    if (rules.length + gaps.length === 0) gaps.push(gap("duty_unknown"));
+    const fitting = tariffCode && tariffCode.length <= TEXT_LIMITS.code ? tariffCode : undefined;
+    const code = textIn(feature, codeProperty) ?? mapping.code ?? fitting;
+    const kind = tariffCode && rules.length === 0 ? "paid" : undefined;
+    return townZone(town, { name: nameOf(feature), code, kind, polygon, rules, gaps, source });
+  }
+
+  function readCarPark(feature: Feature): Place {
+    const { rules, gaps, source } = termsOf(feature);
+    return {
+      operator: town.operator,
+      carPark: {
+        name: feature.required(nameProperty),
+        location: feature.location(),
+        entryMethod: null,
+        pricePerHourDkk: null,
+        openHours: null,
+        capacity: Number(textIn(feature, capacityProperty)) || null,
+        rules,
+        source: townSource(town, rules, source),
+        ...(gaps.length > 0 && { gaps }),
+      },
+    };
+  }
+
+  /** Before its id is asked for: a feature that is left out need not have one. */
+  function skipUnlessWanted(feature: Feature) {
+    const value = textIn(feature, filter?.property) ?? "";
+    if (filter && !filter.values.includes(value)) throw new Skip("filtered_out", value || null);
+  }
+
+  function idOf(feature: Feature) {
+    skipUnlessWanted(feature);
+    return feature.required(idProperty!);
+  }
 
   return {
     title: `a layer with the properties ${chosen.join(", ")}`,
     idPrefix: datasetOf(mapping),
     replacesStarter: Boolean(tariffProperty),
-    recognises: (feature) => chosen.every((name) => feature.has(name)),
+    // Points and areas seldom have the same properties, so it is enough that each is somewhere.
+    recognises(feature) {
+      for (const name of unseen) if (feature.has(name)) unseen.delete(name);
+      return unseen.size === 0;
+    },
     nameOf,
-    idOf: idProperty ? (feature) => feature.required(idProperty) : undefined,
+    idOf: idProperty ? idOf : undefined,
     read(feature) {
-      const code = tariffProperty ? feature.text(tariffProperty) : null;
-      const typed = code && tariffTexts.get(code)?.trim();
-      const builtIn = code && !typed ? tariffOf(town, code) : [];
-      const tariff = typed ? termsOfSign(typed) : { rules: builtIn, gaps: [] };
-      const sign = termsOfSign(signTextProperty ? feature.text(signTextProperty) : null);
-      const rules = [...tariff.rules, ...sign.rules];
-      const gaps = [...tariff.gaps, ...sign.gaps];
-      if (code && tariff.rules.length + tariff.gaps.length === 0) gaps.push(gap("fee_unknown"));
-      if (rules.length + gaps.length === 0) gaps.push(gap("duty_unknown"));
-      return townZone(town, {
-        name: nameOf(feature),
-        code: code && code.length <= TEXT_LIMITS.code ? code : undefined,
-        kind: code && rules.length === 0 ? "paid" : undefined,
-        polygon: feature.outline(),
-        rules,
-        gaps,
-        source: {
-          licence: mapping.licence,
-          ...(builtIn.length === 0 && { priceYear: mapping.priceYear }),
-        },
-      });
+      skipUnlessWanted(feature);
+      return feature.isPoint ? readCarPark(feature) : readZone(feature);
     },
   };
 }

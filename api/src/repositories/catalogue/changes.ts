@@ -1,9 +1,10 @@
-import type { ChangeEntry, ChangeQuery, Paged, Paging, RecordRef } from "@kvarter/core";
+import type { ChangeEntry, ChangeQuery, ChangeSubject, Paged, Paging } from "@kvarter/core";
+import { searchTextOf, type RecordType } from "@kvarter/core";
 import { sql, type Insertable } from "kysely";
 import type { ChangeItemRow, ChangeRow, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { isoOf } from "./records.ts";
-import { holdsWords, pageOf, searchTextOf } from "./search.ts";
+import { holdsWords, pageOf } from "./search.ts";
 
 export interface ChangeItem extends ChangeItemRow {
   bodyAfter: string | null;
@@ -75,6 +76,11 @@ const itemsOf = (db: Db, changeId: Stamp) =>
               .selectFrom("catalogueRecords as record")
               .select("record.body")
               .where("record.key", "=", sql<string>`item.type || '/' || item.id`),
+            eb
+              .selectFrom("backdropLayers as layer")
+              .select("layer.geojson")
+              .where("item.type", "=", "backdrop")
+              .whereRef("layer.name", "=", "item.id"),
           ),
         )
         .end()
@@ -96,13 +102,45 @@ export async function* itemBatches(db: Db, { id, added, changed, removed }: Chan
   }
 }
 
-export async function saveItems(trx: Db, items: ChangeItemRow[]) {
-  await trx.insertInto("changeItems").values(items).execute();
+/** Every change to these records, oldest first, with the body that it found and its import, if any. */
+export function stepsOf(db: Db, type: RecordType, ids: string[]) {
+  return db
+    .selectFrom("changeItems as item")
+    .innerJoin("changes", "changes.id", "item.changeId")
+    .select(["item.id", "item.changeId", "item.body", "changes.origin"])
+    .where("item.type", "=", type)
+    .where("item.id", "in", ids)
+    .orderBy("item.changeId")
+    .execute();
 }
+
+export function lastChangeTo(db: Db, { type, id }: Omit<ChangeSubject, "name">) {
+  return db
+    .selectFrom("changeItems")
+    .select("changeId as stamp")
+    .where("type", "=", type)
+    .where("id", "=", id)
+    .orderBy("changeId", "desc")
+    .limit(1)
+    .executeTakeFirstOrThrow();
+}
+
+/** Every name that an operator has had, oldest first. */
+export function operatorNames(db: Db) {
+  return db
+    .selectFrom("changeItems")
+    .select(["id", "name"])
+    .where("type", "=", "operator")
+    .orderBy("changeId")
+    .execute();
+}
+
+export const savingItems = (db: Db, items: ChangeItemRow[]) =>
+  db.insertInto("changeItems").values(items);
 
 type NewChange = Omit<Insertable<ChangeRow>, "searchText" | `subject${string}`>;
 
-export async function saveChange(trx: Db, change: NewChange, subject: RecordRef) {
+export async function saveChange(trx: Db, change: NewChange, subject: ChangeSubject) {
   await trx
     .insertInto("changes")
     .values({

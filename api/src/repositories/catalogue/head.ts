@@ -20,3 +20,9 @@ export async function advanceHead(trx: Db, now: number): Promise<Stamp> {
     .executeTakeFirstOrThrow();
   return stamp;
 }
+
+/** As `advanceHead`, for a write that was prepared beforehand. False if another has come between. */
+export async function moveHead(trx: Db, from: Stamp, to: Stamp): Promise<boolean> {
+  const moved = trx.updateTable("catalogueHead").set({ stamp: to }).where("stamp", "=", from);
+  return (await moved.executeTakeFirstOrThrow()).numUpdatedRows > 0;
+}

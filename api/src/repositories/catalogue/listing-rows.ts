@@ -1,11 +1,11 @@
 import { hash } from "node:crypto";
 import { ATTENTIONS, areaOf, boundsOf, priceYearOf, statesPrice } from "@kvarter/core";
 import { changeDates, lapsedDates, priceListOf } from "@kvarter/core";
-import { rulesFingerprint, shortcomingsOf, type Attention } from "@kvarter/core";
+import { rulesFingerprint, searchTextOf, shortcomingsOf, type Attention } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 import type { Content, Contents } from "./records.ts";
-import { searchTextOf, sortNameOf } from "./search.ts";
+import { sortNameOf } from "./search.ts";
 
 export const attentionBit = (attention: Attention) => 1 << ATTENTIONS.indexOf(attention);
 
@@ -44,16 +44,14 @@ function listingOf({ type, id, stamp, origin }: RecordRow, place: Contents["zone
   return { type, id, stamp, origin, name, operatorId, sortName: sortNameOf(name), ...columns };
 }
 
-/** Brings the listings into line with rows of one type and their contents. */
-export async function updateListings(trx: Db, rows: RecordRow[], contents: (Content | null)[]) {
+/** The statements that bring the listings into line with rows of one type and their contents. */
+export function updatingListings(db: Db, rows: RecordRow[], contents: (Content | null)[]) {
   const ids = rows.map((row) => row.id);
-  await trx
-    .deleteFrom("catalogueListings")
-    .where("type", "=", rows[0]!.type)
-    .where("id", "in", ids)
-    .execute();
   const listings = contents.flatMap((content, index) =>
     content && "operatorId" in content ? listingOf(rows[index]!, content) : [],
   );
-  if (listings.length > 0) await trx.insertInto("catalogueListings").values(listings).execute();
+  return [
+    db.deleteFrom("catalogueListings").where("type", "=", rows[0]!.type).where("id", "in", ids),
+    ...(listings.length > 0 ? [db.insertInto("catalogueListings").values(listings)] : []),
+  ];
 }

@@ -94,6 +94,25 @@ export function placesFrom(db: Db, origin: string) {
   return listedRefs(db).select("municipality").where("origin", "=", origin).execute();
 }
 
+/** What an import added, whichever origin it gave each place. */
+export function placesAddedBy(db: Db, origin: string) {
+  return listedRefs(db)
+    .select("municipality")
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("changeItems as item")
+          .innerJoin("changes", "changes.id", "item.changeId")
+          .select("item.id")
+          .whereRef("item.type", "=", "catalogueListings.type")
+          .whereRef("item.id", "=", "catalogueListings.id")
+          .where("item.effect", "=", "added")
+          .where("changes.action", "=", "import")
+          .where("changes.origin", "=", origin),
+      ),
+    )
+    .execute();
+}
+
 export async function zoneBoxesFrom(db: Db, origin: string) {
   const rows = await listed(db, "zone")
     .select(["id", "name", "west", "south", "east", "north"])

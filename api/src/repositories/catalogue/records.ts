@@ -58,6 +58,22 @@ export async function recordsOf<Type extends RecordType>(
   return ids.map((id) => byId.get(id)).filter((record) => record !== undefined);
 }
 
+/** The records that staff have deleted, as they last stood. One deleted on another server has no body. */
+export function deletedByStaff(db: Db) {
+  return db
+    .selectFrom("catalogueRecords as record")
+    .innerJoin("changeItems as item", (join) =>
+      join
+        .onRef("item.changeId", "=", "record.stamp")
+        .onRef("item.position", "=", "record.position"),
+    )
+    .select(["record.type", "record.id", "record.stamp", "record.origin", "item.name", "item.body"])
+    .where("record.body", "is", null)
+    .where("record.staffFields", "<>", "")
+    .orderBy("record.key")
+    .execute();
+}
+
 /** In the order in which they were written. */
 export function recordsAfter(db: Db, { stamp, position }: Cursor, limit: number) {
   return db
@@ -78,8 +94,8 @@ export function operatorsAfter(db: Db, { stamp, position }: Cursor) {
     .execute();
 }
 
-export async function saveRecords(trx: Db, rows: RecordRow[]) {
-  await trx
+export function savingRecords(db: Db, rows: RecordRow[]) {
+  return db
     .insertInto("catalogueRecords")
     .values(rows.map((row) => ({ ...row, key: keyOf(row.type, row.id) })))
     .onConflict((conflict) =>
@@ -90,6 +106,5 @@ export async function saveRecords(trx: Db, rows: RecordRow[]) {
         staffFields: eb.ref("excluded.staffFields"),
         body: eb.ref("excluded.body"),
       })),
-    )
-    .execute();
+    );
 }

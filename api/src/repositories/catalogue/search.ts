@@ -1,37 +1,31 @@
 // Text is folded here and not in SQL, where case and order depend on the engine and its locale.
+import { SPELT_OUT_LETTERS, foldedText, searchTextOf } from "@kvarter/core";
 import type { Paged, Paging } from "@kvarter/core";
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
 
-const SPELT_OUT: Record<string, string> = { æ: "ae", ø: "oe", å: "aa" };
 const AFTER_Z: Record<string, string> = { æ: "zzx", ø: "zzy", å: "zzz" };
-
-function folded(text: string, danishLetters: Record<string, string>): string {
-  return text
-    .normalize("NFC")
-    .toLowerCase()
-    .replace(/[æøå]/g, (letter) => danishLetters[letter]!)
-    .normalize("NFD")
-    .replace(/\p{Mark}/gu, "");
-}
-
-/** "ÅRHUS" finds Aarhus, and "alle" finds Allé. */
-export function searchTextOf(...texts: (string | null | undefined)[]): string {
-  return folded(texts.join(" "), SPELT_OUT);
-}
 
 export const danishOrder = (a: string, b: string) => a.localeCompare(b, "da");
 
 /** Danish order, with zone 9 before zone 10. */
 export function sortNameOf(name: string): string {
-  return folded(name, AFTER_Z).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+  return foldedText(name, AFTER_Z).replace(/\d+/g, (digits) => digits.padStart(6, "0"));
 }
 
-/** Every word must occur in `searchText`. LIKE's wildcards are taken as text. */
+const shortSearchText = SPELT_OUT_LETTERS.reduce(
+  (text, pair) => sql`replace(${text}, ${sql.lit(pair)}, ${sql.lit(pair[0])})`,
+  sql`"searchText"`,
+);
+
+/** Core's `matchesSearch` on the column `searchText`. LIKE's wildcards are taken as text. */
 export function holdsWords(words: string) {
   const tests = searchTextOf(words)
     .split(/\s+/)
     .map((word) => `%${word.replace(/[!%_]/g, "!$&")}%`)
-    .map((pattern) => sql`"searchText" like ${pattern} escape '!'`);
+    .map(
+      (pattern) =>
+        sql`("searchText" like ${pattern} escape '!' or ${shortSearchText} like ${pattern} escape '!')`,
+    );
   return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
 }
 

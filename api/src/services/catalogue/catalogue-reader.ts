@@ -5,13 +5,17 @@ import {
   positionErrorMeters,
 } from "@kvarter/core";
 import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
+import type { ExportedProvenance, PrivateCarPark } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
+import { operatorNames } from "../../repositories/catalogue/changes.ts";
 import { headReader } from "../../repositories/catalogue/head.ts";
 import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
 import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
 import { recordsAfter, recordsOf, type Cursor } from "../../repositories/catalogue/records.ts";
+import { deletedByStaff } from "../../repositories/catalogue/records.ts";
+import { provenanceOf } from "./merge-exported.ts";
 import { BEGINNING, WHOLE_WRITE, cursorText } from "./sync-cursor.ts";
 
 /** A phone parses and stores a page in one go, so pages are kept small in both respects. */
@@ -56,6 +60,21 @@ function firstPageOf(rows: RecordRow[]): RecordRow[] {
   });
 }
 
+async function wholeOf(
+  snapshot: Db,
+  visit: (row: RecordRow) => unknown = () => {},
+): Promise<Catalogue> {
+  const everything = noChanges();
+  let rows: RecordRow[] = [];
+  do {
+    rows = await recordsAfter(snapshot, rows.at(-1) ?? BEGINNING, PAGE_ROWS);
+    unpack(rows, everything);
+    rows.forEach(visit);
+  } while (rows.length === PAGE_ROWS);
+  const { removed, ...catalogue } = everything;
+  return catalogue;
+}
+
 export type CatalogueReader = ReturnType<typeof catalogueReader>;
 
 export function catalogueReader({ db }: { db: Db }) {
@@ -80,16 +99,19 @@ export function catalogueReader({ db }: { db: Db }) {
       return { format: SYNC_FORMAT, catalogueId, ...unpack(rows), next, more };
     },
 
-    whole(): Promise<Catalogue> {
+    whole: () => inSnapshot(db, (snapshot) => wholeOf(snapshot)),
+
+    /** The catalogue, with where each record came from and what staff have done to it. */
+    exported(): Promise<Catalogue & { provenance?: ExportedProvenance[] }> {
       return inSnapshot(db, async (snapshot) => {
-        const everything = noChanges();
-        let rows: RecordRow[] = [];
-        do {
-          rows = await recordsAfter(snapshot, rows.at(-1) ?? BEGINNING, PAGE_ROWS);
-          unpack(rows, everything);
-        } while (rows.length === PAGE_ROWS);
-        const { removed, ...catalogue } = everything;
-        return catalogue;
+        const provenance: ExportedProvenance[] = [];
+        const catalogue = await wholeOf(snapshot, (row) => provenance.push(...provenanceOf(row)));
+        for (const { type, id, origin, name, stamp } of await deletedByStaff(snapshot)) {
+          if (type !== "operator") {
+            provenance.push({ type, id, origin, deleted: { name, at: isoOf(stamp) } });
+          }
+        }
+        return { ...catalogue, ...(provenance.length > 0 && { provenance }) };
       });
     },
 
@@ -106,5 +128,10 @@ export function catalogueReader({ db }: { db: Db }) {
     zones: () => readRecords(db, "zone"),
     carParks: () => readRecords(db, "carPark"),
     operators: () => readRecords(db, "operator"),
+    operatorNames: () => operatorNames(db),
+    deletedCarParks: async (): Promise<PrivateCarPark[]> =>
+      (await deletedByStaff(db)).flatMap(({ type, body }) =>
+        type === "carPark" && body ? JSON.parse(body) : [],
+      ),
   };
 }

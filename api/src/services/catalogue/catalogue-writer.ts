@@ -1,29 +1,64 @@
-import type { Catalogue, ImportOutcome } from "@kvarter/core";
+import type { Catalogue, Undoable } from "@kvarter/core";
 import { inSnapshot, type Db } from "../../db/connect.ts";
+import { backdropLayers } from "../../repositories/backdrop-layers.ts";
 import { checkedContents } from "../../validators/catalogue-file.ts";
 import { ImportPlan, type ImportScope } from "./import-plan.ts";
-import type { Journal } from "./journal.ts";
+import { ImportTally, type ImportOutcome } from "./import-tally.ts";
+import { effectOf, type Journal, type OpenChange } from "./journal.ts";
 
-export interface ImportOrder extends ImportScope {
+export interface ImportTerms {
+  origin: string;
   actor: string;
-  catalogue: Catalogue;
   dryRun?: boolean;
+  /** Sees exactly what is about to be written, and throws to stop it. */
+  approve?(outcome: ImportOutcome): void;
+}
+
+export interface ImportOrder extends ImportTerms, ImportScope {
+  catalogue: Catalogue;
 }
 
 export type CatalogueWriter = ReturnType<typeof catalogueWriter>;
 
+/** Each import is one step in the history. */
 export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
+  async function carryOut(
+    { origin, actor, dryRun, approve }: ImportTerms,
+    work: (db: Db, change?: OpenChange) => Promise<ImportOutcome>,
+  ): Promise<ImportOutcome & Undoable> {
+    if (dryRun) return { ...(await inSnapshot(db, work)), changeId: null };
+    return journal.recordPrepared({ actor, action: "import", origin }, async (change) => {
+      const outcome = await work(change.trx, change);
+      approve?.(outcome);
+      return outcome;
+    });
+  }
+
   return {
-    /** One step in the history. What staff edited or deleted stays as they left it. */
-    async applyImport({ actor, catalogue, dryRun, ...scope }: ImportOrder): Promise<ImportOutcome> {
-      const plan = new ImportPlan(checkedContents(catalogue), scope);
-      if (dryRun) {
-        const outcome = await inSnapshot(db, (snapshot) => plan.run(snapshot, () => {}));
-        return { ...outcome, changeId: null };
-      }
-      return journal.record({ actor, action: "import", origin: scope.origin }, (change) =>
-        plan.run(change.trx, (type, revisions) => change.save(type, revisions)),
+    /** What staff edited or deleted stays as they left it. */
+    async applyImport({ catalogue, ...order }: ImportOrder) {
+      const contents = checkedContents(catalogue);
+      return carryOut(order, (snapshot, change) =>
+        new ImportPlan(snapshot, contents, order).run((...batch) => change?.save(...batch)),
       );
+    },
+
+    /** Replaces layers of the backdrop, each given as GeoJSON text. */
+    importLayers(terms: ImportTerms, layers: { name: string; geojson: string }[]) {
+      return carryOut(terms, async (snapshot, change) => {
+        const tally = new ImportTally();
+        for (const { name, geojson } of layers) {
+          const stored = (await backdropLayers({ db: snapshot }).geojsonOf(name)) ?? null;
+          if (stored === geojson) {
+            tally.unchanged++;
+            continue;
+          }
+          tally.note(effectOf(stored, geojson), { type: "backdrop", id: name, name });
+          tally.witness([name, stored, geojson]);
+          await change?.saveLayer(name, stored, geojson);
+        }
+        return tally.outcome;
+      });
     },
   };
 }

@@ -2,12 +2,13 @@ import type { ChangeEntry, ChangeQuery, ChangedRecord, Paged, Paging } from "@kv
 import type { RecordType, UndoObstacle, Undoable } from "@kvarter/core";
 import type { Db } from "../../db/connect.ts";
 import { Refusal } from "../../errors.ts";
+import { backdropLayers } from "../../repositories/backdrop-layers.ts";
 import * as changes from "../../repositories/catalogue/changes.ts";
 import { operatorUses, placeWithoutOperator } from "../../repositories/catalogue/listings.ts";
 import { findRecords } from "../../repositories/catalogue/records.ts";
 import { staffRefusal } from "../../validators/staff-refusal.ts";
-import type { Journal, Revision } from "./journal.ts";
-import { differingFields, fieldsOf } from "./staff-fields.ts";
+import type { Journal, OpenChange, Revision } from "./journal.ts";
+import { differencesOf } from "./staff-fields.ts";
 
 function cannotUndo(why: string, obstacle: UndoObstacle) {
   return staffRefusal("conflict", `This cannot be undone: ${why}.`, { obstacle });
@@ -19,14 +20,19 @@ async function existingChange(db: Db, id: number): Promise<ChangeEntry> {
   return change;
 }
 
-function differencesOf({ body, bodyAfter }: changes.ChangeItem): ChangedRecord["differences"] {
-  if (!body || !bodyAfter) return [];
-  const [before, after] = [JSON.parse(body), JSON.parse(bodyAfter)];
-  return differingFields(before, after).map((field) =>
-    field === "polygon"
-      ? { field }
-      : { field, before: fieldsOf(before)[field], after: fieldsOf(after)[field] },
-  );
+function changedRecordOf(item: changes.ChangeItem): ChangedRecord {
+  const { type, id, name, effect, body, bodyAfter } = item;
+  const compared = type !== "backdrop" && body && bodyAfter;
+  const differences = compared ? differencesOf(JSON.parse(body), JSON.parse(bodyAfter)) : [];
+  return { type, id, name, effect, differences };
+}
+
+async function refuseIfChanged(trx: Db, item: changes.ChangeItem, current: string | null) {
+  if (current === item.bodyAfter) return;
+  const { type, id, name } = item;
+  const later = await changes.authorshipOf(trx, await changes.lastChangeTo(trx, item));
+  const obstacle = { reason: "changed_since", record: { type, id, name }, ...later } as const;
+  throw cannotUndo(`${later.updatedBy} has changed ${name} since`, obstacle);
 }
 
 /** Refuses unless every record is still as the change left it. */
@@ -37,16 +43,21 @@ async function reversalsOf(trx: Db, type: RecordType, items: changes.ChangeItem[
     items.map((item) => item.id),
   );
   const reversals: Revision[] = [];
-  for (const { id, name, body, bodyAfter, origin, staffFields } of items) {
+  for (const item of items) {
+    const { id, name, body, origin, staffFields } = item;
     const before = stored.get(id)!;
-    if (before.body !== bodyAfter) {
-      const later = await changes.authorshipOf(trx, before);
-      const obstacle = { reason: "changed_since", record: { type, id, name }, ...later } as const;
-      throw cannotUndo(`${later.updatedBy} has changed ${name} since`, obstacle);
-    }
-    reversals.push({ id, before, content: body && JSON.parse(body), origin, staffFields });
+    await refuseIfChanged(trx, item, before.body);
+    reversals.push({ id, name, before, content: body && JSON.parse(body), origin, staffFields });
   }
   return reversals;
+}
+
+async function restoreLayers(change: OpenChange, items: changes.ChangeItem[]) {
+  for (const item of items) {
+    const current = (await backdropLayers({ db: change.trx }).geojsonOf(item.id)) ?? null;
+    await refuseIfChanged(change.trx, item, current);
+    await change.saveLayer(item.id, current, item.body);
+  }
 }
 
 /** An operator that came with an import stays if other places have come to use it. */
@@ -59,14 +70,12 @@ export function history({ db, journal }: { db: Db; journal: Journal }) {
   return {
     changes: (query: ChangeQuery) => changes.pageOfChanges(db, query),
 
+    change: (id: number) => existingChange(db, id),
+
     async changedRecords(changeId: number, paging: Paging): Promise<Paged<ChangedRecord>> {
       await existingChange(db, changeId);
       const page = await changes.pageOfItems(db, changeId, paging);
-      const rows = page.rows.map((item) => {
-        const { type, id, name, effect } = item;
-        return { type, id, name, effect, differences: differencesOf(item) };
-      });
-      return { ...page, rows };
+      return { ...page, rows: page.rows.map(changedRecordOf) };
     },
 
     /** An undo is a step of its own, which can be undone in turn. */
@@ -81,7 +90,8 @@ export function history({ db, journal }: { db: Db; journal: Journal }) {
           for (const [type, all] of Map.groupBy(batch, (item) => item.type)) {
             const items =
               origin && type === "operator" ? await withoutAdoptedOperators(trx, all) : all;
-            await change.save(type, await reversalsOf(trx, type, items));
+            if (type === "backdrop") await restoreLayers(change, items);
+            else await change.save(type, await reversalsOf(trx, type, items));
           }
         }
 

@@ -1,19 +1,21 @@
-import { MAX_LISTED_RECORDS } from "@kvarter/core";
-import type { ImportOutcome, RecordRef, RecordTally, RecordType } from "@kvarter/core";
-import { chunk } from "es-toolkit/array";
-import type { RecordState } from "../../db/catalogue-tables.ts";
+import { centreOf, metersBetween } from "@kvarter/core";
+import type { Bounds, ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
+import { chunk, uniqBy } from "es-toolkit/array";
+import type { RecordRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
-import { placesFrom } from "../../repositories/catalogue/listings.ts";
+import { stepsOf } from "../../repositories/catalogue/changes.ts";
+import { placesAddedBy, placesFrom } from "../../repositories/catalogue/listings.ts";
 import { findRecords, readRecords, type Content } from "../../repositories/catalogue/records.ts";
 import type { ContentLists } from "../../validators/catalogue-file.ts";
-import { TYPE_NAMES, checkedContent } from "../../validators/catalogue-records.ts";
+import { TYPE_NAMES } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
+import { ImportTally, extentOf } from "./import-tally.ts";
 import { priceListJoiner } from "./joining.ts";
 import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
-import { EVERY_FIELD, keepStaffFields, staffRevision } from "./staff-fields.ts";
-
-/** The origin of approximate outlines that stand in until a town's real ones are imported. */
-const STARTER = "starter";
+import { editedHere, mergeExported } from "./merge-exported.ts";
+import { STARTER, mergePublished } from "./merge-published.ts";
+import { mergeRow } from "./merge-sheet.ts";
+import { EXPORTED, differingFields } from "./staff-fields.ts";
 
 export interface ImportScope {
   origin: string;
@@ -25,122 +27,185 @@ export interface ImportScope {
   replacesStarter?: boolean;
   /** The file is staff's own work, so what it changes counts as their edit. */
   byStaff?: boolean;
+  /** With `byStaff`: the stamp that each record had when it was exported. */
+  versions?: ReadonlyMap<string, Stamp>;
+  /** The file is an export, and says this about its records. */
+  provenance?: readonly ExportedProvenance[];
 }
 
-const tally = (): RecordTally => ({ count: 0, records: [] });
+type Stored = RecordState & Partial<RecordRow>;
+
+const ANOTHER_PLACE_METERS = 100;
+
+const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
+const meet = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+/** Another file that numbers its features alike would take over their ids, and remove none. */
+function isElsewhere(before: Content, after: Content): boolean {
+  if (!("operatorId" in before && "operatorId" in after)) return false;
+  const [was, is] = [extentOf(before), extentOf(after)];
+  return !meet(was, is) && metersBetween(centreOf(was), centreOf(is)) > ANOTHER_PLACE_METERS;
+}
+
+function altersRecord({ before, content, staffFields }: Revision): boolean {
+  if (!content) return false;
+  return (
+    !before.body || staffFields !== before.staffFields || JSON.stringify(content) !== before.body
+  );
+}
 
 /** Works out an import batch by batch, so that the stored catalogue is never all in memory. */
 export class ImportPlan {
-  readonly outcome: Omit<ImportOutcome, "changeId"> = {
-    added: tally(),
-    changed: tally(),
-    removed: tally(),
-    kept: tally(),
-    unchanged: 0,
-    operators: 0,
-  };
+  private readonly tally = new ImportTally();
+  private readonly db: Db;
   private readonly published: ContentLists;
   private readonly scope: ImportScope;
+  private readonly provenance: Map<string, ExportedProvenance>;
   /** Each operator that a written record names, with one such record. */
   private readonly neededOperators = new Map<string, RecordRef>();
 
-  constructor(published: ContentLists, scope: ImportScope) {
+  constructor(db: Db, published: ContentLists, scope: ImportScope) {
+    this.db = db;
     this.published = published;
     this.scope = scope;
+    this.provenance = new Map(scope.provenance?.map((it) => [keyOf(it.type, it.id), it]));
   }
 
-  async run(db: Db, save: (type: RecordType, revisions: Revision[]) => unknown) {
-    const onItsPriceList = await priceListJoiner(db);
-    const inBatches = async <Item extends { id: string }>(
-      type: RecordType,
-      items: Item[],
-      revise: (item: Item, before: RecordState) => Revision | null,
-    ) => {
-      for (const batch of chunk(items, BATCH_ROWS)) {
-        const stored = await findRecords(
-          db,
-          type,
-          batch.map((item) => item.id),
-        );
+  async run(save: (type: RecordType, revisions: Revision[]) => unknown) {
+    const formerly = await this.formerPlaces();
+    for (const type of ["zone", "carPark"] as const) {
+      for await (const merged of this.merges(type)) {
         await save(
           type,
-          batch
-            .flatMap((it) => revise(it, stored.get(it.id) ?? NEVER_STORED) ?? [])
-            .map(onItsPriceList),
+          merged.flatMap(([place, revision]) => this.revisePlace(type, place, revision) ?? []),
         );
       }
-    };
-
-    const formerly = await this.formerPlaces(db);
-    for (const type of ["zone", "carPark"] as const) {
-      const places: Content[] = this.published[type];
-      const staying = new Set([...places.map((place) => place.id), ...(this.scope.retain ?? [])]);
+      const ids = this.published[type].map((place) => place.id);
+      const staying = new Set([...ids, ...(this.scope.retain ?? [])]);
       const missing = formerly.filter((place) => place.type === type && !staying.has(place.id));
-      await inBatches(type, places, (place, before) => this.revisePlace(type, place, before));
-      await inBatches(type, missing, (place, before) => this.removePlace(place, before));
+      for await (const batch of this.withStored(type, missing)) {
+        await save(
+          type,
+          batch.flatMap(([place, before]) => this.removePlace(place, before) ?? []),
+        );
+      }
     }
-    await this.refuseUnknownOperators(db);
-    await inBatches("operator", this.published.operator, (it, before) =>
-      this.reviseOperator(it, before),
-    );
-    return this.outcome;
+    await this.refuseUnknownOperators();
+    for await (const merged of this.merges("operator")) {
+      await save(
+        "operator",
+        merged.flatMap(([operator, revision]) => this.reviseOperator(operator, revision) ?? []),
+      );
+    }
+    return this.tally.outcome;
   }
 
-  private async formerPlaces(db: Db) {
-    const { origin, removeMissing = true, replacesStarter } = this.scope;
-    const own = removeMissing ? await placesFrom(db, origin) : [];
+  private async *withStored<Item extends { id: string }>(type: RecordType, items: Item[]) {
+    for (const batch of chunk(items, BATCH_ROWS)) {
+      const ids = batch.map((item) => item.id);
+      const stored = await findRecords(this.db, type, ids);
+      yield batch.map((item): [Item, Stored] => [item, stored.get(item.id) ?? NEVER_STORED]);
+    }
+  }
+
+  /** Each record of the file, with what it becomes when it meets the stored one. */
+  private async *merges(type: RecordType) {
+    const { origin, byStaff, versions, provenance } = this.scope;
+    const onItsPriceList = await priceListJoiner(this.db);
+    const areRows = byStaff && type !== "operator";
+    for await (const batch of this.withStored<Content>(type, this.published[type])) {
+      const ids = batch.map(([{ id }]) => id);
+      const steps = Map.groupBy(areRows ? await stepsOf(this.db, type, ids) : [], ({ id }) => id);
+      const merge = (record: Content, before: Stored) => {
+        const { id } = record;
+        if (provenance)
+          return mergeExported(type, record, before, this.provenance.get(keyOf(type, id)));
+        if (!areRows) return onItsPriceList(mergePublished(type, record, before, origin));
+        const past = { steps: steps.get(id) ?? [], version: versions?.get(id) };
+        return mergeRow(type, record, before, origin, past);
+      };
+      yield batch.map(([record, before]) => [record, merge(record, before)] as const);
+    }
+  }
+
+  /** The places that go unless the file has them. */
+  private async formerPlaces(): Promise<RecordRef[]> {
+    const { db, scope } = this;
+    const { origin, removeMissing = true, replacesStarter, provenance } = scope;
+    const distinct = (places: RecordRef[]) => uniqBy(places, ({ type, id }) => keyOf(type, id));
+    const own = distinct([
+      ...(removeMissing ? await placesFrom(db, origin) : []),
+      ...(provenance ? await placesAddedBy(db, origin) : []),
+    ]);
+    this.tally.losses.of = own.length;
+    if (provenance) {
+      const deleted = provenance.flatMap((it) => (it.deleted ? { ...it, ...it.deleted } : []));
+      return distinct([...own, ...deleted]);
+    }
     if (!replacesStarter || origin === STARTER) return own;
     const towns = new Set<unknown>(this.published.zone.map((zone) => zone.municipality));
     return own.concat((await placesFrom(db, STARTER)).filter((it) => towns.has(it.municipality)));
   }
 
   /** Null if the record would stay as it is. */
-  private revisionTo(content: Content | null, before: RecordState): Revision | null {
-    if (!content || (before.body && JSON.stringify(content) === before.body)) return null;
-    // A record stays with its first origin, so that an export can be imported without taking it over.
-    const unclaimed = !before.body || before.origin === STARTER;
-    const origin = unclaimed ? this.scope.origin : before.origin;
-    return { id: content.id, before, content, origin, staffFields: before.staffFields };
-  }
-
-  private editTo(content: Content, before: RecordState): Revision | null {
-    if (before.body) return staffRevision(before, content);
-    return { id: content.id, before, content, origin: this.scope.origin, staffFields: EVERY_FIELD };
-  }
-
-  private revisePlace(type: RecordType, published: Content, before: RecordState) {
-    const { byStaff } = this.scope;
-    const content = byStaff ? published : withStaffWork(type, published, before);
-    const revision = byStaff ? this.editTo(published, before) : this.revisionTo(content, before);
-    const ref = { type, id: published.id, name: (content ?? published).name };
+  private revisePlace(type: RecordType, published: Content, revision: Revision) {
+    const { tally } = this;
+    const { content: after } = revision;
+    const ref = { type, id: published.id, name: (after ?? published).name };
     const overruled =
-      content !== published && JSON.stringify(content) !== JSON.stringify(published);
-    if (overruled) this.count("kept", ref);
-    if (revision) this.count(effectOf(revision), ref);
-    else if (!overruled) this.outcome.unchanged++;
-    if (revision && content && "operatorId" in content) {
-      this.neededOperators.set(content.operatorId, ref);
+      !after || (after !== published && differingFields(published, after).length > 0);
+    if (overruled) {
+      tally.note("kept", ref, { before: published, after, clash: after ? "edited" : "deleted" });
     }
+    if (!after || !altersRecord(revision)) {
+      if (!overruled) tally.unchanged++;
+      return null;
+    }
+    const before: Content | null = revision.before.body && JSON.parse(revision.before.body);
+    tally.note(effectOf(before, after), ref, { before, after });
+    const isOwn = revision.before.origin === this.scope.origin && !this.scope.byStaff;
+    if (isOwn && before && isElsewhere(before, after)) tally.losses.count++;
+    if ("operatorId" in after) this.neededOperators.set(after.operatorId, ref);
     return revision;
   }
 
-  private removePlace({ type, id, name }: RecordRef, before: RecordState): Revision | null {
-    this.count(before.staffFields ? "kept" : "removed", { type, id, name });
-    if (before.staffFields) return null;
-    return { id, before, content: null, origin: before.origin, staffFields: "" };
+  private removePlace({ type, id, name }: RecordRef, stored: Stored): Revision | null {
+    const { tally, scope } = this;
+    const ref = { type, id, name };
+    const { deleted, origin = stored.origin } = this.provenance.get(keyOf(type, id)) ?? {};
+    const staffFields = deleted ? EXPORTED : "";
+    const removal = { id, name, before: stored, content: null, origin, staffFields };
+    if (!stored.body) {
+      // It was deleted on another server, and the publisher's next file must not bring it here.
+      if (stored.staffFields) return null;
+      tally.note("kept", ref, { clash: "deleted" });
+      return removal;
+    }
+    const before: Content = JSON.parse(stored.body);
+    const edited = scope.provenance ? editedHere(stored) : stored.staffFields;
+    if (edited || (deleted && stored.stamp! > Date.parse(deleted.at))) {
+      tally.note("kept", ref, { before, clash: "missing" });
+      return null;
+    }
+    tally.note("removed", ref, { before });
+    if (stored.origin !== STARTER && !deleted) tally.losses.count++;
+    return removal;
   }
 
   /** Origins share operators, so none is removed. A deleted one returns only when it is needed. */
-  private reviseOperator(published: Content, before: RecordState) {
-    const returns = !before.body && this.neededOperators.has(published.id);
-    const content = returns ? published : withStaffWork("operator", published, before);
-    const revision = this.revisionTo(content, before);
-    if (revision) this.outcome.operators++;
-    return revision && returns ? { ...revision, staffFields: "" } : revision;
+  private reviseOperator(published: Content, merged: Revision) {
+    const { id, before } = merged;
+    const returns = !merged.content && this.neededOperators.has(id);
+    const revision = returns ? { ...merged, content: published, staffFields: "" } : merged;
+    if (!altersRecord(revision)) return null;
+    const after = revision.content!;
+    const finding = { before: before.body && JSON.parse(before.body), after };
+    this.tally.note("operators", { type: "operator", id, name: after.name }, finding);
+    return revision;
   }
 
-  private async refuseUnknownOperators(db: Db) {
-    const operators = [...(await readRecords(db, "operator")), ...this.published.operator];
+  private async refuseUnknownOperators() {
+    const operators = [...(await readRecords(this.db, "operator")), ...this.published.operator];
     const known = new Set(operators.map((operator) => operator.id));
     for (const [operatorId, { type, id }] of this.neededOperators) {
       if (known.has(operatorId)) continue;
@@ -148,16 +213,4 @@ export class ImportPlan {
       throw refusalOf(TYPE_NAMES[type], [problem], id);
     }
   }
-
-  private count(heading: "added" | "changed" | "removed" | "kept", ref: RecordRef) {
-    const counted = this.outcome[heading];
-    if (counted.count++ < MAX_LISTED_RECORDS) counted.records.push(ref);
-  }
-}
-
-/** Null if staff deleted the record. */
-function withStaffWork(type: RecordType, published: Content, { staffFields, body }: RecordState) {
-  if (!staffFields) return published;
-  if (!body) return null;
-  return checkedContent(type, keepStaffFields(staffFields, JSON.parse(body), published));
 }

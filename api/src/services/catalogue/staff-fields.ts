@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { rulesFingerprint, rulesOwnedBy } from "@kvarter/core";
+import { rulesFingerprint, rulesOwnedBy, type FieldDifference } from "@kvarter/core";
 import type { RecordState } from "../../db/catalogue-tables.ts";
 import type { Content } from "../../repositories/catalogue/records.ts";
 import type { Revision } from "./journal.ts";
@@ -21,6 +21,8 @@ export const hasStaffPrices = (staffFields: string) =>
 
 /** Fields that make sense only together: staff's prices must not get the publisher's year. */
 const GROUPS = [PRICE_FIELDS, ["polygon", "accuracyMeters", "source.outlineDate"]];
+/** Stands among the fields when they came with an export, and nobody here has edited since. */
+export const EXPORTED = "(exported)";
 
 const SOURCE = "source.";
 
@@ -48,10 +50,20 @@ export function differingFields(a: Content, b: Content): string[] {
   return fields.filter((field) => !isDeepStrictEqual(first[field], second[field]));
 }
 
-function withStaffFields(staffFields: string, edited: string[]): string {
+export function differencesOf(before: Content, after: Content): FieldDifference[] {
+  const [was, is] = [fieldsOf(before), fieldsOf(after)];
+  return differingFields(before, after).map((field) =>
+    field === "polygon" ? { field } : { field, before: was[field], after: is[field] },
+  );
+}
+
+export const namedFields = (staffFields: string) =>
+  staffFields.split(" ").filter((field) => field && field !== EXPORTED);
+
+export function withStaffFields(staffFields: string, edited: string[]): string {
   if (staffFields === EVERY_FIELD) return staffFields;
   const grouped = edited.flatMap((field) => GROUPS.find((it) => it.includes(field)) ?? field);
-  return [...new Set([...staffFields.split(" "), ...grouped])].join(" ").trim();
+  return [...new Set([...namedFields(staffFields), ...grouped])].join(" ");
 }
 
 /** Rules from a form may be copies, so the ids that came with them are not kept. */
@@ -79,7 +91,7 @@ export function keepStaffFields(staffFields: string, stored: Content, published:
   if (staffFields === EVERY_FIELD) return stored;
   const kept = fieldsOf(stored);
   const merged: Record<string, unknown> & { source?: object } = { ...published };
-  for (const field of staffFields.split(" ")) {
+  for (const field of namedFields(staffFields)) {
     if (!field.startsWith(SOURCE)) merged[field] = kept[field];
     else if (merged.source || field in kept) {
       const source = merged.source ?? { publisher: kept["source.publisher"] };

@@ -11,10 +11,10 @@ export const JOBS = {
     importer.run({ ...request, maxFeatures: MAX_UPLOAD_FEATURES }),
 
   summary: (_services: Services, file: Uint8Array) =>
-    summarise(featuresOf(jsonOf(file), MAX_UPLOAD_FEATURES)),
+    summarise(featuresOf(jsonOf(file, { isUpload: true }), MAX_UPLOAD_FEATURES)),
 
   catalogueExport: async ({ catalogueReader }: Services): Promise<Blob> =>
-    new Blob([JSON.stringify(await catalogueReader.whole())]),
+    new Blob([JSON.stringify(await catalogueReader.exported())]),
 
   carParkExport: async ({ catalogueReader }: Services): Promise<string> =>
     writeCarParkSheet(await catalogueReader.carParks(), await catalogueReader.operators()),

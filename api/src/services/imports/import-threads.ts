@@ -3,6 +3,7 @@ import path from "node:path";
 import { Worker } from "node:worker_threads";
 import { Semaphore } from "es-toolkit/promise";
 import { Refusal } from "../../errors.ts";
+import { tooMuch } from "../../importers/refusals.ts";
 import type { Settings } from "../../settings.ts";
 import type { JOBS } from "./import-jobs.ts";
 
@@ -31,6 +32,8 @@ async function inThread(workerData: JobRequest, signal: AbortSignal): Promise<Jo
   try {
     const [outcome] = await once(worker, "message", { signal });
     return outcome;
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY" ? tooMuch() : error;
   } finally {
     await worker.terminate();
   }

@@ -1,0 +1,73 @@
+import { PlaceIndex, metersBetween, type PrivateCarPark } from "@kvarter/core";
+import { comparable, shortHash, slugOf } from "./names.ts";
+
+/** Four decimals of a degree are about this exact. */
+const SAME_POSITION_METERS = 10;
+const SAME_BLOCK_METERS = 150;
+const SAME_TOWN_METERS = 3000;
+
+/** What tells apart car parks to which two sheets gave one id. */
+const SUFFIX = /~[\da-f]{6}$/;
+
+interface Sighting extends Pick<PrivateCarPark, "name" | "location"> {
+  /** As the row has it. */
+  id?: string;
+  /** The row comes from an export, so its id is ours. */
+  exported?: boolean;
+  /** The editor has said that it is not the car park at its position. */
+  separate?: boolean;
+}
+
+interface Match {
+  id: string;
+  stored?: PrivateCarPark;
+  /** Nothing but the position says that they are the same. */
+  renamed?: boolean;
+}
+
+/** The car park that each row of a sheet is about. Those that staff deleted count, but come last. */
+export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: PrivateCarPark[]) {
+  const all = [...live, ...deleted];
+  const ids = new Set(all.map(({ id }) => id));
+  const byId = Map.groupBy(all, ({ id }) => id.replace(SUFFIX, ""));
+  const [standing, gone] = [new PlaceIndex([], live), new PlaceIndex([], deleted)];
+  const near = (index: PlaceIndex, { location }: Sighting, meters: number) =>
+    index.carParksNear(location, meters).map(({ carPark }) => carPark);
+
+  /** Sheets number their rows from 1, so an id needs the position or the name to agree. */
+  function byIdOrName(row: Sighting): PrivateCarPark | undefined {
+    const hasName = ({ name }: PrivateCarPark) => comparable(name) === comparable(row.name);
+    const agrees = (carPark: PrivateCarPark) => {
+      const meters = metersBetween(carPark.location, row.location);
+      if (row.exported && carPark.id === row.id)
+        return hasName(carPark) || meters <= SAME_TOWN_METERS;
+      return meters <= (hasName(carPark) ? SAME_TOWN_METERS : SAME_POSITION_METERS);
+    };
+    const numbered = byId.get(row.id?.replace(SUFFIX, "") ?? "")?.filter(agrees) ?? [];
+    return (
+      numbered.find(({ id }) => id === row.id) ??
+      numbered[0] ??
+      [standing, gone]
+        .flatMap((index) => near(index, row, SAME_BLOCK_METERS))
+        .find((carPark) => hasName(carPark) && !(row.id && rowIds.has(carPark.id)))
+    );
+  }
+
+  const rowIds = new Set(rows.map(({ id }) => id));
+  const found = rows.map(byIdOrName);
+  const claimed = new Set(found);
+  return rows.map((row, at): Match => {
+    const stored = found[at];
+    if (stored) return { id: stored.id, stored };
+    const here = near(standing, row, SAME_POSITION_METERS).find((it) => !claimed.has(it));
+    if (here && !row.separate) {
+      claimed.add(here);
+      return { id: here.id, stored: here, renamed: true };
+    }
+    const place = shortHash(row.location).slice(0, 6);
+    if (row.id) return { id: ids.has(row.id) ? `${row.id}~${place}` : row.id };
+    // The car park that this row once made, even if staff have since renamed and moved it.
+    const id = `${slugOf(row.name)}-${place}`;
+    return { id, stored: byId.get(id)?.[0] };
+  });
+}
