@@ -143,7 +143,7 @@ function suite(product) {
     ];
     await upload(page, "loftet.csv", Buffer.from([headings, rows[1]].join("\r\n")));
     await expectText(page, "Nothing in the file could be used.");
-    await expectText(page, 'lat "nord" is not a clear number');
+    await expectText(page, "Latitude “nord” is not a clear number");
     await upload(page, "p-huse.csv", Buffer.from([headings, ...rows].join("\r\n")));
     await expectText(page, "1 entry has a fault and is skipped");
     await expectText(page, "Row 3 · Loftet");

@@ -1,6 +1,6 @@
 // Reads values as people type them. A blank is undefined, and text that makes no sense is NaN or
 // stays as it was, so that core's checks refuse it.
-import { DAY_MINUTES } from "@kvarter/core";
+import { DAY_MINUTES, withoutPriceUnits } from "@kvarter/core";
 
 /** "1.150", "1,150" and "1 150" are the same: no amount here has three decimals. */
 const AMOUNT = /^(\d+|[1-9]\d{0,2}(?:[.,\s]\d{3})+)(?:[.,](\d\d?))?$/;
@@ -11,12 +11,10 @@ export function readNumber(typed: string): number | undefined {
   return whole ? Number(`${whole.replace(/\D/g, "")}.${decimals}`) : NaN;
 }
 
-const AROUND_A_PRICE = /(kroner|kr|dkk)\.?|[.,]-|(\/|pr\.?|per|i)\s*(timen?|hour|t|h)\.?$/gi;
-
 /** "26", "12,50", "kr. 26,-", "26 kr/t" */
 export function readKroner(typed: string): number | undefined {
   if (!typed.trim()) return undefined;
-  return readNumber(typed.trim().replace(AROUND_A_PRICE, " ")) ?? NaN;
+  return readNumber(withoutPriceUnits(typed)) ?? NaN;
 }
 
 const LENGTH_OF_TIME =

@@ -3,6 +3,7 @@ import { Refused } from "@/services/http";
 import { problems } from "./en";
 import { isKeyOf } from "./is-key-of";
 import { currentPhrases, i18n } from "./language";
+import { subjectName } from "./subject-name";
 import { whoAndWhen } from "./who-and-when";
 
 const t = i18n.getFixedT(null, "problems");
@@ -23,7 +24,7 @@ export function problemText({ path, code, limit = 0 }: Problem): string {
 
 function obstacleText(obstacle: UndoObstacle): string {
   if (obstacle.reason === "already_undone") return t("undo.already_undone");
-  const { name } = obstacle.record;
+  const name = subjectName(obstacle.record);
   if (obstacle.reason === "operator_needed") return t("undo.operator_needed", { name });
   return t("undo.changed_since", { name, ...whoAndWhen(obstacle) });
 }
@@ -32,9 +33,10 @@ function obstacleText(obstacle: UndoObstacle): string {
 export function failureText(error: unknown): string {
   if (!(error instanceof Refused)) return t("unreachable");
   const { code, message, fields, row, obstacle, problems: [problem] = [] } = error.body;
+  const columns = error.body.faultyColumns?.map((column) => i18n.t(`imports:columns.${column}`));
   if (obstacle) return obstacleText(obstacle);
   if (isKeyOf(problems.file, fields?.file))
-    return t(`file.${fields.file satisfies FileFault}`, { row });
+    return t(`file.${fields.file satisfies FileFault}`, { row, columns });
   if (problem) return problemText(problem);
   if (isKeyOf(problems.refusal, code)) return t(`refusal.${code}`);
   return error.status < 500 && message ? message : t("serverFault");

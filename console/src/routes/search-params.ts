@@ -31,6 +31,6 @@ export const searchParams = {
   }),
   prices: v.object({ ...list, state: maybe(v.picklist(PRICE_LIST_STATES)) }),
   carParks: v.object({ ...list, operatorId: text }),
-  import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)) }),
+  import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)), saved: text }),
   history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),
 };

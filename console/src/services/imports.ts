@@ -1,21 +1,36 @@
-import type { FileSummary, ImportReport, ImportSource, ZoneMapping } from "@kvarter/core";
+import type {
+  FileSummary,
+  ImportReport,
+  ImportSource,
+  SheetMapping,
+  ZoneMapping,
+} from "@kvarter/core";
 import { askStaffApi, sendAsStaff } from "./http";
 
 export interface ImportOrder {
   source: ImportSource;
   /** Without one, the server downloads from the publisher. */
   file?: File;
-  mapping?: ZoneMapping;
+  mapping?: ZoneMapping | SheetMapping;
 }
 
-/** Only reviews, unless given the fingerprint of a review to apply. */
-export function runImport({ source, file, mapping }: ImportOrder, apply?: string) {
+interface Consent {
+  /** The fingerprint of the review. */
+  apply: string;
+  allowRemoval: boolean;
+}
+
+/** Only reviews, unless the editor has agreed to a review. */
+export function runImport({ source, file, mapping }: ImportOrder, consent?: Consent) {
   return askStaffApi<ImportReport>(`/imports/${source}/${file ? "file" : "publisher"}`, {
     method: "POST",
     body: file,
-    query: { apply, mapping: JSON.stringify(mapping) },
+    query: { ...consent, mapping: JSON.stringify(mapping) },
   });
 }
+
+export const forgetSource = (id: string) =>
+  sendAsStaff(`/saved-sources/${id}`, { method: "DELETE" });
 
 export function summariseFile(body: File) {
   return askStaffApi<FileSummary>("/imports/geojson/properties", { method: "POST", body });

@@ -8,6 +8,7 @@ import type {
   OperatorRow,
   Paged,
   Paging,
+  SavedSource,
   StaffCarPark,
   TariffQuery,
   TariffRow,
@@ -40,6 +41,8 @@ export const lists = {
   carParkPins: (query: CarParkQuery) => live<CarParkPin[]>("/car-park-pins", query),
   operators: () => live<OperatorRow[]>("/operators"),
   changes: (query: ChangeQuery) => live<Paged<ChangeEntry>>("/changes", query),
+  change: (changeId: number) => live<ChangeEntry>(`/changes/${changeId}`),
+  savedSources: () => live<SavedSource[]>("/saved-sources"),
   changedRecords: (changeId: number, query: Paging) =>
     live<Paged<ChangedRecord>>(`/changes/${changeId}/records`, query),
 };

@@ -1,9 +1,9 @@
 import { ZONE_KINDS, type ZoneKind } from "@kvarter/core";
-import { statusColor } from "@kvarter/core/colors";
+import { statusColor, type Tone } from "@kvarter/core/colors";
 import type { ExpressionSpecification } from "maplibre-gl";
 import { useScheme } from "@/services/preferences";
 
-export function mapColor(token: "accent" | "primary" | "primary-foreground") {
+export function mapColor(token: Tone | "primary" | "primary-foreground") {
   const color = getComputedStyle(document.documentElement).getPropertyValue(`--color-${token}`);
   return color as `#${string}`;
 }

@@ -8,7 +8,11 @@ export function useOperatorChoices() {
   return data.map((operator) => ({ value: operator.id, label: operatorName(operator) }));
 }
 
-export function useOperatorName(): (operatorId: string) => string | undefined {
+export function useOperatorName(unsaved: { id: string; name: string }[] = []) {
   const choices = useOperatorChoices();
-  return (operatorId) => choices.find(({ value }) => value === operatorId)?.label;
+  const { operatorName } = usePhrases();
+  return (operatorId: string): string | undefined => {
+    const coming = unsaved.find(({ id }) => id === operatorId);
+    return coming ? operatorName(coming) : choices.find(({ value }) => value === operatorId)?.label;
+  };
 }

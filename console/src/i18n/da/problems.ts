@@ -28,6 +28,7 @@ export const problems: typeof english = {
     no_area: "Omridset omslutter ikke noget areal.",
     outside_denmark: "Det ligger uden for Danmark.",
     axes_swapped: "Bredde- og længdegrad er byttet om.",
+    not_in_file: "Filen har ikke dette felt.",
     unknown_operator: "Operatøren er slettet. Vælg en anden.",
   },
   particular: {
@@ -36,15 +37,20 @@ export const problems: typeof english = {
     operatorId_required: "Vælg en operatør.",
     nameProperty_required: "Vælg et felt.",
     signTextProperty_required: "Vælg en skiltetekst, en takstkode eller begge dele.",
+    values_required: "Sæt kryds ved mindst én værdi.",
     publisher_required: "Skriv, hvem kilden er.",
   },
   notKroner: "Skriv en pris som 26 eller 12,50.",
   notMinutes: "Skriv en varighed som 30 min eller 2 t.",
   file: {
     empty: "Filen er tom.",
-    not_utf8: "Filens bogstaver kan ikke læses. Gem den som UTF-8 (i Excel »CSV UTF-8«).",
-    no_header: "Rækken med kolonnenavne mangler. Tag udgangspunkt i skabelonen.",
-    repeated_column: "Række {{row}} nævner den samme kolonne to gange.",
+    not_text: "Filen er ikke tekst. Gem et regneark som .xlsx eller CSV.",
+    bad_workbook:
+      "Filen er beskadiget eller er ikke en Excel-projektmappe. Gem den som .xlsx eller CSV.",
+    no_header:
+      "Der blev ikke fundet en kolonne til {{columns, list}}. Udpeg den ovenfor, eller begynd med skabelonen.",
+    repeated_column:
+      "Række {{row}} har mere end én kolonne til {{columns, list}}. Vælg en ovenfor.",
     open_quote: "Række {{row}} har et anførselstegn, der ikke bliver lukket.",
     not_json: "Filen er ikke JSON.",
     truncated: "Slutningen af filen mangler. Hent den igen.",
@@ -56,7 +62,11 @@ export const problems: typeof english = {
     too_many_features: "Filen har for mange objekter. Del den op.",
     no_answer: "Udgiveren svarede ikke med sine data. Prøv igen senere.",
     partial_download: "Udgiveren sendte kun en del af sine data. Prøv igen senere.",
-    changed_since_review: "Data er ændret, siden du gennemså dem. Gennemse dem igen.",
+    too_deep: "Filens parenteser ligger for dybt inde i hinanden til at være rigtige data.",
+    too_much: "Filen rummer mere, end serveren kan læse på én gang. Del den op.",
+    changed_since_review:
+      "Data eller katalog er ændret, siden du gennemså importen, så den ville gøre noget andet.",
+    large_removal: "Den ville fjerne over en femtedel af det, kilden gav sidst.",
   },
   undo: {
     already_undone: "Den er allerede fortrudt.",

@@ -26,6 +26,7 @@ export const problems = {
     no_area: "The outline encloses no area.",
     outside_denmark: "This lies outside Denmark.",
     axes_swapped: "Latitude and longitude are swapped.",
+    not_in_file: "This file has no such property.",
     unknown_operator: "That operator has been deleted. Choose another.",
   },
   particular: {
@@ -34,15 +35,19 @@ export const problems = {
     operatorId_required: "Choose an operator.",
     nameProperty_required: "Choose a property.",
     signTextProperty_required: "Choose a sign text, a tariff code or both.",
+    values_required: "Tick at least one value.",
     publisher_required: "Say who the source is.",
   },
   notKroner: "Write a price such as 26 or 12.50.",
   notMinutes: "Write a length of time such as 30 min or 2 h.",
   file: {
     empty: "The file is empty.",
-    not_utf8: "The file's letters cannot be read. Save it as UTF-8 (in Excel, “CSV UTF-8”).",
-    no_header: "The row of column names is missing. Start from the template.",
-    repeated_column: "Row {{row}} names the same column twice.",
+    not_text: "The file is not text. Save a spreadsheet as .xlsx or CSV.",
+    bad_workbook: "The file is damaged, or is not an Excel workbook. Save it as .xlsx or CSV.",
+    no_header:
+      "No column was found for {{columns, list}}. Point it out above, or start from the template.",
+    repeated_column:
+      "Row {{row}} has more than one column for {{columns, list}}. Choose one above.",
     open_quote: "Row {{row}} has a quotation mark that is not closed.",
     not_json: "The file is not JSON.",
     truncated: "The file is cut off before its end. Download it again.",
@@ -54,7 +59,11 @@ export const problems = {
     too_many_features: "The file has too many features. Split it up.",
     no_answer: "The publisher did not answer with its data. Try again later.",
     partial_download: "The publisher sent only part of its data. Try again later.",
-    changed_since_review: "The data has changed since you reviewed it. Review it again.",
+    too_deep: "The file's brackets are nested too deeply to be real data.",
+    too_much: "The file holds more than the server can read at once. Split it up.",
+    changed_since_review:
+      "The data or the catalogue has changed since your review, so the import would do something else.",
+    large_removal: "It would remove over a fifth of what the source gave before.",
   },
   undo: {
     already_undone: "It has been undone already.",

@@ -7,16 +7,17 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
+import { FieldChange } from "@/components/record/field-change";
 import { RecordId } from "@/components/record/record-id";
 import { Loaded } from "@/components/states";
 import { Paging } from "@/components/paging";
+import { subjectName } from "@/i18n/subject-name";
 import { timeText } from "@/i18n/time-text";
 import { actorName } from "@/i18n/who-and-when";
 import { undoChange } from "@/services/changes";
 import { lists } from "@/services/lists";
 import { records } from "@/services/records";
 import { EFFECT_TONES, changeTitle } from "./change-words";
-import { FieldChange } from "./field-change";
 
 function Touched({ record: { type, id, name, effect, differences } }: { record: ChangedRecord }) {
   const { t } = useTranslation("imports");
@@ -24,8 +25,8 @@ function Touched({ record: { type, id, name, effect, differences } }: { record: 
     <li className="flex flex-col gap-3 px-6 py-4">
       <div className="flex items-center justify-between gap-3 font-semibold wrap-anywhere">
         <p>
-          {effect === "removed" ? (
-            name
+          {effect === "removed" || type === "backdrop" ? (
+            subjectName({ type, name })
           ) : (
             <Link
               to={`${records[type].path}/$id`}
@@ -35,7 +36,7 @@ function Touched({ record: { type, id, name, effect, differences } }: { record: 
               {name}
             </Link>
           )}
-          <RecordId id={id} />
+          {type !== "backdrop" && <RecordId id={id} />}
         </p>
         <Badge tone={EFFECT_TONES[effect]}>{t(`outcomes.${effect}.name`)}</Badge>
       </div>

@@ -25,8 +25,9 @@ export function changeTitle({ action, subject, origin }: ChangeEntry): string {
 
 /** "Zone" for one record, and "3 added, 1 removed" for more. */
 export function changeExtent(entry: ChangeEntry): string {
-  if (entry.added + entry.changed + entry.removed === 1 && !entry.origin)
-    return t(`record:${entry.subject.type}.one`);
+  const { added, changed, removed, origin, subject } = entry;
+  if (added + changed + removed === 1 && !origin && subject.type !== "backdrop")
+    return t(`record:${subject.type}.one`);
   return (Object.keys(EFFECT_TONES) as ChangeEffect[])
     .filter((effect) => entry[effect] > 0)
     .map((effect) => t(`tally.${effect}`, { number: entry[effect] }))

@@ -3,16 +3,16 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { failureText } from "@/i18n/failure-text";
 import { Refused } from "@/services/http";
-import { SkippedFeatures } from "./review-lists";
+import { SkippedFeatures, fieldProblemText } from "./review-lists";
 
 export function ImportFailure({ source, error }: { source: ImportSource; error: Error }) {
   const { t } = useTranslation("imports");
-  const { problems, skipped = [] } = error instanceof Refused ? error.body : {};
+  const { problems = [], recordId, skipped = [] } = error instanceof Refused ? error.body : {};
   return (
     <div className="flex flex-col gap-2">
       <Notice tone="bad" title={t("refused")}>
-        {/* Only the server's own words name the record of an export that fails a check. */}
-        {problems ? <span lang="en">{error.message}</span> : failureText(error)}
+        {recordId && `${recordId} · `}
+        {problems[0] ? fieldProblemText(problems[0]) : failureText(error)}
       </Notice>
       <SkippedFeatures source={source} skipped={skipped} />
     </div>

@@ -1,107 +1,124 @@
-import { IMPORT_SOURCES, type ImportSource, type ZoneMapping } from "@kvarter/core";
+import { IMPORT_SOURCES } from "@kvarter/core";
+import type { ImportSource, SavedSource, SheetMapping } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
-import { CloudDownload } from "lucide-react";
+import { CloudDownload, SlidersHorizontal } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Panel, Surface } from "@/components/panel";
 import { Loading } from "@/components/states";
-import { announceChange } from "@/services/changes";
-import { runImport, summariseFile, type ImportOrder } from "@/services/imports";
+import { summariseFile } from "@/services/imports";
 import { DownloadButton } from "./download-button";
 import { FileDrop } from "./file-drop";
 import { ImportFailure } from "./import-failure";
 import { MappingForm } from "./mapping-form";
 import { Review } from "./review";
+import { SameCarParks } from "./same-car-parks";
+import { ForgetSource, savedName } from "./saved-source";
+import { SheetColumns } from "./sheet-columns";
+import { useImport } from "./use-import";
 
 const bringIntoView = (element: HTMLElement | null) =>
   void element?.scrollIntoView({ block: "nearest" });
 
-export function ImportSteps({ source }: { source: ImportSource }) {
+export function ImportSteps({ source, saved }: { source: ImportSource; saved?: SavedSource }) {
   const { t } = useTranslation("imports");
   const { format, downloadable } = IMPORT_SOURCES[source];
   const [file, setFile] = useState<File>();
+  const [sheet, setSheet] = useState<SheetMapping>();
+  const [remapping, setRemapping] = useState(false);
   const summary = useMutation({ mutationFn: summariseFile });
-  const review = useMutation({ mutationFn: (order: ImportOrder) => runImport(order) });
-  const applying = useMutation({
-    mutationFn: () => runImport(review.variables!, review.data!.fingerprint),
-    onSuccess: (report) => report.changeId !== null && announceChange(t("applied"), report),
-  });
+  const { review, applying, questions, ask, drop } = useImport(source);
   const report = applying.data ?? review.data;
   const error = summary.error ?? review.error;
-
-  function dropReview() {
-    review.reset();
-    applying.reset();
-  }
+  const showsMapping = !saved || remapping;
+  // Someone who is working through a sheet's columns is left where they are.
+  const arrival = sheet ? undefined : bringIntoView;
 
   function takeFile(chosen?: File) {
-    dropReview();
+    drop();
     summary.reset();
+    setSheet(undefined);
     setFile(chosen);
-    if (chosen && source === "geojson") summary.mutate(chosen);
-    else if (chosen) review.mutate({ source, file: chosen });
+    if (!chosen) return;
+    if (source === "geojson") summary.mutate(chosen);
+    if (source !== "geojson" || !showsMapping) ask(chosen, saved?.mapping);
   }
 
-  function takeMapping(mapping: ZoneMapping) {
-    dropReview();
-    review.mutate({ source, file, mapping });
+  function settleSheet(settled: SheetMapping) {
+    setSheet({ ...sheet, ...settled });
+    ask(file, { ...sheet, ...settled });
   }
 
   function askPublisher() {
     takeFile();
-    review.mutate({ source });
+    ask();
   }
 
   return (
     <div className="flex flex-col gap-5">
       <Panel
-        title={t(`sources.${source}.name`)}
-        about={t(`sources.${source}.about`)}
+        title={saved ? savedName(saved) : t(`sources.${source}.name`)}
+        about={t(saved ? "saved.about" : `sources.${source}.about`)}
         actions={
-          downloadable ? (
-            <Button
-              kind={report ? "plain" : "main"}
-              icon={CloudDownload}
-              busy={review.isPending && !file}
-              onClick={askPublisher}
-            >
-              {t("fromPublisher")}
-            </Button>
-          ) : (
-            format === "csv" && (
+          <>
+            {downloadable && (
+              <Button
+                kind={report ? "plain" : "main"}
+                icon={CloudDownload}
+                busy={review.isPending && !file}
+                onClick={askPublisher}
+              >
+                {t("fromPublisher")}
+              </Button>
+            )}
+            {format === "csv" && (
               <DownloadButton name="car-parks-template.csv">{t("template")}</DownloadButton>
-            )
-          )
+            )}
+            {summary.data && !showsMapping && (
+              <Button icon={SlidersHorizontal} onClick={() => setRemapping(true)}>
+                {t("saved.change")}
+              </Button>
+            )}
+            {saved && <ForgetSource saved={saved} />}
+          </>
         }
       >
         <FileDrop format={format} file={file} onFile={takeFile} />
       </Panel>
-      {source === "geojson" && (
+      {source === "geojson" && showsMapping && (
         <MappingForm
+          saved={saved?.mapping}
           summary={summary.data}
           applied={applying.isSuccess}
-          onEdit={dropReview}
-          onReady={takeMapping}
+          onEdit={drop}
+          onReady={(mapping) => ask(file, mapping)}
         />
       )}
-      {(summary.isPending || review.isPending) && (
-        <Surface ref={bringIntoView}>
+      {!applying.isSuccess && (
+        <>
+          <SheetColumns columns={questions.columns} sheet={sheet} onSettle={settleSheet} />
+          <SameCarParks renames={questions.renames} sheet={sheet} onSettle={settleSheet} />
+        </>
+      )}
+      {(review.isPending || (summary.isPending && showsMapping)) && (
+        <Surface ref={arrival}>
           <Loading label={t(file ? "reading" : "downloading")} />
         </Surface>
       )}
       {error && (
-        <div ref={bringIntoView}>
+        <div ref={arrival}>
           <ImportFailure source={source} error={error} />
         </div>
       )}
       {report && (
-        <div ref={bringIntoView}>
+        <div ref={arrival} className="scroll-mt-20">
           <Review
             report={report}
             busy={applying.isPending}
             error={applying.error}
-            onApply={() => applying.mutate()}
+            onApply={applying.mutate}
+            onReviewAgain={() => ask(file, review.variables?.mapping)}
           />
         </div>
       )}

@@ -1,9 +1,9 @@
 import {
   IMPORT_SOURCES,
   isFlaw,
-  type ImportedRecord,
   type ImportReport,
   type Listing,
+  type Problem,
   type SkipCause,
 } from "@kvarter/core";
 import type { Tone } from "@kvarter/core/colors";
@@ -15,8 +15,17 @@ import { problemText } from "@/i18n/failure-text";
 import { fieldName } from "@/i18n/field-name";
 import { i18n, usePhrases } from "@/i18n/language";
 
-function skipCause({ detail, expected, problem }: SkipCause): string | null {
-  if (problem) return `${fieldName(problem.path.split(".")[0]!)}: ${problemText(problem)}`;
+export const fieldProblemText = (problem: Problem) =>
+  `${fieldName(problem.path.split(".")[0]!)}: ${problemText(problem)}`;
+
+function cellText({ column, text }: NonNullable<SkipCause["cell"]>): string {
+  const name = i18n.t(`imports:columns.${column}`);
+  return text ? i18n.t("imports:cell", { name, text }) : name;
+}
+
+function skipCause({ cell, expected, problem, ...cause }: SkipCause): string | null {
+  if (problem) return fieldProblemText(problem);
+  const detail = cell ? cellText(cell) : cause.detail;
   if (expected === "number") return i18n.t("imports:notNumber", { detail });
   return expected ? i18n.t("imports:notOneOf", { detail, words: expected }) : detail;
 }
@@ -68,12 +77,21 @@ function Fold({ title, count, tone, children }: FoldProps) {
   );
 }
 
-export function RecordNames({ listing }: { listing: Listing<ImportedRecord> }) {
-  if (listing.count === 0) return null;
+export function NameFold({ title, names }: { title: string; names: string[] }) {
+  if (names.length === 0) return null;
   return (
-    <div className="rounded-row border bg-muted">
-      <Lines listing={listing} lineOf={({ name, id }) => [name, id]} />
-    </div>
+    <Fold title={title} count={names.length} tone="neutral">
+      <ul className="flex flex-wrap gap-1.5 px-4 py-3">
+        {names.map((name) => (
+          <li
+            key={name}
+            className="rounded-lg border bg-card px-2 py-0.5 text-[13px] wrap-anywhere"
+          >
+            {name}
+          </li>
+        ))}
+      </ul>
+    </Fold>
   );
 }
 

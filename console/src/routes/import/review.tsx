@@ -1,76 +1,118 @@
-import { isFlaw, type ImportReport } from "@kvarter/core";
+import { IMPORT_EFFECTS, IMPORT_SOURCES, isFlaw, type ImportReport } from "@kvarter/core";
 import { sumBy } from "es-toolkit";
-import { Check, Minus, Pencil, Plus, ShieldCheck, SkipForward } from "lucide-react";
+import { Check, Minus, Pencil, Plus, RotateCw, ShieldCheck, SkipForward } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { FigureTile } from "@/components/figure-tile";
+import { Checkbox } from "@/components/inputs";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { failureText } from "@/i18n/failure-text";
-import { IncompleteZones, RecordNames, SkippedFeatures } from "./review-lists";
+import { isRefused } from "@/services/http";
+import { AppliedNotice } from "./applied-notice";
+import { IncompleteZones, NameFold, SkippedFeatures } from "./review-lists";
+import { OUTCOME_TONES } from "./review-map";
+import { ReviewedRecords } from "./reviewed-records";
 
-const OUTCOMES = [
-  { outcome: "added", tone: "good", icon: Plus },
-  { outcome: "changed", tone: "info", icon: Pencil },
-  { outcome: "removed", tone: "bad", icon: Minus },
-  { outcome: "kept", tone: "accent", icon: ShieldCheck },
-  { outcome: "skipped", tone: "caution", icon: SkipForward },
-] as const;
+const OUTCOMES = [...IMPORT_EFFECTS, "skipped"] as const;
+const ICONS = {
+  removed: Minus,
+  kept: ShieldCheck,
+  changed: Pencil,
+  added: Plus,
+  skipped: SkipForward,
+};
 
-type Outcome = (typeof OUTCOMES)[number]["outcome"];
+type Outcome = (typeof OUTCOMES)[number];
 
 interface Props {
   report: ImportReport;
   busy: boolean;
   error: Error | null;
-  onApply(): void;
+  onApply(allowRemoval: boolean): void;
+  onReviewAgain(): void;
 }
 
-export function Review({ report, busy, error, onApply }: Props) {
+export function Review({ report, busy, error, onApply, onReviewAgain }: Props) {
   const { t } = useTranslation("imports");
+  const { source, applied, changeId, largeRemoval, unread, operators } = report;
   const countOf = (outcome: Outcome) => sumBy([report[outcome]].flat(), ({ count }) => count);
   const flawed = sumBy(report.skipped, ({ reason, count }) => (isFlaw(reason) ? count : 0));
   const [shown, setShown] = useState<Outcome>(
-    flawed > 0
+    flawed > 0 && countOf("removed") === 0
       ? "skipped"
-      : (OUTCOMES.find(({ outcome }) => countOf(outcome) > 0)?.outcome ?? "added"),
+      : (OUTCOMES.find((outcome) => countOf(outcome) > 0) ?? "added"),
   );
-  const changesSomething = countOf("added") + countOf("changed") + countOf("removed") > 0;
+  const [removalAllowed, setRemovalAllowed] = useState(false);
+  const changes = countOf("added") + countOf("changed") + countOf("removed") + operators.count > 0;
+  const isSheet = IMPORT_SOURCES[source].format === "csv";
+  const isTownFile = source === "geojson";
+
   return (
     <Panel
-      title={t(report.applied ? "result" : "review")}
+      title={t(applied ? "result" : "review")}
       about={t("unchanged", { count: report.unchanged })}
       actions={
-        changesSomething &&
-        !report.applied && (
-          <Button kind="main" icon={Check} busy={busy} onClick={onApply}>
-            {t("apply")}
+        (changes || isTownFile) &&
+        !applied && (
+          <Button
+            kind="main"
+            icon={Check}
+            busy={busy}
+            disabled={Boolean(largeRemoval && !removalAllowed) || isRefused(error, 409)}
+            onClick={() => onApply(removalAllowed)}
+          >
+            {t(changes ? "apply" : "saved.save")}
           </Button>
         )
       }
     >
       {error && (
-        <Notice tone="bad" title={t("refused")}>
+        <Notice
+          tone="bad"
+          title={t(isRefused(error, 409) ? "refused" : "unconfirmed")}
+          action={
+            <Button icon={RotateCw} onClick={onReviewAgain}>
+              {t("reviewAgain")}
+            </Button>
+          }
+        >
           {failureText(error)}
         </Notice>
       )}
-      {report.applied && (
-        <Notice tone="good" title={t("applied")}>
-          {t("appliedHint")}
+      {changeId !== null && <AppliedNotice changeId={changeId} />}
+      {!changes && <Notice tone="info" title={t(applied ? "saved.done" : "nothingToApply")} />}
+      {largeRemoval && !applied && (
+        <Notice tone="bad" title={t("removal.title", largeRemoval)}>
+          <p>{t(isTownFile ? "removal.townHint" : "removal.hint")}</p>
+          <Checkbox
+            label={t("removal.allow", largeRemoval)}
+            checked={removalAllowed}
+            onChange={({ target }) => setRemovalAllowed(target.checked)}
+            className="mt-2"
+          />
         </Notice>
       )}
-      {!changesSomething && <Notice tone="info" title={t("nothingToApply")} />}
+      {(isSheet || source === "catalogue") && report.kept.count > 0 && (
+        <Notice tone="caution" title={t("clashes", { count: report.kept.count })}>
+          {t("clashesHint")}
+        </Notice>
+      )}
       {flawed > 0 && (
         <Notice tone="caution" title={t("flawed", { count: flawed })}>
           {t("flawedHint")}
         </Notice>
       )}
+      {isSheet && unread.length > 0 && (
+        <Notice tone="caution" title={t("sheet.unread", { names: unread })} />
+      )}
       <div className="flex flex-wrap gap-2">
-        {OUTCOMES.map(({ outcome, ...look }) => (
+        {OUTCOMES.map((outcome) => (
           <FigureTile
             key={outcome}
-            {...look}
+            tone={OUTCOME_TONES[outcome]}
+            icon={ICONS[outcome]}
             label={t(`outcomes.${outcome}.name`)}
             count={countOf(outcome)}
             chosen={shown === outcome}
@@ -84,9 +126,13 @@ export function Review({ report, busy, error, onApply }: Props) {
       {shown === "skipped" ? (
         <SkippedFeatures {...report} />
       ) : (
-        <RecordNames listing={report[shown]} />
+        countOf(shown) > 0 && <ReviewedRecords report={report} effect={shown} />
       )}
-      {report.incomplete.count > 0 && <IncompleteZones listing={report.incomplete} />}
+      <div className="flex flex-col gap-2 empty:hidden">
+        {report.incomplete.count > 0 && <IncompleteZones listing={report.incomplete} />}
+        <NameFold title={t("operators")} names={operators.items.map(({ name }) => name)} />
+        {!isSheet && <NameFold title={t("unreadProperties")} names={unread} />}
+      </div>
     </Panel>
   );
 }

@@ -1,19 +1,38 @@
-import { IMPORT_SOURCES, type ImportSource } from "@kvarter/core";
+import { IMPORT_SOURCE_NAMES, type ImportSource, type SavedSource } from "@kvarter/core";
 import { useNavigate } from "@tanstack/react-router";
 import { useTranslation } from "react-i18next";
-import { Select, choicesOf } from "@/components/inputs";
+import { Select } from "@/components/inputs";
 import { Panel } from "@/components/panel";
+import { savedName } from "./saved-source";
 
-const SOURCES = Object.keys(IMPORT_SOURCES) as ImportSource[];
+interface Search {
+  source: ImportSource;
+  saved?: string;
+}
 
-export function SourceList({ chosen }: { chosen: ImportSource }) {
+const valueOf = ({ source, saved }: Search) => (saved ? `${source}:${saved}` : source);
+const choiceOf = (label: string, search: Search) => ({ value: valueOf(search), label, search });
+
+export function SourceList({
+  savedSources,
+  ...props
+}: {
+  chosen: Search;
+  savedSources: SavedSource[];
+}) {
   const { t } = useTranslation("imports");
   const navigate = useNavigate();
-  const choices = choicesOf(SOURCES, (source) => t(`sources.${source}.name`));
+  const chosen = valueOf(props.chosen);
+  const choices = IMPORT_SOURCE_NAMES.flatMap((source) => [
+    ...(source === "geojson" ? savedSources : []).map((saved) =>
+      choiceOf(savedName(saved), { source, saved: saved.id }),
+    ),
+    choiceOf(t(`sources.${source}.name`), { source }),
+  ]);
   const choose = ({ target }: { target: { value: string } }) =>
     navigate({
       to: "/import",
-      search: { source: target.value as ImportSource },
+      search: choices.find(({ value }) => value === target.value)!.search,
       replace: true,
       resetScroll: false,
     });

@@ -1,3 +1,4 @@
+import { matchesSearch } from "@kvarter/core";
 import type { OperatorRow, Paged } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { useSearch } from "@tanstack/react-router";
@@ -30,7 +31,7 @@ function pageOf(
   page: number,
   pageSize = 25,
 ): Paged<OperatorRow> {
-  const found = operators.filter(({ name }) => name.toLowerCase().includes(q.trim().toLowerCase()));
+  const found = operators.filter(({ name }) => matchesSearch(name, q));
   return {
     rows: found.slice((page - 1) * pageSize, page * pageSize),
     total: found.length,

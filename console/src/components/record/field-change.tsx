@@ -1,4 +1,4 @@
-import type { ChangedRecord, Gap, RecordType, RuleContent } from "@kvarter/core";
+import type { ChangeSubject, FieldDifference, Gap, RuleContent } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { BeforeAfter } from "@/components/before-after";
 import { useOperatorName } from "@/components/record/operator-names";
@@ -6,12 +6,16 @@ import { RuleDifferences, ruleDifferences } from "@/components/rules/rule-differ
 import { fieldName } from "@/i18n/field-name";
 import { usePhrases } from "@/i18n/language";
 
-type Props = ChangedRecord["differences"][number] & { type: RecordType };
+interface Props extends FieldDifference {
+  type: ChangeSubject["type"];
+  /** Operators that are not in the catalogue yet. */
+  newOperators?: ChangeSubject[];
+}
 
-export function FieldChange({ type, field, before, after }: Props) {
+export function FieldChange({ type, field, before, after, newOperators }: Props) {
   const { t } = useTranslation(["history", "zones", "operators"]);
   const phrases = usePhrases();
-  const operatorName = useOperatorName();
+  const operatorName = useOperatorName(newOperators);
   const { zoneKind, entryMethod, access } = phrases.names;
   const wordLists: Record<string, Record<string, string>> = {
     kind: type === "zone" ? zoneKind : t("operators:kinds", { returnObjects: true }),
@@ -29,6 +33,7 @@ export function FieldChange({ type, field, before, after }: Props) {
       return (value as Gap[])
         .map(({ reason, text }) => text ?? t(`zones:gaps.${reason}`))
         .join(", ");
+    if (field === "capacity") return phrases.number(Number(value));
     if (typeof value === "object") return Object.values(value).join(", ") || t("blank");
     return wordLists[field]?.[`${value}`] ?? `${value}`;
   }
