@@ -37,12 +37,13 @@ test.each([
 });
 
 test.each([
-  [null, 120],
-  ["Tue 11:15", 60],
-  ["Tue 10:15", 15],
-  ["Tue 10:07", 7],
-])("with a deadline of %s the estimate opens on %i minutes", (moveBy, minutes) => {
-  const { lengths, first } = lengthsToQuote(moveBy && instantOf(moveBy), instantOf("Tue 10:00"));
+  [{ pricePerHourDkk: 20 }, 120],
+  [{ maxMinutes: 90 }, 60],
+  [{ maxMinutes: 15, discRequired: true }, 15],
+  [{ noParking: true, start: "10:12" }, 7],
+])("under %j the estimate opens on %i minutes", (rule, minutes) => {
+  const timeline = timelineOf(ruleSetOf("paid", rule));
+  const { lengths, first } = lengthsToQuote(cardFactsAt(timeline, instantOf("Tue 10:05")));
   expect(first).toBe(minutes);
   expect(lengths).toContain(minutes);
 });

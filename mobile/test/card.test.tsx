@@ -1,6 +1,6 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { movedBy } from "@kvarter/core";
-import { previewTime } from "@/state/viewed-time";
+import { chooseStay, previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { ODD_CATALOGUE, ODD_SPOTS } from "../../test/support/odd-places";
 import { setPosition } from "./support/fake-location";
@@ -9,7 +9,7 @@ import { NO_DATA, expectCard, launchAt } from "./support/map-card";
 import { notifications } from "./support/fake-notifications";
 import { arrive, confirmParking, expectShown, parkFromMap, remindersDue } from "./support/parking";
 import { tuesday, wakeUp, wednesday } from "./support/parking";
-import { launchApp, press } from "./support/phone";
+import { launchApp, letTimePass, press } from "./support/phone";
 import { createStandIn } from "./support/stand-in";
 
 const ODENSE = { lat: 55.396, lng: 10.388 };
@@ -22,13 +22,21 @@ const button = (name) => screen.queryByRole("button", { name });
 describe("where there is no zone", () => {
   test("one tap on the sign's limit gives anyone the checklist, which says that the fee is not known", async () => {
     await launchAt(ODENSE);
-    await expectCard(NO_DATA);
+    await expectCard("Near Odense", NO_DATA);
     await press("1 hour");
     await expectShown("Set disc to 10:00", "Move by 11:00", "The fee is not known");
     expect(screen.queryByText(/\bfree (after|until)|no charge/i)).toBeNull();
     expect(button("Park here")).toBeNull();
     await press("Done");
     await expectCard("Max 1 hour", "11:00", /The fee is not known/);
+  });
+
+  test("the nearest known places are listed, and a tap shows one", async () => {
+    await launchAt(movedBy(EXAMPLE_SPOTS.paid, -200, 0));
+    await expectCard(NO_DATA);
+    await letTimePass(1000);
+    await press(/^Example paid zone, 20 kr/);
+    await expectCard("Paid until 18:00");
   });
 
   test("a subscriber goes on to Park here, and the doubt goes with the session and its reminder", async () => {
@@ -117,4 +125,54 @@ test("a warning comes first, and the lines that have no room are one tap away", 
   await press(/^\+\d more$/);
   await press(/^Syd, 40 m away/);
   expect(await screen.findByRole("heading", { name: "Syd" })).toBeOnTheScreen();
+});
+
+describe("Zone detail", () => {
+  const estimate = async () => within(await screen.findByTestId("stay-estimate"));
+
+  test("puts the rules last, and the id among the last facts", async () => {
+    await launchAt(EXAMPLE_SPOTS.paid);
+    await press(/Example paid zone/);
+    await estimate();
+    expect(screen.getAllByRole("heading").map(({ children }) => children.join(""))).toEqual([
+      "Example paid zone",
+      "Today · Tuesday",
+      "Your stay · until 12:00",
+      "How to pay",
+      "The week",
+      "All rules",
+      "Signs on the spot come first",
+      "About Example paid zone",
+    ]);
+    expect(screen.getByText(/example-paid-zone/).parent).toHaveTextContent(/^Reference/);
+  });
+
+  test("follows the chosen stay, and gives a long one day by day", async () => {
+    await launchAt(EXAMPLE_SPOTS.paid);
+    const [from, until] = [tuesday("10:00"), wednesday("12:00")].map(Date.parse);
+    await act(async () => chooseStay({ from, until }));
+    await press(/^Example paid zone, 240 kr/);
+    await estimate();
+    expect(screen.getByTestId("stay-estimate")).toHaveTextContent(
+      /until Wed 12:00240 kr.*Tue 12 Jan · 14 h160 krWed 13 Jan · 12 h80 kr/,
+    );
+  });
+
+  test("puts no price on a stay that is not allowed", async () => {
+    await launchAt(EXAMPLE_SPOTS.fifteenMinutes);
+    await press(/Example 15-minute bay/);
+    expect((await estimate()).getByText("0 kr")).toBeOnTheScreen();
+    await press("1 h", "radio");
+    expect((await estimate()).getByText("Not allowed")).toBeOnTheScreen();
+    expect((await estimate()).queryByText("0 kr")).toBeNull();
+  });
+});
+
+test("a car park says that it is closed, and says once what is not known", async () => {
+  const [bare] = ODD_CATALOGUE.privateCarParks;
+  const privateCarParks = [{ ...bare, openHours: "Mo-Fr 12:00-20:00" }];
+  await launchAt(bare.location, createStandIn({ catalogue: { ...catalogue, privateCarParks } }));
+  await press(/^Baggården, 1 m away: a car park/);
+  await expectShown("Closed now · opens 12:00", "Mon–Fri 12:00–20:00", "Customers only");
+  expect(screen.getByText(/not known/i)).toHaveTextContent("Not known: price and entry method.");
 });

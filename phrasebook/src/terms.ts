@@ -40,10 +40,11 @@ export function termsFragments(words: Vocabulary) {
     if (status === "no_parking") return [ban(terms.reservedFor, say.reservedFor)];
     if (status === "free") return [terms.discRequired ? say.freeWithDisc : say.free];
     const newlyFree = freeMinutes > 0 && freeMinutes !== current?.freeMinutes;
+    const limitGoesOn = priceRule && current?.priceRule && maxMinutes === current.maxMinutes;
     const known = nonEmpty([
       priceRule && price(priceRule),
       newlyFree && say.freeIfRegistered(first(freeMinutes)),
-      maxMinutes !== null && limit(maxMinutes),
+      maxMinutes !== null && !limitGoesOn && limit(maxMinutes),
     ]);
     if (known.length === 0) return [say.unknown];
     return status === "unknown" && current?.status !== status ? [...known, say.restUnknown] : known;

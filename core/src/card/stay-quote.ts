@@ -2,6 +2,7 @@ import { estimateCost, type Cost } from "../stay/cost.ts";
 import { planStay } from "../stay/stay.ts";
 import { MINUTE_MS, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
+import type { CardFacts } from "./card-facts.ts";
 
 export interface StayQuote {
   cost: Cost;
@@ -26,8 +27,9 @@ const QUOTED_MINUTES = [30, 60, 120, 240];
 const USUAL_MINUTES = 120;
 
 /** The lengths of stay to offer, and the one to begin with: two hours, or less if that is not allowed. */
-export function lengthsToQuote(moveBy: Instant | null, at: Instant) {
-  const allowed = moveBy !== null && moveBy > at ? (moveBy - at) / MINUTE_MS : Infinity;
+export function lengthsToQuote({ at, terms, stay: { moveBy } }: CardFacts) {
+  const left = moveBy !== null && moveBy > at ? (moveBy - at) / MINUTE_MS : Infinity;
+  const allowed = Math.min(left, terms.maxMinutes ?? Infinity);
   const lengths = QUOTED_MINUTES.map((length, index) =>
     index ? length : Math.min(length, allowed),
   );

@@ -10,7 +10,7 @@ export const place: typeof english = {
     hint: "Det betyder ikke, at det er gratis. Følg skiltene.",
     near: "Nær {{town}}",
     question: "Hvad står der på skiltet?",
-    general: "Generelle regler",
+    general: "Grundregler",
     readSign: "Læs skiltet",
     readSignHere: "Læs skiltet her",
   },

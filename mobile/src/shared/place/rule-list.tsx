@@ -36,9 +36,9 @@ export function RuleList({ ruleSet, timeline, at }: RuleListProps) {
   return (
     <Card flush>
       {groups.map(({ shared, rows }, groupIndex) => (
-        <Column key={groupIndex} gap="none" style={[styles.group, groupIndex > 0 && styles.parted]}>
+        <Column key={groupIndex} gap="none" style={groupIndex > 0 && styles.parted}>
           {shared.length > 0 && (
-            <Text variant="note" weight="medium" ink="second" style={styles.row}>
+            <Text variant="note" weight="medium" ink="second" style={styles.shared}>
               {shared.join("\n")}
             </Text>
           )}
@@ -123,9 +123,13 @@ function RuleRow({ days, windows, duty, details, exemption, priceYear, tone }: R
 }
 
 const useSheet = paletteStyles((palette) => ({
-  group: { paddingVertical: space.sm },
+  shared: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: palette.track,
+  },
   parted: { borderTopWidth: 1, borderColor: palette.outline },
-  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   duty: { flexShrink: 0, maxWidth: "60%" },
   windows: { flex: 1 },
   struck: { textDecorationLine: "line-through" },

@@ -83,7 +83,7 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
           <RankedLines lines={ranked} most={1} />
           {rows > 0 && (
             <NearestKnown {...around} most={rows}>
-              <Text variant="small" ink="quiet">
+              <Text variant={short ? "note" : "small"} ink="quiet">
                 {t("noData.hint")}
               </Text>
             </NearestKnown>
@@ -119,7 +119,7 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
         }
       />
       {!short && smallPrint}
-      <RankedLines lines={ranked} most={short || remarks.length > 1 ? 1 : 2} />
+      <RankedLines lines={ranked} most={short || remarks.length > 0 ? 1 : 2} />
       <Row wrap>
         <PlaceActions place={wanted} timeline={place.timeline} previewAt={previewing ? at : null} />
       </Row>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { FactGrid } from "@/components/facts";
 import { Section } from "@/components/section";
+import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
 import { DayBar } from "@/shared/place/day-bar";
 import { Remarks } from "@/shared/place/verdict";
@@ -53,7 +54,7 @@ export function DaySchedule({
   const holiday = holidayOn(day);
   const name = holiday ? phrases.names.holiday[holiday] : phrases.dayName(weekdayOf(day), "wide");
   // The page has no big figure to say when to move, and it gives doubts a notice of their own.
-  const { remarks } = phrases.card({ ...cardFacts, figure: null, doubts: [] });
+  const { remarks, footnote } = phrases.card({ ...cardFacts, figure: null, doubts: [] });
   return (
     <Card>
       <Section
@@ -61,6 +62,11 @@ export function DaySchedule({
       >
         <DayBar timeline={timeline} at={cardFacts.at} />
         {remarks.length > 0 && <Remarks remarks={remarks} />}
+        {footnote && (
+          <Text variant="note" ink="quiet">
+            {footnote}
+          </Text>
+        )}
       </Section>
     </Card>
   );

@@ -10,6 +10,7 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { TimePicker } from "@/components/time-picker";
 import { usePhrases } from "@/hooks/use-phrases";
+import { useNarrow } from "@/hooks/use-screen-size";
 import { useViewedTime } from "@/state/viewed-time";
 import { statusLook } from "@/theme/status-look";
 
@@ -24,7 +25,8 @@ export function StayEstimate({
   const { at, stay } = cardFacts;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
-  const { lengths, first } = lengthsToQuote(stay.moveBy, at);
+  const { lengths, first } = lengthsToQuote(cardFacts);
+  const offered = useNarrow() ? lengths.slice(0, -1) : lengths;
   const [chosenLength, setChosenLength] = useState<number | null>(null);
   const [chosenEnd, setChosenEnd] = useState<Instant | null>(useViewedTime().until);
   const [picking, setPicking] = useState(false);
@@ -79,7 +81,7 @@ export function StayEstimate({
         <ChoicePills<number | "until">
           label={t("stay.length")}
           choices={[
-            ...lengths.map((value) => ({ value, label: phrases.shortDuration(value) })),
+            ...offered.map((value) => ({ value, label: phrases.shortDuration(value) })),
             { value: "until", label: t("stay.until") },
           ]}
           value={untilChosen ? "until" : minutes}

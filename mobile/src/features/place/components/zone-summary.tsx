@@ -30,6 +30,7 @@ export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummary
   // There the badge would squeeze the name, and the headline says the status anyway.
   const narrow = useNarrow();
   const look = statusLook[words.status];
+  const dayIsKnown = [facts, facts.next].some((each) => each && each.terms.status !== "unknown");
   return (
     <Pressable
       role="button"
@@ -56,7 +57,7 @@ export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummary
         </Row>
       </Row>
       <Verdict words={words} compact={short} />
-      {!short && <DayBar timeline={facts.timeline} at={facts.at} inset={space.lg} />}
+      {!short && dayIsKnown && <DayBar timeline={facts.timeline} at={facts.at} inset={space.lg} />}
     </Pressable>
   );
 }
