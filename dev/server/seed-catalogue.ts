@@ -1,7 +1,7 @@
 import type { Dependencies } from "@kvarter/api/container/container";
 import { importOpenDataFolder } from "@kvarter/api/importers/open-data-folder";
 import type { Catalogue } from "@kvarter/core";
-import { EXAMPLE_CATALOGUE } from "../examples.ts";
+import { EXAMPLES_WITH_HIGH_STREET } from "./example-high-street.ts";
 import { starterCatalogue } from "./starter/catalogue.ts";
 
 const EXAMPLES_ORIGIN = "examples";
@@ -24,5 +24,5 @@ export async function seedCatalogue(
   await load("starter", starterCatalogue(zones.map((zone) => zone.municipality)));
   if (openData) await importOpenDataFolder(deps, openData, onProgress);
   // Last, so that a first start that was cut short is begun again.
-  await load(EXAMPLES_ORIGIN, EXAMPLE_CATALOGUE);
+  await load(EXAMPLES_ORIGIN, EXAMPLES_WITH_HIGH_STREET);
 }

@@ -7,7 +7,7 @@ import { developmentSites, mapFileIn } from "./folders.ts";
 import { localReceipts } from "./local-receipts.ts";
 import { seedLogins } from "./logins.ts";
 import { startMailCatcher } from "./mail-catcher.ts";
-import { mapSketch } from "./starter/backdrop.ts";
+import { mapSketch } from "./sketch/map-sketch.ts";
 
 interface StackOptions {
   env: NodeJS.ProcessEnv;

@@ -46,7 +46,18 @@ const ROADS = [
     ],
     widths: { 14: 0.6, 16: 1.6, 19: 14 },
   },
-  { id: "lanes", color: "path", filter: LANE, widths: { 13: 0.5, 15: 2, 17: 10, 19: 48 } },
+  {
+    id: "lanes",
+    color: "path",
+    filter: among("kind_detail", ["service"]),
+    widths: { 13: 0.5, 15: 2, 17: 10, 19: 48 },
+  },
+  {
+    id: "walks",
+    color: "path",
+    filter: among("kind_detail", ["pedestrian"]),
+    widths: { 12: 0.5, 14: 1.8, 15: 3, 17: 14, 19: 60 },
+  },
   {
     id: "streets",
     color: "street",

@@ -24,7 +24,7 @@ const DISTRICTS: Record<string, [lng: number, lat: number]> = {
   Rødovre: [12.454, 55.681],
   "Kalvebod Fælled": [12.54, 55.61],
   Midtbyen: [10.2045, 56.1548],
-  Latinerkvarteret: [10.2095, 56.1592],
+  Latinerkvarteret: [10.2098, 56.1583],
   Trøjborg: [10.213, 56.171],
   Frederiksbjerg: [10.197, 56.144],
 };

@@ -25,13 +25,18 @@ const SUBJECTS: Record<string, Subject> = {
 /** Further out than this, the coast and the towns show the country better than a map file does. */
 const COUNTRY_ZOOM = 7;
 
+const NOT_TOO_CLOSE = ["<", ["zoom"], ["coalesce", ["get", "max_zoom"], 99]];
+
 function layerFrom(sources: Sources, source: string, { subject, filter = true, ...pen }: Pen) {
   const layer = { ...pen, id: `${source}-${pen.id}`, source, filter, metadata: { subject } };
   if (source === "tiles") {
     return { ...layer, "source-layer": subject, minzoom: Math.max(pen.minzoom ?? 0, COUNTRY_ZOOM) };
   }
   if (source === "sketch") {
-    return { ...layer, filter: ["all", ["==", ["get", "subject"], subject], filter] };
+    return {
+      ...layer,
+      filter: ["all", ["==", ["get", "subject"], subject], NOT_TOO_CLOSE, filter],
+    };
   }
   if (SUBJECTS[source] !== subject) return [];
   return source === "names" && sources.tiles ? { ...layer, maxzoom: COUNTRY_ZOOM } : layer;
@@ -40,7 +45,7 @@ function layerFrom(sources: Sources, source: string, { subject, filter = true, .
 /** The one MapLibre style. It draws all its sources alike, the later over the earlier. */
 export function backdropStyle(theme: Scheme, sources: Sources) {
   const { ground, ways, names } = pensFor(theme);
-  const drawn = (pens: Pen[]) =>
+  const drawn = (pens: Pen[], from = Object.keys(sources)) =>
     pens.flatMap((pen) =>
       Object.keys(sources).flatMap((source) => layerFrom(sources, source, pen)),
     );

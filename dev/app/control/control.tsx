@@ -19,20 +19,14 @@ import { useNow } from "@/hooks/use-now";
 import { usePhrases } from "@/hooks/use-phrases";
 import { useLanguage } from "@/i18n/language";
 import { refreshPosition, removePin, useFocus } from "@/state/focus";
-import { EXAMPLE_SPOTS } from "../../examples";
+import { EXAMPLE_SPOTS, HIGH_STREET_SPOTS } from "../../examples";
+import { TOWN_SPOTS } from "../../town-spots";
 import { useLocalBillingOptions } from "../billing/local-billing";
 import { useSimulation, type Simulation } from "./simulation";
 import { words } from "./words";
 
 const TUESDAY = 2;
 const TUESDAY_TIMES = ["10:00", "13:05", "14:59", "17:30"];
-
-const TOWN_SPOTS = {
-  Rådhuspladsen: { lat: 55.6761, lng: 12.5683 },
-  Nordvest: { lat: 55.703, lng: 12.53 },
-  Frederiksberg: { lat: 55.6786, lng: 12.5333 },
-  Aarhus: { lat: 56.1567, lng: 10.2084 },
-};
 
 useSimulation.subscribe((now, before) => {
   if (now.position !== before.position) void refreshPosition();
@@ -123,10 +117,13 @@ function PositionChoices() {
   const text = words[useLanguage()];
   const chosen = useSimulation(({ position }) => JSON.stringify(position));
   const pin = useFocus((focus) => focus.pin);
-  const examples = Object.entries(EXAMPLE_SPOTS).map(([name, spot]) => [
-    text.spots[name as keyof typeof EXAMPLE_SPOTS],
-    spot,
-  ]);
+  const named = (spots: Record<string, Simulation["position"]>) =>
+    Object.fromEntries(
+      Object.entries(spots).map(([name, spot]) => [
+        text.spots[name as keyof typeof text.spots],
+        spot,
+      ]),
+    );
   const groups: Record<string, Record<string, Simulation["position"]>> = {
     [text.position]: {
       [text.device]: "device",
@@ -134,7 +131,8 @@ function PositionChoices() {
       ...(pin && { [text.atPin]: pin }),
       ...TOWN_SPOTS,
     },
-    [text.examples]: Object.fromEntries(examples),
+    [text.examples]: named(EXAMPLE_SPOTS),
+    [text.highStreet]: named(HIGH_STREET_SPOTS),
   };
   return Object.entries(groups).map(([title, positions]) => (
     <Section key={title} overline={title}>

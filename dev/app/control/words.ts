@@ -6,6 +6,7 @@ const en = {
   otherTime: "Other…",
   position: "Position",
   examples: "Examples",
+  highStreet: "Example high street",
   store: "Test store",
   refusePurchases: "Refuse purchases",
   device: "This device",
@@ -20,6 +21,13 @@ const en = {
     noParking: "No parking",
     private: "Private",
     carPark: "Car park",
+    startedHours: "Started hours",
+    electricBay: "Charging bay",
+    disabledBay: "Disabled bay",
+    motorcycleBay: "Motorcycle bay",
+    rushHourKerb: "Rush-hour ban",
+    customers: "Customers only",
+    season: "Season",
   },
 };
 
@@ -31,6 +39,7 @@ const da: typeof en = {
   otherTime: "Andet…",
   position: "Placering",
   examples: "Eksempler",
+  highStreet: "Eksempel på en handelsgade",
   store: "Testbutik",
   refusePurchases: "Afvis køb",
   device: "Denne enhed",
@@ -45,6 +54,13 @@ const da: typeof en = {
     noParking: "P-forbud",
     private: "Privat",
     carPark: "P-hus",
+    startedHours: "Påbegyndte timer",
+    electricBay: "Ladeplads",
+    disabledBay: "Handicapplads",
+    motorcycleBay: "Motorcykelplads",
+    rushHourKerb: "Forbud i myldretiden",
+    customers: "Kun kunder",
+    season: "Sæson",
   },
 };
 

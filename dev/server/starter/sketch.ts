@@ -1,14 +1,6 @@
 import type { Outline, Position } from "@kvarter/core";
 
-function corners(sketch: string): Position[] {
-  return sketch.split(/\s+/).map((corner) => corner.split(",").map(Number) as Position);
-}
-
-export function sketchedLine(sketch: string) {
-  return { type: "LineString" as const, coordinates: corners(sketch) };
-}
-
 export function sketchedOutline(sketch: string): Outline {
-  const ring = corners(sketch);
+  const ring = sketch.split(/\s+/).map((corner) => corner.split(",").map(Number) as Position);
   return { type: "Polygon", coordinates: [[...ring, ring[0]!]] };
 }

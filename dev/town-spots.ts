@@ -1,0 +1,10 @@
+/** The real places that the flask offers. The sketch map is at its fullest around them. */
+export const TOWN_SPOTS = {
+  Rådhuspladsen: { lat: 55.6761, lng: 12.5683 },
+  Nordvest: { lat: 55.703, lng: 12.53 },
+  Frederiksberg: { lat: 55.6786, lng: 12.5333 },
+  Aarhus: { lat: 56.1567, lng: 10.2084 },
+  Aalborg: { lat: 57.0442, lng: 9.9128 },
+  Odense: { lat: 55.3972, lng: 10.3872 },
+  Rønne: { lat: 55.1004, lng: 14.7012 },
+};
