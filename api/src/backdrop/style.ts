@@ -46,15 +46,13 @@ function layerFrom(sources: Sources, source: string, { subject, filter = true, .
 export function backdropStyle(theme: Scheme, sources: Sources) {
   const { ground, ways, names } = pensFor(theme);
   const drawn = (pens: Pen[], from = Object.keys(sources)) =>
-    pens.flatMap((pen) =>
-      Object.keys(sources).flatMap((source) => layerFrom(sources, source, pen)),
-    );
+    pens.flatMap((pen) => from.flatMap((source) => layerFrom(sources, source, pen)));
   return {
     version: 8,
     sources,
     layers: [
       { id: "sea", type: "background", paint: { "background-color": MAP_COLORS[theme].water } },
-      ...drawn(ground),
+      ...Object.keys(sources).flatMap((source) => drawn(ground, [source])),
       slotLayer(ZONE_SLOTS.fills),
       ...drawn(ways),
       slotLayer(ZONE_SLOTS.lines),
