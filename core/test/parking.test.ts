@@ -41,6 +41,7 @@ describe("the checklist", () => {
     ["the evening before", place(TWO_HOURS), "21:00", "set_disc_ahead 13T08:00, free_until 13T08:00, limit_from 13T08:00, move_for_limit 13T10:00"],
     ["a paid zone", place(PAID_DAY), "10:00", "pay 10:00, free_after 18:00, paid_from 13T08:00"],
     ["before payment starts", place(PAID_DAY), "07:00", "free_until 08:00, paid_from 08:00"],
+    ["a price that rises", place(PAID_DAY, during("18:00", "08:00", { pricePerHourDkk: 6 })), "23:10", "pay 23:10, price_rises 13T08:00, free_after 16T08:00, paid_from 18T08:00"],
     ["a free first hour", place(ruleContent({ pricePerHourDkk: 18, freeMinutes: 60 })), "10:00", "register 10:00, pay 10:00"],
     ["a ban ahead", place(RUSH_HOUR), "14:00", "free_until 15:00, move_for_ban 15:00"],
     ["a ban that cuts a limit short", place(TWO_HOURS, RUSH_HOUR), "14:05", "set_disc 14:15, move_for_ban 15:00"],

@@ -105,6 +105,15 @@ test("Park here names the words of a sign that were not understood", async () =>
   await expectShown("Some words were not understood: “juli”");
 });
 
+test("doubt about a sign goes with it to the session and the reminder", async () => {
+  await arrive();
+  const unread = { incomplete: true, gaps: [{ reason: "unread_text", text: "juli" }] };
+  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time 8-12", unread));
+  await confirmParking();
+  await expectShown("No sure deadline", "Wed 09:00 or sooner", /not understood: “juli”/);
+  expect(notifications.waiting()[0].content.body).toMatch(/check the sign/);
+});
+
 test("an expired session outlives a restart and stays until the driver has left", async () => {
   const { restart, elsewhere } = await arrive();
   await parkFromMap();

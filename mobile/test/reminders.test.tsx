@@ -173,6 +173,16 @@ describe("permission", () => {
     expect(screen.queryByText("Reminders are off")).toBeNull();
   });
 
+  test("if denied, Edit reminder promises nothing", async () => {
+    notifications.permission = "denied";
+    await arrive();
+    await parkFromMap();
+    await skipTo(tuesday("15:05"));
+    await press("Edit reminder");
+    expect(await screen.findAllByText("Reminders are off")).toHaveLength(2);
+    expect(screen.queryByText(/at once/i)).toBeNull();
+  });
+
   test("if allowed only after the plan has lapsed, it sets no reminder", async () => {
     notifications.permission = "denied";
     const { api, restart } = await arrive();

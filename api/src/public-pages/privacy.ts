@@ -31,10 +31,21 @@ const ON_THE_PHONE = [
     },
   },
   {
+    title: { en: "Where your car stands", da: "Hvor din bil holder" },
+    text: {
+      en: "Once you say on the checklist that you have parked: the spot, your arrival and your ticks. They are not sent to us unless you press “Park here”, and the ticks never are.",
+      da: "Når du på tjeklisten siger, at du har parkeret: stedet, din ankomst og dine flueben. De sendes kun til os, hvis du trykker på »Parkér her«, og fluebenene sendes aldrig.",
+    },
+    kept: {
+      en: "Kept until you park again, sign out or remove the app",
+      da: "Gemmes, til du parkerer igen, logger ud eller fjerner appen",
+    },
+  },
+  {
     title: { en: "A copy of your account", da: "En kopi af din konto" },
     text: {
-      en: "Your sign-in key, account, vehicles and parking, and changes that wait to be sent. The phone's own backup may include them. Reminders are set on the phone, and pass through no server.",
-      da: "Din nøgle til login, din konto, dine køretøjer og din parkering samt ændringer, der venter på at blive sendt. Telefonens egen sikkerhedskopi kan omfatte dem. Påmindelser sættes på telefonen og går ikke gennem nogen server.",
+      en: "Your sign-in key, account, vehicles, parking and latest stays, and changes that wait to be sent. The phone's own backup may include them. Reminders are set on the phone, and pass through no server.",
+      da: "Din nøgle til login, din konto, dine køretøjer og dine seneste parkeringer samt ændringer, der venter på at blive sendt. Telefonens egen sikkerhedskopi kan omfatte dem. Påmindelser sættes på telefonen og går ikke gennem nogen server.",
     },
     kept: {
       en: "Kept until you sign out or delete your account on that device",

@@ -39,14 +39,13 @@ const WITH_THE_PLAN = [
   "lng",
   "leadMinutes",
   "remindAtMoveBy",
-  "paidUntil",
   "notificationId",
 ] satisfies (keyof SessionFields)[];
 
 /** Without the plan a session is kept true, but it cannot be moved or given a new reminder. */
 function needsPlan(fields: Partial<SessionFields>, stored: ParkingSession): boolean {
-  const asksForReminder = Boolean(fields.paymentStartsAt) && !stored.paymentStartsAt;
-  return asksForReminder || WITH_THE_PLAN.some((name) => name in fields);
+  const asksForReminder = fields.paidUntil || (fields.paymentStartsAt && !stored.paymentStartsAt);
+  return Boolean(asksForReminder) || WITH_THE_PLAN.some((name) => name in fields);
 }
 
 async function ownSession(own: OwnRecords, id: string) {

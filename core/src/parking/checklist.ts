@@ -15,6 +15,7 @@ export type ChecklistKind =
   | "free_until"
   | "free_after"
   | "paid_from"
+  | "price_rises"
   | "limit_ends"
   | "limit_from"
   | "move_for_limit"
@@ -35,8 +36,18 @@ export function isBannedAt(timeline: Timeline, at: Instant): boolean {
 }
 
 /** The periods through which the car may stand. */
-export function lawfulPeriods(timeline: Timeline, { arrival, moveBy }: StayPlan): Period[] {
+export function lawfulPeriods(
+  timeline: Timeline,
+  { arrival, moveBy }: Pick<StayPlan, "arrival" | "moveBy">,
+): Period[] {
   return [...timeline.periods(arrival, moveBy ?? undefined)];
+}
+
+/** The first of a day's periods that is dearer than the first one with a price. */
+export function priceRiseIn(periods: Period[]): Period | undefined {
+  const [first, ...later] = periods.filter(({ terms }) => terms.pricePerHourDkk !== null);
+  const price = ({ terms }: Period) => terms.pricePerHourDkk ?? 0;
+  return first && later.find((it) => it.start < first.start + DAY_MS && price(it) > price(first));
 }
 
 /** What to do before walking away, then what lies ahead in order of time. Empty in a ban. */
@@ -93,12 +104,14 @@ function changesAhead(stay: StayPlan, periods: Period[]): ChecklistItem[] {
 
   const free = onset(({ status }) => status === "free");
   const paid = onset(({ priceRule }) => priceRule !== null);
+  const rise = priceRiseIn(periods);
   const unlimited = periods.find(({ start }) => start === stay.limitEndsAt);
   const tighter = turns((terms, before) => limitOf(terms) < limitOf(before));
 
   const changes: [ChecklistKind, Period | undefined][] = [
     ["free_after", periods[0]?.terms.status === "free" ? undefined : free],
     ["paid_from", paid],
+    ["price_rises", rise === paid ? undefined : rise],
     ["limit_ends", unlimited === free || unlimited === paid ? undefined : unlimited],
     ["limit_from", tighter.at(stay.moveReason === "limit" ? -1 : 0)],
   ];

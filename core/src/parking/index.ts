@@ -1,4 +1,5 @@
 export * from "./checklist.ts";
+export * from "./earlier-stays.ts";
 export * from "./figures.ts";
 export * from "./kept-terms.ts";
 export * from "./one-stay.ts";

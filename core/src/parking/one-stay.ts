@@ -82,9 +82,13 @@ export function isFarFrom(spot: Spot, position: Spot): boolean {
   return metersBetween(spot, position) > Math.max(SAME_PLACE_METERS, positionErrorMeters(position));
 }
 
+export function hasJustLeft({ leftAt }: LeftStay, now: Instant): boolean {
+  return now >= leftAt && now < leftAt + SAME_STAY_MS;
+}
+
 /** Moving a few metres does not restart a limit, so for a while a stay that was left may go on. */
-export function limitMayGoOn({ stay, leftAt }: LeftStay, now: Instant): boolean {
-  return stay.moveReason === "limit" && now >= leftAt && now < leftAt + SAME_STAY_MS;
+export function limitMayGoOn(left: LeftStay, now: Instant): boolean {
+  return left.stay.moveReason === "limit" && hasJustLeft(left, now);
 }
 
 /**

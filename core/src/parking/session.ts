@@ -1,8 +1,9 @@
 import type { ParkingSession } from "../model/driver.ts";
 import { MINUTE_MS, type Instant } from "../time/instant.ts";
-import type { ParkingTimes } from "./times.ts";
+import { timesOf, type ParkingTimes } from "./times.ts";
 
-export type ParkingPhase = "open_ended" | "limit_ending" | "running" | "due_soon" | "overdue";
+export type ParkingPhase =
+  "open_ended" | "unsure" | "limit_ending" | "running" | "due_soon" | "overdue";
 
 export interface Countdown {
   phase: ParkingPhase;
@@ -23,6 +24,16 @@ export function countdownAt(times: ParkingTimes, leadMinutes: number, now: Insta
   if (now >= moveBy) return { phase: "overdue", mark: moveBy, share: 0 };
   const soon = moveBy - now <= leadMinutes * MINUTE_MS;
   return { phase: soon ? "due_soon" : "running", ...until(moveBy) };
+}
+
+/** Where the rules are in doubt, counting down to a time far ahead would read as leave to stay. */
+export function countdownOf(session: ParkingSession, now: Instant): Countdown {
+  const times = timesOf(session);
+  const countdown = countdownAt(times, session.leadMinutes, now);
+  const underLimit = session.terms[0]?.maxMinutes && now < (times.expiresAt ?? 0);
+  const calm = countdown.phase === "running" || countdown.phase === "open_ended";
+  if (session.doubt !== "rules" || underLimit || !calm) return countdown;
+  return { phase: "unsure", mark: Math.min(times.arrival, now), share: 1 };
 }
 
 /**

@@ -3,6 +3,7 @@ import { AboutPage } from "@/features/about/pages/about-page";
 import { SignInPage } from "@/features/account/pages/sign-in-page";
 import { ChecklistPage } from "@/features/checklist/pages/checklist-page";
 import { OnboardingPage } from "@/features/onboarding/pages/onboarding-page";
+import { EarlierStayPage } from "@/features/parking/pages/earlier-stay-page";
 import { ParkHerePage } from "@/features/parking/pages/park-here-page";
 import { CarParkDetailPage } from "@/features/place/pages/car-park-detail-page";
 import { GeneralRulesPage } from "@/features/place/pages/general-rules-page";
@@ -31,6 +32,7 @@ export function Pages() {
           <Stack.Screen name="GeneralRules" component={GeneralRulesPage} />
           <Stack.Screen name="Checklist" component={ChecklistPage} />
           <Stack.Screen name="ParkHere" component={ParkHerePage} />
+          <Stack.Screen name="EarlierStay" component={EarlierStayPage} />
           <Stack.Screen name="ReadSign" component={ReadSignPage} />
           <Stack.Screen name="VehicleForm" component={VehicleFormPage} />
           <Stack.Screen name="Paywall" component={PaywallPage} />

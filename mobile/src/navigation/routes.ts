@@ -1,4 +1,4 @@
-import type { PlaceRef, Spot } from "@kvarter/core";
+import type { EarlierStay, PlaceRef, Spot } from "@kvarter/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -22,6 +22,7 @@ export type StackRoutes = SubscriberRoutes & {
   CarParkDetail: PlaceRef & { carParkId: string };
   GeneralRules: undefined;
   About: undefined;
+  EarlierStay: EarlierStay;
   Checklist: { place: PlaceRef };
   Paywall: { next?: Destination };
   SignIn: { next?: Destination };

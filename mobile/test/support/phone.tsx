@@ -15,6 +15,7 @@ export const unreachableApi = {
 export async function launchApp({
   at = "2027-01-12T10:00:00+01:00",
   preferences,
+  root = <App />,
   ...services
 } = {}) {
   await cleanup();
@@ -29,7 +30,7 @@ export async function launchApp({
 
   jest.useFakeTimers({ now: new Date(at) });
   provideServices({ ...edition, api: unreachableApi, billing: localBilling, ...services });
-  await render(<App />);
+  await render(root);
   await letTimePass(100);
 }
 

@@ -27,6 +27,7 @@ export const checklist: typeof english = {
     free_until: "Gratis indtil {{time}}",
     free_after: "Gratis efter {{time}}",
     paid_from: "Betaling fra {{time}}",
+    price_rises: "Prisen stiger {{time}}",
     limit_ends: "Tidsgrænsen gælder til {{time}}",
     limit_from: "{{limit}} fra {{time}}",
     move_for_limit: moveBy,

@@ -25,6 +25,7 @@ export const checklist = {
     free_until: "Free until {{time}}",
     free_after: "Free after {{time}}",
     paid_from: "Paid from {{time}}",
+    price_rises: "The price rises {{time}}",
     limit_ends: "The limit ends at {{time}}",
     limit_from: "{{limit}} from {{time}}",
     move_for_limit: moveBy,

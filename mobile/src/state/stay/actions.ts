@@ -1,10 +1,17 @@
 import { changedFields, factsOf, figuresOf, isSession, sessionAfterSync } from "@kvarter/core";
 import { dropSeconds, hasPlan, summaryOf } from "@kvarter/core";
-import type { ChecklistKind, ParkingSession, ReminderChoice, Stay } from "@kvarter/core";
+import type {
+  ChecklistKind,
+  EarlierStay,
+  ParkingSession,
+  ReminderChoice,
+  Stay,
+} from "@kvarter/core";
 import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
 import { useAccount } from "../account/store";
+import { changeEnded } from "./earlier";
 import { knownFiguresOf, knownPlaceOf } from "./rules";
 import { currentSession, useParking } from "./store";
 
@@ -18,7 +25,9 @@ function queueChange({ id }: ParkingSession, body: Partial<ParkingSession>) {
 
 /** Ended by a write of its own, which holds even if the server refuses what comes next. */
 function endSession(session: ParkingSession, summary: Partial<ParkingSession> = {}) {
-  queueChange(session, { ...summary, state: "ended" });
+  const ending = { ...summary, state: "ended" } as const;
+  queueChange(session, ending);
+  changeEnded((sessions) => [{ ...session, ...ending }, ...sessions]);
 }
 
 /** A disc that was set to another time has yet to be set. */
@@ -89,8 +98,16 @@ export function undoLeaving() {
   } else beginStay({ ...factsOf(stay), ...figuresOf(stay) }, ticks);
 }
 
+export function deleteEarlierStay({ ids }: EarlierStay) {
+  for (const id of ids) queueWrite({ method: "DELETE", path: `/sessions/${id}`, ifPresent: true });
+  changeEnded((sessions) => sessions.filter(({ id }) => !ids.includes(id)));
+  const justLeft = useParking.getState().left?.stay ?? null;
+  if (isSession(justLeft) && ids.includes(justLeft.id)) useParking.setState({ left: null });
+}
+
 export function forgetParking() {
-  useParking.setState({ ...NO_STAY, newestStart: 0 });
+  changeEnded(() => []);
+  useParking.setState({ ...NO_STAY, newestStart: 0, syncedId: null });
 }
 
 /** A phone that has the rules keeps its own figures, or two would take turns correcting each other. */
@@ -102,11 +119,15 @@ function reconciled(own: ParkingSession, onServer: ParkingSession): ParkingSessi
 }
 
 export function receiveSessions(onServer: ParkingSession[]) {
-  const { ticks, newestStart } = useParking.getState();
+  const { ticks, newestStart, syncedId } = useParking.getState();
   const own = currentSession();
-  const session = sessionAfterSync(own, onServer);
+  const session = sessionAfterSync(own?.id === syncedId ? null : own, onServer);
   const starts = onServer.map(({ createdAt }) => Date.parse(createdAt));
-  useParking.setState({ newestStart: Math.max(newestStart, ...starts) });
+  useParking.setState({
+    newestStart: Math.max(newestStart, ...starts),
+    syncedId: onServer.find(({ state }) => state !== "ended")?.id ?? null,
+  });
+  changeEnded(() => onServer.filter(({ state }) => state === "ended"));
   if (own && session?.id === own.id) {
     const stay = reconciled(own, session);
     useParking.setState({ stay, ticks: ticksKept(ticks, own, stay) });

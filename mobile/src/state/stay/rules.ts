@@ -1,5 +1,7 @@
 import { cellsAround, figuresToday, placeOf, placeOfStay, restsOnMap } from "@kvarter/core";
-import type { Place, Stay, StayFigures } from "@kvarter/core";
+import { awaitedPaymentStart, isSession } from "@kvarter/core";
+import type { ParkingSession, Place, Stay } from "@kvarter/core";
+import { services } from "@/services/services";
 import { combine, contentsOf } from "@/services/zone-cache/records";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { useVehicleStore } from "../vehicles/store";
@@ -19,7 +21,15 @@ export function knownPlaceOf(stay: Stay): Place | null {
 }
 
 /** Null if the figures that the stay has must do for now. */
-export function knownFiguresOf(stay: Stay): StayFigures | null {
+export function knownFiguresOf(stay: Stay): Partial<ParkingSession> | null {
   const place = knownPlaceOf(stay);
-  return place && figuresToday(stay, place);
+  if (!place) return null;
+  const figures = figuresToday(stay, place);
+  if (!isSession(stay)) return figures;
+  const { timeline } = place;
+  const now = services().clock.now();
+  return {
+    ...figures,
+    paymentStartsAt: awaitedPaymentStart({ ...stay, ...figures }, timeline, now),
+  };
 }

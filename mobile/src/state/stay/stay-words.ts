@@ -31,7 +31,11 @@ export function reminderText(stay: Stay, planned: PlannedReminder, now: Instant)
   const time = clockText(deadline);
   const when = (at: Instant) => ({ time: phrases.moment(at, fireAt) });
   const body = (...parts: (string | false)[]) =>
-    withDots(...parts, stay.doubt && t(`doubt.${stay.doubt}`), stay.placeLabel);
+    withDots(
+      ...parts,
+      stay.doubt && t(`doubt.${stay.doubt}`),
+      stay.placeLabel && phrases.placeName(stay.placeLabel),
+    );
 
   if (about === "move" && deadline <= now) {
     return { title: t("arrival.ranOut.title", { time }), body: body(t("session.moveNow")) };

@@ -39,6 +39,8 @@ export const useParking = createStoredState("parking", {
       soundItems(v.object({ id: v.string(), sessionId: v.string(), fireAt: v.number() })),
       [],
     ),
+    /** The session that the server last said was open. If it is gone from there, it was deleted. */
+    syncedId: orNull(v.string()),
     /** The `createdAt` of the account's newest session that this phone knows of. */
     newestStart: v.fallback(v.number(), 0),
   },

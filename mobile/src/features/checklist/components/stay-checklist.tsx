@@ -11,6 +11,7 @@ import { ArrivalRow } from "@/shared/stay/arrival-row";
 import { OtherVehicleLine, TermsChangedNotice } from "@/shared/stay/stay-notices";
 import { HasCarLeft } from "@/shared/stay/stay-question";
 import { TooLateNotice } from "@/shared/stay/too-late-notice";
+import { useStayName } from "@/shared/stay/use-place-line";
 import { undoLeaving } from "@/state/stay/actions";
 import { useItemWords } from "../hooks/use-item-words";
 import type { StayChecklistState } from "../hooks/use-stay-checklist";
@@ -19,7 +20,8 @@ import { TickRow } from "./tick-row";
 
 export function StayChecklist({ list, now }: { list: StayChecklistState; now: Instant }) {
   const { place, plan, items, ticked, justLeft, replacing, toggle, setArrival } = list;
-  const { t } = useTranslation(["checklist", "parking"]);
+  const { t } = useTranslation("checklist");
+  const replaced = useStayName(replacing?.session);
   const wordsFor = useItemWords(place, plan.arrival, now);
   const phrases = usePhrases();
   const neighbour = weightiestNeighbour(place, place.placeIndex, now);
@@ -76,9 +78,7 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
       {replacing && (
         <QuestionDialog
           title={t("replace.title")}
-          text={t("replace.text", {
-            place: replacing.session.placeLabel ?? t("parking:unnamedPlace"),
-          })}
+          text={t("replace.text", { place: replaced })}
           cancelLabel={t("replace.keep")}
           confirmLabel={t("replace.confirm")}
           onConfirm={replacing.onConfirm}

@@ -19,6 +19,7 @@ const LOOKS: Record<ChecklistKind, { tone: ToneName; icon: IconName }> = {
   charging: { tone: "caution", icon: "flash-outline" },
   marked_bays: { tone: "caution", icon: "scan-outline" },
   registration: { tone: "caution", icon: "keypad-outline" },
+  price_rises: { tone: "info", icon: "trending-up-outline" },
   check_sign: statusLook.unknown,
   free: { tone: "good", icon: "pricetag-outline" },
   free_until: { tone: "good", icon: "pricetag-outline" },

@@ -1,8 +1,9 @@
-import { UNKNOWN_OPERATOR_ID, clockText, cardFactsAt } from "@kvarter/core";
+import { clockText, cardFactsAt } from "@kvarter/core";
 import type { ChecklistItem, Instant, Rule, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
 import type { Place } from "@/shared/place/use-place";
+import { billFor } from "@/shared/stay/bill";
 
 export interface ItemWords {
   title: string;
@@ -11,11 +12,8 @@ export interface ItemWords {
 
 type Notes = (string | false | null | undefined)[];
 
-export function useItemWords(
-  { operator, operators, zones, carPark, timeline }: Place,
-  arrival: Instant,
-  now: Instant,
-) {
+export function useItemWords(place: Place, arrival: Instant, now: Instant) {
+  const { carPark, timeline } = place;
   const { t } = useTranslation("checklist");
   const phrases = usePhrases();
 
@@ -26,15 +24,8 @@ export function useItemWords(
     terms.pricePerHourDkk !== null &&
     phrases.terms({ ...terms, status: "paid", maxMinutes: null, freeMinutes: 0 });
 
-  /** A kerb inside a paid zone is paid for to that zone's operator, under its code. */
-  function billFor(rule: Rule | null) {
-    const zone = zones.find(({ id }) => id === rule?.zoneId);
-    const payee = zone ? operators.get(zone.operatorId) : operator;
-    return { code: zone?.code, payee: payee?.id === UNKNOWN_OPERATOR_ID ? null : payee };
-  }
-
   function howToPay(rule: Rule): Notes {
-    const { code, payee } = billFor(rule);
+    const { code, payee } = billFor(place, rule);
     const ways = payee?.paymentMethods.map(phrases.wayToPay).join(", ");
     return [
       ...phrases.priceDetails(rule),
@@ -68,6 +59,8 @@ export function useItemWords(
           t(`notes.${kind}`),
           item.at > arrival && t("notes.appliesFrom", { time: phrases.moment(item.at, now) }),
         ];
+      case "price_rises":
+        return [priceOf(terms)];
       case "check_sign":
         return doubts(item);
       case "move_for_limit":
@@ -97,7 +90,7 @@ export function useItemWords(
       clock: clockText(item.at),
       limit: limitOf(item.terms),
       duration: phrases.duration(item.terms.freeMinutes),
-      operator: billFor(item.terms.priceRule).payee?.name ?? t("theOperator"),
+      operator: billFor(place, item.terms.priceRule).payee?.name ?? t("theOperator"),
     }),
     notes: notes(item).filter((note): note is string => Boolean(note)),
   });

@@ -1,14 +1,22 @@
-import { clockText, limitEndsFirst, type Instant, type ParkingTimes } from "@kvarter/core";
+import { clockText, countdownOf, keptTermsAt, timesOf } from "@kvarter/core";
+import type { Instant, ParkingSession } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid, type Fact } from "@/components/facts";
 import { usePhrases } from "@/hooks/use-phrases";
 import { useReminderHealth } from "@/state/stay/reminder";
 import { useParking } from "@/state/stay/store";
 
-export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant }) {
-  const { arrival, discTime, expiresAt, moveBy, paidFrom } = times;
+interface SessionFactsProps {
+  session: ParkingSession;
+  now: Instant;
+  /** Left out where the cost has a card of its own. */
+  withPayment: boolean;
+}
+
+export function SessionFacts({ session, now, withPayment }: SessionFactsProps) {
+  const { arrival, discTime, expiresAt, moveBy, paidFrom } = timesOf(session);
   const { t } = useTranslation("parking");
-  const { moment } = usePhrases();
+  const { charge, moment } = usePhrases();
   const given = useParking(({ reminders }) => reminders);
   const off = useReminderHealth(
     ({ permission }) => permission !== null && permission !== "granted",
@@ -29,13 +37,17 @@ export function SessionFacts({ times, now }: { times: ParkingTimes; now: Instant
     facts.push({ icon: "time-outline", label: t("facts.disc"), value });
   }
   facts.push({ icon: "notifications-outline", label: t("facts.reminder"), ...reminder() });
-  if (paidFrom !== null) {
-    const value = t("facts.dueFrom", { time: moment(paidFrom, now) });
+  if (paidFrom !== null && withPayment) {
+    const terms = keptTermsAt(session, now);
+    const value =
+      (terms?.priceRule && charge(terms)) || t("facts.dueFrom", { time: moment(paidFrom, now) });
     facts.push({ icon: "card-outline", label: t("facts.payment"), value, ink: "info" });
   }
-  // Until the limit's hours end, the ring counts down to that and not to the move.
-  if (moveBy !== null && limitEndsFirst(times, now)) {
-    facts.push({ icon: "flag-outline", label: t("facts.moveBy"), value: moment(moveBy, now) });
+  // The clock may count down to the end of the limit's hours, or not down at all.
+  if (moveBy !== null && countdownOf(session, now).mark !== moveBy) {
+    const time = moment(moveBy, now);
+    const value = session.doubt === "rules" ? t("facts.orSooner", { time }) : time;
+    facts.push({ icon: "flag-outline", label: t("facts.moveBy"), value });
   }
   if (facts.length % 2 === 1) {
     facts.push({ icon: "enter-outline", label: t("facts.arrived"), value: moment(arrival, now) });

@@ -5,6 +5,7 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useStayName } from "@/shared/stay/use-place-line";
 import { useSession } from "@/state/stay/store";
 import { useVehicle } from "@/state/vehicles/store";
 import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
@@ -24,6 +25,7 @@ function Strip({ session }: { session: ParkingSession }) {
   const { phase, tone, figure, note, spoken } = useCountdown(session);
   const { wash, outline } = usePalette().tones[tone];
   const plate = useVehicle(session.vehicleId)?.plate;
+  const name = useStayName(session);
   const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
   const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (
@@ -46,7 +48,7 @@ function Strip({ session }: { session: ParkingSession }) {
             ) : null}
           </Row>
           <Text {...tight} variant="note" ink="second" numberOfLines={1}>
-            {session.placeLabel ?? t("unnamedPlace")}
+            {[session.note, name].filter(Boolean).join(" · ")}
           </Text>
         </Column>
         <Column gap="none" align="flex-end" style={styles.clock}>

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, countdownAt, timesOf } from "@kvarter/core";
+import { DAY_MS, HOUR_MS, MINUTE_MS, countdownOf } from "@kvarter/core";
 import type { ParkingPhase, ParkingSession } from "@kvarter/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import type { ToneName } from "@/theme/tokens";
 
 const TONES: Record<ParkingPhase, ToneName> = {
   open_ended: "accent",
+  unsure: "caution",
   limit_ending: "good",
   running: "good",
   due_soon: "caution",
@@ -22,16 +23,18 @@ export function useCountdown(session: ParkingSession) {
   const { t } = useTranslation("parking");
   const { moment, duration } = usePhrases();
   const now = useNow(useIsFocused() ? 1000 : MINUTE_MS);
-  const { phase, mark, share } = countdownAt(timesOf(session), session.leadMinutes, now);
+  const { phase, mark, share } = countdownOf(session, now);
   const ms = Math.abs(mark - now);
   const days = Math.floor(ms / DAY_MS);
   const hours = Math.floor((ms % DAY_MS) / HOUR_MS);
-  const label = t(`countdown.${phase}.label`);
+  // Green says that all is well, which is more than is known.
+  const doubtful = session.doubt === "rules" && TONES[phase] === "good";
+  const label = t(doubtful ? "countdown.atMost" : `countdown.${phase}.label`);
   const note = t(`countdown.${phase}.note`, { time: moment(mark, now) });
   return {
     phase,
     share,
-    tone: TONES[phase],
+    tone: doubtful ? "caution" : TONES[phase],
     figure: days > 0 ? t("countdown.days", { days, hours }) : runningClock(ms),
     label,
     note,

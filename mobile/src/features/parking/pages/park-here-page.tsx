@@ -21,7 +21,7 @@ import { ArrivalRow } from "@/shared/stay/arrival-row";
 import { BanStop } from "@/shared/stay/ban-stop";
 import { HasCarLeft, StayQuestion } from "@/shared/stay/stay-question";
 import { TooLateNotice } from "@/shared/stay/too-late-notice";
-import { usePlaceLine } from "@/shared/stay/use-place-line";
+import { usePlaceLine, useStayName } from "@/shared/stay/use-place-line";
 import { useHasPlan, useUser } from "@/state/account/store";
 import { askForReminders } from "@/state/stay/reminder";
 import { currentSession } from "@/state/stay/store";
@@ -42,6 +42,7 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const obstacle = useReminderObstacle();
   // Read once, or the page would speak of its own session as it slides away.
   const [running] = useState(currentSession);
+  const runningName = useStayName(running);
   const [started, setStarted] = useState(false);
   const { spot, setSpot, pointedAt, whichSpot } = useParkingSpot(route.params.place.spot);
   const wanted = { ...route.params.place, spot };
@@ -85,7 +86,7 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
             <RemarkLine
               tone="caution"
               icon="swap-horizontal-outline"
-              text={t("start.replaces", { place: running.placeLabel ?? t("unnamedPlace") })}
+              text={t("start.replaces", { place: runningName })}
             />
           )}
           {draft?.planned && remindersOff && (
@@ -144,11 +145,13 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
         {place && !asking && !draft && <BanStop timeline={place.timeline} now={now} />}
         {draft && <TooLateNotice times={draft.times} now={now} onArrive={draft.setArrival} />}
         {place && allowed && <DoubtsNotice caveats={caveatsAt(place.timeline, now)} />}
-        {allowed && draft.terms.status !== "no_data" && <StayFacts {...draft} now={now} />}
+        {place && allowed && draft.terms.status !== "no_data" && (
+          <StayFacts stay={draft.stay} timeline={place.timeline} now={now} />
+        )}
         {allowed && <BanAheadLine stay={draft.stay} now={now} />}
         {place && allowed && <SmallPrint place={place} at={now} />}
         {place && draft?.times.moveBy === null && !draft.planned && (
-          <PositionOnlyNotice terms={draft.terms} downloaded={hasRules(place)} />
+          <PositionOnlyNotice {...draft} downloaded={hasRules(place)} />
         )}
       </Column>
       {place && draft && (

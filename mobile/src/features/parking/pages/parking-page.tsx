@@ -1,3 +1,4 @@
+import { hasJustLeft } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
@@ -5,8 +6,13 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { EmptyCard } from "@/components/states";
 import { TileRow } from "@/components/tile-row";
-import { useSession } from "@/state/stay/store";
+import { useNow } from "@/hooks/use-now";
+import { useEarlierStays } from "@/state/stay/earlier";
+import { useParking, useSession, useStay } from "@/state/stay/store";
+import { EarlierStays } from "../components/earlier-stays";
+import { LeftSummary } from "../components/left-summary";
 import { RunningSession } from "../components/running-session";
+import { UnremindedStay } from "../components/unreminded-stay";
 
 const STEPS = [
   ["disc", "time-outline"],
@@ -16,27 +22,39 @@ const STEPS = [
 
 export function ParkingPage() {
   const session = useSession();
-  return session ? <RunningSession key={session.id} session={session} /> : <NotParked />;
+  return session ? <RunningSession key={session.id} session={session} /> : <NoSession />;
 }
 
-function NotParked() {
+function NoSession() {
   const { t } = useTranslation("parking");
   const navigation = useNavigation();
+  const now = useNow();
+  const stay = useStay();
+  const left = useParking((parking) => parking.left);
+  const earlier = useEarlierStays();
   return (
     <Page title={t("title")}>
-      <EmptyCard
-        icon="map-outline"
-        title={t("empty.title")}
-        hint={t("empty.hint")}
-        onPress={() => navigation.navigate("Tabs", { screen: "Map" })}
-      />
-      <Section overline={t("empty.how")}>
-        <Card>
-          {STEPS.map(([step, icon]) => (
-            <TileRow key={step} icon={icon} {...t(`empty.${step}`, { returnObjects: true })} />
-          ))}
-        </Card>
-      </Section>
+      {left && hasJustLeft(left, now) && <LeftSummary left={left} />}
+      {stay ? (
+        <UnremindedStay stay={stay} now={now} />
+      ) : (
+        <EmptyCard
+          icon="map-outline"
+          title={t("empty.title")}
+          hint={t("empty.hint")}
+          onPress={() => navigation.navigate("Tabs", { screen: "Map" })}
+        />
+      )}
+      {earlier.length > 0 && <EarlierStays stays={earlier} />}
+      {earlier.length === 0 && !stay && (
+        <Section overline={t("empty.how")}>
+          <Card>
+            {STEPS.map(([step, icon]) => (
+              <TileRow key={step} icon={icon} {...t(`empty.${step}`, { returnObjects: true })} />
+            ))}
+          </Card>
+        </Section>
+      )}
     </Page>
   );
 }
