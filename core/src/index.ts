@@ -23,6 +23,7 @@ export * from "./place/opening.ts";
 export * from "./place/stock-names.ts";
 export * from "./place/limit-sign.ts";
 export * from "./place/neighbours.ts";
+export * from "./place/unconfirmed.ts";
 export * from "./schemas/index.ts";
 export * from "./sign/index.ts";
 export * from "./stay/cost-by-day.ts";

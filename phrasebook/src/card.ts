@@ -1,9 +1,9 @@
-import type { CardFacts, Instant, Status } from "@kvarter/core";
+import type { CardFacts, Instant, Source, Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
 import { remarkPhrases, type Answer, type Remark } from "./remarks.ts";
 import { rulePhrases } from "./rules.ts";
-import { capitalised, joinWithDots } from "./sentence.ts";
+import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
 
@@ -24,7 +24,7 @@ interface CardOptions {
 
 export function cardPhrases(words: Vocabulary) {
   const { money } = quantityPhrases(words);
-  const { moment } = timePhrases(words);
+  const { sourceDate, moment } = timePhrases(words);
   const { summary, ban } = termsFragments(words);
   const { status, change } = termsPhrases(words);
   const { deadlineFigure, doubts, remarks } = remarkPhrases(words);
@@ -33,6 +33,9 @@ export function cardPhrases(words: Vocabulary) {
 
   const until = (end: Instant | null, from: Instant) =>
     end === null ? null : words.time.until(moment(end, from));
+
+  const credit = ({ publisher, outlineDate }: Source) =>
+    nonEmpty([publisher, outlineDate && sourceDate(outlineDate.slice(0, 7))]).join(", ");
 
   function headline({ at, terms, next }: CardFacts, previewing: boolean): string {
     switch (terms.status) {
@@ -88,13 +91,14 @@ export function cardPhrases(words: Vocabulary) {
       headline: capitalised(headline(facts, previewing)),
       figure: figure(facts),
       follows: follows(facts),
-      remarks: remarks(facts),
+      remarks: remarks(facts, previewing),
       footnote:
         joinWithDots(
           facts.privateLand && say.privateLand,
           vehicleName && say.forVehicle(vehicleName),
           priceYears(facts),
           facts.approximateOutline && say.approximateOutline,
+          facts.unconfirmedSource && say.unconfirmed(credit(facts.unconfirmedSource)),
         ) || null,
     }),
   };

@@ -88,6 +88,7 @@ export const danish: Vocabulary = {
     forVehicle: (name) => `for ${name}`,
     priceYear: (year) => `${year}-priser`,
     olderPrice: (price, year) => `${price} er en ${year}-pris`,
+    unconfirmed: (credit) => `ubekræftet: ${credit}`,
     approximateOutline: "omtrentlig grænse",
   },
   spot: {
@@ -146,6 +147,9 @@ export const danish: Vocabulary = {
     hours_conflict: "De oplyste tidsrum stemmer ikke overens",
     reserved_hours: "Reglerne uden for det reserverede tidsrum kendes ikke",
     residents: "Pladserne kan være forbeholdt beboere",
+    private_land: "Privat grund kan have sine egne vilkår",
+    no_fee_in_osm: "Ingen betaling ifølge OpenStreetMap",
+    unconfirmed: "Operatøren har ikke bekræftet dette",
     unspecified: "Vi kender ikke alle reglerne her",
     no_rules: "Vi kender ikke reglerne her",
     size_not_covered: "De gældende regler nævner ikke din type køretøj",

@@ -87,6 +87,7 @@ export const english = {
     forVehicle: (name: string) => `for ${name}`,
     priceYear: (year: number) => `${year} prices`,
     olderPrice: (price: string, year: number) => `${price} is a ${year} price`,
+    unconfirmed: (credit: string) => `unconfirmed: ${credit}`,
     approximateOutline: "approximate outline",
   },
   spot: {
@@ -156,6 +157,9 @@ export const english = {
     hours_conflict: "The published hours disagree",
     reserved_hours: "The rules outside the reserved hours are not known",
     residents: "It may be for residents only",
+    private_land: "Private land may have terms of its own",
+    no_fee_in_osm: "No fee, according to OpenStreetMap",
+    unconfirmed: "The operator has not confirmed this",
     unspecified: "Not all the rules here are known",
     no_rules: "The rules here are not known",
     size_not_covered: "The rules in force do not mention your kind of vehicle",

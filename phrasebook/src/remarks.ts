@@ -7,6 +7,7 @@ import {
   type Status,
 } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
+import { placePhrases } from "./places.ts";
 import { rulePhrases } from "./rules.ts";
 import { capitalised, joinWithDots, nonEmpty } from "./sentence.ts";
 import { termsFragments, termsPhrases } from "./terms.ts";
@@ -34,6 +35,7 @@ export function remarkPhrases(words: Vocabulary) {
   const { price, limit, ban } = termsFragments(words);
   const { change } = termsPhrases(words);
   const { condition, priceDetails } = rulePhrases(words);
+  const { openState } = placePhrases(words);
   const say = words.card;
 
   function deadlineFigure(moveBy: Instant, at: Instant): Answer["figure"] {
@@ -97,14 +99,18 @@ export function remarkPhrases(words: Vocabulary) {
     });
   }
 
-  function remarks(facts: CardFacts & Partial<SpotFacts>): Remark[] {
-    const { at, terms, laterPayment } = facts;
+  function remarks(facts: CardFacts & Partial<SpotFacts>, previewing: boolean): Remark[] {
+    const { at, terms, laterPayment, opening } = facts;
     const prices = terms.priceRule ? priceDetails(terms.priceRule) : [];
     if (terms.status === "unknown" && terms.pricePerHourDkk !== null) {
       prices.unshift(joinWithDots(words.terms.paid, price(terms.priceRule!)));
     }
     if (laterPayment) prices.push(change(laterPayment, at));
     const bay = terms.heldBay && say.yourBay(ban(terms.heldBay, words.terms.reservedFor));
+    const hours: Remark | null = opening && {
+      kind: opening.open ? "limit" : "ban",
+      text: openState(opening, at, previewing),
+    };
     const warning = terms.status === "unknown" ? "" : `${say.checkSign}. `;
     return [
       ...doubts(facts).map((text, index): Remark => ({
@@ -112,6 +118,7 @@ export function remarkPhrases(words: Vocabulary) {
         text: index === 0 ? warning + text : text,
       })),
       ...(bay ? [{ kind: "bay", text: capitalised(bay) } as const] : []),
+      ...(hours ? [hours] : []),
       ...stayRemarks(facts).filter(({ text }) => text),
       ...nonEmpty([joinWithDots(...terms.conditions.map(condition))]).map((text): Remark => ({
         kind: "condition",

@@ -68,6 +68,14 @@ export function samplesBySource() {
       (n) => ({ sted: `Plads ${n}`, afgift: "Uden P-afgift", limit: "Max 2 timer" }),
       square,
     ),
-    osm: two((n) => ({ "@id": `way/${n}`, amenity: "parking", name: `P-hus ${n}` }), square),
+    osm: two(
+      (n) => ({
+        "@id": `way/${n}`,
+        amenity: "parking",
+        parking: "multi-storey",
+        name: `P-hus ${n}`,
+      }),
+      square,
+    ),
   };
 }

@@ -1,5 +1,5 @@
-import { readFile } from "node:fs/promises";
 import type { ImportSource } from "@kvarter/core";
+import { fileAt } from "../importers/files/on-disk.ts";
 import { reportLines } from "../importers/report-words.ts";
 import { checkedMapping } from "../validators/import-mapping.ts";
 import { withDependencies } from "./with-dependencies.ts";
@@ -11,7 +11,7 @@ export async function importSource(
 ) {
   const request = {
     source,
-    file: path === undefined ? undefined : await readFile(path),
+    ...(path !== undefined && (await fileAt(path, source))),
     ...checkedMapping(source, options.mapping),
     dryRun: options.dryRun,
     allowRemoval: options.allowRemoval,

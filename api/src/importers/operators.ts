@@ -30,6 +30,10 @@ export const OPERATORS = {
   unknown: company(UNKNOWN_OPERATOR_ID, "Ukendt operatør"),
 };
 
+export const COMPANIES = Object.values(OPERATORS).filter(
+  (operator) => operator.kind === "private" && operator !== OPERATORS.unknown,
+);
+
 /**
  * Finds an operator however its name is spelt, and makes one for a name that is new. One that staff
  * have renamed is still found by its former names, and by its id, which was made from the first.

@@ -32,6 +32,8 @@ export async function readLayer(
   const knownElsewhere = carParkMatcher(
     known.carParks.filter(({ origin }) => origin !== known.origin),
   );
+  // What the source gave before stays its own, whatever has been added beside it since.
+  const stored = new Set<unknown>(known.carParks.map(({ id }) => id));
   const skips = new SkipList();
   const places = new Map<string, Place>();
   const anonymous: Extract<Place, { zone: unknown }>[] = [];
@@ -45,7 +47,10 @@ export async function readLayer(
       id = layer.idOf && `${layer.idPrefix}-${layer.idOf(feature)}`;
       const place = layer.read(feature, known);
       checkPlace(place, id);
-      const double = "carPark" in place && knownElsewhere(place.carPark);
+      const double =
+        "carPark" in place &&
+        !stored.has(id) &&
+        knownElsewhere({ ...place.carPark, operatorId: place.operator.id });
       if (double) throw new Skip("already_known", double.name);
       if (id && places.has(id)) throw new Skip("repeated_id", id);
       if (id) places.set(id, place);

@@ -14,7 +14,7 @@ import { copenhagenCarParks } from "./sources/copenhagen-car-parks.ts";
 import { copenhagenKerbs } from "./sources/copenhagen-kerbs.ts";
 import { copenhagenZones } from "./sources/copenhagen-zones.ts";
 import { frederiksberg } from "./sources/frederiksberg.ts";
-import { osm } from "./sources/osm.ts";
+import { readOsm } from "./sources/osm.ts";
 import { datasetOf, ownGeojson } from "./sources/own-geojson.ts";
 import { vejle } from "./sources/vejle.ts";
 
@@ -22,6 +22,8 @@ export interface ImportInput {
   source: ImportSource;
   /** Without a file, the publisher is asked. */
   file?: Uint8Array;
+  /** In place of `file`, for the source `osm`, which reads it piece by piece. */
+  largeFile?: Blob;
   /** For the source `geojson`. */
   mapping?: ZoneMapping;
   /** For the source `car-parks`. */
@@ -38,7 +40,6 @@ const LAYERS = {
   frederiksberg,
   aarhus,
   vejle,
-  osm,
 };
 
 const PUBLISHED_LAYERS: Partial<Record<ImportSource, string[]>> = {
@@ -87,6 +88,10 @@ export async function batchOf(
 ): Promise<Batch & Partial<ImportScope>> {
   const { source, maxFeatures } = input;
   if (source === "catalogue") return readCatalogueFile(fileOf(input), maxFeatures);
+  if (source === "osm") {
+    const { largeFile = new Blob([fileOf(input) as Uint8Array<ArrayBuffer>]), download } = input;
+    return readOsm(largeFile, known, { maxFeatures, onProgress: download.onProgress });
+  }
   if (source === "car-parks") {
     return {
       ...(await readCarParkSheet(fileOf(input), known, input.sheet, maxFeatures)),

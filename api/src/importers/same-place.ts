@@ -1,27 +1,51 @@
-import { PlaceIndex, boundsOf } from "@kvarter/core";
+import { PlaceIndex, UNKNOWN_OPERATOR_ID, boundsOf, stockNameOf } from "@kvarter/core";
 import type { Bounds, Outline, PrivateCarPark } from "@kvarter/core";
 import Flatbush from "flatbush";
 import type { EarlierZone } from "./batch.ts";
 import { comparable, shortHash } from "./names.ts";
+import { COMPANIES } from "./operators.ts";
 
 /** One source marks a car park's entrance and another its middle. */
-const SAME_SPOT_METERS = 50;
 export const SAME_BLOCK_METERS = 150;
 
-type Sighting = Pick<PrivateCarPark, "name" | "location" | "capacity">;
+type Sighting = Pick<PrivateCarPark, "name" | "location" | "operatorId" | "capacity">;
 
-/** Finds the car park that another source has given already. */
+const COMMON_WORDS =
+  /\b(p[- ]?|parkerings)(hus(et)?|kælder(en)?|plads(en)?|anlæg)\b|\bpark(er)?ing\b/giu;
+/** A house number, or the "s" of a genitive. */
+const ENDING = /(\d+[a-z]?|s)$/;
+
+/** "Q-Park Nørreport (Israels Plads)" goes by "nørreport" and by "israelsplads". */
+function namesOf({ name }: Sighting): string[] {
+  if (stockNameOf(name)) return [];
+  return name
+    .split(/[(),/]| - /)
+    .map((part) => comparable(part.replace(COMMON_WORDS, "")))
+    .map((part) => COMPANIES.reduce((rest, it) => rest.replace(comparable(it.name), ""), part))
+    .filter(Boolean);
+}
+
+/** "Borgergade" may be "Borgergade 7", but "Terminal 2" is not "Terminal 3". */
+const mayBe = (a: string, b: string) =>
+  a === b || a === b.replace(ENDING, "") || b === a.replace(ENDING, "");
+
+function agree(a: Sighting, b: Sighting): boolean {
+  const sameName = namesOf(a).some((name) => namesOf(b).some((other) => mayBe(name, other)));
+  if ([a, b].some(({ operatorId }) => operatorId === UNKNOWN_OPERATOR_ID)) return sameName;
+  // Rivals name their car parks after the same street.
+  if (a.operatorId !== b.operatorId) return sameName && comparable(a.name) === comparable(b.name);
+  // Two counts of the same bays seldom come out equal.
+  const sizes = [a.capacity ?? 0, b.capacity ?? 0];
+  return sameName || Math.min(...sizes) > 0.9 * Math.max(...sizes);
+}
+
+/** Finds the car park that another source has given already. Standing close is never enough. */
 export function carParkMatcher(carParks: PrivateCarPark[]) {
   const placeIndex = new PlaceIndex([], carParks);
-  return ({ name, location, capacity }: Sighting) =>
+  return (sighting: Sighting) =>
     placeIndex
-      .carParksNear(location, SAME_BLOCK_METERS)
-      .find(
-        ({ carPark, distanceMeters }) =>
-          distanceMeters <= SAME_SPOT_METERS ||
-          comparable(carPark.name) === comparable(name) ||
-          (capacity !== null && carPark.capacity === capacity),
-      )?.carPark;
+      .carParksNear(sighting.location, SAME_BLOCK_METERS)
+      .find(({ carPark }) => agree(carPark, sighting))?.carPark;
 }
 
 const sizeOf = ([west, south, east, north]: Bounds) =>

@@ -8,8 +8,6 @@ export const SKIP_WORDS: Record<SkipReason, string> = {
   not_for_visitors: "not for visitors",
   not_in_force: "former or not yet in force",
   no_rule_of_its_own: "no rule of its own",
-  on_street: "on the street",
-  unnamed: "no name and no private operator",
   already_known: "already known from another source",
   filtered_out: "left out by the filter",
   no_shape: "no shape",

@@ -36,7 +36,7 @@ export function hasBareHours(text: string | null): boolean {
   return !isRead() && isRead({ noParking: true });
 }
 
-function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
+export function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
   if (rules.some(asksPayment)) return "paid";
   if (rules.length > 0 && rules.every(({ noParking }) => noParking)) return "no_parking";
   const restricts = rules.some(({ noParking, maxMinutes }) => noParking || maxMinutes);

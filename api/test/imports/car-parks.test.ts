@@ -1,6 +1,7 @@
 import { movedBy } from "@kvarter/core";
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
+import { carParkMatcher } from "../../src/importers/same-place.ts";
 import { SKIP_WORDS, describeSkipped } from "../../src/importers/skip-list.ts";
 import { feature, point, samplesBySource, spot } from "../../../test/support/publisher-files.ts";
 import { carParkTemplate, writeCarParkSheet } from "../../src/importers/sources/car-park-sheet.ts";
@@ -9,12 +10,11 @@ import { effects, importer, skipCounts } from "../support/importing.ts";
 const lot = (tags, n, at = spot(n)) =>
   feature({ "@id": `way/${n}`, amenity: "parking", ...tags }, point(at));
 
-test("OpenStreetMap gives the off-street lots that a visitor can use", async () => {
+test("OpenStreetMap's points give the car parks that a visitor can use", async () => {
   const { run, stored } = await importer();
   const tags = [
     { name: "Kælderen", operator: "Q-park", access: "yes", fee: "yes", capacity: "80" },
     { operator: "Q Park", access: "customers", fee: "no", maxstay: "1.5 hours" },
-    { name: "Gaden", parking: "street_side" },
     { name: "Gården", access: "private" },
     { operator: "Københavns kommune" },
   ];
@@ -22,13 +22,14 @@ test("OpenStreetMap gives the off-street lots that a visitor can use", async () 
     "osm",
     tags.map((given, n) => lot(given, n)),
   );
-  expect(skipCounts(report)).toEqual({ on_street: 1, not_for_visitors: 1, unnamed: 1 });
+  expect(skipCounts(report)).toEqual({ not_for_visitors: 1 });
   expect(await stored()).toMatchObject({
     zones: [],
-    operators: [{ name: "Q-Park" }],
+    operators: [{ name: "Q-Park" }, { name: "Københavns Kommune" }],
     privateCarParks: [
       { name: "Kælderen", access: "public", capacity: 80, rules: [{ priceUnknown: true }] },
       { name: "Q-Park", access: "customers", pricePerHourDkk: null, rules: [{ maxMinutes: 90 }] },
+      { name: "Parkeringsplads", rules: [] },
     ],
   });
 });
@@ -54,13 +55,44 @@ test.each([
   const files = {
     ...samplesBySource(),
     osm: [
-      lot({ name: "Tæt på" }, 0, movedBy(spot(0), 30, 0)),
-      lot({ name: "Lige så stor", capacity: "200" }, 1, movedBy(spot(1), 90, 0)),
-      lot({ name: "Naboen", capacity: "12" }, 2, movedBy(spot(1), -90, 0)),
+      lot({ name: "P-huset Vej 1" }, 0, movedBy(spot(0), 30, 0)),
+      lot({ name: "Naboen" }, 1, movedBy(spot(1), 44, 0)),
     ],
   };
   for (const source of [first, second, first, second]) await run(source, files[source]);
   expect((await stored()).privateCarParks).toHaveLength(3);
+});
+
+test("a car park that staff add 44 m from the city's does not put that one out", async () => {
+  const { run, stored, deps } = await importer();
+  const city = samplesBySource()["copenhagen-car-parks"];
+  await run("copenhagen-car-parks", city);
+  const beside = {
+    name: "Gårdens P-kælder",
+    location: movedBy(spot(0), 44, 0),
+    operatorId: "unknown",
+  };
+  await deps.catalogueEditor.create("editor", "carPark", beside);
+  expect(effects(await run("copenhagen-car-parks", city))).toEqual({ unchanged: 2 });
+  expect((await stored()).privateCarParks).toHaveLength(3);
+});
+
+// prettier-ignore
+test.each([
+  [true, ["Q-Park Israels Plads 1", "q-park"], ["Q-Park Nørreport (Israels Plads)", "q-park"]],
+  [true, ["DGI-byen"], ["DGI Byens P-Hus"]],
+  [true, ["Kælderen", "jeudan", 500], ["Molen", "jeudan", 480]],
+  [false, ["Kælderen", "jeudan", 300], ["Molen", "jeudan", 190]],
+  [false, ["Kælderen", "unknown", 500], ["Molen", "unknown", 500]],
+  [false, ["Q-Park Adelgade", "q-park", 92], ["OnePark Adelgade 7-9", "onepark", 92]],
+  [false, ["Q-Park", "q-park"], ["Q-Park", "q-park"]],
+  [false, ["Terminal 2"], ["Terminal 3"]],
+  [false, ["Rasteplads"], ["Rasteplads"]],
+])("it is %s that %j and %j, 44 m apart, are one car park", (same, ...pair) => {
+  const [a, b] = pair.map(([name, operatorId = "unknown", capacity = null], n) => {
+    return { id: `${n}`, name, operatorId, capacity, location: movedBy(spot(0), 44 * n, 0) };
+  });
+  expect([carParkMatcher([a])(b), carParkMatcher([b])(a)].map(Boolean)).toEqual([same, same]);
 });
 
 describe("a sheet of car parks", () => {

@@ -2,22 +2,24 @@ import type { Source } from "@kvarter/core";
 import { plainText } from "./formats";
 import { readDate, readNumber } from "./typed-text";
 
-export type SourceValues = Record<keyof Source, string>;
+export type SourceValues = ReturnType<typeof sourceValues>;
 
-export function sourceValues(source?: Source): SourceValues {
+export function sourceValues(source?: Source) {
   return {
     publisher: source?.publisher ?? "",
     licence: source?.licence ?? "",
     outlineDate: source?.outlineDate ?? "",
     priceYear: plainText(source?.priceYear),
+    unconfirmed: source?.unconfirmed ?? false,
   };
 }
 
-export function uncheckedSource(values: SourceValues): Source | undefined {
-  if (Object.values(values).every((text) => !text.trim())) return undefined;
+export function uncheckedSource({ unconfirmed, ...values }: SourceValues): Source | undefined {
+  if (!unconfirmed && Object.values(values).every((text) => !text.trim())) return undefined;
   return {
     ...values,
     outlineDate: readDate(values.outlineDate),
     priceYear: readNumber(values.priceYear),
+    unconfirmed: unconfirmed || undefined,
   };
 }

@@ -3,8 +3,6 @@ const OMISSION_REASONS = [
   "not_for_visitors",
   "not_in_force",
   "no_rule_of_its_own",
-  "on_street",
-  "unnamed",
   "already_known",
   "filtered_out",
 ] as const;
@@ -33,6 +31,9 @@ export type FileFault =
   | "bad_workbook"
   | "not_json"
   | "truncated"
+  | "damaged"
+  | "not_osm"
+  | "unsupported_pbf"
   | "not_geojson"
   | "wrong_layer"
   | "no_header"

@@ -7,7 +7,7 @@ export const IMPORT_SOURCES = {
   frederiksberg: { format: "geojson", downloadable: false },
   aarhus: { format: "geojson", downloadable: false },
   vejle: { format: "geojson", downloadable: false },
-  osm: { format: "geojson", downloadable: false },
+  osm: { format: "osm", downloadable: false },
   /** Any publisher's zones, read through a `ZoneMapping`. */
   geojson: { format: "geojson", downloadable: false },
   "car-parks": { format: "csv", downloadable: false },
@@ -22,3 +22,6 @@ export const MAX_UPLOAD_FEATURES = 200_000;
 
 /** Stands in where a source does not say who runs a place. */
 export const UNKNOWN_OPERATOR_ID = "unknown";
+
+/** A zone has this for its municipality until the borders tell which it lies in. */
+export const NO_MUNICIPALITY = "Danmark";

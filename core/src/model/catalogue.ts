@@ -44,6 +44,8 @@ export const GAP_REASONS = [
   "hours_conflict",
   "reserved_hours",
   "residents",
+  "private_land",
+  "no_fee_in_osm",
 ] as const;
 
 /** Why a zone is incomplete. */

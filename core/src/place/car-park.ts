@@ -25,7 +25,7 @@ export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits 
   const ruleSet: SourcedRuleSet = {
     ...carParkRuleSet(carPark),
     source: carPark.source,
-    gaps: [{ reason: "fee_unknown" }],
+    gaps: carPark.gaps ?? [{ reason: "fee_unknown" }],
   };
   return new Timeline([ruleSet], vehicle);
 }

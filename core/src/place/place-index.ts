@@ -3,6 +3,7 @@ import { areaOf, boundsAround, metersBetween } from "../geo/measure.ts";
 import { ZoneIndex } from "../geo/zone-index.ts";
 import type { PrivateCarPark, RuledZone, Zone } from "../model/catalogue.ts";
 import type { Bounds, LatLng } from "../model/geometry.ts";
+import { isUnconfirmed, underTownRules } from "./unconfirmed.ts";
 
 const CAR_PARK_REACH_METERS = 50;
 
@@ -19,7 +20,8 @@ export function zoneArea(zone: Zone): number {
   return areas.get(zone)!;
 }
 
-export function hidesLargerZones(zone: Pick<Zone, "kind" | "overrides">): boolean {
+export function hidesLargerZones(zone: Pick<Zone, "kind" | "overrides" | "source">): boolean {
+  if (isUnconfirmed(zone)) return false;
   return zone.overrides ?? (zone.kind === "private" || zone.kind === "free");
 }
 
@@ -48,7 +50,7 @@ export class PlaceIndex {
     const zones = this.zones.at(point);
     zones.sort((a, b) => zoneArea(a) - zoneArea(b) || (a.id < b.id ? -1 : 1));
     const last = zones.findIndex(hidesLargerZones);
-    return last === -1 ? zones : zones.slice(0, last + 1);
+    return underTownRules(last === -1 ? zones : zones.slice(0, last + 1));
   }
 
   zonesWithin(bounds: Bounds): RuledZone[] {

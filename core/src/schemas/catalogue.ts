@@ -27,6 +27,8 @@ export const sourceSchema = v.object({
   /** YYYY-MM-DD, or as much of it as is known. */
   outlineDate: v.optional(v.pipe(v.string(), v.regex(PARTIAL_DATE, code("not_date")))),
   priceYear: v.optional(field.priceYear),
+  /** Anyone may have written it, so it only ever adds to what a town says. */
+  unconfirmed: v.optional(v.boolean()),
 });
 
 export const gapSchema = v.object({
@@ -34,6 +36,8 @@ export const gapSchema = v.object({
   /** The publisher's own words, shown to the driver as they stand. */
   text: note,
 });
+
+const gaps = v.optional(field.listOf(gapSchema, 20));
 
 export const zoneSchema = v.object({
   id: field.recordId,
@@ -48,9 +52,11 @@ export const zoneSchema = v.object({
   source: v.optional(sourceSchema),
   /** Its rules hold, but something is not known, so it never reads as free. */
   incomplete: v.optional(v.boolean()),
-  gaps: v.optional(field.listOf(gapSchema, 20)),
+  gaps,
   /** A remark from the publisher, shown to the driver. */
   note,
+  /** In the syntax of OpenStreetMap's opening_hours. */
+  openHours: note,
   /** Set when the outline is approximate. */
   accuracyMeters: v.optional(field.wholeNumber(0, WORST_ACCURACY_METERS)),
   polygon: outlineSchema,
@@ -75,6 +81,8 @@ export const carParkSchema = v.object({
   openHours: field.textOrNull(TEXT_LIMITS.note),
   capacity: v.nullish(field.wholeNumber(0, 100_000), null),
   access: v.optional(v.picklist(CAR_PARK_ACCESS)),
+  municipality: field.optionalText(TEXT_LIMITS.name),
   source: v.optional(sourceSchema),
+  gaps,
   rules: v.array(ruleSchema),
 });

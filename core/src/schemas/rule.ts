@@ -16,7 +16,7 @@ import {
 import { code } from "./problems.ts";
 
 const MOST_PRICE_STEPS = 24;
-const LONGEST_LIMIT_MINUTES = 31 * DAY_MINUTES;
+export const LONGEST_LIMIT_MINUTES = 31 * DAY_MINUTES;
 
 export const priceStepSchema = v.object({
   afterMinutes: wholeNumber(1, DAY_MINUTES),

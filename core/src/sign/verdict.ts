@@ -13,7 +13,8 @@ export function cardFactsForSign(timeline: Timeline, at: Instant, arrivedAt = at
   if (facts.terms.status === "no_parking") {
     return facts.next ? facts : { ...facts, doubts: grave };
   }
-  if (grave.every(({ reason }) => reason === "unspecified")) return facts;
+  if (grave.every(({ reason }) => reason === "unspecified" || reason === "unconfirmed"))
+    return facts;
   // A time far ahead would read as leave to stay until then.
   const { arrival } = facts.stay;
   const stay = facts.terms.maxMinutes === null ? planStay(new Timeline([]), arrival) : facts.stay;

@@ -8,7 +8,7 @@ import type { Synced } from "./format.ts";
 import { fieldsOf, isKnown } from "./known-shape.ts";
 import { strictestCarPark, strictestZone, type KnownRecord } from "./strictest-reading.ts";
 
-/** A source is credit and changes no terms, so anything may be added to it. */
+/** To overlook part of a source never asks less of a driver, so anything may be added to it. */
 const SHARED: KnownRecord = { source: true, rules: fieldsOf(ruleSchema) };
 const ZONE: KnownRecord = { ...fieldsOf(zoneSchema), ...SHARED };
 const CAR_PARK: KnownRecord = { ...fieldsOf(carParkSchema), ...SHARED };

@@ -17,7 +17,8 @@ export interface RuleSet {
 }
 
 /** A zone tells how far it can be trusted. A sign does not. */
-export type SourcedRuleSet = RuleSet & Pick<Zone, "gaps" | "source" | "accuracyMeters">;
+export type SourcedRuleSet = RuleSet &
+  Pick<Zone, "gaps" | "source" | "accuracyMeters" | "openHours">;
 
 export type Status = "no_data" | "no_parking" | "unknown" | "paid" | "time_limited" | "free";
 
@@ -124,7 +125,7 @@ const NO_DATA: Terms = {
 
 /** The most restrictive reading, duty by duty, of the rules that are in force. */
 export function combineTerms(
-  ruleSets: readonly RuleSet[],
+  ruleSets: readonly SourcedRuleSet[],
   standing: Standing<Rule>,
   vehicle: VehicleTraits | null = null,
   holderOf: readonly BayHolder[] = [],
@@ -137,10 +138,11 @@ export function combineTerms(
   let alwaysBanned = false;
   let uncovered = ruleSets.some((ruleSet) => ruleSet.needsUpdate);
   let unpriced = false;
-  for (const { kind, rules, otherHours } of ruleSets) {
+  for (const { kind, rules, otherHours, incomplete, source } of ruleSets) {
     if (rules.length === 0) {
       alwaysBanned ||= kind === "no_parking";
-      uncovered ||= kind !== "free";
+      // An unconfirmed lot that says nothing only casts doubt on what the town says.
+      uncovered ||= kind !== "free" && !(incomplete && source?.unconfirmed);
     }
     const inForce = rules.filter((rule) => rule !== otherHours && standing.inForce.has(rule));
     if (otherHours !== undefined && !hasOwnPrice(inForce, vehicle?.size)) {

@@ -20,5 +20,6 @@ export {
 } from "./dates.ts";
 export type { Dates, Season } from "./dates.ts";
 export * from "./opening-hours.ts";
+export * from "./overlay.ts";
 export * from "./timetable.ts";
 export * from "./when.ts";

@@ -5,6 +5,8 @@ import { inPieces } from "./long-lines.ts";
 import { rounded, type Projection } from "./projection.ts";
 import { widenLines } from "./widen-lines.ts";
 
+const stripAlong = (lines: Position[][]) => inPieces(lines).flatMap((piece) => widenLines(piece));
+
 /** One feature of a file that nobody has checked. What cannot be read skips the feature. */
 export class Feature {
   readonly id: unknown;
@@ -50,11 +52,9 @@ export class Feature {
   }
 
   /** A line counts as the strip along it. */
-  outline(): Outline {
+  outline(widen = stripAlong): Outline {
     const parts =
-      this.#shape === "LineString"
-        ? inPieces(this.#members(this.#line)).flatMap((lines) => widenLines(lines))
-        : this.#polygons();
+      this.#shape === "LineString" ? widen(this.#members(this.#line)) : this.#polygons();
     if (parts.length === 0) throw new Skip("no_shape");
     return parts.length > 1
       ? { type: "MultiPolygon", coordinates: parts }

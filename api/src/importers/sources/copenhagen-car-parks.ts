@@ -1,7 +1,7 @@
 import type { Operator } from "@kvarter/core";
 import type { Feature } from "../files/feature.ts";
 import { comparable } from "../names.ts";
-import { OPERATORS } from "../operators.ts";
+import { COMPANIES, OPERATORS } from "../operators.ts";
 import type { Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
 
@@ -13,9 +13,7 @@ const remarkOf = (feature: Feature) => feature.text("bemaerkning") ?? "";
 
 function companyOf(feature: Feature): Operator | undefined {
   const remark = comparable(remarkOf(feature));
-  return Object.values(OPERATORS).find(
-    ({ kind, name }) => kind === "private" && remark.includes(comparable(name)),
-  );
+  return COMPANIES.find(({ name }) => remark.includes(comparable(name)));
 }
 
 function nameOf(feature: Feature): string | null {

@@ -40,7 +40,7 @@ const RULE: KnownFields = {
 
 const ZONE: KnownRecord = {
   ...fields("id name municipality polygon operatorId updatedAt code overrides source"),
-  ...fields("incomplete note accuracyMeters"),
+  ...fields("incomplete note openHours accuracyMeters"),
   kind: oneOf("paid time_limited free private no_parking"),
   gaps: {
     reason: oneOf(
@@ -52,7 +52,7 @@ const ZONE: KnownRecord = {
 };
 
 const CAR_PARK: KnownRecord = {
-  ...fields("id name location operatorId pricePerHourDkk openHours capacity source"),
+  ...fields("id name location operatorId pricePerHourDkk openHours capacity municipality source"),
   entryMethod: oneOf("ticket camera app"),
   access: oneOf("public customers"),
   rules: RULE,

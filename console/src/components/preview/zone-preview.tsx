@@ -1,4 +1,4 @@
-import { Timeline, hidesLargerZones, rulesOwnedBy } from "@kvarter/core";
+import { Timeline, hidesLargerZones, rulesOwnedBy, underTownRules } from "@kvarter/core";
 import type { CalendarDay, Outline, RuleContent, SourcedRuleSet, Zone } from "@kvarter/core";
 import { uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
@@ -42,7 +42,9 @@ export function ZonePreview({ zone, editedIds, day, outcomeOf }: Props) {
       operatorId={zone.operatorId}
       outdated={outdated}
       about={names.length > 0 ? t("preview.within", { names }) : undefined}
-      timelineFor={(vehicle) => new Timeline([{ ...zone, rules }, ...around], vehicle)}
+      timelineFor={(vehicle) =>
+        new Timeline(underTownRules([{ ...zone, rules }, ...around]), vehicle)
+      }
     />
   );
 }

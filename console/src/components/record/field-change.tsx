@@ -25,7 +25,7 @@ export function FieldChange({ type, field, before, after, newOperators }: Props)
   };
 
   function inWords(value: unknown): string {
-    if (field === "incomplete") return t(value ? "yes" : "no");
+    if (field === "incomplete" || field === "source.unconfirmed") return t(value ? "yes" : "no");
     if (value == null) return t("blank");
     if (field === "operatorId") return operatorName(`${value}`) ?? `${value}`;
     if (field === "pricePerHourDkk") return phrases.hourlyPrice(Number(value));

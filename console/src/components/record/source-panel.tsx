@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { TextField } from "@/components/form/bound-fields";
+import { CheckboxField, TextField } from "@/components/form/bound-fields";
 import { Panel } from "@/components/panel";
 
 export function SourcePanel() {
@@ -12,6 +12,11 @@ export function SourcePanel() {
         <TextField name="source.outlineDate" label={t("source.outlineDate")} format="date" />
         <TextField name="source.priceYear" label={t("fields.priceYear")} format="number" />
       </div>
+      <CheckboxField
+        name="source.unconfirmed"
+        label={t("source.unconfirmed")}
+        hint={t("source.unconfirmedHint")}
+      />
     </Panel>
   );
 }

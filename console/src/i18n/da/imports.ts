@@ -26,7 +26,8 @@ export const imports: typeof english = {
     vejle: { name: "Vejle", about: "Kommunens pladser med regler læst fra skilteteksterne." },
     osm: {
       name: "OpenStreetMap",
-      about: "Pladser uden for gaden, åbne for alle eller for kunder, som p-anlæg.",
+      about:
+        "Pladser, p-anlæg og vejsider, som bilisterne ser som ubekræftede. Hele landets fil er for stor til at sende herfra: importér den på serveren med »kvarter import osm«.",
     },
     geojson: {
       name: "En anden kommunes zoner",
@@ -53,7 +54,12 @@ export const imports: typeof english = {
   file: "Fil til import",
   drop: "Slip en fil her, eller klik for at vælge en",
   dropAnother: "Slip eller vælg en anden fil for at begynde forfra.",
-  formats: { geojson: "GeoJSON", csv: "Excel (.xlsx) eller CSV", json: "JSON" },
+  formats: {
+    osm: ".osm.pbf eller GeoJSON",
+    geojson: "GeoJSON",
+    csv: "Excel (.xlsx) eller CSV",
+    json: "JSON",
+  },
   fileHint: "{{format}}, højst {{limit}} MB",
   tooLarge: "{{name}} fylder {{size}} MB. En fil må højst fylde {{limit}} MB.",
   reading: "Læser filen …",
@@ -194,8 +200,6 @@ export const imports: typeof english = {
     not_for_visitors: "Gælder ikke for besøgende",
     not_in_force: "Tidligere eller endnu ikke i kraft",
     no_rule_of_its_own: "Har ingen egen regel",
-    on_street: "Ligger på gaden",
-    unnamed: "Har hverken navn eller privat operatør",
     already_known: "Findes allerede i Kvarter",
     filtered_out: "Sorteret fra af filteret",
     no_shape: "Har ingen geometri",

@@ -54,6 +54,10 @@ export const problems: typeof english = {
     open_quote: "Række {{row}} har et anførselstegn, der ikke bliver lukket.",
     not_json: "Filen er ikke JSON.",
     truncated: "Slutningen af filen mangler. Hent den igen.",
+    damaged: "Filen er beskadiget. Hent den igen.",
+    not_osm: "Filen er hverken et .osm.pbf-udtræk eller GeoJSON.",
+    unsupported_pbf:
+      "Denne slags PBF-fil kan ikke læses. Brug et almindeligt udtræk, fx Geofabriks.",
     not_geojson: "Filen er ikke en GeoJSON-FeatureCollection.",
     wrong_layer: "Filen mangler de felter, som denne kilde har. Er den rigtige kilde valgt?",
     unknown_projection: "Koordinaterne skal være i WGS 84 eller EPSG:25832.",

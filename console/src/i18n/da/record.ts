@@ -61,7 +61,11 @@ export const record: typeof english = {
     publisher: "Udgiver",
     licence: "Licens",
     outlineDate: "Dato for data",
+    unconfirmed: "Ubekræftet",
+    unconfirmedHint:
+      "Bilisterne får det at vide, og kommunens regler skjules aldrig. Fjern markeringen, når du har set skiltet.",
   },
+  openHoursHint: "Fx Mo-Fr 07:00-22:00; Sa 08:00-18:00.",
   unsaved: "Ikke gemt",
   mendFields: "Ret de røde felter",
   lastSaved: "Gemt {{when}} af {{who}}",

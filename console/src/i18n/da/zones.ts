@@ -50,5 +50,7 @@ export const zones: typeof english = {
     hours_conflict: "Kilderne er uenige om tidsrummet",
     reserved_hours: "Reserveret en del af dagen",
     residents: "Måske kun for beboere",
+    private_land: "Privat grund med egne vilkår",
+    no_fee_in_osm: "Ingen betaling ifølge OpenStreetMap",
   },
 };

@@ -27,7 +27,8 @@ export const imports = {
     },
     osm: {
       name: "OpenStreetMap",
-      about: "Off-street lots that are open to the public or to customers, as car parks.",
+      about:
+        "Lots, car parks and street sides, shown to drivers as unconfirmed. The whole country's file is too large to upload: import it on the server with “kvarter import osm”.",
     },
     geojson: {
       name: "Another town's zones",
@@ -52,7 +53,12 @@ export const imports = {
   file: "File to import",
   drop: "Drop a file here, or click to choose one",
   dropAnother: "Drop or choose another file to start again.",
-  formats: { geojson: "GeoJSON", csv: "Excel (.xlsx) or CSV", json: "JSON" },
+  formats: {
+    osm: ".osm.pbf or GeoJSON",
+    geojson: "GeoJSON",
+    csv: "Excel (.xlsx) or CSV",
+    json: "JSON",
+  },
   fileHint: "{{format}}, at most {{limit}} MB",
   tooLarge: "{{name}} is {{size}} MB. A file can be at most {{limit}} MB.",
   reading: "Reading the file…",
@@ -194,8 +200,6 @@ export const imports = {
     not_for_visitors: "Does not bind visitors",
     not_in_force: "Former, or not yet in force",
     no_rule_of_its_own: "Has no rule of its own",
-    on_street: "Lies on the street",
-    unnamed: "Has no name or private operator",
     already_known: "Already in Kvarter",
     filtered_out: "Left out by the filter",
     no_shape: "Has no shape",

@@ -51,6 +51,10 @@ export const problems = {
     open_quote: "Row {{row}} has a quotation mark that is not closed.",
     not_json: "The file is not JSON.",
     truncated: "The file is cut off before its end. Download it again.",
+    damaged: "The file is damaged. Download it again.",
+    not_osm: "The file is neither an .osm.pbf extract nor GeoJSON.",
+    unsupported_pbf:
+      "This kind of PBF file cannot be read. Use an ordinary extract, such as Geofabrik's.",
     not_geojson: "The file is not a GeoJSON FeatureCollection.",
     wrong_layer: "The file lacks the fields that this source has. Is the right source chosen?",
     unknown_projection: "The coordinates must be in WGS 84 or EPSG:25832.",

@@ -59,7 +59,11 @@ export const record = {
     publisher: "Publisher",
     licence: "Licence",
     outlineDate: "Date of data",
+    unconfirmed: "Unconfirmed",
+    unconfirmedHint:
+      "Drivers are told so, and it never hides a town's rules. Clear it once you have seen the sign.",
   },
+  openHoursHint: "Such as Mo-Fr 07:00-22:00; Sa 08:00-18:00.",
   unsaved: "Unsaved changes",
   mendFields: "Check the fields in red",
   lastSaved: "Saved {{when}} by {{who}}",

@@ -48,5 +48,7 @@ export const zones = {
     hours_conflict: "Sources disagree on the hours",
     reserved_hours: "Reserved for part of the day",
     residents: "May be for residents only",
+    private_land: "Private land with terms of its own",
+    no_fee_in_osm: "No fee, according to OpenStreetMap",
   },
 };

@@ -79,7 +79,12 @@ export function CarParkForm({ record }: { record?: StaffCarPark }) {
               placeholder={blank}
               format="kroner"
             />
-            <TextField name="openHours" label={t("fields.openHours")} placeholder={blank} />
+            <TextField
+              name="openHours"
+              label={t("fields.openHours")}
+              hint={t("openHoursHint")}
+              placeholder={blank}
+            />
             <TextField
               name="capacity"
               label={t("fields.capacity")}

@@ -19,6 +19,8 @@ function valuesOf(carPark?: StaffCarPark) {
     location: { lat: plainText(carPark?.location.lat), lng: plainText(carPark?.location.lng) },
     rules: carPark?.rules.map(ruleValues) ?? [],
     source: sourceValues(carPark?.source),
+    municipality: carPark?.municipality ?? "",
+    gaps: carPark?.gaps ?? [],
   };
 }
 
@@ -34,6 +36,8 @@ function check(values: CarParkValues) {
     location: mapValues(values.location, readDegrees),
     rules: values.rules.map(uncheckedRule),
     source: uncheckedSource(values.source),
+    // They are the source's doubts, which staff settle by confirming the car park.
+    gaps: values.source.unconfirmed && values.gaps.length > 0 ? values.gaps : undefined,
   } satisfies Record<Exclude<keyof CarParkDraft, "id">, unknown>);
 }
 

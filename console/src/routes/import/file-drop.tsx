@@ -5,7 +5,12 @@ import { useTranslation } from "react-i18next";
 import { IconTile } from "@/components/badge";
 import { FieldError } from "@/components/field";
 
-const ENDINGS = { geojson: ".geojson,.json", json: ".json", csv: ".xlsx,.csv,.tsv,.txt" };
+const ENDINGS = {
+  osm: ".pbf,.geojson,.json",
+  geojson: ".geojson,.json",
+  json: ".json",
+  csv: ".xlsx,.csv,.tsv,.txt",
+};
 
 const megabytes = (bytes: number) => Math.ceil(bytes / 2 ** 20);
 

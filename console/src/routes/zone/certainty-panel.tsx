@@ -55,8 +55,13 @@ export function CertaintyPanel() {
   const incomplete = useWatch<ZoneValues, "incomplete">({ name: "incomplete" });
   return (
     <Panel title={t("certainty.title")} about={t("certainty.about")}>
-      <div className="grid grid-cols-1 gap-4 @lg:grid-cols-[3fr_2fr]">
-        <TextField name="note" label={t("record:fields.note")} />
+      <div className="grid grid-cols-1 gap-4 @lg:grid-cols-2">
+        <TextField name="note" label={t("record:fields.note")} className="col-span-full" />
+        <TextField
+          name="openHours"
+          label={t("record:fields.openHours")}
+          hint={t("record:openHoursHint")}
+        />
         <TextField
           name="accuracyMeters"
           label={t("record:fields.accuracyMeters")}

@@ -15,6 +15,7 @@ function valuesOf(zone?: StaffZone) {
     operatorId: zone?.operatorId ?? "",
     overrides: String(zone?.overrides ?? ""),
     note: zone?.note ?? "",
+    openHours: zone?.openHours ?? "",
     polygon: zone?.polygon ?? null,
     rules: zone?.rules.map(ruleValues) ?? [],
     accuracyMeters: plainText(zone?.accuracyMeters),
