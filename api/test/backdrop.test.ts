@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../test/support/databases.ts";
+import { importLayer } from "./support/importing.ts";
 import { serverForSuite } from "./support/server.ts";
 
 const lake = (lng) => ({
@@ -32,9 +33,9 @@ onBothDatabases("the map backdrop", (engine) => {
   });
 
   test("gives a changed layer a new address, so that no browser keeps the old one", async () => {
-    await server.deps.backdrop.replaceLayer("water", [lake(12)]);
+    await importLayer(server.deps, "water", [lake(12)]);
     const before = (await style()).sources.water.data;
-    await server.deps.backdrop.replaceLayer("water", [lake(12.1234567)]);
+    await importLayer(server.deps, "water", [lake(12.1234567)]);
     const after = (await style()).sources.water.data;
 
     expect(after).not.toBe(before);

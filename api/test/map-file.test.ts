@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { scratchFolder } from "../../test/support/databases.ts";
 import { STREET_TILE, mapFileOf, streetMap } from "../../test/support/map-file.ts";
 import { openMapFile } from "../src/backdrop/map-file.ts";
+import { importLayer } from "./support/importing.ts";
 import { serverForSuite } from "./support/server.ts";
 
 describe("a server with a map file", () => {
@@ -46,7 +47,7 @@ describe("a server with a map file", () => {
   });
 
   test("does not draw Copenhagen's imported layers over the file's", async () => {
-    await server.deps.backdrop.replaceLayer("blocks", []);
+    await importLayer(server.deps, "blocks", []);
     expect(Object.keys((await style()).sources)).toEqual(["coast", "names", "tiles"]);
   });
 });

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { checkCarPark, checkOperator, checkOutline, checkRules, checkZone } from "../src/index.ts";
 import { attachRules, ruleContent, ruleWarnings, rulesFingerprint } from "../src/index.ts";
+import { matchesSearch } from "../src/index.ts";
 import catalogue from "./cases/catalogue.json" with { type: "json" };
 
 const zones = attachRules(catalogue);
@@ -111,4 +112,13 @@ test("rules that say the same have one fingerprint", () => {
   const of = (given) => rulesFingerprint([ruleContent({ days: [1, 2], ...given })]);
   expect(of({ id: "x", days: [2, 1], allowedSizes: [], noParking: false })).toBe(of({}));
   expect(of({ freeMinutes: 60 })).not.toBe(of({}));
+});
+
+test.each([
+  ["rod", true],
+  ["roed ZONE", true],
+  ["norrebro rød", true],
+  ["rad", false],
+])("a search for %j finds Rød zone, Nørrebro: %s", (words, found) => {
+  expect(matchesSearch("Rød zone, Nørrebro", words)).toBe(found);
 });

@@ -25,6 +25,20 @@ interface Match {
   renamed?: boolean;
 }
 
+/** Of neighbours that share a name, only the nearest is the stored one. */
+function withoutRivals(rows: Sighting[], found: (PrivateCarPark | undefined)[]) {
+  const meters = found.map((stored, at) =>
+    stored ? metersBetween(stored.location, rows[at]!.location) : 0,
+  );
+  const nearest = new Map<unknown, number>();
+  found.forEach((stored, at) =>
+    nearest.set(stored, Math.min(meters[at]!, nearest.get(stored) ?? Infinity)),
+  );
+  return found.map((stored, at) =>
+    meters[at]! <= nearest.get(stored)! + SAME_POSITION_METERS ? stored : undefined,
+  );
+}
+
 /** The car park that each row of a sheet is about. Those that staff deleted count, but come last. */
 export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: PrivateCarPark[]) {
   const all = [...live, ...deleted];
@@ -54,7 +68,7 @@ export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: Pri
   }
 
   const rowIds = new Set(rows.map(({ id }) => id));
-  const found = rows.map(byIdOrName);
+  const found = withoutRivals(rows, rows.map(byIdOrName));
   const claimed = new Set(found);
   return rows.map((row, at): Match => {
     const stored = found[at];

@@ -22,7 +22,5 @@ export function backdropLayers({ db }: { db: Db }) {
 
     geojsonOf: async (name: string) =>
       (await layers.select("geojson").where("name", "=", name).executeTakeFirst())?.geojson,
-
-    save: (name: string, geojson: string) => savingLayer(db, name, geojson).execute(),
   };
 }

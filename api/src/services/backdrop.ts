@@ -25,10 +25,8 @@ const toMetre = (_key: string, value: unknown) =>
 const collectionOf = (features: object[], replacer?: typeof toMetre) =>
   JSON.stringify({ type: "FeatureCollection", features }, replacer);
 
-type Shapes = readonly Pick<Feature, "geometry" | "properties">[];
-
 /** A layer as it is stored, with only each feature's shape and name. */
-export function layerText(features: Shapes): string {
+export function layerText(features: readonly Pick<Feature, "geometry" | "properties">[]): string {
   const drawn = features.map(({ geometry, properties }) => ({
     type: "Feature",
     properties: { name: properties?.name },
@@ -118,8 +116,5 @@ export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
       if (!geojson) throw new Refusal("not_found", `This server has no layer ${layer}.`);
       return geojson;
     },
-
-    replaceLayer: (name: StoredLayer, features: Shapes) =>
-      backdropLayers.save(name, layerText(features)),
   };
 }

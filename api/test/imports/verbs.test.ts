@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 import { emptyDatabase, scratchFolder } from "../../../test/support/databases.ts";
-import { copenhagenZones, fileOf } from "../../../test/support/publisher-files.ts";
+import { copenhagenZones, fileOf, samplesBySource } from "../../../test/support/publisher-files.ts";
 import { kvarter } from "../support/cli.ts";
 
 function saved(content) {
@@ -23,6 +23,29 @@ test("import reports what it would do, what it did, and why it skipped", async (
     "5 added, 0 changed, 0 removed, 0 unchanged, 3 skipped",
   );
   expect((await kvarter(env, args)).stdout).toContain("0 added, 0 changed, 0 removed, 5 unchanged");
+});
+
+test("a town's mapping is saved, and a large removal must be allowed", async () => {
+  const env = await emptyDatabase();
+  const lots = samplesBySource().vejle;
+  const mapping = { municipality: "Odense", nameProperty: "sted", signTextProperty: "limit" };
+  await kvarter(env, [
+    "import",
+    "geojson",
+    saved(fileOf(lots)),
+    "--mapping",
+    JSON.stringify(mapping),
+  ]);
+
+  const fewer = ["import", "geojson", saved(fileOf(lots.slice(1))), "--saved", "Odense"];
+  expect(await kvarter(env, fewer)).toMatchObject({
+    exitCode: 1,
+    stdout: "",
+    stderr: expect.stringMatching(/remove or replace 1 of the 2 .* --allow-removal/),
+  });
+  expect((await kvarter(env, [...fewer, "--allow-removal"])).stdout).toContain(
+    "Removed: 1\n  Plads 1",
+  );
 });
 
 test.each([

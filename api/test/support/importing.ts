@@ -1,12 +1,17 @@
+import { readFileSync } from "node:fs";
 import { PlaceIndex, answerQuestion, attachRules } from "@kvarter/core";
 import { onTestFinished } from "vitest";
 import { emptyDatabase } from "../../../test/support/databases.ts";
 import { fileOf } from "../../../test/support/publisher-files.ts";
 import { openContainer } from "../../src/container/container.ts";
+import { layerText } from "../../src/services/backdrop.ts";
 import { readSettings } from "../../src/settings.ts";
 
 export const tuesday = (time = "10:00") => Date.parse(`2027-01-12T${time}:00+01:00`);
 export const sunday = (time = "10:00") => Date.parse(`2027-01-17T${time}:00+01:00`);
+
+export const caseFile = (name) =>
+  readFileSync(new URL(`../fixtures/files/${name}`, import.meta.url));
 
 /** What a driver would be told by a catalogue. */
 export function driverView(catalogue) {
@@ -41,6 +46,13 @@ export async function importer(engine = "SQLite", { env, parts } = {}) {
     deps,
     stored,
     ask: async (point, more) => driverView(await stored())(point, more),
+    /** `fields` may be a function of the record. */
+    async edit(type, id, fields) {
+      const record = await deps.catalogueSearch.record(type, id);
+      const draft = { ...record, ...(fields.call?.(null, record) ?? fields) };
+      return deps.catalogueEditor.edit("editor", { type, id, updatedAt: record.updatedAt }, draft);
+    },
+    remove: (type, id) => deps.catalogueEditor.remove("editor", { type, id }),
     run(source, content, more) {
       const file = Array.isArray(content)
         ? fileOf(content)
@@ -50,4 +62,9 @@ export async function importer(engine = "SQLite", { env, parts } = {}) {
       return deps.importer.run({ source, file, actor: "test", ...more });
     },
   };
+}
+
+export function importLayer({ catalogueWriter }, name, features) {
+  const layer = { name, geojson: layerText(features) };
+  return catalogueWriter.importLayers({ origin: "test", actor: "test" }, [layer]);
 }

@@ -22,12 +22,15 @@ export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer 
   const familiar = Object.values(TOWNS).find(
     (town) => comparable(town.municipality) === comparable(municipality),
   );
+  const council = municipality.replace(/( kommune)?$/i, " Kommune");
   const operator = mapping.operatorId
     ? known.operators.find(({ id }) => id === mapping.operatorId)
-    : (familiar?.operator ??
-      known.operatorNamed(municipality.replace(/( kommune)?$/i, " Kommune")));
+    : (familiar?.operator ?? known.operatorNamed(council));
   if (!operator) throw refusalOf("Mapping", [{ path: "operatorId", code: "unknown_operator" }]);
 
+  // The town is still the publisher when staff have given its operator another name.
+  const isRenamed =
+    !mapping.operatorId && !familiar && comparable(operator.name) !== comparable(council);
   const town: Town = { municipality, tariffs: {}, ...familiar, operator };
   const tariffTexts = new Map(Object.entries(mapping.tariffTexts ?? {}));
   const chosen = [
@@ -51,6 +54,7 @@ export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer 
     const gaps = [...tariff.gaps, ...sign.gaps];
     if (code && tariff.rules.length + tariff.gaps.length === 0) gaps.push(gap("fee_unknown"));
     const source = {
+      ...(isRenamed && { publisher: council }),
       licence: mapping.licence,
       ...(builtIn.length === 0 && { priceYear: mapping.priceYear }),
     };
