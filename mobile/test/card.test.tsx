@@ -29,6 +29,11 @@ describe("where there is no zone", () => {
     expect(button("Park here")).toBeNull();
     await press("Done");
     await expectCard("Max 1 hour", "11:00", /The fee is not known/);
+
+    await letTimePass(20 * 60_000);
+    await press("That is not what the sign says");
+    await press("2 hours");
+    await expectShown("Move by 12:00");
   });
 
   test("the nearest known places are listed, and a tap shows one", async () => {

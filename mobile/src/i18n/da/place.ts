@@ -14,6 +14,7 @@ export const place: typeof english = {
     readSign: "Læs skiltet",
     readSignHere: "Læs skiltet her",
   },
+  wrongSign: "Det står der ikke på skiltet",
   more: { open: "+{{folded}} mere", title: "Også på dette sted" },
   bay: { claim: "Jeg må bruge pladsen", undo: "Jeg må alligevel ikke bruge pladsen" },
   offline: {

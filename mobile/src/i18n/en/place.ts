@@ -12,6 +12,7 @@ export const place = {
     readSign: "Read a sign",
     readSignHere: "Read a sign here",
   },
+  wrongSign: "That is not what the sign says",
   more: { open: "+{{folded}} more", title: "Also at this spot" },
   bay: { claim: "I may use this bay", undo: "This bay is not for me after all" },
   offline: {

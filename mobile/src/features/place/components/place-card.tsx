@@ -99,6 +99,8 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
     ({ kind }) => short && (kind === "price" || kind === "diesel"),
   );
   const remarks = words.remarks.filter((remark) => !later.includes(remark));
+  const lines = <RankedLines lines={ranked} most={short || remarks.length > 0 ? 1 : 2} />;
+  const linesWait = short && remarks.length > 0 && ranked[0]?.rank !== "warning";
   const smallPrint = (
     <QuietLines
       lines={words.footnote ? [{ rank: "quiet", text: words.footnote }, ...quiet] : quiet}
@@ -119,10 +121,11 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
         }
       />
       {!short && smallPrint}
-      <RankedLines lines={ranked} most={short || remarks.length > 0 ? 1 : 2} />
+      {!linesWait && lines}
       <Row wrap>
         <PlaceActions place={wanted} timeline={place.timeline} previewAt={previewing ? at : null} />
       </Row>
+      {linesWait && lines}
       {later.length > 0 && <Remarks remarks={later} />}
       {short && smallPrint}
     </Column>

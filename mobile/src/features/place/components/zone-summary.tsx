@@ -1,4 +1,4 @@
-import type { SpotFacts } from "@kvarter/core";
+import { nearestTown, type SpotFacts } from "@kvarter/core";
 import type { CardWords } from "@kvarter/phrasebook";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
@@ -30,6 +30,8 @@ export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummary
   // There the badge would squeeze the name, and the headline says the status anyway.
   const narrow = useNarrow();
   const look = statusLook[words.status];
+  const town = place.name ? null : nearestTown(place.spot)?.name;
+  const whereabouts = town ? t("noData.near", { town }) : t("parking:unnamedPlace");
   const dayIsKnown = [facts, facts.next].some((each) => each && each.terms.status !== "unknown");
   return (
     <Pressable
@@ -44,7 +46,7 @@ export function ZoneSummary({ facts, words, place, short, onPress }: ZoneSummary
             {place.sign ? t("parking:yourSign") : phrases.operatorName(place.operator)}
           </Text>
           <Text variant="title" numberOfLines={short ? 1 : 2}>
-            {place.name ? phrases.placeName(place.name) : t("parking:unnamedPlace")}
+            {place.name ? phrases.placeName(place.name) : whereabouts}
           </Text>
         </Column>
         <Row gap="xs">

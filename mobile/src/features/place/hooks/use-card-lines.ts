@@ -1,9 +1,11 @@
-import type { BayHolder, LatLng, PrivateCarPark } from "@kvarter/core";
+import { isSession, type BayHolder, type LatLng, type PrivateCarPark } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
 import { LINE_RANKS, type CardLine, type CardSubject } from "@/shared/place/card-line";
 import { useBayLine } from "@/shared/place/use-bay-line";
 import { useOfflineNote } from "@/shared/place/use-offline-note";
+import { changeStay } from "@/state/stay/actions";
 import { useSavingLine } from "../components/nearby/use-saving-line";
 
 interface Handlers {
@@ -19,6 +21,7 @@ export function useCardLines(subject: CardSubject, { onShowSpot, onClaimBay }: H
     useBayLine(subject.place, subject.facts.at, onClaimBay),
     useSavingLine(subject),
     offline ? { rank: "quiet", text: offline } : null,
+    useWrongSignLine(subject),
   ];
   return {
     ranked: lines
@@ -46,4 +49,11 @@ function useSurroundingLines({ facts }: CardSubject, onShowSpot: Handlers["onSho
     lines.push({ rank: "warning", text: phrases.neighbour(neighbour, at), onPress });
   }
   return lines;
+}
+
+/** A limit takes one tap to enter, and so must take no more to take back. The arrival is kept. */
+function useWrongSignLine({ place: { stay } }: CardSubject): CardLine | null {
+  const { t } = useTranslation("place");
+  if (!stay?.sign || isSession(stay)) return null;
+  return { rank: "quiet", text: t("wrongSign"), onPress: () => changeStay(stay, { sign: null }) };
 }
