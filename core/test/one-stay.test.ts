@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import {
   PlaceIndex,
+  earlierStays,
   figuresToday,
   isAtStay,
   isStandingAt,
@@ -115,6 +116,23 @@ describe("times that were given, with no word of where they came from,", () => {
     expect(planAt({ ...place, stay }, instantOf("Tue 14:00")).moveBy).toBe(instantOf(expected));
     expect(termsHaveChanged(stay, figures)).toBe(time !== expected);
   });
+});
+
+test("each earlier stay is listed once, however many sessions carried it", () => {
+  const session = (id, arrival, left, spot = TWO_HOURS) => ({
+    ...spot,
+    id,
+    startedAt: stored(`Tue ${arrival}`),
+    endedAt: left && stored(`Tue ${left}`),
+  });
+  const ended = [
+    session("undone", "15:00", "15:30"),
+    session("parked again", "13:05", "15:00"),
+    session("first", "13:05", null),
+    session("elsewhere", "13:05", null, PAID),
+  ];
+  const listed = earlierStays(ended, session("running", "15:00", null));
+  expect(listed.map(({ ids }) => ids)).toEqual([["parked again", "first"], ["elsewhere"]]);
 });
 
 test("two more hours for a car that has had its two free ones are not free", () => {

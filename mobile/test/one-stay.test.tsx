@@ -235,7 +235,7 @@ test("more hours are priced as part of the stay, whose free ones are used", asyn
   await press("Map", "tab");
   await press(/Example paid zone/);
   const estimate = within(await screen.findByTestId("stay-estimate"));
-  expect(estimate.getByText(/until 14:00/)).toBeOnTheScreen();
+  expect(estimate.getByText(/10:00 to 14:00/)).toBeOnTheScreen();
   expect(estimate.getByText("50 kr")).toBeOnTheScreen();
 });
 

@@ -63,7 +63,7 @@ test("the checklist and Park here name a rise that is coming, and lead with the 
   expect(await screen.findByRole("checkbox", { name: /rises Wed 08:00.*47 kr/ })).toBeOnTheScreen();
   await press("Done");
   await press("Park here");
-  await expectShown("6 kr/h", "From Wed 08:00", "Rises to 47 kr/h");
+  await expectShown("6 kr/h", "Wed 08:00", "Rises to 47 kr/h");
   expect(screen.queryByText(/^None$|No deadline/)).toBeNull();
 });
 
@@ -92,7 +92,7 @@ describe("with no limit there is no reminder, until the driver asks for one", ()
 
   test("before payment starts, also if staff then change the hours", async () => {
     const { api } = await parkAndPay({ time: "23:30" });
-    await choose("Payment starts Wed 08:00");
+    await choose("Pay from Wed 08:00");
     expect(remindersDue()).toEqual([wednesday("07:45")]);
     api.zones.save(exampleWith(PAID, { start: "07:00" }));
     await wakeUp();

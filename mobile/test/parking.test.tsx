@@ -84,7 +84,7 @@ test("the rules follow the pin: refused in a ban, and only the position where th
   await expectShown("No rule data for this spot.");
   expect(screen.queryByText("No charge")).toBeNull();
   await confirmParking();
-  await expectShown("Since 13:05");
+  await expectShown("No sure deadline", "Arrived 13:05");
   expect(remindersDue()).toEqual([]);
   expect(await elsewhere("GET", "/sessions")).toMatchObject([{ lat: 56, lng: 9, expiresAt: null }]);
 });

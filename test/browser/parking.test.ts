@@ -125,6 +125,27 @@ inChromium("parking", (product) => {
     await expect.poll(() => notified(page), PATIENTLY).toEqual(["Your time runs out at 16:15"]);
   });
 
+  test("a paid stay counts its cost, reminds on request, and is kept afterwards", async () => {
+    const permissions = ["notifications", "clipboard-read", "clipboard-write"];
+    const { page } = await arrive({ position: EXAMPLE_SPOTS.paid, permissions });
+    await openParkHere(page);
+    await confirmParking(page, "0 kr");
+    await press(page, "Paid to 14:05", "radio");
+    await expectText(page, "Keep this page open");
+    await expectAccessible(page);
+    await skipTo(page, "13:50");
+    await expectText(page, "15 kr");
+    await expect.poll(() => notified(page), PATIENTLY).toEqual(["You have paid until 14:05"]);
+
+    await press(page, "I've left");
+    await expectText(page, "Parking ended");
+    await page.getByRole("button", { name: /13:05–13:5/ }).click();
+    await press(page, "Share");
+    await expectText(page, "Copied");
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("13:05: 20 kr/h");
+    await expectAccessible(page);
+  });
+
   test("parking offline, restarting and reconnecting leaves one session on the server", async () => {
     const { page, onServer } = await arrive();
     await openParkHere(page);

@@ -97,7 +97,7 @@ export function limitMayGoOn(left: LeftStay, now: Instant): boolean {
  */
 export function stillParked(stay: Stay, now: Instant): "sure" | "likely" | "unknown" {
   const times = timesOf(stay);
-  if (isOverdue(times, now)) return "unknown";
+  if (isOverdue(times, now) || now < times.arrival) return "unknown";
   const sureFor = isSession(stay) ? MINUTE_MS : SAME_STAY_MS;
   return now - times.arrival < sureFor ? "sure" : "likely";
 }

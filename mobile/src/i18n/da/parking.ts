@@ -145,7 +145,7 @@ export const parking: typeof english = {
     also: "Påmind mig også",
     lead: "{{lead}} før",
     off: "Fra",
-    paymentStarts: "Betaling begynder {{time}}",
+    paymentStarts: "Betal fra {{time}}",
     paidUntil: "Betalt til {{time}}",
     choose: "Vælg…",
     pick: "Hvor længe har du betalt for?",

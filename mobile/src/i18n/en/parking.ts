@@ -142,7 +142,7 @@ export const parking = {
     also: "Also remind me",
     lead: "{{lead}} before",
     off: "Off",
-    paymentStarts: "Payment starts {{time}}",
+    paymentStarts: "Pay from {{time}}",
     paidUntil: "Paid to {{time}}",
     choose: "Choose…",
     pick: "Until when have you paid?",

@@ -17,12 +17,21 @@ interface ArrivalRowProps {
   arrival: Instant;
   /** The driver has not said that they are parked. */
   supposed?: boolean;
+  /** A reminder hangs on it, so no single tap restarts it. */
+  guarded?: boolean;
   timeline: Timeline;
   now: Instant;
   onChange(arrival: Instant): void;
 }
 
-export function ArrivalRow({ arrival, supposed, timeline, now, onChange }: ArrivalRowProps) {
+export function ArrivalRow({
+  arrival,
+  supposed,
+  guarded,
+  timeline,
+  now,
+  onChange,
+}: ArrivalRowProps) {
   const { t } = useTranslation("parking");
   const { moment, shortDuration } = usePhrases();
   const [picking, setPicking] = useState(false);
@@ -51,7 +60,7 @@ export function ArrivalRow({ arrival, supposed, timeline, now, onChange }: Arriv
           </Text>
         </Column>
         <Row gap="sm">
-          {minutesAgo > 0 && !supposed && (
+          {minutesAgo > 0 && !supposed && !guarded && (
             <Pill
               label={t("arrival.now")}
               aria-label={t("arrival.nowInFull")}

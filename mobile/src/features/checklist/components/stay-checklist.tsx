@@ -1,4 +1,4 @@
-import { weightiestNeighbour, type Instant } from "@kvarter/core";
+import { isSession, weightiestNeighbour, type Instant } from "@kvarter/core";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/card";
@@ -68,6 +68,7 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
         <ArrivalRow
           arrival={plan.arrival}
           supposed={!place.stay}
+          guarded={isSession(place.stay)}
           timeline={place.timeline}
           now={now}
           onChange={setArrival}

@@ -32,7 +32,10 @@ export function CostCard({ session, place, now, withClock }: CostCardProps) {
   /** "47 kr/h until 18:00, then 18 kr/h until 23:00" */
   function rate(): string {
     const price = terms.status === "paid" && phrases.charge(terms);
-    if (!price) return [headline, follows].filter(Boolean).join(" · ");
+    if (!price)
+      return [headline, follows]
+        .filter(Boolean)
+        .join(terms.status === "free" && next ? " " : " · ");
     if (!next) return price;
     return `${t("cost.rateUntil", { price, time: phrases.moment(next.start, now) })}, ${follows}`;
   }

@@ -106,6 +106,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
         <CarNote session={session} />
         {place && (
           <ArrivalRow
+            guarded
             arrival={times.arrival}
             timeline={place.timeline}
             now={now}

@@ -50,36 +50,39 @@ export function StayFacts({ stay, timeline, now }: StayFactsProps) {
         : { value: t("facts.setTo", { time: clockText(discTime) }) }),
     },
   ];
-  const payment = { icon: "card-outline", label: t("facts.payment") } as const;
-
-  if (!terms.priceRule) {
-    const due = paidFrom !== null && {
-      value: t("facts.dueFrom", when(paidFrom)),
-      ink: "info" as const,
-    };
-    return (
-      <FactGrid facts={[...limits, { ...payment, ...(due || lacking(t("facts.noCharge"))) }]} />
-    );
+  const payment: Fact = {
+    icon: "card-outline",
+    label: t("facts.payment"),
+    ...(terms.priceRule ? { value: price(terms), ink: "info" } : lacking(t("facts.noCharge"))),
+  };
+  const unlimited = moveBy === null && discTime === null && terms.maxMinutes === null;
+  if (paidFrom === null) return <FactGrid facts={[...limits, payment]} />;
+  if (!terms.priceRule && !unlimited) {
+    const value = t("facts.dueFrom", when(paidFrom));
+    return <FactGrid facts={[...limits, { ...payment, value, ink: "info" }]} />;
   }
 
   const periods = lawfulPeriods(timeline, times);
   const rise = priceRiseIn(periods);
-  const next = rise ?? periods.find((it) => it.terms.pricePerHourDkk !== terms.pricePerHourDkk);
-  const prices: Fact[] = [{ ...payment, value: price(terms), ink: "info" }];
-  if (next) {
-    prices.push({
-      icon: rise ? "trending-up-outline" : "swap-horizontal-outline",
-      label: t("facts.dueFrom", when(next.start)),
-      value: rise ? t("facts.rises", { price: price(rise.terms) }) : mapLabel(next.terms),
-      ink: rise && "caution",
-    });
+  const change = periods.find((it) => price(it.terms) !== price(terms));
+  const prices = [payment];
+  // A rise matters more than a lower price on the way to it.
+  if (change && !(rise && terms.priceRule)) {
+    const [label, value] = [moment(change.start, now), mapLabel(change.terms)];
+    prices.push({ icon: "arrow-forward-outline", label, value });
   }
-  const unlimited = moveBy === null && discTime === null && terms.maxMinutes === null;
-  const remarks = priceDetails(terms.priceRule).map((text) => ({ kind: "price", text }) as const);
+  if (rise) {
+    const [label, value] = [
+      moment(rise.start, now),
+      t("facts.rises", { price: price(rise.terms) }),
+    ];
+    prices.push({ icon: "trending-up-outline", label, value, ink: "caution" });
+  }
+  const details = priceDetails(timeline.termsAt(paidFrom).priceRule!);
   return (
     <>
       <FactGrid facts={unlimited ? prices : [...prices, ...limits]} />
-      {remarks.length > 0 && <Remarks remarks={remarks} />}
+      {details.length > 0 && <Remarks remarks={details.map((text) => ({ kind: "price", text }))} />}
     </>
   );
 }
