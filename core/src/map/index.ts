@@ -1,5 +1,6 @@
 export * from "./backdrop.ts";
 export * from "./cells.ts";
+export * from "./grid.ts";
 export * from "./label-sites.ts";
 export * from "./marks.ts";
 export * from "./shapes.ts";

@@ -1,5 +1,6 @@
 export { about } from "./about";
 export { account } from "./account";
+export { backdrop } from "./backdrop";
 export { checklist } from "./checklist";
 export { common } from "./common";
 export { map } from "./map";

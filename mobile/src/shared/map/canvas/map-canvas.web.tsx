@@ -25,6 +25,7 @@ export function MapCanvas(props: CanvasProps) {
   const { frame, camera, still, onTap, onSettle } = props;
   const [map, setMap] = useState<MapRef | null>(null);
   const [unusable, setUnusable] = useState(false);
+  const [settled, setSettled] = useState(camera);
   const backdrop = useBackdrop(map);
   const aim = aimOf(props);
 
@@ -36,7 +37,9 @@ export function MapCanvas(props: CanvasProps) {
     if (!map || map.isMoving() || !map.getContainer().clientWidth) return;
     const middle = (frame.top + frame.height - frame.bottom) / 2;
     const { lat, lng } = map.unproject([frame.width / 2, middle]);
-    onSettle({ centre: { lat, lng }, metersPerPoint: widestScale(lat) / 2 ** map.getZoom() });
+    const resting = { centre: { lat, lng }, metersPerPoint: widestScale(lat) / 2 ** map.getZoom() };
+    setSettled(resting);
+    onSettle(resting);
   }
   const reframe = useEffectEvent(report);
   useEffect(() => reframe(), [frame]);
@@ -83,7 +86,7 @@ export function MapCanvas(props: CanvasProps) {
           <MarkContent mark={mark} />
         </Marker>
       ))}
-      <BackdropNotes lift={props.creditsLift ?? 0} />
+      <BackdropNotes backdrop={backdrop} camera={settled} lift={props.creditsLift ?? 0} />
     </Map>
   );
 }

@@ -1,0 +1,52 @@
+import { useMap, type MapRef, type StyleSpecification } from "@vis.gl/react-maplibre";
+import { debounce } from "es-toolkit/function";
+import { useEffect, useState } from "react";
+
+/** Further out than these, no map shows streets, or their names. */
+const STREETS_ZOOM = 11;
+const NAMES_ZOOM = 14;
+/** A map whose server hangs is never idle, so it is also looked at once it has been still this long. */
+const PATIENCE_MS = 2500;
+
+export type Missing = "names" | "streets" | "map";
+
+function missingFrom(map: MapRef, { sources, layers }: StyleSpecification): Missing | null {
+  if (Object.keys(sources).length === 0) return "map";
+  const roads = layers
+    .filter(({ metadata }) => (metadata as { subject?: string } | undefined)?.subject === "roads")
+    .map(({ id }) => id);
+  // Only our own style says which of its layers are streets.
+  if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
+  const streets = map.queryRenderedFeatures({ layers: roads });
+  if (streets.length === 0) return map.loaded() ? "streets" : "map";
+  const named = streets.some(({ properties }) => properties.name);
+  return named || map.getZoom() < NAMES_ZOOM ? null : "names";
+}
+
+/** What the map in view lacks for telling where one is. */
+export function useMissingStreets(style: StyleSpecification): Missing | null {
+  const map = useMap().current!;
+  const [missing, setMissing] = useState<Missing | null>(null);
+  useEffect(() => {
+    // Looking takes some milliseconds in a city, and a tap on the map must not pay them.
+    let seen = false;
+    function look() {
+      if (seen) return;
+      const lack = missingFrom(map, style);
+      seen = !lack;
+      setMissing(lack);
+    }
+    const lookLater = debounce(look, PATIENCE_MS);
+    lookLater();
+    const listening = [
+      map.on("moveend", () => (seen = false)),
+      map.on("render", lookLater),
+      map.on("idle", look),
+    ];
+    return () => {
+      lookLater.cancel();
+      listening.forEach(({ unsubscribe }) => unsubscribe());
+    };
+  }, [map, style]);
+  return missing;
+}
