@@ -1,6 +1,6 @@
 /** The real places that the flask offers. The sketch map is at its fullest around them. */
 export const TOWN_SPOTS = {
-  Rådhuspladsen: { lat: 55.6761, lng: 12.5683 },
+  Rådhuspladsen: { lat: 55.6767, lng: 12.5694 },
   Nordvest: { lat: 55.703, lng: 12.53 },
   Frederiksberg: { lat: 55.6786, lng: 12.5333 },
   Aarhus: { lat: 56.1567, lng: 10.2084 },

@@ -28,7 +28,7 @@ const places = [
   ),
   example(
     rectangle(at.electricBay, 30, KERB_METERS),
-    "Example charging bays",
+    "Example EV bays",
     "time_limited",
     ruleContent({ noParking: true, reservedFor: "electric" }),
     shopHours({ maxMinutes: 180, discRequired: true, conditions: ["charging"] }),

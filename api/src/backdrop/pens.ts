@@ -196,6 +196,8 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
           "text-font": MEDIUM,
           "text-transform": "uppercase",
           "text-letter-spacing": 0.1,
+          // A town's name stands clear of a driver at its very centre.
+          "text-offset": ["case", kind("locality"), ["literal", [0, -2.6]], ["literal", [0, 0]]],
           "text-padding": 8,
         },
       }),

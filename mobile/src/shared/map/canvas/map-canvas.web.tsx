@@ -38,11 +38,11 @@ export function MapCanvas(props: CanvasProps) {
     const middle = (frame.top + frame.height - frame.bottom) / 2;
     const { lat, lng } = map.unproject([frame.width / 2, middle]);
     const resting = { centre: { lat, lng }, metersPerPoint: widestScale(lat) / 2 ** map.getZoom() };
-    setSettled(resting);
     onSettle(resting);
+    return resting;
   }
   const reframe = useEffectEvent(report);
-  useEffect(() => reframe(), [frame]);
+  useEffect(() => void reframe(), [frame]);
 
   if (unusable) return <FlatCanvas {...props} />;
   return (
@@ -66,7 +66,7 @@ export function MapCanvas(props: CanvasProps) {
         target.keyboard.disableRotation();
       }}
       onClick={({ lngLat }) => onTap({ lat: lngLat.lat, lng: lngLat.wrap().lng })}
-      onMoveEnd={report}
+      onMoveEnd={() => setSettled(report() ?? settled)}
       onError={({ target }) => setUnusable(!target)}
     >
       <Areas id="zones" areas={props.zones} />
