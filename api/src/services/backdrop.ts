@@ -4,7 +4,7 @@ import type { Feature } from "geojson";
 import { openMapFile, type MapFile } from "../backdrop/map-file.ts";
 import { placeNames } from "../backdrop/place-names.ts";
 import { STORED_LAYERS, backdropStyle } from "../backdrop/style.ts";
-import type { BackdropLayer, Sources, StoredLayer } from "../backdrop/style.ts";
+import type { BackdropLayer, Sources } from "../backdrop/style.ts";
 import { Refusal } from "../errors.ts";
 import { digestOf, type BackdropLayers } from "../repositories/backdrop-layers.ts";
 import type { Settings } from "../settings.ts";
