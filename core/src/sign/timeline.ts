@@ -10,18 +10,19 @@ const allowsLonger = (signed: Rule, zoned: Rule) =>
 /**
  * A zone is signed only at its border, so its price and limit hold under a P that is silent about
  * them. A limit gives way only on the days on which the sign allows longer for all of its hours.
+ * A ban never does: it has a sign of its own, which the driver may not have entered.
  */
 function stillHolding(zone: SourcedRuleSet, sign: RuleSet): SourcedRuleSet[] {
   const { kind, rules, source, needsUpdate } = zone;
+  if (kind === "no_parking") return [zone];
   const kept = rules
-    .filter((rule) => !isBan(rule, kind))
     .flatMap((rule) => {
       const longer = sign.rules.filter((signed) => allowsLonger(signed, rule));
       const { covered, uncovered } = splitByCover(rule, longer);
       const lifted = covered.map((part) => ({ ...part, maxMinutes: null, discRequired: false }));
       return [...uncovered, ...lifted];
     })
-    .filter((rule) => asksPayment(rule) || rule.maxMinutes !== null);
+    .filter((rule) => isBan(rule, kind) || asksPayment(rule) || rule.maxMinutes !== null);
   return kept.length > 0 || needsUpdate ? [{ kind, rules: kept, source, needsUpdate }] : [];
 }
 
