@@ -1,3 +1,4 @@
+import { ruleContent } from "@kvarter/core";
 import { act, screen, within } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { refreshPosition } from "@/state/focus";
@@ -33,6 +34,7 @@ async function enterTwoHours() {
 }
 
 const verdict = () => within(screen.getByTestId("sign-verdict"));
+const parkHere = () => screen.queryByRole("button", { name: "Park here" });
 const drawing = () => screen.getByRole("img", { name: /sign as entered|empty pole/ });
 
 function expectVerdict(...texts) {
@@ -84,9 +86,9 @@ test("the verdict keeps a paid zone's price, and follows the clock rather than a
 
 test("unread words and bad hours are named, kept, and can be mended", async () => {
   await standAt("Parking", { spot: EXAMPLE_SPOTS.free });
-  await typeInto("Other words", "hojst 1 time\nkun for kunder");
-  expectVerdict("Check the sign", /not understood: “kun for kunder”/);
-  await press("Remove kun for kunder");
+  await typeInto("Other words", "hojst 1 time\nkun for sejlere");
+  expectVerdict("Check the sign", /not understood: “kun for sejlere”/);
+  await press("Remove kun for sejlere");
   expectVerdict("Max 1 hour");
 
   await press("Hours", "tab");
@@ -132,9 +134,56 @@ test("hours beside an exception count once the driver has said where they stand"
   await typeInto("Other words", "undtagen taxi");
   await press("Hours", "tab");
   await typeInto("Black", "7-11");
-  expectVerdict("Check the sign", /Where do the hours stand/);
-  await press("The hours stand above it");
+  expectVerdict("No parking", /7-11 can be read in two ways/);
+  await press("Above it");
   expectVerdict("Free now", "07:00");
+});
+
+test("hours that may be red are asked about before Park here, and the answer can be changed", async () => {
+  await standAt("Parking", { spot: EXAMPLE_SPOTS.free });
+  await skipTo("2027-01-17T11:05:00+01:00");
+  await typeInto("Other words", "1 time\n9-18\n(9-14)\n10-16");
+  expectVerdict("Check the sign");
+  await expectShown("Is 10-16 printed in red?", "Waits for your answer");
+  expect(parkHere()).toBeNull();
+
+  await press("Not red");
+  expectVerdict("Free now");
+  await press(/10-16 is not red/);
+  await press("Yes, red");
+  expectVerdict("Max 1 hour", "12:15");
+  await press("Park here");
+  await screen.findByRole("button", { name: "Edit arrival" });
+  await confirmParking();
+  expect(remindersDue()).toEqual(["2027-01-17T12:00:00+01:00"]);
+});
+
+test("leave to load leaves the ban standing", async () => {
+  await standAt("No parking");
+  await typeInto("Other words", "Af- og pålæsning tilladt 7-11");
+  expectVerdict("No parking");
+  await expectShown(/Loading is allowed, but parking is not/);
+  expect(parkHere()).toBeNull();
+});
+
+test("the map's ban holds where the sign is silent, and Park here waits for its end", async () => {
+  const zoneId = EXAMPLE_CATALOGUE.zones.find(({ kind }) => kind === "free").id;
+  const ban = {
+    ...ruleContent({ start: "08:00", end: "14:00", noParking: true }),
+    id: "ban",
+    zoneId,
+  };
+  const catalogue = { ...EXAMPLE_CATALOGUE, rules: [...EXAMPLE_CATALOGUE.rules, ban] };
+  await standAt("Parking", { spot: EXAMPLE_SPOTS.free, api: createStandIn({ catalogue }) });
+  await typeInto("Other words", "1 time 14-18");
+  expectVerdict("No parking until 14:00");
+  expect(parkHere()).toBeNull();
+
+  await skipTo(tuesday("14:05"));
+  await press("Park here");
+  await screen.findByRole("button", { name: "Edit arrival" });
+  await confirmParking();
+  expect(remindersDue()).toEqual([tuesday("15:00")]);
 });
 
 test("a sign is remembered at its own pole, and at no other", async () => {

@@ -1,6 +1,7 @@
 import { STOCK_NAMES } from "@kvarter/core";
 import { da } from "date-fns/locale/da";
 import type { Vocabulary } from "./english.ts";
+import { danishSigns } from "./sign-words.ts";
 
 export const danish: Vocabulary = {
   locale: da,
@@ -51,6 +52,7 @@ export const danish: Vocabulary = {
     exempt: (fuels) => `${fuels} er undtaget`,
     onlyFor: (sizes) => `Gælder kun for ${sizes}`,
   },
+  signs: danishSigns,
   conditions: {
     customers: "Kun for kunder",
     charging: "Kun under opladning",

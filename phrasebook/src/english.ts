@@ -1,4 +1,5 @@
 import { enUS } from "date-fns/locale/en-US";
+import { englishSigns } from "./sign-words.ts";
 
 /** Phrases that begin in lower case are parts of sentences, and are capitalised where they lead. */
 export const english = {
@@ -50,6 +51,7 @@ export const english = {
     exempt: (fuels: string) => `${fuels} vehicles exempt`,
     onlyFor: (sizes: string) => `Applies only to ${sizes}`,
   },
+  signs: englishSigns,
   conditions: {
     customers: "Customers only",
     charging: "Only while charging",

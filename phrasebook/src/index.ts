@@ -7,6 +7,7 @@ import { quantityPhrases } from "./quantities.ts";
 import { ruleGroupPhrases } from "./rule-groups.ts";
 import { rulePhrases } from "./rules.ts";
 import { joinWithAnd } from "./sentence.ts";
+import { signPhrases } from "./signs.ts";
 import { spotPhrases } from "./spot.ts";
 import { termsPhrases } from "./terms.ts";
 import { timePhrases } from "./times.ts";
@@ -29,6 +30,7 @@ function compile(words: Vocabulary) {
     ...placePhrases(words),
     ...termsPhrases(words),
     ...rulePhrases(words),
+    ...signPhrases(words),
     ...ruleGroupPhrases(words),
     ...cardPhrases(words),
     ...spotPhrases(words),

@@ -19,10 +19,10 @@ inChromium("reading a sign", (product) => {
     await press(page, "Read a sign here");
     await press(page, "Parking", "radio");
     await press(page, "2 timer", "checkbox");
-    await field(page, "Other words").fill("lordag 8-14\nkun for kunder");
-    await expectTexts(verdict, "Check the sign", /not understood: “kun for kunder”/);
+    await field(page, "Other words").fill("lordag 8-14\nkun for sejlere");
+    await expectTexts(verdict, "Check the sign", /not understood: “kun for sejlere”/);
     await expectAccessible(page);
-    await press(page, "Remove kun for kunder");
+    await press(page, "Remove kun for sejlere");
 
     await press(page, "Hours", "tab");
     await field(page, "Black").fill("8-27");

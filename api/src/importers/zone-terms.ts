@@ -1,4 +1,4 @@
-import { TEXT_LIMITS, asksPayment, readSign } from "@kvarter/core";
+import { TEXT_LIMITS, asksPayment, readSign, statesFee } from "@kvarter/core";
 import type { Duty, Gap, RuleContent, Source, ZoneDraft, ZoneKind } from "@kvarter/core";
 import { memoize } from "es-toolkit/function";
 import type { Place } from "./batch.ts";
@@ -22,7 +22,13 @@ const readOnce = memoize(([text, duty]: [string, Duty?]) => readSign(text, { dut
 /** If any word is unread, the driver is shown the whole text. */
 export function termsOfSign(text: string | null, duty?: Duty): ZoneTerms {
   const { rules, unread } = readOnce([text ?? "", duty]);
-  return { rules: [...rules], gaps: unread.length > 0 ? [gap("unread_text", text)] : [] };
+  // "Kun for kunder" says nothing of limit or price, and must not make its zone a free one.
+  const onlyConditions =
+    rules.length > 0 && !rules.some((rule) => rule.noParking || rule.maxMinutes || statesFee(rule));
+  return {
+    rules: [...rules],
+    gaps: unread.length > 0 || onlyConditions ? [gap("unread_text", text)] : [],
+  };
 }
 
 export function tariffOf({ tariffs }: Town, code: string): RuleContent[] {

@@ -61,12 +61,12 @@ test.each([
 });
 
 test("sign answers in words or as JSON", async () => {
-  const args = ["sign", "3 timer 8-19 juli undtaget"];
+  const args = ["sign", "3 timer 8-19, ferier undtaget"];
   expect((await kvarter({}, args)).stdout).toMatch(
-    /^Mon–Fri, 08:00–19:00: Max 3 hours.*\nNot understood: "juli undtaget"$/,
+    /^Mon–Fri, 08:00–19:00: Max 3 hours.*\nNot understood: "ferier undtaget"$/,
   );
   expect(JSON.parse((await kvarter({}, [...args, "--json"])).stdout)).toMatchObject({
     rules: [{ maxMinutes: 180 }],
-    unread: ["juli undtaget"],
+    unread: ["ferier undtaget"],
   });
 });

@@ -131,7 +131,12 @@ describe("a publisher's own GeoJSON", () => {
 
   test("is read from its sign text, and what is unread or missing is not free", async () => {
     const { run, ask, stored } = await importer();
-    const features = lots("skilt", ["2 timer 8-18", "Gratis", "3 timer 8-19 juli undtaget", null]);
+    const features = lots("skilt", [
+      "2 timer 8-18",
+      "Gratis",
+      "3 timer 8-19, ferier undtaget",
+      null,
+    ]);
     const report = await run("geojson", features, {
       mapping: { ...town, signTextProperty: "skilt" },
     });
@@ -139,7 +144,7 @@ describe("a publisher's own GeoJSON", () => {
     expect(onSunday.map(({ status }) => status)).toEqual(["free", "free", "unknown", "unknown"]);
     expect(await ask(spot(0))).toMatchObject({ maxMinutes: 120, zone: { name: "Plads 0" } });
     expect(report.incomplete.items[0].gaps).toEqual([
-      { reason: "unread_text", text: "3 timer 8-19 juli undtaget" },
+      { reason: "unread_text", text: "3 timer 8-19, ferier undtaget" },
     ]);
     expect((await stored()).operators).toMatchObject([
       { name: "Prøveby Kommune", kind: "municipal" },

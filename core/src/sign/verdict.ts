@@ -15,9 +15,14 @@ export function cardFactsForSign(timeline: Timeline, at: Instant, arrivedAt = at
   }
   if (grave.every(({ reason }) => reason === "unspecified" || reason === "unconfirmed"))
     return facts;
-  // A time far ahead would read as leave to stay until then.
-  const { arrival } = facts.stay;
-  const stay = facts.terms.maxMinutes === null ? planStay(new Timeline([]), arrival) : facts.stay;
+  // A deadline stands only if the limit in force runs out, and no hours are in question. A time far
+  // ahead would read as leave to stay until then.
+  const { arrival, limitEndsAt } = facts.stay;
+  const stands =
+    facts.terms.maxMinutes !== null &&
+    limitEndsAt === null &&
+    !grave.some(({ reason }) => reason === "hours_conflict");
+  const stay = stands ? facts.stay : planStay(new Timeline([]), arrival);
   const unpromised = { figure: null, next: null, laterPayment: null, laterRestriction: null };
   return { ...facts, ...unpromised, stay, terms: { ...facts.terms, status: "unknown" } };
 }

@@ -31,6 +31,9 @@ function termsOfLot(feature: Feature): ZoneTerms {
   const payment = rulesOf(forResidents ? null : fee)
     .filter((rule) => gaps.length === 0 || asksPayment(rule))
     .filter(({ pricePerHourDkk }) => pricePerHourDkk !== 0);
+  // As a fee, "2 timer gratis" leaves open what the third hour costs.
+  if (payment.some(({ maxMinutes }) => maxMinutes) && !payment.some(asksPayment))
+    gaps.push(gap("unread_text", fee));
   const paid = payment.some(holdsAlways)
     ? termsOfSign(hours, payment[0]).rules
     : widened(fee, payment);

@@ -1,11 +1,11 @@
-const STAND_INS: Record<string, string> = { æ: "ae|[äae]", ø: "oe|[öo]", å: "aa|a" };
+import { loosely } from "../text/words/wording.ts";
 
 /** Short words count only when they stand alone, and stems wherever they stand in a word. */
 const WORDS = ["lør", "søn", "på"];
 const STEMS = "lørdag søndag påkrævet kræver øvrig gælder højst døgn første begræns køretøj område";
 
 const SPELLINGS = [...WORDS, ...STEMS.split(" ")].map((danish) => {
-  const typed = danish.replace(/[æøå]/g, (letter) => `(?:${letter}|${STAND_INS[letter]})`);
+  const typed = loosely(danish);
   const source = WORDS.includes(danish) ? `\\b${typed}(?![a-zæøå])` : typed;
   return { danish, pattern: new RegExp(source, "gi") };
 });

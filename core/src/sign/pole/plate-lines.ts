@@ -1,4 +1,4 @@
-import type { WordMeaning } from "../text/token.ts";
+import { isBreak, isDuty, statesTerms, type Token, type WordMeaning } from "../text/token.ts";
 import { tidyText, tokenise } from "../text/tokenise.ts";
 import { bareHours, hoursProblem } from "./typed-hours.ts";
 import { HOUR_PRINTS, forbids, type HourPrint, type PostedSign } from "./signpost.ts";
@@ -25,14 +25,35 @@ const DAYS_OF: Record<HourPrint, string> = {
   red: "søndag",
 };
 
-function meaningsOf(text: string): WordMeaning[] {
-  const spelt = text.replace(/\( ?(?=\d)/g, `(${DAYS_OF.bracketed} `);
-  return tokenise(spelt).filter(({ kind }) => kind !== "break");
+const isWord = (token: Token) => !isBreak(token) && token.kind !== "open" && token.kind !== "close";
+const meaningsOf = (text: string) => tokenise(text).filter(isWord);
+
+interface Span {
+  from: number;
+  to: number;
+}
+
+export const within = (line: Span) => (part: Span) => part.from < line.to && line.from < part.to;
+
+/** A phrase that is broken over lines stands in each of them. */
+export const meaningsIn = (line: Span, words: Token[]) => words.filter(within(line)).filter(isWord);
+
+/** The lines as one text, and where in it each stands. */
+export function runningText(lines: PlateLine[]) {
+  let text = "";
+  const spans = new Map<PlateLine, Span>();
+  for (const line of lines) {
+    // Hours that take their days from above run on in that line: "alle dage", "1 time 8-18".
+    if (text) text += isHours(line) && line.plainText === line.text ? " " : "\n";
+    spans.set(line, { from: text.length, to: text.length + line.plainText.length });
+    text += line.plainText;
+  }
+  return { text, spans };
 }
 
 function wordsLine(typed: string, source: "limit" | number): PlateLine {
   const text = withDanishLetters(tidyText(typed).trim());
-  return { source, text, plainText: text, meanings: meaningsOf(text) };
+  return { source, text, plainText: text, meanings: [] };
 }
 
 function hoursLine(typed: string, print: HourPrint, daysNamed: boolean): PlateLine {
@@ -56,14 +77,19 @@ function daysAwaitHours(above: PlateLine[]): boolean {
   return kinds.includes("days") && !kinds.includes("hours");
 }
 
+/** Hours under such words would be theirs, and not the rule's. */
+export const isException = (word: WordMeaning) =>
+  word.kind === "exception" || isDuty(word, "other");
+
 /** A line as one letter: a Ban, another Duty, Weekdays, Hours, a Timed duty, or the Rest. */
 function letterOf({ meanings }: PlateLine): string {
   const has = (kind: string) => meanings.some((word) => word.kind === kind);
-  if (has("hours") && has("duty")) return "T";
+  const isTerms = (word: WordMeaning) => statesTerms(word) && !isException(word);
+  if (has("hours") && meanings.some(isTerms)) return "T";
   if (meanings[0]?.kind === "hours") return "H";
-  if (meanings.some(({ kind }) => kind !== "duty" && kind !== "days")) return "R";
+  if (meanings.some((word) => !isTerms(word) && word.kind !== "days")) return "R";
   if (has("days")) return "W";
-  return meanings.some((word) => word.kind === "duty" && word.aspect === "ban") ? "B" : "D";
+  return meanings.some((word) => isDuty(word, "ban")) ? "B" : "D";
 }
 
 const linesMatching = (pattern: RegExp, lines: PlateLine[]) =>
@@ -77,14 +103,31 @@ function placeForHours(lines: PlateLine[], underBan: boolean): number {
   return linesMatching(underBan ? /^B*[DW]*H*/ : /^(R*(?=[BDT]))?(W*T|B*[DW]*)H*/, lines);
 }
 
-/** The plate from the top. Typed lines keep their order, since it decides what belongs together. */
-export function plateLines({ face, limit, words, hours }: PostedSign): PlateLine[] {
+function typedLines({ face, words }: PostedSign): PlateLine[] {
   const heading = face === "private" ? PRIVATE_HEADING.toLowerCase() : "";
   const lines = words
     .split("\n")
     .map(wordsLine)
     .filter(({ text }) => text && text.toLowerCase() !== heading);
-  if (limit) lines.splice(placeForLimit(lines), 0, wordsLine(limit, "limit"));
+  const { text, spans } = runningText(lines);
+  const tokens = tokenise(text);
+  return lines.map((line) => ({ ...line, meanings: meaningsIn(spans.get(line)!, tokens) }));
+}
+
+const periodsIn = ({ meanings }: PlateLine) =>
+  meanings.flatMap((word) => {
+    if (word.kind === "free_period") return word.minutes;
+    return (word.kind === "duty" && word.terms.maxMinutes) || [];
+  });
+
+/** The plate from the top. Typed lines keep their order, since it decides what belongs together. */
+export function plateLines(sign: PostedSign): PlateLine[] {
+  const { face, limit, hours } = sign;
+  const lines = typedLines(sign);
+  const tile = { ...wordsLine(limit, "limit"), meanings: meaningsOf(limit) };
+  // A limit that is both tapped and typed stands on the plate once.
+  const typedToo = lines.flatMap(periodsIn).includes(periodsIn(tile)[0]!);
+  if (limit && !typedToo) lines.splice(placeForLimit(lines), 0, tile);
 
   const at = placeForHours(lines, forbids(face));
   const daysNamed = daysAwaitHours(lines.slice(0, at));

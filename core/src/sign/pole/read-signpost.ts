@@ -1,11 +1,17 @@
 import type { Gap, RuleContent, RuledZone } from "../../model/catalogue.ts";
 import { rulesOwnedBy } from "../../model/rules.ts";
-import { asksPayment, type SourcedRuleSet } from "../../timeline/terms.ts";
+import { asksPayment, statesFee, type SourcedRuleSet } from "../../timeline/terms.ts";
 import { holdsAlways } from "../../when/index.ts";
-import { readPlate, speaksOfPayment, type PlateReading } from "./read-plate.ts";
+import {
+  isOpenQuestion,
+  readPlate,
+  saysPrivate,
+  speaksOfPayment,
+  type PlateReading,
+} from "./read-plate.ts";
 import type { Signpost } from "./signpost.ts";
 
-export type { PlateReading };
+export { isOpenQuestion, type PlateReading };
 
 export interface SignpostReading {
   ruleSet: SourcedRuleSet;
@@ -24,7 +30,8 @@ function mapKnowsFee(zones: readonly RuledZone[]): boolean {
   return open.length > 0 && open.every(uncharged);
 }
 
-const alwaysPermits = (rule: RuleContent) => !rule.noParking && holdsAlways(rule);
+const alwaysPermits = (rule: RuleContent) =>
+  holdsAlways(rule) && (rule.maxMinutes !== null || statesFee(rule));
 
 /** The rules of a pole that stands in `zones`. Whatever is left open makes them incomplete. */
 export function readSignpost(
@@ -40,14 +47,18 @@ export function readSignpost(
   const gaps = plates.flatMap(({ unread }) =>
     unread.map((text): Gap => ({ reason: "unread_text", text })),
   );
+  for (const { text } of plates.flatMap(({ questions }) => questions.filter(isOpenQuestion))) {
+    gaps.push({ reason: "hours_conflict", text });
+  }
   if (plates.some(({ ambiguity }) => ambiguity)) gaps.push({ reason: "duty_unknown" });
   if (paymentUnstated && !noPaymentSeen) gaps.push({ reason: "fee_unknown" });
 
+  const ownerDecides = privateLand || plates.some(saysPrivate);
   const ruleSet: SourcedRuleSet = {
     kind: privateLand ? "private" : "free",
     rules: rulesOwnedBy("sign", rules),
     // On private land, hours that the owner does not speak of are not known to be allowed.
-    incomplete: gaps.length > 0 || (privateLand && !rules.some(alwaysPermits)),
+    incomplete: gaps.length > 0 || (ownerDecides && !rules.some(alwaysPermits)),
     gaps,
   };
   return { ruleSet, plates, paymentUnstated };

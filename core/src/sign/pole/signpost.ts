@@ -1,3 +1,5 @@
+import type { SignAnswers } from "../text/doubts.ts";
+
 export const SIGN_FACES = ["parking", "no_parking", "no_stopping", "zone", "private"] as const;
 export type SignFace = (typeof SIGN_FACES)[number];
 
@@ -30,8 +32,8 @@ export interface PostedSign {
   symbols: VehicleSymbol[];
   /** The two are opposites, so neither is assumed. */
   scope: SymbolScope | null;
-  /** The driver has seen that the hours stand above the exception. Below it, they would be its own. */
-  hoursAboveException?: boolean;
+  /** What the driver has answered to the questions of its reading. */
+  answers?: SignAnswers;
 }
 
 export interface Signpost {

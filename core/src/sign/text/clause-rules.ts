@@ -9,30 +9,40 @@ import {
   overlaps,
   type When,
 } from "../../when/index.ts";
-import { isWaiver, termsOf, type Clause } from "./clauses.ts";
+import { termsOf, type Clause } from "./clauses.ts";
 import type { Duty } from "../duties.ts";
-import { readSchedule } from "./schedule.ts";
-import { isAboutTime, type MarkUnread } from "./token.ts";
+import type { Doubts, MarkUnread } from "./doubts.ts";
+import { readSchedule } from "./seasons.ts";
+import { isAboutTime, isWaiver } from "./token.ts";
 
 interface Reading extends Clause {
   terms: Duty;
   schedule: When[];
 }
 
-const asksSomething = ({ terms }: Reading) => Object.keys(terms).length > 0;
+const asksSomething = (reading: Reading) => !isWaiver(reading);
+
+/** Hours for lorries or for loading are no hours in which we may park. */
+const isForOthers = (reading: Reading) =>
+  isWaiver(reading) && reading.duties.every(({ aspect }) => aspect === "ban" || aspect === "other");
 
 function holdsAtOtherTimes({ times }: Clause): boolean {
   const words = times.filter(isAboutTime);
   return words.length === 1 && words[0]!.kind === "other_times";
 }
 
-function statedSchedule(clause: Clause, markUnread: MarkUnread): When[] {
-  if (clause.times.length === 0) return clause.hasUnreadTimes ? [] : [always()];
-  return holdsAtOtherTimes(clause) ? [] : joinHours(readSchedule(clause.times, markUnread));
+function statedSchedule(clause: Clause, terms: Duty, doubts: Doubts): When[] {
+  const { times, hasUnreadTimes } = clause;
+  if (times.length === 0) return hasUnreadTimes ? [] : [always()];
+  if (!isWaiver({ terms }) && times.some((token) => token.kind === "hours" && token.openEnded)) {
+    doubts.markUnread(times);
+    return [];
+  }
+  return holdsAtOtherTimes(clause) ? [] : joinHours(readSchedule(times, doubts));
 }
 
 function fillOtherTimes(readings: Reading[], markUnread: MarkUnread) {
-  const timed = readings.filter(({ times }) => times.length > 0);
+  const timed = readings.filter((reading) => reading.times.length > 0 && !isForOthers(reading));
   const taken = timed.flatMap(({ schedule }) => schedule);
   // A ban outranks whatever else is said of its morning hours, so those need not be left out.
   const exact = timed.every(
@@ -66,15 +76,28 @@ function checkWaivers(readings: Reading[], markUnread: MarkUnread) {
   }
 }
 
+/** "Af- og pålæsning tilladt" is said only where parking is not. */
+function checkLoading(readings: Reading[], markUnread: MarkUnread) {
+  if (readings.some(({ terms }) => terms.noParking)) return;
+  for (const { duties, times } of readings) {
+    if (duties[0]!.topic === "loading") markUnread([...duties, ...times]);
+  }
+}
+
 /** One rule for each duty and window, whatever the number of days. */
-export function rulesOf(clauses: Clause[], markUnread: MarkUnread): RuleContent[] {
-  const readings = clauses.map((clause) => ({
-    ...clause,
-    terms: termsOf(clause, markUnread),
-    schedule: statedSchedule(clause, markUnread),
-  }));
+export function rulesOf(clauses: Clause[], doubts: Doubts): RuleContent[] {
+  const { markUnread } = doubts;
+  const readings = clauses.map((clause) => {
+    const terms = termsOf(clause, markUnread);
+    return { ...clause, terms, schedule: statedSchedule(clause, terms, doubts) };
+  });
   fillOtherTimes(readings, markUnread);
   checkWaivers(readings, markUnread);
+  checkLoading(readings, markUnread);
+  // Only times that were understood can narrow a ban.
+  for (const { terms, schedule } of readings) {
+    if (terms.noParking && schedule.length === 0) schedule.push(always());
+  }
 
   const rules = readings
     .filter(asksSomething)

@@ -2,7 +2,9 @@ import { VEHICLE_SIZES } from "../../model/driver.ts";
 import type { Duty } from "../duties.ts";
 import { pairUp } from "./pairing.ts";
 import { dutyPhrases } from "./duty-phrases.ts";
-import { isAboutTime, type MarkUnread, type Token, type TokenOf } from "./token.ts";
+import type { MarkUnread } from "./doubts.ts";
+import { isAboutTime, isBreak, isLineBreak, isWaiver, unclear } from "./token.ts";
+import type { Token, TokenOf } from "./token.ts";
 
 type DutyWord = TokenOf<"duty">;
 
@@ -20,34 +22,50 @@ const emptyClause = (): Clause => ({
   times: [],
   hasUnreadTimes: false,
 });
-const isLineBreak = (token?: Token) => token?.kind === "break" && token.lineBreak;
-
-export const isWaiver = (duty: DutyWord) => Object.keys(duty.terms).length === 0;
 
 /** "betaling" and "20 kr/time" are one duty. */
 function restates(a: DutyWord, b: DutyWord): boolean {
   return a.aspect === b.aspect && !a.vague !== !b.vague && !isWaiver(a) && !isWaiver(b);
 }
 
-/** A limit and a price share their hours if they stand on one line, or above the same hours. */
+/** Whether a duty's phrase begins with its times: "lørdag 8-14: 10 kr/time". */
+function followsOwnTimes(tokens: Token[], index: number): boolean {
+  let start = index;
+  while (isAboutTime(tokens[start - 1])) start--;
+  return start < index && (start === 0 || isBreak(tokens[start - 1]));
+}
+
+/** A limit and a price share their hours if they stand in one phrase, or above the same hours. */
 function joins({ duties }: Clause, tokens: Token[], index: number): boolean {
   const duty = tokens[index] as DutyWord;
-  const hasOwnTimes = isAboutTime(tokens[index + 1]);
-  const previous = tokens[index - (isLineBreak(tokens[index - 1]) && !hasOwnTimes ? 2 : 1)];
-  const shares = (other: DutyWord) =>
-    other.aspect !== duty.aspect && ![other.aspect, duty.aspect].includes("ban");
+  const firstAt = tokens.lastIndexOf(duties[0]!, index);
+  const hasOwnTimes = isAboutTime(tokens[index + 1]) || followsOwnTimes(tokens, index);
+  const listed =
+    isLineBreak(tokens[index - 1]) ||
+    (isBreak(tokens[index - 1]) && isAboutTime(tokens[index + 2]));
+  const stacked = listed && !hasOwnTimes && !followsOwnTimes(tokens, firstAt);
+  const shares = (other: DutyWord) => [other.aspect, duty.aspect].sort().join() === "limit,price";
   if (!duties.every((other) => shares(other) || restates(other, duty))) return false;
   if (!hasOwnTimes && duties.some((other) => restates(other, duty))) return true;
   return (
-    previous === duties.at(-1) &&
-    !tokens.slice(tokens.lastIndexOf(duties[0]!, index), index).some(isAboutTime)
+    tokens[index - (stacked ? 2 : 1)] === duties.at(-1) &&
+    !tokens.slice(firstAt, index).some(isAboutTime)
   );
 }
 
-/** What follows an exception may restrict it: "elbiler undtaget 8-10". */
-function isQualified(tokens: Token[], index: number): boolean {
-  const next = tokens[index + (isLineBreak(tokens[index + 1]) ? 2 : 1)];
-  return next?.kind === "unknown" || (isAboutTime(next) && next?.kind !== "other_times");
+/** What follows an exception may restrict it, so neither is relied on: "elbiler undtaget 8-10". */
+function withoutQualifiedExceptions(words: Token[], markUnread: MarkUnread): Token[] {
+  const tokens = [...words];
+  const isTime = (token?: Token) => isAboutTime(token) && token?.kind !== "other_times";
+  words.forEach(({ kind }, index) => {
+    if (kind !== "exception") return;
+    let end = index + (isLineBreak(words[index + 1]) ? 2 : 1);
+    if (words[end]?.kind !== "unknown" && !isTime(words[end])) return;
+    while (isTime(words[end]) || isLineBreak(words[end])) end++;
+    markUnread(words.slice(index, end));
+    for (let at = index; at < end; at++) if (!isBreak(words[at])) tokens[at] = unclear(words[at]!);
+  });
+  return tokens;
 }
 
 /** In "2 timer, gælder kun varebiler: P-forbud", the exception may be either duty's. */
@@ -58,13 +76,14 @@ function mayHeadNextDuty(tokens: Token[], index: number): boolean {
   return followsText && (hasOwnLine ? tokens[index + 2] : next)?.kind === "duty";
 }
 
-export function readClauses(tokens: Token[], markUnread: MarkUnread): Clause[] {
+export function readClauses(words: Token[], markUnread: MarkUnread): Clause[] {
+  const tokens = withoutQualifiedExceptions(words, markUnread);
   const byFirstDuty = new Map<Token, Clause>();
   let clause = emptyClause();
   tokens.forEach((token, index) => {
     if (token.kind === "unknown" && token.timeLike) clause.hasUnreadTimes = true;
     if (token.kind === "exception") {
-      if (isQualified(tokens, index) || mayHeadNextDuty(tokens, index)) markUnread([token]);
+      if (mayHeadNextDuty(tokens, index)) markUnread([token]);
       else clause.exceptions.push(token);
     }
     if (token.kind !== "duty") return;
@@ -88,26 +107,19 @@ export function readClauses(tokens: Token[], markUnread: MarkUnread): Clause[] {
   return [...byFirstDuty.values()];
 }
 
-/** What a clause asks. Words that lack the figure or the duty that they depend on are doubted. */
+/** What a clause asks of our vehicles. An exception that does not fit its duty is doubted. */
 export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread): Duty {
-  const terms: Duty = {};
-  const paid = duties.some((duty) => duty.aspect === "price" && !isWaiver(duty));
-  for (const duty of duties) {
-    if (duty.vague && duties.some((other) => restates(other, duty))) continue;
-    const unfounded =
-      duty.aspect === "free_minutes" ? !paid : duty.aspect === "limit" && duty.vague;
-    if (unfounded) markUnread([duty]);
-    else Object.assign(terms, duty.terms);
-  }
+  const asked = duties.filter(
+    (duty) => !isWaiver(duty) && !(duty.vague && duties.some((other) => restates(other, duty))),
+  );
+  const terms: Duty = Object.assign({}, ...asked.map((duty) => duty.terms));
   for (const exception of exceptions) {
     const { exemptFuels = [], allowedSizes = VEHICLE_SIZES, note } = exception.terms;
     const sizes = allowedSizes.filter((size) => terms.allowedSizes?.includes(size) ?? true);
-    const plainBan = terms.noParking && !terms.reservedFor;
-    if (
-      sizes.length === 0 ||
-      Object.keys(terms).length === 0 ||
-      (exception.bansOnly && !plainBan)
-    ) {
+    const fits =
+      !exception.only ||
+      (!terms.reservedFor && !terms.note && asked.every(({ aspect }) => aspect === exception.only));
+    if (asked.length === 0 || !fits || (sizes.length === 0 && allowedSizes.length > 0)) {
       markUnread([exception]);
       continue;
     }
@@ -115,5 +127,5 @@ export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread):
     terms.allowedSizes = sizes;
     if (note) terms.note = terms.note ? `${terms.note}, ${note}` : note;
   }
-  return terms;
+  return terms.allowedSizes?.length === 0 ? {} : terms;
 }

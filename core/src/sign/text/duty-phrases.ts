@@ -1,27 +1,11 @@
+import type { MarkUnread } from "./doubts.ts";
+import { carryHeadings, joinHeadings, opensNextDuty } from "./headings.ts";
 import { cutBefore, phrasesOf } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, type MarkUnread, type Token } from "./token.ts";
-
-/** Straight after one duty's hours, "øvrig tid" can only belong to the next duty. */
-const opensNextDuty = (token: Token, previous?: Token) =>
-  token.kind === "other_times" && isAboutTime(previous);
-
-/** Joins a line that can only be a heading to the line under it. */
-function joinHeadings(lines: Token[][]): Token[][] {
-  const phrases: Token[][] = [];
-  for (const line of lines) {
-    const [before, last] = [phrases.at(-2), phrases.at(-1)];
-    const isHeading =
-      last &&
-      (before ? last.length === 1 && opensNextDuty(last[0]!, before.at(-1)) : isOnlyDays(last));
-    if (isHeading) last.push(...line);
-    else phrases.push(line);
-  }
-  return phrases;
-}
+import { isAboutTime, isOnlyDays, namesDays, type Token } from "./token.ts";
 
 /** "man-fre 2 timer 8-18" says the same as "2 timer man-fre 8-18". */
 function dutyBeforeDays(phrase: Token[]): Token[] {
-  const at = phrase.findIndex(({ kind }) => kind !== "days");
+  const at = phrase.findIndex((token) => !namesDays(token));
   if (phrase[at]?.kind !== "duty" || phrase[at + 1]?.kind !== "hours") return phrase;
   return [phrase[at], ...phrase.slice(0, at), ...phrase.slice(at + 1)];
 }
@@ -42,6 +26,15 @@ function strayDays(phrase: Token[], index: number, phrases: Token[][]): Token[] 
     .flat();
 }
 
+/** Under several duties, a last line of days may be for all of them or for the last alone. */
+function closingDays(phrases: Token[][]): Token[] {
+  const last = phrases.at(-1) ?? [];
+  const above = phrases.slice(0, -1).flat();
+  if (!last.every(({ kind }) => kind === "days") || above.some(namesDays)) return [];
+  const earlier = above.slice(0, above.findLastIndex(({ kind }) => kind === "duty") + 1);
+  return earlier[0]?.kind === "duty" && earlier.some(({ kind }) => kind === "hours") ? last : [];
+}
+
 /** In "betaling 8-18 20 kr/time 18-23 10 kr/time", the last hours may be either price's. */
 function strayDuty(phrase: Token[]): Token[] {
   const [before, last] = phrase.filter((token) => token.kind === "duty").slice(-2);
@@ -50,10 +43,19 @@ function strayDuty(phrase: Token[]): Token[] {
   return last && encloses && last.aspect === before!.aspect && last.aspect !== "ban" ? [last] : [];
 }
 
+/** Alone between two duties that have no times, "øvrig tid" may be either's. */
+function isStrayOtherTimes(phrase: Token[], index: number, phrases: Token[][]): boolean {
+  const untimed = (other?: Token[]) => other?.every(({ kind }) => kind === "duty") ?? false;
+  const between = untimed(phrases[index - 1]) && untimed(phrases[index + 1]);
+  return between && phrase.every(({ kind }) => kind === "other_times");
+}
+
 /** Cuts duties and times into the phrases within which they belong together. */
 export function dutyPhrases(tokens: Token[], markUnread: MarkUnread): Token[][] {
   const lines = phrasesOf(tokens).flatMap((phrase) => cutBefore(phrase, opensNextDuty));
-  const phrases = joinHeadings(lines).map(dutyBeforeDays);
+  const phrases = carryHeadings(joinHeadings(lines), markUnread).map(dutyBeforeDays);
+  const strays = phrases.filter(isStrayOtherTimes);
   markUnread([...phrases.flatMap(strayDays), ...phrases.flatMap(strayDuty)]);
-  return phrases;
+  markUnread([...strays.flat(), ...closingDays(phrases)]);
+  return phrases.filter((phrase) => !strays.includes(phrase));
 }

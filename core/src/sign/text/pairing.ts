@@ -1,4 +1,4 @@
-import type { Token } from "./token.ts";
+import { isBreak, isLineBreak, type Token } from "./token.ts";
 
 /** A duty and its times, or some days and their hours. Either side may be empty. */
 export interface Pair {
@@ -27,7 +27,14 @@ export function phrasesOf(tokens: readonly Token[]): Token[][] {
     .filter((phrase) => phrase.length > 0);
 }
 
-const BREAK: Token = { kind: "break", lineBreak: false, from: 0, to: 0 };
+/** The same phrases with one break between each two, so that they can be put together again. */
+export function phrasesAndBreaks(tokens: readonly Token[]): Token[][] {
+  return cutBefore(tokens, (token, previous) => isBreak(token) !== isBreak(previous))
+    .map((run) => (isBreak(run[0]) ? [run.find(isLineBreak) ?? run[0]!] : run))
+    .filter((run, at) => at > 0 || !isBreak(run[0]));
+}
+
+export const BREAK: Token = { kind: "break", lineBreak: false, from: 0, to: 0 };
 
 /**
  * A head takes what follows it, also on later lines ("2 timer 8-18"), unless its phrase is

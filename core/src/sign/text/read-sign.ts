@@ -1,10 +1,16 @@
-import type { RuleContent } from "../../model/catalogue.ts";
+import { MONDAY_TO_FRIDAY, type RuleContent } from "../../model/catalogue.ts";
 import { ruleContent } from "../../model/rules.ts";
-import { isWaiver, readClauses, type Clause } from "./clauses.ts";
 import type { Duty } from "../duties.ts";
-import { cutBefore } from "./pairing.ts";
+import { withoutBrackets } from "./brackets.ts";
 import { rulesOf } from "./clause-rules.ts";
-import type { MarkUnread, Token } from "./token.ts";
+import { readClauses, type Clause } from "./clauses.ts";
+import { applyDiscounts } from "./discounts.ts";
+import { doubtsAbout, type MarkUnread, type SignAnswers } from "./doubts.ts";
+import { withoutHalfRead } from "./half-read.ts";
+import { joinPriceSteps } from "./price-steps.ts";
+import { withoutRepeats } from "./repeats.ts";
+import { takeRiders, withRiders } from "./riders.ts";
+import { isBreak, isCharge, isDuty, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -23,6 +29,7 @@ export interface SignOptions {
    * text begins with; with none it holds always, unless the text names the same duty.
    */
   duty?: Duty;
+  answers?: SignAnswers;
 }
 
 function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Clause[] {
@@ -35,7 +42,8 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
     Clause,
     ...Clause[],
   ];
-  const wording = (duty: Duty) => JSON.stringify(ruleContent(duty));
+  // "Parkering forbudt for lastbiler" repeats a ban, and says whom it is for.
+  const wording = (duty: Duty) => JSON.stringify({ ...ruleContent(duty), allowedSizes: null });
   const repeated = written.some(({ duties }) =>
     duties.some((duty) => wording(duty.terms) === wording(terms)),
   );
@@ -44,28 +52,62 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
     : [shown, ...written];
 }
 
-/** Reads the text of a Danish parking sign. */
-export function readSign(text: string, { duty }: SignOptions = {}): SignReading {
-  if (text.length > MAX_SIGN_LENGTH) return { rules: [], unread: [`${text.slice(0, 40)}…`] };
+/** Gives hours the days that their lack of any stands for, so that they can be explained. */
+function withWeekdays(words: Token[], clauses: Clause[]): Token[] {
+  const bare = clauses.filter(({ times }) =>
+    times.every(({ kind }) => kind !== "days" && kind !== "days_off"),
+  );
+  const starts = new Set(
+    bare.flatMap(({ times }) => times.flatMap((it) => (isBreak(it) ? [] : it.from))),
+  );
+  return words.map((word) =>
+    word.kind === "hours" && !word.roundTheClock && !word.openEnded && starts.has(word.from)
+      ? { ...word, days: word.days ?? MONDAY_TO_FRIDAY }
+      : word,
+  );
+}
+
+/** Reads tidy text, and tells what each word came to. */
+export function readText(text: string, { duty, answers }: SignOptions = {}) {
+  const doubts = doubtsAbout(text, answers);
+  const { markUnread } = doubts;
+  // Each step may meet words that it cannot place, and so leave more of the text in doubt.
+  const settled = (tokens: Token[]) => {
+    const left = withoutHalfRead(tokens);
+    markUnread(left.filter(({ kind }) => kind === "unknown"));
+    return left;
+  };
+  const tooLong: Token[] = [{ kind: "unknown", timeLike: true, from: 0, to: text.length }];
+  const found = text.length > MAX_SIGN_LENGTH ? tooLong : tokenise(text);
+  const words = settled(withoutBrackets(settled(found), doubts));
+  const { riders, rest } = takeRiders(words);
+  const tokens = [joinPriceSteps, withoutRepeats, applyDiscounts].reduce(
+    (before, step) => settled(step(before)),
+    settled(rest),
+  );
+  const clauses = duty ? clausesUnder(duty, tokens, markUnread) : readClauses(tokens, markUnread);
+  const stated = rulesOf(clauses, doubts);
+
+  const saysFree = tokens.some((token) => isDuty(token, "price") && !isCharge(token));
+  const onlyFree = saysFree && stated.length === 0 && !found.some(doubts.isUnread);
+  const rules = withRiders(
+    onlyFree ? [ruleContent({ pricePerHourDkk: 0 })] : stated,
+    riders,
+    doubts,
+  );
+  const unread = doubts
+    .unreadRuns(found)
+    .map((run) => ({ from: run[0]!.from, to: run.at(-1)!.to }));
+  return { rules, unread, words: withWeekdays(words, clauses), questions: doubts.questions() };
+}
+
+/** Unread words as they are shown. */
+export const excerpt = (words: string) =>
+  words.length > MAX_SIGN_LENGTH ? `${words.slice(0, 40)}…` : words.trim();
+
+/** Reads the text of a parking sign, in Danish or plain English. */
+export function readSign(text: string, options?: SignOptions): SignReading {
   const tidy = tidyText(text);
-  const tokens = tokenise(tidy);
-  const doubted = new Set<Token>(tokens.filter(({ kind }) => kind === "unknown"));
-  const markUnread: MarkUnread = (words) => words.forEach((word) => doubted.add(word));
-
-  const rules = rulesOf(
-    duty ? clausesUnder(duty, tokens, markUnread) : readClauses(tokens, markUnread),
-    markUnread,
-  );
-  const unread = cutBefore(
-    tokens,
-    (token, previous) => doubted.has(token) !== doubted.has(previous),
-  )
-    .filter((run) => doubted.has(run[0]!))
-    .map((run) => tidy.slice(run[0]!.from, run.at(-1)!.to));
-
-  const saysFree = tokens.some(
-    (token) => token.kind === "duty" && token.aspect === "price" && isWaiver(token),
-  );
-  const onlyFree = saysFree && rules.length === 0 && unread.length === 0;
-  return { rules: onlyFree ? [ruleContent({ pricePerHourDkk: 0 })] : rules, unread };
+  const { rules, unread } = readText(tidy, options);
+  return { rules, unread: unread.map(({ from, to }) => excerpt(tidy.slice(from, to))) };
 }

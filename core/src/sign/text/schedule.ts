@@ -1,7 +1,14 @@
 import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
 import { always, clockTimesOf, type When } from "../../when/index.ts";
+import type { Doubts } from "./doubts.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, type MarkUnread, type Token } from "./token.ts";
+import { isAboutTime, isOnlyDays, type Token, type TokenOf } from "./token.ts";
+
+type Hours = TokenOf<"hours">;
+
+const hoursIn = (tokens: Token[]) => tokens.filter((token) => token.kind === "hours");
+const wasBracketed = (token: Token) => token.kind === "hours" && token.days !== undefined;
+const on = (days: RuleDay[], hours: Hours): When => ({ days, ...clockTimesOf(hours) });
 
 /** In "weekend, hverdage 7-9", the weekend may be meant in full. */
 function listsWeekendFirst(head: Token[]): boolean {
@@ -16,28 +23,32 @@ function weekendStandsApart({ head, bodyFirst }: Pair, words: Token[]): boolean 
   return bodyFirst && onlyWeekend && words[words.indexOf(head[0]!) - 1]?.kind === "break";
 }
 
-/** With no `unnamed` days to fall back on, hours must name their own. */
-function timesOfPair({ head, body, bodyFirst }: Pair, unnamed: RuleDay[]): When[] {
-  const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
-  const days = named.length > 0 ? named : unnamed;
-  const hours = body.filter((token) => token.kind === "hours");
-  // In "8-18 10-14 søndag", the first hours may be the weekdays' or Sunday's.
-  if (days.length === 0 || (bodyFirst && hours.length > 1 && days.every((day) => day > 5)))
-    return [];
-  return hours.map(({ start, end, roundTheClock }) => {
-    const everyDay = roundTheClock && named.length === 0 && unnamed === MONDAY_TO_FRIDAY;
-    return { days: everyDay ? [...RULE_DAYS] : days, ...clockTimesOf({ start, end }) };
-  });
+/**
+ * Text has no colour. Hours may be Sunday's red ones if they come last, and either follow
+ * Saturday's or overlap those before them.
+ */
+function mayBeRed({ head, body, bodyFirst }: Pair, afterSaturday: boolean): Hours[] {
+  const figures = hoursIn(body).filter(({ roundTheClock }) => !roundTheClock);
+  if (afterSaturday && head.length === 0) return figures;
+  const last = figures.pop();
+  const overlaps = last && figures.some(({ start, end }) => start < last.end && last.start < end);
+  return overlaps && !bodyFirst ? [last] : [];
 }
 
-const inParentheses = (group: Token[] = []) =>
-  group.length > 2 && group[0]!.kind === "open" && group.at(-1)!.kind === "close";
-
-/** Hours that follow Saturday's may have been red on the sign, and text does not show that. */
-function unnamedDays(groups: Token[][], at: number): RuleDay[] {
-  const afterSaturday = inParentheses(groups[at - 1]);
-  if (inParentheses(groups[at])) return afterSaturday ? [] : [6];
-  return afterSaturday && at === groups.length - 1 ? [] : MONDAY_TO_FRIDAY;
+function timesOfPair(pair: Pair, unnamed: RuleDay[], perhapsRed: Hours[], doubts: Doubts): When[] {
+  const { head, body, bodyFirst } = pair;
+  const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
+  const hours = hoursIn(body);
+  // In "8-18 10-14 søndag", the first hours may be the weekdays' or Sunday's.
+  if (hours.length === 0 || (bodyFirst && hours.length > 1 && named.every((day) => day > 5))) {
+    doubts.markUnread([...head, ...body]);
+    return [];
+  }
+  const red = perhapsRed.length > 0 && doubts.ask("red", perhapsRed);
+  return hours.flatMap((each) => {
+    if (red !== false && perhapsRed.includes(each)) return red ? on([7, 8], each) : [];
+    return on(named.length > 0 ? named : each.roundTheClock ? [...RULE_DAYS] : unnamed, each);
+  });
 }
 
 /** The commas of "man, ons, fre 8-10" do not end a phrase. */
@@ -49,30 +60,47 @@ function joinDayLists(phrases: Token[][]): Token[][] {
   return lists.map((list) => list.flat());
 }
 
-/** Bare hours are Monday to Friday's, and those in parentheses Saturday's. */
-export function readSchedule(tokens: Token[], markUnread: MarkUnread): When[] {
+function statedTimes(tokens: Token[], unnamed: RuleDay[], doubts: Doubts): When[] {
   const words = tokens.filter(isAboutTime);
+  if (words.length === 0) return [always()];
   if (words.every((token) => token.kind === "days")) {
     return words.map(({ days }) => ({ ...always(), days }));
   }
   const groups = cutBefore(
     tokens,
-    (token, previous) => token.kind === "open" || previous.kind === "close",
+    (token, previous) => wasBracketed(token) !== wasBracketed(previous),
   ).filter((group) => group.some(isAboutTime));
   return groups.flatMap((group, at) => {
-    const inside = inParentheses(group) ? group.slice(1, -1) : group;
-    if (inside.some(({ kind }) => kind === "open" || kind === "close" || kind === "other_times")) {
-      markUnread(group);
+    if (wasBracketed(group[0]!)) return hoursIn(group).map((hours) => on(hours.days!, hours));
+    if (group.some(({ kind }) => kind === "other_times")) {
+      doubts.markUnread(group);
       return [];
     }
-    return pairUp(joinDayLists(phrasesOf(inside)), ({ kind }) => kind === "days").flatMap(
-      (pair) => {
-        const times = timesOfPair(pair, unnamedDays(groups, at));
-        if (times.length === 0) markUnread([...pair.head, ...pair.body]);
-        else if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, inside))
-          markUnread(pair.head);
-        return times;
-      },
-    );
+    const pairs = pairUp(joinDayLists(phrasesOf(group)), ({ kind }) => kind === "days");
+    return pairs.flatMap((pair) => {
+      if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, group))
+        doubts.markUnread(pair.head);
+      const perhapsRed = at === groups.length - 1 ? mayBeRed(pair, at > 0) : [];
+      return timesOfPair(pair, unnamed, perhapsRed, doubts);
+    });
   });
+}
+
+/** Days and hours. Bare hours are Monday to Friday's, unless a day of the weekend is excepted. */
+export function readWeek(tokens: Token[], doubts: Doubts): When[] {
+  const exceptions = tokens.filter((token) => token.kind === "days_off");
+  const daysOff = exceptions.flatMap(({ days }) => days);
+  const unnamed = daysOff.includes(6) || daysOff.includes(7) ? [...RULE_DAYS] : MONDAY_TO_FRIDAY;
+  const stated = statedTimes(
+    tokens.filter(({ kind }) => kind !== "days_off"),
+    unnamed,
+    doubts,
+  );
+  const left = stated.map((when) => ({
+    ...when,
+    days: when.days.filter((day) => !daysOff.includes(day)),
+  }));
+  if (left.every(({ days }) => days.length > 0)) return left;
+  doubts.markUnread(exceptions);
+  return stated;
 }

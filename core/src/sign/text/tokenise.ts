@@ -1,28 +1,60 @@
-import { DUTY_WORDS } from "./duty-words.ts";
-import { TIME_WORDS } from "./time-words.ts";
-import { UNKNOWN, isAboutTime, wording } from "./token.ts";
-import type { WordMeaning, Token, TokenOf, Wording } from "./token.ts";
-import { VEHICLE_WORDS } from "./vehicle-words.ts";
-
-const mark = (pattern: RegExp, meaning: WordMeaning): Wording => ({ pattern, read: () => meaning });
+import { withoutFillers } from "./fillers.ts";
+import { UNKNOWN, type Token } from "./token.ts";
+import { ASIDE_WORDS } from "./words/asides.ts";
+import { CONDITION_WORDS } from "./words/conditions.ts";
+import { DATE_WORDS } from "./words/dates.ts";
+import { DUTY_WORDS } from "./words/duties.ts";
+import { PRICE_WORDS } from "./words/prices.ts";
+import { TIME_WORDS } from "./words/times.ts";
+import { VEHICLE_WORDS } from "./words/vehicles.ts";
+import { mark, wording } from "./words/wording.ts";
 
 /** The first that matches wins. Each looks a bounded way ahead, so reading takes linear time. */
 const WORDINGS = [
-  mark(/:\n|[ :/"'-]/y, { kind: "filler" }),
+  mark(/(?:<-{1,3}>?|-{1,3}>|[←-⇿⟵-⟺➔➜➡⬅-⬍]\ufe0f?)(?: ?[←-⇿])?/y, {
+    kind: "aside",
+    topic: "arrow",
+  }),
+  mark(/:\n|[ :/"'*=-]/y, { kind: "filler" }),
   mark(/[&+]/y, { kind: "filler", sense: "and" }),
   // ".5 time" is not five hours.
   mark(/(?<!\S)[.,]\d+/y, UNKNOWN),
   mark(/\n/y, { kind: "break", lineBreak: true }),
-  mark(/[,;.!|]/y, { kind: "break", lineBreak: false }),
+  mark(/[,;.!|·•]/y, { kind: "break", lineBreak: false }),
   mark(/\(/y, { kind: "open" }),
   mark(/\)/y, { kind: "close" }),
+  ...DATE_WORDS,
   ...TIME_WORDS,
-  ...DUTY_WORDS,
+  ...CONDITION_WORDS,
   ...VEHICLE_WORDS,
-  wording("(?:p-|parkerings)?zone|restriktion|i tidsrummet|på|om|i", { kind: "filler" }),
-  wording("og|samt", { kind: "filler", sense: "and" }),
-  wording("parkering|p", { kind: "filler", sense: "parking" }),
-  mark(/[^ \n,;()]+/y, UNKNOWN),
+  ...PRICE_WORDS,
+  ...DUTY_WORDS,
+  ...ASIDE_WORDS,
+  // A line that ends in a preposition goes on in the next.
+  wording(String.raw`(?:i tidsrummet|på|om|i|on)\n?`, { kind: "filler" }),
+  wording("(?:p-|parkerings)?zone|restriktion|gælder(?: kun)?|gældende|applies|hele året|her", {
+    kind: "filler",
+  }),
+  wording(String.raw`og|samt|and|in[kc]l\.?|inklusive?|including`, {
+    kind: "filler",
+    sense: "and",
+  }),
+  wording(
+    "(?:park(?:er)?ing )?(?:er |is )?(?:tilladt|allowed|permitted)|(?:må (?:du|der)|(?:du|der) må) (?:holde|parkere)s?|you may park",
+    {
+      kind: "filler",
+      sense: "allowed",
+    },
+  ),
+  wording("(?:p-|parkerings)(?:plads|hus|kælder)|park(?:er)?ing|p", {
+    kind: "filler",
+    sense: "parking",
+  }),
+  // A comma between digits ends no phrase, so that no part of a figure is read alone.
+  mark(/(?:\d,(?=\d)|[^ \n,;()])+/y, ([word]) => ({
+    kind: "unknown",
+    timeLike: /\d-\d/.test(word),
+  })),
 ];
 
 /** Leaves one kind of dash, space and line break. */
@@ -34,60 +66,25 @@ export function tidyText(text: string): string {
 }
 
 function tokenAt(text: string, from: number): Token {
-  let match: RegExpExecArray | null = null;
-  const { pattern, read } = WORDINGS.find((candidate) => {
-    candidate.pattern.lastIndex = from;
-    return (match = candidate.pattern.exec(text));
-  })!;
-  return { ...read(match!), from, to: pattern.lastIndex };
-}
-
-const permitsParking = (token?: Token) => token?.kind === "duty" && token.aspect !== "ban";
-
-/** Whether dropping a filler could change what the times around it are for. */
-function bearsOnTimes(filler: TokenOf<"filler">, tokens: Token[]): boolean {
-  const words = tokens.filter(({ kind }) => kind !== "filler");
-  const before = words.filter(({ from }) => from < filler.from).reverse();
-  const after = words.slice(before.length);
-  // In "P-forbud, parkering 18-7", the hours are not the ban's.
-  if (filler.sense === "parking") {
-    const neighbours = [before[0], after.find((token) => !isAboutTime(token))];
-    return isAboutTime(after[0]) && !neighbours.some(permitsParking);
+  for (const read of WORDINGS) {
+    const token = read(text, from);
+    if (token) return token;
   }
-  // In "7-9 samt lørdag", the hours are not Saturday's.
-  const areLoneDays = (side: Token[]) =>
-    side[0]?.kind === "days" && side.find(({ kind }) => kind !== "days")?.kind !== "hours";
-  return (
-    (before[0]?.kind === "hours" && areLoneDays(after)) ||
-    (after[0]?.kind === "hours" && areLoneDays(before))
-  );
+  return { ...UNKNOWN, from, to: from + 1 };
 }
 
-function withoutFillers(tokens: Token[]): Token[] {
-  return tokens.flatMap((token) => {
-    if (token.kind !== "filler") return token;
-    return token.sense && bearsOnTimes(token, tokens) ? { ...token, ...UNKNOWN } : [];
-  });
-}
-
-/** Times beside an unknown word may be that word's: "varelevering 8-10", "søndag undtaget". */
-function spreadUnknown(tokens: Token[], text: string): Token[] {
-  const forget = (index: number) =>
-    (tokens[index] = { ...tokens[index]!, kind: "unknown", timeLike: true });
-  tokens.forEach((token, index) => {
-    const brokenHours =
-      token.kind === "unknown" && /\d ?- ?\d/.test(text.slice(token.from, token.to));
-    if (brokenHours || (isAboutTime(token) && tokens[index - 1]?.kind === "unknown")) forget(index);
-  });
-  for (let index = tokens.length - 2; index >= 0; index--) {
-    if (tokens[index]!.kind === "days" && tokens[index + 1]!.kind === "unknown") forget(index);
-  }
-  return tokens;
+/** A note quotes the sign, capitals and all. */
+function withNoteFrom(text: string, token: Token): Token {
+  if (!("terms" in token) || !token.terms.note) return token;
+  return { ...token, terms: { ...token.terms, note: text.slice(token.from, token.to) } };
 }
 
 /** Takes tidy text. Every character is part of a token, and only fillers are dropped. */
 export function tokenise(text: string): Token[] {
+  // Patterns that ignore case take several times as long to compile.
+  const lower = text.replace(/[A-ZÀ-Þ]/g, (letter) => letter.toLowerCase());
   const tokens: Token[] = [];
-  for (let at = 0; at < text.length; at = tokens.at(-1)!.to) tokens.push(tokenAt(text, at));
-  return spreadUnknown(withoutFillers(tokens), text);
+  for (let at = 0; at < text.length; at = tokens.at(-1)!.to)
+    tokens.push(withNoteFrom(text, tokenAt(lower, at)));
+  return withoutFillers(tokens);
 }

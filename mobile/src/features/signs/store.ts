@@ -1,5 +1,5 @@
 import { HOUR_MS, bareSign, isFarFrom } from "@kvarter/core";
-import type { Instant, PostedSign, SignFace, Signpost, Spot } from "@kvarter/core";
+import type { Instant, PostedSign, SignFace, SignQuestion, Signpost, Spot } from "@kvarter/core";
 import { create } from "zustand";
 
 interface PoleDraft extends Signpost {
@@ -33,6 +33,15 @@ export function updateSign(changes: Partial<PostedSign>, index = usePole.getStat
   usePole.setState(({ signs }) => ({
     signs: signs.map((sign, at) => (at === index ? { ...sign, ...changes } : sign)),
   }));
+}
+
+/** A question, and the place on the pole of the sign that raises it. */
+export type PoleQuestion = SignQuestion & { index: number };
+
+/** With no answer, it is asked again. */
+export function answerQuestion({ key, index }: PoleQuestion, answer?: boolean) {
+  const { answers } = usePole.getState().signs[index]!;
+  updateSign({ answers: { ...answers, [key]: answer } }, index);
 }
 
 export function pickFace(face: SignFace) {

@@ -86,8 +86,6 @@ export const signs: typeof english = {
     carCoversVans: "Bilen dækker også varebiler op til 3.500 kg.",
   },
   ambiguities: {
-    whose_hours:
-      "Hvor står tidsrummet? Under »undtagen« hører det til undtagelsen, og så gælder selve reglen altid.",
     scope_missing: "Vælg Kun eller Undtagen til symbolerne.",
     only_under_ban:
       "Et forbud gælder sjældent kun disse køretøjer. Se efter »undtagen« eller »gælder ikke«, og vælg Undtagen.",
@@ -97,8 +95,34 @@ export const signs: typeof english = {
     terms_missing:
       "Den slags skilt har altid vilkår. Tilføj tidsbegrænsningen eller teksten på det.",
   },
+  questions: {
+    red: {
+      question: "Står {{hours}} med rødt?",
+      why: "Røde tal gælder søn- og helligdage.",
+      no: "Ikke rødt",
+      yes: "Ja, rødt",
+      saidNo: "Du svarede, at {{hours}} ikke er rødt. Ret svaret",
+      saidYes: "Du svarede, at {{hours}} er rødt. Ret svaret",
+    },
+    saturday: {
+      question: "Betyder {{hours}} lørdag?",
+      why: "På en undertavle gør det, på private skilte sjældent. Er du i tvivl, så vælg Alle dage.",
+      no: "Alle dage",
+      yes: "Lørdag",
+      saidNo: "Du svarede, at {{hours}} gælder alle dage. Ret svaret",
+      saidYes: "Du svarede, at {{hours}} gælder lørdag. Ret svaret",
+    },
+    hours_above: {
+      question: "Står {{hours}} over eller under undtagelsen?",
+      why: "Under »undtagen« eller »tilladt« hører tiden til undtagelsen, og så gælder reglen altid.",
+      no: "Under",
+      yes: "Over",
+      saidNo: "Du svarede, at {{hours}} står under undtagelsen. Ret svaret",
+      saidYes: "Du svarede, at {{hours}} står over undtagelsen. Ret svaret",
+    },
+  },
   verdict: {
-    hoursAbove: "Tidsrummet står ovenover",
+    answerFirst: "{{hours}} kan læses på to måder. Svar på spørgsmålet nedenfor.",
     anyVehicle: "Intet køretøj valgt",
     for: {
       car: "For {{name}} · {{fuel}}",
@@ -118,12 +142,7 @@ export const signs: typeof english = {
     title: "Linje for linje",
     remove: "Fjern {{line}}",
     unread: "Ikke forstået",
-    otherTimes: "På alle andre tidspunkter",
-    noCharge: "Ingen betaling",
-    noLimit: "Ingen tidsbegrænsning",
-    payment: "Du skal betale",
-    freeMinutes: "{{duration}} gratis",
-    someExempt: "Gælder ikke, hvis du har tilladelse eller særlig ret",
+    in_question: "Venter på dit svar",
   },
   rules: { sign: "Skiltets regler", around: "Gælder også her" },
 };

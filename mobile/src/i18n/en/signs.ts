@@ -87,8 +87,6 @@ export const signs = {
     carCoversVans: "The car also stands for vans up to 3,500 kg.",
   },
   ambiguities: {
-    whose_hours:
-      "Where do the hours stand? Below “undtagen”, they belong to the exception, and the rule itself always applies.",
     scope_missing: "Choose Only or Except for the symbols.",
     only_under_ban:
       "A ban on these vehicles alone is rare. Look for “undtagen” or “gælder ikke”, and choose Except.",
@@ -97,8 +95,34 @@ export const signs = {
     duty_missing: "What applies in these hours? Add the limit or the words above them.",
     terms_missing: "This kind of sign comes with terms. Add the limit or the words on it.",
   },
+  questions: {
+    red: {
+      question: "Is {{hours}} printed in red?",
+      why: "Red hours are for Sundays and holidays.",
+      no: "Not red",
+      yes: "Yes, red",
+      saidNo: "You said that {{hours}} is not red. Change",
+      saidYes: "You said that {{hours}} is red. Change",
+    },
+    saturday: {
+      question: "Does {{hours}} mean Saturday?",
+      why: "On a street plate it does; on a private sign, seldom. If unsure, choose Every day.",
+      no: "Every day",
+      yes: "Saturday",
+      saidNo: "You said that {{hours}} is for every day. Change",
+      saidYes: "You said that {{hours}} is for Saturday. Change",
+    },
+    hours_above: {
+      question: "Is {{hours}} above or below the exception?",
+      why: "Below “undtagen” or “tilladt”, the hours are the exception’s, and the rule always applies.",
+      no: "Below it",
+      yes: "Above it",
+      saidNo: "You said that {{hours}} is below the exception. Change",
+      saidYes: "You said that {{hours}} is above the exception. Change",
+    },
+  },
   verdict: {
-    hoursAbove: "The hours stand above it",
+    answerFirst: "{{hours}} can be read in two ways. Answer the question below.",
     anyVehicle: "No vehicle chosen",
     for: {
       car: "For {{name}} · {{fuel}}",
@@ -118,12 +142,7 @@ export const signs = {
     title: "Line by line",
     remove: "Remove {{line}}",
     unread: "Not understood",
-    otherTimes: "At all other times",
-    noCharge: "No charge",
-    noLimit: "No time limit",
-    payment: "Payment is due",
-    freeMinutes: "{{duration}} free",
-    someExempt: "Except with a permit or special right",
+    in_question: "Waits for your answer",
   },
   rules: { sign: "The sign’s rules", around: "Also applies here" },
 };

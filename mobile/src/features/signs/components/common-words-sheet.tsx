@@ -7,8 +7,8 @@ import { Sheet } from "@/components/overlay";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { usePhrases } from "@/hooks/use-phrases";
 import { size, space } from "@/theme/tokens";
-import { useLineMeaning } from "../hooks/use-line-meaning";
 import { updateSign } from "../store";
 import { COMMON_WORDS } from "../wordings";
 
@@ -25,7 +25,7 @@ function withLine(words: string, line: string): string {
 /** Danish sign words with what they mean, to tick rather than spell. */
 export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(): void }) {
   const { t } = useTranslation(["signs", "common"]);
-  const meaningOf = useLineMeaning();
+  const { signLine } = usePhrases();
   const lines = plateLines(sign);
   return (
     <Sheet title={t("text.common")} note={t("text.commonNote")} onClose={onClose}>
@@ -44,7 +44,7 @@ export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(
               <Column fill gap="none">
                 <Text weight="semibold">{offer.text}</Text>
                 <Text variant="note" ink="quiet">
-                  {meaningOf(offer)}
+                  {signLine(offer.meanings)}
                 </Text>
               </Column>
               <Icon

@@ -7,9 +7,9 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text, type Ink } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { usePhrases } from "@/hooks/use-phrases";
 import { size, space } from "@/theme/tokens";
 import { FacePicture } from "../drawings/face";
-import { useLineMeaning } from "../hooks/use-line-meaning";
 import { updateSign, removeSign } from "../store";
 
 interface LineByLineProps {
@@ -22,7 +22,7 @@ interface LineByLineProps {
 /** One sign and each line of its plate, with what it means and a way to take it off. */
 export function LineByLine({ sign, plate: { lines, symbolEffect }, index }: LineByLineProps) {
   const { t } = useTranslation("signs");
-  const meaningOf = useLineMeaning();
+  const { signLine } = usePhrases();
   const { face, symbols, scope } = sign;
   const names = symbols.map((symbol) => t(`symbols.names.${symbol}`)).join(", ");
   return (
@@ -38,8 +38,8 @@ export function LineByLine({ sign, plate: { lines, symbolEffect }, index }: Line
           key={line.source}
           text={line.text}
           ink={line.source === "red" ? "bad" : "main"}
-          meaning={line.understood ? meaningOf(line) : t("lines.unread")}
-          doubted={!line.understood}
+          meaning={line.state === "understood" ? signLine(line.meanings) : t(`lines.${line.state}`)}
+          doubted={line.state !== "understood"}
           onRemove={() => updateSign(withoutLine(sign, line), index)}
         />
       ))}

@@ -1,5 +1,5 @@
+import { isOpenQuestion } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { NoticeLine } from "@/components/notice";
 import { Column } from "@/components/stack";
@@ -11,10 +11,17 @@ import { Verdict } from "@/shared/place/verdict";
 import { useActiveVehicle } from "@/state/vehicles/store";
 import { statusLook } from "@/theme/status-look";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
-import { updateSign, answerPayment, usePole } from "../store";
+import { answerPayment, answerQuestion, usePole } from "../store";
 import { PaymentQuestion } from "./payment-question";
 
-export function VerdictCard({ cardFacts, place, ruleSet, plates, paymentUnstated }: SignVerdict) {
+export function VerdictCard({
+  cardFacts,
+  place,
+  ruleSet,
+  plates,
+  questions,
+  paymentUnstated,
+}: SignVerdict) {
   const { t } = useTranslation("signs");
   const phrases = usePhrases();
   const openWithPlan = useOpenWithPlan();
@@ -28,10 +35,12 @@ export function VerdictCard({ cardFacts, place, ruleSet, plates, paymentUnstated
     (gap) => gap.reason === "fee_unknown" && cardFacts.doubts.includes(gap),
   );
   const words = phrases.card({ ...cardFacts, doubts });
-  const ambiguities = [...new Set(plates.flatMap(({ ambiguity }) => ambiguity ?? []))].map(
-    (ambiguity) => ({ kind: "doubt", text: t(`ambiguities.${ambiguity}`) }) as const,
-  );
-  const unplaced = plates.findIndex(({ ambiguity }) => ambiguity === "whose_hours");
+  const asked = questions.find(isOpenQuestion);
+  const ambiguities = [...new Set(plates.flatMap(({ ambiguity }) => ambiguity ?? []))];
+  const unsettled = [
+    ...(asked ? [t("verdict.answerFirst", { hours: asked.text })] : []),
+    ...ambiguities.map((ambiguity) => t(`ambiguities.${ambiguity}`)),
+  ].map((text) => ({ kind: "doubt", text }) as const);
   return (
     <Card testID="sign-verdict" edge={statusLook[words.status].tone}>
       <Column gap="xs" aria-live="polite">
@@ -43,17 +52,9 @@ export function VerdictCard({ cardFacts, place, ruleSet, plates, paymentUnstated
               })
             : t("verdict.anyVehicle")}
         </Text>
-        <Verdict words={{ ...words, remarks: [...ambiguities, ...words.remarks] }} />
+        <Verdict words={{ ...words, remarks: [...unsettled, ...words.remarks] }} />
       </Column>
-      {unplaced >= 0 && (
-        <Button
-          compact
-          look="soft"
-          label={t("verdict.hoursAbove")}
-          onPress={() => updateSign({ hoursAboveException: true }, unplaced)}
-        />
-      )}
-      {feeOpen && <PaymentQuestion privateLand={cardFacts.privateLand} />}
+      {feeOpen && !asked && <PaymentQuestion privateLand={cardFacts.privateLand} />}
       <Column gap="xs">
         <DayBar timeline={place.timeline} at={cardFacts.at} />
         {words.footnote && (
@@ -62,6 +63,19 @@ export function VerdictCard({ cardFacts, place, ruleSet, plates, paymentUnstated
           </Text>
         )}
       </Column>
+      {questions
+        .filter((question) => !isOpenQuestion(question))
+        .map((question) => (
+          <NoticeLine
+            key={`${question.index} ${question.key}`}
+            tone="neutral"
+            icon="time-outline"
+            text={t(`questions.${question.kind}.${question.answer ? "saidYes" : "saidNo"}`, {
+              hours: question.text,
+            })}
+            onPress={() => answerQuestion(question)}
+          />
+        ))}
       {paymentUnstated && noPaymentSeen && (
         <NoticeLine
           tone="neutral"

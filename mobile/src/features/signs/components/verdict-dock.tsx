@@ -1,3 +1,5 @@
+import { isOpenQuestion } from "@kvarter/core";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon";
@@ -8,12 +10,18 @@ import { usePhrases } from "@/hooks/use-phrases";
 import { PlaceActions } from "@/shared/place/place-actions";
 import { statusLook } from "@/theme/status-look";
 import type { SignVerdict } from "../hooks/use-sign-verdict";
+import { answerQuestion, type PoleQuestion } from "../store";
+import { QuestionBox } from "./question-box";
 
 /** What the page needs to show one sign, its controls and the verdict's headline at once. */
 const ROOM_FOR_ALL = 760;
 
-/** The way on. Where the verdict card lies out of sight of the controls, its headline stands here. */
-export function VerdictDock({ cardFacts, place, placeRef, plates }: SignVerdict) {
+/**
+ * The way on, or the question that stands in its way. Where the verdict card lies out of sight of
+ * the controls, its headline stands here.
+ */
+export function VerdictDock({ cardFacts, place, placeRef, plates, questions }: SignVerdict) {
+  const asked = questions.find(isOpenQuestion);
   const { headline, figure, status } = usePhrases().card(cardFacts);
   const typing = useKeyboardVisible();
   const { top, bottom } = useSafeAreaInsets();
@@ -32,8 +40,23 @@ export function VerdictDock({ cardFacts, place, placeRef, plates }: SignVerdict)
           </Text>
         </Row>
       )}
-      {!typing && <PlaceActions place={placeRef} timeline={place.timeline} />}
+      {!typing && asked && <HoursQuestion asked={asked} />}
+      {!typing && !asked && <PlaceActions place={placeRef} timeline={place.timeline} />}
     </>
+  );
+}
+
+function HoursQuestion({ asked }: { asked: PoleQuestion }) {
+  const { t } = useTranslation("signs");
+  const { kind, text: hours } = asked;
+  return (
+    <QuestionBox
+      question={t(`questions.${kind}.question`, { hours })}
+      why={t(`questions.${kind}.why`)}
+      no={t(`questions.${kind}.no`)}
+      yes={t(`questions.${kind}.yes`)}
+      onAnswer={(yes) => answerQuestion(asked, yes)}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/use-now";
 import { usePlace } from "@/shared/place/use-place";
 import { useSurroundings } from "@/state/surroundings";
-import { usePole } from "../store";
+import { usePole, type PoleQuestion } from "../store";
 
 /** What the pole at `spot` means right now. There is no verdict until it has a sign. */
 export function useSignVerdict(spot: Spot) {
@@ -30,7 +30,10 @@ export function useSignVerdict(spot: Spot) {
 
   const dieselTown = dieselTownAt(spot, place.timeline.vehicle);
   const cardFacts = { ...cardFactsOf(place, now), dieselTown };
-  return { text, verdict: { ...reading, placeRef, place, cardFacts } };
+  const questions = reading.plates.flatMap((plate, index) =>
+    plate.questions.map((question): PoleQuestion => ({ ...question, index })),
+  );
+  return { text, verdict: { ...reading, questions, placeRef, place, cardFacts } };
 }
 
 export type SignVerdict = NonNullable<ReturnType<typeof useSignVerdict>["verdict"]>;

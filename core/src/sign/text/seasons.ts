@@ -1,0 +1,42 @@
+import type { When } from "../../when/index.ts";
+import type { Doubts } from "./doubts.ts";
+import { cutBefore, phrasesAndBreaks } from "./pairing.ts";
+import { readWeek } from "./schedule.ts";
+import { isAboutTime, type Token } from "./token.ts";
+
+const isDates = (token?: Token) => token?.kind === "dates";
+const isWeekly = (token: Token) => isAboutTime(token) && !isDates(token);
+
+/** Dates are for the times in their own phrase and, if they lead it, for those that follow. */
+function sectionsOf(tokens: Token[]): Token[][] {
+  const endsInDates = (phrase: Token[]) => isDates(phrase.at(-1)) && phrase.some(isWeekly);
+  const sections = cutBefore(
+    phrasesAndBreaks(tokens),
+    (phrase, previous) => phrase.some(isDates) || endsInDates(previous),
+  )
+    .map((phrases) => phrases.flat())
+    .filter((section) => section.some(isAboutTime));
+  // On a last line that only completes those above, they are for all of them.
+  const [above = [], last = []] = sections;
+  const has = (section: Token[], kind: Token["kind"]) => section.some((it) => it.kind === kind);
+  const ownTimes = (["hours", "days"] as const).some((kind) => has(last, kind) && has(above, kind));
+  const forAll = sections.length === 2 && !has(above, "dates") && !ownTimes;
+  return forAll ? [tokens] : sections;
+}
+
+/** All the times of one duty. */
+export function readSchedule(tokens: Token[], doubts: Doubts): When[] {
+  const namesWeek = tokens.some(isWeekly);
+  return sectionsOf(tokens).flatMap((section) => {
+    const dates = section.filter((token) => token.kind === "dates");
+    if (dates.length > 1 || (namesWeek && !section.some(isWeekly))) {
+      doubts.markUnread(section);
+      return [];
+    }
+    const week = readWeek(
+      section.filter((token) => !isDates(token)),
+      doubts,
+    );
+    return week.map((when) => ({ ...when, ...dates[0]?.dates }));
+  });
+}

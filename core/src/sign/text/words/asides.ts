@@ -1,0 +1,87 @@
+import type { AsideTopic } from "../token.ts";
+import { MONEY } from "./quantities.ts";
+import { mentioned, wording } from "./wording.ts";
+
+const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
+
+const DISC =
+  "(?:(?:med|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set) )?(?:din |a |your )?" +
+  "(?:korrekt (?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:parking )?dis[ck])";
+
+const TERMS =
+  "(?:(?:parkerings)?(?:regler|bestemmelser|betingelser)(?:ne)?|vilkår(?:ene)?|ovenstående)";
+const BREACH = `(?:ved )?(?:overtrædelser?|manglende overholdelse)(?: af ${TERMS})?|(?:ved )?ulovlig parkering`;
+const LEADS_TO =
+  "(?:kan |vil )?(?:medfører?|udløser?|koster|pålægges|udstedes|opkræves)(?: der)?(?: en)?";
+const FINE = "kontrol(?:afgift|gebyr)|bøde|(?:control|penalty) (?:fee|charge)|(?:parking )?fine";
+const FINE_SUM = String.raw`(?:(?: på| of|:)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?)?`;
+
+const WORKS =
+  "(?:gade)?fejning|snerydning|vintertjeneste|renhold(?:else)?|rengøring|vejarbejde|byggeri|" +
+  "flytning|torvedage?|marked|arrangement|street cleaning|road works";
+const SPOTS =
+  "port(?:en)?|(?:ind|ud)kørse?l(?:en)?|garage(?:n|rne)?|indgang(?:en)?|vendeplads(?:en)?|" +
+  "rabat(?:ten)?|fortov(?:et)?|græs(?:set)?|gården|kørebanen|vejen|området|pladsen|begge sider(?: af vejen)?";
+
+/** Words that set no terms of their own. */
+export const ASIDE_WORDS = [
+  aside("disc", `${mentioned(DISC)}|tidsbegræns(?:et|ning)|korttids-?parkering`),
+  aside(
+    "fine",
+    `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|${FINE})${FINE_SUM}(?: (?:${BREACH}))?`,
+  ),
+  aside(
+    "private",
+    "privat (?:(?:parkerings)?(?:område|areal)|grund|ejendom|vej|(?:p-|parkerings)plads|parkering(?! forbudt))|" +
+      "private (?:property|land|area|parking|car park)",
+  ),
+  aside(
+    "pay_code",
+    String.raw`(?:(?:område|zone|p-)(?:kode|nr\.?|nummer)|(?:area|zone) code):? ?\d{3,6}`,
+  ),
+  aside(
+    "prices",
+    "(?:p-|parkerings|normal)?(?:pris(?:er|liste)?|takst(?:er)?)|(?:det )?koster|costs|prices?|rates?|inkl\\.? moms",
+  ),
+  // Without its hours, a night price would be taken to hold always.
+  aside(
+    "prices",
+    String.raw`(?:dag|aften|nat)(?:takst|pris)(?=[^\d\n]{0,24}\d\d?(?:[.:]\d\d)? ?-)`,
+  ),
+  aside(
+    "towing",
+    "(?:(?:uvedkommende|ulovligt parkerede) )?(?:køretøjer|biler) (?:kan |vil )?(?:blive )?" +
+      "(?:fjerne[st]|bortbugsere[st]|bugsere[st] (?:væk|bort))(?: (?:for|på) ejer(?:en)?s regning(?: og risiko)?)?|" +
+      "(?:unauthori[sz]ed )?(?:vehicles|cars) (?:will|may) be (?:towed(?: away)?|removed)",
+  ),
+  aside(
+    "reason",
+    String.raw`(?:(?:pga\.?|på grund af|grundet|af hensyn til|due to) )?(?:${WORKS})`,
+  ),
+  aside(
+    "place",
+    `(?:foran|ud for|på|i) (?:hele )?(?:${SPOTS})|(?:brandvej|redningsvej|vendeplads|fire lane)(?: skal (?:holdes fri|friholdes))?`,
+  ),
+  aside(
+    "place",
+    `(?:${SPOTS}|brandvej) (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|keep clear`,
+  ),
+  aside(
+    "drop_off",
+    "(?:kun )?(?:til )?(?:afsætning|aflevering)(?: (?:og|/) afhentning)?(?: af (?:børn|elever|passagerer))?|" +
+      "kys (?:og|&) kør|kiss (?:and|&) (?:ride|fly)|drop-? off(?: only)?",
+  ),
+  aside("bay_count", String.raw`\d{1,3} ?(?:(?:p-)?pladser|plads|båse|spaces|bays)`),
+  aside(
+    "camera",
+    "(?:automatisk )?nummerplade(?:genkendelse|scanning|aflæsning)|(?:video|kamera|tv)-?overvåg(?:ning|et)|cctv",
+  ),
+  aside(
+    "own_risk",
+    "(?:al )?(?:parkering )?(?:sker )?på eget ansvar|(?:park(?:ing)? )?at (?:your )?own risk",
+  ),
+  aside(
+    "small_print",
+    String.raw`velkommen|welcome|tak|thank you|www\.[a-z-]{1,30}\.(?:dk|com)|tlf[.:]{0,2} (?:\d\d ?){3}\d\d`,
+  ),
+];

@@ -1,0 +1,37 @@
+import type { Condition } from "../../../model/catalogue.ts";
+import { FORBIDDEN, NO_PARKING } from "./duties.ts";
+import { CUSTOMERS } from "./groups.ts";
+import { ONLY, demanded, wording } from "./wording.ts";
+
+const condition = (source: string, name: Condition) =>
+  wording(source, { kind: "condition", condition: name });
+
+export const CHARGING =
+  "(?:(?:(?:under|ved|til) )?(?:aktiv )?(?:op)?ladning(?: af el-?biler)?|(?:der|som) (?:op)?lader|" +
+  "(?:while |when )?charging)";
+
+const BAYS =
+  "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|anviste|marked|designated) " +
+  "(?:p-|parkerings)?(?:båse?|pladser|felter|bays?|spaces)|båsene|(?:af|op)mærkning(?:en)?)";
+const PLATE =
+  "(?:(?:af |din |dit |your )?(?:nummerpladen?|bil(?:en)?|køretøj(?:et)?|(?:(?:number|licen[cs]e) )?plate|car))";
+const WHERE =
+  "(?: (?:i|på|ved|via|at) (?:the )?(?:butikken|reception(?:en)?|app(?:en)?|skærmen|standeren|automaten|ankomst))?";
+
+export const CONDITION_WORDS = [
+  condition(
+    `${NO_PARKING} (?:uden for|outside) ${BAYS}|parkering uden for ${BAYS} ${FORBIDDEN}`,
+    "marked_bays",
+  ),
+  condition(
+    `(?:park[eé]r |park )?(?:${ONLY} |skal ske |only )?(?:i|på|inden for|in|within) ${BAYS}(?: only)?|${BAYS} only`,
+    "marked_bays",
+  ),
+  condition(
+    `(?:${demanded(`(?:nummerplade)?registrering(?: ${PLATE})?|registration`)}|` +
+      `(?:husk at |please )?(?:registr[eé]re?|register|indtast|enter) ${PLATE}|${PLATE} skal registreres)${WHERE}`,
+    "registration",
+  ),
+  condition(`for ${CUSTOMERS}(?: only)?`, "customers"),
+  condition(CHARGING, "charging"),
+];

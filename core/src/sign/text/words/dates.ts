@@ -1,0 +1,82 @@
+import { addDays, inLeapYear, isRealDate } from "../../../time/date-text.ts";
+import type { Dates } from "../../../when/index.ts";
+import { UNKNOWN, type WordMeaning } from "../token.ts";
+import { TO } from "./times.ts";
+import { AT_PHRASE_END, EXCEPT, wholeMatch, wordList, wording } from "./wording.ts";
+
+const MONTH_NAMES =
+  "jan(?:uary?)? feb(?:ruary?)? mar(?:ts|ch)? apr(?:il)? ma[jy] jun[ie]? jul[iy]? aug(?:ust)? " +
+  "sep(?:tember|t)? o[kc]t(?:ober)? nov(?:ember)? dec(?:ember)?";
+const MONTHS = wordList(
+  MONTH_NAMES.split(" ").map((name, index) => [String.raw`${name}\.?`, index + 1] as const),
+);
+
+/** A month with no day is meant in full. */
+interface Edge {
+  day?: string;
+  month: number;
+  year?: string;
+}
+
+const YEAR = String.raw`(20\d\d)`;
+const NAMED = String.raw`(?:(\d\d?)\.? ?)?(${MONTHS.any})(?: ?${YEAR})?`;
+const SLASHED = String.raw`(\d\d?)/(\d\d?)(?:[ /-]${YEAR})?(?!\d)`;
+/** Without its last full stop, "1.10" could be a time of day. */
+const DOTTED = String.raw`(\d\d?)\.(\d\d?)\.${YEAR}?(?!\d)`;
+const FORMS = [NAMED, SLASHED, DOTTED];
+const formMatchers = FORMS.map(wholeMatch);
+
+const THE = String.raw`(?:den |d\. )?`;
+const EDGE = `(${FORMS.join("|").replace(/\((?!\?)/g, "(?:")})`;
+const DATES =
+  `(?:(?:i perioden|i|in) )?(?:(?:fra |from )?${THE}(?:${EDGE}|` +
+  String.raw`(\d\d?)\.)(?:${TO}|( og | and )))?${THE}${EDGE}(?: måned)?`;
+
+function edgeOf(text: string): Edge {
+  const [, day, month = "", year] = formMatchers.map((matches) => matches(text)).find(Boolean)!;
+  return { day, month: MONTHS.valueOf(month) ?? Number(month), year };
+}
+
+const dayOfYear = (month: number, day: string | number) =>
+  [month, day].map((part) => String(part).padStart(2, "0")).join("-");
+const shifted = (day: string, days: number) => addDays(inLeapYear(day), days).slice(5);
+
+function datesBetween(first: Edge, last: Edge): Dates | null {
+  const exists = (day: string, year?: string) =>
+    isRealDate(year ? `${year}-${day}` : inLeapYear(day));
+  const from = dayOfYear(first.month, first.day ?? 1);
+  const until = (last.day ? [last.day] : [31, 30, 29, 28])
+    .map((day) => dayOfYear(last.month, day))
+    .find((day) => exists(day, last.year));
+  if (!until || !exists(from, first.year ?? last.year)) return null;
+  if (!last.year) return first.year ? null : { season: { from, until } };
+  const [validFrom, validUntil] = [`${first.year ?? last.year}-${from}`, `${last.year}-${until}`];
+  return validFrom <= validUntil ? { validFrom, validUntil } : null;
+}
+
+function datesOf([, firstText, firstDay, and, lastText = ""]: RegExpExecArray): Dates | null {
+  const last = edgeOf(lastText);
+  const first = firstText ? edgeOf(firstText) : { ...last, day: firstDay ?? last.day };
+  // "1/2" alone is no date, and "juni og august" is no unbroken season.
+  const bareFigures = !firstText && !firstDay && !last.year && !/[a-z]/i.test(lastText);
+  const apart = and && (first.day || last.day || (first.month % 12) + 1 !== last.month);
+  return bareFigures || apart ? null : datesBetween(first, last);
+}
+
+function readDates(match: RegExpExecArray): WordMeaning | null {
+  const dates = datesOf(match);
+  return dates && { kind: "dates", dates };
+}
+
+function readOffSeason(match: RegExpExecArray): WordMeaning {
+  const off = datesOf(match)?.season;
+  if (!off || shifted(off.until, 1) === off.from) return UNKNOWN;
+  const season = { from: shifted(off.until, 1), until: shifted(off.from, -1) };
+  return { kind: "dates", dates: { season } };
+}
+
+export const DATE_WORDS = [
+  wording(`(?:${EXCEPT}|dog ikke|ikke) ${DATES}${AT_PHRASE_END}`, readOffSeason),
+  wording(`${DATES} ?(?:er )?(?:undtaget|excepted)${AT_PHRASE_END}`, readOffSeason),
+  wording(DATES, readDates),
+];

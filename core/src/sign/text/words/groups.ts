@@ -1,0 +1,104 @@
+import type { BayHolder } from "../../../model/catalogue.ts";
+import type { Fuel, VehicleSize } from "../../../model/driver.ts";
+import type { WordMeaning } from "../token.ts";
+import { AND, WORD_END, matcher, type Wording } from "./wording.ts";
+
+/** Vehicles or people that a sign singles out. Empty `sizes` means none of our vehicles. */
+export interface Group {
+  fuel?: Fuel;
+  sizes?: VehicleSize[];
+  holder?: BayHolder;
+  customers?: boolean;
+}
+
+const CAR = "(?:bil(?:er)?|køretøj(?:er)?|cars?|vehicles?)";
+const CARS = `-? ${CAR}`;
+const VALID = "(?:(?:gyldigt?|særlig|synlig|digital|elektronisk|(?:a )?valid) ){0,2}";
+const WITH = `(?:(?:${CAR} )?(?:med|with) )?`;
+
+export const PERMIT =
+  `${VALID}(?:(?:p-? |parkerings|beboer|gæste|erhvervs)?(?:tilladelse|licens)|` +
+  "(?:p-|parkerings|beboer|gæste)kort|(?:a )?(?:parking )?permit)";
+export const CUSTOMERS =
+  "(?:(?:vores|(?:butik|forretning|cent|hotel|restaurant|klinik|ejendom|hus)[a-z]{1,6}s|hotel|restaurant|butiks|shop) )?" +
+  "(?:kunder|gæster|besøgende|patienter|customers?|guests?|visitors?)";
+/** No car or van weighs more. */
+export const OVER_3500_KG = String.raw`(?:(?:med )?(?:en )?(?:tilladt )?totalvægt (?:på )?)?over (?:3\.?500 kg|3[.,]5 t(?:ons?)?)\.?(?: totalvægt)?`;
+
+const NAMES: [string, Group][] = [
+  [`(?:${CAR}|lastbiler) ${OVER_3500_KG}`, { sizes: [] }],
+  [`${WITH}${VALID}(?:handicap|invalide)-?(?:parkerings)?(?:kort|skilt)`, { holder: "disabled" }],
+  [`permit holders?|${WITH}${PERMIT}|licenshavere`, { holder: "permit" }],
+  [`el(?:ektriske|ectric)?${CARS}|evs?`, { fuel: "electric", holder: "electric" }],
+  [`(?:plug-?in[- ]?|lade)hybrid(?:${CARS}|er)?`, { fuel: "plugin_hybrid" }],
+  [`hybrid(?:${CARS}|er)?`, { fuel: "hybrid" }],
+  [`diesel(?:${CARS})?`, { fuel: "diesel" }],
+  [`benzin(?:${CARS})?`, { fuel: "petrol" }],
+  [`gas${CARS}`, { fuel: "gas" }],
+  ["motorcy(?:kel|kler|cles?)|mc", { sizes: ["motorcycle"], holder: "motorcycle" }],
+  ["vare(?:bil(?:er)?|vogne?)|vans", { sizes: ["van"] }],
+  // The car on a sign stands for everything up to 3,500 kg.
+  ["(?:person)?bil(?:er)?|cars", { sizes: ["car", "van"] }],
+  [`(?:handicap|invalide)(?:${CARS}|pede)?|disabled|blue badge holders`, { holder: "disabled" }],
+  ["tax[ia](?:er|s)?|hyrevogne?", { holder: "taxi" }],
+  ["(?:turist)?bus(?:ser|es)?|coach(?:es)?", { sizes: [], holder: "bus" }],
+  [
+    "last(?:bil(?:er)?|vogne?)|(?:camping|påhængs|sætte)vogne?|påhængskøretøjer|trailer[es]?|" +
+      "lorries|trucks?|caravans?",
+    { sizes: [] },
+  ],
+  [`dele${CARS}`, { holder: "car_share" }],
+  [`ambassade(?:${CARS}|r|n)?`, { holder: "embassy" }],
+  [`erhverv?s${CARS}(?: (?:på|med) gule (?:nummer)?plader)?`, { holder: "business" }],
+  [
+    "(?:ejendommens )?(?:beboere?|lejere)|personalet?|ansatte|medarbejdere?|medlemmer|residents?|staff",
+    { holder: "permit" },
+  ],
+  [`${CUSTOMERS}|kunde|gæste|patient|besøgs`, { customers: true }],
+];
+
+// One pattern for a list of these takes a tenth of a second to compile, so lists are walked instead.
+const GROUPS = NAMES.map(([source, group]) => ({ group, matchAt: matcher(source) }));
+/** After a comma, a group with a figure of its own begins a new phrase. */
+const separatorAt = matcher(String.raw`${AND}|, ?(?![a-zæøå-]{1,30}:? ?(?:ma[xks.]{1,3} ?)?\d)`);
+const withPermitAt = matcher(` (?:med|with) ${PERMIT}`);
+const LONGEST_LIST = 6;
+
+interface List {
+  groups: Group[];
+  to: number;
+}
+
+/** Each list of groups that begins at a place in the text. */
+function listsAt(text: string, from: number, earlier: Group[] = []): List[] {
+  if (!/[a-z]/i.test(text.charAt(from))) return [];
+  let list: List | undefined;
+  for (const { group, matchAt } of GROUPS) {
+    const to = from + (matchAt(text, from)?.[0].length ?? 0);
+    if (to > (list?.to ?? from)) list = { groups: [...earlier, group], to };
+  }
+  if (!list) return [];
+  const permit = withPermitAt(text, list.to);
+  // Whoever needs a permit as well is a permit holder, and nothing else counts.
+  if (permit) return [{ groups: [{ holder: "permit" }], to: list.to + permit[0].length }];
+  const separator = list.groups.length < LONGEST_LIST && separatorAt(text, list.to);
+  return [...(separator ? listsAt(text, list.to + separator[0].length, list.groups) : []), list];
+}
+
+/** A wording with a list of groups between its two parts. The longest list that fits is taken. */
+export function naming(
+  [before, after = ""]: [before: string, after?: string],
+  read: (groups: Group[], words: string) => WordMeaning | null,
+): Wording {
+  const [leadAt, tailAt] = [matcher(before), matcher(`(?:${after})${WORD_END}`)];
+  return (text, from) => {
+    const lead = leadAt(text, from);
+    for (const list of lead ? listsAt(text, from + lead[0].length) : []) {
+      const tail = tailAt(text, list.to);
+      const to = list.to + (tail?.[0].length ?? 0);
+      const meaning = tail && read(list.groups, text.slice(from, to));
+      if (tail) return meaning && { ...meaning, from, to };
+    }
+    return null;
+  };
+}

@@ -1,0 +1,60 @@
+import { reads } from "./support/sign-readings.ts";
+
+reads("no figure from a phrase that is partly understood", [
+  ["Mindst 2 timer", "", "Mindst 2 timer"],
+  ["2 timer 20 kr", "", "2 timer 20 kr"],
+  ["1,355.90 kr/time", "", "1,355.90 kr/time"],
+  ["2 timer 8-16,30", "", "2 timer 8-16,30"],
+  ["Gratis i 2 timer, derefter dyrt", "", "Gratis i 2 timer", "derefter dyrt"],
+  ["Max 2 hours\nNo return within 1 hour", "120m", "No return within 1 hour"],
+  ["P-forbud 7-9 i ulige uger", "ban", "7-9 i ulige uger"],
+  ["P-forbud\nSøndag parkering tilladt", "ban", "Søndag parkering tilladt"],
+  ["P-forbud, taxa undtaget 7-11", "ban", "taxa undtaget 7-11"],
+]);
+
+reads("price boards", [
+  ["1.355,90 kr/time", "1355.9kr"],
+  ["2 timer med p-skive, derefter betaling", "?kr free120"],
+  ["0-2 timer gratis\n2-4 timer 10 kr/time\nDerefter 20 kr/time", "10kr free120 240>20"],
+  ["Første time gratis", "?kr free60"],
+  ["Hverdage\n20 kr/t\nWeekend\n10 kr/t", "12345 20kr; 678 10kr"],
+  ["Betaling 8-18\n18-22: 5 kr/time", "12345 08-18 ?kr; 12345 18-22 5kr"],
+  ["Lørdag 8-14: 10 kr/time\nMax 3 timer", "6 08-14 10kr; 180m"],
+  ["Betalingsparkering\nLørdag 8-14: 10 kr/t\nBetal med app", "6 08-14 10kr"],
+  ["20 kr/t 8-18\n5 kr/t 18-22\nMax 90 kr pr dag", "12345 08-18 20kr cap90; 12345 18-22 5kr cap90"],
+  ["100 kr pr. døgn", "", "100 kr pr. døgn"],
+  ["1. time 10 kr, 3. time 15 kr", "", "1. time 10 kr, 3. time 15 kr"],
+  ["10 kr/t i 2 timer, derefter 20 kr/t", "", "10 kr/t i 2 timer, derefter 20 kr/t"],
+]);
+
+reads("dates and days off", [
+  ["1/5-30/9\n2 timer 8-18", "12345 08-18 120m 05-01..09-30"],
+  ["2 timer 8-18, 1/6-31/8 8-22", "12345 08-18 120m; 12345 08-22 120m 06-01..08-31"],
+  ["P-forbud december-februar", "ban 12-01..02-29"],
+  ["P-forbud 1.-15. juli 2027", "ban 2027-07-01..2027-07-15"],
+  ["2 timer 8-18 søndag undtaget", "123456 08-18 120m"],
+  ["2 timer 31/4-30/9", "", "2 timer 31/4-30/9"],
+  ["Torsdag\nP-forbud 8-10\n2 timer 8-18", "4 08-10 ban; 12345 08-18 120m", "8-18"],
+  ["P-forbud 7-9\n2 timer 9-18\nAlle dage", "12345 07-09 ban; 09-18 120m", "Alle dage"],
+]);
+
+reads("words that set no terms", [
+  ["Gratis parkering for kunder", "0kr +customers"],
+  ["Max 2 timer\nKun for kunder 8-18", "120m; 12345 08-18 +customers"],
+  ["2 timer 8-18\nLastbiler over 3500 kg forbudt 18-7", "12345 08-18 120m"],
+  ["P-forbud, gælder lastbiler", ""],
+  ["2 timer, gælder lastbiler", "120m", "gælder lastbiler"],
+  ["Af- og pålæsning 7-11", "12345 07-11 ban noted"],
+  ["Af- og pålæsning tilladt", "", "Af- og pålæsning tilladt"],
+  ["Kontrolafgift 795 kr.", "", "Kontrolafgift 795 kr."],
+  ["Max 2 timer\nParkering forbudt på græsset", "120m; ban", "på græsset"],
+  ["P-forbud ← 2 timer →", "ban; 120m", "←", "→"],
+]);
+
+reads("text from a photograph", [
+  ["Parkeringforbudt7-9", "12345 07-09 ban"],
+  ["MAX2TIMER\nLordag9-14", "6 09-14 120m"],
+  ["Kunmedgyldig\nP-tilladelse", "permit"],
+  ["30kr.pr.pabegyndttime", "30kr per60"],
+  ["1 time\nGaelder ikke\nmotorcykler", "60m [car,van]"],
+]);

@@ -1,0 +1,54 @@
+import { bareSign, readSignpost } from "@kvarter/core";
+import { expect, test } from "vitest";
+import { phrasebook } from "../src/index.ts";
+
+function explained(words, language) {
+  const signs = [{ ...bareSign("parking"), words }];
+  const [{ lines }] = readSignpost({ signs, noPaymentSeen: true }, []).plates;
+  return lines.map(({ meanings }) => phrasebook(language).signLine(meanings).replace(/\s/g, " "));
+}
+
+const BOARD = `Første time gratis
+2. time 10 kr.
+Derefter 20 kr. pr. påbegyndt time
+Max 90 kr. pr. dag
+8-18 (8-14)
+Juli undtaget
+Kun for kunder
+Parkering forbudt
+for lastbiler
+Kontrolafgift 795 kr.`;
+
+test("each line of a sign is explained in English", () => {
+  expect(explained(BOARD, "en")).toMatchInlineSnapshot(`
+    [
+      "First hour · No charge",
+      "From 1 h to 2 h of the stay · 10 kr",
+      "After that · 20 kr/h · Each started hour is paid in full",
+      "At most 90 kr a day",
+      "Mon–Fri · 08:00–18:00 · Sat · 08:00–14:00",
+      "1 Aug – 30 Jun every year",
+      "Customers only",
+      "No parking · Only for heavy vehicles or trailers",
+      "No parking · Only for heavy vehicles or trailers",
+      "The fine for breaking the terms, not a price",
+    ]
+  `);
+});
+
+test("and in Danish", () => {
+  expect(explained(BOARD, "da")).toMatchInlineSnapshot(`
+    [
+      "Første time · Ingen betaling",
+      "Fra 1 t til 2 t af opholdet · 10 kr.",
+      "Derefter · 20 kr./t · Hver påbegyndt time betales fuldt ud",
+      "Højst 90 kr. pr. dag",
+      "Man.–fre. · 08:00–18:00 · Lør. · 08:00–14:00",
+      "1. aug. – 30. jun. hvert år",
+      "Kun for kunder",
+      "Parkering forbudt · Gælder kun tunge køretøjer eller påhæng",
+      "Parkering forbudt · Gælder kun tunge køretøjer eller påhæng",
+      "Afgiften for at bryde vilkårene, ikke en pris",
+    ]
+  `);
+});
