@@ -9,7 +9,7 @@ test.each(signCases("wordings"))("$text", (wording) => {
   expect(allowed).toContain(outcomeOf(wording));
 });
 
-const MEASURED = ["wordings-100", "wordings-50"];
+const MEASURED = ["wordings-100", "wordings-50", "wordings-50-more"];
 
 test.each(MEASURED)("nine in ten of %s are read whole, and none wrongly", (name) => {
   const { right, wrong = [] } = Object.groupBy(signCases(name), outcomeOf);

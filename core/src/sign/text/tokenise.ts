@@ -46,10 +46,13 @@ const WORDINGS = [
       sense: "allowed",
     },
   ),
-  wording("(?:p-|parkerings)(?:plads|hus|kælder)|park(?:er)?ing|p", {
-    kind: "filler",
-    sense: "parking",
-  }),
+  wording(
+    "(?:p-|parkerings)(?:plads|hus|kælder)|(?:offentlig |pendler|langtids)?park(?:er)?ing|p",
+    {
+      kind: "filler",
+      sense: "parking",
+    },
+  ),
   // A comma between digits ends no phrase, so that no part of a figure is read alone.
   mark(/(?:\d,(?=\d)|[^ \n,;()])+/y, ([word]) => ({
     kind: "unknown",

@@ -1,6 +1,6 @@
 import type { AsideTopic } from "../token.ts";
 import { MONEY } from "./quantities.ts";
-import { mentioned, wording } from "./wording.ts";
+import { AT_PHRASE_END, mentioned, wording } from "./wording.ts";
 
 const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
 
@@ -16,6 +16,7 @@ const LEADS_TO =
 const FINE = "kontrol(?:afgift|gebyr)|bøde|(?:control|penalty) (?:fee|charge)|(?:parking )?fine";
 const FINE_SUM = String.raw`(?:(?: på| of|:)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?)?`;
 
+const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|due to)`;
 const WORKS =
   "(?:gade)?fejning|snerydning|vintertjeneste|renhold(?:else)?|rengøring|vejarbejde|byggeri|" +
   "flytning|torvedage?|marked|arrangement|street cleaning|road works";
@@ -54,10 +55,7 @@ export const ASIDE_WORDS = [
       "(?:fjerne[st]|bortbugsere[st]|bugsere[st] (?:væk|bort))(?: (?:for|på) ejer(?:en)?s regning(?: og risiko)?)?|" +
       "(?:unauthori[sz]ed )?(?:vehicles|cars) (?:will|may) be (?:towed(?: away)?|removed)",
   ),
-  aside(
-    "reason",
-    String.raw`(?:(?:pga\.?|på grund af|grundet|af hensyn til|due to) )?(?:${WORKS})`,
-  ),
+  aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
   aside(
     "place",
     `(?:foran|ud for|på|i) (?:hele )?(?:${SPOTS})|(?:brandvej|redningsvej|vendeplads|fire lane)(?: skal (?:holdes fri|friholdes))?`,
@@ -74,7 +72,7 @@ export const ASIDE_WORDS = [
   aside("bay_count", String.raw`\d{1,3} ?(?:(?:p-)?pladser|plads|båse|spaces|bays)`),
   aside(
     "camera",
-    "(?:automatisk )?nummerplade(?:genkendelse|scanning|aflæsning)|(?:video|kamera|tv)-?overvåg(?:ning|et)|cctv",
+    "(?:automatisk )?nummerplade(?:genkendelse|scanning|aflæsning)|(?:video|kamera|tv)-?overvåg(?:ning|et)|kameraparkering|cctv",
   ),
   aside(
     "own_risk",

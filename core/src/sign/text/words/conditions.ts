@@ -1,6 +1,7 @@
 import type { Condition } from "../../../model/catalogue.ts";
 import { FORBIDDEN, NO_PARKING } from "./duties.ts";
 import { CUSTOMERS } from "./groups.ts";
+import { AT_MOST } from "./quantities.ts";
 import { ONLY, demanded, wording } from "./wording.ts";
 
 const condition = (source: string, name: Condition) =>
@@ -32,6 +33,6 @@ export const CONDITION_WORDS = [
       `(?:husk at |please )?(?:registr[eé]re?|register|indtast|enter) ${PLATE}|${PLATE} skal registreres)${WHERE}`,
     "registration",
   ),
-  condition(`for ${CUSTOMERS}(?: only)?`, "customers"),
+  condition(`for ${CUSTOMERS}(?: only)?|${CUSTOMERS}(?=:? ?${AT_MOST})`, "customers"),
   condition(CHARGING, "charging"),
 ];

@@ -48,7 +48,7 @@ export const DUTY_WORDS = [
     topic: "no_stopping",
   }),
   wording(
-    `${TEMPORARY}(?:(?:al )?uvedkommende )?${NO_PARKING}(?: for uvedkommende)?`,
+    `${TEMPORARY}(?:(?:al )?uvedkommende )?(?:(?:ind)?kørsel og )?${NO_PARKING}(?: for uvedkommende)?`,
     duty("ban", { noParking: true }),
   ),
   wording(`${LOADING} (?:er )?(?:dog )?(?:tilladt|allowed|permitted)`, {

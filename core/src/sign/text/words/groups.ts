@@ -19,9 +19,13 @@ const WITH = `(?:(?:${CAR} )?(?:med|with) )?`;
 export const PERMIT =
   `${VALID}(?:(?:p-? |parkerings|beboer|gæste|erhvervs)?(?:tilladelse|licens)|` +
   "(?:p-|parkerings|beboer|gæste)kort|(?:a )?(?:parking )?permit)";
+/** "Butikkens kunder", "klubbens medlemmer" */
+const WHOSE = "(?:(?:vores|[a-zæøå]{3,20}(?:ens|ets|nes)) )?";
+const SHOP =
+  "(?:butikken|cent(?:e)?ret|netto|rema(?: 1000)?|føtex|bilka|lidl|meny|kvickly|(?:super)?brugsen)";
 export const CUSTOMERS =
-  "(?:(?:vores|(?:butik|forretning|cent|hotel|restaurant|klinik|ejendom|hus)[a-z]{1,6}s|hotel|restaurant|butiks|shop) )?" +
-  "(?:kunder|gæster|besøgende|patienter|customers?|guests?|visitors?)";
+  `${WHOSE}(?:(?:hotel|restaurant|butiks|shop) )?` +
+  `(?:kunder|gæster|besøgende|patienter|customers?|guests?|visitors?)(?: (?:i|hos|til) ${SHOP})?`;
 /** No car or van weighs more. */
 export const OVER_3500_KG = String.raw`(?:(?:med )?(?:en )?(?:tilladt )?totalvægt (?:på )?)?over (?:3\.?500 kg|3[.,]5 t(?:ons?)?)\.?(?: totalvægt)?`;
 
@@ -51,7 +55,7 @@ const NAMES: [string, Group][] = [
   [`ambassade(?:${CARS}|r|n)?`, { holder: "embassy" }],
   [`erhverv?s${CARS}(?: (?:på|med) gule (?:nummer)?plader)?`, { holder: "business" }],
   [
-    "(?:ejendommens )?(?:beboere?|lejere)|personalet?|ansatte|medarbejdere?|medlemmer|residents?|staff",
+    `${WHOSE}(?:beboere?|lejere|personalet?|ansatte|medarbejdere?|medlemmer)|residents?|staff`,
     { holder: "permit" },
   ],
   [`${CUSTOMERS}|kunde|gæste|patient|besøgs`, { customers: true }],

@@ -86,7 +86,7 @@ const BY = "(?:i|med|via|ved|før|inden|på|at|by|with|in|on|before)";
 const HOW = `(?: ${BY} ${MEANS}(?:(?:${AND}|, )(?:${BY} )?${MEANS}){0,4}){0,2}`;
 const TICKET = "(?:(?:gyldig|valid) )?(?:p[- ]?|parkerings|parking )?(?:billet|ticket)";
 const PAYMENT =
-  "(?:mod )?(?:p-)?betaling(?:s(?:zone|parkering|pligt|område))?(?: sker| skal ske)?|betal|" +
+  "(?:mod )?(?:p-)?betaling(?:s(?:zone|parkering|pligt|område))?(?: sker| skal ske)?|(?:betale?|der skal betales)(?: for parkering(?:en)?)?|" +
   "betalt parkering|(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
   `(?:træk |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
 

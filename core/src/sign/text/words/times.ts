@@ -16,7 +16,10 @@ const WEEKDAYS = wordList<RuleDay>([
   [dayNames("søn", "sun"), 7],
 ]);
 const DAY_SETS = wordList<RuleDay[]>([
-  ["alle (?:ugens )?dage|hver[ ]dag|dagligt?|hele ugen|every day|all days|daily", [...RULE_DAYS]],
+  [
+    "alle (?:ugens )?dage|hver[ ]dag|dagligt?|hele ugen|every day|all days|daily(?! (?:max|rate|price|charge))",
+    [...RULE_DAYS],
+  ],
   [String.raw`(?:alle )?hverd(?:age?|\.)|skoledage|weekdays?`, MONDAY_TO_FRIDAY],
   ["weekend(?:en|er|s)?", [6, 7, 8]],
   [String.raw`helligd(?:age?|\.)|(?:public |bank )?holidays?`, [8]],

@@ -82,7 +82,7 @@ export const VEHICLE_WORDS = [
     kind: "exception",
     terms: { note },
   })),
-  naming([`${KEPT_FOR} |${BAY} (?:tilladt )?(?:for|til) `], readReservation),
+  naming([`${KEPT_FOR} |${BAY} (?:tilladt )?(?:for|til) `, "(?: only)?"], readReservation),
   naming(["", `(?: parking)? only|[- ]?${BAY}`], readReservation),
   // Alone at the top of a plate, a name does what its symbol would.
   naming(["^", String.raw`(?=\n|$)`], (groups, note) =>
@@ -93,5 +93,5 @@ export const VEHICLE_WORDS = [
     `(?:el-?)?lade(?:plads(?:er)?|stander|station)|${KEPT_FOR}(?= ${CHARGING})`,
     duty("ban", reservedBay("electric")),
   ),
-  wording("reserveret|reserved", ([note]) => duty("ban", { noParking: true, note })),
+  wording("reserveret|forbeholdt|reserved", ([note]) => duty("ban", { noParking: true, note })),
 ];
