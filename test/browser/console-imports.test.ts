@@ -112,6 +112,11 @@ function suite(product) {
     await applyImport(page);
     await expectAccessible(page);
 
+    await press(page, "Aalborg", "radio");
+    await expectText(page, /^A saved source/);
+    await upload(page, "aalborg-again.geojson", fileOf(lots));
+    await expectText(page, "2 records are the same as before.");
+
     await press(page, "Prices", "link");
     await page
       .getByRole("row", { name: /Aalborg/ })
@@ -150,6 +155,69 @@ function suite(product) {
     await press(page, "Added 1");
     await applyImport(page);
     expect(await download(page, "Export car parks (CSV)")).toContain("'=Kælderen");
+  });
+
+  test("a large removal is a deliberate choice, and is reviewed again when a colleague comes between", async () => {
+    const lots = ["Torvet", "Havnen", "Banen"].map((sted, n) =>
+      feature({ sted, afgift: "Uden P-afgift", limit: "Max 2 timer" }, square(spot(n + 10))),
+    );
+    await product.stack.deps.importer.run({
+      source: "vejle",
+      file: fileOf(lots),
+      actor: "command line",
+    });
+    const { page, call } = await openConsole(product, "/import?source=vejle");
+    const left = async () => (await call("GET", "/zones?municipality=Vejle")).rows;
+    lots[0].properties.limit = "Max 1 time";
+    await upload(page, "vejle.geojson", fileOf(lots.slice(0, 1)));
+    await expectText(page, "This removes or replaces 2 of the 3 that the source gave before");
+    await press(page, "Havnen");
+    expect(await page.getByRole("button", { name: "Apply the import" }).isDisabled()).toBe(true);
+    await press(page, "Changed 1");
+    expect(await page.locator("del, ins").allInnerTexts()).toEqual(["Max 2 hours", "Max 1 hour"]);
+
+    const banen = `/zones/${(await left())[0].id}`;
+    await call("PUT", banen, { ...(await call("GET", banen)), note: "Målt op" });
+    await press(page, "Yes, remove or replace 2", "checkbox");
+    await press(page, "Apply the import");
+    await press(page, "Review again");
+    await press(page, "Yes, remove or replace 1", "checkbox");
+    await applyImport(page);
+    expect(await left()).toMatchObject([{ name: "Banen" }, { name: "Torvet" }]);
+    await press(page, "Undo the import");
+    await expectText(page, "The import is undone");
+    expect(await left()).toHaveLength(3);
+  });
+
+  test("a Danish editor assigns a sheet's columns, and declines a car park as the same one", async () => {
+    const before = Buffer.from("navn;lat;lng\nGården;55,47;8,45");
+    await product.stack.deps.importer.run({
+      source: "car-parks",
+      file: before,
+      actor: "command line",
+    });
+    const { page, call } = await openConsole(product, "/import?source=car-parks", {
+      locale: "da-DK",
+    });
+    const buffer = Buffer.from("Navn;Lat;Øst;Dag;Nat\nSøhuset;55,47;8,45;24 kr/time;8", "latin1");
+    await page
+      .getByLabel("Fil til import")
+      .setInputFiles({ name: "p.csv", buffer, mimeType: "text/csv" });
+    await expectText(page, /^Der blev ikke fundet en kolonne til Længdegrad/);
+    await choose(page, "Øst", "Længdegrad");
+    await choose(page, "Dag", "Pris pr. time");
+    await expectText(page, "Ikke læst: Nat");
+    await press(page, "Gården hedder nu Søhuset", "checkbox");
+    await press(page, "Tilføjet 1");
+    await expectAccessible(page);
+    await press(page, "Gennemfør importen");
+    await expectText(page, "Importens resultat");
+    expect((await call("GET", "/car-parks?q=sohuset")).rows).toMatchObject([
+      { pricePerHourDkk: 24 },
+    ]);
+    expect((await call("GET", "/car-parks?q=Gården")).rows).toContainEqual(
+      expect.objectContaining({ name: "Gården" }),
+    );
   });
 }
 

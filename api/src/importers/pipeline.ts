@@ -34,6 +34,8 @@ export async function readLayer(
   );
   // What the source gave before stays its own, whatever has been added beside it since.
   const stored = new Set<unknown>(known.carParks.map(({ id }) => id));
+  const own = known.carParks.filter(({ origin }) => origin === known.origin);
+  const knownAsOwn = carParkMatcher(own);
   const skips = new SkipList();
   const places = new Map<string, Place>();
   const anonymous: Extract<Place, { zone: unknown }>[] = [];
@@ -47,10 +49,9 @@ export async function readLayer(
       id = layer.idOf && `${layer.idPrefix}-${layer.idOf(feature)}`;
       const place = layer.read(feature, known);
       checkPlace(place, id);
+      const carPark = "carPark" in place && { ...place.carPark, operatorId: place.operator.id };
       const double =
-        "carPark" in place &&
-        !stored.has(id) &&
-        knownElsewhere({ ...place.carPark, operatorId: place.operator.id });
+        carPark && !(id ? stored.has(id) : knownAsOwn(carPark)) && knownElsewhere(carPark);
       if (double) throw new Skip("already_known", double.name);
       if (id && places.has(id)) throw new Skip("repeated_id", id);
       if (id) places.set(id, place);
@@ -59,7 +60,6 @@ export async function readLayer(
     });
     if (reason && isFlaw(reason)) flawed.push({ id, name });
   });
-  const own = known.carParks.filter(({ origin }) => origin === known.origin);
   const sightings = anonymousCarParks.map(({ carPark }) => carPark);
   matchRows(sightings, own, []).forEach(({ id }, at) => places.set(id, anonymousCarParks[at]!));
   const allKnown = skips.groups.some(({ reason }) => reason === "already_known");

@@ -25,6 +25,9 @@ interface Match {
   renamed?: boolean;
 }
 
+const hashOfPosition = ({ location }: Sighting) => shortHash(location).slice(0, 6);
+const idFor = (row: Sighting) => `${slugOf(row.name)}-${hashOfPosition(row)}`;
+
 /** Of neighbours that share a name, only the nearest is the stored one. */
 function withoutRivals(rows: Sighting[], found: (PrivateCarPark | undefined)[]) {
   const meters = found.map((stored, at) =>
@@ -63,7 +66,9 @@ export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: Pri
       numbered[0] ??
       [standing, gone]
         .flatMap((index) => near(index, row, SAME_BLOCK_METERS))
-        .find((carPark) => hasName(carPark) && !(row.id && rowIds.has(carPark.id)))
+        .find((carPark) => hasName(carPark) && !(row.id && rowIds.has(carPark.id))) ??
+      // The one that this row once made, which staff have since renamed or moved.
+      byId.get(idFor(row))?.[0]
     );
   }
 
@@ -78,10 +83,7 @@ export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: Pri
       claimed.add(here);
       return { id: here.id, stored: here, renamed: true };
     }
-    const place = shortHash(row.location).slice(0, 6);
-    if (row.id) return { id: ids.has(row.id) ? `${row.id}~${place}` : row.id };
-    // The car park that this row once made, even if staff have since renamed and moved it.
-    const id = `${slugOf(row.name)}-${place}`;
-    return { id, stored: byId.get(id)?.[0] };
+    if (!row.id) return { id: idFor(row) };
+    return { id: ids.has(row.id) ? `${row.id}~${hashOfPosition(row)}` : row.id };
   });
 }

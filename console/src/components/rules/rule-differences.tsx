@@ -27,11 +27,14 @@ export function ruleDifferences(
   const [old, now] = [wordsOfRules(phrases, from, kind), wordsOfRules(phrases, to, kind)];
   const gone = new Set(differenceWith(old, now, isEqual));
   const come = differenceWith(now, old, isEqual).map((line) => {
-    const was = [...gone].find(
-      ({ days, windows }) => days === line.days && isEqual(windows, line.windows),
-    );
+    const atItsHours = ({ days, windows }: RuleWords) =>
+      days === line.days && isEqual(windows, line.windows);
+    const was = [...gone].find(atItsHours);
     if (was) gone.delete(was);
-    return { ...line, before: was && duties(was, line), after: duties(line, was) };
+    // This year's price and last year's are told apart only by their details.
+    const hasTwin = now.filter(atItsHours).length > 1;
+    const after = duties(line, hasTwin ? undefined : was);
+    return { ...line, before: was && duties(was, line), after };
   });
   return [...[...gone].map((line) => ({ ...line, before: duties(line) })), ...come];
 }

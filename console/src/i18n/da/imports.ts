@@ -78,7 +78,7 @@ export const imports: typeof english = {
     tariffProperty: "Felt med en takstkode",
     notInFile: "Intet",
     termsAbout: "Skriv vilkårene for hver kode som på et skilt, fx »20 kr/time 8-18 (8-14)«.",
-    noTerms: "Importeres uden regler.",
+    noTerms: "Ingen regler, medmindre Kvarter kender kommunens takst.",
     unlisted_one: "{{count, number}} sjældnere kode importeres uden regler.",
     unlisted_other: "{{count, number}} sjældnere koder importeres uden regler.",
     codeProperty: "Felt med betalingskoden",

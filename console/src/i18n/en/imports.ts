@@ -77,7 +77,7 @@ export const imports = {
     tariffProperty: "Property with a tariff code",
     notInFile: "None",
     termsAbout: "Write each code's terms as a sign would, such as “20 kr/time 8-18 (8-14)”.",
-    noTerms: "Imported without rules.",
+    noTerms: "No rules, unless Kvarter knows the town's tariff for it.",
     unlisted_one: "{{count, number}} rarer code is imported without rules.",
     unlisted_other: "{{count, number}} rarer codes are imported without rules.",
     codeProperty: "Property with the payment code",

@@ -2,6 +2,7 @@ import { MAX_UPLOAD_BYTES } from "@kvarter/core";
 import { FileCheck, Upload } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { twMerge } from "tailwind-merge";
 import { IconTile } from "@/components/badge";
 import { FieldError } from "@/components/field";
 
@@ -38,12 +39,19 @@ export function FileDrop({ format, file, onFile }: Props) {
 
   return (
     <>
-      <div className="relative flex flex-col items-center gap-1 rounded-row border border-dashed border-input px-6 py-7 text-center outline-accent transition-colors hover:border-accent hover:bg-primary/8 has-focus-visible:outline-2">
+      <div
+        className={twMerge(
+          "relative flex items-center gap-3 rounded-row border border-dashed border-input outline-accent transition-colors hover:border-accent hover:bg-primary/8 has-focus-visible:outline-2",
+          file ? "px-4 py-3" : "flex-col px-6 py-7 text-center",
+        )}
+      >
         <IconTile tone="accent" icon={file ? FileCheck : Upload} />
-        <p className="mt-2 text-base font-semibold wrap-anywhere">{file?.name ?? t("drop")}</p>
-        <p className="text-[13px] text-muted-foreground">
-          {file ? t("dropAnother") : t("fileHint", { format: t(`formats.${format}`), limit })}
-        </p>
+        <div>
+          <p className="text-base font-semibold wrap-anywhere">{file?.name ?? t("drop")}</p>
+          <p className="text-[13px] text-muted-foreground">
+            {file ? t("dropAnother") : t("fileHint", { format: t(`formats.${format}`), limit })}
+          </p>
+        </div>
         <input
           type="file"
           title=""

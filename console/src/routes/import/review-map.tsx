@@ -1,4 +1,10 @@
-import { IMPORT_EFFECTS, boundsAround, boundsOfRings, centreOf } from "@kvarter/core";
+import {
+  IMPORT_EFFECTS,
+  boundsAround,
+  boundsOfRings,
+  centreOf,
+  metersBetween,
+} from "@kvarter/core";
 import type { Bounds, ImportEffect, ImportReport, ImportedRecord } from "@kvarter/core";
 import type { Position, RecordListing } from "@kvarter/core";
 import { Layer, Source } from "@vis.gl/react-maplibre";
@@ -10,7 +16,7 @@ import { Halo } from "@/components/map/halo";
 import { mapColor } from "@/components/map/map-colors";
 import { EFFECT_TONES } from "../history/change-words";
 
-export const OUTCOME_TONES = { ...EFFECT_TONES, kept: "accent", skipped: "caution" } as const;
+export const OUTCOME_TONES = { ...EFFECT_TONES, kept: "caution", skipped: "accent" } as const;
 
 /** Enough around a single kerb or car park to tell where it is. */
 const SURROUNDINGS_METERS = 120;
@@ -20,27 +26,42 @@ const cornersOf = ([west, south, east, north]: Bounds): Position[] => [
   [east, north],
 ];
 
+const radiusOf = (bounds: Bounds) =>
+  metersBetween(centreOf(bounds), { lng: bounds[0], lat: bounds[1] });
+
+/** With a margin, which keeps the corners clear of the map's buttons. */
 function frameOf(records: ImportedRecord[], spots: Position[] = []): Bounds {
   const bounds = boundsOfRings([
     spots,
     ...records.map(({ place }) => (place ? cornersOf(place.bounds) : [])),
   ]);
+  const margin = Math.max(SURROUNDINGS_METERS, radiusOf(bounds) / 8);
   return boundsOfRings(
-    [bounds, boundsAround(centreOf(bounds), SURROUNDINGS_METERS)].map(cornersOf),
+    cornersOf(bounds).map(([lng, lat]) => cornersOf(boundsAround({ lat, lng }, margin))),
   );
 }
 
-function shapesOf({ items, spots }: RecordListing) {
-  const outlines = items.flatMap(({ place }, at) =>
-    (["formerOutline", "outline"] as const).flatMap((part) =>
-      place?.[part] ? { geometry: place[part], properties: { at, part } } : [],
-    ),
-  );
-  const dots = {
-    geometry: { type: "MultiPoint", coordinates: spots },
-    properties: { part: "spots" },
-  } as const;
-  return featureCollection([...outlines, dots], (shape) => shape);
+const isCrowded = ({ count, items }: RecordListing) => count > items.length;
+
+/** Outlines for the records that are listed, and dots for those that are small or are not. */
+function shapesOf(listing: RecordListing) {
+  const shapes: [part: string, geometry: GeoJSON.Geometry, at?: number][] = [];
+  if (isCrowded(listing))
+    shapes.push(["spots", { type: "MultiPoint", coordinates: listing.spots }]);
+  listing.items.forEach(({ place }, at) => {
+    if (!place) return;
+    const { bounds, outline, formerOutline } = place;
+    const { lat, lng } = centreOf(bounds);
+    if (formerOutline) shapes.push(["formerOutline", formerOutline, at]);
+    if (outline) shapes.push(["outline", outline, at]);
+    if (!outline || radiusOf(bounds) < SURROUNDINGS_METERS) {
+      shapes.push(["spots", { type: "Point", coordinates: [lng, lat] }, at]);
+    }
+  });
+  return featureCollection(shapes, ([part, geometry, at]) => ({
+    geometry,
+    properties: { part, at },
+  }));
 }
 
 interface LayersProps {
@@ -49,12 +70,10 @@ interface LayersProps {
   faint: boolean;
 }
 
-/** Every record has a dot, and those that are listed have their outline too. */
 function EffectLayers({ effect, listing, faint }: LayersProps) {
   const data = useMemo(() => shapesOf(listing), [listing]);
   const color = mapColor(OUTCOME_TONES[effect]);
   const opacity = faint ? 0.3 : 1;
-  const isCrowded = listing.count > listing.items.length;
   return (
     <Source id={effect} type="geojson" data={data}>
       <Layer
@@ -87,7 +106,11 @@ function EffectLayers({ effect, listing, faint }: LayersProps) {
         paint={{
           "circle-color": color,
           "circle-opacity": opacity,
-          "circle-radius": isCrowded ? ["interpolate", ["linear"], ["zoom"], 10, 1.2, 16, 4] : 4.5,
+          "circle-radius": isCrowded(listing)
+            ? ["interpolate", ["linear"], ["zoom"], 10, 1, 16, 4]
+            : 6,
+          "circle-stroke-color": mapColor("primary-foreground"),
+          "circle-stroke-width": faint || isCrowded(listing) ? 0 : 1.5,
         }}
       />
     </Source>
@@ -110,8 +133,11 @@ export function ReviewMap({ report, effect, marked, onMark }: Props) {
     <BackdropMap
       frame={frame}
       follow={String(frame)}
-      interactiveLayerIds={[effect]}
-      onClick={({ features }) => features?.[0] && onMark(items[features[0].properties.at]!)}
+      interactiveLayerIds={[effect, `${effect}-spots`]}
+      onClick={({ features = [] }) => {
+        const [record] = features.flatMap(({ properties }) => items[properties.at] ?? []);
+        if (record) onMark(record);
+      }}
       className="h-80 @max-2xl:border-t @2xl:h-120 @2xl:flex-1 @2xl:border-l"
     >
       {drawn.toReversed().map((each) => (

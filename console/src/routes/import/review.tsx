@@ -52,7 +52,7 @@ export function Review({ report, busy, error, onApply, onReviewAgain }: Props) {
   return (
     <Panel
       title={t(applied ? "result" : "review")}
-      about={t("unchanged", { count: report.unchanged })}
+      about={report.unchanged > 0 ? t("unchanged", { count: report.unchanged }) : undefined}
       actions={
         (changes || isTownFile) &&
         !applied && (

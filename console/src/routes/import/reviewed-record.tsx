@@ -73,7 +73,7 @@ export function ReviewedRecord({ record, newOperators, marked, onMark }: Props) 
           </button>
           {place && <Summary place={place} newOperators={newOperators} />}
         </div>
-        {clash && <Badge tone="accent">{t(`clash.${clash}`)}</Badge>}
+        {clash && <Badge tone="caution">{t(`clash.${clash}`)}</Badge>}
       </div>
       {differences.map((difference) => (
         <FieldChange
