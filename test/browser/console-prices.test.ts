@@ -27,6 +27,7 @@ inChromium("Prices from a date in the console", (product) => {
     await field(page, "First day").fill("30.2.2027");
     await press(page, "Apply to 1 zone");
     await expectText(page, "That date does not exist.");
+    expect(await field(page, "First day").inputValue()).toBe("30.2.2027");
 
     await field(page, "First day").fill("1.3.2027");
     await press(page, "Apply to 1 zone");

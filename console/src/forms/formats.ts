@@ -1,3 +1,4 @@
+import { isRealDate } from "@kvarter/core";
 import { currentPhrases } from "@/i18n/language";
 import { readClock, readDate, readKroner, readMinutes } from "./typed-text";
 
@@ -14,6 +15,12 @@ const rewritten =
   (read: (typed: string) => Amount, write: (value: Amount) => string) => (typed: string) =>
     Number.isNaN(read(typed)) ? typed : write(read(typed));
 
+/** A date that does not exist stays as it was typed. */
+function tidyDate(typed: string): string {
+  const date = readDate(typed) ?? "";
+  return date.length <= "YYYY-MM".length || isRealDate(date) ? date : typed;
+}
+
 /** The keypad for each kind of value, and how its text is rewritten to show what was understood. */
 export const FORMATS = {
   text: { inputMode: "text", tidy: String },
@@ -21,5 +28,5 @@ export const FORMATS = {
   kroner: { inputMode: "decimal", tidy: rewritten(readKroner, kronerText) },
   minutes: { inputMode: "text", tidy: rewritten(readMinutes, minutesText) },
   clock: { inputMode: "decimal", tidy: readClock },
-  date: { inputMode: "text", tidy: (typed: string) => readDate(typed) ?? "" },
+  date: { inputMode: "text", tidy: tidyDate },
 } as const;

@@ -163,9 +163,14 @@ function costOf(minutes, arrival) {
 }
 
 export function answerByTheMinute(zones, vehicle, arrival, stayMinutes, holderOf = []) {
-  const minutes = Array.from({ length: HORIZON_MINUTES }, (_, n) =>
-    termsAt(zones, vehicle, holderOf, arrival + n * MINUTE),
-  );
+  const termsAfter = (_, n) => termsAt(zones, vehicle, holderOf, arrival + n * MINUTE);
+  const within = (length) => answerFrom(Array.from({ length }, termsAfter), arrival, stayMinutes);
+  // Nothing after the first change and the first unlawful minute bears on the answer.
+  const early = within(stayMinutes + 1440);
+  return early.until && early.moveBy ? early : within(HORIZON_MINUTES);
+}
+
+function answerFrom(minutes, arrival, stayMinutes) {
   const instant = (n) => (n < 0 ? null : arrival + n * MINUTE);
   const toQuarter = (n) => n + ((15 - ((arrival / MINUTE + n) % 15)) % 15);
   const [now] = minutes;

@@ -6,11 +6,11 @@ import { DayBar, Ticks } from "./day-bar";
 
 const HOURS = [4, 8, 12, 16, 20];
 
-/** The week that holds `day`, from Monday, and a holiday. */
+/** Seven days from `day`, as on a phone, and a holiday. Earlier days may have had other rules. */
 export function Week({ timeline, day }: { timeline: Timeline; day: CalendarDay }) {
   const { t } = useTranslation("rules");
   const { dayName, names } = usePhrases();
-  const { days, nextHoliday } = weekChart(timeline, day - weekdayOf(day) + 1);
+  const { days, nextHoliday } = weekChart(timeline, day);
   return (
     <div className="grid grid-cols-[auto_1fr] gap-x-2">
       <dl aria-label={t("preview.week")} className="col-span-2 grid grid-cols-subgrid gap-y-1">

@@ -25,7 +25,7 @@ export const prices: typeof english = {
   yearHint: "Bilisterne får at vide, når priserne er fra et tidligere år.",
   when: "Hvornår",
   from: "Første dag",
-  fromHint: "Det, der gælder inden da, fortsætter til og med {{date}}.",
+  fromHint: "Alt er som før til og med {{date}}.",
   backdated: "Dagen er passeret, så prisen for parkeringer siden da ændres også.",
   fromDate: "Fra {{date}}",
   renew: "De priser, jeg ikke ændrer, gælder også for {{year}}",
@@ -39,6 +39,7 @@ export const prices: typeof english = {
   },
   scheduled: {
     about: "Trækker du en ændring tilbage, fortsætter det, der gælder inden den.",
+    locked: "Anvend det, du har skrevet nedenfor, før du trækker en ændring tilbage.",
     same: "De samme priser med en ny dato.",
     lapses: "Ingen regel tager over, så bilisterne får besked på at tjekke skiltet.",
     withdraw: "Træk tilbage",

@@ -20,7 +20,7 @@ export const prices = {
   yearHint: "Drivers are told when prices are from an earlier year.",
   when: "When",
   from: "First day",
-  fromHint: "What holds before it runs on through {{date}}.",
+  fromHint: "Nothing changes up to and including {{date}}.",
   backdated: "That day is past, so the cost of stays since then changes too.",
   fromDate: "From {{date}}",
   renew: "The prices that I leave unchanged also hold for {{year}}",
@@ -33,6 +33,7 @@ export const prices = {
   },
   scheduled: {
     about: "If you withdraw a change, what holds before it runs on.",
+    locked: "Apply what you have typed below before you withdraw a change.",
     same: "The same prices, given a new date.",
     lapses: "No rule takes over, so drivers will be told to check the sign.",
     withdraw: "Withdraw",

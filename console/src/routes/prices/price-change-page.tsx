@@ -1,4 +1,10 @@
-import { calendarDate, lapsedRules, unlikelyJumps, withoutValidity } from "@kvarter/core";
+import {
+  calendarDate,
+  lapsedRules,
+  rulesValidOn,
+  unlikelyJumps,
+  withoutValidity,
+} from "@kvarter/core";
 import type { RuleContent, SharedRulesChange, SharingZone, StaffZone } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { uniq } from "es-toolkit";
@@ -84,8 +90,8 @@ function PricesPanel({ zone, change }: Omit<Props, "sharing">) {
 
 function WhatChanges({ zone, change, after }: Omit<Props, "sharing"> & { after: RuleContent[] }) {
   const { t } = useTranslation("prices");
-  const [from, to] = [change.before.map(withoutValidity), after.map(withoutValidity)];
-  const differences = ruleDifferences(usePhrases(), from, to, zone.kind);
+  const from = rulesValidOn(zone.rules, change.day).map(withoutValidity);
+  const differences = ruleDifferences(usePhrases(), from, after.map(withoutValidity), zone.kind);
   return (
     <Panel title={t("changes.title")} about={t("fromDate", { date: dayText(change.day) })}>
       {differences.length > 0 ? (

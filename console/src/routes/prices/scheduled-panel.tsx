@@ -2,7 +2,9 @@ import { rulesValidOn, scheduledDays, withoutChange, withoutValidity } from "@kv
 import { lapsedRules, type CalendarDay, type StaffZone } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
+import { isEqual } from "es-toolkit";
 import { Undo2 } from "lucide-react";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Panel } from "@/components/panel";
@@ -18,7 +20,12 @@ interface Props {
   zoneIds: string[];
 }
 
-function ScheduledChange({ zone: { rules, kind }, zoneIds, day }: Props & { day: CalendarDay }) {
+interface ChangeProps extends Props {
+  day: CalendarDay;
+  locked: boolean;
+}
+
+function ScheduledChange({ zone: { rules, kind }, zoneIds, day, locked }: ChangeProps) {
   const { t } = useTranslation("prices");
   const navigate = useNavigate();
   const date = dayText(day);
@@ -39,7 +46,7 @@ function ScheduledChange({ zone: { rules, kind }, zoneIds, day }: Props & { day:
           size="small"
           icon={Undo2}
           aria-label={t("scheduled.withdrawFrom", { date })}
-          disabled={zoneIds.length === 0}
+          disabled={locked || zoneIds.length === 0}
           busy={withdrawing.isPending}
           onClick={() => withdrawing.mutate()}
         >
@@ -62,12 +69,19 @@ function ScheduledChange({ zone: { rules, kind }, zoneIds, day }: Props & { day:
 export function ScheduledPanel(props: Props) {
   const { t } = useTranslation("prices");
   const days = scheduledDays(props.zone.rules, today());
+  // Withdrawing leaves the page, which would lose what was typed.
+  const { defaultValues } = useFormState();
+  const locked = !isEqual(useWatch({ name: "rules" }), defaultValues?.rules);
   if (days.length === 0) return null;
   return (
-    <Panel flush title={t("states.scheduled")} about={t("scheduled.about")}>
+    <Panel
+      flush
+      title={t("states.scheduled")}
+      about={t(locked ? "scheduled.locked" : "scheduled.about")}
+    >
       <ul className="divide-y">
         {days.map((day) => (
-          <ScheduledChange key={day} {...props} day={day} />
+          <ScheduledChange key={day} {...props} day={day} locked={locked} />
         ))}
       </ul>
     </Panel>

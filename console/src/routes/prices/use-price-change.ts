@@ -1,5 +1,5 @@
 import { asksPayment, checkDate, checkRules, checkSharedRulesChange } from "@kvarter/core";
-import { dateText, dayOfText, rulesToChange, withChange } from "@kvarter/core";
+import { dateText, dayOfText, rulesToChange, rulesValidOn, withChange } from "@kvarter/core";
 import type { CalendarDay, Problem, RuleContent, SharingZone, StaffZone } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
@@ -47,6 +47,7 @@ export function usePriceChange(zone: StaffZone, onTheList: SharingZone[]) {
           .filter(({ path }) => pricesOnly && !`${get(values, path)}`.trim()),
       ];
       if (!edited.value || problems.length > 0) return { value: null, problems };
+      // The server refuses the change if a zone no longer has the rules that the editor began from.
       const rules = outcome(edited.value, values.renew);
       return checkSharedRulesChange({ zoneIds: values.zoneIds, from: stored, rules });
     },
@@ -85,7 +86,7 @@ export function usePriceChange(zone: StaffZone, onTheList: SharingZone[]) {
     outcome,
     applying,
     pricesOnly,
-    canRenew: before.some(isRenewable),
+    canRenew: rulesValidOn(stored, day).some(isRenewable),
     typeDate,
     editWholeRules: () => setWholeRules(true),
   };
