@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
 import { connect } from "../../src/db/connect.ts";
 import { TOWNS } from "../../src/importers/towns/index.ts";
-import { updateListings } from "../../src/repositories/catalogue/listing-rows.ts";
+import { updatingListings } from "../../src/repositories/catalogue/listing-rows.ts";
 import { readSettings } from "../../src/settings.ts";
 import { checkedContent } from "../../src/validators/catalogue-records.ts";
 import { bodyOf, openCatalogue } from "../support/catalogue.ts";
@@ -62,11 +62,8 @@ onBothDatabases("in a database that the first release filled,", (engine) => {
       expect(body).toBe(JSON.stringify(checkedContent("zone", { ...zone, rules })));
     }
     const migrated = await listings();
-    await updateListings(
-      db,
-      rows,
-      rows.map(({ body }) => JSON.parse(body)),
-    );
+    const contents = rows.map(({ body }) => JSON.parse(body));
+    for (const statement of updatingListings(db, rows, contents)) await statement.execute();
     expect(migrated).toEqual(await listings());
   });
 

@@ -5,7 +5,7 @@ import type { datesSchema } from "./schema.ts";
 
 /** The dates on which a rule's windows may open. With no field set, that is every date. */
 export type Dates = InferOutput<typeof datesSchema>;
-export type Season = NonNullable<Dates["season"]>;
+type Season = NonNullable<Dates["season"]>;
 
 const firstDate = ({ validFrom }: Dates) => validFrom ?? "0";
 const lastDate = ({ validUntil }: Dates) => validUntil ?? "Z";

@@ -13,12 +13,11 @@ export {
   datesOf,
   hasBegun,
   hasEnded,
-  isDated,
   isValidOn,
   spansBetween,
   withoutValidity,
 } from "./dates.ts";
-export type { Dates, Season } from "./dates.ts";
+export type { Dates } from "./dates.ts";
 export * from "./opening-hours.ts";
 export * from "./overlay.ts";
 export * from "./timetable.ts";
