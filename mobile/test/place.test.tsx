@@ -94,8 +94,9 @@ test("no screen gives an overdue car more time, until the driver has parked anew
   await expectShown("Your time ran out at 15:15");
   await press("Done");
   await press("Park here");
+  await press("No, still here", "radio");
   await expectShown("Your time ran out at 15:15");
-  await press("I have only just parked");
+  await press("Yes, just parked", "radio");
   await expectShown("17:30");
 });
 

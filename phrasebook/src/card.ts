@@ -27,7 +27,7 @@ export function cardPhrases(words: Vocabulary) {
   const { sourceDate, moment } = timePhrases(words);
   const { summary, ban } = termsFragments(words);
   const { status, change } = termsPhrases(words);
-  const { deadlineFigure, doubts, remarks } = remarkPhrases(words);
+  const { deadlineFigure, doubts, remarks, whoseLimit } = remarkPhrases(words);
   const { priceYears } = rulePhrases(words);
   const say = words.card;
 
@@ -85,6 +85,7 @@ export function cardPhrases(words: Vocabulary) {
 
   return {
     doubts,
+    whoseLimit,
     card: (facts: CardFacts, { previewing = false, vehicleName }: CardOptions = {}): CardWords => ({
       status: facts.terms.status,
       badge: status(facts.terms),

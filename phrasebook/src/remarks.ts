@@ -47,6 +47,12 @@ export function remarkPhrases(words: Vocabulary) {
     };
   }
 
+  /** Puts the larger zone's name before what is said of a limit that is not the spot's own. */
+  function whoseLimit({ borrowedLimit }: Caveats, text: string): string {
+    if (!borrowedLimit || !text) return text;
+    return `${say.asAWhole(borrowedLimit.from)}: ${text.charAt(0).toLowerCase()}${text.slice(1)}`;
+  }
+
   /** What to do about limit and disc, leaving out what the headline and the figure say. */
   function stayRemarks(facts: CardFacts): Remark[] {
     const { at, terms, stay, figure, laterRestriction, borrowedLimit } = facts;
@@ -67,10 +73,7 @@ export function remarkPhrases(words: Vocabulary) {
     const deadline =
       moveBy !== null && `${moveBy > at ? say.moveBy : say.ranOut} ${moment(moveBy, at)}`;
 
-    const line = (...parts: (string | false)[]) =>
-      borrowedLimit && parts.some(Boolean)
-        ? `${say.asAWhole(borrowedLimit.from)}: ${nonEmpty(parts).join(" · ")}`
-        : joinWithDots(...parts);
+    const line = (...parts: (string | false)[]) => whoseLimit(facts, joinWithDots(...parts));
     const forcedNow = !laterRestriction;
     const toDo = [...onArrival, forcedNow && discAhead];
     const now: Remark = { kind: "limit", text: line(maximum, ...toDo, forcedNow && deadline) };
@@ -129,5 +132,5 @@ export function remarkPhrases(words: Vocabulary) {
     ];
   }
 
-  return { deadlineFigure, doubts, remarks };
+  return { deadlineFigure, doubts, remarks, whoseLimit };
 }

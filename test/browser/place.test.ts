@@ -105,6 +105,35 @@ inChromium("what a driver reads about a place", (product) => {
     await expectTexts(card, "Paid until 18:00");
   });
 
+  test("on the smallest phone, the price, a warning and the buttons all stand above the tabs", async () => {
+    const page = await product.openPhone({
+      position: movedBy(ODD_SPOTS.kerb, 16, 0),
+      viewport: { width: 320, height: 568 },
+      preferences: { language: "da" },
+      async before(blank) {
+        const devTools = await blank.context().newCDPSession(blank);
+        await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+          insets: { top: 44, bottom: 34 },
+        });
+      },
+    });
+    const card = cardOn(page);
+    async function expectInView(name) {
+      const tabs = await page.getByRole("tablist").boundingBox();
+      const button = card.getByRole("button", { name });
+      const bottom = () => button.boundingBox().then(({ y, height }) => y + height);
+      await expect.poll(bottom, { timeout: 20_000 }).toBeLessThanOrEqual(tabs.y);
+    }
+    await expectTexts(card, "Betaling til 18:00", "20 kr.", /^Prøvegade, 6 m herfra/);
+    await expectInView("Parkér her");
+    await tapMap(page, ODD_SPOTS.kerb);
+    await expectTexts(card, "20 kr.", "Maks. 1 time");
+    await expectInView("Parkér her");
+    await tapMap(page, ODENSE);
+    await expectInView("Læs skiltet her");
+    await expectAccessible(page);
+  });
+
   test("a car park tells what is known, and what is not", async () => {
     const page = await product.openPhone({ position: movedBy(EXAMPLE_SPOTS.carPark, 30, 0) });
     await press(page, "Example car park, 30 m away: a car park with terms of its own");

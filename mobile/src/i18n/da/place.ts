@@ -48,6 +48,7 @@ export const place: typeof english = {
     now: "Nu",
     nextChange: "Derefter",
     noChange: "Uændret de næste to uger",
+    noKnownChange: "Ingen kendt ændring",
     today: "I dag",
   },
   stay: {

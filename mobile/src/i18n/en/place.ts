@@ -46,6 +46,7 @@ export const place = {
     now: "Now",
     nextChange: "Next change",
     noChange: "None in the next two weeks",
+    noKnownChange: "None known",
     today: "Today",
   },
   stay: {

@@ -1,4 +1,4 @@
-import { clockText, cardFactsAt } from "@kvarter/core";
+import { clockText, cardFactsAt, caveatsAt } from "@kvarter/core";
 import type { ChecklistItem, Instant, Rule, Terms } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
@@ -64,7 +64,10 @@ export function useItemWords(place: Place, arrival: Instant, now: Instant) {
       case "check_sign":
         return doubts(item);
       case "move_for_limit":
-        return [terms.maxMinutes !== null && limitOf(terms)];
+        return [
+          terms.maxMinutes !== null &&
+            phrases.whoseLimit(caveatsAt(timeline, item.at), limitOf(terms)),
+        ];
       case "move_for_ban":
         return [phrases.terms(terms)];
       case "limit_ends":

@@ -21,9 +21,10 @@ function wellBroken(text: string): string {
   return text.replaceAll(", ", ",\n").replace(/ (?=\d\d:)/, "\u00A0");
 }
 
-export function NowAndNext({ cardFacts: { at, terms, next }, previewing }: ScheduleProps) {
+export function NowAndNext({ cardFacts: { at, terms, next, doubts }, previewing }: ScheduleProps) {
   const { t } = useTranslation("place");
   const phrases = usePhrases();
+  const steady = t(doubts.length > 0 ? "schedule.noKnownChange" : "schedule.noChange");
   return (
     <FactGrid
       facts={[
@@ -35,7 +36,7 @@ export function NowAndNext({ cardFacts: { at, terms, next }, previewing }: Sched
         {
           icon: "swap-horizontal-outline",
           label: t("schedule.nextChange"),
-          value: next ? wellBroken(phrases.change(next, at, terms)) : t("schedule.noChange"),
+          value: next ? wellBroken(phrases.change(next, at, terms)) : steady,
           ink: next ? "main" : "quiet",
         },
       ]}
