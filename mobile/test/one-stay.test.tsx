@@ -205,6 +205,8 @@ describe("terms and reminders follow, and the driver is told,", () => {
     await wakeUp();
     await expectShown(CHANGED, "Move by 14:15");
     expect(remindersDue()).toEqual([tuesday("14:00")]);
+    await press("Got it");
+    expect(screen.queryByText(CHANGED)).toBeNull();
   });
 });
 

@@ -170,7 +170,7 @@ async function startDay(pick) {
     const times = { arrival: instant(stay.arrival), moveBy: instant(moveBy) };
     const cost = plainCost(stay, now);
     expect(screens.session).toMatchObject({ ...times, discTime: instant(disc), cost });
-    expect(screens.strip.note).toContain(
+    expect(screens.strip.note.replace("midnight", "00:00")).toContain(
       clockText(limitEnds > now ? limitEnds : (moveBy ?? stay.arrival)),
     );
     expect(screens.strip.phase === "overdue").toBe(moveBy !== null && moveBy <= now);

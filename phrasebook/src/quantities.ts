@@ -28,8 +28,11 @@ export function quantityPhrases({ locale, units }: Vocabulary) {
     money,
     /** "45 kr/h" */
     hourlyPrice: (dkk: number) => `${money(dkk)}/${units.hours}`,
-    /** "15 m" */
-    distance: (meters: number) => `${number(Math.max(1, Math.round(meters)))} m`,
+    /** "15 m", "2.4 km" */
+    distance: (meters: number) =>
+      meters > 1000
+        ? `${(meters / 1000).toLocaleString(locale.code, { maximumFractionDigits: 1 })} km`
+        : `${number(Math.max(1, Math.round(meters)))} m`,
     /** "1 hour 30 minutes" */
     duration(minutes: number): string {
       const zero = minutes === 0;

@@ -118,3 +118,8 @@ describe("a rule", () => {
     ]);
   });
 });
+
+test("a long way is given in kilometres", () => {
+  expect([250, 2440].map(phrasebook("en").distance)).toEqual(["250 m", "2.4 km"]);
+  expect([2440, 63_020].map(phrasebook("da").distance)).toEqual(["2,4 km", "63 km"]);
+});

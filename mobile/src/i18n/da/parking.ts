@@ -144,7 +144,7 @@ export const parking: typeof english = {
     title: "Påmind mig",
     also: "Påmind mig også",
     lead: "{{lead}} før",
-    off: "Fra",
+    off: "Nej",
     paymentStarts: "Betal fra {{time}}",
     paidUntil: "Betalt til {{time}}",
     choose: "Vælg…",

@@ -20,7 +20,12 @@ function applyRules() {
   if (!hadFigures || !termsHaveChanged(before, after)) return;
   useParking.setState({ termsChanged: true });
   const [title, text] = [i18n.t("parking:changed.title"), termsInBrief(after, now)];
-  toast({ tone: "caution", title, text, lasting: true });
+  const takeBack = toast({ tone: "caution", title, text, lasting: true });
+  const stopWaiting = useParking.subscribe(({ termsChanged }) => {
+    if (termsChanged) return;
+    stopWaiting();
+    takeBack();
+  });
 }
 
 /** Keeps the stay's figures true to the zones and to its vehicle, until `signal` aborts. */

@@ -1,6 +1,7 @@
-import type { Stay } from "@kvarter/core";
+import { movedBy, type Stay } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/button";
+import type { Size } from "@/hooks/use-size";
 import type { Frame, Mark } from "@/shared/map/canvas/drawing";
 import { cameraForBoth, carMark } from "@/shared/map/car-mark";
 import { useCarDistance } from "@/shared/stay/use-car-distance";
@@ -15,19 +16,30 @@ export function useCarMarks(): Mark[] {
   return stay ? [carMark(stay, { label: t("car.mark"), onPress: () => placePin(stay) })] : [];
 }
 
-/** Says how far away the car is, and brings both it and the driver into view. */
-export function CarButton({ frame }: { frame: Frame }) {
-  const stay = useStay();
-  return stay && <ButtonFor stay={stay} frame={frame} />;
+interface CarButtonProps {
+  frame: Frame;
+  /** The size of the buttons in the lower right corner, this one among them. */
+  buttons: Size;
 }
 
-function ButtonFor({ stay, frame }: { stay: Stay; frame: Frame }) {
+/** Says how far away the car is, and brings both it and the driver into view. */
+export function CarButton(props: CarButtonProps) {
+  const stay = useStay();
+  return stay && <ButtonFor stay={stay} {...props} />;
+}
+
+function ButtonFor({ stay, frame, buttons }: CarButtonProps & { stay: Stay }) {
   const { t } = useTranslation("parking");
   const distance = useCarDistance(stay);
 
   function showBoth() {
-    const { centre, metersPerPoint } = cameraForBoth(stay, useFocus.getState().fix ?? stay, frame);
-    aimCamera(centre, metersPerPoint);
+    // Both are kept above a row of buttons, or to the left of a stack.
+    const [right, below] =
+      buttons.width > 2 * buttons.height ? [0, buttons.height] : [buttons.width, 0];
+    const clear = { ...frame, width: frame.width - right, bottom: frame.bottom + below };
+    const { centre, metersPerPoint } = cameraForBoth(stay, useFocus.getState().fix ?? stay, clear);
+    const half = metersPerPoint / 2;
+    aimCamera(movedBy(centre, right * half, -below * half), metersPerPoint);
   }
 
   return (

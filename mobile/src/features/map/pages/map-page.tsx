@@ -51,7 +51,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
         onLayout={measureButtons}
         style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
       >
-        <CarButton frame={frame} />
+        <CarButton frame={frame} buttons={buttons} />
         <CornerButtons />
       </View>
       <CardSheet layout={sheet}>
