@@ -141,7 +141,7 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
         subject: "earth",
         type: "line",
         filter: among("country", ["DNK"]),
-        maxzoom: 7,
+        maxzoom: 10,
         paint: { "line-color": colors.railway, "line-width": 0.6 },
       },
       area("green", "landuse", colors.green, { filter: ["any", GREEN, ["!", ["has", "kind"]]] }),
