@@ -42,23 +42,37 @@ export const PLAIN_BACKDROP = { dark: plainLand("dark"), light: plainLand("light
 export const BACKDROP_TIMEOUT_MS = 10_000;
 export const BACKDROP_RETRY_MS = 4_000;
 
+interface TileAddress {
+  x: number;
+  y: number;
+  z: number;
+}
+
+interface Failure {
+  sourceId?: string;
+  tile?: { tileID: { canonical: TileAddress } };
+}
+
 interface Reloadable {
-  serialize(): { data?: unknown; url?: string; tiles?: string[] };
+  serialize(): { data?: unknown; url?: string };
   setData?(address: string): unknown;
   setUrl?(address: string): unknown;
-  setTiles?(addresses: string[]): unknown;
 }
 
 interface MapWithSources {
   on(type: "error", listener: (event: object) => void): { unsubscribe(): void };
   getSource(id: string): Reloadable | undefined;
+  refreshTiles(sourceId: string, tiles: TileAddress[]): void;
 }
 
-function reload(source: Reloadable | undefined) {
-  const { data, url, tiles } = source?.serialize() ?? {};
-  if (typeof data === "string") source?.setData?.(data);
-  else if (url) source?.setUrl?.(url);
-  else if (tiles) source?.setTiles?.(tiles);
+function retry(map: MapWithSources, { sourceId = "", tile }: Failure) {
+  const source = map.getSource(sourceId);
+  if (!source) return;
+  const { data, url } = source.serialize();
+  // A tile must be named: reloading its whole source leaves a failed one loading for ever.
+  if (tile) map.refreshTiles(sourceId, [tile.tileID.canonical]);
+  else if (typeof data === "string") source.setData?.(data);
+  else if (url) source.setUrl?.(url);
 }
 
 /** MapLibre never asks again for what it failed to load. Returns the function that stops this. */
@@ -66,13 +80,6 @@ export function retryFailedSources(
   map: MapWithSources,
   later: (retry: () => void, ms: number) => unknown,
 ): () => void {
-  const waiting = new Set<string>();
-  return map.on("error", ({ sourceId }: { sourceId?: string }) => {
-    if (!sourceId || waiting.has(sourceId)) return;
-    waiting.add(sourceId);
-    later(() => {
-      waiting.delete(sourceId);
-      reload(map.getSource(sourceId));
-    }, BACKDROP_RETRY_MS);
-  }).unsubscribe;
+  return map.on("error", (failure) => later(() => retry(map, failure), BACKDROP_RETRY_MS))
+    .unsubscribe;
 }

@@ -7,7 +7,7 @@ export function findMap(page) {
     const fiber = element?.[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
     for (let hook = fiber?.return.memoizedState; hook; hook = hook.next) {
       const map = hook.memoizedState?.current?.map?.getMap();
-      if (map?.getLayer("zones") && !map.isMoving()) return map;
+      if (map?.getSource("zones") && !map.isMoving()) return map;
     }
   });
 }

@@ -1,3 +1,4 @@
+import { BACKDROP_RETRY_MS } from "@kvarter/core";
 import { useMap, type MapRef, type StyleSpecification } from "@vis.gl/react-maplibre";
 import { debounce } from "es-toolkit/function";
 import { useEffect, useState } from "react";
@@ -10,11 +11,14 @@ const PATIENCE_MS = 2500;
 
 export type Missing = "names" | "streets" | "map";
 
-function missingFrom(map: MapRef, { sources, layers }: StyleSpecification): Missing | null {
-  if (Object.keys(sources).length === 0) return "map";
-  const roads = layers
+const isPlain = ({ sources }: StyleSpecification) => Object.keys(sources).length === 0;
+
+function missingFrom(map: MapRef, style: StyleSpecification): Missing | null {
+  if (isPlain(style)) return "map";
+  const roads = style.layers
     .filter(({ metadata }) => (metadata as { subject?: string } | undefined)?.subject === "roads")
-    .map(({ id }) => id);
+    .map(({ id }) => id)
+    .filter((id) => map.getLayer(id));
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
   const streets = map.queryRenderedFeatures({ layers: roads });
@@ -30,18 +34,21 @@ export function useMissingStreets(style: StyleSpecification): Missing | null {
   useEffect(() => {
     // Looking takes some milliseconds in a city, and a tap on the map must not pay them.
     let seen = false;
+    let failedAt = -Infinity;
     function look() {
       if (seen) return;
       const lack = missingFrom(map, style);
+      const failing = performance.now() - failedAt < BACKDROP_RETRY_MS + PATIENCE_MS;
       seen = !lack;
-      setMissing(lack);
+      setMissing(lack === "streets" && failing ? "map" : lack);
     }
     const lookLater = debounce(look, PATIENCE_MS);
     lookLater();
     const listening = [
       map.on("moveend", () => (seen = false)),
       map.on("render", lookLater),
-      map.on("idle", look),
+      map.on("error", () => (failedAt = performance.now())),
+      map.on("idle", () => isPlain(style) || look()),
     ];
     return () => {
       lookLater.cancel();
