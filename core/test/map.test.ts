@@ -3,7 +3,9 @@ import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generate
 import {
   PlaceIndex,
   LABEL,
-  MOST_CAR_PARKS,
+  HOUR_MS,
+  MAP_SCALES,
+  MOST_CAR_PARK_SIGNS,
   MOST_LABELS,
   MOST_SHAPES,
   answerQuestion,
@@ -11,15 +13,19 @@ import {
   cellOfZone,
   cellsAround,
   cellsInView,
-  labelSites,
+  clustersOfCells,
+  lookOf,
+  mapReader,
+  markPlacer,
+  metersBetween,
+  overviewDots,
   movedBy,
   bordersNear,
-  placeMarks,
-  ruleContent,
-  rulesOwnedBy,
+  scaleFor,
   shapesInView,
   toScreen,
 } from "../src/index.ts";
+import { rectangle } from "./support/rectangles.ts";
 
 const at = Date.parse("2027-01-12T10:00:00+01:00");
 const { catalogue, randomPoint } = generateCatalogue({ kerbs: 30_000 });
@@ -32,20 +38,28 @@ const viewOf = (metersPerPoint, centre = GENERATED_CENTRE) => {
   return { centre, metersPerPoint, width: 390, height: 440 };
 };
 
-function rectangle(id, [west, south, east, north], terms) {
-  const corners = [west, east, east, west, west].map((x, corner) => {
-    const { lat, lng } = movedBy(GENERATED_CENTRE, x, corner === 2 || corner === 3 ? north : south);
-    return [lng, lat];
-  });
-  const polygon = { type: "Polygon", coordinates: [corners] };
-  return { id, kind: "paid", polygon, rules: rulesOwnedBy(id, [ruleContent(terms)]) };
+const wording = ({ terms, stay }) =>
+  stay ? `${stay.costDkk} kr` : `${terms.pricePerHourDkk}/${terms.maxMinutes}`;
+
+function marksOn(placeIndex, view, { taken = [], until = null, vehicle, place } = {}) {
+  const shapes = shapesInView(placeIndex, view);
+  const read = mapReader(at, until, vehicle);
+  return (place ?? markPlacer())({ placeIndex, view, shapes, read, wording, taken });
 }
 
-function marksOn(placeIndex, view, taken = []) {
-  const sites = labelSites(placeIndex, view, shapesInView(placeIndex, view));
-  const wording = (terms) => `${terms.pricePerHourDkk}/${terms.maxMinutes}`;
-  return placeMarks({ placeIndex, view, sites, at, vehicle: null, wording, taken });
+/** The look of the last of the zones. */
+function lookAmong(zones, { until = null, vehicle } = {}) {
+  const placeIndex = new PlaceIndex(zones);
+  const shape = shapesInView(placeIndex, viewOf(1)).find(({ zone }) => zone === zones.at(-1));
+  return lookOf(shape, placeIndex, mapReader(at, until, vehicle));
 }
+
+const district = (terms, zone) => rectangle("district", [-200, -200, 200, 200], terms, zone);
+const lot = (terms, zone) => rectangle("lot", [60, 60, 100, 100], terms, zone);
+const kerb = (terms, zone) =>
+  rectangle("kerb", [80, 80, 120, 88], terms, { kind: "no_parking", ...zone });
+const paid = district({ pricePerHourDkk: 45 });
+const electric = { fuel: "electric", size: "car" };
 
 describe("cells", () => {
   test("those around a spot give the same answer and border as the whole town", () => {
@@ -80,7 +94,7 @@ describe("cells", () => {
 
 describe("shapes", () => {
   test("kerbs are drawn only when zoomed in, and never crowd out the zone around them", () => {
-    expect(shapesInView(town, viewOf(7)).filter(({ kerb }) => kerb)).toEqual([]);
+    expect(shapesInView(town, viewOf(7)).filter(({ size }) => size === "kerb")).toEqual([]);
     const close = shapesInView(town, viewOf(1.5));
     expect(close).toHaveLength(MOST_SHAPES);
     expect(close.map(({ zone }) => zone.id)).toContain("large-0");
@@ -91,6 +105,62 @@ describe("shapes", () => {
     expect(ringsIn(viewOf(30))[0].length).toBeLessThan(ringsIn(viewOf(1))[0].length / 4);
     expect(ringsIn(viewOf(7.01, movedBy(GENERATED_CENTRE, 200, 0)))).toBe(ringsIn(viewOf(7)));
   });
+});
+
+describe("looks", () => {
+  const evening = { start: "18:00", end: "22:00" };
+  const limit = { kind: "time_limited" };
+
+  test.each([
+    ["a ban in force", [paid, kerb({})], "no_parking"],
+    ["a ban at other hours, in a paid zone", [paid, kerb(evening)], "paid"],
+    ["a ban at other hours", [kerb(evening)], "free"],
+    ["a ban at other hours, and a gap", [kerb(evening, { incomplete: true })], "no_data"],
+    ["a limit", [kerb({ maxMinutes: 60 }, limit)], "time_limited"],
+  ])("a kerb with %s has the colour of its state", (_, zones, color) => {
+    expect(lookAmong(zones)).toMatchObject({ size: "kerb", color });
+  });
+
+  test("a bay is red, except for the vehicle that may use it", () => {
+    const zones = [paid, kerb({ reservedFor: "electric" })];
+    expect(lookAmong(zones).color).toBe("no_parking");
+    expect(lookAmong(zones, { vehicle: electric }).color).toBe("paid");
+  });
+
+  test("a district or lot keeps its kind's colour, but is never green while in doubt", () => {
+    expect(lookAmong([district({ ...evening, maxMinutes: 60 }, limit)]).color).toBe("time_limited");
+    expect(lookAmong([lot({}, { kind: "free", incomplete: true })]).color).toBe("no_data");
+    expect(lookAmong([lot({}, { ...limit, rules: [] })]).color).toBe("no_data");
+  });
+
+  test("a paid zone's shade deepens with its price", () => {
+    const shadeAt = (pricePerHourDkk) => lookAmong([district({ pricePerHourDkk })]).shade;
+    expect([6, 18, 27, 47].map(shadeAt)).toEqual([0, 1, 2, 3]);
+  });
+
+  test.each([
+    [2, "free"],
+    [4, "no_parking"],
+  ])("a stay of %d hours colours a 3-hour zone as %s", (hours, color) => {
+    const zones = [district({ maxMinutes: 180 }, limit)];
+    expect(lookAmong(zones, { until: at + hours * HOUR_MS }).color).toBe(color);
+  });
+
+  test("the map comes closer for a lot, and closest for a kerb", () => {
+    const { district: street, lot: close, kerb: closest } = MAP_SCALES;
+    const scales = [undefined, paid, lot({}), kerb({})].map(scaleFor);
+    expect(scales).toEqual([street, street, close, closest]);
+  });
+
+  test.each([40, 200, 1200])(
+    "dots at %d metres a point count every zone, and stand on the town",
+    (scale) => {
+      const counts = Object.fromEntries([...filed].map(([cell, { length }]) => [cell, length]));
+      const dots = overviewDots(clustersOfCells(counts), viewOf(scale));
+      expect(dots.reduce((sum, { count }) => sum + count, 0)).toBe(zones.length);
+      expect(dots.filter((dot) => metersBetween(dot, GENERATED_CENTRE) > 10_000)).toEqual([]);
+    },
+  );
 });
 
 describe("marks", () => {
@@ -139,21 +209,48 @@ describe("marks", () => {
     const placeIndex = new PlaceIndex([
       rectangle("zone", [-200, -200, 200, 200], { pricePerHourDkk: 45 }),
     ]);
-    const [{ point }] = marksOn(placeIndex, viewOf(1), [
-      { x: 195, y: 220, width: 40, height: 40 },
-    ]).labels;
+    const [{ point }] = marksOn(placeIndex, viewOf(1), {
+      taken: [{ x: 195, y: 220, width: 40, height: 40 }],
+    }).labels;
     const { x, y } = toScreen(viewOf(1), point);
     expect(Math.hypot(x - 195, y - 220)).toBeGreaterThan(33);
   });
 
-  test("of a crowd of car parks, a few of the largest are marked", () => {
+  test("a label stays where it is when the pin leaves or the card changes height", () => {
+    const [placeIndex, place] = [new PlaceIndex([paid]), markPlacer()];
+    const taken = [{ x: 195, y: 220, width: 40, height: 40 }];
+    const [{ point }] = marksOn(placeIndex, viewOf(1), { taken, place }).labels;
+    const lower = { ...viewOf(1), height: 400 };
+    expect(marksOn(placeIndex, lower, { place }).labels[0].point).toBe(point);
+  });
+
+  test("a chosen stay turns labels into totals", () => {
+    const { labels } = marksOn(new PlaceIndex([paid]), viewOf(1), { until: at + 2 * HOUR_MS });
+    expect(labels).toMatchObject([{ text: "90 kr", status: "paid" }]);
+  });
+
+  test("a bay has its pictogram, with the price for a vehicle that may use it", () => {
+    const placeIndex = new PlaceIndex([paid, kerb({ reservedFor: "electric" })]);
+    const labelFor = (vehicle) => marksOn(placeIndex, viewOf(1), { vehicle }).labels[1];
+    expect(labelFor(null)).toMatchObject({ bay: "electric", text: "", status: "no_parking" });
+    expect(labelFor(electric)).toMatchObject({ bay: "electric", text: "45/null", status: "paid" });
+  });
+
+  test("a kerb that says what the zone around it does has no label", () => {
+    const placeIndex = new PlaceIndex([paid, kerb({ start: "18:00", end: "22:00" })]);
+    expect(marksOn(placeIndex, viewOf(1)).labels).toMatchObject([{ zone: paid }]);
+  });
+
+  test("car parks gather around the largest when zoomed out, and part at street level", () => {
     const carParks = Array.from({ length: 400 }, (_, n) => ({
       id: `park-${n}`,
       capacity: n,
       location: movedBy(GENERATED_CENTRE, (n % 20) * 100 - 1000, Math.floor(n / 20) * 100 - 1000),
     }));
-    const marked = marksOn(new PlaceIndex([], carParks), viewOf(7)).carParks;
-    expect(marked).toHaveLength(MOST_CAR_PARKS);
-    expect(marked[0].id).toBe("park-399");
+    const signsAt = (scale) => marksOn(new PlaceIndex([], carParks), viewOf(scale)).signs;
+    expect(signsAt(7)).toHaveLength(MOST_CAR_PARK_SIGNS);
+    expect(signsAt(7)[0].carParks[0].id).toBe("park-399");
+    expect(signsAt(7).flatMap((sign) => sign.carParks)).toHaveLength(400);
+    expect(signsAt(0.7).map((sign) => sign.carParks.length)).toEqual(Array(9).fill(1));
   });
 });

@@ -179,6 +179,8 @@ test("every point offered gives that cost when looked up, and no grid finds a be
       expect(metersBetween(question.spot, point)).toBeCloseTo(distanceMeters, 0);
       offered++;
     }
+    const brief = nearbyPlaces(cached, { ...question, enough: 10 });
+    expect(brief.slice(0, 3).map(rowOf)).toEqual(places.slice(0, 3).map(rowOf));
     const best = bestOnGrid(whole, question, 100);
     if (best) expect(places[0].outcome.costDkk).toBeLessThanOrEqual(best.costDkk);
   }

@@ -6,7 +6,7 @@ import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";
-import { mapCentre, moveMap, tapMap, tapShop } from "./support/fake-maps";
+import { mapCentre, moveMap, tapMap, tapMarker, tapShop } from "./support/fake-maps";
 import { NO_DATA, expectCard, launchAt } from "./support/map-card";
 import { letTimePass, press } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
@@ -98,6 +98,23 @@ describe("taps", () => {
     await launchAt(EXAMPLE_SPOTS.paid, createStandIn({ catalogue }));
     await tapMap(EXAMPLE_SPOTS.private);
     await expectCard("Example private lot", "12 kr");
+  });
+
+  test("a label chooses its zone, wherever the finger lands on it", async () => {
+    await launchAt(EXAMPLE_SPOTS.paid);
+    await tapMarker(await screen.findByLabelText("Zone: 2 h"), EXAMPLE_SPOTS.free);
+    await expectCard("Example 2-hour zone");
+  });
+
+  test("a gathering of car parks comes apart", async () => {
+    const [carPark] = EXAMPLE_CATALOGUE.privateCarParks;
+    const other = { ...carPark, id: "other", name: "Other", rules: [] };
+    const privateCarParks = [carPark, { ...other, location: movedBy(carPark.location, 150, 0) }];
+    const catalogue = { ...EXAMPLE_CATALOGUE, privateCarParks };
+    await launchAt(EXAMPLE_SPOTS.paid, createStandIn({ catalogue }));
+    await moveMap(EXAMPLE_SPOTS.carPark, 5000);
+    await fireEvent.press(await screen.findByLabelText("2 car parks. Zoom in"));
+    expect(await screen.findAllByLabelText(/^Car park: /)).toHaveLength(2);
   });
 
   test("a car park's sign leads to the car park", async () => {
@@ -204,6 +221,14 @@ describe("labels", () => {
     await moveMap(EXAMPLE_SPOTS.electricExempt, 200);
     expect(await screen.findByText(label)).toBeOnTheScreen();
   });
+});
+
+test("from far out, a dot shows where there is data", async () => {
+  await launchAt(HAMBURG);
+  await moveMap({ lat: 56, lng: 11 }, 600_000);
+  const { coordinates } = (await screen.findByTestId("polygon")).props;
+  const edge = { lat: coordinates[0].latitude, lng: coordinates[0].longitude };
+  expect(metersBetween(edge, EXAMPLE_SPOTS.free)).toBeLessThan(6000);
 });
 
 test("30,000 kerbs make a bounded number of native shapes at every scale", async () => {

@@ -1,5 +1,5 @@
-import { USUAL_STAY_MINUTES, isDistrict, isHere } from "@kvarter/core";
-import type { Advice, Instant, NearbyPlace, StayOutcome } from "@kvarter/core";
+import { USUAL_STAY_MINUTES, isHere, sizeOf, wallClock, weekdayOf } from "@kvarter/core";
+import type { Advice, Instant, NearbyPlace, StayOutcome, StaySpan } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { placePhrases } from "./places.ts";
 import { quantityPhrases } from "./quantities.ts";
@@ -17,7 +17,7 @@ export interface NearbyWords {
 
 export function nearbyPhrases(words: Vocabulary) {
   const { distance, duration, hourlyPrice, money, number } = quantityPhrases(words);
-  const { moment } = timePhrases(words);
+  const { dayName, dayUnlessSame, moment, span } = timePhrases(words);
   const { ban, summary } = termsFragments(words);
   const { mapLabel } = termsPhrases(words);
   const { placeName } = placePhrases(words);
@@ -53,7 +53,7 @@ export function nearbyPhrases(words: Vocabulary) {
     if (overstay) return [terms.status === "no_parking" ? ban(terms.reservedFor) : move];
     return [
       costDkk === null ? say.costUnknown : rates(outcome),
-      !known && say.checkSign,
+      costDkk !== null && !known && say.checkSign,
       needsDisc && say.setDisc,
       move,
       ...provisos(costDkk ? outcome : { ...outcome, pastPriceYear: null }),
@@ -61,6 +61,12 @@ export function nearbyPhrases(words: Vocabulary) {
   }
 
   return {
+    /** "Fri 18:00–23:00". It names the day even if that is today. */
+    staySpan({ from, until }: StaySpan, now: Instant): string {
+      const today = dayUnlessSame(from, now) === null;
+      const times = span(from, until, now);
+      return capitalised(today ? `${dayName(weekdayOf(wallClock(now).day))} ${times}` : times);
+    },
     /** "90 kr", "0 kr · disc", "Not allowed" */
     stayLabel,
     /** A place by what a stay comes to there. */
@@ -76,13 +82,18 @@ export function nearbyPhrases(words: Vocabulary) {
       };
     },
     /** A place by its terms on arrival. */
-    placeOnArrival({ name, outcome, zones, carPark, distanceMeters }: NearbyPlace): NearbyWords {
-      const { terms } = outcome;
+    placeOnArrival(
+      { name, outcome, zones, carPark, distanceMeters }: NearbyPlace,
+      at: Instant,
+    ): NearbyWords {
+      const { terms, moveBy } = outcome;
       const { source } = carPark ?? zones[0]!;
+      const move = moveBy !== null && terms.maxMinutes === null && say.moveBy(moment(moveBy, at));
+      const credit = source?.unconfirmed && source.publisher.replace(/^© | contributors$/g, "");
       const oneFigure = terms.priceRule ? { ...terms, maxMinutes: null } : terms;
       return {
         name: placeName(name),
-        note: joinWithDots(summary(terms), ...provisos(outcome), source?.publisher),
+        note: joinWithDots(summary(terms), move, ...provisos(outcome), credit),
         figure: terms.status === "unknown" ? null : mapLabel(oneFigure),
         distance: roughly(distanceMeters),
       };
@@ -95,7 +106,7 @@ export function nearbyPhrases(words: Vocabulary) {
       if (advice?.kind !== "cheaper") return say.costHere(money(here.outcome.costDkk!));
       const { place, savingDkk } = advice;
       const [zone] = place.zones;
-      return (zone && isDistrict(zone) ? say.save : say.saveAt)(
+      return (zone && sizeOf(zone) === "district" ? say.save : say.saveAt)(
         money(savingDkk),
         placeName(place.name),
       );

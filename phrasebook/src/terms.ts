@@ -56,7 +56,7 @@ export function termsFragments(words: Vocabulary) {
 export function termsPhrases(words: Vocabulary) {
   const { duration, hourlyPrice, money, number, shortDuration } = quantityPhrases(words);
   const { moment, window } = timePhrases(words);
-  const { price, summary } = termsFragments(words);
+  const { ban, price, summary } = termsFragments(words);
 
   /** The word on the badge: "Paid", "Time limit", "Reserved". */
   function status({ status, reservedFor }: Terms): string {
@@ -80,6 +80,8 @@ export function termsPhrases(words: Vocabulary) {
 
   return {
     status,
+    /** "Reserved: taxis" */
+    reservedFor: (holder: Terms["reservedFor"]) => capitalised(ban(holder)),
     /** "45 kr/h, max 1 hour", "Free", "Reserved for taxis" */
     terms: (terms: Terms) => capitalised(summary(terms)),
     /** "Free from 17:00", as seen from `from`, without the asides that `current` shares. */

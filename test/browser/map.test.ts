@@ -1,3 +1,4 @@
+import { movedBy } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { EXAMPLE_SPOTS } from "../../dev/examples.ts";
 import { onOpenData } from "../support/open-data.ts";
@@ -45,16 +46,17 @@ inChromium("the map", (product) => {
   test("acceptance check 2: a tap moves the pin to another zone, and the card follows", async () => {
     const page = await product.openPhone({ position: EXAMPLE_SPOTS.paid, hasTouch: true });
     await drawnZones(page, "highlights");
-    const { x, y } = await pixelOf(page, EXAMPLE_SPOTS.twoHours);
+    // Clear of the zone's label.
+    const { x, y } = await pixelOf(page, movedBy(EXAMPLE_SPOTS.twoHours, -90, 90));
     await page.touchscreen.tap(x, y);
     await expectCard(page, "Example 2-hour zone", "Max 2 hours");
-    const pin = await mapOf(page).locator("svg").boundingBox();
+    const pin = await page.getByTestId("pin").boundingBox();
     expect([pin.x + pin.width / 2, pin.y + pin.height]).toEqual([x, y]);
     await expectWholeCard(page);
 
     await press(page, "Locate me");
     await expectCard(page, "Example paid zone");
-    await mapOf(page).locator("svg").waitFor({ state: "detached" });
+    await page.getByTestId("pin").waitFor({ state: "detached" });
   });
 
   test("acceptance check 3: a point in another country has no rule data", async () => {

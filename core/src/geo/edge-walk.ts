@@ -1,5 +1,5 @@
 import type { LatLng, Outline } from "../model/geometry.ts";
-import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, partsOf } from "./measure.ts";
+import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, movedBy, partsOf } from "./measure.ts";
 
 /** A point on an edge, in metres from where the walk is seen, and the way into the outline. */
 export interface EdgeStop {
@@ -10,7 +10,7 @@ export interface EdgeStop {
   distanceMeters: number;
 }
 
-const SHORTEST_STEP_METERS = 15;
+const SHORTEST_STEP_METERS = 20;
 /** Further away, a step is this share of the distance. */
 const STEP_SHARE = 0.05;
 
@@ -74,4 +74,17 @@ function stopAt(x: number, y: number, unitX: number, unitY: number, along: numbe
 function turnAround(stop: EdgeStop) {
   stop.inwardEast *= -1;
   stop.inwardNorth *= -1;
+}
+
+/** To about 10 cm, and before the point is looked up, so that it can be printed and typed again. */
+const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+
+export function stepIn(from: LatLng, stop: EdgeStop, metersInwards: number) {
+  const east = stop.east + stop.inwardEast * metersInwards;
+  const north = stop.north + stop.inwardNorth * metersInwards;
+  const { lat, lng } = movedBy(from, east, north);
+  return {
+    point: { lat: rounded(lat), lng: rounded(lng) },
+    distanceMeters: Math.hypot(east, north),
+  };
 }

@@ -17,7 +17,8 @@ import { centreOf, drawnBounds, viewBounds, type MapView } from "./view.ts";
 /** Holds what has no place, and what is too large for any grid. It is always read. */
 export const NATIONAL_CELL = "all";
 
-const MID_DENMARK_LAT = 56;
+/** In the middle of Denmark. */
+export const METERS_PER_DEGREE_LNG = metersPerDegreeLng(56);
 /** Takes in nearby car parks, and the borders that an approximate outline puts in doubt. */
 const AREA_REACH_METERS = 300;
 /** A position that is less sure than this cannot tell one kerb from another. */
@@ -29,7 +30,7 @@ const SMALLEST_CELL_POINTS = 20;
 const READ_AHEAD_METERS_PER_POINT = 8;
 
 function grid(layer: "area" | "kerb", meters: number) {
-  const width = meters / metersPerDegreeLng(MID_DENMARK_LAT);
+  const width = meters / METERS_PER_DEGREE_LNG;
   return { name: layer + meters, meters, width, height: meters / METERS_PER_DEGREE_LAT };
 }
 
@@ -37,10 +38,19 @@ type Grid = ReturnType<typeof grid>;
 
 const KERB_GRIDS = [125, 500].map((meters) => grid("kerb", meters));
 const AREA_GRIDS = [250, 1000, 4000, 16_000, 64_000].map((meters) => grid("area", meters));
+const ALL_GRIDS = [...KERB_GRIDS, ...AREA_GRIDS];
 const CAR_PARK_GRID = grid("area", 1000);
 
 function cellAt({ name, width, height }: Grid, lng: number, lat: number): string {
   return `${name}/${Math.floor(lng / width)}/${Math.floor(lat / height)}`;
+}
+
+export function centreOfCell(cell: string): LatLng | null {
+  const [name, x, y] = cell.split("/");
+  const grid = ALL_GRIDS.find((each) => each.name === name);
+  return grid
+    ? { lng: (Number(x) + 0.5) * grid.width, lat: (Number(y) + 0.5) * grid.height }
+    : null;
 }
 
 function cellsReaching(grids: Grid[], [west, south, east, north]: Bounds): string[] {
@@ -81,8 +91,7 @@ export function cellsAround(spot: Spot): string[] {
 
 /** The cells that hold every place that could be offered near a point. */
 export function cellsNearby(point: LatLng): string[] {
-  const grids = [...AREA_GRIDS, ...KERB_GRIDS];
-  return [NATIONAL_CELL, ...cellsReaching(grids, boundsAround(point, NEARBY_METERS))];
+  return [NATIONAL_CELL, ...cellsReaching(ALL_GRIDS, boundsAround(point, NEARBY_METERS))];
 }
 
 /** The cells that hold what can be seen at the view's scale. Their number does not grow with it. */

@@ -1,10 +1,17 @@
 import polylabel from "polylabel";
-import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, movedBy } from "../geo/measure.ts";
-import type { RuledZone } from "../model/catalogue.ts";
+import { stepIn, walkEdges } from "../geo/edge-walk.ts";
+import {
+  METERS_PER_DEGREE_LAT,
+  boundsOfRings,
+  metersPerDegreeLng,
+  movedBy,
+} from "../geo/measure.ts";
 import type { LatLng, OutlinePart, Position } from "../model/geometry.ts";
 import type { PlaceIndex } from "../place/place-index.ts";
+import { zoneWidth } from "../place/zone-width.ts";
 import type { MapShape } from "./shapes.ts";
-import { toGround, type MapView } from "./view.ts";
+import { centreOf, toGround, type MapView } from "./view.ts";
+import { sizeOf } from "./zone-size.ts";
 
 const SAMPLE_STEP_POINTS = 20;
 const PRECISION_METERS = 2;
@@ -25,7 +32,20 @@ export function deepestPointOf(rings: OutlinePart): LatLng {
   return deepestPoints.get(rings)!;
 }
 
-/** A grid of points over the view, each with the zone that names it. The deepest come first. */
+const kerbMiddles = new WeakMap<OutlinePart, LatLng>();
+
+/** A kerb is equally deep all along, so it is quicker to step in from the middle of a side. */
+export function middleOf({ zone, part, rings, size }: MapShape): LatLng {
+  if (size !== "kerb") return deepestPointOf(size === "lot" ? part : rings);
+  if (!kerbMiddles.has(part)) {
+    const centre = centreOf(boundsOfRings(part));
+    const [side] = walkEdges({ type: "Polygon", coordinates: part }, centre, Infinity, Infinity);
+    kerbMiddles.set(part, side ? stepIn(centre, side, zoneWidth(zone) / 2).point : centre);
+  }
+  return kerbMiddles.get(part)!;
+}
+
+/** A grid of points over the view, each with the smallest district there. The deepest come first. */
 function sampleView(placeIndex: PlaceIndex, view: MapView) {
   const columns = Math.round(view.width / SAMPLE_STEP_POINTS);
   const rows = Math.round(view.height / SAMPLE_STEP_POINTS);
@@ -38,7 +58,8 @@ function sampleView(placeIndex: PlaceIndex, view: MapView) {
     });
     const depth = Math.min(column + 1, columns - column, row + 1, rows - row);
     const offCentre = Math.hypot(column + 0.5 - columns / 2, row + 0.5 - rows / 2);
-    return { point, zone: placeIndex.zonesAt(point)[0], depth, offCentre };
+    const zone = placeIndex.zonesAt(point).find((each) => sizeOf(each) === "district");
+    return { point, zone, depth, offCentre };
   });
   // One sweep from each corner carries the distance to the nearest border across the grid.
   for (const sweep of [samples, [...samples].reverse()]) {
@@ -53,16 +74,14 @@ function sampleView(placeIndex: PlaceIndex, view: MapView) {
   return samples.sort((a, b) => b.depth - a.depth || a.offCentre - b.offCentre);
 }
 
-/**
- * Where each drawn zone's label could stand, best first. Its middle comes first, because a label
- * there keeps still as the map moves. Then comes whatever can be seen of it, from the inside out.
- */
-export function labelSites(placeIndex: PlaceIndex, view: MapView, shapes: MapShape[]) {
-  const sites = new Map<RuledZone, LatLng[]>();
-  for (const { zone, rings } of shapes)
-    sites.set(zone, [...(sites.get(zone) ?? []), deepestPointOf(rings)]);
-  for (const { zone, point } of sampleView(placeIndex, view)) {
-    if (zone) sites.get(zone)?.push(point);
+let lastSampled: { of: [PlaceIndex, MapView]; samples: ReturnType<typeof sampleView> } | undefined;
+
+/** Points of whatever can be seen of the shape's zone, from the inside out. */
+export function visibleSites(placeIndex: PlaceIndex, view: MapView, shape: MapShape): LatLng[] {
+  if (lastSampled?.of[0] !== placeIndex || lastSampled.of[1] !== view) {
+    lastSampled = { of: [placeIndex, view], samples: sampleView(placeIndex, view) };
   }
-  return sites;
+  return lastSampled.samples.flatMap(({ zone, point }) =>
+    zone?.id === shape.zone.id ? point : [],
+  );
 }

@@ -9,20 +9,24 @@ import {
 import type { RuledZone } from "../model/catalogue.ts";
 import type { Bounds, OutlinePart, Position } from "../model/geometry.ts";
 import { zoneArea, type PlaceIndex } from "../place/place-index.ts";
-import { KERB_METERS_PER_POINT, isKerb } from "./zone-size.ts";
+import { zoneWidth } from "../place/zone-width.ts";
 import { centreOf, drawnBounds, type MapView } from "./view.ts";
+import { KERB_METERS_PER_POINT, sizeOf, type ZoneSize } from "./zone-size.ts";
 
 /** On a phone each shape is a native view, and a few hundred are all that stay smooth. */
 export const MOST_SHAPES = 250;
 
 const SMALLEST_SHAPE_POINTS = 3;
+const NARROWEST_LOT_POINTS = 4;
 
 /** One polygon of a zone, with no more corners than can be seen. */
 export interface MapShape {
   key: string;
   zone: RuledZone;
+  size: ZoneSize;
+  /** As the zone has it. */
+  part: OutlinePart;
   rings: OutlinePart;
-  kerb: boolean;
 }
 
 function metersAcross([west, south, east, north]: Bounds): number {
@@ -55,21 +59,23 @@ export function shapesInView(placeIndex: PlaceIndex, view: MapView): MapShape[] 
   const { centre, metersPerPoint } = view;
   const [west, south, east, north] = drawnBounds(view);
   const candidates = placeIndex.zonesWithin([west, south, east, north]).flatMap((zone) => {
-    const kerb = isKerb(zone);
-    if (kerb && metersPerPoint > KERB_METERS_PER_POINT) return [];
-    return partsOf(zone.polygon).flatMap((rings, index) => {
-      const box = boundsOfRings(rings);
+    const size = sizeOf(zone);
+    const widest = size === "kerb" ? KERB_METERS_PER_POINT : zoneWidth(zone) / NARROWEST_LOT_POINTS;
+    if (size !== "district" && metersPerPoint > widest) return [];
+    return partsOf(zone.polygon).flatMap((part, index) => {
+      const box = boundsOfRings(part);
       const meters = metersAcross(box);
       const outside = box[0] > east || box[1] > north || box[2] < west || box[3] < south;
       if (outside || meters < SMALLEST_SHAPE_POINTS * metersPerPoint) return [];
       const distance = Math.max(0, metersBetween(centre, centreOf(box)) - meters / 2);
       const key = `${zone.id}/${zone.updatedAt}/${index}`;
-      return { shape: { key, zone, rings, kerb }, remoteness: kerb ? distance : distance / meters };
+      const remoteness = size === "kerb" ? distance : distance / meters;
+      return { shape: { key, zone, size, part }, remoteness };
     });
   });
   return candidates
     .sort((a, b) => a.remoteness - b.remoteness)
     .slice(0, MOST_SHAPES)
-    .map(({ shape }) => ({ ...shape, rings: simplified(shape.rings, metersPerPoint) }))
+    .map(({ shape }) => ({ ...shape, rings: simplified(shape.part, metersPerPoint) }))
     .sort((a, b) => zoneArea(b.zone) - zoneArea(a.zone) || (a.key < b.key ? -1 : 1));
 }

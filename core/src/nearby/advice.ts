@@ -1,8 +1,11 @@
-import type { NearbyPlace } from "./places.ts";
+import { isOpenOffer, type NearbyPlace } from "./places.ts";
 import { nearestFirst } from "./sites.ts";
 
 /** The stay that is compared when the driver has chosen none. */
 export const USUAL_STAY_MINUTES = 120;
+
+/** A town centre has hundreds of kerbs, and nobody reads further than this on a phone. */
+export const LONGEST_NEARBY_LIST = 40;
 
 /** A saving that nobody asked about must be both, to be worth a line on the card. */
 const CLEAR_SAVING = { dkk: 10, share: 0.25 };
@@ -10,11 +13,6 @@ const CLEAR_SAVING = { dkk: 10, share: 0.25 };
 export type Advice =
   | { kind: "allowed"; place: NearbyPlace }
   | { kind: "cheaper"; place: NearbyPlace; savingDkk: number; clear: boolean };
-
-/** Whether anyone may go there and count on the cost. */
-export function isOpenOffer({ outcome }: NearbyPlace): boolean {
-  return outcome.known && !outcome.heldBay && !outcome.conditions.includes("customers");
-}
 
 /** The nearest lawful place if the stay is not allowed here, or else the cheapest, if that saves. */
 export function adviceFor(here: NearbyPlace | null, places: NearbyPlace[]): Advice | null {

@@ -1,4 +1,3 @@
-import { boundsAround } from "../geo/measure.ts";
 import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
@@ -9,11 +8,13 @@ import { sharedReadings } from "../place/shared-readings.ts";
 import { Timeline } from "../timeline/timeline.ts";
 import { outcomeOf, type StayOutcome, type StaySpan } from "./outcome.ts";
 import { NEARBY_METERS, isClearOfEdges, isWide, nearestFirst, sitesAlong } from "./sites.ts";
-import type { Site } from "./sites.ts";
+import { zonesInReach, type Site } from "./sites.ts";
 
 export interface NearbyQuestion extends StaySpan {
   spot: LatLng;
   vehicle: VehicleTraits | null;
+  /** A kerb or small lot is left out once so many nearer ones are on offer at no charge. */
+  enough?: number;
 }
 
 /** A zone or a car park, with a point at which `outcome` holds. The spot itself is 0 m away. */
@@ -45,54 +46,66 @@ function likenessOf({ name, outcome }: NearbyPlace): string {
 }
 
 /** For any part of the stay. Hours that are not known close nothing. */
-function isClosed(place: { name: string; openHours?: string | null }, { from, until }: StaySpan) {
-  return Boolean(place.openHours) && isOpenThrough(place.openHours, from, until) === false;
+function isClosed({ openHours }: RuledZone | PrivateCarPark, { from, until }: StaySpan) {
+  return isOpenThrough(openHours, from, until) === false;
+}
+
+/** Whether anyone may go there and count on the cost. */
+export function isOpenOffer({ outcome }: NearbyPlace): boolean {
+  return outcome.known && !outcome.heldBay && !outcome.conditions.includes("customers");
 }
 
 function lawfulZones(placeIndex: PlaceIndex, question: NearbyQuestion): NearbyPlace[] {
-  const { spot, vehicle } = question;
+  const { spot, vehicle, enough = Infinity } = question;
   const outcomeIn = sharedReadings(vehicle, (timeline) => outcomeOf(timeline, question));
   const found = new Map<string, { place: NearbyPlace; clear: boolean }>();
 
   /** Of places that are alike, the nearest that is clear of edges stands, or else the nearest. */
-  function offer(site: Site, zones: RuledZone[], isClear: () => boolean): StayOutcome {
-    const outcome = outcomeIn(zones);
-    const closed = site.distanceMeters > 0 && isClosed(zones[0]!, question);
-    if (outcome.overstay || closed) return outcome;
-    const place = zonePlace(site, zones, outcome);
+  function offer(site: Site, zones: RuledZone[], clear = true): NearbyPlace | null {
+    const place = zonePlace(site, zones, outcomeIn(zones));
+    if (place.outcome.overstay || (site.distanceMeters > 0 && isClosed(zones[0]!, question))) {
+      return null;
+    }
     const likeness = likenessOf(place);
     const rival = found.get(likeness);
-    const nearer = !rival || nearestFirst(place, rival.place) < 0;
-    if (!nearer && rival.clear) return outcome;
-    const clear = isClear();
-    if (clear || (nearer && !rival?.clear)) found.set(likeness, { place, clear });
-    return outcome;
+    const better = !rival || (clear === rival.clear ? nearestFirst(place, rival.place) < 0 : clear);
+    if (better) found.set(likeness, { place, clear });
+    return place;
+  }
+
+  /** Beside these edges lies the nearest point of each wide zone, under each set of other zones. */
+  function searchBorders(borders: RuledZone[]) {
+    const settled = new Set<string>();
+    for (const site of borders.flatMap((zone) => sitesAlong(zone, spot, true)).sort(nearestFirst)) {
+      const zones = placeIndex.zonesAt(site.point);
+      const ids = zones.map(({ id }) => id).join();
+      if (!zones[0] || settled.has(ids) || !isWide(zones[0])) continue;
+      const clear = isClearOfEdges(placeIndex, site.point, zones);
+      if (!offer(site, zones, clear) || clear) settled.add(ids);
+    }
+  }
+
+  /** The zones around a narrow one only add duties, so its own rules are the best that it can be. */
+  function searchNarrow(zone: RuledZone): NearbyPlace | undefined {
+    const atBest = outcomeIn([zone]);
+    if (atBest.overstay) return;
+    for (const site of sitesAlong(zone, spot, false).sort(nearestFirst)) {
+      const zones = placeIndex.zonesAt(site.point);
+      const place = zones[0]?.id === zone.id && offer(site, zones);
+      if (place && place.outcome.costDkk === atBest.costDkk) return place;
+    }
   }
 
   const zonesHere = placeIndex.zonesAt(spot);
   const here = { point: { lat: spot.lat, lng: spot.lng }, distanceMeters: 0 };
-  if (zonesHere.length > 0) offer(here, zonesHere, () => true);
+  if (zonesHere.length > 0) offer(here, zonesHere);
 
-  const inReach = placeIndex.zonesWithin(boundsAround(spot, NEARBY_METERS));
-  const borders = inReach.filter(
-    (zone) => isWide(zone) || zonesHere.some(({ id }) => id === zone.id),
-  );
-  for (const site of borders.flatMap((zone) => sitesAlong(zone, spot, true)).sort(nearestFirst)) {
-    const zones = placeIndex.zonesAt(site.point);
-    if (!zones[0] || !isWide(zones[0])) continue;
-    offer(site, zones, () => isClearOfEdges(placeIndex, site.point, zones));
-  }
-
-  for (const zone of inReach) {
-    // The zones around a kerb or lot only add duties, so its own rules are the best that it can be.
-    const atBest = isWide(zone) ? null : outcomeIn([zone]);
-    if (!atBest || atBest.overstay) continue;
-    for (const site of sitesAlong(zone, spot, false).sort(nearestFirst)) {
-      const zones = placeIndex.zonesAt(site.point);
-      if (zones[0]?.id !== zone.id) continue;
-      const { overstay, costDkk } = offer(site, zones, () => true);
-      if (!overstay && costDkk === atBest.costDkk) break;
-    }
+  const { wide, narrow } = zonesInReach(placeIndex, spot);
+  searchBorders([...wide, ...zonesHere.filter((zone) => !isWide(zone))]);
+  let atNoCharge = 0;
+  for (const zone of narrow) {
+    const best = searchNarrow(zone);
+    if (best?.outcome.costDkk === 0 && isOpenOffer(best) && ++atNoCharge >= enough) break;
   }
   return Array.from(found.values(), ({ place }) => place);
 }

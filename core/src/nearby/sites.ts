@@ -1,7 +1,13 @@
 // The terms change only at the edge of a zone. So the nearest point with any given terms lies beside
 // an edge, and only such points are looked up.
-import { walkEdges, type EdgeStop } from "../geo/edge-walk.ts";
-import { movedBy } from "../geo/measure.ts";
+import { stepIn, walkEdges } from "../geo/edge-walk.ts";
+import {
+  METERS_PER_DEGREE_LAT,
+  boundsAround,
+  boundsOf,
+  metersPerDegreeLng,
+  movedBy,
+} from "../geo/measure.ts";
 import type { RuledZone } from "../model/catalogue.ts";
 import type { LatLng } from "../model/geometry.ts";
 import type { PlaceIndex } from "../place/place-index.ts";
@@ -24,31 +30,40 @@ export interface Site {
   distanceMeters: number;
 }
 
-/** To about 10 cm, and before the point is looked up, so that it can be printed and typed again. */
-const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+type Distant = Pick<Site, "distanceMeters">;
 
-function beside(from: LatLng, stop: EdgeStop, metersInwards: number): Site {
-  const east = stop.east + stop.inwardEast * metersInwards;
-  const north = stop.north + stop.inwardNorth * metersInwards;
-  const { lat, lng } = movedBy(from, east, north);
-  return {
-    point: { lat: rounded(lat), lng: rounded(lng) },
-    distanceMeters: Math.hypot(east, north),
-  };
-}
-
-export const nearestFirst = (a: Site, b: Site) => a.distanceMeters - b.distanceMeters;
+export const nearestFirst = (a: Distant, b: Distant) => a.distanceMeters - b.distanceMeters;
 
 /** Whether there is room to stand well inside it. In any other zone, a site is in the middle. */
 export const isWide = (zone: RuledZone) => zoneWidth(zone) >= 2 * INSET_METERS;
+
+/** The narrow ones come nearest first, by their boxes. */
+export function zonesInReach(placeIndex: PlaceIndex, { lat, lng }: LatLng) {
+  const lngScale = metersPerDegreeLng(lat);
+  const wide: RuledZone[] = [];
+  const narrow: { zone: RuledZone; distanceMeters: number }[] = [];
+  for (const zone of placeIndex.zonesWithin(boundsAround({ lat, lng }, NEARBY_METERS))) {
+    const [west, south, east, north] = boundsOf(zone.polygon);
+    const distanceMeters = Math.hypot(
+      Math.max(west - lng, 0, lng - east) * lngScale,
+      Math.max(south - lat, 0, lat - north) * METERS_PER_DEGREE_LAT,
+    );
+    if (distanceMeters > NEARBY_METERS) continue;
+    // Most kerbs are told by their box, which is quicker than by their area.
+    const side = Math.min((east - west) * lngScale, (north - south) * METERS_PER_DEGREE_LAT);
+    if (side >= 2 * INSET_METERS && isWide(zone)) wide.push(zone);
+    else narrow.push({ zone, distanceMeters });
+  }
+  return { wide, narrow: narrow.sort(nearestFirst).map(({ zone }) => zone) };
+}
 
 /** Points within reach along the zone's edges: inside them, and also outside if asked. */
 export function sitesAlong(zone: RuledZone, from: LatLng, outsideToo: boolean): Site[] {
   const inset = Math.min(INSET_METERS + (zone.accuracyMeters ?? 0), zoneWidth(zone) / 2);
   const sites: Site[] = [];
   for (const stop of walkEdges(zone.polygon, from, NEARBY_METERS, inset)) {
-    sites.push(beside(from, stop, inset));
-    if (outsideToo) sites.push(beside(from, stop, -Math.max(inset, INSET_METERS)));
+    sites.push(stepIn(from, stop, inset));
+    if (outsideToo) sites.push(stepIn(from, stop, -Math.max(inset, INSET_METERS)));
   }
   return sites.filter(({ distanceMeters }) => distanceMeters <= NEARBY_METERS);
 }

@@ -8,11 +8,11 @@ const keys = new WeakMap<RuleSet, string>();
 /** Equal for zones that say the same. Ids settle ties between prices, so a priced zone is like no other. */
 function keyOf(zone: RuledZone & RuleSet): string {
   if (!keys.has(zone)) {
-    const { id, kind, incomplete, needsUpdate, rules } = zone;
+    const { id, kind, incomplete, needsUpdate, source, rules } = zone;
     const said = rules.some(asksPayment)
       ? id
       : rules.map((rule) => ({ ...rule, id: 0, zoneId: 0 }));
-    keys.set(zone, JSON.stringify([kind, incomplete, needsUpdate, said]));
+    keys.set(zone, JSON.stringify([kind, incomplete, needsUpdate, source?.unconfirmed, said]));
   }
   return keys.get(zone)!;
 }

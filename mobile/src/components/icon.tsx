@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { VehicleSize } from "@kvarter/core";
+import type { VehicleSymbol } from "@kvarter/core";
 import { View } from "react-native";
 import { corner, size as sizes, type ToneName } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
@@ -7,7 +7,7 @@ import { SymbolPicture } from "./pictogram";
 import { useInk, type Ink } from "./text";
 
 /** Ionicons has no van or motorcycle, so vehicles are drawn as on road signs. */
-export type IconName = keyof typeof Ionicons.glyphMap | { vehicle: VehicleSize };
+export type IconName = keyof typeof Ionicons.glyphMap | { vehicle: VehicleSymbol };
 
 const VEHICLE_WIDTH = 1.5;
 

@@ -1,4 +1,4 @@
-import { PlaceIndex, cellsAround, type Operator, type Spot } from "@kvarter/core";
+import { NATIONAL_CELL, PlaceIndex, cellsAround, type Operator, type Spot } from "@kvarter/core";
 import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { combine, contentsOf } from "@/services/zone-cache/records";
@@ -23,6 +23,11 @@ export function useCells(names: string[]) {
   useEffect(() => zoneCache().hold(names), [names]);
   const contents = useCacheState(useShallow(({ cells }) => contentsOf(cells, names)));
   return useMemo(() => combine(contents), [contents]);
+}
+
+/** Changes with every sync that brings anything, since that reads all cells anew. */
+export function useCatalogueEdition(): unknown {
+  return useCacheState(({ cells }) => cells.get(NATIONAL_CELL));
 }
 
 /** All that the phone knows at and near a spot. */

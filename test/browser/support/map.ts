@@ -50,7 +50,8 @@ export async function moveMap(page, { lat, lng }, zoom) {
 export async function drawnZones(page, layer = "zones") {
   const ids = await page.waitForFunction(
     ([map, layer]) => {
-      const features = map.loaded() ? map.queryRenderedFeatures({ layers: [layer] }) : [];
+      const layers = [layer, `${layer}-raised`];
+      const features = map.loaded() ? map.queryRenderedFeatures({ layers }) : [];
       const ids = features.map(({ properties }) => properties.key.split("/")[0]);
       return ids.length > 0 && [...new Set(ids)];
     },

@@ -5,7 +5,10 @@ export const map: typeof english = {
   miniMap: "Kort over stedet",
   locate: "Find mig",
   readSign: "Læs et skilt",
+  sign: "Skilt",
+  label: "Zone: {{terms}}",
   carPark: "P-anlæg: {{name}}",
+  carParks: "{{count}} p-anlæg. Zoom ind",
   showCard: "Vis reglerne",
   hideCard: "Vis mere af kortet",
   locationOff: "Slå placering til for at se reglerne, hvor du er.",
@@ -28,6 +31,7 @@ export const map: typeof english = {
   legend: {
     title: "Signaturforklaring",
     note: "Priser og tider gælder på det valgte tidspunkt.",
+    priceScale: "Betalingszoner i kr. pr. time",
     kinds: {
       paid: "Du betaler i zonens tidsrum",
       time_limited: "Oftest med p-skive",
@@ -35,11 +39,13 @@ export const map: typeof english = {
       private: "Ejerens vilkår gælder",
       no_parking: "Forbudt eller reserveret, altid eller til tider",
     },
-    blank: { name: "Ingen farve", meaning: "Ingen data. Det betyder ikke gratis" },
+    blank: { name: "Grå eller ingen farve", meaning: "Ingen data. Det betyder ikke gratis" },
     kerb: {
       name: "Kantsten med egen regel",
-      meaning: "Vises, når du zoomer ind. Ikke alle kendes",
+      meaning: "Farven viser, hvad der gælder for dig. Zoom ind for at se den. Ikke alle kendes",
     },
+    bay: { name: "Reserveret plads", meaning: "Symbolet viser, hvem der må bruge den" },
+    dot: { name: "Her er der data", meaning: "Vises, når du zoomer ud" },
     carPark: { name: "P-anlæg", meaning: "Tryk for adgang, pris og åbningstid" },
   },
 };

@@ -7,7 +7,7 @@ export const nearby: typeof english = {
     until: "Til",
     empty: { from: "Nu", until: "Vælg" },
     length: "Opholdets længde",
-    quick: { three_hours: "3 timer", overnight: "Natten over", weekend: "Weekenden" },
+    quick: { three_hours: "3 timer", overnight: "Natten", weekend: "Weekenden" },
     type: "Skriv tidspunkterne",
     pick: "Vælg i kalenderen",
     example: "Fx {{example}}",

@@ -3,7 +3,10 @@ export const map = {
   miniMap: "Map of the spot",
   locate: "Locate me",
   readSign: "Read a sign",
+  sign: "Sign",
+  label: "Zone: {{terms}}",
   carPark: "Car park: {{name}}",
+  carParks: "{{count}} car parks. Zoom in",
   showCard: "Show the whole card",
   hideCard: "Show more of the map",
   locationOff: "Turn on location to see rules where you are.",
@@ -26,6 +29,7 @@ export const map = {
   legend: {
     title: "Legend",
     note: "Labels show what applies at the chosen time.",
+    priceScale: "Paid zones, in kr an hour",
     kinds: {
       paid: "You pay during the zone's hours",
       time_limited: "A longest stay, usually with a disc",
@@ -33,8 +37,13 @@ export const map = {
       private: "The owner's terms apply",
       no_parking: "Banned or reserved, always or at times",
     },
-    blank: { name: "No colour", meaning: "No data. That does not mean free" },
-    kerb: { name: "Kerb with its own rule", meaning: "Shown when you zoom in. Not all are known" },
+    blank: { name: "Grey or no colour", meaning: "No data. That does not mean free" },
+    kerb: {
+      name: "Kerb with its own rule",
+      meaning: "Coloured by what applies to you. Zoom in to see it. Not all are known",
+    },
+    bay: { name: "Reserved bay", meaning: "The picture says who may use it" },
+    dot: { name: "Where there is data", meaning: "Shown when you zoom out" },
     carPark: { name: "Car park", meaning: "Tap it for entry, price and hours" },
   },
 };

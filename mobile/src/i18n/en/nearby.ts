@@ -5,7 +5,7 @@ export const nearby = {
     until: "Until",
     empty: { from: "Now", until: "Choose" },
     length: "Length of stay",
-    quick: { three_hours: "3 hours", overnight: "Overnight", weekend: "The weekend" },
+    quick: { three_hours: "3 hours", overnight: "Overnight", weekend: "Weekend" },
     type: "Type the times",
     pick: "Pick from the calendar",
     example: "Such as {{example}}",

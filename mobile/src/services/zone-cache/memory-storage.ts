@@ -26,6 +26,9 @@ export function createMemoryStorage(): ZoneStorage {
       return [...sources.values()];
     },
 
+    countByCell: async () =>
+      Object.fromEntries([...cells].flatMap(([cell, { size }]) => (size ? [[cell, size]] : []))),
+
     async store(page) {
       progress = page.progress;
       incoming = [...(page.first ? [] : incoming), page.records];

@@ -47,6 +47,15 @@ export async function openSqliteStorage(): Promise<ZoneStorage> {
          FROM records WHERE publisher IS NOT NULL`,
       ),
 
+    async countByCell() {
+      // As one row, since each row is a trip from native code.
+      const row = await db.getFirstAsync<{ counts: string }>(
+        `SELECT json_group_object(cell, count) AS counts
+         FROM (SELECT cell, count(*) AS count FROM records GROUP BY cell)`,
+      );
+      return JSON.parse(row!.counts);
+    },
+
     store: ({ records, progress, first, finish }) =>
       db.withTransactionAsync(async () => {
         if (first) await db.execAsync("DELETE FROM incoming");

@@ -57,6 +57,10 @@ export class ZoneCache {
     });
   }
 
+  countByCell() {
+    return this.enqueue(() => this.storage.countByCell());
+  }
+
   sources() {
     return this.enqueue(() => this.storage.readSources());
   }

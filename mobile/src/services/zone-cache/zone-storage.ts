@@ -39,6 +39,8 @@ export interface ZoneStorage {
   read(cells: string[]): Promise<{ key: string; cell: string; body: string }[]>;
   /** Each source that the records name, once. This goes through them all. */
   readSources(): Promise<StoredSource[]>;
+  /** How many records each cell holds. It reads none of them. */
+  countByCell(): Promise<Record<string, number>>;
   /** Stores all of the page or none of it. */
   store(page: DownloadedPage): Promise<void>;
   /** Throws away everything, the file included. */

@@ -1,8 +1,8 @@
-import { centreOf, toScreen, type LatLng } from "@kvarter/core";
+import { MAP_SCALES, centreOf, toScreen, type LatLng } from "@kvarter/core";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { palettes, roadside, size } from "@/theme/tokens";
-import { STREET_SCALE, viewThrough, type Camera, type Frame, type Mark } from "./canvas/drawing";
+import { viewThrough, type Camera, type Frame, type Mark } from "./canvas/drawing";
 
 /** Keeps both marks clear of the edges, and of what floats along them. */
 const MARGIN_POINTS = 56;
@@ -36,5 +36,5 @@ export function cameraForBoth(one: LatLng, other: LatLng, frame: Frame): Camera 
   const scale = (meters: number, points: number) =>
     Math.abs(meters) / Math.max(points - 2 * MARGIN_POINTS, MARGIN_POINTS);
   const fitting = Math.max(scale(from.x - to.x, view.width), scale(from.y - to.y, view.height));
-  return { centre, metersPerPoint: Math.max(fitting, STREET_SCALE) };
+  return { centre, metersPerPoint: Math.max(fitting, MAP_SCALES.lot) };
 }

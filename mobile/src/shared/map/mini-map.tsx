@@ -2,6 +2,7 @@ import type { LatLng, Spot } from "@kvarter/core";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useNow } from "@/hooks/use-now";
 import { useSize } from "@/hooks/use-size";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
@@ -37,7 +38,7 @@ export function MiniMap({ spot, parked, position = null, onMove }: MiniMapProps)
   );
   const [settled, setSettled] = useState(camera);
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
-  const { zones, highlights } = useZoneAreas(view, spot);
+  const { zones, highlights } = useZoneAreas(view, spot, { at: useNow(), faint: true });
   return (
     <View onLayout={measure} style={[styles.frame, { height }, !onMove && styles.picture]}>
       <MapCanvas

@@ -1,17 +1,24 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { RoundButton } from "@/components/button";
+import { Icon } from "@/components/icon";
 import { Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { useNarrow } from "@/hooks/use-screen-size";
 import { services } from "@/services/services";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { useFocus } from "@/state/focus";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
+import { paletteStyles } from "@/theme/use-palette";
 import { useCamera } from "../camera-store";
 import { locateMe } from "../locate";
 import { LegendButton } from "./legend";
 
 export const TopBar = memo(function TopBar({ timePill }: { timePill: ReactNode }) {
   const { t } = useTranslation("map");
+  const styles = useSheet();
+  const narrow = useNarrow();
   const openWithPlan = useOpenWithPlan();
 
   function readSign() {
@@ -24,7 +31,12 @@ export const TopBar = memo(function TopBar({ timePill }: { timePill: ReactNode }
     <Row spread gap="sm" align="flex-start" style={styles.row}>
       {timePill}
       <Row gap="sm" style={styles.row}>
-        <RoundButton icon="reader-outline" label={t("readSign")} onPress={readSign} />
+        <Touchable aria-label={t("readSign")} onPress={readSign} style={styles.sign}>
+          {!narrow && <Icon name="camera-outline" />}
+          <Text variant="small" weight="semibold" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+            {t("sign")}
+          </Text>
+        </Touchable>
         <LegendButton />
       </Row>
     </Row>
@@ -42,4 +54,17 @@ export const CornerButtons = memo(function CornerButtons() {
   );
 });
 
-const styles = StyleSheet.create({ row: { pointerEvents: "box-none" } });
+const useSheet = paletteStyles((palette) => ({
+  row: { pointerEvents: "box-none" },
+  sign: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: palette.firmOutline,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,32 +1,33 @@
 import { DENMARK_BOUNDS, boundsContain } from "@kvarter/core";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { NoticeLine } from "@/components/notice";
 import { usePhrases } from "@/hooks/use-phrases";
+import { useLargeText, useShort } from "@/hooks/use-screen-size";
 import { placePin, useFocus } from "@/state/focus";
 import { useSession } from "@/state/stay/store";
-import { TIGHT_TEXT_SCALE, corner } from "@/theme/tokens";
+import { corner } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { COPENHAGEN, showPoint } from "../camera-store";
 import { locateMe } from "../locate";
 
 /** Wider than a city block: the position may well be in another zone. */
 const ROUGH_METERS = 60;
-const SHORT_SCREEN = 700;
+/** What the top bar, the banner, a pin and the lowest card take together. */
+const ROOM_FOR_BANNER = 480;
 
 function showCopenhagen() {
   placePin(COPENHAGEN.centre);
   showPoint(COPENHAGEN.centre);
 }
 
-function useNotice(): ComponentProps<typeof NoticeLine> | null {
+function useNotice(room: number): ComponentProps<typeof NoticeLine> | null {
   const { t } = useTranslation("map");
   const { distance } = usePhrases();
-  const { fontScale, height } = useWindowDimensions();
-  const parked = useSession() !== null;
-  // Then the banner gives way to the card, once there is one.
-  const cramped = fontScale > TIGHT_TEXT_SCALE || (parked && height < SHORT_SCREEN);
+  const [short, largeText, parked] = [useShort(), useLargeText(), useSession() !== null];
+  // Then the banner gives way to the card, once there is one. "Locate me" does the same.
+  const cramped = largeText || room < ROOM_FOR_BANNER || (parked && short);
   const off = useFocus(({ search, pin }) => search === "off" && !(pin && cramped));
   const fix = useFocus(({ pin, fix }) => (pin ? null : fix));
   if (off) {
@@ -41,9 +42,10 @@ function useNotice(): ComponentProps<typeof NoticeLine> | null {
   return null;
 }
 
-export function PositionNotice() {
+/** `room` is the height of the page below the status bar. */
+export function PositionNotice({ room }: { room: number }) {
   const { card } = usePalette();
-  const notice = useNotice();
+  const notice = useNotice(room);
   if (!notice) return null;
   return (
     <View style={{ borderRadius: corner.control, backgroundColor: card }}>

@@ -1,15 +1,17 @@
 import { tallerView } from "@kvarter/core";
 import { memo, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Size } from "@/hooks/use-size";
 import { viewThrough, type Frame } from "@/shared/map/canvas/drawing";
 import { MapCanvas } from "@/shared/map/canvas/map-canvas";
 import { spotMarks } from "@/shared/map/map-marks";
 import { useZoneAreas } from "@/shared/map/use-zone-areas";
 import { placePin, useFocus } from "@/state/focus";
+import { useStay } from "@/state/stay/store";
+import { useViewedTime } from "@/state/viewed-time";
 import { settleCamera, useCamera } from "../camera-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
-import { useMapMarks } from "../hooks/use-map-marks";
+import { useMapMarks, type Corners } from "../hooks/use-map-marks";
+import { useOverview } from "../hooks/use-overview";
 import { useReadAhead } from "../hooks/use-read-ahead";
 import { useCarMarks } from "./car-on-map";
 
@@ -18,11 +20,10 @@ interface ZoneMapProps {
   /** How much is covered just now. The frame allows for the most that has been. */
   top: number;
   bottom: number;
-  /** The size of the buttons in the lower right corner. */
-  buttons: Size;
+  corners: Corners;
 }
 
-export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: ZoneMapProps) {
+export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: ZoneMapProps) {
   const { t } = useTranslation("map");
   const { aimed, settled } = useCamera();
   const { pin, fix } = useDeferredFocus();
@@ -31,17 +32,20 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, buttons }: Zo
     () => tallerView(view, frame.top - top, frame.bottom - bottom),
     [view, frame, top, bottom],
   );
-  const { placeIndex, shapes, zones, highlights } = useZoneAreas(view, pin ?? fix);
-  const marks = useMapMarks({ placeIndex, view: uncovered, shapes, pin, fix, buttons });
+  const { at, until } = useViewedTime();
+  const { zones, highlights, ...scene } = useZoneAreas(view, pin ?? fix, { at, until });
+  const dots = useOverview(view);
+  const areas = useMemo(() => [...zones, ...dots], [zones, dots]);
+  const marks = useMapMarks({ ...scene, view: uncovered, pin, fix, car: useStay(), corners });
   const car = useCarMarks();
-  useKeepInView(uncovered, pin ?? fix);
+  useKeepInView(uncovered, pin ?? fix, until !== null);
   useReadAhead(view);
   return (
     <MapCanvas
       label={t("map")}
       frame={frame}
       camera={aimed}
-      zones={zones}
+      zones={areas}
       highlights={highlights}
       marks={[...marks, ...car, ...spotMarks(pin, fix)]}
       creditsLift={bottom}

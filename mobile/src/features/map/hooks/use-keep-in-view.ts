@@ -1,27 +1,41 @@
-import { boundsContain, metersBetween, viewBounds } from "@kvarter/core";
+import { MAP_SCALES, boundsContain, metersBetween, movedBy, viewBounds } from "@kvarter/core";
 import type { MapView, Spot } from "@kvarter/core";
-import { useEffectEvent, useLayoutEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
-import { aimCamera, showPoint } from "../camera-store";
+import { PIN } from "@/shared/map/map-marks";
+import { aimCamera, presentScale, scaleAt, showPoint } from "../camera-store";
 
-const PIN_MARGIN_POINTS = 12;
+const PIN_MARGIN_POINTS = PIN.height / 2 + 12;
 const POSITION_MARGIN_POINTS = 36;
 /** A position that moves this far at once has been found anew. */
 const LEAP_METERS = 300;
 
-/** Moves the map when the spot nears its edge, unless the driver has dragged it away on purpose. */
-export function useKeepInView(view: MapView, spot: Spot | null) {
+const isPin = (spot: Spot) => spot.accuracyMeters === undefined;
+
+/** The middle of the spot's mark. A pin stands above its point. */
+const markOf = (spot: Spot, metersPerPoint: number) =>
+  isPin(spot) ? movedBy(spot, 0, (PIN.height / 2) * metersPerPoint) : spot;
+
+const centreOn = (spot: Spot, scale: number) => aimCamera(markOf(spot, scale), scale);
+
+/**
+ * Moves the map when the spot nears its edge, unless the driver has dragged it away on purpose.
+ * When a stay is chosen, it steps back to show the places that are compared.
+ */
+export function useKeepInView(view: MapView, spot: Spot | null, comparing: boolean) {
   const zonesKnown = useCacheState(({ coverage }) => coverage.state === "complete");
   const previous = useRef<Spot | null>(null);
 
   const follow = useEffectEvent((to: Spot, from: Spot | null) => {
-    const pinned = to.accuracyMeters === undefined;
-    const margin = pinned ? PIN_MARGIN_POINTS : POSITION_MARGIN_POINTS;
-    const leaving = !boundsContain(viewBounds(view, -margin), to);
-    const watched = pinned || (from !== null && boundsContain(viewBounds(view), from));
-    const leapt = !pinned && (from === null || metersBetween(from, to) > LEAP_METERS);
-    if (leapt) showPoint(to);
-    else if (leaving && watched) aimCamera(to);
+    const margin = isPin(to) ? PIN_MARGIN_POINTS : POSITION_MARGIN_POINTS;
+    const leaving = !boundsContain(viewBounds(view, -margin), markOf(to, view.metersPerPoint));
+    if (isPin(to)) {
+      // A pin that lands out of view was sent from the card, perhaps to a kerb too small to see.
+      const sent = to !== from && !boundsContain(viewBounds(view), to);
+      const closer = sent && scaleAt(to) < MAP_SCALES.district ? scaleAt(to) : Infinity;
+      if (leaving) centreOn(to, Math.min(presentScale(), closer));
+    } else if (from === null || metersBetween(from, to) > LEAP_METERS) showPoint(to);
+    else if (leaving && boundsContain(viewBounds(view), from)) aimCamera(to);
   });
 
   useLayoutEffect(() => {
@@ -29,4 +43,9 @@ export function useKeepInView(view: MapView, spot: Spot | null) {
     // The scale depends on the zone, so the position counts as new until the zones have come.
     previous.current = zonesKnown ? spot : null;
   }, [spot, view.height, zonesKnown]);
+
+  const stepBack = useEffectEvent(() => spot && centreOn(spot, MAP_SCALES.nearby));
+  useEffect(() => {
+    if (comparing) stepBack();
+  }, [comparing]);
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSize } from "@/hooks/use-size";
 
@@ -12,15 +12,29 @@ export const LEAST_MAP_HEIGHT = 76;
 
 export type SheetLayout = ReturnType<typeof useSheetLayout>;
 
+/** A line about places nearby follows its card by a moment. The sheet does not dip meanwhile. */
+const SHRINK_AFTER_MS = 400;
+
+function useSlowToShrink(height: number): number {
+  const [held, setHeld] = useState(height);
+  if (height > held) setHeld(height);
+  useEffect(() => {
+    if (height === held) return;
+    const timer = setTimeout(setHeld, SHRINK_AFTER_MS, height);
+    return () => clearTimeout(timer);
+  }, [height, held]);
+  return held;
+}
+
 /** The sheet is as tall as its card, within the `room` below the top bar, or folded to its heading. */
 export function useSheetLayout(room: number) {
   const { fontScale } = useWindowDimensions();
   const [card, measureCard] = useSize({ width: 0, height: USUAL_CARD_HEIGHT });
-
+  const wanted = HANDLE_HEIGHT + useSlowToShrink(card.height);
   const [folded, fold] = useState(false);
 
   const foldedHeight = HANDLE_HEIGHT + CARD_HEADING_HEIGHT * Math.min(fontScale, 2);
-  const fitted = Math.min(HANDLE_HEIGHT + card.height, room - LEAST_MAP_HEIGHT);
+  const fitted = Math.min(wanted, room - LEAST_MAP_HEIGHT);
   const openHeight = Math.max(foldedHeight + 1, fitted);
   return {
     folded,
@@ -28,7 +42,7 @@ export function useSheetLayout(room: number) {
     measureCard,
     foldedHeight,
     openHeight,
-    overflows: HANDLE_HEIGHT + card.height > openHeight,
+    overflows: wanted > openHeight,
     height: folded ? foldedHeight : openHeight,
   };
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/stack";
+import { useShort } from "@/hooks/use-screen-size";
 import { useSize } from "@/hooks/use-size";
 import { size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
@@ -17,6 +18,7 @@ import { useMapStarted } from "../hooks/use-map-started";
 import { useSheetLayout } from "../hooks/use-sheet-layout";
 
 const ONE_BUTTON = { width: size.touch, height: size.touch };
+const NO_SIZE = { width: 0, height: 0 };
 const STACKED_BUTTONS_HEIGHT = 3 * size.touch + space.huge;
 /** A browser scrolls a box whose overflow is only hidden, to reach a button in the folded sheet. */
 const CLIP = Platform.select({ web: "clip", default: "hidden" }) as "hidden";
@@ -28,10 +30,13 @@ interface MapPageProps extends FocusCardProps {
 
 export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
   const styles = useSheet();
-  const barTop = useSafeAreaInsets().top + space.lg;
+  const barTop = Math.max(useSafeAreaInsets().top + space.xs, space.lg);
+  const short = useShort();
   const [page, measurePage] = useSize();
   const [bar, measureBar] = useSize(ONE_BUTTON);
   const [buttons, measureButtons] = useSize(ONE_BUTTON);
+  const [chip, measureChip] = useSize(NO_SIZE);
+  const corners = useMemo(() => ({ buttons, chip }), [buttons, chip]);
   const top = barTop + bar.height;
   const room = page.height - top;
   const sheet = useSheetLayout(room);
@@ -41,12 +46,17 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
   const flexDirection = room - sheet.height < STACKED_BUTTONS_HEIGHT ? "row" : "column";
   return (
     <View onLayout={measurePage} style={styles.page}>
-      {started && <ZoneMap frame={frame} top={top} bottom={sheet.height} buttons={buttons} />}
+      {started && <ZoneMap frame={frame} top={top} bottom={sheet.height} corners={corners} />}
       <Column gap="sm" onLayout={measureBar} style={[styles.bar, { top: barTop }]}>
         <TopBar timePill={timePill} />
-        {sessionStrip}
-        <PositionNotice />
+        {!short && sessionStrip}
+        <PositionNotice room={page.height - barTop} />
       </Column>
+      {short && (
+        <View onLayout={measureChip} style={[styles.chip, { top: top + space.xs }]}>
+          {sessionStrip}
+        </View>
+      )}
       <View
         onLayout={measureButtons}
         style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
@@ -67,6 +77,7 @@ const useSheet = paletteStyles((palette) => {
   return {
     page: { flex: 1, overflow: CLIP, backgroundColor: palette.map.land },
     bar: { ...floating, left: space.lg },
+    chip: { position: "absolute", left: space.lg },
     buttons: { ...floating, alignItems: "flex-end", gap: space.sm },
   };
 });

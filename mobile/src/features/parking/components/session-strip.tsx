@@ -5,10 +5,11 @@ import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useShort } from "@/hooks/use-screen-size";
 import { useStayName } from "@/shared/stay/use-place-line";
 import { useSession } from "@/state/stay/store";
 import { useVehicle } from "@/state/vehicles/store";
-import { TIGHT_TEXT_SCALE, corner, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { useCountdown } from "../hooks/use-countdown";
 
@@ -27,6 +28,8 @@ function Strip({ session }: { session: ParkingSession }) {
   const plate = useVehicle(session.vehicleId)?.plate;
   const name = useStayName(session);
   const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
+  // There it keeps to a corner, since a strip across the map would cover the pin.
+  const short = useShort();
   const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (
     <Touchable
@@ -34,29 +37,42 @@ function Strip({ session }: { session: ParkingSession }) {
       onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
       style={styles.backing}
     >
-      <Row style={[styles.strip, { backgroundColor: wash, borderColor: outline }]}>
-        <Column fill gap="none">
-          <Row gap="sm" wrap style={styles.head}>
-            <Icon name="ellipse" size={8} ink={tone} />
-            <Text {...tight} variant="small" weight="bold" ink={tone}>
-              {state}
-            </Text>
-            {plate ? (
-              <Text {...tight} variant="note" weight="mono" ink="second">
-                {plate}
+      <Row
+        style={[
+          styles.strip,
+          short && styles.chip,
+          { backgroundColor: wash, borderColor: outline },
+        ]}
+      >
+        {!short && (
+          <Column fill gap="none">
+            <Row gap="sm" wrap style={styles.head}>
+              <Icon name="ellipse" size={8} ink={tone} />
+              <Text {...tight} variant="small" weight="bold" ink={tone}>
+                {state}
               </Text>
-            ) : null}
-          </Row>
-          <Text {...tight} variant="note" ink="second" numberOfLines={1}>
-            {[session.note, name].filter(Boolean).join(" · ")}
-          </Text>
-        </Column>
-        <Column gap="none" align="flex-end" style={styles.clock}>
-          <Text {...tight} variant="lead" weight="mono">
+              {plate ? (
+                <Text {...tight} variant="note" weight="mono" ink="second">
+                  {plate}
+                </Text>
+              ) : null}
+            </Row>
+            <Text {...tight} variant="note" ink="second" numberOfLines={1}>
+              {[session.note, name].filter(Boolean).join(" · ")}
+            </Text>
+          </Column>
+        )}
+        <Column gap="none" align={short ? "center" : "flex-end"} style={!short && styles.clock}>
+          <Text
+            {...tight}
+            ink={short ? tone : "main"}
+            variant={short ? "mono" : "lead"}
+            weight="mono"
+          >
             {figure}
           </Text>
           <Text {...tight} variant="caption" ink="second" align="right">
-            {note}
+            {short ? state : note}
           </Text>
         </Column>
       </Row>
@@ -77,6 +93,7 @@ const useSheet = paletteStyles((palette) => ({
     borderRadius: corner.control,
     borderWidth: 1,
   },
+  chip: { minHeight: size.touch, paddingHorizontal: space.sm, paddingVertical: 0 },
   head: { rowGap: 0 },
   clock: { maxWidth: "55%" },
 }));

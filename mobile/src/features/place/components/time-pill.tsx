@@ -15,6 +15,8 @@ import { paletteStyles } from "@/theme/use-palette";
 import { previewLook } from "./preview-strip";
 import { StayPicker } from "./stay-picker";
 
+/** A long stay then wraps at its dash. */
+const NO_BREAK_SPACE = "\u00a0";
 const PILL_TEXT = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE, weight: "semibold" } as const;
 
 export function TimePill() {
@@ -68,7 +70,7 @@ function Stay({ from, until, onPress }: StaySpan & { onPress(): void }) {
   const styles = useSheet();
   const { t } = useTranslation("nearby");
   const narrow = useNarrow();
-  const span = usePhrases().span(from, until, useNow());
+  const span = usePhrases().staySpan({ from, until }, useNow());
   const roomy = !narrow && until - from < DAY_MS;
   return (
     <Row gap="none" style={styles.stay}>
@@ -80,7 +82,7 @@ function Stay({ from, until, onPress }: StaySpan & { onPress(): void }) {
       >
         {roomy && <Icon name="time-outline" ink="onAccent" />}
         <Text {...PILL_TEXT} variant={roomy ? "small" : "note"} ink="onAccent">
-          {span}
+          {span.replaceAll(" ", NO_BREAK_SPACE)}
         </Text>
       </Touchable>
       <Touchable aria-label={t("clear")} onPress={returnToNow} style={styles.clear}>

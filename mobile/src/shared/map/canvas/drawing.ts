@@ -1,9 +1,7 @@
-import type { LatLng, OutlinePart } from "@kvarter/core";
+import { movedBy, type LatLng, type OutlinePart, type Position } from "@kvarter/core";
 import type { ReactElement } from "react";
 import type { AreaPaint } from "@/theme/map-look";
 
-/** In metres for each screen point. */
-export const STREET_SCALE = 1.2;
 export const GLIDE_MS = 350;
 
 /** `centre` lies in the middle of what the padding leaves of the map. */
@@ -23,6 +21,14 @@ export interface Frame {
 export interface Area extends AreaPaint {
   key: string;
   rings: OutlinePart;
+}
+
+export function circleAround(centre: LatLng, meters: number, corners = 64): Position[] {
+  return Array.from({ length: corners + 1 }, (_, corner) => {
+    const angle = (2 * Math.PI * corner) / corners;
+    const { lat, lng } = movedBy(centre, meters * Math.cos(angle), meters * Math.sin(angle));
+    return [lng, lat];
+  });
 }
 
 /** A view at a point. A phone draws it once, so its key must change when its look does. */

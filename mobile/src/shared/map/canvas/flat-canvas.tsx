@@ -1,6 +1,6 @@
 import { toGround, toScreen, type LatLng } from "@kvarter/core";
 import { useEffect, type CSSProperties } from "react";
-import { Touchable } from "@/components/touchable";
+import { Pressable } from "react-native";
 import { riseOf, viewThrough, type CanvasProps, type Mark } from "./drawing";
 
 /** A mark that inherited the map's cursor would be styled anew at every press and release. */
@@ -11,9 +11,14 @@ export function markStyle({ zIndex, action }: Mark): CSSProperties {
 export function MarkContent({ mark: { action, view } }: { mark: Mark }) {
   if (!action) return view;
   return (
-    <Touchable aria-label={action.label} onPress={action.onPress}>
+    <Pressable
+      role="button"
+      aria-label={action.label}
+      onPress={action.onPress}
+      style={({ pressed }) => pressed && { opacity: 0.7 }}
+    >
       {view}
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -5,7 +5,7 @@ import type { MapRef } from "@vis.gl/react-maplibre";
 import { memo, useEffect, useEffectEvent, useState } from "react";
 import { BackdropNotes } from "./backdrop/backdrop-notes";
 import { useBackdrop } from "./backdrop/use-backdrop";
-import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps } from "./drawing";
+import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps, type Mark } from "./drawing";
 import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
 
 /** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
@@ -72,24 +72,29 @@ export function MapCanvas(props: CanvasProps) {
       <Areas id="zones" areas={props.zones} />
       <Areas id="highlights" areas={props.highlights} />
       {props.marks.map((mark) => (
-        <Marker
-          key={mark.key}
-          latitude={mark.point.lat}
-          longitude={mark.point.lng}
-          offset={[0, -riseOf(mark)]}
-          style={markStyle(mark)}
-          onClick={({ originalEvent }) => {
-            originalEvent.stopPropagation();
-            mark.action?.onPress();
-          }}
-        >
-          <MarkContent mark={mark} />
-        </Marker>
+        <WebMark key={mark.key} mark={mark} />
       ))}
       <BackdropNotes backdrop={backdrop} camera={settled} lift={props.creditsLift ?? 0} />
     </Map>
   );
 }
+
+const WebMark = memo(function WebMark({ mark }: { mark: Mark }) {
+  return (
+    <Marker
+      latitude={mark.point.lat}
+      longitude={mark.point.lng}
+      offset={[0, -riseOf(mark)]}
+      style={markStyle(mark)}
+      onClick={({ originalEvent }) => {
+        originalEvent.stopPropagation();
+        mark.action?.onPress();
+      }}
+    >
+      <MarkContent mark={mark} />
+    </Marker>
+  );
+});
 
 const Areas = memo(function Areas({ id, areas }: { id: string; areas: Area[] }) {
   const features = areas.map(({ rings, ...properties }) => ({
@@ -103,6 +108,14 @@ const Areas = memo(function Areas({ id, areas }: { id: string; areas: Area[] }) 
         id={id}
         beforeId={ZONE_SLOTS.fills}
         type="fill"
+        filter={["!", ["has", "raised"]]}
+        paint={{ "fill-color": ["get", "fill"] }}
+      />
+      <Layer
+        id={`${id}-raised`}
+        beforeId={ZONE_SLOTS.lines}
+        type="fill"
+        filter={["has", "raised"]}
         paint={{ "fill-color": ["get", "fill"] }}
       />
       <Layer

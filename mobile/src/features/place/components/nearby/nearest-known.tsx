@@ -23,7 +23,7 @@ export function NearestKnown({ most = 2, children, ...props }: NearestKnownProps
       places={nearestKnown(places, most)}
       describe={(place) => {
         const { status } = place.outcome.terms;
-        return { ...placeOnArrival(place), status: status === "unknown" ? "no_data" : status };
+        return { ...placeOnArrival(place, at), status: status === "unknown" ? "no_data" : status };
       }}
     />
   );

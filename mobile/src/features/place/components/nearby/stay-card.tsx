@@ -1,5 +1,5 @@
 import { MINUTE_MS, adviceFor, isHere, placeHere, shortlist, statusOfStay } from "@kvarter/core";
-import type { NearbyPlace } from "@kvarter/core";
+import { LONGEST_NEARBY_LIST, type NearbyPlace } from "@kvarter/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -14,9 +14,6 @@ import { useViewedTime } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
 import { PlaceList, type NearbyProps } from "./place-list";
 import { useNearby } from "./use-nearby";
-
-/** A town centre has hundreds of kerbs, and nobody reads further than this. */
-const LONGEST_LIST = 40;
 
 /** The card while a stay is chosen. Its children are warnings, and come before any saving. */
 export function StayCard({ spot, onShowSpot, children }: NearbyProps & { children?: ReactNode }) {
@@ -41,7 +38,7 @@ export function StayCard({ spot, onShowSpot, children }: NearbyProps & { childre
   const [lastLength, setLastLength] = useState(most);
   if (places && shown.length !== lastLength) setLastLength(shown.length);
 
-  const all = places?.slice(0, LONGEST_LIST) ?? [];
+  const all = places?.slice(0, LONGEST_NEARBY_LIST) ?? [];
   const alone = places?.every(isHere);
   const length = t("yourStay", { duration: phrases.duration((question.until - at) / MINUTE_MS) });
   const list = {

@@ -1,6 +1,6 @@
 import {
+  LONGEST_NEARBY_LIST,
   MINUTE_MS,
-  NATIONAL_CELL,
   cellsNearby,
   metersBetween,
   nearbyPlaces,
@@ -9,9 +9,10 @@ import {
 import type { LatLng, NearbyPlace, NearbyQuestion, PlaceIndex, StaySpan } from "@kvarter/core";
 import { useEffect, useMemo, useState } from "react";
 import { shallow } from "zustand/shallow";
-import { combine, contentsOf, type CellContent } from "@/services/zone-cache/records";
+import { combine, contentsOf } from "@/services/zone-cache/records";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { readWhenIdle } from "@/state/read-when-idle";
+import { useCatalogueEdition } from "@/state/surroundings";
 import { useActiveVehicle } from "@/state/vehicles/store";
 
 /** Long enough for the card to be painted and the pin to move. */
@@ -21,8 +22,7 @@ const WANDER_METERS = 15;
 
 interface Search {
   question: NearbyQuestion;
-  /** A sync reads every cell anew, so any one of them shows whether the search is out of date. */
-  edition: CellContent | null | undefined;
+  edition: unknown;
   placeIndex: PlaceIndex;
   places: NearbyPlace[];
 }
@@ -38,8 +38,11 @@ function answers({ question, placeIndex }: Search, asked: NearbyQuestion): boole
 /** Where the stay is allowed near the spot. Null at first: the search never holds up the card. */
 export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true) {
   const vehicle = useActiveVehicle();
-  const question = useMemo(() => ({ spot, from, until, vehicle }), [spot, from, until, vehicle]);
-  const edition = useCacheState(({ cells }) => cells.get(NATIONAL_CELL));
+  const question = useMemo(
+    () => ({ spot, from, until, vehicle, enough: LONGEST_NEARBY_LIST }),
+    [spot, from, until, vehicle],
+  );
+  const edition = useCatalogueEdition();
   const [search, setSearch] = useState<Search | null>(null);
   const upToDate = search !== null && search.edition === edition && answers(search, question);
 

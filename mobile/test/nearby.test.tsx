@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { EXAMPLE_SPOTS } from "../../dev/examples";
+import { expectCard, launchAt } from "./support/map-card";
+import { letTimePass, press } from "./support/phone";
+
+async function chooseThreeHours() {
+  await press("Now · Tue 10:00");
+  await press("3 hours", "radio");
+  await press("Show this stay");
+}
+
+test("with no stay chosen, one line leads to where two hours are cheaper", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await press(/^Cheaper nearby.*0 kr · disc in 200 m$/);
+  await expectCard("Example 2-hour zone");
+  await letTimePass(1000);
+  expect(screen.queryByText(/Cheaper nearby/)).toBeNull();
+});
+
+test("a chosen stay leads labels and card until it is cleared", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await chooseThreeHours();
+  await expectCard("Your stay · 3 hours", "Save 60 kr in Example free zone");
+  expect(await screen.findAllByLabelText("Zone: 60 kr")).not.toEqual([]);
+  expect(screen.getAllByLabelText("Zone: Not allowed")).not.toEqual([]);
+
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener("background")));
+  await letTimePass(5 * 60_000);
+  expect(screen.getByText("Tue 10:05–13:05")).toBeOnTheScreen();
+  await press(/^Example free zone, 0 kr/);
+  await expectCard("0 kr here");
+  await press("Clear the stay");
+  await expectCard("Free now");
+});
+
+test("a stay that is not allowed here says so before anything else, and lapses at its end", async () => {
+  await launchAt(EXAMPLE_SPOTS.twoHours);
+  await chooseThreeHours();
+  await expectCard(
+    "This stay is not allowed here",
+    "Your spot · move by 12:00",
+    "Example free zone",
+  );
+  jest.setSystemTime(new Date("2027-01-12T12:59:30+01:00"));
+  await letTimePass(60_000);
+  await expectCard("Max 2 hours");
+});
+
+test.each([
+  ["12/1 09:00", "The end must be after the start."],
+  ["31/2 12:00", "That date or time does not exist."],
+  ["27/1 12:00", "Kvarter looks two weeks ahead at most."],
+])("an end at %s is refused beside its field, and kept", async (typed, message) => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await press("Now · Tue 10:00");
+  await press("Type the times");
+  await fireEvent.changeText(screen.getByLabelText("Until"), typed);
+  await press("Show this stay");
+  expect(screen.getByRole("alert")).toHaveTextContent(message);
+  expect(screen.getByLabelText("Until")).toHaveDisplayValue(typed);
+});
