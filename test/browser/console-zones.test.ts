@@ -145,7 +145,7 @@ inChromium("Editing zones in the console", (product) => {
   test("a sign's text gives rules, and unread words leave the zone incomplete", async () => {
     const { path } = await addZone(product, "Skiltet", inOdense(2));
     const { page, stored } = await openConsole(product, path);
-    const text = "2 timer 8-18 (8-14) ferier undtaget";
+    const text = "2 timer 8-18 (8-14), ferier undtaget";
     await press(page, "From a sign");
     await field(page, "Sign text").fill(text);
     await page.keyboard.press("Escape");
