@@ -66,7 +66,7 @@ inChromium("what a driver reads about a place", (product) => {
 
     await openDetail(page);
     await expectTexts(page, "Also applies here", "Example paid zone", "Kun i afmærkede båse");
-    await expectTexts(page, "kerb", "No parking from 15:00", "Pay machine");
+    await expectTexts(page, "kerb", "No parking from 15:00", "App · Pay machine");
     await expectTexts(
       page,
       "Signs on the spot come first",
