@@ -147,14 +147,7 @@ test("OpenAPI describes every endpoint from its schemas", async () => {
 test("OpenAPI gives the fields that core checks, and every staff route's answer", async () => {
   const { paths } = (await server.anyone.get("/openapi.json")).body;
   const { schema } = paths["/staff/zones/{id}"].put.requestBody.content["application/json"];
-  expect(schema.required).toEqual([
-    "name",
-    "municipality",
-    "kind",
-    "operatorId",
-    "polygon",
-    "updatedAt",
-  ]);
+  expect(schema.required).toEqual(["name", "kind", "operatorId", "polygon", "updatedAt"]);
   expect(schema.properties).toMatchObject({
     name: { maxLength: 200 },
     polygon: { required: ["type", "coordinates"] },

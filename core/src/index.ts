@@ -2,6 +2,7 @@ export * from "./driver/index.ts";
 export * from "./editing/index.ts";
 export * from "./geo/measure.ts";
 export * from "./geo/towns.ts";
+export * from "./geo/nearest-edge.ts";
 export * from "./geo/zone-index.ts";
 export * from "./card/index.ts";
 export * from "./groups.ts";

@@ -65,7 +65,7 @@ export function spotPhrases(words: Vocabulary) {
       const figureParts = figure ? [figure.value, figure.caption] : [];
       if (facts.figure?.kind === "move_by") figureParts.reverse();
       return nonEmpty([
-        nonEmpty([facts.zones[0]?.name, operator]).join(" · "),
+        nonEmpty([facts.zones[0] && placeName(facts.zones[0].name), operator]).join(" · "),
         headline,
         follows,
         capitalised(figureParts.join(" ")),

@@ -11,6 +11,7 @@ import { catalogueSearch } from "../services/catalogue/catalogue-search.ts";
 import { catalogueWriter } from "../services/catalogue/catalogue-writer.ts";
 import { history } from "../services/catalogue/history.ts";
 import { journal } from "../services/catalogue/journal.ts";
+import { municipalities } from "../services/catalogue/municipalities.ts";
 import { sharedRules } from "../services/catalogue/shared-rules.ts";
 import { importThreads } from "../services/imports/import-threads.ts";
 import { importer } from "../services/imports/importer.ts";
@@ -38,6 +39,7 @@ const services = {
   journal: asFunction(journal).singleton(),
   maintenance: asFunction(maintenance).singleton(),
   savedSources: asFunction(savedSources).singleton(),
+  municipalities: asFunction(municipalities).singleton(),
   sharedRules: asFunction(sharedRules).singleton(),
   mapSketch: asValue<MapSketch | null>(null),
   downloadPolicy: asValue(DOWNLOAD_POLICY),

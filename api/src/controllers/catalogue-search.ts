@@ -42,3 +42,15 @@ export const operators = controller({
   answer: v.array(wire.operatorRowSchema),
   handle: ({ catalogueSearch }) => catalogueSearch.operators(),
 });
+
+export const municipalities = controller({
+  summary: "Count the zones and car parks of each of the 98 municipalities",
+  answer: wire.municipalityOverviewSchema,
+  handle: (services) => services.municipalities.overview(),
+});
+
+export const municipalityOutlines = controller({
+  summary: "Read the municipalities' borders, simplified for a map of the country",
+  answer: v.array(wire.municipalityOutlineSchema),
+  handle: (services) => services.municipalities.outlines(),
+});

@@ -8,6 +8,8 @@ import { reportTotals } from "./report-words.ts";
 
 /** Of two files for one source, the first that is there is taken. */
 const FILES: [ImportSource, ...string[]][] = [
+  // First, so that each place is written once, with its municipality.
+  ["municipalities", "municipalities.geojson"],
   ["copenhagen-zones", "copenhagen/zones.geojson"],
   ["copenhagen-kerbs", "copenhagen/kerbs.geojson"],
   ["copenhagen-car-parks", "copenhagen/car-parks.geojson"],

@@ -60,6 +60,9 @@ function recordText({ name, id, differences, clash }: ImportedRecord): string {
   return `${name} (${id})${notes.length > 0 ? `: ${notes.join("; ")}` : ""}`;
 }
 
+const unreadText = ({ id, gaps }: ImportReport["incomplete"]["items"][number]) =>
+  `${id}: ${gaps.flatMap(({ text }) => text ?? []).join("; ")}`;
+
 export function removalWarning(origin: string, { count, of }: { count: number; of: number }) {
   const advice = origin.startsWith("geojson")
     ? ` A town's second file needs a "layer" of its own.`
@@ -91,7 +94,9 @@ export function reportLines(report: ImportReport): string[] {
         isFlaw(group.reason) ? (item) => describeSkipped(item, unit) : undefined,
       ),
     ),
-    ...section("Incomplete, so drivers are told to check the sign", report.incomplete),
+    ...(source === "osm"
+      ? section("Not understood, and shown to drivers as it stands", report.incomplete, unreadText)
+      : section("Incomplete, so drivers are told to check the sign", report.incomplete)),
     ...(report.applied ? [] : [...warning, "Dry run: nothing was written."]),
   ];
 }

@@ -34,6 +34,9 @@ export const staffEndpoints = [
   endpoint("put", "/staff/operators/:id", "staff", operator.replace),
   endpoint("delete", "/staff/operators/:id", "staff", operator.remove),
 
+  endpoint("get", "/staff/municipalities", "staff", search.municipalities),
+  endpoint("get", "/staff/municipality-outlines", "staff", search.municipalityOutlines),
+
   endpoint("get", "/staff/changes", "staff", history.changes),
   endpoint("get", "/staff/changes/:id", "staff", history.change),
   endpoint("get", "/staff/changes/:id/records", "staff", history.changedRecords),

@@ -73,6 +73,11 @@ onBothDatabases("staff's lists", (engine) => {
       zone("incomplete", { incomplete: true, operatorId: "firm" }),
       zone("approximate", { accuracyMeters: 100, ...pricedIn(2027) }),
       zone("lapsed", { rules: [dayPrice(20, { validUntil: "2026-12-31" })] }),
+      zone("unconfirmed", {
+        rules: [],
+        incomplete: true,
+        source: { publisher: "Anyone", unconfirmed: true },
+      }),
       zone("free", { kind: "free", rules: [], municipality: "Ærø" }),
     ];
     const { names, read } = await catalogueWith(engine, zones, {
@@ -80,8 +85,8 @@ onBothDatabases("staff's lists", (engine) => {
     });
 
     const { attention, ...summary } = await read("zone-summary");
-    expect(summary).toEqual({ total: 7, municipalities: ["Example", "Ærø"] });
-    expect(Object.values(attention)).toEqual([1, 1, 1, 1, 1, 1]);
+    expect(summary).toEqual({ total: 8, municipalities: ["Example", "Ærø"] });
+    expect(Object.values(attention)).toEqual([1, 1, 1, 1, 1, 1, 1]);
     for (const name of Object.keys(attention)) {
       expect((await read(`zones?attention=${name}`)).rows).toMatchObject([
         { name, attention: [name] },

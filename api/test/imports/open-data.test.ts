@@ -29,10 +29,10 @@ onOpenData("the publishers' real files", (folder) => {
     expect(june.changed.items.map(({ id }) => id).sort()).toEqual(["cph-20", "cph-502", "cph-671"]);
   });
 
-  test("all eleven import, and a second time changes nothing", async () => {
+  test("all twelve import, and a second time changes nothing", async () => {
     const { again } = await imported();
     expect(again.map((report) => Object.keys(effects(report)))).toEqual(
-      Array(11).fill(["unchanged"]),
+      Array(12).fill(["unchanged"]),
     );
   });
 

@@ -6,6 +6,7 @@ import { expect, test } from "vitest";
 import { onOpenData } from "../../../test/support/open-data.ts";
 import { fileAt } from "../../src/importers/files/on-disk.ts";
 import { importOpenDataFolder } from "../../src/importers/open-data-folder.ts";
+import { municipalityNamed } from "../../src/municipalities/register.ts";
 import { effects, importer, tuesday } from "../support/importing.ts";
 
 function wholeCountry(folder) {
@@ -32,11 +33,15 @@ function wholeCountry(folder) {
   }
 
   test(
-    "has over 10,000 places, and a second import changes nothing",
+    "has over 10,000 places in 95 municipalities, and a second import changes nothing",
     { timeout: 180_000 },
     async () => {
       const { places, again } = await country();
       expect(places.length).toBeGreaterThan(10_000);
+      expect(
+        new Set(places.flatMap(({ municipality = "" }) => municipalityNamed(municipality) ?? []))
+          .size,
+      ).toBeGreaterThanOrEqual(95);
       expect(effects(again)).toEqual({ unchanged: places.length });
     },
   );

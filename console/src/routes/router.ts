@@ -5,6 +5,7 @@ import { CarParkForm, CarParkPage } from "./car-parks/car-park-page";
 import { CarParksPage } from "./car-parks/car-parks-page";
 import { HistoryPage } from "./history/history-page";
 import { ImportPage } from "./import/import-page";
+import { MunicipalitiesPage } from "./municipalities/municipalities-page";
 import { OperatorForm, OperatorPage } from "./operators/operator-page";
 import { OperatorsPage } from "./operators/operators-page";
 import { PriceChangePage } from "./prices/price-change-page";
@@ -80,6 +81,12 @@ const pages = [
   }),
   createRoute({ getParentRoute, path: "operators/new", component: OperatorForm }),
   createRoute({ getParentRoute, path: "operators/$id", component: OperatorPage }),
+  createRoute({
+    getParentRoute,
+    path: "municipalities",
+    validateSearch: searchParams.municipalities,
+    component: MunicipalitiesPage,
+  }),
   createRoute({
     getParentRoute,
     path: "import",

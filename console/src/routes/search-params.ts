@@ -8,6 +8,7 @@ import {
   ZONE_SORTS,
 } from "@kvarter/core";
 import * as v from "valibot";
+import { COVERAGES, MUNICIPALITY_SORTS } from "./municipalities/coverage";
 
 const maybe = <Schema extends v.GenericSchema>(schema: Schema) =>
   v.fallback(v.optional(schema), undefined);
@@ -30,7 +31,12 @@ export const searchParams = {
     sort: maybe(v.picklist(ZONE_SORTS)),
   }),
   prices: v.object({ ...list, state: maybe(v.picklist(PRICE_LIST_STATES)) }),
-  carParks: v.object({ ...list, operatorId: text }),
+  carParks: v.object({ ...list, municipality: text, operatorId: text }),
+  municipalities: v.object({
+    q: text,
+    coverage: maybe(v.picklist(COVERAGES)),
+    sort: maybe(v.picklist(MUNICIPALITY_SORTS)),
+  }),
   import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)), saved: text }),
   history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),
 };

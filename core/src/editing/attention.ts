@@ -11,6 +11,7 @@ export const ATTENTIONS = [
   "incomplete",
   "approximate",
   "lapsed",
+  "unconfirmed",
 ] as const;
 export type Attention = (typeof ATTENTIONS)[number];
 
@@ -31,10 +32,10 @@ export function priceYearOf({ rules, source }: Pick<ZoneFacts, "rules" | "source
 }
 
 /** What is missing from a zone. Unlike old and lapsed prices, none of it depends on the date. */
-export function shortcomingsOf(
-  zone: ZoneFacts,
-): Record<Exclude<Attention, "old_prices" | "lapsed">, boolean> {
+export function shortcomingsOf(zone: ZoneFacts): Partial<Record<Attention, boolean>> {
   const { kind, rules, gaps = [] } = zone;
+  // Thousands of these lack nearly everything, and would bury what the towns' own zones lack.
+  if (zone.source?.unconfirmed) return { unconfirmed: true };
   return {
     no_rules: rules.length === 0 && kind !== "free" && kind !== "no_parking",
     unknown_price:

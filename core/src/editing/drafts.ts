@@ -1,5 +1,6 @@
 // A draft is a record as a form or a file gives it, before saving adds its ids and its time.
 import * as v from "valibot";
+import { NO_MUNICIPALITY } from "../imports/sources.ts";
 import { carParkSchema, operatorSchema, zoneSchema } from "../schemas/catalogue.ts";
 import * as field from "../schemas/fields.ts";
 import { outlineSchema } from "../schemas/outline.ts";
@@ -12,8 +13,14 @@ const id = v.optional(field.recordId);
 const ruleDrafts = field.listOf(ruleDraftSchema, MOST_RULES);
 const rules = v.optional(ruleDrafts, []);
 
+/** Left blank, it is found from the outline once the borders are known. */
+const municipality = v.pipe(
+  field.textOrNull(field.TEXT_LIMITS.name),
+  v.transform((name) => name ?? NO_MUNICIPALITY),
+);
+
 export const draftSchemas = {
-  zone: v.object({ ...v.omit(zoneSchema, ["updatedAt"]).entries, id, rules }),
+  zone: v.object({ ...v.omit(zoneSchema, ["updatedAt"]).entries, id, municipality, rules }),
   carPark: v.object({ ...carParkSchema.entries, id, rules }),
   operator: v.object({ ...operatorSchema.entries, id }),
 };

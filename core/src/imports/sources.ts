@@ -8,6 +8,7 @@ export const IMPORT_SOURCES = {
   aarhus: { format: "geojson", downloadable: false },
   vejle: { format: "geojson", downloadable: false },
   osm: { format: "osm", downloadable: false },
+  municipalities: { format: "geojson", downloadable: false },
   /** Any publisher's zones, read through a `ZoneMapping`. */
   geojson: { format: "geojson", downloadable: false },
   "car-parks": { format: "csv", downloadable: false },

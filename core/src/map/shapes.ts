@@ -33,7 +33,7 @@ function metersAcross([west, south, east, north]: Bounds): number {
   return metersBetween({ lat: south, lng: west }, { lat: north, lng: east });
 }
 
-function simplifyRing(ring: Position[], toleranceMeters: number): Position[] {
+export function simplifyRing(ring: Position[], toleranceMeters: number): Position[] {
   const lngScale = metersPerDegreeLng(ring[0]![1]);
   const points = ring.map((position) => {
     return { x: position[0] * lngScale, y: position[1] * METERS_PER_DEGREE_LAT, position };

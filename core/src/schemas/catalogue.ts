@@ -81,8 +81,9 @@ export const carParkSchema = v.object({
   openHours: field.textOrNull(TEXT_LIMITS.note),
   capacity: v.nullish(field.wholeNumber(0, 100_000), null),
   access: v.optional(v.picklist(CAR_PARK_ACCESS)),
-  municipality: field.optionalText(TEXT_LIMITS.name),
   source: v.optional(sourceSchema),
   gaps,
   rules: v.array(ruleSchema),
+  /** The server adds it to a checked record, so it comes last. */
+  municipality: field.optionalText(TEXT_LIMITS.name),
 });

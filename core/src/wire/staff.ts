@@ -108,6 +108,7 @@ export type TariffRow = v.InferOutput<typeof tariffRowSchema>;
 
 export const carParkQuerySchema = v.object({
   ...searchQuerySchema.entries,
+  municipality: filterText,
   operatorId: filterText,
 });
 export type CarParkQuery = v.InferOutput<typeof carParkQuerySchema>;
@@ -121,6 +122,28 @@ export const operatorRowSchema = v.object({
 });
 export type OperatorRow = v.InferOutput<typeof operatorRowSchema>;
 export type OperatorUse = OperatorRow["usedBy"];
+
+export const municipalityOverviewSchema = v.object({
+  /** All 98, by name. */
+  rows: v.array(
+    v.object({
+      name: v.string(),
+      zones: count,
+      /** How many of its zones. */
+      unconfirmedZones: count,
+      carParks: count,
+      /** Null until its border is imported. */
+      bounds: v.nullable(bounds),
+    }),
+  ),
+  /** The zones and car parks that have no municipality. */
+  unplaced: count,
+});
+export type MunicipalityOverview = v.InferOutput<typeof municipalityOverviewSchema>;
+export type MunicipalityRow = MunicipalityOverview["rows"][number];
+
+export const municipalityOutlineSchema = v.pick(zoneSchema, ["name", "polygon"]);
+export type MunicipalityOutline = v.InferOutput<typeof municipalityOutlineSchema>;
 
 /** A refusal from a staff route, with its cause as data. */
 export interface StaffErrorBody<Current = unknown> extends ErrorBody {

@@ -39,8 +39,11 @@ function zoneColumns(zone: Contents["zone"]) {
 }
 
 function listingOf({ type, id, stamp, origin }: RecordRow, place: Contents["zone" | "carPark"]) {
-  const { name, operatorId } = place;
-  const columns = "polygon" in place ? zoneColumns(place) : { searchText: searchTextOf(name, id) };
+  const { name, operatorId, municipality } = place;
+  const columns =
+    "polygon" in place
+      ? zoneColumns(place)
+      : { municipality, searchText: searchTextOf(name, municipality, id) };
   return { type, id, stamp, origin, name, operatorId, sortName: sortNameOf(name), ...columns };
 }
 

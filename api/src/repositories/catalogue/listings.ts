@@ -152,3 +152,21 @@ export function placeWithoutOperator(db: Db) {
     .where("body", "is not", null);
   return listedRefs(db).where("operatorId", "not in", operatorIds).limit(1).executeTakeFirst();
 }
+
+export async function idsOf(db: Db, type: RecordType) {
+  return (await listed(db, type).select("id").orderBy("id").execute()).map(({ id }) => id);
+}
+
+export async function countByMunicipality(db: Db) {
+  const rows = await db
+    .selectFrom("catalogueListings")
+    .select((eb) => [
+      "municipality",
+      eb.fn.countAll<number>().filterWhere("type", "=", "zone").as("zones"),
+      eb.fn.countAll<number>().filterWhere(hasShortcoming("unconfirmed")).as("unconfirmedZones"),
+      eb.fn.countAll<number>().filterWhere("type", "=", "carPark").as("carParks"),
+    ])
+    .groupBy("municipality")
+    .execute();
+  return new Map(rows.map(({ municipality, ...counts }) => [municipality, counts]));
+}

@@ -3,6 +3,7 @@ import type { RecordType, Undoable } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 import { Refusal } from "../../errors.ts";
+import { storedBorders } from "../../municipalities/borders.ts";
 import { authorshipOf } from "../../repositories/catalogue/changes.ts";
 import { operatorUses, placesOf } from "../../repositories/catalogue/listings.ts";
 import {
@@ -74,7 +75,14 @@ export function catalogueEditor({ journal }: { journal: Journal }) {
       return journal.record({ actor, action: "create" }, async (change) => {
         const before = (await findRecord(change.trx, type, id)) ?? NEVER_STORED;
         if (before.body) throw new Refusal("conflict", `The id "${id}" is taken.`);
-        const revision = { id, before, content, origin: null, staffFields: EVERY_FIELD };
+        const { locate } = await storedBorders(change.trx);
+        const revision = {
+          id,
+          before,
+          content: locate(content),
+          origin: null,
+          staffFields: EVERY_FIELD,
+        };
         return saved(change, actor, type, revision);
       });
     },
@@ -83,7 +91,8 @@ export function catalogueEditor({ journal }: { journal: Journal }) {
       const { type, id } = target;
       const content = checkedContent(type, { ...draft, id });
       return journal.record({ actor, action: "edit" }, async (change) => {
-        const revision = staffRevision(await unchangedRecord(change.trx, target), content);
+        const { locate } = await storedBorders(change.trx);
+        const revision = staffRevision(await unchangedRecord(change.trx, target), locate(content));
         if (revision) return saved(change, actor, type, revision);
         return (await readRecords(change.trx, type, [id]))[0]!;
       });

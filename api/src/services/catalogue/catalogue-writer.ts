@@ -1,10 +1,12 @@
 import type { Catalogue, Undoable } from "@kvarter/core";
 import { inSnapshot, type Db } from "../../db/connect.ts";
+import { BORDERS_LAYER, Borders, storedBorders } from "../../municipalities/borders.ts";
 import { backdropLayers } from "../../repositories/backdrop-layers.ts";
 import { checkedContents } from "../../validators/catalogue-file.ts";
 import { ImportPlan, type ImportScope } from "./import-plan.ts";
 import { ImportTally, type ImportOutcome } from "./import-tally.ts";
 import { effectOf, type Journal, type OpenChange } from "./journal.ts";
+import { locatePlaces } from "./locate-places.ts";
 
 export interface ImportTerms {
   origin: string;
@@ -37,13 +39,16 @@ export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
   return {
     /** What staff edited or deleted stays as they left it. */
     async applyImport({ catalogue, ...order }: ImportOrder) {
+      const { locate } = await storedBorders(db);
       const contents = checkedContents(catalogue);
+      contents.zone = contents.zone.map(locate);
+      contents.carPark = contents.carPark.map(locate);
       return carryOut(order, (snapshot, change) =>
         new ImportPlan(snapshot, contents, order).run((...batch) => change?.save(...batch)),
       );
     },
 
-    /** Replaces layers of the backdrop, each given as GeoJSON text. */
+    /** Replaces layers of the backdrop, or the borders, each given as GeoJSON text. */
     importLayers(terms: ImportTerms, layers: { name: string; geojson: string }[]) {
       return carryOut(terms, async (snapshot, change) => {
         const tally = new ImportTally();
@@ -57,6 +62,8 @@ export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
           tally.witness([name, stored, geojson]);
           await change?.saveLayer(name, stored, geojson);
         }
+        const borders = layers.find(({ name }) => name === BORDERS_LAYER);
+        if (borders) await locatePlaces(snapshot, new Borders(borders.geojson), tally, change);
         return tally.outcome;
       });
     },

@@ -9,11 +9,12 @@ import { findRecords, readRecords, type Content } from "../../repositories/catal
 import type { ContentLists } from "../../validators/catalogue-file.ts";
 import { TYPE_NAMES } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
+import { OTHER_TYPE, asNewType, handsOverEverything } from "./change-of-type.ts";
 import { ImportTally, extentOf } from "./import-tally.ts";
 import { priceListJoiner } from "./joining.ts";
 import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { editedHere, mergeExported } from "./merge-exported.ts";
-import { STARTER, mergePublished } from "./merge-published.ts";
+import { STARTER, mergePublished, withStoredDate } from "./merge-published.ts";
 import { mergeRow } from "./merge-sheet.ts";
 import { EXPORTED, differingFields } from "./staff-fields.ts";
 
@@ -63,6 +64,8 @@ export class ImportPlan {
   private readonly provenance: Map<string, ExportedProvenance>;
   /** Each operator that a written record names, with one such record. */
   private readonly neededOperators = new Map<string, RecordRef>();
+  /** What the source gave before under the same id, but as the other type of place. */
+  private readonly predecessors = new Map<string, RecordState>();
 
   constructor(db: Db, published: ContentLists, scope: ImportScope) {
     this.db = db;
@@ -83,10 +86,13 @@ export class ImportPlan {
       const ids = this.published[type].map((place) => place.id);
       const staying = new Set([...ids, ...(this.scope.retain ?? [])]);
       const missing = formerly.filter((place) => place.type === type && !staying.has(place.id));
+      const retyped = new Set(this.published[OTHER_TYPE[type]].map((place) => place.id));
       for await (const batch of this.withStored(type, missing)) {
         await save(
           type,
-          batch.flatMap(([place, before]) => this.removePlace(place, before) ?? []),
+          batch.flatMap(
+            ([place, before]) => this.removePlace(place, before, retyped.has(place.id)) ?? [],
+          ),
         );
       }
     }
@@ -116,15 +122,32 @@ export class ImportPlan {
     for await (const batch of this.withStored<Content>(type, this.published[type])) {
       const ids = batch.map(([{ id }]) => id);
       const steps = Map.groupBy(areRows ? await stepsOf(this.db, type, ids) : [], ({ id }) => id);
+      if (!areRows && !provenance) await this.findPredecessors(type, batch);
       const merge = (record: Content, before: Stored) => {
         const { id } = record;
         if (provenance)
           return mergeExported(type, record, before, this.provenance.get(keyOf(type, id)));
-        if (!areRows) return onItsPriceList(mergePublished(type, record, before, origin));
+        if (!areRows) {
+          const earlier = this.predecessors.get(keyOf(type, id));
+          const stored = earlier && "operatorId" in record ? asNewType(earlier, record) : before;
+          return onItsPriceList({ ...mergePublished(type, record, stored, origin), before });
+        }
         const past = { steps: steps.get(id) ?? [], version: versions?.get(id) };
         return mergeRow(type, record, before, origin, past);
       };
-      yield batch.map(([record, before]) => [record, merge(record, before)] as const);
+      yield batch.map(([published, before]) => {
+        const record = withStoredDate(published, before);
+        return [record, merge(record, before)] as const;
+      });
+    }
+  }
+
+  private async findPredecessors(type: RecordType, batch: [Content, Stored][]) {
+    const ids = batch.flatMap(([{ id }, { body, staffFields }]) => (body || staffFields ? [] : id));
+    if (type === "operator" || ids.length === 0) return;
+    for (const [id, row] of await findRecords(this.db, OTHER_TYPE[type], ids)) {
+      const leftATrace = row.origin === this.scope.origin && (row.body || row.staffFields);
+      if (leftATrace) this.predecessors.set(keyOf(type, id), row);
     }
   }
 
@@ -162,14 +185,19 @@ export class ImportPlan {
       return null;
     }
     const before: Content | null = revision.before.body && JSON.parse(revision.before.body);
-    tally.note(effectOf(before, after), ref, { before, after });
+    const retyped = this.predecessors.has(keyOf(type, ref.id));
+    tally.note(effectOf(before ?? retyped, after), ref, { before, after });
     const isOwn = revision.before.origin === this.scope.origin && !this.scope.byStaff;
     if (isOwn && before && isElsewhere(before, after)) tally.losses.count++;
     if ("operatorId" in after) this.neededOperators.set(after.operatorId, ref);
     return revision;
   }
 
-  private removePlace({ type, id, name }: RecordRef, stored: Stored): Revision | null {
+  private removePlace(
+    { type, id, name }: RecordRef,
+    stored: Stored,
+    retyped: boolean,
+  ): Revision | null {
     const { tally, scope } = this;
     const ref = { type, id, name };
     const { deleted, origin = stored.origin } = this.provenance.get(keyOf(type, id)) ?? {};
@@ -181,6 +209,7 @@ export class ImportPlan {
       tally.note("kept", ref, { clash: "deleted" });
       return removal;
     }
+    if (retyped && !scope.provenance && handsOverEverything(stored)) return removal;
     const before: Content = JSON.parse(stored.body);
     const edited = scope.provenance ? editedHere(stored) : stored.staffFields;
     if (edited || (deleted && stored.stamp! > Date.parse(deleted.at))) {

@@ -28,3 +28,16 @@ export function mergePublished(
     staffFields,
   };
 }
+
+/**
+ * An unconfirmed source dates all its places alike. One that is otherwise unchanged keeps its date
+ * for the rest of the year, or each new file would send the whole country to every phone again.
+ */
+export function withStoredDate(published: Content, { body }: RecordState): Content {
+  const source = "source" in published ? published.source : undefined;
+  if (!body || !source?.unconfirmed) return published;
+  const outlineDate: string | undefined = JSON.parse(body).source?.outlineDate;
+  if (outlineDate?.slice(0, 4) !== source.outlineDate?.slice(0, 4)) return published;
+  const asBefore = { ...published, source: { ...source, outlineDate } };
+  return JSON.stringify(asBefore) === body ? asBefore : published;
+}

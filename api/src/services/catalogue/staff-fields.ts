@@ -14,6 +14,7 @@ export const PRICE_FIELDS = [
   "incomplete",
   "gaps",
   "source.priceYear",
+  "source.unconfirmed",
 ];
 
 export const hasStaffPrices = (staffFields: string) =>

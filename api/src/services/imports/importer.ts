@@ -1,5 +1,6 @@
-import { MAX_LISTED_RECORDS } from "@kvarter/core";
+import { MAX_LISTED_RECORDS, isUnconfirmed } from "@kvarter/core";
 import type { ImportReport, Listing } from "@kvarter/core";
+import { sortBy, uniqBy } from "es-toolkit/array";
 import type { Download } from "../../importers/download.ts";
 import { operatorFinder } from "../../importers/operators.ts";
 import { batchOf, layersOf, originOf, type ImportInput } from "../../importers/read-source.ts";
@@ -8,10 +9,13 @@ import { removalWarning } from "../../importers/report-words.ts";
 import { SkipList } from "../../importers/skip-list.ts";
 import { carParkTemplate } from "../../importers/sources/car-park-sheet.ts";
 import { readBackdrop } from "../../importers/sources/copenhagen-backdrop.ts";
+import { readBorders } from "../../importers/sources/municipalities.ts";
+import { BORDERS_LAYER } from "../../municipalities/borders.ts";
 import type { Settings } from "../../settings.ts";
 import { layerText } from "../backdrop.ts";
 import type { CatalogueReader } from "../catalogue/catalogue-reader.ts";
 import type { CatalogueWriter, ImportTerms } from "../catalogue/catalogue-writer.ts";
+import type { Municipalities } from "../catalogue/municipalities.ts";
 import type { SavedSources } from "./saved-sources.ts";
 
 export interface ImportRequest extends Omit<ImportInput, "download"> {
@@ -28,6 +32,7 @@ interface Needs {
   catalogueReader: CatalogueReader;
   catalogueWriter: CatalogueWriter;
   downloadPolicy: Download["policy"];
+  municipalities: Municipalities;
   savedSources: SavedSources;
   settings: Settings;
 }
@@ -72,7 +77,13 @@ async function importPlaces({ catalogueReader, catalogueWriter }: Needs, order: 
     earlierZones: () => catalogueReader.zonesFrom(terms.origin),
   });
   const outcome = await catalogueWriter.applyImport({ ...batch, ...terms });
-  const incomplete = batch.catalogue.zones.filter((zone) => zone.incomplete);
+  const { zones, privateCarParks } = batch.catalogue;
+  // Every unconfirmed place is incomplete, so only those with words that were not understood count.
+  const incomplete = [...zones, ...privateCarParks].filter((place) =>
+    isUnconfirmed(place)
+      ? place.gaps?.some(({ text }) => text)
+      : "incomplete" in place && place.incomplete,
+  );
   return {
     ...outcome,
     ...remarks,
@@ -90,6 +101,26 @@ async function importBackdrop({ catalogueWriter }: Needs, order: Order) {
   return { ...(await catalogueWriter.importLayers(termsOf(order), layers)), skipped: skips.groups };
 }
 
+/** A municipality that the file lacks keeps the border that it has. */
+async function importBorders({ catalogueWriter, municipalities }: Needs, order: Order) {
+  const skips = new SkipList();
+  const given = readBorders((await layersOf(order)).flat(), skips);
+  const borders = uniqBy([...given, ...(await municipalities.borders())], ({ name }) => name);
+  const geojson = layerText(
+    sortBy(borders, ["name"]).map(({ name, polygon }) => ({
+      properties: { name },
+      geometry: polygon,
+    })),
+  );
+  const layers = [{ name: BORDERS_LAYER, geojson }];
+  return { ...(await catalogueWriter.importLayers(termsOf(order), layers)), skipped: skips.groups };
+}
+
+const LAYER_IMPORTS = new Map([
+  ["copenhagen-backdrop", importBackdrop],
+  ["municipalities", importBorders],
+]);
+
 export function importer(needs: Needs) {
   const { settings, downloadPolicy, savedSources } = needs;
   return {
@@ -97,7 +128,7 @@ export function importer(needs: Needs) {
     async run(request: ImportRequest): Promise<ImportReport> {
       const { source, dryRun, mapping, onProgress = () => {} } = request;
       const download = { address: settings.copenhagenWfsUrl, policy: downloadPolicy, onProgress };
-      const run = source === "copenhagen-backdrop" ? importBackdrop : importPlaces;
+      const run = LAYER_IMPORTS.get(source) ?? importPlaces;
       const findings = await run(needs, { ...request, download });
       if (source === "geojson" && !dryRun) await savedSources.save(mapping!);
       return { source, applied: !dryRun, ...NO_REMARKS, ...findings };

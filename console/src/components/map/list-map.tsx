@@ -30,14 +30,14 @@ interface Props extends BackdropMapProps {
 
 /**
  * The map beside a list. It frames one town, since from further out the rows are specks: that of
- * the row that the pointer rests on, or else of the first row.
+ * the row that the pointer rests on, or else of the first row. With no rows, it shows `frame`.
  */
-export function ListMap({ rows, markedId, ...rest }: Props) {
+export function ListMap({ rows, markedId, frame: withoutRows, ...rest }: Props) {
   const [restingId] = useDebounce(markedId, RESTING_MS);
   // Starting a map holds up the page, so the rows are shown first.
   const listed = useDeferredValue(rows !== undefined, false);
   if (!rows || !listed) return <div className="bg-muted" />;
   const lead = rows.find(({ id }) => id === restingId) ?? rows[0];
-  const frame = lead && townOf(lead, rows);
+  const frame = lead ? townOf(lead, rows) : withoutRows;
   return <BackdropMap frame={frame} follow={String(frame)} {...rest} />;
 }

@@ -23,6 +23,7 @@ export const common: typeof english = {
     prices: "Priser",
     carParks: "P-anlæg",
     operators: "Operatører",
+    municipalities: "Kommuner",
     import: "Import",
     history: "Historik",
   },

@@ -29,6 +29,10 @@ export const imports: typeof english = {
       about:
         "Pladser, p-anlæg og vejsider, som bilisterne ser som ubekræftede. Hele landets fil er for stor til at sende herfra: importér den på serveren med »kvarter import osm«.",
     },
+    municipalities: {
+      name: "Kommunegrænser",
+      about: "DAGI's grænser med kode og navn. De giver hver zone og hvert p-anlæg sin kommune.",
+    },
     geojson: {
       name: "En anden kommunes zoner",
       about:

@@ -2,6 +2,7 @@ export { carParks } from "./car-parks";
 export { common } from "./common";
 export { history } from "./history";
 export { imports } from "./imports";
+export { municipalities } from "./municipalities";
 export { operators } from "./operators";
 export { outline } from "./outline";
 export { prices } from "./prices";

@@ -23,9 +23,12 @@ export const zones: typeof english = {
     incomplete: "Ufuldstændig",
     approximate: "Omtrentligt omrids",
     lapsed: "Udløbet",
+    unconfirmed: "Ubekræftet",
   },
   crowded: "De {{shown, number}} største af {{total, number}}. Zoom ind for at se resten.",
+  fromOutline: "Findes ud fra omridset",
   none: {
+    here: "Ingen zoner i {{municipality}} endnu",
     title: "Ingen zoner endnu",
     hint: "Tegn den første, eller importér en kommunes fil.",
     import: "Importér zoner",

@@ -21,6 +21,7 @@ export const common = {
     prices: "Prices",
     carParks: "Car parks",
     operators: "Operators",
+    municipalities: "Municipalities",
     import: "Import",
     history: "History",
   },

@@ -30,6 +30,11 @@ export const imports = {
       about:
         "Lots, car parks and street sides, shown to drivers as unconfirmed. The whole country's file is too large to upload: import it on the server with “kvarter import osm”.",
     },
+    municipalities: {
+      name: "The municipalities' borders",
+      about:
+        "DAGI's borders, with kode and navn. They give each zone and car park its municipality.",
+    },
     geojson: {
       name: "Another town's zones",
       about: "Any publisher's GeoJSON. You choose how it is read, and that is saved as a source.",

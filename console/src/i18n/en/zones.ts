@@ -21,9 +21,12 @@ export const zones = {
     incomplete: "Incomplete",
     approximate: "Approximate outline",
     lapsed: "Lapsed",
+    unconfirmed: "Unconfirmed",
   },
   crowded: "The {{shown, number}} largest of {{total, number}}. Zoom in for the rest.",
+  fromOutline: "Found from the outline",
   none: {
+    here: "No zones in {{municipality}} yet",
     title: "No zones yet",
     hint: "Draw the first one, or import a town's file.",
     import: "Import zones",

@@ -27,7 +27,7 @@ export function CarParkTable({ rows, onMark }: Props) {
       ]}
     >
       {rows.map((carPark) => {
-        const { id, name, operatorId, capacity } = carPark;
+        const { id, name, operatorId, municipality, capacity } = carPark;
         const ruleSet = carParkRuleSet(carPark);
         return (
           <Row key={id} onMark={() => onMark(id)}>
@@ -35,7 +35,9 @@ export function CarParkTable({ rows, onMark }: Props) {
               <RowLink to="/car-parks/$id" params={{ id }}>
                 {name}
               </RowLink>
-              <CellNote>{operatorName(operatorId)}</CellNote>
+              <CellNote>
+                {[municipality, operatorName(operatorId)].filter(Boolean).join(" · ")}
+              </CellNote>
             </Cell>
             <Cell>{ruleSet.incomplete ? notKnown : mainDuty(phrases, ruleSet)}</Cell>
             <Cell className="tabular-nums @max-md:hidden">

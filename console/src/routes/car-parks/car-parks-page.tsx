@@ -4,7 +4,7 @@ import { SquareParking } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { FilterBar, FilterSelect } from "@/components/filters";
+import { FilterBar, FilterSelect, FilterTag } from "@/components/filters";
 import { ListBesideMap } from "@/components/map/list-beside-map";
 import { Page } from "@/components/page";
 import { Surface } from "@/components/panel";
@@ -32,6 +32,12 @@ export function CarParksPage() {
         <FilterBar
           count={carParks.data && t("record:carPark.count", { count: carParks.data.total })}
         >
+          {filter.municipality && (
+            <FilterTag
+              label={filter.municipality}
+              onLift={() => narrow({ municipality: undefined })}
+            />
+          )}
           <SearchBox label={t("search")} value={filter.q} onSearch={search} />
           <FilterSelect
             label={t("record:fields.operatorId")}

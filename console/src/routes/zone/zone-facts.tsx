@@ -12,14 +12,20 @@ import { lists } from "@/services/lists";
 export function ZoneFacts({ kind }: { kind: ZoneKind }) {
   const { t } = useTranslation(["record", "zones"]);
   const { names } = usePhrases();
-  const municipalities = useQuery(lists.zoneSummary()).data?.municipalities;
+  const municipalities = useQuery(lists.municipalities()).data?.rows;
+  const hasBorders = municipalities?.some(({ bounds }) => bounds);
   const listId = useId();
   const usual = t(`zones:overrides.${hidesLargerZones({ kind })}`);
   return (
     <Panel title={t("details")}>
       <div className="grid grid-cols-1 gap-4 @sm:grid-cols-2 @2xl:grid-cols-3">
         <TextField name="name" label={t("fields.name")} />
-        <TextField name="municipality" label={t("fields.municipality")} list={listId} />
+        <TextField
+          name="municipality"
+          label={t("fields.municipality")}
+          placeholder={hasBorders ? t("zones:fromOutline") : undefined}
+          list={listId}
+        />
         <TextField name="code" label={t("fields.code")} />
         <SelectField
           name="kind"
@@ -35,7 +41,7 @@ export function ZoneFacts({ kind }: { kind: ZoneKind }) {
         />
       </div>
       <datalist id={listId}>
-        {municipalities?.map((name) => (
+        {municipalities?.map(({ name }) => (
           <option key={name} value={name} />
         ))}
       </datalist>

@@ -7,6 +7,7 @@ import {
   CircleHelp,
   ListX,
   SquareDashed,
+  ShieldQuestion,
   type LucideIcon,
 } from "lucide-react";
 
@@ -17,4 +18,5 @@ export const ATTENTION_LOOK: Record<Attention, { tone: Tone; icon: LucideIcon }>
   incomplete: { tone: "accent", icon: CircleDashed },
   approximate: { tone: "good", icon: SquareDashed },
   lapsed: { tone: "bad", icon: CalendarX },
+  unconfirmed: { tone: "neutral", icon: ShieldQuestion },
 };

@@ -22,14 +22,16 @@ interface Props {
   filter: ZoneFilter;
   rows: ZoneRow[] | undefined;
   markedId: string | undefined;
+  /** What to show while there are no rows. */
+  frame?: Bounds;
 }
 
-export function ZonesMap({ filter, rows, markedId }: Props) {
+export function ZonesMap({ filter, rows, markedId, frame }: Props) {
   const { hovered, mapProps } = useRecordLayer(ZONE_LAYER, "/zones/$id");
   const marked = rows?.find(({ id }) => id === markedId);
   const spot = marked && speckAt(marked.bounds);
   return (
-    <ListMap rows={rows} markedId={markedId} {...mapProps}>
+    <ListMap rows={rows} markedId={markedId} frame={frame} {...mapProps}>
       <ZoneShapes filter={filter} markedId={hovered?.id ?? markedId} />
       {spot && <Halo {...spot} />}
       {hovered ? <MapNote>{hovered.name}</MapNote> : <CrowdingNote filter={filter} />}

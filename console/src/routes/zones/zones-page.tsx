@@ -1,6 +1,7 @@
 import { ATTENTIONS, ZONE_KINDS, ZONE_SORTS } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { Link, useSearch } from "@tanstack/react-router";
+import { compact, union } from "es-toolkit";
 import { Map } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,6 +32,10 @@ export function ZonesPage() {
   const descending = sort === "area" || sort === "updatedAt";
   const zones = useQuery(lists.zones({ ...filter, page, sort, descending }));
   const summary = useQuery(lists.zoneSummary()).data;
+  const municipality = useQuery(lists.municipalities()).data?.rows.find(
+    ({ name }) => name === filter.municipality,
+  );
+  const isBare = municipality?.zones === 0;
   const operatorName = useOperatorName();
   const [markedId, setMarkedId] = useState<string>();
 
@@ -63,7 +68,10 @@ export function ZonesPage() {
             label={t("record:fields.municipality")}
             blank={t("allMunicipalities")}
             value={filter.municipality}
-            choices={choicesOf(summary?.municipalities ?? [], String)}
+            choices={choicesOf(
+              union(summary?.municipalities ?? [], compact([filter.municipality])),
+              String,
+            )}
             onChoose={(municipality) => narrow({ municipality })}
           />
           <FilterSelect
@@ -81,13 +89,26 @@ export function ZonesPage() {
           />
         </FilterBar>
         <ListBesideMap
-          map={<ZonesMap filter={filter} rows={zones.data?.rows} markedId={markedId} />}
+          map={
+            <ZonesMap
+              filter={filter}
+              rows={zones.data?.rows}
+              markedId={markedId}
+              frame={municipality?.bounds ?? undefined}
+            />
+          }
         >
           <PagedRows
             query={zones}
-            filter={filter}
+            filter={isBare ? {} : filter}
             none={
-              <EmptyState icon={Map} title={t("none.title")} hint={t("none.hint")}>
+              <EmptyState
+                icon={Map}
+                title={
+                  isBare ? t("none.here", { municipality: municipality.name }) : t("none.title")
+                }
+                hint={t("none.hint")}
+              >
                 <Button asChild>
                   <Link to="/import">{t("none.import")}</Link>
                 </Button>

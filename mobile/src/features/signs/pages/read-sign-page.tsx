@@ -6,6 +6,7 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Column } from "@/components/stack";
 import { TileRow } from "@/components/tile-row";
+import { usePhrases } from "@/hooks/use-phrases";
 import type { PageProps } from "@/navigation/routes";
 import { GeneralRulesLink } from "@/shared/place/general-rules-link";
 import { RuleList } from "@/shared/place/rule-list";
@@ -27,6 +28,7 @@ const STEPS = [
 
 export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
   const { t } = useTranslation("signs");
+  const { placeName } = usePhrases();
   const { spot, assumed } = usePoleSpot(route.params.spot);
   const { signs, current } = usePole();
   const { text, verdict } = useSignVerdict(spot);
@@ -34,7 +36,7 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
   return (
     <Page
       back
-      overline={verdict?.place.name ?? t("overline")}
+      overline={verdict?.place.name ? placeName(verdict.place.name) : t("overline")}
       title={t("title")}
       aside={verdict && <StatusBadge terms={verdict.cardFacts.terms} />}
       dock={verdict && <VerdictDock {...verdict} />}
