@@ -24,7 +24,12 @@ function realPlaces(product) {
 
     await previewTime(page, "Tuesday 12 January", "17");
     await openDetail(page);
-    await expectTexts(page, "23:00–08:00", "First hour free, but you must register", /EasyPark/);
+    await expectTexts(
+      page,
+      "23:00–08:00",
+      "First hour free, but you must register",
+      "EasyPark · Pay machine",
+    );
     await press(stay, "Until…", "radio");
     await pickTime(page, "Wednesday 13 January", "09");
     await press(page, "Done");

@@ -24,9 +24,12 @@ function PriceLine({ slot, source }: { slot: PriceSlot; source?: Source }) {
   return (
     <li className="flex flex-wrap items-center justify-end gap-x-4 gap-y-2 px-4 py-3.5 sm:px-5">
       <div id={id} className="min-w-0 flex-1 basis-56">
-        <p className="caps mb-0.5 text-muted-foreground">
-          {t(`slots.${kind}`, { after: phrases.duration(afterMinutes) })}
-          {first.season && ` · ${phrases.dates({ season: first.season })}`}
+        <p className="mb-1 flex flex-wrap items-center gap-x-2.5 gap-y-1">
+          <span className="caps text-muted-foreground">
+            {t(`slots.${kind}`, { after: phrases.duration(afterMinutes) })}
+            {first.season && ` · ${phrases.dates({ season: first.season })}`}
+          </span>
+          <PriceYear year={yearOfPrice(first, source)} />
         </p>
         {wordsOfRules(phrases, hours).map(({ days, windows }) => (
           <p key={days}>
@@ -35,8 +38,7 @@ function PriceLine({ slot, source }: { slot: PriceSlot; source?: Source }) {
         ))}
       </div>
       <div className="flex items-center gap-2.5 text-muted-foreground">
-        <PriceYear year={yearOfPrice(first, source)} />
-        <span className="min-w-14 text-right text-base whitespace-nowrap tabular-nums">{old}</span>
+        <span className="text-base whitespace-nowrap tabular-nums">{old}</span>
         <ArrowRight />
         <BoundInput
           name={name}
