@@ -180,7 +180,7 @@ test("a session that another phone has ended and deleted stops reminding here", 
   const [{ id }] = await elsewhere("GET", "/sessions");
   await elsewhere("DELETE", `/sessions/${id}`);
   await wakeUp();
-  await expectShown("You are not parked");
+  await expectShown("You are not parked", "Your parking was ended on another device");
   expect(remindersDue()).toEqual([]);
 });
 

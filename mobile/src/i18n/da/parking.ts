@@ -110,6 +110,7 @@ export const parking: typeof english = {
     moveNowNote: "Du risikerer en p-afgift, så længe den holder her.",
     leave: "Jeg er kørt",
     left: "Parkeringen er afsluttet",
+    endedElsewhere: "Din parkering er afsluttet på en anden enhed",
     undo: "Fortryd",
     none: "Der er ingen påmindelse. »Parkér her« sætter en.",
     stopPaying: "Husk at stoppe betalingen, hvis du har startet en.",

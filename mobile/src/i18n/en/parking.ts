@@ -107,6 +107,7 @@ export const parking = {
     moveNowNote: "It can be fined for as long as it stands here.",
     leave: "I've left",
     left: "Parking ended",
+    endedElsewhere: "Your parking was ended on another device",
     undo: "Undo",
     none: "No reminder is set. Park here sets one.",
     stopPaying: "Remember to stop any payment you have started.",

@@ -7,6 +7,8 @@ import type {
   ReminderChoice,
   Stay,
 } from "@kvarter/core";
+import { toast } from "@/components/toast";
+import { i18n } from "@/i18n/language";
 import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite } from "@/services/write-queue";
@@ -70,7 +72,9 @@ export function park(userId: string, stay: Stay, choice: ReminderChoice, goesOn:
     createdAt: new Date(createdAt).toISOString(),
     ...factsOf(stay),
     ...figuresOf(stay),
-    ...{ note, paidUntil, paymentStartsAt },
+    note,
+    paidUntil,
+    paymentStartsAt,
     ...choice,
   };
   const running = { notificationId: null, state: "active", endedAt: null, costDkk: null } as const;
@@ -132,4 +136,5 @@ export function receiveSessions(onServer: ParkingSession[]) {
     const stay = reconciled(own, session);
     useParking.setState({ stay, ticks: ticksKept(ticks, own, stay) });
   } else if (own || session) useParking.setState({ ...NO_STAY, stay: session });
+  if (own && !session) toast({ tone: "info", title: i18n.t("parking:session.endedElsewhere") });
 }

@@ -1,4 +1,5 @@
-import { movedBy, type Stay } from "@kvarter/core";
+import { movedBy, placeOfStay, type Stay } from "@kvarter/core";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/button";
 import type { Size } from "@/hooks/use-size";
@@ -9,11 +10,16 @@ import { placePin, useFocus } from "@/state/focus";
 import { useStay } from "@/state/stay/store";
 import { aimCamera } from "../camera-store";
 
-/** A tap on the car brings up its card. */
+/** A tap on the car brings up its card, or its car park. */
 export function useCarMarks(): Mark[] {
   const { t } = useTranslation("parking");
   const stay = useStay();
-  return stay ? [carMark(stay, { label: t("car.mark"), onPress: () => placePin(stay) })] : [];
+  const navigation = useNavigation();
+  if (!stay) return [];
+  const { spot, carParkId } = placeOfStay(stay);
+  const onPress = () =>
+    carParkId ? navigation.navigate("CarParkDetail", { spot, carParkId }) : placePin(spot);
+  return [carMark(spot, { label: t("car.mark"), onPress })];
 }
 
 interface CarButtonProps {
