@@ -32,6 +32,11 @@ onBothDatabases("the map backdrop", (engine) => {
     expect((await server.anyone.get("/map/layers/water")).status).toBe(404);
   });
 
+  test("is credited in the reader's language", async () => {
+    const { body } = await server.anyone.get("/map/style.json?language=da");
+    expect(body.sources.coast.attribution).toBe("© OpenStreetMap-bidragydere");
+  });
+
   test("gives a changed layer a new address, so that no browser keeps the old one", async () => {
     await importLayer(server.deps, "water", [lake(12)]);
     const before = (await style()).sources.water.data;

@@ -1,4 +1,5 @@
 import type { Scheme } from "@kvarter/core/colors";
+import type { Language } from "@kvarter/phrasebook";
 import Joi from "joi";
 import { BACKDROP_LAYERS, type BackdropLayer } from "../backdrop/style.ts";
 import { RawAnswer, controller } from "./controller.ts";
@@ -8,9 +9,14 @@ const KEPT_FOR_A_DAY = { "Cache-Control": "public, max-age=86400" };
 
 export const style = controller({
   summary: "The MapLibre style of the map under the zones in a browser",
-  query: Joi.object<{ theme: Scheme }>({ theme: Joi.valid("dark", "light").default("dark") }),
+  query: Joi.object<{ theme: Scheme; language: Language }>({
+    theme: Joi.valid("dark", "light").default("dark"),
+    language: Joi.valid("en", "da").default("en").description("Of the map's credit."),
+  }),
   handle: ({ backdrop, settings }, { query }) =>
-    settings.mapStyleUrl ? new URL(settings.mapStyleUrl) : backdrop.style(query.theme),
+    settings.mapStyleUrl
+      ? new URL(settings.mapStyleUrl)
+      : backdrop.style(query.theme, query.language),
 });
 
 export const layer = controller({

@@ -1,4 +1,5 @@
 import type { Scheme } from "@kvarter/core/colors";
+import type { Language } from "@kvarter/phrasebook";
 import { memoize } from "es-toolkit";
 import type { Feature } from "geojson";
 import { openMapFile, type MapFile } from "../backdrop/map-file.ts";
@@ -13,9 +14,12 @@ import type { Settings } from "../settings.ts";
 export type Basis = "file" | "blocks" | "coast";
 
 /** What a composition root draws on that map. Each feature has a `subject`, and a map file's properties. */
-export type MapSketch = (basis: Basis) => { features: Feature[]; credit?: string };
+export type MapSketch = (basis: Basis) => { features: Feature[]; approximate: boolean };
 
-const OSM_CREDIT = "© OpenStreetMap contributors";
+const CREDITS = {
+  en: { sketch: "Sketch", osm: "© OpenStreetMap contributors" },
+  da: { sketch: "Skitse", osm: "© OpenStreetMap-bidragydere" },
+};
 const CITY_CREDIT = "Københavns Kommune";
 
 /** Five decimals are about a metre, which is all that a backdrop needs. */
@@ -55,9 +59,9 @@ export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
 
   const sketchOn = memoize((basis: Basis) => {
     if (!mapSketch) return null;
-    const { features, credit } = mapSketch(basis);
+    const { features, approximate } = mapSketch(basis);
     const geojson = collectionOf(features);
-    return { geojson, digest: digestOf(geojson), credit };
+    return { geojson, digest: digestOf(geojson), approximate };
   });
 
   async function contents() {
@@ -77,9 +81,14 @@ export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
 
     close: () => file?.close(),
 
-    async style(theme: Scheme) {
+    async style(theme: Scheme, language: Language) {
       const { digests, sketch } = await contents();
-      const credits = [sketch?.credit, OSM_CREDIT, digests.has("blocks") && CITY_CREDIT];
+      const words = CREDITS[language];
+      const credits = [
+        sketch?.approximate && words.sketch,
+        words.osm,
+        digests.has("blocks") && CITY_CREDIT,
+      ];
       // The coast also lies under the map file, so that land beyond the file's edge is not sea.
       const sources: Sources = {
         coast: { ...geojsonSource("coast"), attribution: credits.filter(Boolean).join(" · ") },

@@ -19,8 +19,8 @@ const motorways = MOTORWAYS.map(({ points }) =>
 
 /** The examples' quarter on any map, and model-drawn towns wherever there is no real map of them. */
 export const mapSketch: MapSketch = (basis) => {
-  if (basis === "file") return { features: draw(EXAMPLE_QUARTER) };
+  if (basis === "file") return { features: draw(EXAMPLE_QUARTER), approximate: false };
   const sheets = [EXAMPLE_QUARTER, AARHUS, AALBORG, ODENSE, ROENNE];
   if (basis === "coast") sheets.unshift(COPENHAGEN);
-  return { features: [...motorways, ...sheets.flatMap(draw)], credit: "Sketch" };
+  return { features: [...motorways, ...sheets.flatMap(draw)], approximate: true };
 };

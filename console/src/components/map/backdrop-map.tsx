@@ -85,7 +85,7 @@ export function BackdropMap({ frame, follow, className, children, ...rest }: Bac
       >
         {bounds && (
           <ViewContext value={bounds}>
-            <Streets scheme={scheme} />
+            <Streets scheme={scheme} language={i18n.language} />
             {children}
             <ZoomButtons frame={frame} follow={follow} />
           </ViewContext>

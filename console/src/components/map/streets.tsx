@@ -18,9 +18,9 @@ const keepingWhatIsDrawn: TransformStyleFunction = (plain, streets) => {
 };
 
 /** Replaces a map's plain land once the map's server answers, however many tries that takes. */
-export function Streets({ scheme }: { scheme: Scheme }) {
+export function Streets({ scheme, language }: { scheme: Scheme; language: string }) {
   const map = useMap().current!.getMap();
-  const address = `/map/style.json?theme=${scheme}`;
+  const address = `/map/style.json?theme=${scheme}&language=${language}`;
   const { data: style } = useQuery({
     queryKey: [address],
     async queryFn() {

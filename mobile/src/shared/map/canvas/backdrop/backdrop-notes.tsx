@@ -23,6 +23,7 @@ export const BackdropNotes = memo(function BackdropNotes({
   const missing = useMissingStreets(backdrop);
   const palette = usePalette();
   const { fontSize, lineHeight } = typeface.caption;
+  const roomForButtons = lift ? size.touch + space.xl : 0;
   return (
     <>
       {missing && <Bearings camera={camera} missing={missing} />}
@@ -30,7 +31,7 @@ export const BackdropNotes = memo(function BackdropNotes({
         compact={false}
         position="bottom-left"
         style={{
-          margin: `0 ${size.touch + space.xl}px ${lift + space.sm}px ${space.sm}px`,
+          margin: `0 ${roomForButtons}px ${lift + space.sm}px ${space.sm}px`,
           padding: `1px ${corner.chip}px`,
           borderRadius: `${corner.chip}px`,
           font: `${fontSize}px/${lineHeight}px ${font.regular}`,

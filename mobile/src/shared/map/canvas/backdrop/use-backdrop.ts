@@ -5,36 +5,37 @@ import {
   retryFailedSources,
   withZoneSlots,
 } from "@kvarter/core";
-import type { Scheme } from "@kvarter/core/colors";
 import type { MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
 import { useEffect } from "react";
 import { create } from "zustand";
+import { useLanguage } from "@/i18n/language";
 import { serverUrl } from "@/services/server-url";
 import { usePalette } from "@/theme/use-palette";
 
-/** Shared by all maps. A theme is here from the moment that its style is first asked for. */
-const useStyles = create<Partial<Record<Scheme, StyleSpecification>>>(() => ({}));
+/** By address, for all maps. A style is null from when it is first asked for until it comes. */
+const useStyles = create<Record<string, StyleSpecification | null>>(() => ({}));
 
-async function fetchStyle(scheme: Scheme) {
-  useStyles.setState({ [scheme]: PLAIN_BACKDROP[scheme] });
+async function fetchStyle(address: string) {
+  useStyles.setState({ [address]: null });
   try {
-    const response = await fetch(`${serverUrl}/map/style.json?theme=${scheme}`, {
+    const response = await fetch(address, {
       signal: AbortSignal.timeout(BACKDROP_TIMEOUT_MS),
     });
-    useStyles.setState({ [scheme]: withZoneSlots(await response.json()) });
+    useStyles.setState({ [address]: withZoneSlots(await response.json()) });
   } catch {
-    setTimeout(fetchStyle, BACKDROP_RETRY_MS, scheme);
+    setTimeout(fetchStyle, BACKDROP_RETRY_MS, address);
   }
 }
 
 /** The style under the zones: plain land until the map's server answers. What fails is retried. */
 export function useBackdrop(map: MapRef | null): StyleSpecification {
   const { scheme } = usePalette();
+  const address = `${serverUrl}/map/style.json?theme=${scheme}&language=${useLanguage()}`;
   useEffect(() => {
-    if (!useStyles.getState()[scheme]) void fetchStyle(scheme);
-  }, [scheme]);
+    if (!(address in useStyles.getState())) void fetchStyle(address);
+  }, [address]);
 
   useEffect(() => (map ? retryFailedSources(map, setTimeout) : undefined), [map]);
 
-  return useStyles((styles) => styles[scheme]) ?? PLAIN_BACKDROP[scheme];
+  return useStyles((styles) => styles[address]) ?? PLAIN_BACKDROP[scheme];
 }
