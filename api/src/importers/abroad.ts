@@ -5,7 +5,7 @@ import Flatbush from "flatbush";
 import coast from "../backdrop/coast.json" with { type: "json" };
 
 /** The coast and the border are simplified, so what lies this near to Denmark counts as Danish. */
-const MARGIN_METERS = 300;
+const MARGIN_METERS = 500;
 const AROUND = [[0, 0], [0, 1], [1, 0], [0, -1], [-1, 0]] as const; // prettier-ignore
 
 const EAST_SCALE = metersPerDegreeLng(56) / METERS_PER_DEGREE_LAT;

@@ -26,26 +26,30 @@ export interface Table {
 
 const isFilled = (cells: string[]) => cells.some((cell) => cell.trim());
 
-function occursMoreThan(most: number, character: string, text: string): boolean {
+function occursMoreThan(most: number, character: string, bytes: Uint8Array): boolean {
   let at = -1;
   for (let count = 0; count <= most; count++) {
-    at = text.indexOf(character, at + 1);
+    at = bytes.indexOf(character.charCodeAt(0), at + 1);
     if (at === -1) return false;
   }
   return true;
 }
 
-function tableOfText(raw: string, asHeader: (cells: string[]) => number, limit?: number): Table {
-  if (limit && ["\n", "\r"].some((end) => occursMoreThan(MOST_ROWS, end, raw))) {
+function tableOfText(
+  bytes: Uint8Array,
+  asHeader: (cells: string[]) => number,
+  limit?: number,
+): Table {
+  if (limit && ["\n", "\r"].some((end) => occursMoreThan(MOST_ROWS, end, bytes))) {
     refuseTooMany(MOST_ROWS, limit);
   }
-  const text = raw.replace(/\r\n?/g, "\n");
+  const text = textOf(bytes).replace(/\r\n?/g, "\n");
   const separator = maxBy(SEPARATORS, (delimiter) => {
     const options = { delimiter, preview: MOST_ROWS_ABOVE_HEADER };
     const top = Papa.parse<string[]>(text.slice(0, TOP_CHARACTERS), options);
     return Math.max(...top.data.map(asHeader));
   })!;
-  if (limit && occursMoreThan(MOST_VALUES, separator, text)) throw tooMuch();
+  if (limit && occursMoreThan(MOST_VALUES, separator, bytes)) throw tooMuch();
 
   const rows: Table["rows"] = [];
   let number = 0;
@@ -123,5 +127,5 @@ export async function tablesOf(
   limit?: number,
 ): Promise<Table[]> {
   const isZip = String.fromCharCode(...bytes.subarray(0, 4)) === "PK\x03\x04";
-  return isZip ? tablesOfWorkbook(bytes, limit) : [tableOfText(textOf(bytes), asHeader, limit)];
+  return isZip ? tablesOfWorkbook(bytes, limit) : [tableOfText(bytes, asHeader, limit)];
 }
