@@ -89,6 +89,7 @@ export const forgetSource = controller({
       .pattern(/^[\w-]{1,80}$/)
       .required(),
   }),
+  status: 204,
   handle: ({ savedSources }, { params }) => savedSources.forget(params.id),
 });
 

@@ -1,9 +1,9 @@
 import { PlaceIndex, metersBetween, type PrivateCarPark } from "@kvarter/core";
 import { comparable, shortHash, slugOf } from "./names.ts";
+import { SAME_BLOCK_METERS } from "./same-place.ts";
 
 /** Four decimals of a degree are about this exact. */
 const SAME_POSITION_METERS = 10;
-const SAME_BLOCK_METERS = 150;
 const SAME_TOWN_METERS = 3000;
 
 /** What tells apart car parks to which two sheets gave one id. */

@@ -50,8 +50,6 @@ interface Parts {
   settings: Settings;
 }
 
-export type Backdrop = ReturnType<typeof backdrop>;
-
 /** The map under the zones in a browser. Phones use the platform's own map. */
 export function backdrop({ backdropLayers, mapSketch, settings }: Parts) {
   let file: MapFile | undefined;

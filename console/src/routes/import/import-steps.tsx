@@ -31,7 +31,7 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
   const { review, applying, questions, ask, drop } = useImport(source);
   const report = applying.data ?? review.data;
   const error = summary.error ?? review.error;
-  const showsMapping = !saved || remapping;
+  const showsMapping = source === "geojson" && (!saved || remapping);
   // Someone who is working through a sheet's columns is left where they are.
   const arrival = sheet ? undefined : bringIntoView;
 
@@ -42,7 +42,7 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
     setFile(chosen);
     if (!chosen) return;
     if (source === "geojson") summary.mutate(chosen);
-    if (source !== "geojson" || !showsMapping) ask(chosen, saved?.mapping);
+    if (!showsMapping) ask(chosen, saved?.mapping);
   }
 
   function settleSheet(settled: SheetMapping) {
@@ -86,7 +86,7 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
       >
         <FileDrop format={format} file={file} onFile={takeFile} />
       </Panel>
-      {source === "geojson" && showsMapping && (
+      {showsMapping && (
         <MappingForm
           saved={saved?.mapping}
           summary={summary.data}
@@ -115,6 +115,7 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
         <div ref={arrival} className="scroll-mt-20">
           <Review
             report={report}
+            hasNewMapping={showsMapping}
             busy={applying.isPending}
             error={applying.error}
             onApply={applying.mutate}

@@ -28,13 +28,15 @@ type Outcome = (typeof OUTCOMES)[number];
 
 interface Props {
   report: ImportReport;
+  /** The mapping is not saved yet, so there is something to apply even if no record changes. */
+  hasNewMapping: boolean;
   busy: boolean;
   error: Error | null;
   onApply(allowRemoval: boolean): void;
   onReviewAgain(): void;
 }
 
-export function Review({ report, busy, error, onApply, onReviewAgain }: Props) {
+export function Review({ report, hasNewMapping, busy, error, onApply, onReviewAgain }: Props) {
   const { t } = useTranslation("imports");
   const { source, applied, changeId, largeRemoval, unread, operators } = report;
   const countOf = (outcome: Outcome) => sumBy([report[outcome]].flat(), ({ count }) => count);
@@ -47,14 +49,13 @@ export function Review({ report, busy, error, onApply, onReviewAgain }: Props) {
   const [removalAllowed, setRemovalAllowed] = useState(false);
   const changes = countOf("added") + countOf("changed") + countOf("removed") + operators.count > 0;
   const isSheet = IMPORT_SOURCES[source].format === "csv";
-  const isTownFile = source === "geojson";
 
   return (
     <Panel
       title={t(applied ? "result" : "review")}
       about={report.unchanged > 0 ? t("unchanged", { count: report.unchanged }) : undefined}
       actions={
-        (changes || isTownFile) &&
+        (changes || hasNewMapping) &&
         !applied && (
           <Button
             kind="main"
@@ -85,7 +86,7 @@ export function Review({ report, busy, error, onApply, onReviewAgain }: Props) {
       {!changes && <Notice tone="info" title={t(applied ? "saved.done" : "nothingToApply")} />}
       {largeRemoval && !applied && (
         <Notice tone="bad" title={t("removal.title", largeRemoval)}>
-          <p>{t(isTownFile ? "removal.townHint" : "removal.hint")}</p>
+          <p>{t(source === "geojson" ? "removal.townHint" : "removal.hint")}</p>
           <Checkbox
             label={t("removal.allow", largeRemoval)}
             checked={removalAllowed}
