@@ -32,5 +32,6 @@ export type Statement = Compilable & { execute(): Promise<unknown> };
 /** Its text and values alone, which take a fraction of the memory. */
 export function readyToRun(statement: Statement) {
   const { sql, parameters } = statement.compile();
-  return CompiledQuery.raw(sql, [...parameters]);
+  // The text is copied, or it would keep the thousands of pieces that it was joined from.
+  return CompiledQuery.raw(Buffer.from(sql).toString(), [...parameters]);
 }

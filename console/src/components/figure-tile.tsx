@@ -8,7 +8,8 @@ interface Props {
   /** Left out while it is being counted. */
   count: number | undefined;
   tone: Tone;
-  icon: LucideIcon;
+  /** Left out where many tiles must share a row. */
+  icon?: LucideIcon;
   chosen: boolean;
   onChoose(): void;
 }
@@ -25,9 +26,11 @@ export function FigureTile({ label, count, tone, icon, chosen, onChoose }: Props
       onClick={onChoose}
       className="flex flex-auto items-center gap-3 rounded-row border bg-card bg-linear-to-br from-tone/8 to-60% px-3.5 py-2 sm:py-3 text-left transition duration-200 hover:border-tone/40 aria-pressed:border-tone aria-pressed:from-tone/20 motion-safe:hover:-translate-y-px"
     >
-      <span className="max-xl:hidden">
-        <IconTile tone={shownTone} icon={icon} />
-      </span>
+      {icon && (
+        <span className="max-xl:hidden">
+          <IconTile tone={shownTone} icon={icon} />
+        </span>
+      )}
       <span className="flex flex-1 justify-between gap-x-3 max-sm:items-center sm:flex-col">
         <span className="caps text-muted-foreground">{label}</span>{" "}
         <span className="text-xl/7 sm:text-2xl/7 font-bold tracking-[-0.03em] text-tone tabular-nums">

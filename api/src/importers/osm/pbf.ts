@@ -1,18 +1,11 @@
 import type { Position } from "@kvarter/core";
-import { OSMTransform, parse } from "osm-pbf-parser-node";
 import { fileRefusal, refuseTooMany } from "../refusals.ts";
 import { partsWithin } from "./multipolygon.ts";
 import { blocksOf, contentOf, decoded, readHeader } from "./pbf-blocks.ts";
+import { objectsIn, type OsmObject } from "./pbf-objects.ts";
 import { isLot, isTaggedStreet } from "./street-sides.ts";
 
-type OsmObject = { id: number; tags?: Record<string, string> } & (
-  | { type: "node"; lat: number; lon: number }
-  | { type: "way"; refs: number[] }
-  | { type: "relation"; members: { type: string; ref: number }[] }
-);
-
-const WITH_TAGS = new OSMTransform({ withTags: true });
-const WITHOUT_TAGS = new OSMTransform({ withTags: false });
+const LOW_BITS = 2 ** 22 - 1;
 
 function isAboutParking({ type, tags }: OsmObject): boolean {
   if (!tags) return false;
@@ -20,8 +13,8 @@ function isAboutParking({ type, tags }: OsmObject): boolean {
   return isLot(tags) || (type === "way" && isTaggedStreet(tags));
 }
 
-const waysOf = ({ members }: OsmObject & { type: "relation" }) =>
-  members.flatMap(({ type, ref }) => (type === "way" ? ref : []));
+const isWholeLine = (line?: unknown[]): line is Position[] =>
+  Boolean(line?.length && line.every(Boolean));
 
 /** The objects that are about parking, and the ways and nodes that they are drawn with. */
 class Gathering {
@@ -29,6 +22,10 @@ class Gathering {
   /** Null until it has been found. */
   readonly #ways = new Map<number, number[] | null>();
   readonly #nodes = new Map<number, Position | null>();
+  /** Turns most ids away by their low bits, which is far quicker than asking a Map. */
+  readonly #sieve = new Uint8Array(LOW_BITS + 1);
+
+  readonly mayBeSought = (id: number) => this.#sieve[id & LOW_BITS] === 1;
 
   get sought() {
     return this.#ways.size + this.#nodes.size;
@@ -38,34 +35,36 @@ class Gathering {
     return [this.#ways, this.#nodes].every((parts) => parts.values().every(Boolean));
   }
 
+  #seek(parts: Map<number, unknown>, ids: number[]) {
+    for (const id of ids) {
+      if (!parts.has(id)) parts.set(id, null);
+      this.#sieve[id & LOW_BITS] = 1;
+    }
+  }
+
   consider(object: OsmObject) {
     const wanted = isAboutParking(object);
     if (wanted) this.objects.set(`${object.type}/${object.id}`, object);
     if (object.type === "node") {
-      if (this.#nodes.has(object.id)) this.#nodes.set(object.id, [object.lon, object.lat]);
+      if (this.#nodes.has(object.id)) this.#nodes.set(object.id, object.position);
     } else if (object.type === "way") {
       const isMember = this.#ways.has(object.id);
-      if (isMember) this.#ways.set(object.id, object.refs);
-      if (isMember || wanted) seek(this.#nodes, object.refs);
-    } else if (wanted) seek(this.#ways, waysOf(object));
+      if (isMember) this.#ways.set(object.id, object.parts);
+      if (isMember || wanted) this.#seek(this.#nodes, object.parts);
+    } else if (wanted) this.#seek(this.#ways, object.parts);
   }
 
   /** Null if a part is missing, as at the edge of an extract. */
   geometryOf(object: OsmObject) {
-    if (object.type === "node") return { type: "Point", coordinates: [object.lon, object.lat] };
+    if (object.type === "node") return { type: "Point", coordinates: object.position };
     const ways =
-      object.type === "way" ? [object.refs] : waysOf(object).map((id) => this.#ways.get(id));
-    const lines = ways.map((refs) => refs?.map((id) => this.#nodes.get(id)));
-    if (!lines.every((line): line is Position[] => Boolean(line?.length && line.every(Boolean))))
-      return null;
+      object.type === "way" ? [object.parts] : object.parts.map((id) => this.#ways.get(id));
+    const lines = ways.map((nodes) => nodes?.map((id) => this.#nodes.get(id)));
+    if (!lines.every(isWholeLine)) return null;
     return isLot(object.tags!)
       ? { type: "MultiPolygon", coordinates: partsWithin(lines) }
       : { type: "LineString", coordinates: lines[0] };
   }
-}
-
-function seek(parts: Map<number, unknown>, ids: number[]) {
-  for (const id of ids) if (!parts.has(id)) parts.set(id, null);
 }
 
 export interface Reading {
@@ -87,9 +86,8 @@ export async function geojsonOfPbf(file: Blob, { maxFeatures, onProgress }: Read
     let [bytes, tenths] = [0, 0];
     for (const block of blocks.toReversed()) {
       const content = await contentOf(block);
-      const tags = content.includes("parking") ? WITH_TAGS : WITHOUT_TAGS;
-      for (const object of decoded(() => parse(content, tags)))
-        gathering.consider(object as OsmObject);
+      const objects = decoded(() => objectsIn(content, gathering.mayBeSought));
+      for (const object of objects) gathering.consider(object);
       refuseTooMany(gathering.objects.size, maxFeatures);
       const reached = Math.floor((10 * (bytes += block.size)) / file.size);
       if (reached > tenths && blocks.length > 10) onProgress(`Reading the file: ${reached}0%`);

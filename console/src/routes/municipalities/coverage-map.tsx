@@ -1,4 +1,4 @@
-import { DENMARK_BOUNDS, type MunicipalityRow } from "@kvarter/core";
+import { DENMARK_BOUNDS, ZONE_SLOTS, type MunicipalityRow } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
 import { Layer, Source, type MapLayerMouseEvent } from "@vis.gl/react-maplibre";
@@ -37,6 +37,7 @@ function Shapes({ rows, marked = "" }: Props) {
   return (
     <Source id="municipalities" type="geojson" data={data}>
       <Layer
+        beforeId={ZONE_SLOTS.lines}
         id={FILL_LAYER}
         type="fill"
         paint={{
@@ -45,10 +46,12 @@ function Shapes({ rows, marked = "" }: Props) {
         }}
       />
       <Layer
+        beforeId={ZONE_SLOTS.lines}
         type="line"
         paint={{ "line-color": ["get", "color"], "line-width": 0.6, "line-opacity": 0.7 }}
       />
       <Layer
+        beforeId={ZONE_SLOTS.lines}
         type="line"
         filter={["==", ["get", "name"], marked]}
         paint={{ "line-color": mapColor("accent"), "line-width": 2.5 }}

@@ -26,7 +26,7 @@ export const MunicipalityTable = memo(function MunicipalityTable({ rows, onMark 
         { label: t("record:fields.municipality") },
         { label: t("coverage.label"), className: `w-1/3 ${WIDE_ONLY}` },
         { label: t("common:tabs.zones"), className: `w-16 @sm:w-36 ${FIGURES}` },
-        { label: t("common:tabs.carParks"), className: `w-22 @sm:w-30 ${FIGURES}` },
+        { label: t("common:tabs.carParks"), className: `w-24 @sm:w-30 ${FIGURES}` },
       ]}
     >
       {rows.map((row) => {

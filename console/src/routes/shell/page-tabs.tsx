@@ -31,9 +31,9 @@ export function PageTabs() {
         <Link
           key={to}
           to={to}
-          className="flex h-8 flex-auto items-center justify-center gap-1.5 rounded-control font-medium whitespace-nowrap text-muted-foreground transition-colors hover:text-foreground aria-[current]:bg-primary/15 aria-[current]:text-accent px-3 pointer-coarse:h-11"
+          className="flex h-8 flex-auto items-center justify-center gap-1.5 rounded-control font-medium whitespace-nowrap text-muted-foreground transition-colors hover:text-foreground aria-[current]:bg-primary/15 aria-[current]:text-accent px-2 md:px-3 pointer-coarse:h-11"
         >
-          <Icon className="size-3.5 max-[22rem]:hidden md:max-xl:hidden" />
+          <Icon className="size-3.5 max-xl:hidden" />
           {t(`tabs.${name}`)}
         </Link>
       ))}

@@ -45,7 +45,7 @@ export function ZonesPage() {
         {ATTENTIONS.map((attention) => (
           <FigureTile
             key={attention}
-            {...ATTENTION_LOOK[attention]}
+            tone={ATTENTION_LOOK[attention].tone}
             label={t(`attention.${attention}`)}
             count={summary?.attention[attention]}
             chosen={filter.attention === attention}
