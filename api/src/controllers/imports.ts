@@ -83,13 +83,13 @@ export const savedSources = controller({
 });
 
 export const forgetSource = controller({
-  summary: "Forget a town's mapping. What it imported stays",
+  summary: "Forget a town's mapping, and list the others. What it imported stays",
   params: Joi.object<{ id: string }>({
     id: Joi.string()
       .pattern(/^[\w-]{1,80}$/)
       .required(),
   }),
-  status: 204,
+  answer: v.array(wire.savedSourceSchema),
   handle: ({ savedSources }, { params }) => savedSources.forget(params.id),
 });
 

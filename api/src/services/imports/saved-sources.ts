@@ -29,6 +29,9 @@ export function savedSources({ db }: { db: Db }) {
       stored.saveSource(db, { id: datasetOf(mapping), mapping: JSON.stringify(mapping) }),
 
     /** What it has imported stays. */
-    forget: (id: string) => stored.removeSource(db, id),
+    async forget(id: string) {
+      await stored.removeSource(db, id);
+      return list();
+    },
   };
 }
