@@ -15,14 +15,20 @@ const isPlain = ({ sources }: StyleSpecification) => Object.keys(sources).length
 
 function missingFrom(map: MapRef, style: StyleSpecification): Missing | null {
   if (isPlain(style)) return "map";
-  const roads = style.layers
-    .filter(({ metadata }) => (metadata as { subject?: string } | undefined)?.subject === "roads")
-    .map(({ id }) => id)
-    .filter((id) => map.getLayer(id));
+  const layersOf = (subject: string) =>
+    style.layers
+      .filter(({ metadata }) => (metadata as { subject?: string } | undefined)?.subject === subject)
+      .map(({ id }) => id)
+      .filter((id) => map.getLayer(id));
+  const roads = layersOf("roads");
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
   const streets = map.queryRenderedFeatures({ layers: roads });
-  if (streets.length === 0) return map.loaded() ? "streets" : "map";
+  if (streets.length === 0) {
+    // In Copenhagen's own map, the gaps between the blocks are the streets.
+    if (map.queryRenderedFeatures({ layers: layersOf("buildings") }).length > 0) return "names";
+    return map.loaded() ? "streets" : "map";
+  }
   const named = streets.some(({ properties }) => properties.name);
   return named || map.getZoom() < NAMES_ZOOM ? null : "names";
 }
