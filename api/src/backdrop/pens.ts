@@ -93,7 +93,7 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
   function road({ id, color, filter, widths }: (typeof ROADS)[number], edge = false): Pen {
     const stops = Object.entries(widths).flatMap(([zoom, width]) => [
       Number(zoom),
-      edge ? width + Math.min(2 * width, 1.4) : width,
+      edge ? width + Math.min(1.5 * width, 2.2) : width,
     ]);
     return {
       id: edge ? `${id}-edges` : id,
