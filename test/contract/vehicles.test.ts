@@ -36,6 +36,14 @@ contract("vehicles", (api) => {
     ]);
   });
 
+  test("a name must show something", async () => {
+    for (const name of ["\u200b", " \u2060\u00ad ", "\u3164", "\u2800", "\ufe0f"]) {
+      expect((await add({ name })).body.fields).toHaveProperty("name");
+    }
+    const family = "👩\u200d👧";
+    expect((await add({ name: family })).body.name).toBe(family);
+  });
+
   test("PATCH changes what it names, and PUT takes a record back as it was read", async () => {
     const { body: van } = await add({ name: " Van ", size: "van", plate: "ab 12 345" });
     expect(van).toMatchObject({ name: "Van", plate: "AB12345" });

@@ -1,3 +1,4 @@
+export * from "./blank.ts";
 export * from "./plan.ts";
 export * from "./requests.ts";
 export * from "./session-state.ts";

@@ -1,3 +1,5 @@
+import { isBlank } from "./blank.ts";
+
 export const VEHICLE_NAME_MAX = 40;
 export const PLATE_MAX = 10;
 export const VEHICLES_PER_ACCOUNT = 50;
@@ -6,9 +8,8 @@ export type VehicleNameProblem = "empty" | "too_long";
 export type PlateProblem = "characters" | "too_long";
 
 export function vehicleNameProblem(typed: string): VehicleNameProblem | null {
-  const { length } = [...typed.trim()];
-  if (length === 0) return "empty";
-  return length > VEHICLE_NAME_MAX ? "too_long" : null;
+  if (isBlank(typed)) return "empty";
+  return [...typed.trim()].length > VEHICLE_NAME_MAX ? "too_long" : null;
 }
 
 /** "ab 12 345" becomes "AB12345". */

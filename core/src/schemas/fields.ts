@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { isBlank } from "../driver/blank.ts";
 import { inLeapYear, isRealDate } from "../time/date-text.ts";
 import { code } from "./problems.ts";
 
@@ -17,13 +18,18 @@ const storable = (limit: number) =>
     v.trim(),
   );
 
-export const text = (limit: number) => v.pipe(storable(limit), v.nonEmpty(code("required")));
+export const text = (limit: number) =>
+  v.pipe(
+    storable(limit),
+    v.nonEmpty(code("required")),
+    v.check((value) => !value || !isBlank(value), code("required")),
+  );
 
 /** A field left blank is null. */
 export const textOrNull = (limit: number) =>
   v.pipe(
     v.nullish(storable(limit), null),
-    v.transform((value) => value || null),
+    v.transform((value) => (value && !isBlank(value) ? value : null)),
   );
 
 /** A field left blank is left out. */
@@ -31,7 +37,7 @@ export const optionalText = (limit: number) =>
   v.optional(
     v.pipe(
       v.nullable(storable(limit)),
-      v.transform((value) => value || undefined),
+      v.transform((value) => (value && !isBlank(value) ? value : undefined)),
     ),
   );
 

@@ -1,4 +1,4 @@
-import { SESSION_NOTE_MAX, type ParkingSession } from "@kvarter/core";
+import { SESSION_NOTE_MAX, isBlank, type ParkingSession } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -15,7 +15,7 @@ export function CarNote({ session }: { session: ParkingSession }) {
   const { note } = session;
 
   function save() {
-    changeStay(session, { note: typed?.trim() || null });
+    changeStay(session, { note: isBlank(typed ?? "") ? null : typed?.trim() });
     setTyped(null);
   }
 
