@@ -4,6 +4,7 @@ const STATUS_BY_CODE = {
   invalid: 400,
   wrong_code: 400,
   code_spent: 400,
+  undeliverable: 400,
   signed_out: 401,
   forbidden: 403,
   plan_required: 403,
@@ -48,4 +49,10 @@ export class Refusal extends Error {
 /** A refusal whose message belongs beside one field of the request. */
 export function fieldRefusal(field: string, message: string, code: Refusal["code"] = "invalid") {
   return new Refusal(code, message, { [field]: message });
+}
+
+export function deletedAccountRefusal() {
+  return new Refusal("signed_out", "This account was deleted.", undefined, {
+    accountDeleted: true,
+  });
 }

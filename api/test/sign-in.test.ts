@@ -60,7 +60,7 @@ onBothDatabases("signing in", (engine) => {
     expect(server.mail.mails[0].text).toContain("én gang inden for 10 minutter");
   });
 
-  test("an address gets 10 codes in a quarter of an hour, and 30 in a day", async () => {
+  test("a caller gets 10 codes to an address in a quarter of an hour, and 30 in a day", async () => {
     const granted = async () =>
       (await times(11, () => ask())).filter(({ status }) => status === 204);
     expect(await granted()).toHaveLength(10);
@@ -69,6 +69,21 @@ onBothDatabases("signing in", (engine) => {
       letPass(15);
       expect(await granted()).toHaveLength(count);
     }
+  });
+
+  test("one stranger cannot lock an address, and many together get only so many codes", async () => {
+    async function useUp(stranger) {
+      for (let quarter = 0; quarter < 4; quarter++) {
+        letPass(15);
+        await times(12, () => ask(email, calling(stranger)));
+      }
+    }
+    await useUp("192.0.2.1");
+    expect((await ask(email, calling("192.0.2.1"))).status).toBe(429);
+    expect((await ask()).status).toBe(204);
+    await useUp("192.0.2.2");
+    await useUp("192.0.2.3");
+    expect((await ask(email, calling("192.0.2.4"))).status).toBe(429);
   });
 
   test("a caller is limited across addresses, by what the trusted proxy saw", async () => {
@@ -89,6 +104,7 @@ onBothDatabases("signing in", (engine) => {
 
   test("the expiry job deletes what has run out, and nothing else", async () => {
     const old = await server.driver();
+    await (await server.driver()).delete("/account");
     await mailedCode();
     letPass(366 * 24 * 60);
     expect((await old.get("/account")).status).toBe(401);
@@ -98,6 +114,7 @@ onBothDatabases("signing in", (engine) => {
     expect(await everyRow(server.deps.db)).toMatchObject({
       signInCodes: [],
       rateCounts: [],
+      deletedTokens: [],
       tokens: [{ userId: user.id }],
     });
   });

@@ -99,6 +99,32 @@ contract("an account", (api) => {
     expect((await friend.get("/account")).body.planStatus).toBe("trial");
   });
 
+  test("cannot take a purchase that was made for another, until that one is deleted", async () => {
+    const [buyer, friend] = [await api.signIn(), await api.signIn()];
+    const purchase = { receipt: `local-receipt:${randomUUID()}:${buyer.user.id}` };
+    expect(await friend.post("/account/receipt", purchase)).toMatchObject(refusal(409, "conflict"));
+    await buyer.delete("/account");
+    expect((await friend.post("/account/receipt", purchase)).body.planStatus).toBe("active");
+  });
+
+  test("tells each of its phones that it was deleted, and says so to no other token", async () => {
+    const driver = await api.signIn();
+    const [otherPhone, signedOut] = [
+      await api.signIn(driver.email),
+      await api.signIn(driver.email),
+    ];
+    await signedOut.post("/auth/sign-out");
+    await driver.delete("/account");
+    await api.signIn(driver.email);
+    const deleted = { status: 401, body: { code: "signed_out", accountDeleted: true } };
+    expect(await driver.delete("/account")).toMatchObject(deleted);
+    expect(await otherPhone.get("/sessions")).toMatchObject(deleted);
+    for (const caller of [signedOut, api.as("made-up"), api.as()]) {
+      const { status, body } = await caller.get("/account");
+      expect([status, body.accountDeleted]).toEqual([401, undefined]);
+    }
+  });
+
   test("takes its vehicles, sessions and tokens along when it is deleted", async () => {
     const driver = await api.signIn();
     const otherPhone = await api.signIn(driver.email);

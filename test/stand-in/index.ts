@@ -36,6 +36,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
   const deps = inMemoryServices({
     async send({ to, text }) {
       if (standIn.mailIsDown) throw new Refusal("unavailable", "The mail could not be sent.");
+      if (to.endsWith(".invalid")) throw new Refusal("undeliverable", "Check the address.");
       codes.set(to, text.match(/\d+/)[0]);
     },
   });
@@ -97,6 +98,11 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
 
     /** A call from another phone, whose connection is always good. */
     answer,
+    /** As if a backup from before any parking had been restored. */
+    async loseSessions() {
+      await deps.db.deleteFrom("sessions").execute();
+      await deps.db.deleteFrom("takenIds").execute();
+    },
     codeFor: (email) => codes.get(email),
     setPlan: (email, status) => tablesMade.then(() => setPlan(deps, email, status)),
     /** Resolves with `{token, user}`, skipping the mailed code. */

@@ -5,6 +5,8 @@ export interface AccountTables {
   users: Omit<User, "planStatus" | "hasSubscribed"> & { paidUntil: string | null };
   staff: { email: string };
   tokens: { digest: string; userId: string; expiresAt: string };
+  /** The tokens of deleted accounts, tied to nobody. They tell a phone to clear itself. */
+  deletedTokens: { digest: string; expiresAt: string };
   purchases: { id: string; userId: string };
   /** Outlives a deleted vehicle or session, so that a replayed write cannot bring it back. */
   takenIds: { id: string; userId: string };

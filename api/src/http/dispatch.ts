@@ -1,7 +1,7 @@
 import type { User } from "@kvarter/core";
 import type { Services } from "../container/container.ts";
 import type { Call } from "../controllers/controller.ts";
-import { Refusal } from "../errors.ts";
+import { Refusal, deletedAccountRefusal } from "../errors.ts";
 import type { Access, Endpoint } from "../routers/endpoint.ts";
 import { requirePlan } from "../services/accounts.ts";
 import { validate } from "../validators/validate.ts";
@@ -10,6 +10,7 @@ import { validate } from "../validators/validate.ts";
 export async function authorize(services: Services, access: Access, token: string | undefined) {
   if (access === "public") return undefined;
   const user = token && (await services.accounts.userOfToken(token));
+  if (!user && token && (await services.accounts.wasDeleted(token))) throw deletedAccountRefusal();
   if (!user) throw new Refusal("signed_out", "Sign in first.");
   if (access === "subscriber") requirePlan(user, services.now());
   if (access === "staff" && !(await services.accounts.isStaff(user))) {

@@ -37,8 +37,8 @@ const REMAINS = [
   {
     title: { en: "Copies on your other devices", da: "Kopier på dine andre enheder" },
     text: {
-      en: "Another phone or browser keeps its copy, and any reminder, until you sign out there.",
-      da: "En anden telefon eller browser beholder sin kopi og en eventuel påmindelse, til du logger ud der.",
+      en: "Another phone or browser clears its copy, and any reminder, when Kvarter is next open and online there. If its sign-in had ended, or its app is an older version, sign out there yourself.",
+      da: "En anden telefon eller browser fjerner sin kopi og en eventuel påmindelse, næste gang Kvarter er åben og online der. Var dens login udløbet, eller er appen en ældre version, skal du selv logge ud der.",
     },
   },
   BACKUPS,

@@ -79,15 +79,19 @@ export const PERSONAL_DATA: PersonalData[] = [
     kept: WITH_THE_ACCOUNT,
   },
   {
-    tables: ["tokens"],
+    tables: ["tokens", "deletedTokens"],
     title: { en: "Your sign-ins", da: "Dine login" },
     text: {
-      en: "A scrambled copy of the key that keeps each of your devices signed in. It says nothing about the device.",
-      da: "En sløret kopi af den nøgle, der holder hver af dine enheder logget ind. Den siger intet om enheden.",
+      en: "A scrambled copy of the key that keeps each of your devices signed in. It says nothing about the device. If you delete your account, it stays, tied to nobody, so that the device can learn of that.",
+      da: "En sløret kopi af den nøgle, der holder hver af dine enheder logget ind. Den siger intet om enheden. Sletter du din konto, bliver den liggende uden at være knyttet til nogen, så enheden kan få det at vide.",
     },
     kept: {
-      en: `Kept until you sign out while online, and for ${tokenDays} days at most`,
-      da: `Gemmes, til du logger ud med forbindelse, og højst i ${tokenDays} dage`,
+      en: `Kept until you have signed out and the app has been online, and for ${tokenDays} days at most`,
+      da: `Gemmes, til du har logget ud, og appen har været online, og højst i ${tokenDays} dage`,
+    },
+    remains: {
+      en: `The scrambled keys stay until they would have run out, within ${tokenDays} days, with nothing that ties them to you. They let your other devices learn of the deletion.`,
+      da: `De slørede nøgler bliver liggende, til de ville være udløbet, højst ${tokenDays} dage, uden noget, der knytter dem til dig. Så kan dine andre enheder få besked om sletningen.`,
     },
   },
   {

@@ -48,8 +48,19 @@ const ON_THE_PHONE = [
       da: "Din nøgle til login, din konto, dine køretøjer og dine seneste parkeringer samt ændringer, der venter på at blive sendt. Telefonens egen sikkerhedskopi kan omfatte dem. Påmindelser sættes på telefonen og går ikke gennem nogen server.",
     },
     kept: {
-      en: "Kept until you sign out or delete your account on that device",
-      da: "Gemmes, til du logger ud eller sletter din konto på enheden",
+      en: "Kept until you sign out, or the app learns that your account is deleted. After a sign-out, the key stays until we have been told",
+      da: "Gemmes, til du logger ud eller appen får at vide, at din konto er slettet. Når du logger ud, bliver nøglen liggende, til vi har fået besked",
+    },
+  },
+  {
+    title: { en: "The address that awaits a code", da: "Adressen, der venter på en kode" },
+    text: {
+      en: "Your e-mail address, so that you can close the app to read the code.",
+      da: "Din e-mailadresse, så du kan lukke appen for at læse koden.",
+    },
+    kept: {
+      en: "Kept until you sign in, or start the app after the code has run out",
+      da: "Gemmes, til du logger ind eller starter appen, efter at koden er udløbet",
     },
   },
 ];

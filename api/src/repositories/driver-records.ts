@@ -1,6 +1,6 @@
 import type { Db } from "../db/connect.ts";
 import type { Tables } from "../db/tables.ts";
-import { Refusal } from "../errors.ts";
+import { Refusal, deletedAccountRefusal } from "../errors.ts";
 import { sessionsOf } from "./sessions.ts";
 import { vehiclesOf } from "./vehicles.ts";
 
@@ -39,6 +39,7 @@ function recordsOf(db: Db, userId: string) {
         .returning("id")
         .executeTakeFirstOrThrow(() => new Refusal("conflict", "That id has been used before.")),
 
+    /** Resolves with nothing if another account has it. */
     claimPurchase: (id: string) =>
       db
         .insertInto("purchases")
@@ -47,9 +48,7 @@ function recordsOf(db: Db, userId: string) {
           conflict.column("id").doUpdateSet({ userId }).where("purchases.userId", "=", userId),
         )
         .returning("id")
-        .executeTakeFirstOrThrow(
-          () => new Refusal("conflict", "That purchase belongs to another account."),
-        ),
+        .executeTakeFirst(),
 
     amendAccount: (fields: Partial<Tables["users"]>) =>
       db
@@ -57,6 +56,6 @@ function recordsOf(db: Db, userId: string) {
         .set(fields)
         .where("id", "=", userId)
         .returningAll()
-        .executeTakeFirstOrThrow(() => new Refusal("signed_out", "This account was deleted.")),
+        .executeTakeFirstOrThrow(deletedAccountRefusal),
   };
 }

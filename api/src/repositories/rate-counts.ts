@@ -27,11 +27,11 @@ export function rateCounts({ db }: { db: Db }) {
         .returning(["used", "expiresAt"])
         .executeTakeFirstOrThrow(),
 
-    giveOneBack: (subject: string) =>
+    giveOneBack: ({ subject, allowance }: { subject: string; allowance: string }) =>
       db
         .updateTable("rateCounts")
         .set((row) => ({ used: row("used", "-", 1) }))
-        .where("subject", "=", subject)
+        .where((where) => where.and({ subject, allowance }))
         .execute(),
 
     forget: (subject: string) =>

@@ -28,12 +28,33 @@ export function userRecords({ db }: { db: Db }) {
         .where("tokens.expiresAt", ">", now)
         .executeTakeFirst(),
 
+    exists: async (id: string) =>
+      Boolean(await db.selectFrom("users").select("id").where("id", "=", id).executeTakeFirst()),
+
+    findDeletedToken: (digest: string) =>
+      db
+        .selectFrom("deletedTokens")
+        .select("digest")
+        .where("digest", "=", digest)
+        .executeTakeFirst(),
+
     addToken: (token: Tables["tokens"]) => db.insertInto("tokens").values(token).execute(),
     dropToken: (digest: string) => db.deleteFrom("tokens").where("digest", "=", digest).execute(),
 
     /** The tables with a `userId` follow by cascade. */
     erase: ({ id, email, subject }: { id: string; email: string; subject: string }) =>
       db.transaction().execute(async (transaction) => {
+        await transaction
+          .insertInto("deletedTokens")
+          .columns(["digest", "expiresAt"])
+          .expression(
+            transaction
+              .selectFrom("tokens")
+              .select(["digest", "expiresAt"])
+              .where("userId", "=", id),
+          )
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
         await transaction.deleteFrom("users").where("id", "=", id).execute();
         await transaction.deleteFrom("staff").where("email", "=", email).execute();
         await transaction.deleteFrom("signInCodes").where("subject", "=", subject).execute();

@@ -71,6 +71,9 @@ export function accounts({ userRecords, staffRecords, settings, now }: Needs) {
       return account && userAt(account, at);
     },
 
+    wasDeleted: async (token: string) =>
+      Boolean(await userRecords.findDeletedToken(tokenDigest(token))),
+
     isStaff: ({ email }: User) => staffRecords.has(email),
 
     async revoke(token: string) {

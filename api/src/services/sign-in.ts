@@ -60,14 +60,18 @@ export function signInCodes(needs: Needs) {
     async send({ email, language = "en" }: CodeRequest, callerAddress: string) {
       const subject = digestOf(email);
       await rateLimiter.count("codesForCaller", digestOf(callerAddress));
-      await rateLimiter.count("codesToAddress", subject);
-      await rateLimiter.count("dailyCodesToAddress", subject);
+      const share = digestOf(callerAddress, email);
+      const counted = [
+        await rateLimiter.count("codesToAddress", subject, share),
+        await rateLimiter.count("dailyCodesToAddress", subject, share),
+        await rateLimiter.count("dailyCodesFromAll", subject),
+      ];
 
       const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
       try {
         await mailer.send({ to: email, ...codeMail[language](code) });
       } catch (error) {
-        await rateCounts.giveOneBack(subject);
+        for (const giveBack of counted) await giveBack();
         throw error;
       }
       // Only now, so that a mail that failed does not spoil a code that arrived.

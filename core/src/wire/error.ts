@@ -5,5 +5,7 @@ export const errorBodySchema = v.object({
   code: v.string(),
   message: v.string(),
   fields: v.optional(v.record(v.string(), v.string())),
+  /** On a 401: the token stopped working because its account was deleted. */
+  accountDeleted: v.optional(v.boolean()),
 });
 export type ErrorBody = v.InferOutput<typeof errorBodySchema>;

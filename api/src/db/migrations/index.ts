@@ -7,6 +7,7 @@ import * as sessionStays from "./005-session-stays.ts";
 import * as priceLists from "./006-price-lists.ts";
 import * as tariffsOf2027 from "./007-tariffs-of-2027.ts";
 import * as savedSources from "./008-saved-sources.ts";
+import * as deletedTokens from "./009-deleted-tokens.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "006-price-lists": priceLists,
   "007-tariffs-of-2027": tariffsOf2027,
   "008-saved-sources": savedSources,
+  "009-deleted-tokens": deletedTokens,
 };

@@ -80,6 +80,7 @@ export const problems: typeof english = {
   refusal: {
     wrong_code: "Det er ikke den kode, vi sendte.",
     code_spent: "Koden virker ikke længere. Bed om en ny.",
+    undeliverable: "Der kan ikke sendes mail dertil. Tjek adressen.",
     rate_limited: "For mange forsøg. Vent et par minutter.",
     not_found: "Posten findes ikke længere.",
     conflict: "En anden har lige ændret posten. Se på den igen.",

@@ -77,6 +77,7 @@ export const problems = {
   refusal: {
     wrong_code: "That is not the code we sent.",
     code_spent: "That code no longer works. Ask for a new one.",
+    undeliverable: "No mail can be sent there. Check the address.",
     rate_limited: "Too many tries. Wait a few minutes.",
     not_found: "It is no longer there.",
     conflict: "Someone else has just changed it. Look at it again.",
