@@ -22,6 +22,12 @@ const looseColour = {
   message: "Colours belong in theme/tokens.ts.",
 };
 
+const looseStore = {
+  name: "zustand",
+  importNames: ["create", "createStore"],
+  message: "Use createState or createStoredState, whose stores are cleared when the driver leaves.",
+};
+
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", ".kvarter"]),
   js.configs.recommended,
@@ -84,5 +90,10 @@ export default defineConfig(
     files: ["mobile/src/**", "dev/app/**"],
     ignores: ["mobile/src/theme/**"],
     rules: { "no-restricted-syntax": ["error", iteratorHelper, looseColour] },
+  },
+  {
+    files: ["mobile/src/**"],
+    ignores: ["mobile/src/services/{app,stored}-state.ts"],
+    rules: { "no-restricted-imports": ["error", looseStore] },
   },
 );

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { purchase } from "@/features/plan/purchase";
 import { localBilling } from "../../dev/app/billing/local-billing";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { createStandIn } from "./support/stand-in";
 import { localReceipts } from "../../dev/server/local-receipts";
 import { setPosition } from "./support/fake-location";
 import { launchApp, letTimePass, press } from "./support/phone";
-import { addVehicle, EMAIL, launchSignedIn, signInAs } from "./support/signed-in";
+import { addVehicle, EMAIL, launchSignedIn, signInAs, signOut } from "./support/signed-in";
 
 const heading = (name) => screen.findByRole("heading", { name });
 const onParkHere = () => heading("Park here");
@@ -59,6 +60,20 @@ test("signing in gives no second free month", async () => {
   await screen.findByText("Your free month has ended");
   await press("Subscribe");
   expect(await onParkHere()).toBeOnTheScreen();
+});
+
+test("a free month that the account has had is said so, with the plan on offer", async () => {
+  const api = createStandIn();
+  await api.setPlan(EMAIL, "expired");
+  await launchApp({ api });
+  await press("Vehicles", "tab");
+  await press("Try it free for a month");
+  await press("Start free month");
+  await signInAs(api);
+  await screen.findByText("This account has had its free month");
+  await press("Subscribe");
+  await heading("You are subscribed");
+  expect(screen.queryByText("This account has had its free month")).toBeNull();
 });
 
 test("a trial counts down and ends by the clock, offline too", async () => {
@@ -155,4 +170,67 @@ test("a driver who has paid before is told that it is the subscription that has 
   await restart({ at: "2027-03-01T10:00:00+01:00" });
   await press("Account", "tab");
   expect(await screen.findByText("Your subscription has ended")).toBeOnTheScreen();
+});
+
+describe("with two accounts on one phone", () => {
+  const OTHER = "other@example.com";
+  const planOf = async (api, email) => (await api.issueToken(email)).user.planStatus;
+
+  async function switchTo(api, email) {
+    await press("Back");
+    await signOut();
+    api.offline = false;
+    await signInAs(api, email);
+    await press(/Kvarter Plus/);
+  }
+
+  async function restore() {
+    await press("Restore purchase");
+    await letTimePass(100);
+  }
+
+  test("a purchase that was never sent is the buyer's to restore, and nobody else's", async () => {
+    const { api } = await openPaywall();
+    api.offline = true;
+    await press("Subscribe");
+    await screen.findByText("Your purchase is safe");
+
+    await switchTo(api, OTHER);
+    await restore();
+    expect(screen.getByText("We could not confirm the purchase")).toBeOnTheScreen();
+    await switchTo(api, EMAIL);
+    await restore();
+    expect([await planOf(api, EMAIL), await planOf(api, OTHER)]).toEqual(["active", "trial"]);
+  });
+
+  test("a purchase that the store ends after the buyer has left goes to nobody else", async () => {
+    const store = Promise.withResolvers();
+    const { api } = await openPaywall();
+    const buying = purchase({ subscribe: () => store.promise }, "subscribe");
+    await switchTo(api, OTHER);
+    store.resolve(await localBilling.subscribe());
+    await letTimePass(100);
+    await buying;
+    expect(await planOf(api, OTHER)).toBe("trial");
+  });
+
+  test("a renewal goes to the account that bought the plan", async () => {
+    const paidTo = (day) => ({ id: "monthly", paidUntil: Date.parse(day) });
+    const store = jest.spyOn(localReceipts, "check").mockResolvedValue(paidTo("2027-02-12"));
+    const { api, restart } = await openPaywall();
+    await press("Subscribe");
+    await heading("You are subscribed");
+
+    store.mockResolvedValue(paidTo("2027-03-12"));
+    await restart({ at: "2027-02-13T10:00:00+01:00" });
+    await press("Account", "tab");
+    await press(/Kvarter Plus/);
+    await switchTo(api, OTHER);
+    await restore();
+    expect([await planOf(api, EMAIL), await planOf(api, OTHER)]).toEqual(["expired", "trial"]);
+    await switchTo(api, EMAIL);
+    await restore();
+    store.mockRestore();
+    expect(await planOf(api, EMAIL)).toBe("active");
+  });
 });

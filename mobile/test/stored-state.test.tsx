@@ -102,7 +102,10 @@ describe("a phone that holds every kind of data in the first format", () => {
       ticks: ticks.kinds,
       newestStart,
     });
-    for (const [key, { state }] of Object.entries(stored)) expect(states()[key]).toEqual(state);
+    for (const [key, { state }] of Object.entries(stored)) {
+      const store = storedStores.find((one) => keyOf(one) === key);
+      expect(store.getState()).toEqual({ ...store.getInitialState(), ...state });
+    }
     expect(await localBilling.restore()).toBe(receipt);
     expect(await tokenStore.read()).toBe("token-from-the-first-release");
 
@@ -178,10 +181,13 @@ describe("damage loses only the part that is damaged", () => {
   });
 
   describe.each(storedStores.map((store) => [keyOf(store), store]))("in %s", (key, store) => {
+    const noticeOfLoss = key === "kvarter.write-queue" && { damaged: true };
+
     test("the store", async () => {
       for (const text of ['{"state":{"a', "", "null", "7", "[]", '{"state":"x","version":1}']) {
         await AsyncStorage.setItem(key, text);
-        await expectLoaded(key, store.getInitialState());
+        // AsyncStorage's mock hands back an empty text as none.
+        await expectLoaded(key, { ...store.getInitialState(), ...(text && noticeOfLoss) });
       }
     });
 
@@ -189,7 +195,8 @@ describe("damage loses only the part that is damaged", () => {
       for (const [field, initial] of Object.entries(store.getInitialState())) {
         for (const junk of [undefined, null, { junk: true }]) {
           await damage(key, (state) => (state[field] = junk));
-          await expectLoaded(key, { [field]: initial });
+          const losesWrites = field === "writes" || (field === "held" && junk !== undefined);
+          await expectLoaded(key, { [field]: initial, ...(losesWrites && noticeOfLoss) });
         }
       }
     });
@@ -204,7 +211,8 @@ describe("damage loses only the part that is damaged", () => {
   test("a queued write, and the others keep their order", async () => {
     const key = "kvarter.write-queue";
     await damage(key, ({ writes }) => delete writes[3].path);
-    await expectLoaded(key, { writes: whole[key].writes.filter((_, index) => index !== 3) });
+    const writes = whole[key].writes.filter((_, index) => index !== 3);
+    await expectLoaded(key, { writes, damaged: true });
   });
 
   test("the name of a session's place, but a session is never kept without its deadline", async () => {

@@ -78,6 +78,28 @@ inChromium("the driver's account", (product) => {
     await expectAccessible(page);
   });
 
+  test("the second tap on a control that closes something lands on nothing", async () => {
+    const { page } = await openSignedIn(product, { vehicles: [{}] });
+    await page.evaluate(() =>
+      addEventListener("click", ({ target }) => (window.inApp = !!target.closest("main")), true),
+    );
+    async function tapTwice(name) {
+      await page.getByRole("button", { name, exact: true }).dblclick({ delay: 30 });
+      expect(await page.evaluate(() => window.inApp), name).toBe(false);
+    }
+    await press(page, "Account", "tab");
+    for (const closing of ["Cancel", "Close"]) {
+      await press(page, "Sign out");
+      await tapTwice(closing);
+    }
+    await press(page, "Vehicles", "tab");
+    for (const closing of ["Back", "Save"]) {
+      await press(page, "Edit Family car");
+      await tapTwice(closing);
+    }
+    await expectText(page, "Rules are shown for Family car.");
+  });
+
   test("a vehicle added offline outlasts a reload and arrives, and deletion removes it all", async () => {
     const { page, elsewhere } = await openSignedIn(product, {
       vehicles: [{}],

@@ -13,10 +13,10 @@ export const localBilling: Billing = {
   async getPlan() {
     return { priceText: "29 kr", status: (await this.restore()) ? "active" : "none" };
   },
-  async subscribe() {
+  async subscribe(buyerId) {
     if (useLocalBillingOptions.getState().refusesPurchases)
       throw new Error("The purchase was refused.");
-    const receipt = `local-receipt:${newId()}`;
+    const receipt = ["local-receipt", newId(), buyerId].filter(Boolean).join(":");
     await AsyncStorage.setItem(RECEIPT_KEY, receipt);
     return receipt;
   },

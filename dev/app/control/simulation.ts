@@ -6,6 +6,7 @@ import { createStoredState } from "@/services/stored-state";
 
 // Stored under the name that the first release gave it.
 export const useSimulation = createStoredState("pretence", {
+  belongsToPhone: true,
   fields: {
     /** How far the app's clock runs ahead of the device's. */
     clockOffsetMs: v.fallback(v.number(), 0),

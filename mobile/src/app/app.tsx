@@ -6,6 +6,7 @@ import { I18nextProvider } from "react-i18next";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { TapShield } from "@/components/tap-shield";
 import { ToastOutlet } from "@/components/toast";
 import { i18n, useLanguage } from "@/i18n/language";
 import { navigator } from "@/navigation/navigator";
@@ -70,12 +71,13 @@ export function App() {
           </View>
         </I18nextProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }
 
 const useSheet = paletteStyles((palette) => ({
-  window: { flex: 1, backgroundColor: palette.page },
+  window: { flex: 1, overflow: "hidden", backgroundColor: palette.page },
   column: {
     flex: 1,
     width: "100%",

@@ -18,6 +18,7 @@ import { PlanBadge } from "@/features/plan/components/plan-badge";
 import { PlanRow } from "@/features/plan/components/plan-row";
 import { VehiclesPage } from "@/features/vehicles/pages/vehicles-page";
 import type { TabRoutes } from "@/navigation/routes";
+import { requestSync } from "@/state/sync/schedule";
 import { TIGHT_TEXT_SCALE, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 
@@ -66,6 +67,12 @@ function TabPage({ children }: { children: ReactNode }) {
 function TabRow({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useSheet();
   const { t } = useTranslation();
+
+  function open(name: keyof TabRoutes) {
+    navigation.navigate(name);
+    requestSync();
+  }
+
   return (
     <Row role="tablist" gap="none" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
@@ -77,7 +84,7 @@ function TabRow({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={current}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => open(name)}
             style={styles.tab}
           >
             <Icon name={current ? ICONS[name] : `${ICONS[name]}-outline`} size={24} ink={ink} />

@@ -8,6 +8,7 @@ import { corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Button, RoundButton } from "./button";
 import { Column, Row } from "./stack";
+import { TapShield, useShieldedPress } from "./tap-shield";
 import { Text } from "./text";
 
 interface OverlayProps {
@@ -23,8 +24,16 @@ interface SheetProps extends OverlayProps {
   footer?: ReactNode;
 }
 
-function Overlay(props: SheetProps & { centred?: boolean }) {
-  const { title, note, header, footer, onClose, centred, children } = props;
+interface PanelProps extends SheetProps {
+  centred?: boolean;
+  /** Something is under way that closing would not stop, so the driver cannot close it. */
+  locked?: boolean;
+}
+
+function Overlay(props: PanelProps) {
+  const { title, note, header, footer, onClose, centred, locked, children } = props;
+  const dismiss = locked ? () => {} : onClose;
+  const pressScrim = useShieldedPress(dismiss);
   const styles = useSheet();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -38,13 +47,13 @@ function Overlay(props: SheetProps & { centred?: boolean }) {
       navigationBarTranslucent
       aria-label={title}
       animationType={useReducedMotion() ? "none" : "fade"}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: top }, centred && styles.centred]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={pressScrim} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.panel,
@@ -62,7 +71,7 @@ function Overlay(props: SheetProps & { centred?: boolean }) {
                 </Text>
               ) : null}
             </Column>
-            <RoundButton icon="close" label={t("close")} onPress={onClose} />
+            <RoundButton icon="close" label={t("close")} disabled={locked} onPress={onClose} />
           </Row>
           {header && <View style={styles.header}>{header}</View>}
           <ScrollView
@@ -75,6 +84,7 @@ function Overlay(props: SheetProps & { centred?: boolean }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }
@@ -97,13 +107,25 @@ interface QuestionProps extends OverlayProps {
 export function QuestionDialog(props: QuestionProps) {
   const { t } = useTranslation();
   return (
-    <Overlay centred title={props.title} note={props.note} onClose={props.onClose}>
+    <Overlay
+      centred
+      locked={props.busy}
+      title={props.title}
+      note={props.note}
+      onClose={props.onClose}
+    >
       <Text variant="small" ink="second">
         {props.text}
       </Text>
       {props.children}
       <Row wrap>
-        <Button fill look="soft" label={props.cancelLabel ?? t("cancel")} onPress={props.onClose} />
+        <Button
+          fill
+          look="soft"
+          label={props.cancelLabel ?? t("cancel")}
+          disabled={props.busy}
+          onPress={props.onClose}
+        />
         <Button
           fill
           look={props.destructive ? "destructive" : "solid"}

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
+import { createState } from "@/services/app-state";
 import { corner, motion, size, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { Icon, IconTile } from "./icon";
@@ -31,7 +31,7 @@ interface Message {
   lasting?: boolean;
 }
 
-const useShown = create<{ message: Message | null }>(() => ({ message: null }));
+const useShown = createState<{ message: Message | null }>({ message: null });
 const dismiss = () => useShown.setState({ message: null });
 
 /** Shows a passing message in place of any earlier one. Returns the way to take it back. */

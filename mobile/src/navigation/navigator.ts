@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from "@react-navigation/native";
+import { CommonActions, createNavigationContainerRef } from "@react-navigation/native";
 import type { StackRoutes } from "./routes";
 
 /** For navigating from outside a screen: a tapped reminder, a 401, a 403. */
@@ -22,4 +22,13 @@ export function openOnTop(page: "SignIn" | "Paywall") {
   whenNavigable(() => {
     if (navigator.getCurrentRoute()?.name !== page) navigator.navigate(page, {});
   });
+}
+
+/** Closes the pages above the tabs, apart from a sign-in that is under way. */
+export function closePages() {
+  if (!isNavigable()) return;
+  const state = navigator.getRootState()!;
+  const routes = state.routes.filter(({ name }) => name === "Tabs" || name === "SignIn");
+  if (routes.length === state.routes.length) return;
+  navigator.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }

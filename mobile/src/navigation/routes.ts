@@ -24,7 +24,8 @@ export type StackRoutes = SubscriberRoutes & {
   About: undefined;
   EarlierStay: EarlierStay;
   Checklist: { place: PlaceRef };
-  Paywall: { next?: Destination };
+  /** `trialUsed` is for a driver who signed in to get a free month, and has had it. */
+  Paywall: { next?: Destination; trialUsed?: boolean };
   SignIn: { next?: Destination };
 };
 

@@ -2,8 +2,8 @@ import { LEAD_MINUTES } from "@kvarter/core";
 import * as v from "valibot";
 import { createStoredState } from "./stored-state";
 
-/** Choices that belong to the phone, so they outlive a sign-out. */
 export const usePreferences = createStoredState("preferences", {
+  belongsToPhone: true,
   fields: {
     theme: v.fallback(v.picklist(["system", "dark", "light"]), "system"),
     language: v.fallback(v.picklist(["system", "en", "da"]), "system"),

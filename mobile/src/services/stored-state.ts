@@ -2,21 +2,30 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
 import { create } from "zustand";
 import { persist, type PersistStorage } from "zustand/middleware";
+import { registerState, type Ownership } from "./app-state";
 
 type StoredFields = Record<string, unknown>;
 
-interface StoredFormat<Fields> {
+interface StoredFormat<Fields> extends Ownership<NoInfer<Fields>> {
   /** Each is a `v.fallback`, whose value the field has at first and if what is stored is damaged. */
   fields: Fields;
   /** Oldest first: the first takes version 1 to 2. Each returns the fields that it adds or changes. */
   migrations?: ((stored: StoredFields) => StoredFields)[];
+  /** Sees what was stored before its damage is left out. Returns the fields that it changes. */
+  inspect?(stored: StoredFields): StoredFields;
+}
+
+/** A text that cannot be read is a store whose fields are all gone. */
+function parseStored(text: string | null) {
+  try {
+    return text === null ? null : { state: {}, ...JSON.parse(text) };
+  } catch {
+    return { state: {} };
+  }
 }
 
 const storage: PersistStorage<unknown> = {
-  getItem: (key) =>
-    AsyncStorage.getItem(key)
-      .then((text) => JSON.parse(text ?? "null"))
-      .catch(() => null),
+  getItem: (key) => AsyncStorage.getItem(key).then(parseStored, () => null),
   setItem: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
@@ -26,7 +35,7 @@ const loaders: (() => Promise<void> | void)[] = [];
 /** A zustand store of plain data that survives a restart, kept under `kvarter.<name>`. */
 export function createStoredState<
   Fields extends Record<string, v.GenericSchema & { fallback: unknown }>,
->(name: string, { fields, migrations = [] }: StoredFormat<Fields>) {
+>(name: string, { fields, migrations = [], inspect, ...ownership }: StoredFormat<Fields>) {
   const schema = v.object(fields);
   const read = (stored?: unknown) => v.parse(schema, Object(stored));
 
@@ -47,10 +56,12 @@ export function createStoredState<
       version: migrations.length + 1,
       storage,
       migrate,
-      merge: read,
+      merge: (stored) =>
+        read(stored === undefined ? {} : { ...stored, ...inspect?.(Object(stored)) }),
       skipHydration: true,
     }),
   );
+  registerState(store, ownership as Ownership<ReturnType<typeof read>>);
   loaders.push(store.persist.rehydrate);
   return store;
 }

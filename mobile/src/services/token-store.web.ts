@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-const KEY = "kvarter.token";
-
 /** A browser has no keychain. */
-export const tokenStore = {
-  read: () => AsyncStorage.getItem(KEY),
-  write: (token: string) => AsyncStorage.setItem(KEY, token),
-  erase: () => AsyncStorage.removeItem(KEY),
-};
+const secret = (key: string) => ({
+  read: () => AsyncStorage.getItem(key),
+  write: (text: string) => AsyncStorage.setItem(key, text),
+  erase: () => AsyncStorage.removeItem(key),
+});
+
+export const tokenStore = secret("kvarter.token");
+export const oldTokenStore = secret("kvarter.old-tokens");

@@ -15,22 +15,51 @@ export const useWriteQueue = createStoredState("write-queue", {
   fields: {
     /** Oldest first. A write leaves only once the server has accepted or refused it. */
     writes: v.fallback(soundItems(writeSchema), []),
+    /** Set aside until the plan returns, so that they hold up nothing else. Oldest first. */
+    held: v.fallback(soundItems(writeSchema), []),
     /** Since when the oldest has failed on a server that otherwise works. */
     stuckSince: orNull(v.number()),
     /** The latest write that the server refused, until the driver has seen that. */
     refused: orNull(writeSchema),
+    /** A write could not be read back from storage, and the driver has yet to see that. */
+    damaged: v.fallback(v.boolean(), false),
   },
+  inspect: ({ writes, held = [] }) =>
+    v.is(v.array(v.array(writeSchema)), [writes, held]) ? {} : { damaged: true },
 });
+
+/** By the first part of a write's path. Each has its words under `account:sync`. */
+const SUBJECTS = { account: "vehicle", vehicles: "vehicle", sessions: "parking" } as const;
+
+export function subjectOf({ path }: Write) {
+  const [, collection = ""] = path.split("/");
+  return collection in SUBJECTS ? SUBJECTS[collection as keyof typeof SUBJECTS] : "other";
+}
+
+/** The record that a write adds, changes, deletes or chooses. */
+export function recordIdOf({ path, body }: Write): string | undefined {
+  const { id, activeVehicleId } = Object(body) as Record<string, string | null | undefined>;
+  return path.split("/")[2] ?? id ?? activeVehicleId ?? undefined;
+}
 
 /** Sends a change as soon as the server is in reach. It may arrive twice, so that must be harmless. */
 export function queueWrite(write: Write) {
   useWriteQueue.setState(({ writes }) => ({ writes: [...writes, write] }));
 }
 
-export function settleWrite(write: Write, outcome: "accepted" | "refused") {
-  useWriteQueue.setState(({ writes, refused }) => ({
+export function settleWrite(write: Write, outcome: "accepted" | "refused" | "held") {
+  // Deleting needs no plan, so it overtakes held writes, which must not bring the record back.
+  const outlives = (other: Write) =>
+    write.method !== "DELETE" || recordIdOf(other) !== recordIdOf(write);
+  useWriteQueue.setState(({ writes, held, refused }) => ({
     writes: writes.filter((waiting) => waiting !== write),
+    held: outcome === "held" ? [...held, write] : held.filter(outlives),
     stuckSince: null,
     refused: outcome === "refused" ? write : refused,
   }));
+}
+
+export function releaseHeldWrites() {
+  const { writes, held } = useWriteQueue.getState();
+  if (held.length > 0) useWriteQueue.setState({ writes: [...held, ...writes], held: [] });
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, cellsAround, type LatLng, type Spot } from "@kvarter/core";
 import { AppState } from "react-native";
-import { create } from "zustand";
+import { createState } from "@/services/app-state";
 import type { Fix } from "@/services/position";
 import { services } from "@/services/services";
 import { zoneCache } from "@/services/zone-cache/running-cache";
@@ -16,7 +16,10 @@ interface Focus {
   search: "searching" | "not_found" | "off";
 }
 
-export const useFocus = create<Focus>(() => ({ pin: null, fix: null, search: "searching" }));
+export const useFocus = createState<Focus>(
+  { pin: null, fix: null, search: "searching" },
+  { belongsToPhone: ["fix", "search"] },
+);
 
 /** The spot that the card is about: the pin if there is one, or else the position. */
 export function useFocusedSpot(): Spot | null {

@@ -1,6 +1,6 @@
 import type { Instant, StaySpan } from "@kvarter/core";
-import { create } from "zustand";
 import { useNow } from "@/hooks/use-now";
+import { createState } from "@/services/app-state";
 
 interface Choice {
   from: Instant | null;
@@ -12,7 +12,7 @@ interface Choice {
 const NOW: Choice = { from: null, until: null, keepsLength: false };
 
 // Not stored: the app always opens on the present.
-const useChoice = create(() => NOW);
+const useChoice = createState(NOW);
 
 export const returnToNow = () => useChoice.setState(NOW);
 export const previewTime = (from: Instant) => useChoice.setState({ ...NOW, from });

@@ -52,6 +52,13 @@ export async function signInAs(api, email = EMAIL) {
   await letTimePass(100);
 }
 
+export async function signOut() {
+  await press("Account", "tab");
+  await press("Sign out");
+  await press("Yes, sign out");
+  await letTimePass(100);
+}
+
 export async function addVehicle(name) {
   await press("Vehicles", "tab");
   await press("Add vehicle");

@@ -1,5 +1,5 @@
 import { MAP_SCALES, cellsAround, scaleFor, type LatLng } from "@kvarter/core";
-import { create } from "zustand";
+import { createState } from "@/services/app-state";
 import { combine, contentsOf } from "@/services/zone-cache/records";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import type { Camera } from "@/shared/map/canvas/drawing";
@@ -11,7 +11,10 @@ export const COPENHAGEN: Camera = {
 };
 
 /** `aimed` is where the app last sent the map, and `settled` is where it last came to rest. */
-export const useCamera = create(() => ({ aimed: COPENHAGEN, settled: COPENHAGEN }));
+export const useCamera = createState(
+  { aimed: COPENHAGEN, settled: COPENHAGEN },
+  { belongsToPhone: true },
+);
 
 export function settleCamera(settled: Camera) {
   useCamera.setState({ settled });

@@ -1,13 +1,13 @@
-import { create } from "zustand";
 import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
+import { createState } from "@/services/app-state";
 import { services } from "@/services/services";
 import { openSystemSettings } from "@/services/system-settings";
 import { refreshPosition, removePin, useFocus } from "@/state/focus";
 import { showPoint, useCamera } from "./camera-store";
 
 /** Whether the map is offering the way to the phone's settings. */
-export const useSettingsOffer = create(() => ({ shown: false }));
+export const useSettingsOffer = createState({ shown: false });
 
 /** A first refusal is taken as the answer. A driver who comes back learns where to change it. */
 async function askForPosition() {

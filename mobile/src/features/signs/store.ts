@@ -1,6 +1,6 @@
 import { HOUR_MS, bareSign, isFarFrom } from "@kvarter/core";
 import type { Instant, PostedSign, SignFace, SignQuestion, Signpost, Spot } from "@kvarter/core";
-import { create } from "zustand";
+import { createState } from "@/services/app-state";
 
 interface PoleDraft extends Signpost {
   /** The sign that the controls change. One past the last while its face is being picked. */
@@ -10,7 +10,7 @@ interface PoleDraft extends Signpost {
 
 const BLANK = { signs: [], noPaymentSeen: false, current: 0 };
 
-export const usePole = create<PoleDraft>(() => ({ ...BLANK, opened: null }));
+export const usePole = createState<PoleDraft>({ ...BLANK, opened: null });
 
 export const clearPole = () => usePole.setState(BLANK);
 

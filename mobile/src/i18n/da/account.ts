@@ -11,6 +11,8 @@ export const account: typeof english = {
     freeMonth: "Ny her? Den første måned er gratis",
     freeMonthNote:
       "Den starter, når du logger ind, kræver intet betalingskort og stopper af sig selv.",
+    trialUsed: "Kontoen har haft sin gratis måned",
+    trialUsedNote: "Du er logget ind. Påmindelser og regler for din egen bil kræver abonnement.",
     again: "Log ind igen",
     againNote: "Du er blevet logget ud. Din påmindelse og dine ændringer er gemt på telefonen.",
     sameEmail: "Brug samme adresse som før",
@@ -58,11 +60,22 @@ export const account: typeof english = {
     refused: {
       vehicle: "En ændring af et køretøj blev ikke gemt",
       parking: "Din parkering blev ikke gemt på din konto",
+      other: "En ændring blev ikke gemt",
     },
     refusedNote: {
       vehicle: "Ændringen blev afvist. Tjek dine køretøjer, og prøv igen.",
       parking: "En påmindelse, der er sat på denne telefon, virker stadig.",
+      other: "Ændringen blev afvist. Prøv igen.",
     },
+    damaged: "En ændring kan være gået tabt",
+    damagedNote:
+      "Den blev beskadiget på telefonen, før den blev sendt. Tjek dine køretøjer og din parkering.",
+    held: "Ændringer af {{names}} venter",
+    heldUnnamed: "dine køretøjer",
+    heldNote: "Dit abonnement udløb, før de blev sendt. Telefonen gemmer dem, til du har det igen.",
+    nowActive: "Dit aktive køretøj er nu {{name}}",
+    noneActive: "Du har ikke længere et aktivt køretøj",
+    activeNote: "Ændringen kom fra din konto. Vælg det, du kører i, under Køretøjer.",
     stillAway: "Stadig ingen kontakt til Kvarter",
     seen: "Forstået",
   },
@@ -95,5 +108,6 @@ export const account: typeof english = {
     unconfirmed: "Sletningen blev ikke bekræftet",
     unconfirmedNote: "Din konto findes muligvis stadig. Tjek forbindelsen, og prøv igen.",
     done: "Din konto er slettet",
+    cleared: "Dens køretøjer, parkeringer og påmindelser er fjernet fra telefonen.",
   },
 };

@@ -8,6 +8,8 @@ export const account = {
     why: "With an account you get reminders, and rules for your own car.",
     freeMonth: "New here? Your first month is free",
     freeMonthNote: "It starts when you sign in. You need no card, and it ends by itself.",
+    trialUsed: "This account has had its free month",
+    trialUsedNote: "You are signed in. Reminders and rules for your own car need the plan.",
     again: "Sign in again",
     againNote: "Your sign-in has ended. Your reminder and your changes are safe on this phone.",
     sameEmail: "Use the same address as before",
@@ -54,11 +56,22 @@ export const account = {
     refused: {
       vehicle: "A vehicle change was not saved",
       parking: "Your parking was not saved to your account",
+      other: "A change was not saved",
     },
     refusedNote: {
       vehicle: "Your account did not accept it. Check your vehicles and make the change again.",
       parking: "A reminder that is running on this phone still works.",
+      other: "Your account did not accept it. Make the change again.",
     },
+    damaged: "A change may have been lost",
+    damagedNote:
+      "It was damaged on this phone before it was sent. Check your vehicles and your parking.",
+    held: "Changes to {{names}} are waiting",
+    heldUnnamed: "your vehicles",
+    heldNote: "Your plan ended before they were sent. This phone keeps them until it is back.",
+    nowActive: "Your active vehicle is now {{name}}",
+    noneActive: "You no longer have an active vehicle",
+    activeNote: "This came from your account. Under Vehicles, choose the one that you drive.",
     stillAway: "We still can't reach Kvarter",
     seen: "Got it",
   },
@@ -91,5 +104,6 @@ export const account = {
     unconfirmed: "The deletion was not confirmed",
     unconfirmedNote: "Your account may still exist. Check your connection and try again.",
     done: "Your account is deleted",
+    cleared: "Its vehicles, parking and reminders are removed from this phone.",
   },
 };

@@ -1,5 +1,5 @@
-import { create } from "zustand";
 import type { Api } from "../api";
+import { createState } from "../app-state";
 import { ServerUnreachable, downloadPage } from "./download";
 import { noteCheck } from "./freshness";
 import { createMemoryStorage } from "./memory-storage";
@@ -17,10 +17,10 @@ const COMPLETE: Coverage = { state: "complete" };
 /** Past this many cells, those that no screen is using are let go. */
 const MOST_CELLS_IN_MEMORY = 8000;
 
-export const useCacheState = create<{ cells: Cells; coverage: Coverage }>(() => ({
-  cells: new Map(),
-  coverage: { state: "reading" },
-}));
+export const useCacheState = createState<{ cells: Cells; coverage: Coverage }>(
+  { cells: new Map(), coverage: { state: "reading" } },
+  { belongsToPhone: true },
+);
 
 /** Keeps the catalogue on the phone, and the cells that screens need in `useCacheState`. */
 export class ZoneCache {

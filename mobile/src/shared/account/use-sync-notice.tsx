@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
-import { useWriteQueue } from "@/services/write-queue";
+import { subjectOf, useWriteQueue } from "@/services/write-queue";
 import { useHasUnsentChanges, useMustSignInAgain } from "@/state/account/store";
 import { retrySync, useSyncFailed } from "@/state/sync/schedule";
-import { subjectOf } from "@/state/sync/sync";
+import { useHeldNotice } from "./use-held-notice";
 
 /** A page's block about what has not reached the server, or null when all is well. */
 export function useSyncNotice() {
@@ -12,6 +12,8 @@ export function useSyncNotice() {
   const navigation = useNavigation();
   const mustSignIn = useMustSignInAgain();
   const refused = useWriteQueue((queue) => queue.refused);
+  const damaged = useWriteQueue((queue) => queue.damaged);
+  const heldNotice = useHeldNotice();
   const unsent = useHasUnsentChanges();
   const outOfReach = useSyncFailed();
 
@@ -36,6 +38,20 @@ export function useSyncNotice() {
       />
     );
   }
+  if (damaged) {
+    return (
+      <Notice
+        tone="bad"
+        title={t("sync.damaged")}
+        note={t("sync.damagedNote")}
+        action={{
+          label: t("sync.seen"),
+          onPress: () => useWriteQueue.setState({ damaged: false }),
+        }}
+      />
+    );
+  }
+  if (heldNotice) return heldNotice;
   if (!unsent || !outOfReach) return null;
   return (
     <Notice

@@ -1,7 +1,11 @@
+import type { ErrorBody } from "@kvarter/core";
+import { toast } from "@/components/toast";
+import { i18n } from "@/i18n/language";
 import { openOnTop } from "@/navigation/navigator";
 import type { ApiCall, ApiReply } from "@/services/api";
 import { services } from "@/services/services";
 import { tokenStore } from "@/services/token-store";
+import { forgetAccount } from "./forget";
 import { useToken } from "./store";
 
 export class ServerFault extends Error {}
@@ -15,6 +19,12 @@ export async function callAsDriver({ method, path, body }: ApiCall): Promise<Api
   if (!token) throw new Error("Nobody is signed in.");
   const reply = await services().api.send({ method, path, body, token });
   if (token !== useToken.getState().token) throw new Error("The driver has signed out.");
+  if (reply.status === 401 && (reply.body as ErrorBody | null)?.accountDeleted) {
+    await forgetAccount();
+    const [title, text] = [i18n.t("account:deletion.done"), i18n.t("account:deletion.cleared")];
+    toast({ tone: "info", title, text, lasting: true });
+    throw new Error("The account has been deleted.");
+  }
   if (reply.status === 401) {
     useToken.setState({ token: null });
     openOnTop("SignIn");

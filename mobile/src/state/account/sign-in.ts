@@ -1,8 +1,9 @@
 import type { CodeAttempt, CodeRequest, ErrorBody, SignedIn } from "@kvarter/core";
 import { services } from "@/services/services";
 import { tokenStore } from "@/services/token-store";
+import { awaitCode, stopAwaitingCode } from "./awaited-code";
+import { forgetAccount } from "./forget";
 import { holdsAccountData, ownerId } from "./owner";
-import { forgetAccount } from "./sign-out";
 import { useAccount, useToken } from "./store";
 
 async function post(path: string, body: unknown) {
@@ -18,7 +19,9 @@ async function post(path: string, body: unknown) {
 export async function askForCode(request: CodeRequest) {
   const reply = await post("/auth/code", request);
   if (typeof reply === "string") return reply;
-  return reply.status >= 300 ? "refused" : null;
+  if (reply.status >= 300) return "refused";
+  awaitCode(request.email);
+  return null;
 }
 
 /** Resolves with what went wrong, or null once the driver is signed in. */
@@ -32,8 +35,11 @@ export async function signInWithCode(attempt: CodeAttempt) {
 }
 
 async function adopt({ token, user }: SignedIn) {
+  // An account that an older backup lacks is made anew, with another id.
+  const isOwner = ownerId() === user.id || useAccount.getState().user?.email === user.email;
   // A stay that began before anyone signed in belongs to whoever now does.
-  if (holdsAccountData() && ownerId() !== user.id) await forgetAccount();
+  if (holdsAccountData() && !isOwner) await forgetAccount();
+  stopAwaitingCode();
   // A keychain that fails costs a sign-in at the next launch. It should not cost this one too.
   await tokenStore.write(token).catch(() => {});
   // A returning driver's choice of vehicle may still be in the queue.

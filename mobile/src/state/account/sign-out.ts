@@ -1,30 +1,26 @@
-import { tokenStore } from "@/services/token-store";
-import { useWriteQueue } from "@/services/write-queue";
-import { syncedStores } from "../sync/synced-stores";
+import { requestSync } from "../sync/schedule";
 import { callAsDriver } from "./call-as-driver";
-import { useAccount, useToken } from "./store";
+import { forgetAccount } from "./forget";
+import { retireToken } from "./old-tokens";
+import { holdsAccountData } from "./owner";
+import { useToken } from "./store";
 
-/** Leaves nothing on the phone about the driver. One part failing does not spare the others. */
-export async function forgetAccount() {
-  useToken.setState({ token: null });
-  useAccount.setState(useAccount.getInitialState());
-  useWriteQueue.setState(useWriteQueue.getInitialState());
-  await Promise.allSettled([
-    tokenStore.erase(),
-    ...[...syncedStores].map(async (store) => store.forget()),
-  ]);
-}
-
-/** Works offline too. The server is told if it is in reach; the token is gone either way. */
-export function signOut() {
-  callAsDriver({ method: "POST", path: "/auth/sign-out" }).catch(() => {});
-  return forgetAccount();
+/** Works offline too. The server is told as soon as it is in reach. */
+export async function signOut() {
+  const { token } = useToken.getState();
+  await Promise.all([token && retireToken(token), forgetAccount()]);
 }
 
 /** Returns whether the server confirmed it. If not, the phone keeps everything. */
 export async function deleteAccount(): Promise<boolean> {
-  const reply = await callAsDriver({ method: "DELETE", path: "/account" }).catch(() => null);
-  const confirmed = reply !== null && reply.status < 300;
-  if (confirmed) await forgetAccount();
-  return confirmed;
+  try {
+    const { status } = await callAsDriver({ method: "DELETE", path: "/account" });
+    if (status < 300) await forgetAccount();
+    return status < 300;
+  } catch {
+    // Perhaps only the answer was lost. The next sync that gets through finds out.
+    requestSync();
+    // It, or a call beside it, may have been answered that the account is deleted already.
+    return !holdsAccountData();
+  }
 }

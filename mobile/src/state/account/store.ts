@@ -1,7 +1,7 @@
 import { hasPlan, userSchema, type User } from "@kvarter/core";
 import * as v from "valibot";
-import { create } from "zustand";
 import { useNow } from "@/hooks/use-now";
+import { createState } from "@/services/app-state";
 import { createStoredState, orNull } from "@/services/stored-state";
 import { useWriteQueue } from "@/services/write-queue";
 
@@ -15,7 +15,7 @@ export const useAccount = createStoredState("account", {
 });
 
 /** Kept apart so that it never reaches plain storage. A user without one must sign in again. */
-export const useToken = create<{ token: string | null }>(() => ({ token: null }));
+export const useToken = createState<{ token: string | null }>({ token: null });
 
 /** The last known user, also while offline or waiting to sign in again. */
 export function useUser() {
@@ -33,7 +33,7 @@ export function useMustSignInAgain(): boolean {
 }
 
 export function useHasUnsentChanges(): boolean {
-  const queued = useWriteQueue(({ writes }) => writes.length > 0);
+  const queued = useWriteQueue(({ writes, held }) => writes.length + held.length > 0);
   return useAccount(({ receipt }) => receipt !== null) || queued;
 }
 

@@ -11,7 +11,7 @@ import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
-import { queueWrite } from "@/services/write-queue";
+import { queueWrite, recordIdOf, type Write } from "@/services/write-queue";
 import { useAccount } from "../account/store";
 import { changeEnded } from "./earlier";
 import { knownFiguresOf, knownPlaceOf } from "./rules";
@@ -109,11 +109,6 @@ export function deleteEarlierStay({ ids }: EarlierStay) {
   if (isSession(justLeft) && ids.includes(justLeft.id)) useParking.setState({ left: null });
 }
 
-export function forgetParking() {
-  changeEnded(() => []);
-  useParking.setState({ ...NO_STAY, newestStart: 0, syncedId: null });
-}
-
 /** A phone that has the rules keeps its own figures, or two would take turns correcting each other. */
 function reconciled(own: ParkingSession, onServer: ParkingSession): ParkingSession {
   const knowsBest =
@@ -122,10 +117,22 @@ function reconciled(own: ParkingSession, onServer: ParkingSession): ParkingSessi
   return changedFields(own, session) ? session : own;
 }
 
+function endedElsewhere() {
+  useParking.setState(NO_STAY);
+  toast({ tone: "info", title: i18n.t("parking:session.endedElsewhere") });
+}
+
+/** The server refuses the id of a session that has been deleted. */
+export function takeRefusedStart(write: Write, status: number): boolean {
+  if (write.path !== "/sessions" || status !== 409) return false;
+  if (currentSession()?.id === recordIdOf(write)) endedElsewhere();
+  return true;
+}
+
 export function receiveSessions(onServer: ParkingSession[]) {
   const { ticks, newestStart, syncedId } = useParking.getState();
   const own = currentSession();
-  const session = sessionAfterSync(own?.id === syncedId ? null : own, onServer);
+  const session = sessionAfterSync(own, onServer);
   const starts = onServer.map(({ createdAt }) => Date.parse(createdAt));
   useParking.setState({
     newestStart: Math.max(newestStart, ...starts),
@@ -135,6 +142,9 @@ export function receiveSessions(onServer: ParkingSession[]) {
   if (own && session?.id === own.id) {
     const stay = reconciled(own, session);
     useParking.setState({ stay, ticks: ticksKept(ticks, own, stay) });
-  } else if (own || session) useParking.setState({ ...NO_STAY, stay: session });
-  if (own && !session) toast({ tone: "info", title: i18n.t("parking:session.endedElsewhere") });
+    // Gone from the server: deleted, or lost to an older backup. Sending it again tells which.
+    const isGone = own.id === syncedId && !onServer.includes(session);
+    if (isGone) queueWrite({ method: "POST", path: "/sessions", body: own });
+  } else if (session) useParking.setState({ ...NO_STAY, stay: session });
+  else if (own) endedElsewhere();
 }

@@ -1,7 +1,7 @@
 import { earlierStays, sessionSchema, type EarlierStay, type ParkingSession } from "@kvarter/core";
 import { useMemo } from "react";
 import * as v from "valibot";
-import { create } from "zustand";
+import { createState } from "@/services/app-state";
 import { createStoredState, soundItems } from "@/services/stored-state";
 import { useSession } from "./store";
 
@@ -12,7 +12,7 @@ const useStored = createStoredState("earlier-stays", {
   fields: { sessions: v.fallback(soundItems(sessionSchema), []) },
 });
 
-const useAll = create<{ sessions: ParkingSession[] | null }>(() => ({ sessions: null }));
+const useAll = createState<{ sessions: ParkingSession[] | null }>({ sessions: null });
 
 /** Changes the list of the sessions that have ended, which is newest first. */
 export function changeEnded(change: (sessions: ParkingSession[]) => ParkingSession[]) {

@@ -1,6 +1,6 @@
 import { hasPlan, planReminders, timesOf } from "@kvarter/core";
-import { create } from "zustand";
 import { shallow } from "zustand/shallow";
+import { createState } from "@/services/app-state";
 import type { PermissionState } from "@/services/position";
 import type { Punctuality } from "@/services/reminders";
 import { services } from "@/services/services";
@@ -15,11 +15,10 @@ interface ReminderHealth {
   failed: boolean;
 }
 
-export const useReminderHealth = create<ReminderHealth>(() => ({
-  permission: null,
-  punctuality: "exact",
-  failed: false,
-}));
+export const useReminderHealth = createState<ReminderHealth>(
+  { permission: null, punctuality: "exact", failed: false },
+  { belongsToPhone: true },
+);
 
 type Given = ReturnType<typeof useParking.getState>["reminders"];
 

@@ -5,7 +5,7 @@ import { services } from "@/services/services";
 import { onWakeUp } from "@/services/wake-ups";
 import { useAccount } from "../account/store";
 import { registerSyncedStore } from "../sync/synced-stores";
-import { forgetParking, receiveSessions } from "./actions";
+import { receiveSessions, takeRefusedStart } from "./actions";
 import { followRules } from "./follow-rules";
 import { reconcileReminder } from "./reminder";
 import { currentSession, useParking } from "./store";
@@ -24,10 +24,7 @@ export function startParking(signal: AbortSignal) {
   registerSyncedStore(signal, {
     path: "/sessions",
     receive: receiveSessions,
-    forget() {
-      forgetParking();
-      return reconcileReminder();
-    },
+    takeRefusal: takeRefusedStart,
   });
 
   followRules(signal);

@@ -39,12 +39,14 @@ export const useParking = createStoredState("parking", {
       soundItems(v.object({ id: v.string(), sessionId: v.string(), fireAt: v.number() })),
       [],
     ),
-    /** The session that the server last said was open. If it is gone from there, it was deleted. */
+    /** The session that the server last said was open. */
     syncedId: orNull(v.string()),
     /** The `createdAt` of the account's newest session that this phone knows of. */
     newestStart: v.fallback(v.number(), 0),
   },
   migrations: [intoOneStay],
+  // Their ids are needed to cancel them.
+  belongsToPhone: ["reminders"],
 });
 
 export function currentSession({ stay } = useParking.getState()): ParkingSession | null {

@@ -1,16 +1,20 @@
 import { MINUTE_MS } from "@kvarter/core";
-import { create } from "zustand";
 import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
+import { createState } from "@/services/app-state";
 import { onWakeUp } from "@/services/wake-ups";
 import { useWriteQueue } from "@/services/write-queue";
+import { giveUpOldTokens } from "../account/old-tokens";
 import { useToken } from "../account/store";
+import { currentSession } from "../stay/store";
 import { syncAccount } from "./sync";
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 2 * MINUTE_MS;
+/** A session that is ended on another phone stops reminding here within a minute. */
+const WHILE_PARKED_MS = 55_000;
 
-const useSchedule = create(() => ({ requests: 0, failuresInARow: 0, watched: false }));
+const useSchedule = createState({ requests: 0, failuresInARow: 0, watched: false });
 
 export function requestSync() {
   useSchedule.setState(({ requests }) => ({ requests: requests + 1 }));
@@ -37,20 +41,24 @@ export function keepInSync(signal: AbortSignal) {
   if (signal.aborted) return;
   let running = false;
   let wanted = false;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let next: ReturnType<typeof setTimeout> | undefined;
 
   async function attempt() {
-    clearTimeout(retry);
+    clearTimeout(next);
+    let wait = Infinity;
     try {
       if (useToken.getState().token) await syncAccount(signal);
+      await giveUpOldTokens();
       useSchedule.setState({ failuresInARow: 0, watched: false });
     } catch {
       if (signal.aborted) return;
       const { failuresInARow, watched } = useSchedule.getState();
       if (watched) toast({ tone: "caution", title: i18n.t("account:sync.stillAway") });
       useSchedule.setState({ failuresInARow: failuresInARow + 1, watched: false });
-      retry = setTimeout(run, retryDelay(failuresInARow));
+      wait = retryDelay(failuresInARow);
     }
+    if (currentSession()) wait = Math.min(wait, WHILE_PARKED_MS);
+    if (wait < Infinity && !signal.aborted) next = setTimeout(run, wait);
   }
 
   async function run() {
@@ -70,7 +78,7 @@ export function keepInSync(signal: AbortSignal) {
     useWriteQueue.subscribe((now, before) => now.writes.length > before.writes.length && run()),
   ];
   signal.addEventListener("abort", () => {
-    clearTimeout(retry);
+    clearTimeout(next);
     for (const unsubscribe of subscriptions) unsubscribe();
   });
   onWakeUp(signal, run);

@@ -1,12 +1,14 @@
-import { HOUR_MS, type User } from "@kvarter/core";
+import { HOUR_MS, hasPlan, type ErrorBody, type User } from "@kvarter/core";
 import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { openOnTop } from "@/navigation/navigator";
 import { services } from "@/services/services";
-import { settleWrite, useWriteQueue, type Write } from "@/services/write-queue";
+import { releaseHeldWrites, settleWrite, subjectOf } from "@/services/write-queue";
+import { useWriteQueue, type Write } from "@/services/write-queue";
 import { callAsDriver, ServerFault } from "../account/call-as-driver";
 import { deliverReceipt } from "../account/receipt";
 import { updateUser, useAccount } from "../account/store";
+import { announceActiveVehicle } from "../vehicles/actions";
 import { syncedStores } from "./synced-stores";
 
 const LONGEST_STUCK_MS = HOUR_MS;
@@ -17,6 +19,7 @@ export async function syncAccount(signal: AbortSignal) {
   if ((await deliverReceipt()) === "refused") {
     toast({ tone: "bad", ...i18n.t("plan:trouble.refused", { returnObjects: true }) });
   }
+  releaseWithPlan();
   while (!signal.aborted) {
     const [oldest] = useWriteQueue.getState().writes;
     if (oldest) await deliverWrite(oldest);
@@ -24,22 +27,28 @@ export async function syncAccount(signal: AbortSignal) {
   }
 }
 
-export function subjectOf({ path }: Write) {
-  return path.startsWith("/sessions") ? "parking" : "vehicle";
+function releaseWithPlan() {
+  if (hasPlan(useAccount.getState().user, services().clock.now())) releaseHeldWrites();
 }
 
 async function deliverWrite(write: Write) {
-  const { status } = await callAsDriver(write).catch(async (error) => {
-    if (error instanceof ServerFault && (await isStuckForGood())) return { status: 500 };
+  const { status, body } = await callAsDriver(write).catch(async (error) => {
+    if (error instanceof ServerFault && (await isStuckForGood()))
+      return { status: 500, body: null };
     throw error;
   });
-  if (status < 300 || (status === 404 && write.ifPresent)) return settleWrite(write, "accepted");
-  settleWrite(write, "refused");
-  toast({ tone: "bad", title: i18n.t(`account:sync.refused.${subjectOf(write)}`) });
-  if (status === 403) {
+  const isDone = status < 300 || (status === 404 && write.ifPresent);
+  if (isDone || [...syncedStores].some((store) => store.takeRefusal?.(write, status))) {
+    return settleWrite(write, "accepted");
+  }
+  if ((body as ErrorBody | null)?.code === "plan_required") {
     updateUser({ planStatus: "expired" });
     openOnTop("Paywall");
+    // Parking is not held: it would be long over by the time that the plan returns.
+    if (subjectOf(write) === "vehicle") return settleWrite(write, "held");
   }
+  settleWrite(write, "refused");
+  toast({ tone: "bad", title: i18n.t(`account:sync.refused.${subjectOf(write)}`) });
 }
 
 /** Whether the oldest write has held up the rest for long enough. An outage does not count. */
@@ -68,5 +77,7 @@ async function pullAccount(): Promise<boolean> {
   for (const { part, reply } of answers) {
     if (reply.status === 200) part.receive(reply.body);
   }
+  announceActiveVehicle(before.user);
+  releaseWithPlan();
   return true;
 }

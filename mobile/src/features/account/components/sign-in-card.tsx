@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { Card } from "@/components/card";
+import { addressAwaitingCode, stopAwaitingCode } from "@/state/account/awaited-code";
 import { useUser } from "@/state/account/store";
 import { motion, space } from "@/theme/tokens";
 import { CodePane } from "./code-pane";
@@ -11,21 +12,28 @@ const SLIDE = 160;
 const SIDES = { email: 0, code: 1, otherEmail: -1 };
 
 export function SignInCard({ onSignedIn }: { onSignedIn?(): void }) {
-  const [email, setEmail] = useState(useUser()?.email ?? "");
-  const [step, setStep] = useState<keyof typeof SIDES>("email");
+  const user = useUser();
+  const [awaited] = useState(addressAwaitingCode);
+  const [email, setEmail] = useState(awaited ?? user?.email ?? "");
+  const [step, setStep] = useState<keyof typeof SIDES>(awaited ? "code" : "email");
 
-  function awaitCode(address: string) {
+  function showCodeStep(address: string) {
     setEmail(address);
     setStep("code");
+  }
+
+  function changeAddress() {
+    stopAwaitingCode();
+    setStep("otherEmail");
   }
 
   return (
     <Card flush>
       <SlidingPane key={step} side={SIDES[step]}>
         {step === "code" ? (
-          <CodePane email={email} onOtherEmail={() => setStep("otherEmail")} onDone={onSignedIn} />
+          <CodePane email={email} onOtherEmail={changeAddress} onDone={onSignedIn} />
         ) : (
-          <EmailPane email={email} autoFocus={step === "otherEmail"} onSent={awaitCode} />
+          <EmailPane email={email} autoFocus={step === "otherEmail"} onSent={showCodeStep} />
         )}
       </SlidingPane>
     </Card>

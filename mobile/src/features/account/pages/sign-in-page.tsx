@@ -17,10 +17,12 @@ export function SignInPage({ navigation, route }: PageProps<"SignIn">) {
   function carryOn() {
     // On a slow line the driver may have left this page before the answer came.
     if (!navigation.isFocused()) return;
-    if (!next) navigation.goBack();
-    else if (hasPlan(useAccount.getState().user, services().clock.now())) {
-      navigation.dispatch(StackActions.replace(next.name, next.params));
-    } else navigation.replace("Paywall", { next });
+    const entitled = hasPlan(useAccount.getState().user, services().clock.now());
+    // A new driver was promised a free month, both by this page and on the way to it.
+    if (!entitled && (next || !returning)) {
+      navigation.replace("Paywall", { next, trialUsed: !returning });
+    } else if (next) navigation.dispatch(StackActions.replace(next.name, next.params));
+    else navigation.goBack();
   }
 
   return (

@@ -2,6 +2,7 @@ import { StackActions } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Divider } from "@/components/card";
+import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Outcome } from "@/components/states";
 import { Text } from "@/components/text";
@@ -9,6 +10,7 @@ import { TileRow } from "@/components/tile-row";
 import { toast } from "@/components/toast";
 import type { PageProps } from "@/navigation/routes";
 import { services } from "@/services/services";
+import { useHeldNotice } from "@/shared/account/use-held-notice";
 import { useMustSignInAgain } from "@/state/account/store";
 import { Benefits } from "../components/benefits";
 import { Checkout } from "../components/checkout";
@@ -24,7 +26,8 @@ export function PaywallPage({ navigation, route }: PageProps<"Paywall">) {
   const { stage } = usePlanStage();
   const mustSignIn = useMustSignInAgain();
   const { offer, askAgain } = useStoreOffer();
-  const { next } = route.params;
+  const heldNotice = useHeldNotice();
+  const { next, trialUsed } = route.params;
 
   function carryOn() {
     if (next) navigation.dispatch(StackActions.replace(next.name, next.params));
@@ -59,6 +62,15 @@ export function PaywallPage({ navigation, route }: PageProps<"Paywall">) {
 
   return (
     <Page back overline={t("overline")} title={t("name")} aside={<PlanBadge />} dock={mainAction()}>
+      {trialUsed && stage !== "subscribed" && (
+        <Notice
+          tone="info"
+          icon="gift-outline"
+          title={t("account:signIn.trialUsed")}
+          note={t("account:signIn.trialUsedNote")}
+        />
+      )}
+      {heldNotice}
       {stage === "subscribed" ? (
         <Outcome
           tone="good"

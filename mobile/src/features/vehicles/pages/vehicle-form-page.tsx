@@ -1,3 +1,4 @@
+import { changedFields } from "@kvarter/core";
 import { StackActions, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -16,7 +17,9 @@ const BLANK = { name: "", plate: null, fuel: "petrol", size: "car" } as const;
 export function VehicleFormPage({ navigation, route }: PageProps<"VehicleForm">) {
   const { t } = useTranslation(["vehicles", "common"]);
   const vehicle = useVehicles().find(({ id }) => id === route.params.vehicleId);
-  const { name, plate, fuel, size } = vehicle ?? BLANK;
+  // A sync may change the vehicle while the form is open.
+  const [opened] = useState(vehicle ?? BLANK);
+  const { name, plate, fuel, size } = opened;
   const form = useForm<VehicleDraft>({ defaultValues: { name, plate: plate ?? "", fuel, size } });
   const { isDirty, isSubmitting, isSubmitSuccessful: saved } = form.formState;
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -29,8 +32,9 @@ export function VehicleFormPage({ navigation, route }: PageProps<"VehicleForm">)
 
   const save = form.handleSubmit((draft) => {
     const fields = { ...draft, name: draft.name.trim(), plate: draft.plate || null };
-    if (vehicle) updateVehicle(vehicle.id, fields);
-    else addVehicle(fields);
+    const changes = changedFields(opened, fields);
+    if (!vehicle) addVehicle(fields);
+    else if (changes) updateVehicle(vehicle.id, changes);
   });
 
   return (

@@ -7,13 +7,16 @@ import {
 } from "@kvarter/core";
 import type { MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
 import { useEffect } from "react";
-import { create } from "zustand";
 import { useLanguage } from "@/i18n/language";
+import { createState } from "@/services/app-state";
 import { serverUrl } from "@/services/server-url";
 import { usePalette } from "@/theme/use-palette";
 
 /** By address, for all maps. A style is null from when it is first asked for until it comes. */
-const useStyles = create<Record<string, StyleSpecification | null>>(() => ({}));
+const useStyles = createState<Record<string, StyleSpecification | null>>(
+  {},
+  { belongsToPhone: true },
+);
 
 async function fetchStyle(address: string) {
   useStyles.setState({ [address]: null });
