@@ -132,7 +132,7 @@ export const danish: Vocabulary = {
     costHere: (amount) => `${amount} her`,
     cheaper: "Billigere i nærheden",
     allowed: (duration) => `${duration} tilladt i nærheden`,
-    away: (terms, distance) => `${terms} ${distance} herfra`,
+    away: (terms, distance) => `${terms}, ${distance} herfra`,
   },
   operators: { unknown: "Ukendt operatør", payMachine: "P-automat" },
   towns: {

@@ -1,4 +1,11 @@
-import { USUAL_STAY_MINUTES, isHere, sizeOf, wallClock, weekdayOf } from "@kvarter/core";
+import {
+  USUAL_STAY_MINUTES,
+  isHere,
+  sizeOf,
+  stockNameOf,
+  wallClock,
+  weekdayOf,
+} from "@kvarter/core";
 import type { Advice, Instant, NearbyPlace, StayOutcome, StaySpan } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { placePhrases } from "./places.ts";
@@ -18,7 +25,7 @@ export interface NearbyWords {
 export function nearbyPhrases(words: Vocabulary) {
   const { distance, duration, hourlyPrice, money, number } = quantityPhrases(words);
   const { dayName, dayUnlessSame, moment, span } = timePhrases(words);
-  const { ban, summary } = termsFragments(words);
+  const { ban, limit, summary } = termsFragments(words);
   const { mapLabel } = termsPhrases(words);
   const { placeName } = placePhrases(words);
   const say = words.nearby;
@@ -60,6 +67,16 @@ export function nearbyPhrases(words: Vocabulary) {
     ];
   }
 
+  /** The price itself is the row's figure. */
+  function arrivalNotes({ terms, paidUntil }: StayOutcome, at: Instant) {
+    if (terms.status !== "paid") return [summary(terms)];
+    const until = paidUntil !== null && words.time.until(moment(paidUntil, at));
+    return [
+      nonEmpty([words.terms.paid, until]).join(" "),
+      terms.maxMinutes !== null && limit(terms.maxMinutes),
+    ];
+  }
+
   return {
     /** "Fri 18:00–23:00". It names the day even if that is today. */
     staySpan({ from, until }: StaySpan, now: Instant): string {
@@ -72,7 +89,9 @@ export function nearbyPhrases(words: Vocabulary) {
     /** A place by what a stay comes to there. */
     placeForStay(place: NearbyPlace, from: Instant): NearbyWords {
       const { outcome, carPark, distanceMeters } = place;
-      const kind = isHere(place) ? say.yourSpot : carPark && say.carPark;
+      const kind = isHere(place)
+        ? say.yourSpot
+        : carPark && !stockNameOf(place.name) && say.carPark;
       const total = outcome.costDkk === null ? null : money(outcome.costDkk);
       return {
         name: placeName(place.name),
@@ -93,7 +112,7 @@ export function nearbyPhrases(words: Vocabulary) {
       const oneFigure = terms.priceRule ? { ...terms, maxMinutes: null } : terms;
       return {
         name: placeName(name),
-        note: joinWithDots(summary(terms), move, ...provisos(outcome), credit),
+        note: joinWithDots(...arrivalNotes(outcome, at), move, ...provisos(outcome), credit),
         figure: terms.status === "unknown" ? null : mapLabel(oneFigure),
         distance: roughly(distanceMeters),
       };

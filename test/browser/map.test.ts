@@ -4,6 +4,7 @@ import { EXAMPLE_SPOTS } from "../../dev/examples.ts";
 import { onOpenData } from "../support/open-data.ts";
 import { drawnZones, expectCard, findMap, moveMap, tapMap } from "./support/map.ts";
 import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { openSignedIn } from "./support/sign-in.ts";
 
 const CITY_HALL_SQUARE = { lat: 55.6761, lng: 12.5683 };
 const MALMO = { lat: 55.605, lng: 13.0 };
@@ -81,6 +82,38 @@ inChromium("the map", (product) => {
     await tapMap(page, EXAMPLE_SPOTS.private);
     await expectCard(page, "Example private lot");
     await expectWholeCard(page);
+  });
+
+  test("on a small phone with a notch, neither banner, session nor card covers the pin", async () => {
+    const { page } = await openSignedIn(product, {
+      viewport: { width: 320, height: 568 },
+      async before(page) {
+        const devTools = await page.context().newCDPSession(page);
+        const insets = { top: 44, bottom: 34 };
+        await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      },
+    });
+    // The pin lets taps through, so wherever it shows, the map is on top.
+    const pinShows = () =>
+      page
+        .getByTestId("pin")
+        .first()
+        .evaluate((pin) => {
+          const { left, right, top, bottom } = pin.getBoundingClientRect();
+          const onTopAt = (y) => document.elementFromPoint((left + right) / 2, y);
+          return [top, bottom].every((y) => onTopAt(y).closest(".maplibregl-map"));
+        });
+    await tapMap(page, EXAMPLE_SPOTS.paid);
+    await expectText(page, /Cheaper nearby/);
+    await expectWholeCard(page);
+    await expect.poll(pinShows, PATIENT).toBe(true);
+
+    await press(page, "Park here");
+    await page.getByRole("heading", { name: "Park here" }).waitFor();
+    await press(page, "Park here");
+    await press(page, "Map", "tab");
+    await expectText(page, "Parked");
+    await expect.poll(pinShows, PATIENT).toBe(true);
   });
 
   test("without WebGL, zones are still drawn and tapped", async () => {

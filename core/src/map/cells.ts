@@ -45,12 +45,13 @@ function cellAt({ name, width, height }: Grid, lng: number, lat: number): string
   return `${name}/${Math.floor(lng / width)}/${Math.floor(lat / height)}`;
 }
 
-export function centreOfCell(cell: string): LatLng | null {
+/** Its centre and the length of its side. */
+export function groundOfCell(cell: string): (LatLng & { meters: number }) | null {
   const [name, x, y] = cell.split("/");
   const grid = ALL_GRIDS.find((each) => each.name === name);
-  return grid
-    ? { lng: (Number(x) + 0.5) * grid.width, lat: (Number(y) + 0.5) * grid.height }
-    : null;
+  if (!grid) return null;
+  const { width, height, meters } = grid;
+  return { lng: (Number(x) + 0.5) * width, lat: (Number(y) + 0.5) * height, meters };
 }
 
 function cellsReaching(grids: Grid[], [west, south, east, north]: Bounds): string[] {

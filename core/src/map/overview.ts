@@ -1,7 +1,7 @@
 // From far out, the map shows where there is data. It needs only how many records each cell holds.
 import { METERS_PER_DEGREE_LAT, boundsContain, metersBetween } from "../geo/measure.ts";
 import type { LatLng } from "../model/geometry.ts";
-import { METERS_PER_DEGREE_LNG, centreOfCell } from "./cells.ts";
+import { METERS_PER_DEGREE_LNG, groundOfCell } from "./cells.ts";
 import { MOST_SHAPES } from "./shapes.ts";
 import { drawnBounds, type MapView } from "./view.ts";
 
@@ -9,6 +9,8 @@ import { drawnBounds, type MapView } from "./view.ts";
 export const OVERVIEW_METERS_PER_POINT = 30;
 
 const FINEST_METERS = 1000;
+/** What a zone counts for if it is filed in a larger cell than that. */
+const PLACES_IN_DISTRICT = 100;
 /** In screen points. */
 const DOT = { apart: 20, leastRadius: 2.5, mostRadius: 10 };
 
@@ -33,8 +35,10 @@ function merged(clusters: Cluster[], meters: number): Cluster[] {
 
 export function clustersOfCells(counts: Record<string, number>): Cluster[] {
   const cells = Object.entries(counts).flatMap(([cell, count]) => {
-    const centre = centreOfCell(cell);
-    return centre ? { ...centre, count } : [];
+    const ground = groundOfCell(cell);
+    if (!ground) return [];
+    const { lat, lng, meters } = ground;
+    return { lat, lng, count: meters > FINEST_METERS ? count * PLACES_IN_DISTRICT : count };
   });
   return merged(cells, FINEST_METERS);
 }

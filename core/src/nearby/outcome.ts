@@ -16,6 +16,8 @@ export interface StaySpan {
 export interface StayOutcome extends PriceYears, Pick<StayQuote, "overstay"> {
   /** On arrival. */
   terms: Terms;
+  /** When the price on arrival ends, if there is one and it does. */
+  paidUntil: Instant | null;
   /** Null if it is not known, or the stay is not allowed. */
   costDkk: number | null;
   /** Whether both the cost and all the terms are known. */
@@ -47,6 +49,7 @@ export function outcomeOf(timeline: Timeline, { from, until }: StaySpan): StayOu
   return {
     ...priceYearsAt(timeline, from),
     terms: met[0]!,
+    paidUntil: met[0]!.priceRule && timeline.nextChange(from),
     overstay,
     costDkk,
     known: costDkk !== null && !met.some(({ incomplete }) => incomplete),

@@ -31,7 +31,7 @@ export interface AreaPaint {
 
 /** For each of `PRICE_SHADES`. */
 const PAID_FILLS = [0.06, 0.1, 0.145, 0.2];
-const FILLS = { district: 0.12, lot: 0.32, kerb: 0.7 };
+const FILLS = { district: 0.12, lot: 0.32, kerb: 0.55 };
 const FAINT_FILL = 0.06;
 
 export function zonePaint({ scheme }: Palette, look: ShapeLook, faint = false): AreaPaint {

@@ -2,11 +2,14 @@ import { MAP_SCALES, boundsContain, metersBetween, movedBy, viewBounds } from "@
 import type { MapView, Spot } from "@kvarter/core";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
+import { GLIDE_MS } from "@/shared/map/canvas/drawing";
 import { PIN } from "@/shared/map/map-marks";
 import { aimCamera, presentScale, scaleAt, showPoint } from "../camera-store";
 
 const PIN_MARGIN_POINTS = PIN.height / 2 + 12;
 const POSITION_MARGIN_POINTS = 36;
+/** A pin this far out of view may just have been covered by its card. */
+const CARD_GROWTH_POINTS = 240;
 /** A position that moves this far at once has been found anew. */
 const LEAP_METERS = 300;
 
@@ -33,7 +36,8 @@ export function useKeepInView(view: MapView, spot: Spot | null, comparing: boole
       // A pin that lands out of view was sent from the card, perhaps to a kerb too small to see.
       const sent = to !== from && !boundsContain(viewBounds(view), to);
       const closer = sent && scaleAt(to) < MAP_SCALES.district ? scaleAt(to) : Infinity;
-      if (leaving) centreOn(to, Math.min(presentScale(), closer));
+      const draggedAway = to === from && !boundsContain(viewBounds(view, CARD_GROWTH_POINTS), to);
+      if (leaving && !draggedAway) centreOn(to, Math.min(presentScale(), closer));
     } else if (from === null || metersBetween(from, to) > LEAP_METERS) showPoint(to);
     else if (leaving && boundsContain(viewBounds(view), from)) aimCamera(to);
   });
@@ -43,6 +47,13 @@ export function useKeepInView(view: MapView, spot: Spot | null, comparing: boole
     // The scale depends on the zone, so the position counts as new until the zones have come.
     previous.current = zonesKnown ? spot : null;
   }, [spot, view.height, zonesKnown]);
+
+  // When the card changes height, the map tells only afterwards which ground is left in view.
+  const lookAgain = useEffectEvent(() => spot && follow(spot, spot));
+  useEffect(() => {
+    const timer = setTimeout(lookAgain, 1.5 * GLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [view.height]);
 
   const stepBack = useEffectEvent(() => spot && centreOn(spot, MAP_SCALES.nearby));
   useEffect(() => {

@@ -43,7 +43,7 @@ export function StayCard({ spot, onShowSpot, children }: NearbyProps & { childre
   const length = t("yourStay", { duration: phrases.duration((question.until - at) / MINUTE_MS) });
   const list = {
     spot,
-    best: advice?.place,
+    best: advice?.kind === "cheaper" ? advice.place : undefined,
     describe: (place: NearbyPlace) => ({
       ...phrases.placeForStay(place, at),
       status: statusOfStay(place.outcome),
