@@ -39,8 +39,6 @@ export const place: typeof english = {
   preview: {
     now: "Nu · {{time}}",
     of: "Senere · {{time}}",
-    title: "Se et andet tidspunkt",
-    show: "Vis dette tidspunkt",
     backToNow: "Tilbage til nu",
   },
   picker: { day: "Dag", hour: "Time", minute: "Minut" },

@@ -37,8 +37,6 @@ export const place = {
   preview: {
     now: "Now · {{time}}",
     of: "Preview · {{time}}",
-    title: "See another time",
-    show: "Show this time",
     backToNow: "Back to now",
   },
   picker: { day: "Day", hour: "Hour", minute: "Minute" },

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { GLIDE_MS } from "@/shared/map/canvas/drawing";
 import { PIN } from "@/shared/map/map-marks";
-import { aimCamera, presentScale, scaleAt, showPoint } from "../camera-store";
+import { aimCamera, presentScale, scaleAt } from "../camera-store";
 
 const PIN_MARGIN_POINTS = PIN.height / 2 + 12;
 const POSITION_MARGIN_POINTS = 36;
@@ -38,8 +38,9 @@ export function useKeepInView(view: MapView, spot: Spot | null, comparing: boole
       const closer = sent && scaleAt(to) < MAP_SCALES.district ? scaleAt(to) : Infinity;
       const draggedAway = to === from && !boundsContain(viewBounds(view, CARD_GROWTH_POINTS), to);
       if (leaving && !draggedAway) centreOn(to, Math.min(presentScale(), closer));
-    } else if (from === null || metersBetween(from, to) > LEAP_METERS) showPoint(to);
-    else if (leaving && boundsContain(viewBounds(view), from)) aimCamera(to);
+    } else if (from === null || metersBetween(from, to) > LEAP_METERS) {
+      centreOn(to, comparing ? MAP_SCALES.nearby : scaleAt(to));
+    } else if (leaving && boundsContain(viewBounds(view), from)) aimCamera(to);
   });
 
   useLayoutEffect(() => {
