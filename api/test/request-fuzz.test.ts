@@ -74,6 +74,8 @@ onBothDatabases("fuzzed requests", (engine) => {
         true,
       ],
       id: [target.id],
+      lat: [55.4],
+      lng: [10.39],
       updatedAt: [target.updatedAt],
       email: [email],
       code: [server.mail.mails.find(({ to }) => to === email)?.code ?? "123456"],

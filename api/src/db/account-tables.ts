@@ -1,4 +1,4 @@
-import type { ParkingSession, User, Vehicle } from "@kvarter/core";
+import type { ParkingSession, ReportOutcome, User, Vehicle } from "@kvarter/core";
 
 /** Times are ISO strings in UTC, which sort alike on both databases. Flags are 0 or 1. */
 export interface AccountTables {
@@ -19,6 +19,8 @@ export interface AccountTables {
     sign: string | null;
     terms: string | null;
   };
+  /** `content` is a `Report` as JSON. `userId` is there so that it goes with the account. */
+  reports: ReportOutcome & { id: string; userId: string; receivedAt: string; content: string };
   /** A `subject` is a keyed digest of an e-mail or network address, never the address itself. */
   signInCodes: { subject: string; digest: string; triesLeft: number; expiresAt: string };
   rateCounts: { subject: string; allowance: string; used: number; expiresAt: string };

@@ -1,4 +1,4 @@
-import { TEXT_LIMITS, asksPayment, readSign, statesFee } from "@kvarter/core";
+import { TEXT_LIMITS, readSign, statesFee, zoneKindOf } from "@kvarter/core";
 import type { Duty, Gap, RuleContent, Source, ZoneDraft, ZoneKind } from "@kvarter/core";
 import { memoize } from "es-toolkit/function";
 import type { Place } from "./batch.ts";
@@ -42,13 +42,6 @@ export function hasBareHours(text: string | null): boolean {
   return !isRead() && isRead({ noParking: true });
 }
 
-export function kindOf({ rules, gaps }: ZoneTerms): ZoneKind {
-  if (rules.some(asksPayment)) return "paid";
-  if (rules.length > 0 && rules.every(({ noParking }) => noParking)) return "no_parking";
-  const restricts = rules.some(({ noParking, maxMinutes }) => noParking || maxMinutes);
-  return restricts || gaps.length > 0 ? "time_limited" : "free";
-}
-
 type TownZone = Pick<ZoneDraft, "polygon" | "rules" | "gaps" | "code" | "note"> & {
   /** A zone with no name is named after the town. */
   name: string | null;
@@ -75,7 +68,7 @@ export function townZone(town: Town, { gaps = [], ...zone }: TownZone): Place {
       ...zone,
       name: zone.name ?? municipality,
       municipality,
-      kind: zone.kind ?? kindOf({ rules: zone.rules, gaps }),
+      kind: zone.kind ?? zoneKindOf({ rules: zone.rules, gaps }),
       source: townSource(town, zone.rules, zone.source),
       ...(gaps.length > 0 && { incomplete: true, gaps }),
     },

@@ -61,6 +61,15 @@ export const PERSONAL_DATA: PersonalData[] = [
     },
   },
   {
+    tables: ["reports"],
+    title: { en: "Your reports about signs", da: "Dine meldinger om skilte" },
+    text: {
+      en: "If you tell us that a sign says something else: the spot, the time, your words and any sign that you entered, but never a photo. Our editors see these in order to correct the map, and do not see who sent them. A correction that they make stays on the map.",
+      da: "Hvis du fortæller os, at et skilt siger noget andet: stedet, tidspunktet, dine ord og et skilt, du har indtastet, men aldrig et foto. Vores redaktører ser det for at kunne rette kortet, og de ser ikke, hvem der har sendt det. En rettelse, de laver, bliver stående på kortet.",
+    },
+    kept: WITH_THE_ACCOUNT,
+  },
+  {
     tables: ["takenIds"],
     title: { en: "Ids of vehicles and parking", da: "Id'er for køretøjer og parkeringer" },
     text: {

@@ -31,6 +31,17 @@ const ON_THE_PHONE = [
     },
   },
   {
+    title: { en: "Signs that you have read", da: "Skilte, du har læst" },
+    text: {
+      en: "What each said, and where and when you read it, to mark it on your own map. Our editors get one only if you send it in a report.",
+      da: "Hvad der stod på hvert skilt, og hvor og hvornår du læste det, så det kan vises på dit eget kort. Vores redaktører får kun et skilt, hvis du sender det i en melding.",
+    },
+    kept: {
+      en: "Kept until you remove the sign, sign out or remove the app",
+      da: "Gemmes, til du fjerner skiltet, logger ud eller fjerner appen",
+    },
+  },
+  {
     title: { en: "Where your car stands", da: "Hvor din bil holder" },
     text: {
       en: "Once you say on the checklist that you have parked: the spot, your arrival and your ticks. They are not sent to us unless you press “Park here”, and the ticks never are.",

@@ -1,6 +1,7 @@
 import type { Db } from "../db/connect.ts";
 import type { Tables } from "../db/tables.ts";
 import { Refusal, deletedAccountRefusal } from "../errors.ts";
+import { reportsOf } from "./reports.ts";
 import { sessionsOf } from "./sessions.ts";
 import { vehiclesOf } from "./vehicles.ts";
 
@@ -30,6 +31,7 @@ function recordsOf(db: Db, userId: string) {
   return {
     vehicles: vehiclesOf(db, userId),
     sessions: sessionsOf(db, userId),
+    reports: reportsOf(db, userId),
 
     takeId: (id: string) =>
       db

@@ -1,4 +1,5 @@
 import * as account from "../controllers/account.ts";
+import * as reports from "../controllers/reports.ts";
 import * as sessions from "../controllers/sessions.ts";
 import * as vehicles from "../controllers/vehicles.ts";
 import { endpoint } from "./endpoint.ts";
@@ -26,4 +27,6 @@ export const driverEndpoints = [
   endpoint("put", "/sessions/:id", "driver", sessions.change),
   endpoint("patch", "/sessions/:id", "driver", sessions.change),
   endpoint("delete", "/sessions/:id", "driver", sessions.remove),
+
+  endpoint("post", "/reports", "driver", reports.send),
 ];

@@ -2,6 +2,7 @@ import * as account from "../controllers/account.ts";
 import * as search from "../controllers/catalogue-search.ts";
 import * as history from "../controllers/history.ts";
 import * as imports from "../controllers/imports.ts";
+import * as reports from "../controllers/reports.ts";
 import * as sharedRules from "../controllers/shared-rules.ts";
 import { carPark, operator, zone } from "../controllers/staff-records.ts";
 import { endpoint } from "./endpoint.ts";
@@ -36,6 +37,10 @@ export const staffEndpoints = [
 
   endpoint("get", "/staff/municipalities", "staff", search.municipalities),
   endpoint("get", "/staff/municipality-outlines", "staff", search.municipalityOutlines),
+
+  endpoint("get", "/staff/reports", "staff", reports.list),
+  endpoint("get", "/staff/reports/:id", "staff", reports.read),
+  endpoint("put", "/staff/reports/:id", "staff", reports.settle),
 
   endpoint("get", "/staff/changes", "staff", history.changes),
   endpoint("get", "/staff/changes/:id", "staff", history.change),

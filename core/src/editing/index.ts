@@ -6,3 +6,4 @@ export * from "./price-schedule.ts";
 export * from "./rule-warnings.ts";
 export { rulesFingerprint } from "./same-rules.ts";
 export * from "./typed-words.ts";
+export * from "./zone-from-sign.ts";

@@ -1,4 +1,5 @@
 import { ruleContent, rulesOwnedBy } from "../model/rules.ts";
+import { bareSign, type Signpost } from "../sign/pole/signpost.ts";
 import type { SourcedRuleSet } from "../timeline/terms.ts";
 
 /** The limits that most Danish signs have. */
@@ -12,4 +13,14 @@ export function limitSign(maxMinutes: number): SourcedRuleSet {
     incomplete: true,
     gaps: [{ reason: "fee_unknown" }],
   };
+}
+
+/** The pole that a `limitSign` stands for. Null for any other sign, whose words are not known. */
+export function poleOfLimit(sign: SourcedRuleSet | null): Signpost | null {
+  const minutes =
+    sign?.kind === "time_limited" && sign.rules.length === 1 && sign.rules[0]!.maxMinutes;
+  if (!minutes) return null;
+  const limit =
+    minutes % 60 ? `${minutes} min.` : `${minutes / 60} ${minutes > 60 ? "timer" : "time"}`;
+  return { signs: [{ ...bareSign("parking"), limit }], noPaymentSeen: false };
 }

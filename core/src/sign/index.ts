@@ -1,6 +1,7 @@
 // text/ is the grammar of a sign's wording. pole/ is a signpost as a driver enters it: its signs,
 // their plates and symbols. It hands each plate's wording to text/.
 export * from "./duties.ts";
+export * from "./kept.ts";
 export { PRIVATE_HEADING, plateLines, withoutLine } from "./pole/plate-lines.ts";
 export * from "./pole/read-signpost.ts";
 export * from "./pole/signpost.ts";

@@ -5,5 +5,6 @@ export * from "./error.ts";
 export * from "./history.ts";
 export * from "./imports.ts";
 export * from "./paging.ts";
+export * from "./reports.ts";
 export * from "./staff.ts";
 export * from "./sync.ts";

@@ -8,6 +8,7 @@ import * as priceLists from "./006-price-lists.ts";
 import * as tariffsOf2027 from "./007-tariffs-of-2027.ts";
 import * as savedSources from "./008-saved-sources.ts";
 import * as deletedTokens from "./009-deleted-tokens.ts";
+import * as reports from "./010-reports.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "007-tariffs-of-2027": tariffsOf2027,
   "008-saved-sources": savedSources,
   "009-deleted-tokens": deletedTokens,
+  "010-reports": reports,
 };

@@ -4,6 +4,7 @@ import {
   holdsAlways,
   isRealDate,
   readOpeningHours,
+  zoneKindOf,
 } from "@kvarter/core";
 import type { Operator, RuleContent, Source } from "@kvarter/core";
 import { memoize } from "es-toolkit/function";
@@ -20,7 +21,7 @@ import { stripBeside } from "../osm/strip.ts";
 import { TERM_TAGS, termsOfTags, type TermTags } from "../osm/terms.ts";
 import { readLayer, type Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
-import { gap, kindOf, type ZoneTerms } from "../zone-terms.ts";
+import { gap, type ZoneTerms } from "../zone-terms.ts";
 
 /** The street above or beside these has other rules, so their outlines must not become zones. */
 const OFF_THE_GROUND = new Map<string | null, string>([
@@ -77,7 +78,7 @@ function zoneOf(feature: Feature, { operator, rules, gaps, openHours, source }: 
     throw new Skip("no_rule_of_its_own");
   }
   const exclusive = rules.some((rule) => forCustomers(rule) || forPermitHolders(rule));
-  const kind = kindOf({ rules, gaps });
+  const kind = zoneKindOf({ rules, gaps });
   return {
     operator,
     zone: {

@@ -1,4 +1,5 @@
-import type { SignAnswers } from "../text/doubts.ts";
+import type * as v from "valibot";
+import type { postedSignSchema, signpostSchema } from "../../schemas/signpost.ts";
 
 export const SIGN_FACES = ["parking", "no_parking", "no_stopping", "zone", "private"] as const;
 export type SignFace = (typeof SIGN_FACES)[number];
@@ -23,25 +24,9 @@ export const SYMBOL_SCOPES = ["only", "except"] as const;
 export type SymbolScope = (typeof SYMBOL_SCOPES)[number];
 
 /** A sign and the plate under it, as the driver entered them. */
-export interface PostedSign {
-  face: SignFace;
-  /** In the sign's own words: "2 timer". */
-  limit: string;
-  words: string;
-  hours: Record<HourPrint, string>;
-  symbols: VehicleSymbol[];
-  /** The two are opposites, so neither is assumed. */
-  scope: SymbolScope | null;
-  /** What the driver has answered to the questions of its reading. */
-  answers?: SignAnswers;
-}
+export type PostedSign = v.InferOutput<typeof postedSignSchema>;
 
-export interface Signpost {
-  /** From the top of the pole. They hold together. */
-  signs: PostedSign[];
-  /** The driver has looked for a pay machine and a paid zone's sign, and found neither. */
-  noPaymentSeen: boolean;
-}
+export type Signpost = v.InferOutput<typeof signpostSchema>;
 
 export function bareSign(face: SignFace): PostedSign {
   const hours = { black: "", bracketed: "", red: "" };
