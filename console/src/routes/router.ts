@@ -10,6 +10,9 @@ import { OperatorForm, OperatorPage } from "./operators/operator-page";
 import { OperatorsPage } from "./operators/operators-page";
 import { PriceChangePage } from "./prices/price-change-page";
 import { PricesPage } from "./prices/prices-page";
+import { ReportPage } from "./reports/report-page";
+import { ReportedZoneForm, ReportedZonePage } from "./reports/reported-zone-page";
+import { ReportsPage } from "./reports/reports-page";
 import { CrashPage, MissingPage } from "./shell/error-pages";
 import { Layout, StaffLayout } from "./shell/layouts";
 import { SignInPage } from "./sign-in/sign-in-page";
@@ -87,6 +90,15 @@ const pages = [
     validateSearch: searchParams.municipalities,
     component: MunicipalitiesPage,
   }),
+  createRoute({
+    getParentRoute,
+    path: "reports",
+    validateSearch: searchParams.reports,
+    component: ReportsPage,
+  }),
+  createRoute({ getParentRoute, path: "reports/$id", component: ReportPage }),
+  createRoute({ getParentRoute, path: "reports/$reportId/zones/new", component: ReportedZoneForm }),
+  createRoute({ getParentRoute, path: "reports/$reportId/zones/$id", component: ReportedZonePage }),
   createRoute({
     getParentRoute,
     path: "import",

@@ -4,6 +4,7 @@ import {
   IMPORT_SOURCE_NAMES,
   PRICE_LIST_STATES,
   RECORD_TYPES,
+  REPORT_STATES,
   ZONE_KINDS,
   ZONE_SORTS,
 } from "@kvarter/core";
@@ -37,6 +38,7 @@ export const searchParams = {
     coverage: maybe(v.picklist(COVERAGES)),
     sort: maybe(v.picklist(MUNICIPALITY_SORTS)),
   }),
+  reports: v.object({ page: list.page, state: maybe(v.picklist(REPORT_STATES)) }),
   import: v.object({ source: maybe(v.picklist(IMPORT_SOURCE_NAMES)), saved: text }),
   history: v.object({ ...list, recordType: maybe(v.picklist(RECORD_TYPES)), recordId: text }),
 };

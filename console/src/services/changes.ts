@@ -5,7 +5,7 @@ import { i18n } from "@/i18n/language";
 import { askStaffApi } from "./http";
 import { queryClient } from "./query-client";
 
-const TIME_TO_ACT_MS = 12_000;
+export const TIME_TO_ACT_MS = 12_000;
 
 /** Follows every write: what is on show is read again, and a toast offers the way back. */
 export function announceChange(text: string, { changeId }: Undoable) {

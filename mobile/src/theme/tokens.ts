@@ -72,15 +72,7 @@ const light: Palette = {
 
 export const palettes = { dark, light };
 
-/** Road signs and the parking disc look the same in both themes. */
-export const roadside = {
-  blue: "#0B4EA2",
-  red: "#C8102E",
-  white: "#FFFFFF",
-  black: "#111111",
-  yellow: "#FACC15",
-  pole: "#8A8F98",
-};
+export { roadside } from "@kvarter/core/colors";
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 

@@ -7,7 +7,10 @@ const recordUnder = ({ features }: MapLayerMouseEvent) =>
   features?.[0]?.properties as { id: string; name: string } | undefined;
 
 /** Makes the records that a layer draws act as links to their pages. */
-export function useRecordLayer(layerId: string, to: "/zones/$id" | "/car-parks/$id") {
+export function useRecordLayer(
+  layerId: string,
+  to: "/zones/$id" | "/car-parks/$id" | "/reports/$id",
+) {
   const navigate = useNavigate();
   const [hovered, setHovered] = useState<ReturnType<typeof recordUnder>>();
   const mapProps: MapProps = {

@@ -16,7 +16,7 @@ const REMARK_LOOK = {
   diesel: statusLook.unknown,
 };
 
-function RemarkLine({ kind, text }: Remark) {
+export function RemarkLine({ kind, text }: Remark) {
   const { tone, icon: Icon } = REMARK_LOOK[kind];
   return (
     <p data-tone={tone} className="flex gap-2 text-[13px] wrap-anywhere">

@@ -15,7 +15,7 @@ import { askStaffApi } from "@/services/http";
 import { records } from "@/services/records";
 
 /** Every zone that holds the point, with its rules. */
-async function zonesAt(point: LatLng, signal: AbortSignal): Promise<StaffZone[]> {
+export async function zonesAt(point: LatLng, signal: AbortSignal): Promise<StaffZone[]> {
   const query = { bounds: boundsAround(point, 1) };
   const { zones } = await askStaffApi<ZoneOutlines>("/zone-outlines", { query, signal });
   return Promise.all(new ZoneIndex(zones).at(point).map(({ id }) => records.zone.read(id, signal)));

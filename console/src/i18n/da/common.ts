@@ -24,6 +24,7 @@ export const common: typeof english = {
     carParks: "P-anlæg",
     operators: "Operatører",
     municipalities: "Kommuner",
+    reports: "Meldinger",
     import: "Import",
     history: "Historik",
   },

@@ -22,6 +22,7 @@ export const common = {
     carParks: "Car parks",
     operators: "Operators",
     municipalities: "Municipalities",
+    reports: "Reports",
     import: "Import",
     history: "History",
   },

@@ -8,6 +8,7 @@ export { outline } from "./outline";
 export { prices } from "./prices";
 export { problems } from "./problems";
 export { record } from "./record";
+export { reports } from "./reports";
 export { rules } from "./rules";
 export { signIn } from "./sign-in";
 export { zones } from "./zones";

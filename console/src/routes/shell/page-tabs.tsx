@@ -1,14 +1,17 @@
+import { useQuery } from "@tanstack/react-query";
 import { Link } from "@tanstack/react-router";
 import {
   ArrowDownUp,
   Banknote,
   History,
+  Inbox,
   Landmark,
   Map,
   MapPinned,
   SquareParking,
 } from "lucide-react";
 import { useTranslation } from "react-i18next";
+import { lists } from "@/services/lists";
 
 const PAGES = [
   { to: "/zones", name: "zones", icon: Map },
@@ -16,9 +19,24 @@ const PAGES = [
   { to: "/car-parks", name: "carParks", icon: SquareParking },
   { to: "/operators", name: "operators", icon: Landmark },
   { to: "/municipalities", name: "municipalities", icon: MapPinned },
+  { to: "/reports", name: "reports", icon: Inbox },
   { to: "/import", name: "import", icon: ArrowDownUp },
   { to: "/history", name: "history", icon: History },
 ] as const;
+
+const HIGHEST_COUNT = 99;
+
+function OpenReports() {
+  const { t } = useTranslation("reports");
+  const total = useQuery(lists.reports({ state: "open" })).data?.total;
+  if (!total) return null;
+  return (
+    <span className="min-w-4.5 rounded-full bg-primary px-1 text-center text-[11px]/4.5 font-semibold text-primary-foreground tabular-nums">
+      {total > HIGHEST_COUNT ? `${HIGHEST_COUNT}+` : total}
+      <span className="sr-only"> {t("waiting")}</span>
+    </span>
+  );
+}
 
 export function PageTabs() {
   const { t } = useTranslation();
@@ -35,6 +53,7 @@ export function PageTabs() {
         >
           <Icon className="size-3.5 max-xl:hidden" />
           {t(`tabs.${name}`)}
+          {name === "reports" && <OpenReports />}
         </Link>
       ))}
     </nav>

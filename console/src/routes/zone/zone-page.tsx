@@ -1,6 +1,7 @@
 import { boundsOf, type StaffZone } from "@kvarter/core";
 import { Link } from "@tanstack/react-router";
 import { Banknote } from "lucide-react";
+import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -27,7 +28,7 @@ function DraftPreview({ zoneId }: { zoneId?: string }) {
   );
 }
 
-function ZonePanels({ zoneId }: { zoneId?: string }) {
+function ZonePanels({ zoneId, children }: { zoneId?: string; children: ReactNode }) {
   const { t } = useTranslation("rules");
   const { control, getValues, setValue } = useFormContext<ZoneValues>();
   const kind = useWatch({ control, name: "kind" });
@@ -41,6 +42,7 @@ function ZonePanels({ zoneId }: { zoneId?: string }) {
 
   return (
     <Columns beside={<DraftPreview zoneId={zoneId} />}>
+      {children}
       <ZoneFacts kind={kind} />
       <PriceListOffer />
       <OutlinePanel zoneId={zoneId} kind={kind} />
@@ -51,7 +53,14 @@ function ZonePanels({ zoneId }: { zoneId?: string }) {
   );
 }
 
-export function ZoneForm({ record }: { record?: StaffZone }) {
+interface Props {
+  record?: StaffZone;
+  editing?: typeof ZONE_EDITING;
+  /** Stands above the form's panels. */
+  children?: ReactNode;
+}
+
+export function ZoneForm({ record, editing = ZONE_EDITING, children }: Props) {
   const { t } = useTranslation("zones");
   const sharedRules = record && record.rules.length > 0 && (
     <Button asChild icon={Banknote}>
@@ -62,12 +71,12 @@ export function ZoneForm({ record }: { record?: StaffZone }) {
   );
   return (
     <RecordPage
-      editing={ZONE_EDITING}
+      editing={editing}
       record={record}
       about={record && <ZoneLocation {...record} bounds={boundsOf(record.polygon)} />}
       actions={sharedRules}
     >
-      <ZonePanels zoneId={record?.id} />
+      <ZonePanels zoneId={record?.id}>{children}</ZonePanels>
     </RecordPage>
   );
 }

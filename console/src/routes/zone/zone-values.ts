@@ -1,4 +1,4 @@
-import { checkZone, type Gap, type StaffZone, type ZoneDraft } from "@kvarter/core";
+import { checkZone, type Gap, type RuledZone, type StaffZone, type ZoneDraft } from "@kvarter/core";
 import type { Editing } from "@/components/record/use-record-form";
 import { plainText } from "@/forms/formats";
 import { ruleValues, uncheckedRule } from "@/forms/rule-values";
@@ -6,7 +6,7 @@ import { sourceValues, uncheckedSource } from "@/forms/source-values";
 import { readNumber } from "@/forms/typed-text";
 import { records } from "@/services/records";
 
-function valuesOf(zone?: StaffZone) {
+export function zoneValues(zone?: Partial<RuledZone>) {
   return {
     name: zone?.name ?? "",
     code: zone?.code ?? "",
@@ -17,7 +17,7 @@ function valuesOf(zone?: StaffZone) {
     note: zone?.note ?? "",
     openHours: zone?.openHours ?? "",
     polygon: zone?.polygon ?? null,
-    rules: zone?.rules.map(ruleValues) ?? [],
+    rules: zone?.rules?.map(ruleValues) ?? [],
     accuracyMeters: plainText(zone?.accuracyMeters),
     incomplete: zone?.incomplete ?? false,
     gaps: zone?.gaps?.map((gap): Required<Gap> => ({ text: "", ...gap })) ?? [],
@@ -25,7 +25,7 @@ function valuesOf(zone?: StaffZone) {
   };
 }
 
-export type ZoneValues = ReturnType<typeof valuesOf>;
+export type ZoneValues = ReturnType<typeof zoneValues>;
 
 export function uncheckedZone(values: ZoneValues) {
   return {
@@ -41,6 +41,6 @@ export function uncheckedZone(values: ZoneValues) {
 
 export const ZONE_EDITING: Editing<StaffZone, ZoneValues, ZoneDraft> = {
   records: records.zone,
-  valuesOf,
+  valuesOf: zoneValues,
   check: (values) => checkZone(uncheckedZone(values)),
 };
