@@ -32,7 +32,7 @@ export function changedFields<Changes extends object>(
 }
 
 /** What is beyond the bounds of any real sign is not kept, and leaves the rest in doubt. */
-function keptSign(sign: SourcedRuleSet): SignRules {
+export function signOfStay(sign: SourcedRuleSet): SignRules {
   const whole = v.safeParse(signRulesSchema, sign);
   if (whole.success) return whole.output;
   const rules = sign.rules.filter((rule) => v.is(ruleSchema, rule)).slice(0, MOST_SIGN_RULES);
@@ -61,7 +61,7 @@ export function stayAt(place: Place, arrivedAt: Instant, vehicleId: string | nul
     lng: spot.lng,
     vehicleId,
     carParkId: place.carPark?.id ?? null,
-    sign: sign && keptSign(sign),
+    sign: sign && signOfStay(sign),
     mayUseBay: place.mayUseBay,
     followsRules: true,
     zoneId: place.zoneId,

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { isBlank } from "../driver/blank.ts";
 import { DENMARK_BOUNDS } from "../geo/measure.ts";
 import { between, reference, timestamp, uuid } from "./fields.ts";
 import { signpostSchema } from "./signpost.ts";
@@ -23,4 +24,4 @@ export const reportSchema = v.object({
 export type Report = v.InferOutput<typeof reportSchema>;
 
 export const saysNothing = ({ pole, words }: Pick<Report, "pole" | "words">) =>
-  !pole && !words.trim();
+  !pole && isBlank(words);

@@ -9,7 +9,9 @@ import { CarParkDetailPage } from "@/features/place/pages/car-park-detail-page";
 import { GeneralRulesPage } from "@/features/place/pages/general-rules-page";
 import { ZoneDetailPage } from "@/features/place/pages/zone-detail-page";
 import { PaywallPage } from "@/features/plan/pages/paywall-page";
+import { KeptSignPage } from "@/features/signs/pages/kept-sign-page";
 import { ReadSignPage } from "@/features/signs/pages/read-sign-page";
+import { ReportPage } from "@/features/signs/pages/report-page";
 import { VehicleFormPage } from "@/features/vehicles/pages/vehicle-form-page";
 import type { StackRoutes } from "@/navigation/routes";
 import { usePreferences } from "@/services/preferences";
@@ -34,6 +36,8 @@ export function Pages() {
           <Stack.Screen name="ParkHere" component={ParkHerePage} />
           <Stack.Screen name="EarlierStay" component={EarlierStayPage} />
           <Stack.Screen name="ReadSign" component={ReadSignPage} />
+          <Stack.Screen name="KeptSign" component={KeptSignPage} />
+          <Stack.Screen name="Report" component={ReportPage} />
           <Stack.Screen name="VehicleForm" component={VehicleFormPage} />
           <Stack.Screen name="Paywall" component={PaywallPage} />
           <Stack.Screen name="SignIn" component={SignInPage} />

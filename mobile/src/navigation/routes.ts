@@ -1,4 +1,4 @@
-import type { EarlierStay, PlaceRef, Spot } from "@kvarter/core";
+import type { EarlierStay, PlaceRef, Signpost, Spot } from "@kvarter/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -15,6 +15,8 @@ export type Destination = {
   [Name in keyof SubscriberRoutes]: { name: Name; params: SubscriberRoutes[Name] };
 }[keyof SubscriberRoutes];
 
+export type ReportSubject = Pick<PlaceRef, "spot" | "carParkId"> & { pole?: Signpost | null };
+
 export type StackRoutes = SubscriberRoutes & {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
@@ -24,9 +26,11 @@ export type StackRoutes = SubscriberRoutes & {
   About: undefined;
   EarlierStay: EarlierStay;
   Checklist: { place: PlaceRef };
+  KeptSign: { spot: Spot };
+  Report: ReportSubject;
   /** `trialUsed` is for a driver who signed in to get a free month, and has had it. */
   Paywall: { next?: Destination; trialUsed?: boolean };
-  SignIn: { next?: Destination };
+  SignIn: { next?: Destination | { name: "Report"; params: ReportSubject } };
 };
 
 export type PageProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -7,6 +7,8 @@ const writeSchema = v.object({
   body: v.optional(v.unknown()),
   /** There is nothing to do, and nothing to tell, if the server has no such record. */
   ifPresent: v.optional(v.boolean()),
+  /** No other write rests on it, so it steps aside if the server says "too many". */
+  canWait: v.optional(v.boolean()),
 });
 
 export type Write = v.InferOutput<typeof writeSchema>;
@@ -17,6 +19,9 @@ export const useWriteQueue = createStoredState("write-queue", {
     writes: v.fallback(soundItems(writeSchema), []),
     /** Set aside until the plan returns, so that they hold up nothing else. Oldest first. */
     held: v.fallback(soundItems(writeSchema), []),
+    /** Set aside until the time that the server named. */
+    postponed: v.fallback(soundItems(writeSchema), []),
+    postponedUntil: v.fallback(v.number(), 0),
     /** Since when the oldest has failed on a server that otherwise works. */
     stuckSince: orNull(v.number()),
     /** The latest write that the server refused, until the driver has seen that. */
@@ -24,12 +29,17 @@ export const useWriteQueue = createStoredState("write-queue", {
     /** A write could not be read back from storage, and the driver has yet to see that. */
     damaged: v.fallback(v.boolean(), false),
   },
-  inspect: ({ writes, held = [] }) =>
-    v.is(v.array(v.array(writeSchema)), [writes, held]) ? {} : { damaged: true },
+  inspect: ({ writes, held = [], postponed = [] }) =>
+    v.is(v.array(v.array(writeSchema)), [writes, held, postponed]) ? {} : { damaged: true },
 });
 
 /** By the first part of a write's path. Each has its words under `account:sync`. */
-const SUBJECTS = { account: "vehicle", vehicles: "vehicle", sessions: "parking" } as const;
+const SUBJECTS = {
+  account: "vehicle",
+  vehicles: "vehicle",
+  sessions: "parking",
+  reports: "report",
+} as const;
 
 export function subjectOf({ path }: Write) {
   const [, collection = ""] = path.split("/");
@@ -62,4 +72,19 @@ export function settleWrite(write: Write, outcome: "accepted" | "refused" | "hel
 export function releaseHeldWrites() {
   const { writes, held } = useWriteQueue.getState();
   if (held.length > 0) useWriteQueue.setState({ writes: [...held, ...writes], held: [] });
+}
+
+export function postponeWrite(write: Write, until: number) {
+  useWriteQueue.setState(({ writes, postponed }) => ({
+    writes: writes.filter((waiting) => waiting !== write),
+    postponed: [...postponed, write],
+    postponedUntil: until,
+    stuckSince: null,
+  }));
+}
+
+export function releasePostponedWrites(now: number) {
+  const { writes, postponed, postponedUntil } = useWriteQueue.getState();
+  if (postponed.length === 0 || now < postponedUntil) return;
+  useWriteQueue.setState({ writes: [...writes, ...postponed], postponed: [] });
 }

@@ -1,6 +1,7 @@
-import { HOUR_MS, bareSign, isFarFrom } from "@kvarter/core";
+import { HOUR_MS, bareSign, isAtSign } from "@kvarter/core";
 import type { Instant, PostedSign, SignFace, SignQuestion, Signpost, Spot } from "@kvarter/core";
 import { createState } from "@/services/app-state";
+import { signKeptAt } from "@/state/kept-signs";
 
 interface PoleDraft extends Signpost {
   /** The sign that the controls change. One past the last while its face is being picked. */
@@ -16,9 +17,11 @@ export const clearPole = () => usePole.setState(BLANK);
 
 /** What was entered is kept for a driver who comes back to the same pole, and for no other. */
 export function openPoleAt(spot: Spot, now: Instant) {
-  const { opened } = usePole.getState();
-  if (opened && Math.abs(now - opened.at) < HOUR_MS && !isFarFrom(opened.spot, spot)) return;
-  usePole.setState({ ...BLANK, opened: { spot, at: now } });
+  const { opened, signs } = usePole.getState();
+  const isSame =
+    opened && isAtSign(opened.spot, spot) && signKeptAt(opened.spot) === signKeptAt(spot);
+  if (isSame && signs.length > 0 && Math.abs(now - opened.at) < HOUR_MS) return;
+  usePole.setState({ ...BLANK, ...signKeptAt(spot)?.pole, opened: { spot, at: now } });
 }
 
 export const selectSign = (current: number) => usePole.setState({ current });

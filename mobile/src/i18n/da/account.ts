@@ -60,11 +60,13 @@ export const account: typeof english = {
     refused: {
       vehicle: "En ændring af et køretøj blev ikke gemt",
       parking: "Din parkering blev ikke gemt på din konto",
+      report: "Din melding blev ikke sendt",
       other: "En ændring blev ikke gemt",
     },
     refusedNote: {
       vehicle: "Ændringen blev afvist. Tjek dine køretøjer, og prøv igen.",
       parking: "En påmindelse, der er sat på denne telefon, virker stadig.",
+      report: "Kvarter tog ikke imod den. Du kan sende den igen fra kortet.",
       other: "Ændringen blev afvist. Prøv igen.",
     },
     damaged: "En ændring kan være gået tabt",

@@ -9,5 +9,6 @@ export { onboarding } from "./onboarding";
 export { parking } from "./parking";
 export { place } from "./place";
 export { plan } from "./plan";
+export { reports } from "./reports";
 export { signs } from "./signs";
 export { vehicles } from "./vehicles";

@@ -56,11 +56,13 @@ export const account = {
     refused: {
       vehicle: "A vehicle change was not saved",
       parking: "Your parking was not saved to your account",
+      report: "Your report was not sent",
       other: "A change was not saved",
     },
     refusedNote: {
       vehicle: "Your account did not accept it. Check your vehicles and make the change again.",
       parking: "A reminder that is running on this phone still works.",
+      report: "Kvarter did not accept it. You can send it again from the map.",
       other: "Your account did not accept it. Make the change again.",
     },
     damaged: "A change may have been lost",

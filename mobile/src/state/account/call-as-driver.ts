@@ -10,6 +10,15 @@ import { useToken } from "./store";
 
 export class ServerFault extends Error {}
 
+export class ServerBusy extends Error {
+  readonly waitMs: number;
+
+  constructor({ body }: ApiReply) {
+    super("The server is busy.");
+    this.waitMs = (Number(Object(body).retryAfterSeconds) || 0) * 1000;
+  }
+}
+
 /**
  * Resolves with the server's last word on a call, yes or no. Rejects if the call is worth making
  * again later, or if the answer is for a driver who has since left.
@@ -32,6 +41,6 @@ export async function callAsDriver({ method, path, body }: ApiCall): Promise<Api
     throw new Error("The driver must sign in again.");
   }
   if (reply.status >= 500) throw new ServerFault(`The server answered ${reply.status}.`);
-  if (reply.status === 408 || reply.status === 429) throw new Error("The server is busy.");
+  if (reply.status === 408 || reply.status === 429) throw new ServerBusy(reply);
   return reply;
 }

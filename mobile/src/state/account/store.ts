@@ -33,7 +33,9 @@ export function useMustSignInAgain(): boolean {
 }
 
 export function useHasUnsentChanges(): boolean {
-  const queued = useWriteQueue(({ writes, held }) => writes.length + held.length > 0);
+  const queued = useWriteQueue(
+    ({ writes, held, postponed }) => writes.length + held.length + postponed.length > 0,
+  );
   return useAccount(({ receipt }) => receipt !== null) || queued;
 }
 

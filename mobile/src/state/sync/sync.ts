@@ -4,8 +4,9 @@ import { i18n } from "@/i18n/language";
 import { openOnTop } from "@/navigation/navigator";
 import { services } from "@/services/services";
 import { releaseHeldWrites, settleWrite, subjectOf } from "@/services/write-queue";
+import { postponeWrite, releasePostponedWrites } from "@/services/write-queue";
 import { useWriteQueue, type Write } from "@/services/write-queue";
-import { callAsDriver, ServerFault } from "../account/call-as-driver";
+import { callAsDriver, ServerBusy, ServerFault } from "../account/call-as-driver";
 import { deliverReceipt } from "../account/receipt";
 import { updateUser, useAccount } from "../account/store";
 import { announceActiveVehicle } from "../vehicles/actions";
@@ -20,9 +21,10 @@ export async function syncAccount(signal: AbortSignal) {
     toast({ tone: "bad", ...i18n.t("plan:trouble.refused", { returnObjects: true }) });
   }
   releaseWithPlan();
+  releasePostponedWrites(services().clock.now());
   while (!signal.aborted) {
     const [oldest] = useWriteQueue.getState().writes;
-    if (oldest) await deliverWrite(oldest);
+    if (oldest) await deliverWrite(oldest).catch((error) => postponeOrThrow(oldest, error));
     else if (await pullAccount()) return;
   }
 }
@@ -49,6 +51,11 @@ async function deliverWrite(write: Write) {
   }
   settleWrite(write, "refused");
   toast({ tone: "bad", title: i18n.t(`account:sync.refused.${subjectOf(write)}`) });
+}
+
+function postponeOrThrow(write: Write, error: unknown) {
+  if (!write.canWait || !(error instanceof ServerBusy) || error.waitMs <= 0) throw error;
+  postponeWrite(write, services().clock.now() + error.waitMs);
 }
 
 /** Whether the oldest write has held up the rest for long enough. An outage does not count. */

@@ -10,13 +10,15 @@ import { useAccount, useUser } from "@/state/account/store";
 import { SignInCard } from "../components/sign-in-card";
 
 export function SignInPage({ navigation, route }: PageProps<"SignIn">) {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "reports"]);
   const [returning] = useState(useUser() !== null);
   const { next } = route.params;
+  const why = next?.name === "Report" ? "reports:signInWhy" : "signIn.why";
 
   function carryOn() {
     // On a slow line the driver may have left this page before the answer came.
     if (!navigation.isFocused()) return;
+    if (next?.name === "Report") return navigation.replace(next.name, next.params);
     const entitled = hasPlan(useAccount.getState().user, services().clock.now());
     // A new driver was promised a free month, both by this page and on the way to it.
     if (!entitled && (next || !returning)) {
@@ -29,7 +31,7 @@ export function SignInPage({ navigation, route }: PageProps<"SignIn">) {
     <Page
       back
       title={t(returning ? "signIn.again" : "signIn.title")}
-      facts={t(returning ? "signIn.againNote" : "signIn.why")}
+      facts={t(returning ? "signIn.againNote" : why)}
     >
       <SignInCard onSignedIn={carryOn} />
       {returning ? (

@@ -14,6 +14,7 @@ import { useMapMarks, type Corners } from "../hooks/use-map-marks";
 import { useOverview } from "../hooks/use-overview";
 import { useReadAhead } from "../hooks/use-read-ahead";
 import { useCarMarks } from "./car-on-map";
+import { useSignMarks } from "./sign-marks";
 
 interface ZoneMapProps {
   frame: Frame;
@@ -36,7 +37,16 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
   const { zones, highlights, ...scene } = useZoneAreas(view, pin ?? fix, { at, until });
   const dots = useOverview(view);
   const areas = useMemo(() => [...zones, ...dots], [zones, dots]);
-  const marks = useMapMarks({ ...scene, view: uncovered, pin, fix, car: useStay(), corners });
+  const ownSigns = useSignMarks(view);
+  const marks = useMapMarks({
+    ...scene,
+    view: uncovered,
+    pin,
+    fix,
+    car: useStay(),
+    ownSigns,
+    corners,
+  });
   const car = useCarMarks();
   useKeepInView(uncovered, pin ?? fix, until !== null);
   useReadAhead(view);
@@ -47,7 +57,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
       camera={aimed}
       zones={areas}
       highlights={highlights}
-      marks={[...marks, ...car, ...spotMarks(pin, fix)]}
+      marks={[...marks, ...ownSigns, ...car, ...spotMarks(pin, fix)]}
       creditsLift={bottom}
       onTap={placePin}
       onSettle={settleCamera}

@@ -13,6 +13,7 @@ import { placePin } from "@/state/focus";
 import { size, space } from "@/theme/tokens";
 import { aimCamera, presentScale } from "../camera-store";
 import { CarParkMark, TermsLabel } from "../components/place-marks";
+import { SIGN_MARK } from "../components/sign-marks";
 
 const CREDITS = { width: 240, height: 28 };
 const ZOOM_PER_TAP = 3;
@@ -31,6 +32,7 @@ interface Scene {
   pin: LatLng | null;
   fix: LatLng | null;
   car: LatLng | null;
+  ownSigns: Mark[];
   corners: Corners;
 }
 
@@ -39,6 +41,7 @@ function takenBoxes({
   pin,
   fix,
   car,
+  ownSigns,
   corners,
 }: Omit<Scene, "placeIndex" | "shapes" | "read">) {
   const { width, height } = view;
@@ -55,10 +58,12 @@ function takenBoxes({
   for (const dot of [fix, car]) {
     if (dot) taken.push({ ...toScreen(view, dot), width: HALO_SIDE, height: HALO_SIDE });
   }
-  if (pin) {
-    const { x, y } = toScreen(view, pin);
-    taken.push({ x, y: y - PIN.height / 2, ...PIN });
+  function stand(point: LatLng, mark: Size) {
+    const { x, y } = toScreen(view, point);
+    taken.push({ x, y: y - mark.height / 2, ...mark });
   }
+  if (pin) stand(pin, PIN);
+  for (const { point } of ownSigns) stand(point, SIGN_MARK);
   return taken;
 }
 
@@ -74,6 +79,7 @@ export function useMapMarks({
   pin,
   fix,
   car,
+  ownSigns,
   corners,
 }: Scene): Mark[] {
   const { t } = useTranslation("map");
@@ -112,9 +118,23 @@ export function useMapMarks({
 
     const wording = ({ terms, stay }: MapReading) =>
       stay ? phrases.stayLabel(stay) : phrases.mapLabel(terms);
-    const taken = takenBoxes({ view, pin, fix, car, corners });
+    const taken = takenBoxes({ view, pin, fix, car, ownSigns, corners });
     const { labels, signs } = placeMarks({ placeIndex, view, shapes, read, wording, taken });
     return [...labels.map(labelMark), ...signs.map(signMark)];
-  }, [placeMarks, placeIndex, view, shapes, read, phrases, pin, fix, car, corners, t, navigation]);
+  }, [
+    placeMarks,
+    placeIndex,
+    view,
+    shapes,
+    read,
+    phrases,
+    pin,
+    fix,
+    car,
+    ownSigns,
+    corners,
+    t,
+    navigation,
+  ]);
   return useSteady(marks, alike);
 }

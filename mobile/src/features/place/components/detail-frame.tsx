@@ -14,6 +14,8 @@ import { StatusBadge } from "@/shared/place/status-badge";
 import { useBayLine } from "@/shared/place/use-bay-line";
 import { useOfflineNote } from "@/shared/place/use-offline-note";
 import type { Place } from "@/shared/place/use-place";
+import { ReportLink } from "@/shared/sign/report-link";
+import { reportAbout } from "@/shared/sign/use-open-report";
 import { useViewedTime } from "@/state/viewed-time";
 import { PreviewStrip } from "./preview-strip";
 import { DaySchedule, NowAndNext } from "./schedule";
@@ -93,6 +95,7 @@ export function DetailFrame({
         {next && <WeekOverview timeline={timeline} at={at} />}
       </Column>
       {children}
+      <ReportLink about={reportAbout(place)} />
     </Page>
   );
 }

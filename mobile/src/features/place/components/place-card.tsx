@@ -1,5 +1,5 @@
 import { metersBetween, positionErrorMeters, spotFactsOf } from "@kvarter/core";
-import type { BayHolder, LatLng, PlaceRef, Spot } from "@kvarter/core";
+import type { BayHolder, KeptSign, LatLng, PlaceRef, Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +13,8 @@ import { usePlace, type Place } from "@/shared/place/use-place";
 import { Remarks } from "@/shared/place/verdict";
 import { useViewedTime } from "@/state/viewed-time";
 import { useCardLines } from "../hooks/use-card-lines";
+import { useKeptReading } from "../hooks/use-kept-reading";
+import type { SignChoice } from "../hooks/use-sign-lines";
 import { QuietLines, RankedLines } from "./card-lines";
 import { NearestKnown } from "./nearby/nearest-known";
 import { StayCard } from "./nearby/stay-card";
@@ -30,7 +32,12 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { previewing } = useViewedTime();
   const [claim, setClaim] = useState<PlaceRef | null>(null);
   const atClaim = claim && metersBetween(claim.spot, spot) <= positionErrorMeters(spot);
-  const wanted = { spot, mayUseBay: atClaim ? claim.mayUseBay : null };
+  const reading = useKeptReading(spot);
+  const [chosenSign, setChosenSign] = useState<KeptSign | null>(null);
+  const sign = reading?.kept === chosenSign ? reading.sign : null;
+  // Back at the sign another day, the driver is asked again.
+  if (chosenSign && !sign) setChosenSign(null);
+  const wanted = { spot, sign, mayUseBay: atClaim ? claim.mayUseBay : null };
   const place = usePlace(wanted, { anew: previewing });
   if (!place) return null;
   if (place.coverage.state !== "complete") return <CoverageNotice {...place} />;
@@ -39,12 +46,14 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
       wanted={wanted}
       place={place}
       onShowSpot={onShowSpot}
+      reading={reading}
+      onChooseSign={setChosenSign}
       onClaimBay={(mayUseBay) => setClaim({ spot, mayUseBay })}
     />
   );
 }
 
-interface AnswerCardProps extends Pick<PlaceCardProps, "onShowSpot"> {
+interface AnswerCardProps extends Pick<PlaceCardProps, "onShowSpot">, SignChoice {
   wanted: PlaceRef;
   place: Place;
   onClaimBay(holder: BayHolder | null): void;

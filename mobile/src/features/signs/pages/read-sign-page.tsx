@@ -11,6 +11,7 @@ import type { PageProps } from "@/navigation/routes";
 import { GeneralRulesLink } from "@/shared/place/general-rules-link";
 import { RuleList } from "@/shared/place/rule-list";
 import { StatusBadge } from "@/shared/place/status-badge";
+import { KeptNote } from "../components/kept-note";
 import { LineByLine } from "../components/line-by-line";
 import { PlateEditor } from "../components/plate-editor";
 import { PoleEditor } from "../components/pole-editor";
@@ -87,7 +88,10 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
             />
           </Section>
         ))}
-      <GeneralRulesLink />
+      <Column>
+        {verdict && !assumed && <KeptNote {...verdict} />}
+        <GeneralRulesLink />
+      </Column>
     </Page>
   );
 }

@@ -1,0 +1,74 @@
+import { isSession, plateLines, rulesFingerprint, signOfStay, type KeptSign } from "@kvarter/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { CardLine } from "@/shared/place/card-line";
+import type { Place } from "@/shared/place/use-place";
+import { canReport, reportAbout, useOpenReport } from "@/shared/sign/use-open-report";
+import { useReadDate } from "@/shared/sign/use-read-date";
+import { changeStay } from "@/state/stay/actions";
+import type { KeptReading } from "./use-kept-reading";
+
+/** A plate that says more is left to the answer. */
+const LONGEST_GIST = 24;
+
+export interface SignChoice {
+  reading: KeptReading;
+  onChooseSign(kept: KeptSign | null): void;
+}
+
+function gistOf({ pole: { signs } }: KeptSign): string | null {
+  if (signs.length > 1 || signs[0]!.face !== "parking" || signs[0]!.symbols.length > 0) return null;
+  const gist = plateLines(signs[0]!)
+    .map(({ text }) => text)
+    .join(" ");
+  return gist && gist.length <= LONGEST_GIST ? gist : null;
+}
+
+/** The offer of a kept sign, the way back from a sign, and the way to report one. */
+export function useSignLines(place: Place, { reading, onChooseSign }: SignChoice): CardLine[] {
+  const { t } = useTranslation(["reports", "place"]);
+  const navigation = useNavigation();
+  const openReport = useOpenReport();
+  const readDate = useReadDate();
+  const { stay, sign } = place;
+  const lines: CardLine[] = [];
+
+  if (reading) {
+    const { kept } = reading;
+    const [date, gist] = [readDate(kept), gistOf(kept)];
+    const applied = sign && rulesFingerprint(sign.rules) === rulesFingerprint(reading.sign.rules);
+    lines.push(
+      applied
+        ? {
+            rank: "sign",
+            lead: t("kept.read", { date }),
+            text: t("kept.manage"),
+            onPress: () =>
+              navigation.navigate("KeptSign", { spot: { lat: kept.lat, lng: kept.lng } }),
+          }
+        : {
+            rank: "sign",
+            lead: t("kept.use"),
+            text: t(gist ? "kept.gist" : "kept.from", { gist, date }),
+            onPress: () =>
+              stay ? changeStay(stay, { sign: signOfStay(reading.sign) }) : onChooseSign(kept),
+          },
+    );
+  }
+
+  // A sign takes one tap to apply, and so must take no more to take back. The arrival is kept.
+  if (sign && !isSession(stay)) {
+    const onPress = () => {
+      onChooseSign(null);
+      if (stay) changeStay(stay, { sign: null });
+    };
+    if (stay || sign === reading?.sign)
+      lines.push({ rank: "quiet", text: t("place:wrongSign"), onPress });
+  }
+
+  if (canReport(place)) {
+    const onPress = () => openReport(reportAbout(place));
+    lines.push({ rank: "quiet", text: t(sign ? "tellUs" : "title"), onPress });
+  }
+  return lines;
+}
