@@ -174,6 +174,17 @@ describe("a 401", () => {
     expect(notifications.waiting()).toHaveLength(1);
   });
 
+  test("from a restored server that lacks the account costs no reminder", async () => {
+    const { api } = await launchParked();
+    await api.lose("users");
+    await reconnect();
+    await signInAs(api);
+    expect(notifications.waiting()).toHaveLength(1);
+    const { token } = await api.issueToken(EMAIL);
+    const { body } = await api.answer({ method: "GET", path: "/sessions", token });
+    expect(body).toMatchObject([{ state: "active" }]);
+  });
+
   test("followed by another account's sign-in clears what was waiting", async () => {
     const { api, elsewhere } = await loseSignIn();
     await signInAs(api, "other@example.com");
@@ -265,7 +276,7 @@ describe("leaving", () => {
   });
 
   test("a deletion on another phone clears this one, and invites no sign-in", async () => {
-    const { elsewhere } = await launchParked();
+    const { api, elsewhere } = await launchParked();
     await press("Vehicles", "tab");
     await press("Edit Family car");
     await elsewhere("DELETE", "/account");
@@ -274,6 +285,8 @@ describe("leaving", () => {
     expect(screen.queryByText("Sign in again")).toBeNull();
     await press("Account", "tab");
     await expectNothingKept();
+    await signInAs(api);
+    expect(screen.queryByText("Your account is deleted")).toBeNull();
   });
 
   test("a deletion whose answer was lost is learnt of when the line returns", async () => {

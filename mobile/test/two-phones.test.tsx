@@ -36,6 +36,8 @@ test("a first car added offline gives way to the other phone's, and the driver i
   await elsewhere("DELETE", `/vehicles/${id}`);
   await wakeUp();
   await expectShown("You no longer have an active vehicle");
+  await press("Set as active: Runabout");
+  expect(screen.queryByText("You no longer have an active vehicle")).toBeNull();
 });
 
 test("a session ended on the other phone stops reminding within a minute", async () => {
@@ -73,7 +75,7 @@ test.each([
   async (plan, sent) => {
     const { api, elsewhere } = await arrive();
     await parkFromMap();
-    await api.loseSessions();
+    await api.lose("sessions", "takenIds");
     await api.setPlan(EMAIL, plan);
     await wakeUp();
     await wakeUp();

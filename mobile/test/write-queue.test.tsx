@@ -191,6 +191,10 @@ describe("changes to vehicles that arrive after the trial has ended", () => {
     await restart();
     await press("Vehicles", "tab");
     await screen.findByText("Changes to Estate, Work van are waiting");
+    await press("Account", "tab");
+    await press("Sign out");
+    await screen.findByText(/waiting for your plan, and are lost/);
+    await press("Cancel");
     await api.setPlan(EMAIL, "active");
     await reconnect();
     await letTimePass(100);

@@ -83,9 +83,11 @@ inChromium("the driver's account", (product) => {
     await page.evaluate(() =>
       addEventListener("click", ({ target }) => (window.inApp = !!target.closest("main")), true),
     );
+    const lastTapReachedPage = () => page.evaluate(() => window.inApp);
     async function tapTwice(name) {
+      expect(await lastTapReachedPage()).toBe(true);
       await page.getByRole("button", { name, exact: true }).dblclick({ delay: 30 });
-      expect(await page.evaluate(() => window.inApp), name).toBe(false);
+      expect(await lastTapReachedPage(), name).toBe(false);
     }
     await press(page, "Account", "tab");
     for (const closing of ["Cancel", "Close"]) {

@@ -98,10 +98,9 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
 
     /** A call from another phone, whose connection is always good. */
     answer,
-    /** As if a backup from before any parking had been restored. */
-    async loseSessions() {
-      await deps.db.deleteFrom("sessions").execute();
-      await deps.db.deleteFrom("takenIds").execute();
+    /** Empties tables, as restoring an older backup would. */
+    async lose(...tables) {
+      for (const table of tables) await deps.db.deleteFrom(table).execute();
     },
     codeFor: (email) => codes.get(email),
     setPlan: (email, status) => tablesMade.then(() => setPlan(deps, email, status)),

@@ -96,6 +96,7 @@ export const account: typeof english = {
     confirm: "Ja, log ud",
     unsent: "Nogle ændringer er ikke sendt",
     unsentNote: "De går tabt, hvis du logger ud nu. Gå online først, hvis du vil beholde dem.",
+    heldNote: "De venter på dit abonnement og går tabt, hvis du logger ud nu.",
     done: "Du er logget ud",
   },
   deletion: {

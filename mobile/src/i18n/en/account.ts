@@ -92,6 +92,7 @@ export const account = {
     confirm: "Yes, sign out",
     unsent: "Some changes have not been sent",
     unsentNote: "They are lost if you sign out now. Go online first to keep them.",
+    heldNote: "They are waiting for your plan, and are lost if you sign out now.",
     done: "You are signed out",
   },
   deletion: {

@@ -6,7 +6,7 @@ import type { ApiCall, ApiReply } from "@/services/api";
 import { services } from "@/services/services";
 import { tokenStore } from "@/services/token-store";
 import { forgetAccount } from "./forget";
-import { useToken } from "./store";
+import { onUserChange, useToken } from "./store";
 
 export class ServerFault extends Error {}
 
@@ -31,7 +31,8 @@ export async function callAsDriver({ method, path, body }: ApiCall): Promise<Api
   if (reply.status === 401 && (reply.body as ErrorBody | null)?.accountDeleted) {
     await forgetAccount();
     const [title, text] = [i18n.t("account:deletion.done"), i18n.t("account:deletion.cleared")];
-    toast({ tone: "info", title, text, lasting: true });
+    const takeBack = toast({ tone: "info", title, text, lasting: true });
+    onUserChange(takeBack);
     throw new Error("The account has been deleted.");
   }
   if (reply.status === 401) {

@@ -39,6 +39,15 @@ export function useHasUnsentChanges(): boolean {
   return useAccount(({ receipt }) => receipt !== null) || queued;
 }
 
+/** Calls back once, when the user or their active vehicle next changes. */
+export function onUserChange(listener: () => void) {
+  const stop = useAccount.subscribe(({ user }, { user: before }) => {
+    if (user?.id === before?.id && user?.activeVehicleId === before?.activeVehicleId) return;
+    stop();
+    listener();
+  });
+}
+
 /** Changes the phone's copy only. The next sync has the last word. */
 export function updateUser(change: Partial<User>) {
   useAccount.setState(({ user }) => ({ user: user && { ...user, ...change } }));

@@ -4,7 +4,7 @@ import { i18n } from "@/i18n/language";
 import { newId } from "@/services/new-id";
 import { services } from "@/services/services";
 import { queueWrite, recordIdOf, useWriteQueue, type Write } from "@/services/write-queue";
-import { updateUser, useAccount } from "../account/store";
+import { onUserChange, updateUser, useAccount } from "../account/store";
 import { registerSyncedStore } from "../sync/synced-stores";
 import { useVehicleStore } from "./store";
 
@@ -72,5 +72,7 @@ export function announceActiveVehicle(before: User | null) {
   const title = active
     ? i18n.t("account:sync.nowActive", { name: active.name })
     : i18n.t("account:sync.noneActive");
-  toast({ tone: "caution", title, text: i18n.t("account:sync.activeNote"), lasting: true });
+  const text = i18n.t("account:sync.activeNote");
+  const takeBack = toast({ tone: "caution", title, text, lasting: true });
+  onUserChange(takeBack);
 }

@@ -4,12 +4,14 @@ import { Button } from "@/components/button";
 import { Notice } from "@/components/notice";
 import { QuestionDialog } from "@/components/overlay";
 import { toast } from "@/components/toast";
+import { useWriteQueue } from "@/services/write-queue";
 import { signOut } from "@/state/account/sign-out";
 import { useHasUnsentChanges } from "@/state/account/store";
 
 export function SignOutButton() {
   const { t } = useTranslation("account");
   const unsent = useHasUnsentChanges();
+  const needPlan = useWriteQueue(({ held }) => held.length > 0);
   const [asking, setAsking] = useState(false);
 
   async function leave() {
@@ -35,7 +37,11 @@ export function SignOutButton() {
           onClose={() => setAsking(false)}
         >
           {unsent && (
-            <Notice tone="caution" title={t("signOut.unsent")} note={t("signOut.unsentNote")} />
+            <Notice
+              tone="caution"
+              title={t("signOut.unsent")}
+              note={t(needPlan ? "signOut.heldNote" : "signOut.unsentNote")}
+            />
           )}
         </QuestionDialog>
       )}
