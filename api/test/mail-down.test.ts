@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
-import { SMTPServer } from "smtp-server";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startMailCatcher } from "../../dev/server/mail-catcher.ts";
+import { smtpServer } from "../../test/support/smtp-server.ts";
 import { smtpMailer } from "../src/services/mailer.ts";
 import { openServer } from "./support/server.ts";
 
@@ -23,24 +23,6 @@ async function withMailServer(onConnection) {
   await once(smtp.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => void smtp.close());
   return callerOf({ SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}` });
-}
-
-/** A real mail server, with a certificate that nobody trusts. `received` says if each came by TLS. */
-async function smtpServer(options, host = "127.0.0.1") {
-  const received = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    logger: false,
-    onData(stream, { secure }, done) {
-      received.push({ secure });
-      stream.resume().on("end", done);
-    },
-    ...options,
-  }).on("error", () => {});
-  await once(smtp.listen(0, host), "listening");
-  onTestFinished(() => void smtp.close());
-  return { url: `smtp://${host}:${smtp.server.address().port}`, received };
 }
 
 const smtpError = (responseCode, words) => Object.assign(new Error(words), { responseCode });
