@@ -68,6 +68,12 @@ export interface ChangeRow extends Record<ChangeEffect, number> {
   undoes: Stamp | null;
 }
 
+/** The random `mark` tells a change from one that got the same id after a database was wound back. */
+export interface MarkedChange {
+  id: Stamp;
+  mark: number;
+}
+
 /** A record, or a layer of the backdrop, as it was before a change. */
 export interface ChangeItemRow extends RecordState {
   changeId: Stamp;
@@ -83,6 +89,6 @@ export interface CatalogueTables {
   /** `key` joins type and id. Keyed by two columns, PostgreSQL scans the table as it first fills. */
   catalogueRecords: RecordRow & { key: string };
   catalogueListings: ListingRow;
-  changes: ChangeRow;
+  changes: ChangeRow & MarkedChange;
   changeItems: ChangeItemRow;
 }

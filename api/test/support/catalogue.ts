@@ -78,13 +78,17 @@ export async function openCatalogue(engine, options) {
 const LISTS = ["operators", "zones", "privateCarParks"];
 
 /** Keeps a copy of the catalogue as the app does, and checks each page as it arrives. */
-export function syncingPhone() {
+export function syncingPhone(format = SYNC_FORMAT) {
   const phone = {
     ...Object.fromEntries(LISTS.map((list) => [list, new Map()])),
     next: "",
     async takePage(client) {
-      const query = new URLSearchParams({ format: SYNC_FORMAT, since: phone.next });
+      const query = new URLSearchParams({ format, since: phone.next });
       const page = await bodyOf(client.get(`/zones?${query}`));
+      if (page.catalogueId !== (phone.catalogueId ??= page.catalogueId)) {
+        for (const list of LISTS) phone[list].clear();
+        return Object.assign(phone, { next: "", catalogueId: null }).takePage(client);
+      }
       const rules = Map.groupBy(page.rules, (rule) => rule.zoneId);
       for (const each of page.zones) each.rules = rules.get(each.id) ?? [];
       for (const list of LISTS) {

@@ -9,6 +9,7 @@ import * as tariffsOf2027 from "./007-tariffs-of-2027.ts";
 import * as savedSources from "./008-saved-sources.ts";
 import * as deletedTokens from "./009-deleted-tokens.ts";
 import * as reports from "./010-reports.ts";
+import * as changeMarks from "./011-change-marks.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "008-saved-sources": savedSources,
   "009-deleted-tokens": deletedTokens,
   "010-reports": reports,
+  "011-change-marks": changeMarks,
 };

@@ -1,7 +1,8 @@
+import { randomInt } from "node:crypto";
 import type { ChangeEntry, ChangeQuery, ChangeSubject, Paged, Paging } from "@kvarter/core";
 import { searchTextOf, type RecordType } from "@kvarter/core";
 import { sql, type Insertable } from "kysely";
-import type { ChangeItemRow, ChangeRow, Stamp } from "../../db/catalogue-tables.ts";
+import type { ChangeItemRow, ChangeRow, MarkedChange, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { isoOf } from "./records.ts";
 import { holdsWords, pageOf } from "./search.ts";
@@ -22,8 +23,8 @@ const entries = (db: Db) =>
         .as("undoneBy"),
     );
 
-function entryOf(row: ChangeRow & Pick<ChangeEntry, "undoneBy">): ChangeEntry {
-  const { subjectType: type, subjectId: id, subjectName: name, searchText, ...entry } = row;
+function entryOf(row: ChangeRow & MarkedChange & Pick<ChangeEntry, "undoneBy">): ChangeEntry {
+  const { subjectType: type, subjectId: id, subjectName: name, searchText, mark, ...entry } = row;
   return { ...entry, at: isoOf(row.id), subject: { type, id, name } };
 }
 
@@ -145,6 +146,7 @@ export async function saveChange(trx: Db, change: NewChange, subject: ChangeSubj
     .insertInto("changes")
     .values({
       ...change,
+      mark: randomInt(1e9),
       subjectType: subject.type,
       subjectId: subject.id,
       subjectName: subject.name,

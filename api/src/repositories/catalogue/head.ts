@@ -1,11 +1,30 @@
 import { sql } from "kysely";
-import type { Stamp } from "../../db/catalogue-tables.ts";
+import type { MarkedChange, Stamp } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
 
-/** Compiled once, since most syncs need no other query. */
+export async function headStamp(db: Db): Promise<Stamp> {
+  return (await db.selectFrom("catalogueHead").select("stamp").executeTakeFirstOrThrow()).stamp;
+}
+
+/** The head with the latest change. Compiled once, since most syncs need no other query. */
 export function headReader(db: Db) {
-  const query = db.selectFrom("catalogueHead").selectAll().compile();
-  return async () => (await db.executeQuery(query)).rows[0]!;
+  const latestId = db.selectFrom("changes").select((eb) => eb.fn.max("id").as("id"));
+  const query = db
+    .selectFrom("catalogueHead")
+    .leftJoin("changes", (join) => join.on("changes.id", "=", latestId))
+    .select(["catalogueId", "stamp", "id", "mark"])
+    .compile();
+  return async () => {
+    const { catalogueId, stamp, id, mark } = (await db.executeQuery(query)).rows[0]!;
+    return { catalogueId, stamp, latest: { id: id ?? 0, mark: mark ?? 0 } };
+  };
+}
+
+/** The history only grows, so a change can be missing only from a database that was wound back. */
+export async function hasChange(db: Db, { id, mark }: Partial<MarkedChange>): Promise<boolean> {
+  if (!id) return true;
+  const found = await db.selectFrom("changes").select("mark").where("id", "=", id).execute();
+  return found.some((change) => mark === undefined || change.mark === mark);
 }
 
 /**

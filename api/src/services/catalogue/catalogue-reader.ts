@@ -7,16 +7,17 @@ import {
 import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
 import type { ExportedProvenance, PrivateCarPark } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
-import type { RecordRow } from "../../db/catalogue-tables.ts";
+import { isEqual } from "es-toolkit/predicate";
+import type { RecordRow, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
 import { operatorNames } from "../../repositories/catalogue/changes.ts";
-import { headReader } from "../../repositories/catalogue/head.ts";
+import { hasChange, headReader } from "../../repositories/catalogue/head.ts";
 import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
 import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
-import { recordsAfter, recordsOf, type Cursor } from "../../repositories/catalogue/records.ts";
+import { recordsAfter, recordsOf } from "../../repositories/catalogue/records.ts";
 import { deletedByStaff } from "../../repositories/catalogue/records.ts";
 import { provenanceOf } from "./merge-exported.ts";
-import { BEGINNING, WHOLE_WRITE, cursorText } from "./sync-cursor.ts";
+import { BEGINNING, WHOLE_WRITE, cursorText, type SyncCursor } from "./sync-cursor.ts";
 
 /** A phone parses and stores a page in one go, so pages are kept small in both respects. */
 const PAGE_ROWS = 1000;
@@ -50,6 +51,8 @@ function unpack(rows: RecordRow[], into = noChanges()): Changes {
   }
   return into;
 }
+
+const endOf = (stamp: Stamp) => ({ stamp, position: WHOLE_WRITE });
 
 function firstPageOf(rows: RecordRow[]): RecordRow[] {
   let characters = 0;
@@ -85,18 +88,30 @@ export function catalogueReader({ db }: { db: Db }) {
     return (await Promise.all(batches.map((batch) => recordsOf(db, "zone", batch)))).flat();
   }
 
+  async function pageAfter(since: SyncCursor, headStamp: Stamp) {
+    const found = await recordsAfter(db, since, PAGE_ROWS + 1);
+    const rows = firstPageOf(found);
+    const last = rows.at(-1) ?? BEGINNING;
+    const more = rows.length < found.length;
+    // An operator that was written after its zones must not reach the phone after them.
+    if (more) rows.push(...(await operatorsAfter(db, last)));
+    // Read after the rows, so that none of them is of a later change.
+    const { latest } = await readHead();
+    const next = cursorText(more ? last : endOf(Math.max(headStamp, last.stamp)), latest);
+    return { ...unpack(rows), next, more };
+  }
+
   return {
-    async changesSince(since: Cursor = BEGINNING): Promise<SyncPage> {
-      const { catalogueId, stamp } = await readHead();
-      const upToDate = since.position === WHOLE_WRITE && since.stamp >= stamp;
-      const found = upToDate ? [] : await recordsAfter(db, since, PAGE_ROWS + 1);
-      const rows = firstPageOf(found);
-      const last = rows.at(-1) ?? BEGINNING;
-      const more = rows.length < found.length;
-      // An operator that was written after its zones must not reach the phone after them.
-      if (more) rows.push(...(await operatorsAfter(db, last)));
-      const next = more ? cursorText(last) : isoOf(Math.max(stamp, last.stamp));
-      return { format: SYNC_FORMAT, catalogueId, ...unpack(rows), next, more };
+    async changesSince(since = BEGINNING): Promise<SyncPage> {
+      const { catalogueId, stamp, latest } = await readHead();
+      if (since.position === WHOLE_WRITE && since.stamp >= stamp && isEqual(since.seen, latest)) {
+        const next = cursorText(endOf(stamp), latest);
+        return { format: SYNC_FORMAT, catalogueId, ...noChanges(), next, more: false };
+      }
+      const page = await pageAfter(since, stamp);
+      // To a phone that has seen a change which is gone, this is another catalogue.
+      const suffix = (await hasChange(db, since.seen)) ? "" : "-wound-back";
+      return { format: SYNC_FORMAT, catalogueId: catalogueId + suffix, ...page };
     },
 
     whole: () => inSnapshot(db, (snapshot) => wholeOf(snapshot)),

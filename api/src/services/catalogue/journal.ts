@@ -5,7 +5,7 @@ import type { ChangeItemRow, ChangeRow, RecordState, Stamp } from "../../db/cata
 import { inSnapshot, readyToRun, type Db, type Statement } from "../../db/connect.ts";
 import { savingLayer } from "../../repositories/backdrop-layers.ts";
 import { saveChange, savingItems } from "../../repositories/catalogue/changes.ts";
-import { advanceHead, headReader, moveHead } from "../../repositories/catalogue/head.ts";
+import { advanceHead, headStamp, moveHead } from "../../repositories/catalogue/head.ts";
 import { updatingListings } from "../../repositories/catalogue/listing-rows.ts";
 import { savingRecords, type Content } from "../../repositories/catalogue/records.ts";
 
@@ -123,7 +123,7 @@ export function journal({ db, now }: { db: Db; now: () => number }) {
   async function prepareAndWrite<Result>(heading: Heading, work: Work<Result>) {
     const statements: ReturnType<typeof readyToRun>[] = [];
     const { seen, change, result } = await inSnapshot(db, async (snapshot) => {
-      const { stamp: seen } = await headReader(snapshot)();
+      const seen = await headStamp(snapshot);
       const stamp = Math.max(now(), seen + 1);
       const change = new OpenChange(snapshot, stamp, (it) => statements.push(readyToRun(it)));
       return { seen, change, result: await work(change) };
