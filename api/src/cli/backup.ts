@@ -1,11 +1,21 @@
+import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import { restoreBackup, writeBackup } from "../db/backup.ts";
+import { connect } from "../db/connect.ts";
+import { sqliteFileIn } from "../db/sqlite-file.ts";
 import { readSettings } from "../settings.ts";
 import { withDatabase } from "./with-database.ts";
 
+/** Unlike the other verbs, this neither creates the database nor migrates it. */
 export async function backUp(file: string) {
-  const rows = await withDatabase((db) => writeBackup(db, file));
+  const settings = readSettings(process.env);
+  const sqliteFile = sqliteFileIn(settings.home);
+  if (!settings.databaseUrl && !existsSync(sqliteFile)) {
+    throw new Error(`There is no database at ${sqliteFile}. Set KVARTER_HOME or DATABASE_URL.`);
+  }
+  const db = connect(settings);
+  const rows = await writeBackup(db, file).finally(() => db.destroy());
   console.log(`Saved ${rows} rows in ${file}.`);
 }
 
@@ -14,6 +24,9 @@ export async function restore(file: string) {
   await mkdir(home, { recursive: true, mode: 0o700 });
   const moment = new Date().toISOString().replace(/[:.]/g, "-");
   const wayBack = path.resolve(home, `before-restore-${moment}.backup`);
-  const rows = await withDatabase((db) => restoreBackup(db, file, wayBack));
-  console.log(`Restored ${rows} rows from ${file}.\nTo undo this, restore ${wayBack}`);
+  const restored = await withDatabase((db) => restoreBackup(db, file, wayBack));
+  console.log(`Restored ${restored.rows} rows from ${file}. Everyone must sign in again.
+Staff who came back: ${restored.staffBack.join(", ") || "none"}
+Accounts that came back: ${restored.accountsBack}
+To undo this, restore ${wayBack}`);
 }

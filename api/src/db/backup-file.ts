@@ -49,6 +49,13 @@ export async function* batchesOf(file: string): AsyncGenerator<Batch> {
   }
 }
 
+/** False also for a file that is missing or is no backup. */
+export async function hasRowsIn(file: string, tables: readonly (keyof Tables)[]) {
+  if (!(await verifiedHeading(file).catch(() => null))) return false;
+  for await (const { table } of batchesOf(file)) if (tables.includes(table)) return true;
+  return false;
+}
+
 async function refuseToReplaceOtherFile(file: string) {
   const found = statSync(file, { throwIfNoEntry: false });
   if (!found) return;

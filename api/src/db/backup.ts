@@ -1,33 +1,30 @@
 import { randomUUID } from "node:crypto";
-import { advanceHead, headReader } from "../repositories/catalogue/head.ts";
+import { difference } from "es-toolkit/array";
+import { advanceHead, headStamp } from "../repositories/catalogue/head.ts";
 import {
   BACKUP_FORMAT,
   batchesOf,
+  hasRowsIn,
   saveBackup,
   verifiedHeading,
   type Batch,
   type Heading,
 } from "./backup-file.ts";
-import { BATCH_ROWS, inSnapshot, type Db } from "./connect.ts";
-import { MIGRATION_NAMES } from "./migrate.ts";
+import { inSnapshot, type Db } from "./connect.ts";
+import { MIGRATION_NAMES, appliedMigrations } from "./migrate.ts";
 import { inScratchDatabase, migrateScratch, tablesOf } from "./scratch-database.ts";
 import type { Tables } from "./tables.ts";
+import { readRows, shutOutWriters } from "./whole-tables.ts";
+
+/** A database with rows in neither counts as empty. */
+const WORTH_KEEPING = ["catalogueRecords", "users"] as const;
+
+/** Never restored, since they may have been withdrawn or used after the backup. */
+const CREDENTIALS = ["tokens", "signInCodes"] as const;
 
 /** The head row is left out, since a restored catalogue must be a new one to every phone. */
 async function copiedTables(scratch: Db) {
   return (await tablesOf(scratch)).filter((table) => table !== "catalogueHead");
-}
-
-const stampOf = async (db: Db) => (await headReader(db)()).stamp;
-
-async function* readRows(trx: Db, tables: (keyof Tables)[]): AsyncGenerator<Batch> {
-  for (const table of tables) {
-    const rows: object[] = [];
-    for await (const row of trx.selectFrom(table).selectAll().stream(BATCH_ROWS)) {
-      if (rows.push(row) === BATCH_ROWS) yield { table, rows: rows.splice(0) };
-    }
-    if (rows.length > 0) yield { table, rows };
-  }
 }
 
 async function replaceRows(trx: Db, tables: (keyof Tables)[], batches: AsyncIterable<Batch>) {
@@ -40,21 +37,39 @@ async function replaceRows(trx: Db, tables: (keyof Tables)[], batches: AsyncIter
   return count;
 }
 
-/** Returns the number of rows. */
-export async function writeBackup(db: Db, file: string): Promise<number> {
-  const tables = await inScratchDatabase(MIGRATION_NAMES, copiedTables);
-  return inSnapshot(db, async (snapshot) => {
-    let count = 0;
-    async function* entries(): AsyncGenerator<Heading | Batch> {
-      yield { format: BACKUP_FORMAT, migrations: MIGRATION_NAMES, stamp: await stampOf(snapshot) };
-      for await (const batch of readRows(snapshot, tables)) {
-        count += batch.rows.length;
-        yield batch;
-      }
+async function saveRows(trx: Db, migrations: string[], file: string) {
+  const tables = await inScratchDatabase(migrations, copiedTables);
+  let count = 0;
+  async function* entries(): AsyncGenerator<Heading | Batch> {
+    yield { format: BACKUP_FORMAT, migrations, stamp: await headStamp(trx) };
+    for await (const batch of readRows(trx, tables)) {
+      count += batch.rows.length;
+      yield batch;
     }
-    await saveBackup(file, entries());
-    return count;
-  });
+  }
+  await saveBackup(file, entries());
+  return count;
+}
+
+async function isEmpty(db: Db) {
+  for (const table of WORTH_KEEPING) {
+    if (await db.selectFrom(table).select("id").limit(1).executeTakeFirst()) return false;
+  }
+  return true;
+}
+
+/** Only reads, so a database of an earlier version is saved as it is. Returns the number of rows. */
+export async function writeBackup(db: Db, file: string): Promise<number> {
+  const migrations = await appliedMigrations(db);
+  if (migrations.length === 0) {
+    throw new Error("Kvarter has never used this database. Check KVARTER_HOME or DATABASE_URL.");
+  }
+  if ((await isEmpty(db)) && (await hasRowsIn(file, WORTH_KEEPING))) {
+    throw new Error(
+      `The database is empty and ${file} is not, so it was left alone. Check KVARTER_HOME or DATABASE_URL.`,
+    );
+  }
+  return inSnapshot(db, (snapshot) => saveRows(snapshot, migrations, file));
 }
 
 /**
@@ -76,15 +91,32 @@ async function openBackup<Result>(file: string, work: (backup: Db) => Promise<Re
   });
 }
 
-/** All or nothing. What it replaces is first saved in `wayBack`. Returns the number of rows. */
-export function restoreBackup(db: Db, file: string, wayBack: string): Promise<number> {
+async function peopleIn(db: Db) {
+  const staff = await db.selectFrom("staff").select("email").orderBy("email").execute();
+  const users = await db.selectFrom("users").select("id").execute();
+  return { staff: staff.map(({ email }) => email), accounts: users.map(({ id }) => id) };
+}
+
+/**
+ * All or nothing. What it replaces is first saved in `wayBack`, with all writers waiting, so every
+ * write is either in that file or made after the restore.
+ */
+export function restoreBackup(db: Db, file: string, wayBack: string) {
   return openBackup(file, async (backup) => {
+    for (const table of CREDENTIALS) await backup.deleteFrom(table).execute();
     const tables = await copiedTables(backup);
-    await writeBackup(db, wayBack);
     return db.transaction().execute(async (trx) => {
-      await advanceHead(trx, await stampOf(backup));
+      // Editors begin with the head and drivers with their account, so those are locked first.
+      await shutOutWriters(trx, ["catalogueHead", "users", ...tables]);
+      await saveRows(trx, MIGRATION_NAMES, wayBack);
+      const [before, after] = [await peopleIn(trx), await peopleIn(backup)];
+      await advanceHead(trx, await headStamp(backup));
       await trx.updateTable("catalogueHead").set({ catalogueId: randomUUID() }).execute();
-      return replaceRows(trx, tables, readRows(backup, tables));
+      return {
+        rows: await replaceRows(trx, tables, readRows(backup, tables)),
+        staffBack: difference(after.staff, before.staff),
+        accountsBack: difference(after.accounts, before.accounts).length,
+      };
     });
   });
 }

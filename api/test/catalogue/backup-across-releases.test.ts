@@ -39,7 +39,11 @@ async function open(env) {
 
 onBothDatabases("after one more migration", (engine) => {
   test("the first release's backup gives what its database does, and is backed up in turn", async () => {
-    const upgraded = await everyRow(await open(firstReleaseDatabase(engine)));
+    const signedOut = { tokens: [], signInCodes: [] };
+    const upgraded = {
+      ...(await everyRow(await open(firstReleaseDatabase(engine)))),
+      ...signedOut,
+    };
     const db = await open(emptyDatabase(engine));
     const again = newFile();
 

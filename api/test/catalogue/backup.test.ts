@@ -1,12 +1,21 @@
-import { readFileSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
-import { onBothDatabases, onPostgres, scratchFolder } from "../../../test/support/databases.ts";
+import {
+  emptyDatabase,
+  onBothDatabases,
+  onPostgres,
+  scratchFolder,
+} from "../../../test/support/databases.ts";
+import { verifiedHeading } from "../../src/db/backup-file.ts";
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
+import { connect } from "../../src/db/connect.ts";
 import { MIGRATION_NAMES } from "../../src/db/migrate.ts";
 import { inScratchDatabase, tablesOf } from "../../src/db/scratch-database.ts";
+import { readSettings } from "../../src/settings.ts";
 import { bodyOf, openCatalogue, zone } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
+import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
 import { everyRow } from "../support/probes.ts";
 
 const newFile = () => path.join(scratchFolder(), "kvarter.backup");
@@ -21,7 +30,7 @@ async function catalogueInUse(engine, name) {
 }
 
 async function contentsOf({ server }) {
-  const { catalogueHead, ...tables } = await everyRow(server.deps.db);
+  const { catalogueHead, tokens, ...tables } = await everyRow(server.deps.db);
   const rows = Object.entries(tables).flatMap(([name, all]) =>
     all.map((row) => name + JSON.stringify(row)),
   );
@@ -96,6 +105,33 @@ onBothDatabases("a backup", (engine) => {
       await expect(restoreBackup(db, file, newFile())).rejects.toThrow("not a Kvarter backup");
     }
     expect(await contentsOf(setup)).toEqual(before);
+  });
+
+  test("creates no database, and does not replace a good backup with an empty one", async () => {
+    const file = newFile();
+    const good = readFileSync(FIRST_RELEASE.backup);
+    writeFileSync(file, good);
+    const fromCron = { ...(await emptyDatabase(engine)), KVARTER_HOME: "", HOME: scratchFolder() };
+    const refusal = (words) => ({ exitCode: 1, stderr: expect.stringMatching(words) });
+
+    expect(await kvarter(fromCron, ["backup", file])).toMatchObject(
+      refusal(/(no database at|never used).*KVARTER_HOME/),
+    );
+    expect(existsSync(path.join(fromCron.HOME, ".kvarter"))).toBe(false);
+    if (fromCron.DATABASE_URL) {
+      await using db = connect(readSettings(fromCron));
+      expect(await everyRow(db)).toEqual({});
+    }
+
+    await kvarter(fromCron, ["staff", "add", "editor@example.com"]);
+    expect(await kvarter(fromCron, ["backup", file])).toMatchObject(refusal("database is empty"));
+    expect(readFileSync(file).equals(good)).toBe(true);
+  });
+
+  test("of an earlier version's database does not migrate it", async () => {
+    const file = newFile();
+    await kvarter(await firstReleaseDatabase(engine), ["backup", file]);
+    expect(await verifiedHeading(file)).toEqual(await verifiedHeading(FIRST_RELEASE.backup));
   });
 
   test("replaces an earlier backup, but no other file", async () => {
