@@ -1,24 +1,24 @@
 import { PostgresDialect } from "kysely";
-import Cursor from "pg-cursor";
+import type { Client } from "pg";
 
-const CONNECT_TIMEOUT_MS = 10_000;
+const PATIENCE_MS = 5000;
 
-async function openPool(connectionString: string) {
+async function openPool(connectionString: string, patienceMs: number) {
   const { default: pg } = await import("pg");
+  const { carryOn, watchForSilence } = await import("./postgres-silence.ts");
   // Our counts and millisecond stamps fit a number, which is also what SQLite gives.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
+  return new pg.Pool({
     connectionString,
     types,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: 2 * patienceMs,
     keepAlive: true,
-  });
-  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
-  const carryOn = () => {};
-  return pool.on("error", carryOn).on("connect", (client) => client.on("error", carryOn));
+    onConnect: (client) => watchForSilence(client as Client, connectionString, patienceMs),
+  }).on("error", carryOn);
 }
 
-export function postgresDialect(connectionString: string) {
-  return new PostgresDialect({ pool: () => openPool(connectionString), cursor: Cursor });
+/** `patienceMs` is how long a connection may be silent before the database is asked about it. */
+export function postgresDialect(connectionString: string, patienceMs = PATIENCE_MS) {
+  return new PostgresDialect({ pool: () => openPool(connectionString, patienceMs) });
 }

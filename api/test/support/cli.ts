@@ -24,5 +24,5 @@ export async function serverProcess(env) {
     });
     child.then(({ stderr }) => reject(new Error(`The server did not start: ${stderr}`)));
   });
-  return { url, kill };
+  return { url, child, kill };
 }
