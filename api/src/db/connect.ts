@@ -1,9 +1,8 @@
-import { mkdirSync } from "node:fs";
-import path from "node:path";
 import { CompiledQuery, Kysely, type Compilable } from "kysely";
 import type { Settings } from "../settings.ts";
 import { postgresDialect } from "./postgres-dialect.ts";
 import { sqliteDialect } from "./sqlite-dialect.ts";
+import { makePrivate, sqliteFileIn } from "./sqlite-file.ts";
 import type { Tables } from "./tables.ts";
 
 export type Db = Kysely<Tables>;
@@ -13,8 +12,9 @@ export const BATCH_ROWS = 500;
 
 export function connect({ databaseUrl, home }: Settings): Db {
   if (databaseUrl) return new Kysely({ dialect: postgresDialect(databaseUrl) });
-  mkdirSync(home, { recursive: true, mode: 0o700 });
-  return new Kysely({ dialect: sqliteDialect(path.join(home, "kvarter.db")) });
+  const file = sqliteFileIn(home);
+  makePrivate(file);
+  return new Kysely({ dialect: sqliteDialect(file) });
 }
 
 /** Runs several reads on the database as it was at one moment, without holding up any writer. */

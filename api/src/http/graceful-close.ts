@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 
-const GRACE_MS = 10_000;
+export const GRACE_MS = 10_000;
 
 /**
  * Returns a way to close that waits for the requests under way and for nothing else. Node's own

@@ -6,8 +6,12 @@ import { bodyReader } from "./body.ts";
 import { sendAnswer } from "./send-answer.ts";
 import { authorize, runController } from "./dispatch.ts";
 
+/** Some proxies name a caller as `192.0.2.1:5678` or `[2001:db8::1]:5678`. */
+const WITH_PORT = /^(?:\[(.+)\]|([^:]+))(?::\d+)?$/;
+
 /** One IPv6 subscriber holds a whole /64, so that counts as one caller. */
-function callerOf({ ip = "" }: Request): string {
+function callerOf(request: Request): string {
+  const ip = (request.ip ?? "").replace(WITH_PORT, "$1$2");
   if (!ip.includes(":") || !ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();

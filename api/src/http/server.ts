@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import compression from "compression";
-import express from "express";
+import express, { type RequestHandler } from "express";
 import type { Services } from "../container/container.ts";
 import { startExpiryJob } from "../jobs/expiry.ts";
 import { endpoints } from "../routers/endpoints.ts";
@@ -21,10 +21,11 @@ const KEEP_ALIVE_MS = 75_000;
 /** An import's mapping, with the terms of every tariff code, travels in the address. */
 const MAX_HEADER_BYTES = 64 * 1024;
 
-function assemble(services: Services, sites: Sites | undefined) {
+function assemble(services: Services, sites?: Sites, guard?: RequestHandler) {
   const { settings, log } = services;
   const app = express().disable("x-powered-by").set("trust proxy", settings.proxyHops);
   app.use(requestLog(log), basicHeaders(settings));
+  if (guard) app.use(guard);
   for (const endpoint of endpoints) {
     app[endpoint.method](endpoint.path, handlerFor(services, endpoint));
   }
@@ -39,10 +40,12 @@ function urlOf({ address, family, port }: AddressInfo) {
   return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 }
 
-export async function listen(services: Services, sites?: Sites) {
+/** `guard` sees each request before any route does. */
+export async function listen(services: Services, sites?: Sites, guard?: RequestHandler) {
   const { host, port } = services.settings;
   await services.backdrop.open();
-  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, assemble(services, sites));
+  const app = assemble(services, sites, guard);
+  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES }, app);
   server.listen(port, host);
   await once(server, "listening").catch((cause: NodeJS.ErrnoException) => {
     if (cause.code !== "EADDRINUSE") throw cause;

@@ -50,7 +50,7 @@ const inProduction = {
 };
 
 /** Names every variable that keeps a server from starting, and never repeats a value. */
-export function checkServerSettings(env: NodeJS.ProcessEnv) {
+export function settingProblems(env: NodeJS.ProcessEnv): string[] {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const { error } = Joi.object(env.NODE_ENV === "production" ? inProduction : anywhere).validate(
     given,
@@ -60,7 +60,11 @@ export function checkServerSettings(env: NodeJS.ProcessEnv) {
       errors: { wrap: { label: false } },
     },
   );
-  if (!error) return;
-  const problems = error.details.map(({ message }) => `\n  ${message}`);
-  throw new Error(`Kvarter cannot start with these settings:${problems.join("")}`);
+  return error?.details.map(({ message }) => message) ?? [];
+}
+
+export function checkServerSettings(env: NodeJS.ProcessEnv) {
+  const problems = settingProblems(env);
+  if (problems.length === 0) return;
+  throw new Error(["Kvarter cannot start with these settings:", ...problems].join("\n  "));
 }
