@@ -5,16 +5,15 @@ import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-const command = new URL("../api/dist/main.js", import.meta.url);
-
 if (Number.parseInt(process.versions.node) >= 24) {
-  await import(command);
+  await import(new URL("../api/dist/main.js", import.meta.url));
 } else {
   const require = createRequire(import.meta.url);
   const manifest = require.resolve("node/package.json");
   const node = path.join(path.dirname(manifest), require(manifest).bin.node);
-  const child = spawn(node, [fileURLToPath(command), ...process.argv.slice(2)], {
-    stdio: "inherit",
+  const command = fileURLToPath(new URL("handed-over.js", import.meta.url));
+  const child = spawn(node, [command, ...process.argv.slice(2)], {
+    stdio: ["inherit", "inherit", "inherit", "ipc"],
   });
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
     process.on(signal, () => child.kill(signal));

@@ -6,12 +6,6 @@ import manifest from "../../package.json" with { type: "json" };
 import { appBuild, buildWithProgress, consoleBuild } from "./builds.ts";
 import { checkout } from "./folders.ts";
 
-// An install from git runs only `prepare`, but so does `npm install` in a checkout, which needs no release.
-const startedInCheckout = !path
-  .relative(checkout, process.env.INIT_CWD ?? checkout)
-  .startsWith("..");
-if (process.env.npm_lifecycle_event === "prepare" && startedInCheckout) process.exit();
-
 await buildWithProgress([appBuild("release"), consoleBuild]);
 
 // Node does not run TypeScript from node_modules, so the package holds the command as JavaScript.
