@@ -29,7 +29,8 @@ contract("the zone feed", (api) => {
   });
 
   test("gives a changed zone with its rules, and the ids of what was removed", async () => {
-    const { next } = await page();
+    const { next, zones } = await page();
+    const latest = Math.max(...zones.map(({ updatedAt }) => Date.parse(updatedAt)));
     const [{ rules, ...zone }, removed] = attachRules(EXAMPLE_CATALOGUE);
     const gone = { zones: [removed.id], privateCarParks: idsOf(EXAMPLE_CATALOGUE.privateCarParks) };
     await api.zones.save({ zones: [{ ...zone, name: "Renamed" }], rules });
@@ -41,7 +42,7 @@ contract("the zone feed", (api) => {
       rules,
       removed: gone,
     });
-    expect(Date.parse(changes.zones[0].updatedAt)).toBeGreaterThan(Date.parse(next));
+    expect(Date.parse(changes.zones[0].updatedAt)).toBeGreaterThan(latest);
   });
 
   test("pages a large change, and never parts a zone from its rules", async () => {
