@@ -1,6 +1,5 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { signOut } from "@/state/account/sign-out";
-import { act } from "@testing-library/react-native";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { tapMap } from "./support/fake-maps";
 import { arrive, expectShown, northOf, parkFromMap, remindersDue } from "./support/parking";
@@ -43,7 +42,7 @@ test("a sign is offered within 20 m on a later day, applied by a tap, changed an
   await lookAt(northOf(ODENSE, -22));
   expect(offer()).toBeNull();
   await lookAt(northOf(ODENSE, -18));
-  await press("Use your sign · “2 timer 8-18”, read 12 Jan");
+  await press("Use your sign · Read 12 Jan");
   expect(card().getByText("Max 2 hours")).toBeOnTheScreen();
 
   await press("Read 12 Jan · Change or remove");
@@ -51,7 +50,7 @@ test("a sign is offered within 20 m on a later day, applied by a tap, changed an
   await typeInto("Other words", "1 time 8-18");
   await press("Back");
   await press("Back");
-  await press("Use your sign · “1 time 8-18”, read 13 Jan");
+  await press("Use your sign · Read 13 Jan");
   await parkFromMap();
   expect(remindersDue()).toEqual([wednesday("11:00")]);
 

@@ -20,7 +20,7 @@ import { ReportPin } from "./report-pin";
 import { whereabouts } from "./report-words";
 import { WithReport, type ReportedPlace } from "./with-report";
 
-const MAP_REACH_METERS = 70;
+const MAP_REACH_METERS = 120;
 
 const STATES = {
   open: { icon: RotateCcw, tone: "caution" },

@@ -1,27 +1,17 @@
 import { useQuery } from "@tanstack/react-query";
 import { Link } from "@tanstack/react-router";
-import {
-  ArrowDownUp,
-  Banknote,
-  History,
-  Inbox,
-  Landmark,
-  Map,
-  MapPinned,
-  SquareParking,
-} from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { lists } from "@/services/lists";
 
 const PAGES = [
-  { to: "/zones", name: "zones", icon: Map },
-  { to: "/prices", name: "prices", icon: Banknote },
-  { to: "/car-parks", name: "carParks", icon: SquareParking },
-  { to: "/operators", name: "operators", icon: Landmark },
-  { to: "/municipalities", name: "municipalities", icon: MapPinned },
-  { to: "/reports", name: "reports", icon: Inbox },
-  { to: "/import", name: "import", icon: ArrowDownUp },
-  { to: "/history", name: "history", icon: History },
+  { to: "/zones", name: "zones" },
+  { to: "/prices", name: "prices" },
+  { to: "/car-parks", name: "carParks" },
+  { to: "/operators", name: "operators" },
+  { to: "/municipalities", name: "municipalities" },
+  { to: "/reports", name: "reports" },
+  { to: "/import", name: "import" },
+  { to: "/history", name: "history" },
 ] as const;
 
 const HIGHEST_COUNT = 99;
@@ -45,13 +35,12 @@ export function PageTabs() {
       aria-label={t("tabs.label")}
       className="flex flex-wrap gap-0.5 rounded-row border bg-card/80 p-1 max-lg:mb-3"
     >
-      {PAGES.map(({ to, name, icon: Icon }) => (
+      {PAGES.map(({ to, name }) => (
         <Link
           key={to}
           to={to}
-          className="flex h-8 flex-auto items-center justify-center gap-1.5 rounded-control font-medium whitespace-nowrap text-muted-foreground transition-colors hover:text-foreground aria-[current]:bg-primary/15 aria-[current]:text-accent px-2 md:px-3 pointer-coarse:h-11"
+          className="flex h-8 flex-auto items-center justify-center gap-1.5 rounded-control font-medium whitespace-nowrap text-muted-foreground transition-colors hover:text-foreground aria-[current]:bg-primary/15 aria-[current]:text-accent px-2 xl:px-3 pointer-coarse:h-11"
         >
-          <Icon className="size-3.5 max-xl:hidden" />
           {t(`tabs.${name}`)}
           {name === "reports" && <OpenReports />}
         </Link>

@@ -9,9 +9,9 @@ export function TopBar({ tabs, account }: { tabs?: ReactNode; account?: ReactNod
     <header className="top-0 z-30 border-b bg-background/70 backdrop-blur-xl lg:sticky">
       <div className="mx-auto grid max-w-7xl grid-cols-[1fr_auto] items-center gap-x-4 px-4 sm:px-6 lg:grid-cols-[1fr_auto_1fr]">
         <p className="flex h-14 items-center gap-2 text-[13px] font-semibold whitespace-nowrap">
-          <img src={mark} alt="" className="size-6" />
+          <img src={mark} alt="" className="size-6 max-w-none" />
           Kvarter
-          <span className="caps font-mono font-normal text-muted-foreground max-[22rem]:hidden">
+          <span className="caps font-mono font-normal text-muted-foreground max-[22rem]:hidden lg:max-xl:hidden">
             / {t("console")}
           </span>
         </p>

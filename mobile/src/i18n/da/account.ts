@@ -92,7 +92,7 @@ export const account: typeof english = {
   signOut: {
     action: "Log ud",
     question: "Vil du logge ud?",
-    text: "Dine køretøjer og din parkering fjernes fra telefonen, og en eventuel påmindelse annulleres. Du beholder din konto.",
+    text: "Dine køretøjer og din parkering fjernes fra telefonen, og en eventuel påmindelse annulleres. Du beholder din konto, men skiltene på dit kort går tabt.",
     confirm: "Ja, log ud",
     unsent: "Nogle ændringer er ikke sendt",
     unsentNote: "De går tabt, hvis du logger ud nu. Gå online først, hvis du vil beholde dem.",

@@ -3,8 +3,6 @@ import type { reports as english } from "../en/reports";
 export const reports: typeof english = {
   kept: {
     use: "Brug dit skilt",
-    gist: "»{{gist}}«, læst {{date}}",
-    from: "læst {{date}}",
     read: "Læst {{date}}",
     manage: "Ret eller fjern",
     about: "Kun du kan se det. Skilte ændres, så tjek, at det stadig passer.",
@@ -21,7 +19,7 @@ export const reports: typeof english = {
   overline: "Ret kortet",
   title: "Skiltet siger noget andet",
   tellUs: "Giv os besked",
-  invitation: "Fortæl det til vores redaktører, så kortet bliver rigtigt.",
+  invitation: "Hjælp os med at rette kortet",
   signInWhy:
     "Log ind for at sende din melding. Vores redaktører ser aldrig, hvem der har sendt den.",
   words: {

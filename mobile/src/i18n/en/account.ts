@@ -88,7 +88,7 @@ export const account = {
   signOut: {
     action: "Sign out",
     question: "Sign out?",
-    text: "Your vehicles and parking are removed from this phone, and any reminder is cancelled. Your account stays.",
+    text: "Your vehicles and parking are removed from this phone, and any reminder is cancelled. Your account stays, but the signs on your map are lost.",
     confirm: "Yes, sign out",
     unsent: "Some changes have not been sent",
     unsentNote: "They are lost if you sign out now. Go online first to keep them.",

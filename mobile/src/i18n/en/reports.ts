@@ -1,11 +1,9 @@
 export const reports = {
   kept: {
     use: "Use your sign",
-    gist: "“{{gist}}”, read {{date}}",
-    from: "read {{date}}",
     read: "Read {{date}}",
     manage: "Change or remove",
-    about: "Only you see it. Signs change, so check that it still says this.",
+    about: "Only you see it. Signs do change, so check it against the one in the street.",
     onMap: "Kept on your map",
     onMapNote: "Read {{date}} · only you see it",
     change: "Change",
@@ -19,7 +17,7 @@ export const reports = {
   overline: "Correct the map",
   title: "The sign says something else",
   tellUs: "Tell Kvarter",
-  invitation: "Tell our editors, so that the map gets it right.",
+  invitation: "Help us correct the map",
   signInWhy: "Sign in to send your report. Our editors never see who sent it.",
   words: {
     label: "What does the sign say?",
@@ -29,7 +27,7 @@ export const reports = {
     count: "{{used}} of {{most}} characters",
     missing: "Write a few words about what you see.",
   },
-  anonymous: "Editors do not see who sent it. Leave out names and plates.",
+  anonymous: "Our editors do not see who sent it. Leave out names and number plates.",
   leaveOut: "Leave out",
   include: "Include",
   leftOut: "It is not sent.",

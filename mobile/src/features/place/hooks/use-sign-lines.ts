@@ -1,4 +1,4 @@
-import { isSession, plateLines, rulesFingerprint, signOfStay, type KeptSign } from "@kvarter/core";
+import { isSession, rulesFingerprint, signOfStay, type KeptSign } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { CardLine } from "@/shared/place/card-line";
@@ -8,20 +8,9 @@ import { useReadDate } from "@/shared/sign/use-read-date";
 import { changeStay } from "@/state/stay/actions";
 import type { KeptReading } from "./use-kept-reading";
 
-/** A plate that says more is left to the answer. */
-const LONGEST_GIST = 24;
-
 export interface SignChoice {
   reading: KeptReading;
   onChooseSign(kept: KeptSign | null): void;
-}
-
-function gistOf({ pole: { signs } }: KeptSign): string | null {
-  if (signs.length > 1 || signs[0]!.face !== "parking" || signs[0]!.symbols.length > 0) return null;
-  const gist = plateLines(signs[0]!)
-    .map(({ text }) => text)
-    .join(" ");
-  return gist && gist.length <= LONGEST_GIST ? gist : null;
 }
 
 /** The offer of a kept sign, the way back from a sign, and the way to report one. */
@@ -35,7 +24,7 @@ export function useSignLines(place: Place, { reading, onChooseSign }: SignChoice
 
   if (reading) {
     const { kept } = reading;
-    const [date, gist] = [readDate(kept), gistOf(kept)];
+    const date = readDate(kept);
     const applied = sign && rulesFingerprint(sign.rules) === rulesFingerprint(reading.sign.rules);
     lines.push(
       applied
@@ -49,7 +38,7 @@ export function useSignLines(place: Place, { reading, onChooseSign }: SignChoice
         : {
             rank: "sign",
             lead: t("kept.use"),
-            text: t(gist ? "kept.gist" : "kept.from", { gist, date }),
+            text: t("kept.read", { date }),
             onPress: () =>
               stay ? changeStay(stay, { sign: signOfStay(reading.sign) }) : onChooseSign(kept),
           },

@@ -51,7 +51,7 @@ export function PoleSummary({ pole, spot, children }: PoleSummaryProps) {
               <Column key={at} gap="none">
                 <Text weight="semibold">{duty}</Text>
                 <Text variant="note" ink="quiet">
-                  {[days, ...windows, ...details].join(" · ")}
+                  {[[days, ...windows].join(" · "), ...details].join("\n")}
                 </Text>
               </Column>
             );
