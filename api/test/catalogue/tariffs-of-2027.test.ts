@@ -67,6 +67,18 @@ onBothDatabases("in a database that the first release filled,", (engine) => {
     expect(migrated).toEqual(await listings());
   });
 
+  test("where staff changed one rule, that one stands and the others get the new price", async () => {
+    const { synced } = await upgraded(engine, async (db) => {
+      const record = db.selectFrom("catalogueRecords").where("id", "=", "cph-1");
+      const zone = JSON.parse((await record.select("body").executeTakeFirst()).body);
+      zone.rules.find(({ end }) => end === "17:00").pricePerHourDkk = 30;
+      const body = JSON.stringify(zone);
+      await db.updateTable("catalogueRecords").set({ body }).where("id", "=", "cph-1").execute();
+    });
+    expect(costOf(synced.get("cph-1"), "2027-01-12T10:00", 1)).toBe(47);
+    expect(costOf(synced.get("cph-1"), "2027-01-16T10:00", 1)).toBe(30);
+  });
+
   test("a price that staff confirmed for 2027 is left alone", async () => {
     const { synced } = await upgraded(engine, (db) =>
       db

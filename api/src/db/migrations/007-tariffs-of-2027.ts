@@ -1,5 +1,6 @@
-// Brings Copenhagen's day prices for 2027 and Aarhus's free Sundays to the zones that still have
-// the first release's rules. It writes its own step in the history, since the journal moves on.
+// Brings Copenhagen's day prices for 2027 and Aarhus's free Sundays to the rules that are still
+// the first release's. It writes its own step in the history, since the journal moves on.
+import { priceYearOf, ruleContent, rulesFingerprint, shortcomingsOf } from "@kvarter/core";
 import { rulesOwnedBy, ruleSchema, searchTextOf, type Rule, type RuledZone } from "@kvarter/core";
 import { partition, sortBy } from "es-toolkit/array";
 import type { Kysely } from "kysely";
@@ -10,69 +11,83 @@ type Row = Record<string, string | number | null>;
 type Table = "catalogueHead" | "catalogueRecords" | "catalogueListings" | "changes" | "changeItems";
 type Db = Kysely<Record<Table, Row>>;
 
-interface Update {
-  municipality: string;
-  rules(old: Rule[]): Rule[];
-  /** The listing's columns that change, besides the key of its rules. */
-  listing(old: Row, zone: RuledZone): Row;
-}
+/** A zone's new rules, and the listing's columns that change besides the key of those. */
+type Update = { rules: Rule[]; columns: Row } | null;
 
 const ACTOR = "Kvarter";
 const NEW_YEAR = "2027-01-01";
 const UNKNOWN_PRICE_BIT = 2;
 
-const dayPrice = (pricePerHourDkk: number): Update => ({
-  municipality: "København",
-  rules(old) {
-    const [day, rest] = partition(old, ({ start }) => start >= "08:00" && start < "18:00");
-    return [
+/** From 2026's price to 2027's, in Rød and Grøn, Blå, and Gul. */
+const DAY_PRICES: Record<number, number> = { 45: 47, 26: 27, 17: 17 };
+
+const FIRST_DAY_HOURS: Partial<Rule>[] = [
+  { days: [1, 2, 3, 4, 5], start: "08:00", end: "18:00" },
+  { days: [6], start: "08:00", end: "17:00" },
+  { days: [6], start: "17:00", end: "18:00", freeMinutes: 60 },
+  { days: [7, 8], start: "08:00", end: "18:00", freeMinutes: 60 },
+];
+
+const FIRST_AARHUS_SUNDAY: Partial<Rule> = {
+  days: [7, 8],
+  start: "08:00",
+  end: "23:00",
+  priceUnknown: true,
+  note: "Kilderne er uenige om betaling. / Sources disagree on whether payment is due.",
+};
+
+const says = (rule: Rule, first: Partial<Rule>) =>
+  rulesFingerprint([rule]) === rulesFingerprint([ruleContent(first)]);
+
+function dayPrices(zone: RuledZone, { priceYear }: Row): Update {
+  // Staff who gave the old day price a later year have said that it still holds.
+  if (Number(priceYear) > 2026) return null;
+  for (const [oldPrice, pricePerHourDkk] of Object.entries(DAY_PRICES)) {
+    const [day, rest] = partition(zone.rules, (rule) =>
+      FIRST_DAY_HOURS.some((hours) => says(rule, { ...hours, pricePerHourDkk: Number(oldPrice) })),
+    );
+    // One such rule could be in any zone of the staff's own.
+    if (day.length < 2) continue;
+    const rules = [
       ...day.map((rule) => ({ ...rule, pricePerHourDkk, validFrom: NEW_YEAR })),
       ...sortBy(rest, [({ start }) => start !== "18:00"]),
       ...day.map((rule) => ({ ...rule, validUntil: "2026-12-31" })),
     ];
-  },
-  listing: () => ({ lastChangeOn: NEW_YEAR }),
-});
+    return {
+      rules,
+      columns: { lastChangeOn: NEW_YEAR, priceYear: priceYearOf({ ...zone, rules }) },
+    };
+  }
+  return null;
+}
 
-const FREE_SUNDAYS: Update = {
-  municipality: "Aarhus",
-  rules: (old) => old.filter((rule) => !rule.priceUnknown),
-  listing({ shortcomings }, { gaps = [] }): Row {
-    if (gaps.some(({ reason }) => reason === "fee_unknown")) return {};
-    return { shortcomings: Number(shortcomings) & ~UNKNOWN_PRICE_BIT };
-  },
-};
+function freeSundays(zone: RuledZone, { shortcomings }: Row): Update {
+  const rules = zone.rules.filter((rule) => !says(rule, FIRST_AARHUS_SUNDAY));
+  if (rules.length === zone.rules.length) return null;
+  if (shortcomingsOf({ ...zone, rules }).unknown_price) return { rules, columns: {} };
+  return { rules, columns: { shortcomings: Number(shortcomings) & ~UNKNOWN_PRICE_BIT } };
+}
 
-/** By the key of the rules that the first release gave them. */
-const UPDATES: Record<string, Update> = {
-  "YQfITjpBzSoKQ/H+lEJXNILe2OU=": dayPrice(47), // Rød and Grøn
-  "3U6VZJlnhj4+er8eFstiVPwp5T0=": dayPrice(27), // Blå
-  "QxdTPNqir1pSxYybDLU+FpRo/8Q=": dayPrice(17), // Gul
-  "vWmds0lnywLRGK9SNAQMQtiNUs0=": FREE_SUNDAYS, // Rød
-  "/gJrw+i95Y4BuBMvJ0AfvNn8zf4=": FREE_SUNDAYS, // Grøn
-  "eNRacXGtfgUtxxepOFOnibDkJ50=": FREE_SUNDAYS, // Gul
-};
+const UPDATES: Record<string, typeof dayPrices> = { København: dayPrices, Aarhus: freeSundays };
 
 async function outdatedZones(db: Db) {
   const listings = await db
     .selectFrom("catalogueListings")
     .selectAll()
-    .where("rulesKey", "in", Object.keys(UPDATES))
+    .where("type", "=", "zone")
+    .where("statesPrice", "=", 1)
+    .where("municipality", "in", Object.keys(UPDATES))
     .orderBy("id")
     .execute();
   const outdated = [];
   for (const listing of listings) {
-    const update = UPDATES[listing.rulesKey!]!;
-    // Staff who gave the old day price a later year have said that it still holds.
-    const confirmed = update !== FREE_SUNDAYS && Number(listing.priceYear) > 2026;
-    if (confirmed || listing.municipality !== update.municipality) continue;
     const record = db.selectFrom("catalogueRecords").where("key", "=", `zone/${listing.id}`);
     const before = await record.select(["body", "origin", "staffFields"]).executeTakeFirstOrThrow();
     const zone: RuledZone = JSON.parse(before.body as string);
-    zone.rules = rulesOwnedBy(zone.id, update.rules(zone.rules)).map((it) =>
-      v.parse(ruleSchema, it),
-    );
-    outdated.push({ before, zone, columns: update.listing(listing, zone) });
+    const update = UPDATES[listing.municipality!]!(zone, listing);
+    if (!update) continue;
+    zone.rules = rulesOwnedBy(zone.id, update.rules).map((rule) => v.parse(ruleSchema, rule));
+    outdated.push({ before, zone, columns: update.columns });
   }
   return outdated;
 }
