@@ -14,6 +14,7 @@ import {
   nearbyPlaces,
   nearestKnown,
   placeHere,
+  placeOf,
   shortlist,
 } from "../src/index.ts";
 import { instantOf } from "./support/case-places.ts";
@@ -31,7 +32,7 @@ function ask(zones, { minutes = 120, at = "Tue 10:00", vehicle = null, carParks 
   const placeIndex = new PlaceIndex(zones, carParks);
   const from = instantOf(at);
   const question = { spot, from, until: from + minutes * MINUTE_MS, vehicle };
-  const here = placeHere(placeIndex.zonesAt(spot), question);
+  const here = placeHere(placeOf(placeIndex, { spot }, question.vehicle), question);
   const places = nearbyPlaces(placeIndex, question);
   return { here, places, rows: places.map(rowOf), advice: adviceFor(here, places) };
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { expectCard, launchAt } from "./support/map-card";
+import { arrive, confirmParking, exampleWith, openFor, parkFromMap } from "./support/parking";
+import { signAt, skipTo, tuesday } from "./support/parking";
 import { letTimePass, press } from "./support/phone";
 
 async function chooseThreeHours() {
@@ -46,6 +48,43 @@ test("a stay that is not allowed here says so before anything else, and lapses a
   jest.setSystemTime(new Date("2027-01-12T12:59:30+01:00"));
   await letTimePass(60_000);
   await expectCard("Max 2 hours");
+});
+
+describe("where the car stands, a chosen stay", () => {
+  async function stayOn(from, until) {
+    await skipTo(tuesday(from));
+    await press("Map", "tab");
+    await press(`Now · Tue ${from}`);
+    await press("Type the times");
+    await fireEvent.changeText(screen.getByLabelText("Until"), until);
+    await press("Show this stay");
+    await letTimePass(1000);
+  }
+
+  test("does not restart the limit", async () => {
+    await arrive();
+    await parkFromMap();
+    await stayOn("15:00", "16:30");
+    await expectCard("This stay is not allowed here", "Parked since 13:05 · move by 15:15");
+    expect(screen.queryByRole("button", { name: /^Example 2-hour zone, 0 kr/ })).toBeNull();
+  });
+
+  test("costs what it adds, with the free time used up", async () => {
+    const catalogue = exampleWith("example-paid-zone", { pricePerHourDkk: 25, freeMinutes: 120 });
+    await arrive({ spot: EXAMPLE_SPOTS.paid, time: "09:00", catalogue });
+    await parkFromMap();
+    await stayOn("12:00", "14:00");
+    await expectCard("50 kr", "Parked since 09:00 · 25 kr/h");
+  });
+
+  test("goes by the sign that was read", async () => {
+    const spot = { lat: 56, lng: 9 };
+    await arrive({ spot });
+    await openFor("ParkHere", signAt(spot, "Parkering forbudt 15-18"));
+    await confirmParking();
+    await stayOn("14:00", "16:00");
+    await expectCard("This stay is not allowed here", "Parked since 13:05 · move by 15:00");
+  });
 });
 
 test.each([

@@ -114,6 +114,7 @@ export const danish: Vocabulary = {
     disc: "p-skive",
     here: "her",
     yourSpot: "dit sted",
+    parkedSince: (time) => `parkeret siden ${time}`,
     carPark: "p-anlæg",
     setDisc: "stil p-skiven",
     costUnknown: "prisen kendes ikke",

@@ -121,6 +121,7 @@ export const english = {
     disc: "disc",
     here: "here",
     yourSpot: "your spot",
+    parkedSince: (time: string) => `parked since ${time}`,
     carPark: "car park",
     setDisc: "set the disc",
     costUnknown: "cost not known",

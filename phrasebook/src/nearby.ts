@@ -89,12 +89,13 @@ export function nearbyPhrases(words: Vocabulary) {
     /** A place by what a stay comes to there. */
     placeForStay(place: NearbyPlace, from: Instant): NearbyWords {
       const { outcome, carPark, distanceMeters } = place;
-      const kind = isHere(place)
-        ? say.yourSpot
-        : carPark && !stockNameOf(place.name) && say.carPark;
+      const own = outcome.parkedSince
+        ? say.parkedSince(moment(outcome.parkedSince, from))
+        : place.name && say.yourSpot;
+      const kind = isHere(place) ? own : carPark && !stockNameOf(place.name) && say.carPark;
       const total = outcome.costDkk === null ? null : money(outcome.costDkk);
       return {
-        name: placeName(place.name),
+        name: placeName(place.name) || capitalised(say.yourSpot),
         note: joinWithDots(kind, ...stayNotes(outcome, from)) || words.uncharged.no_charge,
         figure: outcome.overstay ? say.notAllowed : total,
         distance: isHere(place) ? say.here : roughly(distanceMeters),

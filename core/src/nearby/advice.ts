@@ -1,4 +1,4 @@
-import { isOpenOffer, type NearbyPlace } from "./places.ts";
+import { isHere, isOpenOffer, type NearbyPlace } from "./places.ts";
 import { nearestFirst } from "./sites.ts";
 
 /** The stay that is compared when the driver has chosen none. */
@@ -25,8 +25,6 @@ export function adviceFor(here: NearbyPlace | null, places: NearbyPlace[]): Advi
   const clear = savingDkk >= Math.max(CLEAR_SAVING.dkk, CLEAR_SAVING.share * costDkk);
   return savingDkk > 0 ? { kind: "cheaper", place: offers[0], savingDkk, clear } : null;
 }
-
-export const isHere = (place: NearbyPlace) => place.distanceMeters === 0 && !place.carPark;
 
 /**
  * The few places that a card has room for, in their order. The spot and the advice are always among

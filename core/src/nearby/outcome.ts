@@ -2,7 +2,7 @@ import { priceYearsAt, type PriceYears } from "../card/price-years.ts";
 import { quoteStay, type StayQuote } from "../card/stay-quote.ts";
 import { CONDITIONS, type BayHolder, type Condition } from "../model/catalogue.ts";
 import { planStay } from "../stay/stay.ts";
-import type { Instant } from "../time/instant.ts";
+import { dropSeconds, type Instant } from "../time/instant.ts";
 import type { Status, Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
@@ -14,7 +14,9 @@ export interface StaySpan {
 
 /** What comes of such a stay at one place. */
 export interface StayOutcome extends PriceYears, Pick<StayQuote, "overstay"> {
-  /** On arrival. */
+  /** Set for a car that stands there already. The cost is then what these hours add. */
+  parkedSince: Instant | null;
+  /** At its start. */
   terms: Terms;
   /** When the price on arrival ends, if there is one and it does. */
   paidUntil: Instant | null;
@@ -31,23 +33,31 @@ export interface StayOutcome extends PriceYears, Pick<StayQuote, "overstay"> {
   heldBay: BayHolder | null;
 }
 
-export function outcomeOf(timeline: Timeline, { from, until }: StaySpan): StayOutcome {
-  const plan = planStay(timeline, from);
+export function outcomeOf(
+  timeline: Timeline,
+  { from, until }: StaySpan,
+  plan = planStay(timeline, from),
+): StayOutcome {
   const { cost, overstay } = quoteStay(timeline, from, until, plan);
   const met: Terms[] = [];
-  let start = plan.arrival;
+  let start = dropSeconds(from);
+  const parkedSince = plan.arrival < start ? plan.arrival : null;
+  const runUp = parkedSince && quoteStay(timeline, parkedSince, start, plan).cost.totalDkk;
   do {
     const { terms, end } = timeline.sliceFrom(start);
     met.push(terms);
     start = end;
   } while (start < until);
 
-  const costDkk = overstay ? null : cost.totalDkk;
-  const lines = cost.totalDkk === null ? [] : cost.lines;
+  const total = overstay ? null : cost.totalDkk;
+  const costDkk = total && Math.round((total - (runUp ?? 0)) * 100) / 100;
+  const lines = cost.totalDkk === null ? [] : cost.lines.filter(({ end }) => end > from);
   const asks = (terms: Terms, condition: Condition) =>
-    terms.conditions.includes(condition) || (condition === "registration" && terms.freeMinutes > 0);
+    terms.conditions.includes(condition) ||
+    (condition === "registration" && terms.freeMinutes > 0 && !runUp);
   return {
     ...priceYearsAt(timeline, from),
+    parkedSince,
     terms: met[0]!,
     paidUntil: met[0]!.priceRule && timeline.nextChange(from),
     overstay,

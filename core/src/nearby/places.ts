@@ -1,11 +1,12 @@
 import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
+import { planAt } from "../parking/figures.ts";
 import { carParkTimeline } from "../place/car-park.ts";
 import { isOpenThrough } from "../place/opening.ts";
 import type { NearbyCarPark, PlaceIndex } from "../place/place-index.ts";
+import type { Place } from "../place/place.ts";
 import { sharedReadings } from "../place/shared-readings.ts";
-import { Timeline } from "../timeline/timeline.ts";
 import { outcomeOf, type StayOutcome, type StaySpan } from "./outcome.ts";
 import { NEARBY_METERS, isClearOfEdges, isWide, nearestFirst, sitesAlong } from "./sites.ts";
 import { zonesInReach, type Site } from "./sites.ts";
@@ -19,6 +20,7 @@ export interface NearbyQuestion extends StaySpan {
 
 /** A zone or a car park, with a point at which `outcome` holds. The spot itself is 0 m away. */
 export interface NearbyPlace extends Site {
+  /** Empty where only the driver's sign is known. */
   name: string;
   /** Smallest first. None for a car park. */
   zones: RuledZone[];
@@ -26,17 +28,20 @@ export interface NearbyPlace extends Site {
   outcome: StayOutcome;
 }
 
+export const isHere = (place: NearbyPlace) => place.distanceMeters === 0 && !place.carPark;
+
 function zonePlace(site: Site, zones: RuledZone[], outcome: StayOutcome): NearbyPlace {
   const { point, distanceMeters } = site;
   return { name: zones[0]!.name, point, distanceMeters, zones, carPark: null, outcome };
 }
 
-/** The spot itself, from its zones, whether or not the stay is allowed there. */
-export function placeHere(zones: RuledZone[], question: NearbyQuestion): NearbyPlace | null {
-  const { lat, lng } = question.spot;
-  if (zones.length === 0) return null;
-  const outcome = outcomeOf(new Timeline(zones, question.vehicle), question);
-  return zonePlace({ point: { lat, lng }, distanceMeters: 0 }, zones, outcome);
+/** The spot itself, allowed or not. A car that stands there keeps its arrival, sign and vehicle. */
+export function placeHere(place: Place, span: StaySpan): NearbyPlace | null {
+  const { spot, name, zones, timeline } = place;
+  if (timeline.ruleSets.length === 0) return null;
+  const outcome = outcomeOf(timeline, span, planAt(place, span.from));
+  const point = { lat: spot.lat, lng: spot.lng };
+  return { name: name ?? "", point, distanceMeters: 0, zones, carPark: null, outcome };
 }
 
 /** Equal for places that the driver could not tell apart in a list. */
@@ -121,6 +126,15 @@ function carParkPlace({ carPark, distanceMeters }: NearbyCarPark, question: Near
 
 const rankOf = ({ outcome }: NearbyPlace) => (outcome.known ? outcome.costDkk! : Number.MAX_VALUE);
 
+const cheapestFirst = (a: NearbyPlace, b: NearbyPlace) =>
+  rankOf(a) - rankOf(b) || nearestFirst(a, b) || (a.name < b.name ? -1 : 1);
+
+/** The search takes the spot for a new arrival by the map alone, and `here` may know better. */
+export function withPlaceHere(here: NearbyPlace | null, places: NearbyPlace[]): NearbyPlace[] {
+  const others = places.filter((place) => !isHere(place));
+  return here && !here.outcome.overstay ? [here, ...others].sort(cheapestFirst) : others;
+}
+
 /** Where the whole stay is lawful: cheapest first, then nearest, and last what is not known. */
 export function nearbyPlaces(placeIndex: PlaceIndex, question: NearbyQuestion): NearbyPlace[] {
   const carParks = placeIndex
@@ -128,7 +142,5 @@ export function nearbyPlaces(placeIndex: PlaceIndex, question: NearbyQuestion): 
     .filter(({ carPark }) => !isClosed(carPark, question))
     .map((near) => carParkPlace(near, question))
     .filter(({ outcome }) => !outcome.overstay);
-  return [...lawfulZones(placeIndex, question), ...carParks].sort(
-    (a, b) => rankOf(a) - rankOf(b) || nearestFirst(a, b) || (a.name < b.name ? -1 : 1),
-  );
+  return [...lawfulZones(placeIndex, question), ...carParks].sort(cheapestFirst);
 }

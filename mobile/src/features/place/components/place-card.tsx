@@ -75,7 +75,7 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
     const warnings = ranked.filter(({ rank }) => rank === "warning");
     return (
       <Column testID="place-card" gap="sm">
-        <StayCard {...around}>
+        <StayCard {...around} place={place}>
           {warnings.length > 0 && <RankedLines lines={warnings} most={1} />}
         </StayCard>
         <QuietLines lines={quiet.filter(({ onPress }) => !onPress)} />

@@ -43,8 +43,9 @@ export function PlaceList({
   function open(place: NearbyPlace) {
     const { carPark, point } = place;
     if (carPark) navigation.navigate("CarParkDetail", { spot: point, carParkId: carPark.id });
-    else if (isHere(place)) navigation.navigate("ZoneDetail", { spot });
-    else onShowSpot(point);
+    else if (!isHere(place)) onShowSpot(point);
+    else if (place.zones.length > 0) navigation.navigate("ZoneDetail", { spot });
+    else navigation.navigate("Checklist", { place: { spot } });
   }
 
   return (

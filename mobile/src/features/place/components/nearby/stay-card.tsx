@@ -1,5 +1,5 @@
 import { MINUTE_MS, adviceFor, isHere, placeHere, shortlist, statusOfStay } from "@kvarter/core";
-import { LONGEST_NEARBY_LIST, type NearbyPlace } from "@kvarter/core";
+import { LONGEST_NEARBY_LIST, withPlaceHere, type NearbyPlace, type Place } from "@kvarter/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,23 +9,25 @@ import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
 import { useShort } from "@/hooks/use-screen-size";
-import { useSurroundings } from "@/state/surroundings";
 import { useViewedTime } from "@/state/viewed-time";
 import { space } from "@/theme/tokens";
 import { PlaceList, type NearbyProps } from "./place-list";
 import { useNearby } from "./use-nearby";
 
-/** The card while a stay is chosen. Its children are warnings, and come before any saving. */
-export function StayCard({ spot, onShowSpot, children }: NearbyProps & { children?: ReactNode }) {
+interface StayCardProps extends NearbyProps {
+  place: Place;
+  /** Warnings, which come before any saving. */
+  children?: ReactNode;
+}
+
+/** The card while a stay is chosen. */
+export function StayCard({ spot, place, onShowSpot, children }: StayCardProps) {
   const { t } = useTranslation("nearby");
   const phrases = usePhrases();
   const { at, until } = useViewedTime();
-  const { placeIndex } = useSurroundings(spot);
-  const { question, places } = useNearby(spot, { from: at, until: until ?? at });
-  const here = useMemo(
-    () => placeHere(placeIndex.zonesAt(question.spot), question),
-    [placeIndex, question],
-  );
+  const { question, places: found } = useNearby(spot, { from: at, until: until ?? at });
+  const here = useMemo(() => placeHere(place, question), [place, question]);
+  const places = useMemo(() => found && withPlaceHere(here, found), [here, found]);
   const advice = places && adviceFor(here, places);
   const most = useShort() ? 2 : 4;
   const shown = useMemo(
