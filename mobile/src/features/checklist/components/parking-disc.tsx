@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
+import { useShort } from "@/hooks/use-screen-size";
 import { font, motion, roadside } from "@/theme/tokens";
 
-const SIDE = 200;
+/** On a short screen it leaves room for the first rows of the list. */
+const SIDE = { full: 200, short: 128 };
 /** Drawn around the hub, so that every mark is a distance and an angle. */
-const frame = { width: SIDE, height: SIDE, viewBox: "-100 -100 200 200" };
+const frame = { width: "100%", height: "100%", viewBox: "-100 -100 200 200" };
 const plate = { x: -100, y: -100, width: 200, height: 200, rx: 20 };
 const DEGREES_PER_MINUTE = 0.5;
 
@@ -38,10 +40,16 @@ const lettering = { fontFamily: font.bold, textAnchor: "middle" } as const;
 export function ParkingDisc({ time, until }: { time: Instant; until: Instant | null }) {
   const { t } = useTranslation("checklist");
   const sheen = useId();
+  const side = SIDE[useShort() ? "short" : "full"];
   const degrees = (wallClock(time).minute * DEGREES_PER_MINUTE) % 360;
   const allowed = (((until ?? time) - time) / MINUTE_MS) * DEGREES_PER_MINUTE;
   return (
-    <View accessible role="img" aria-label={t("disc.picture", { time: clockText(time) })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("disc.picture", { time: clockText(time) })}
+      style={{ width: side, height: side }}
+    >
       <Svg aria-hidden {...frame}>
         <Defs>
           <LinearGradient id={sheen} x1="0" y1="0" x2="1" y2="1">

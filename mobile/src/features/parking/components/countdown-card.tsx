@@ -1,5 +1,5 @@
 import type { ParkingSession } from "@kvarter/core";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/components/card";
 import { ProgressRing } from "@/components/progress-ring";
 import { Text } from "@/components/text";
@@ -11,6 +11,7 @@ const LARGEST_SCALE = 1.25;
 export function CountdownCard({ session }: { session: ParkingSession }) {
   const { share, tone, figure, label, note, spoken } = useCountdown(session);
   const inRing = { align: "center", maxFontSizeMultiplier: LARGEST_SCALE } as const;
+  const noteFits = useWindowDimensions().fontScale <= 1;
   return (
     <Card accessible role="timer" aria-label={spoken} edge={tone}>
       <ProgressRing share={share || 1} tone={tone} diameter={220}>
@@ -20,10 +21,17 @@ export function CountdownCard({ session }: { session: ParkingSession }) {
         <Text {...inRing} variant="overline" ink="quiet">
           {label}
         </Text>
-        <Text {...inRing} variant="small" ink="second" style={styles.note}>
+        {noteFits && (
+          <Text {...inRing} variant="small" ink="second" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </ProgressRing>
+      {!noteFits && (
+        <Text align="center" weight="semibold">
           {note}
         </Text>
-      </ProgressRing>
+      )}
     </Card>
   );
 }
