@@ -45,6 +45,8 @@ test("a paid session shows the cost so far, the rate, what follows and how to pa
   await press("Copy zone code 4471");
   await expectShown("Copied");
   expect(setStringAsync).toHaveBeenLastCalledWith("4471");
+  await press("Map", "tab");
+  expect(screen.getByRole("button", { name: /^Parked\./ })).toHaveTextContent(/70\.50 kr/);
 });
 
 test("a price that is not known is never shown as 0 kr", async () => {

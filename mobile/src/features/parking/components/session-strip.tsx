@@ -1,10 +1,13 @@
-import type { ParkingSession } from "@kvarter/core";
+import { costSoFar, paymentHasBegun, timesOf, type ParkingSession } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/icon";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useNow } from "@/hooks/use-now";
+import { usePhrases } from "@/hooks/use-phrases";
 import { useShort } from "@/hooks/use-screen-size";
 import { useStayName } from "@/shared/stay/use-place-line";
 import { useSession } from "@/state/stay/store";
@@ -12,11 +15,25 @@ import { useVehicle } from "@/state/vehicles/store";
 import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { useCountdown } from "../hooks/use-countdown";
+import { useStayPlace } from "../hooks/use-stay-place";
 
 /** Floats on the map while the car is parked, and leads to the session. */
 export function SessionStrip() {
   const session = useSession();
   return session && <Strip session={session} />;
+}
+
+/** Null before payment begins, and if the price is not known. */
+function useCostSoFar(session: ParkingSession): string | null {
+  const { money } = usePhrases();
+  const now = useNow();
+  const timeline = useStayPlace(session)?.timeline;
+  const cost = useMemo(() => {
+    const times = timesOf(session);
+    if (!timeline || !paymentHasBegun(times, now)) return null;
+    return costSoFar(timeline, times.arrival, now).totalDkk;
+  }, [session, timeline, now]);
+  return cost === null ? null : money(cost);
 }
 
 function Strip({ session }: { session: ParkingSession }) {
@@ -28,12 +45,15 @@ function Strip({ session }: { session: ParkingSession }) {
   const plate = useVehicle(session.vehicleId)?.plate;
   const name = useStayName(session);
   const state = t(phase === "overdue" ? "session.timeUp" : "session.parked");
+  const cost = useCostSoFar(session);
+  // With no deadline, the cost matters more than the time that has passed.
+  const costLeads = cost !== null && phase === "open_ended";
   // There it keeps to a corner, since a strip across the map would cover the pin.
   const short = useShort();
   const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (
     <Touchable
-      aria-label={`${state}. ${spoken}`}
+      aria-label={[state, spoken, cost && `${t("cost.soFar")}: ${cost}`].filter(Boolean).join(". ")}
       onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
       style={styles.backing}
     >
@@ -58,7 +78,7 @@ function Strip({ session }: { session: ParkingSession }) {
               ) : null}
             </Row>
             <Text {...tight} variant="note" ink="second" numberOfLines={1}>
-              {[session.note, name].filter(Boolean).join(" · ")}
+              {[!costLeads && cost, session.note, name].filter(Boolean).join(" · ")}
             </Text>
           </Column>
         )}
@@ -69,7 +89,7 @@ function Strip({ session }: { session: ParkingSession }) {
             variant={short ? "mono" : "lead"}
             weight="mono"
           >
-            {figure}
+            {costLeads ? cost : figure}
           </Text>
           <Text {...tight} variant="caption" ink="second" align="right">
             {short ? state : note}
