@@ -1,17 +1,22 @@
 import { describe, expect, test } from "vitest";
 import {
   PlaceIndex,
+  Timeline,
   earlierStays,
   figuresToday,
   isAtStay,
   isStandingAt,
+  likelyPaidUntil,
   limitMayGoOn,
   movedBy,
   placeAfter,
   placeOf,
   planAt,
+  planParking,
   planStay,
   quoteStay,
+  ruleContent,
+  rulesOwnedBy,
   stayAt,
   stayGoesOn,
   stillParked,
@@ -111,7 +116,7 @@ describe("times that were given, with no word of where they came from,", () => {
     ["give way to a stricter map", "Tue 17:15", "Tue 15:15", true],
   ])("%s", (_, time, expected, followsRules) => {
     const stay = given(time);
-    const figures = figuresToday(stay, place);
+    const figures = figuresToday(stay, place, instantOf("Tue 14:00"));
     expect(figures).toMatchObject({ moveBy: stored(expected), followsRules });
     expect(planAt({ ...place, stay }, instantOf("Tue 14:00")).moveBy).toBe(instantOf(expected));
     expect(termsHaveChanged(stay, figures)).toBe(time !== expected);
@@ -144,4 +149,16 @@ test("two more hours for a car that has had its two free ones are not free", () 
   const [arrival, now, end] = ["Tue 10:00", "Tue 12:00", "Tue 14:00"].map(instantOf);
   expect(quoteStay(timeline, now, end).cost.totalDkk).toBe(0);
   expect(quoteStay(timeline, now, end, planStay(timeline, arrival)).cost.totalDkk).toBe(50);
+});
+
+test.each([
+  ["a whole hour", 0, "Tue 10:05", "Tue 11:05"],
+  ["the end of the free time", 120, "Tue 10:05", "Tue 12:05"],
+  ["the morning, where the hour outlasts payment", 0, "Tue 22:30", "Wed 08:00"],
+  ["the morning, where the free time does", 120, "Tue 21:30", "Wed 08:00"],
+])("the time paid to that is offered is %s", (_, freeMinutes, arrival, expected) => {
+  const rule = ruleContent({ start: "08:00", end: "23:00", pricePerHourDkk: 25, freeMinutes });
+  const timeline = new Timeline([{ kind: "paid", rules: rulesOwnedBy("zone", [rule]) }]);
+  const now = instantOf(arrival);
+  expect(likelyPaidUntil(timeline, planParking(timeline, now), 15, now)).toBe(instantOf(expected));
 });

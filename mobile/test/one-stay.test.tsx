@@ -1,3 +1,4 @@
+import { ruleContent, rulesOwnedBy } from "@kvarter/core";
 import { screen, within } from "@testing-library/react-native";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
@@ -266,3 +267,15 @@ test.each(["lost its cache", "yet to download them"])(
     expect(remindersDue()).toEqual([tuesday("15:00")]);
   },
 );
+
+test("a car that stands for weeks is told of a ban that was too far off when it arrived", async () => {
+  const roadworks = ruleContent({ noParking: true, validFrom: "2027-02-01" });
+  const catalogue = { ...EXAMPLE_CATALOGUE, rules: rulesOwnedBy("example-paid-zone", [roadworks]) };
+  await arrive({ spot: EXAMPLE_SPOTS.paid, catalogue });
+  await parkFromMap();
+  expect(remindersDue()).toEqual([]);
+  await skipTo("2027-01-25T10:00:00+01:00");
+  await wakeUp();
+  await expectShown(CHANGED);
+  expect(remindersDue()).toEqual(["2027-01-31T23:45:00+01:00"]);
+});

@@ -50,9 +50,14 @@ function doubtDuring(timeline: Timeline, from: Instant, to: Instant): Stay["doub
 }
 
 /** The stay of a car that arrives at a place, with all its figures. */
-export function stayAt(place: Place, arrivedAt: Instant, vehicleId: string | null): Stay {
+export function stayAt(
+  place: Place,
+  arrivedAt: Instant,
+  vehicleId: string | null,
+  now = arrivedAt,
+): Stay {
   const { spot, timeline, sign } = place;
-  const times = planParking(timeline, arrivedAt);
+  const times = planParking(timeline, arrivedAt, now);
   const { arrival, moveBy } = times;
   // The minute of `moveBy` is taken in, since its terms say why the car must move.
   const firstDayEnds = Math.min(arrival + DAY_MS, (moveBy ?? Infinity) + MINUTE_MS);
@@ -86,9 +91,9 @@ function holdsGivenTimes(stay: Stay, { timeline, sign }: Place): boolean {
 }
 
 /** A stay's figures by the rules that now hold at its place. */
-export function figuresToday(stay: Stay, place: Place): StayFigures {
+export function figuresToday(stay: Stay, place: Place, now: Instant): StayFigures {
   if (holdsGivenTimes(stay, place)) return figuresOf(stay);
-  return figuresOf(stayAt(place, timesOf(stay).arrival, stay.vehicleId));
+  return figuresOf(stayAt(place, timesOf(stay).arrival, stay.vehicleId, now));
 }
 
 /** Whether a stay's figures can only be worked out with the zones at hand. */
@@ -108,7 +113,7 @@ export function planAt(place: Place, at: Instant): StayPlan {
   const { stay, timeline } = place;
   if (!stay) return planStay(timeline, at);
   const { arrival, discTime, expiresAt, moveBy } = timesOf(stay);
-  const plan = planStay(timeline, arrival);
+  const plan = planStay(timeline, arrival, at);
   const givenIsSooner = moveBy !== null && moveBy < (plan.moveBy ?? Infinity);
   if (!givenIsSooner || !holdsGivenTimes(stay, place)) return plan;
   const limitEndsAt = expiresAt === moveBy ? null : expiresAt;

@@ -1,7 +1,7 @@
 import type { ParkingSession, Stay } from "../model/driver.ts";
 import type { Place } from "../place/place.ts";
 import { estimateCost, type Cost } from "../stay/cost.ts";
-import { HOUR_MS, MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS, dropSeconds, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { keepTerms } from "./kept-terms.ts";
 import { storedTime, timesOf, type ParkingTimes } from "./times.ts";
@@ -32,16 +32,31 @@ export function awaitedPaymentStart(session: ParkingSession, timeline: Timeline,
   return storedTime(nextPaymentStart(timeline, timesOf(session), now)) ?? asked;
 }
 
-/** Drivers pay for whole hours. This is the first of them that there is time to be reminded of. */
+/** The first minute from `at` that costs something, or with which payment hours begin anew. */
+function nextCharge(timeline: Timeline, times: ParkingTimes, at: Instant): Instant | null {
+  if (!timeline.termsAt(at).priceRule) return nextPaymentStart(timeline, times, at);
+  const end = timeline.nextChange(at) ?? at + DAY_MS;
+  const cost = estimateCost(timeline, times.arrival, (end - times.arrival) / MINUTE_MS);
+  const line = cost.totalDkk !== null && cost.lines.find((line) => line.end > at);
+  const free = line && line.kind === "free_minutes";
+  return free ? nextCharge(timeline, times, line.end) : at;
+}
+
+/**
+ * Drivers pay for whole hours. This is the end of the first that there is time to be reminded of,
+ * or of the free time that follows it.
+ */
 export function likelyPaidUntil(
-  { arrival, paidFrom, moveBy }: ParkingTimes,
+  timeline: Timeline | undefined,
+  times: ParkingTimes,
   leadMinutes: number,
   now: Instant,
 ): Instant | null {
-  const from = paidFrom ?? arrival;
+  const from = times.paidFrom ?? times.arrival;
   const hours = Math.max(Math.floor((now + leadMinutes * MINUTE_MS - from) / HOUR_MS), 0) + 1;
-  const until = from + hours * HOUR_MS;
-  return until < (moveBy ?? Infinity) ? until : null;
+  const hourEnds = from + hours * HOUR_MS;
+  const until = timeline ? nextCharge(timeline, times, hourEnds) : hourEnds;
+  return until !== null && until < (times.moveBy ?? Infinity) ? until : null;
 }
 
 /** What is kept of a stay that ends. Without its rules there is no telling what it cost. */

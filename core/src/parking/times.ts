@@ -1,8 +1,7 @@
 import type { Stay } from "../model/driver.ts";
-import { planStay, type StayPlan } from "../stay/stay.ts";
+import { horizonOf, planStay, type StayPlan } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
-import { lawfulPeriods } from "./checklist.ts";
 
 export interface ParkingTimes extends Omit<StayPlan, "limitEndsAt"> {
   /** The first minute of the stay at which payment is due. */
@@ -15,10 +14,11 @@ export const storedTime = (at: Instant | null) => (at === null ? null : new Date
 
 export const timeOf = (stored: string | null) => (stored === null ? null : Date.parse(stored));
 
-export function planParking(timeline: Timeline, arrivedAt: Instant): ParkingTimes {
-  const plan = planStay(timeline, arrivedAt);
+export function planParking(timeline: Timeline, arrivedAt: Instant, now = arrivedAt): ParkingTimes {
+  const plan = planStay(timeline, arrivedAt, now);
   const { arrival, discTime, expiresAt, moveBy, moveReason } = plan;
-  const paid = lawfulPeriods(timeline, plan).find(({ terms }) => terms.priceRule);
+  const lawful = [...timeline.periods(arrival, moveBy ?? horizonOf(arrival, now))];
+  const paid = lawful.find(({ terms }) => terms.priceRule);
   return { arrival, discTime, expiresAt, moveBy, moveReason, paidFrom: paid?.start ?? null };
 }
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS, dropSeconds, roundUpToQuarter, type Instant } from "../time/instant.ts";
-import type { Timeline } from "../timeline/timeline.ts";
+import { HORIZON_MS, type Timeline } from "../timeline/timeline.ts";
 
 /** What the rules make of an arrival. */
 export interface StayPlan {
@@ -15,7 +15,11 @@ export interface StayPlan {
   expiresAt: Instant | null;
 }
 
-export function planStay(timeline: Timeline, arrivedAt: Instant): StayPlan {
+/** The horizon moves on with the clock, for a car that stands for weeks. */
+export const horizonOf = (arrival: Instant, now: Instant) =>
+  dropSeconds(Math.max(arrival, now)) + HORIZON_MS;
+
+export function planStay(timeline: Timeline, arrivedAt: Instant, now = arrivedAt): StayPlan {
   const arrival = dropSeconds(arrivedAt);
   const limitedOnArrival = timeline.termsAt(arrival).maxMinutes !== null;
   const rules = timeline.ruleSets.flatMap((ruleSet) => ruleSet.rules);
@@ -26,7 +30,7 @@ export function planStay(timeline: Timeline, arrivedAt: Instant): StayPlan {
   let limitEndsAt: Instant | null = null;
   let move: Pick<StayPlan, "moveBy" | "moveReason"> = { moveBy: null, moveReason: null };
 
-  for (const { start, end, terms } of timeline.periods(arrival)) {
+  for (const { start, end, terms } of timeline.periods(arrival, horizonOf(arrival, now))) {
     if (terms.status === "no_parking") {
       move = { moveBy: start, moveReason: "ban" };
       break;

@@ -2,6 +2,7 @@ import { isSession, stayGoesOn, termsHaveChanged } from "@kvarter/core";
 import { toast } from "@/components/toast";
 import { i18n } from "@/i18n/language";
 import { services } from "@/services/services";
+import { onWakeUp } from "@/services/wake-ups";
 import { zoneCache } from "@/services/zone-cache/running-cache";
 import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { useVehicleStore } from "../vehicles/store";
@@ -28,7 +29,7 @@ function applyRules() {
   });
 }
 
-/** Keeps the stay's figures true to the zones and to its vehicle, until `signal` aborts. */
+/** Keeps the stay's figures true to the zones, its vehicle and the date, until `signal` aborts. */
 export function followRules(signal: AbortSignal) {
   let held: string[] = [];
   let release = () => {};
@@ -42,7 +43,9 @@ export function followRules(signal: AbortSignal) {
     soon();
   }
 
+  onWakeUp(signal, soon);
   const stops = [
+    services().clock.onJump(soon),
     () => release(),
     useParking.subscribe((now, before) => now.stay !== before.stay && followStay()),
     useVehicleStore.subscribe(soon),

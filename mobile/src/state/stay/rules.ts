@@ -24,10 +24,10 @@ export function knownPlaceOf(stay: Stay): Place | null {
 export function knownFiguresOf(stay: Stay): Partial<ParkingSession> | null {
   const place = knownPlaceOf(stay);
   if (!place) return null;
-  const figures = figuresToday(stay, place);
+  const now = services().clock.now();
+  const figures = figuresToday(stay, place, now);
   if (!isSession(stay)) return figures;
   const { timeline } = place;
-  const now = services().clock.now();
   return {
     ...figures,
     paymentStartsAt: awaitedPaymentStart({ ...stay, ...figures }, timeline, now),

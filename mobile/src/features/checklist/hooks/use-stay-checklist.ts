@@ -26,7 +26,7 @@ export function useStayChecklist(wanted: PlaceRef, place: Place | undefined, now
   const elsewhere = place.stay ? null : session;
 
   const confirm = (arrivedAt: Instant, tick?: ChecklistKind) => {
-    const stay = stayAt(place, arrivedAt, place.stay?.vehicleId ?? place.vehicle?.id ?? null);
+    const stay = stayAt(place, arrivedAt, place.stay?.vehicleId ?? place.vehicle?.id ?? null, now);
     if (place.stay) changeStay(place.stay, factsOf(stay));
     else beginStay(stay);
     if (tick) toggleTick(tick);

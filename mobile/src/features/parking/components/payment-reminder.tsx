@@ -36,7 +36,8 @@ export function PaymentReminder({ session, timeline, now }: PaymentReminderProps
     stored && Date.parse(stored) > now ? timeOf(stored) : null;
   const asked = { until: ahead(session.paidUntil), start: ahead(session.paymentStartsAt) };
   const start = asked.start ?? (timeline ? nextPaymentStart(timeline, times, now) : null);
-  const until = asked.until ?? (start ? null : likelyPaidUntil(times, session.leadMinutes, now));
+  const until =
+    asked.until ?? (start ? null : likelyPaidUntil(timeline, times, session.leadMinutes, now));
   const ranOut = !asked.until && !start && timeOf(session.paidUntil);
   const when = (at: Instant) => ({ time: moment(at, now) });
 

@@ -30,7 +30,7 @@ export function useParkingDraft(place: Place | undefined, now: Instant) {
   const arrival = useArrival(place, now);
   if (!place || isBannedAt(place.timeline, now)) return null;
 
-  const stay = stayAt(place, statedArrival ?? arrival, place.vehicle?.id ?? null);
+  const stay = stayAt(place, statedArrival ?? arrival, place.vehicle?.id ?? null, now);
   const times = timesOf(stay);
   return {
     stay,
