@@ -31,7 +31,7 @@ onBothDatabases("the command", (engine) => {
     await publish([], { catalogue });
     const { stdout } = await kvarter({ ...server.env, LOG_LEVEL: "trace" }, ["export"]);
     const zones = catalogue.zones.map((it) => ({ ...it, updatedAt: expect.any(String) }));
-    expect(JSON.parse(stdout)).toEqual({ ...catalogue, zones });
+    expect(JSON.parse(stdout)).toEqual({ ...catalogue, zones, provenance: expect.any(Array) });
 
     const exported = path.join(scratchFolder(), "saved-with-a-byte-order-mark.json");
     writeFileSync(exported, `\ufeff${stdout}`);

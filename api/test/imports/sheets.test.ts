@@ -122,3 +122,12 @@ describe("a sheet", () => {
     },
   );
 });
+
+test.each(["Total", "I alt:", "SUM"])("a row that says %s is no car park", async (label) => {
+  const { run } = await importer();
+  const report = await run("car-parks", `navn;lat;lng\nTotal Vest;56,1;9,5\n${label};56,1;9,5`);
+  expect([report.added.items.map(({ name }) => name), report.skipped]).toEqual([
+    ["Total Vest"],
+    [],
+  ]);
+});

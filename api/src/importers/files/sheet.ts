@@ -12,6 +12,8 @@ const EXAMPLE_LENGTH = 40;
 /** A spreadsheet runs a cell that begins like this. Our own guard, the apostrophe, is guarded too. */
 const FORMULA = /^[=+\-@\t\r']/;
 
+const SUM_LABEL = /^((grand |sub|hoved)?totalt?|i ?alt|sum|samlet) ?:?$/i;
+
 /** A column that the file does not have is left out. */
 export type Cells = Partial<Record<SheetColumn, string>>;
 
@@ -34,6 +36,12 @@ export function writeSheet(columns: readonly SheetColumn[], rows: Cells[]): stri
 function cellOf(text = ""): string {
   const cell = text.normalize("NFC").replaceAll("\u00a0", " ").trim();
   return cell.startsWith("'") && FORMULA.test(cell.slice(1)) ? cell.slice(1) : cell;
+}
+
+/** Under a single row, the sum of its coordinates is a real place. */
+function isSumRow(cells: string[]): boolean {
+  const words = cells.filter((cell) => /^\s*\p{L}/u.test(cell));
+  return words.length === 1 && SUM_LABEL.test(cellOf(words[0]));
 }
 
 /** One that is blank or repeated gets its column's number, so that it can be named and assigned. */
@@ -102,7 +110,7 @@ export async function readSheet(
   const best = maxBy(candidates, ({ header }) => asHeader(header.cells));
   if (!best) throw fileRefusal("empty", "The file is empty.");
 
-  const body = best.table.rows.slice(best.at + 1);
+  const body = best.table.rows.slice(best.at + 1).filter(({ cells }) => !isSumRow(cells));
   const headings = headingsIn(best.header.cells);
   const keys = columnsOf(headings, assigned);
   const columns = headings
