@@ -15,7 +15,12 @@ export default defineConfig({
     projects: [
       project("unit", ["{core,phrasebook,console,dev}/test"]),
       project("api", ["api/test", "test/contract"], "test/support/postgres.ts"),
-      project("browser", ["test/browser"], "test/browser/support/setup.ts"),
+      project(
+        "browser",
+        ["test/browser"],
+        "test/support/postgres.ts",
+        "test/browser/support/setup.ts",
+      ),
       project("release", ["test/release"]),
       project("install", ["test/install"]),
     ],

@@ -5,8 +5,8 @@ import { MAX_UPLOAD_BYTES } from "@kvarter/core";
 import { afterAll, expect, test } from "vitest";
 import { startMockPublisher } from "../support/mock-publisher.ts";
 import { copenhagenZones, feature, fileOf, spot, square } from "../support/publisher-files.ts";
-import { choose, openConsole, panel } from "./support/console.ts";
-import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { choose, inConsole, openConsole, panel } from "./support/console.ts";
+import { expectAccessible, expectText, press } from "./support/product.ts";
 import { field } from "./support/sign-in.ts";
 
 let publisher;
@@ -186,6 +186,9 @@ function suite(product) {
     expect(await left()).toMatchObject([{ name: "Banen" }, { name: "Torvet" }]);
     await press(page, "Undo the import");
     await expectText(page, "The import is undone");
+    await expect
+      .poll(() => page.getByText("The import is applied").count(), { timeout: 5000 })
+      .toBe(0);
     expect(await left()).toHaveLength(3);
   });
 
@@ -221,4 +224,4 @@ function suite(product) {
   });
 }
 
-inChromium("Prices and imports in the console", suite, { env });
+inConsole("Prices and imports in the console", suite, { env });

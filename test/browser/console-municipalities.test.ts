@@ -1,15 +1,9 @@
 import { expect, test } from "vitest";
 import { feature, fileOf, square } from "../support/publisher-files.ts";
-import { openConsole } from "./support/console.ts";
-import {
-  expectAccessible,
-  expectNoText,
-  expectText,
-  inChromium,
-  press,
-} from "./support/product.ts";
+import { inConsole, openConsole } from "./support/console.ts";
+import { expectAccessible, expectNoText, expectText, press } from "./support/product.ts";
 
-inChromium("the console's municipalities", (product) => {
+inConsole("the console's municipalities", (product) => {
   test("lists all 98, takes the borders, and leads into one that has nothing", async () => {
     const { page } = await openConsole(product, "/municipalities");
     await expectText(page, "98 municipalities");

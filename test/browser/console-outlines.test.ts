@@ -1,8 +1,16 @@
 import { movedBy, partsOf } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { square } from "../support/publisher-files.ts";
-import { addZone, choose, drawSquare, openConsole, pointsOnMap, save } from "./support/console.ts";
-import { expectText, inChromium, press } from "./support/product.ts";
+import {
+  addZone,
+  choose,
+  drawSquare,
+  inConsole,
+  openConsole,
+  pointsOnMap,
+  save,
+} from "./support/console.ts";
+import { expectText, press } from "./support/product.ts";
 import { field } from "./support/sign-in.ts";
 
 const CENTRE = { lat: 55.4, lng: 10.38 };
@@ -29,7 +37,7 @@ async function tabTo(page, target) {
   throw new Error(`Tab does not reach ${target}`);
 }
 
-inChromium("Outlines in the console", (product) => {
+inConsole("Outlines in the console", (product) => {
   test("an untouched outline is saved as it was, and a dragged corner moves nothing else", async () => {
     const { zone, path } = await addZone(product, "Kringlet", CENTRE, { polygon: unrulyOutline() });
     const { page, stored } = await openConsole(product, path);

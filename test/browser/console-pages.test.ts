@@ -5,17 +5,18 @@ import {
   DESKTOP,
   addZone,
   choose,
+  inConsole,
   openConsole,
   panel,
   pointsOnMap,
   save,
 } from "./support/console.ts";
-import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { expectAccessible, expectText, press } from "./support/product.ts";
 import { field, signInAs } from "./support/sign-in.ts";
 
 const ODENSE = { lat: 55.4, lng: 10.38 };
 
-inChromium("The console's pages", (product) => {
+inConsole("The console's pages", (product) => {
   test("staff sign in by mailed code and land where they were going; a driver is turned away", async () => {
     const page = await product.openPage({ viewport: DESKTOP });
     await page.goto("/console/operators?q=kommune");

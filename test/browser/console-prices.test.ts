@@ -1,18 +1,12 @@
 import { expect, test } from "vitest";
-import { addZone, openConsole, panel, ruleRow, save } from "./support/console.ts";
-import {
-  expectAccessible,
-  expectNoText,
-  expectText,
-  inChromium,
-  press,
-} from "./support/product.ts";
+import { addZone, inConsole, openConsole, panel, ruleRow, save } from "./support/console.ts";
+import { expectAccessible, expectNoText, expectText, press } from "./support/product.ts";
 import { field } from "./support/sign-in.ts";
 
 const inOdense = (n) => ({ lat: 55.4 + n / 100, lng: 10.38 });
 const WEEKDAYS = { days: [1, 2, 3, 4, 5], start: "08:00", end: "18:00" };
 
-inChromium("Prices from a date in the console", (product) => {
+inConsole("Prices from a date in the console", (product) => {
   async function openOnTuesday(path) {
     const opened = await openConsole(product, "/operators");
     await opened.page.clock.install({ time: "2027-01-12T10:00:00+01:00" });

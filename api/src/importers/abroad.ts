@@ -1,4 +1,4 @@
-import { ZoneIndex, metersPerDegreeLng, movedBy, partsOf } from "@kvarter/core";
+import { ZoneIndex, boundsOf, centreOf, metersPerDegreeLng, movedBy, partsOf } from "@kvarter/core";
 import { METERS_PER_DEGREE_LAT, type LatLng, type Outline } from "@kvarter/core";
 import { once } from "es-toolkit/function";
 import Flatbush from "flatbush";
@@ -25,6 +25,9 @@ const countries = once(() => {
   shoreIndex.finish();
   return { landIndex: new ZoneIndex(lands), shores, shoreIndex };
 });
+
+export const middleOf = (place: { polygon: Outline } | { location: LatLng }): LatLng =>
+  "polygon" in place ? centreOf(boundsOf(place.polygon)) : place.location;
 
 /** In Sweden or Germany, of which the box around Denmark holds a part. A quay goes by its nearest shore. */
 export function isAbroad(point: LatLng): boolean {

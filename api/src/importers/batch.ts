@@ -1,8 +1,7 @@
-import { boundsOf, centreOf } from "@kvarter/core";
 import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
 import type { CarParkDraft, Catalogue, Checked, Operator, ZoneDraft } from "@kvarter/core";
 import type { Bounds, ImportReport, PrivateCarPark } from "@kvarter/core";
-import { isAbroad } from "./abroad.ts";
+import { isAbroad, middleOf } from "./abroad.ts";
 import { Skip } from "./refusals.ts";
 
 /** What the catalogue holds already, as far as an importer needs to know. */
@@ -56,8 +55,7 @@ export function checkPlace(place: Place, id?: string) {
       ? checkZone({ ...place.zone, ...shared })
       : checkCarPark({ ...place.carPark, ...shared }),
   );
-  const { lat, lng } =
-    "zone" in place ? centreOf(boundsOf(place.zone.polygon)) : place.carPark.location;
+  const { lat, lng } = middleOf("zone" in place ? place.zone : place.carPark);
   if (isAbroad({ lat, lng }))
     throw new Skip("outside_denmark", `${lat.toFixed(4)}, ${lng.toFixed(4)}`);
 }

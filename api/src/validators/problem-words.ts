@@ -28,6 +28,7 @@ const PREDICATES: Record<ProblemCode, string> = {
   outside_denmark: "lies outside Denmark",
   axes_swapped: "has latitude and longitude swapped",
   not_in_file: "names a property that the file does not have",
+  name_taken: "belongs to another operator",
   unknown_operator: "names an operator that does not exist",
 };
 

@@ -1,7 +1,15 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
 import { endpoints } from "../../src/routers/endpoints.ts";
-import { TOWN, bodyOf, carPark, dayPrice, openCatalogue, zone } from "../support/catalogue.ts";
+import {
+  TOWN,
+  bodyOf,
+  carPark,
+  dayPrice,
+  openCatalogue,
+  square,
+  zone,
+} from "../support/catalogue.ts";
 
 onBothDatabases("editing", (engine) => {
   test("every staff route refuses a driver's token, and a caller with none", async () => {
@@ -31,7 +39,10 @@ onBothDatabases("editing", (engine) => {
     expect([status, made.name, made.updatedBy]).toEqual([201, "Havnen", "staff@example.com"]);
     expect(made.rules.map((rule) => rule.id)).toEqual([`${made.id}:0`, `${made.id}:1`]);
     expect(await read(`zones/${made.id}`)).toEqual(made);
-    expect((await staff.post("/staff/zones", made)).status).toBe(409);
+    expect(await staff.post("/staff/zones", made)).toMatchObject({
+      status: 409,
+      body: { conflict: { current: made } },
+    });
     expect((await staff.get("/staff/zones/nowhere")).status).toBe(404);
   });
 
@@ -85,6 +96,36 @@ onBothDatabases("editing", (engine) => {
 
     expect(await edit("zones/a", {})).toEqual({ ...before, changeId: null });
     expect((await read("changes")).total).toBe(1);
+  });
+
+  test("no operator can take another's name, but two that share one can still be edited", async () => {
+    const { staff, publish, read, edit, undo } = await openCatalogue(engine);
+    await publish([], { operators: [TOWN, { ...TOWN, id: "twin" }] });
+    const add = (name) => staff.post("/staff/operators", { name, kind: "private" });
+    const taken = { status: 400, body: { problems: [{ path: "name", code: "name_taken" }] } };
+
+    expect(await add("example-KOMMUNE")).toMatchObject(taken);
+    await edit("operators/twin", { paymentMethods: ["App"] });
+    const both = await Promise.all([add("Havnens P"), add("Havnens P")]);
+    expect(both.map(({ status }) => status).sort()).toEqual([201, 400]);
+    const renamed = { ...(await read("operators/twin")), name: "Havnens P" };
+    expect(await staff.put("/staff/operators/twin", renamed)).toMatchObject(taken);
+    const deletion = await bodyOf(staff.delete("/staff/operators/twin"));
+    expect((await undo(deletion)).body.obstacle.reason).toBe("name_taken");
+  });
+
+  test("a place cannot be made in Sweden, or moved to Germany", async () => {
+    const { staff, publish, read } = await openCatalogue(engine);
+    await publish([], { privateCarParks: [carPark("p")] });
+    const inLund = await staff.post("/staff/zones", zone("a", { polygon: square(13.19, 55.7) }));
+    const location = { lat: 54.7, lng: 9.4 };
+    const moved = await staff.put("/staff/car-parks/p", {
+      ...(await read("car-parks/p")),
+      location,
+    });
+
+    expect(inLund.body.problems).toEqual([{ path: "polygon", code: "outside_denmark" }]);
+    expect(moved.body.problems).toEqual([{ path: "location", code: "outside_denmark" }]);
   });
 
   test("an operator in use cannot be deleted, and a missing one cannot be named", async () => {

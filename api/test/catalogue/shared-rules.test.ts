@@ -46,6 +46,10 @@ onBothDatabases("a change of shared rules", (engine) => {
     await publish(ZONES);
 
     expect(change.changed).toBe(3);
+    expect(await bodyOf(raise(await sharing("blue-2"), 26, 28))).toEqual({
+      changed: 0,
+      changeId: null,
+    });
     expect(await dayPrices()).toEqual([28, 28, 28, 45, 45]);
     expect((await read("zones/blue-1")).source).toEqual({
       publisher: "Example Kommune",

@@ -1,8 +1,10 @@
 import type { Checked, Problem } from "@kvarter/core";
 import { useEffect } from "react";
 import { set, useForm, type DefaultValues, type FieldValues } from "react-hook-form";
+import type { Path, UseFormSetError } from "react-hook-form";
 import { problemText } from "@/i18n/failure-text";
 import { useLanguage } from "@/i18n/language";
+import { isRefused } from "@/services/http";
 
 /** A problem with something that has no field of its own is shown at the nearest one. */
 const fieldOf = ({ path }: Problem) =>
@@ -10,6 +12,19 @@ const fieldOf = ({ path }: Problem) =>
     .replace(/priceSteps\.\d+$/, "$&.afterMinutes")
     .replace(/^location$/, "location.lat")
     .replace(/^(paymentMethods)\.\d+$/, "$1");
+
+const errorOf = (problem: Problem) => ({ type: problem.code, message: problemText(problem) });
+
+/** Marks what only the server could find, such as a name that is taken. */
+export function showRefusedFields<Values extends FieldValues>(
+  form: { setError: UseFormSetError<Values> },
+  error: unknown,
+) {
+  if (!isRefused(error, 400)) return;
+  for (const problem of error.body.problems ?? []) {
+    form.setError(fieldOf(problem) as Path<Values>, errorOf(problem), { shouldFocus: true });
+  }
+}
 
 /** A form whose values are turned into a draft and checked by core, as the server will check it. */
 export function useCheckedForm<Values extends FieldValues, Draft>(
@@ -24,7 +39,7 @@ export function useCheckedForm<Values extends FieldValues, Draft>(
       if (value !== null) return { values: value, errors: {} };
       const errors = {};
       for (const problem of problems) {
-        set(errors, fieldOf(problem), { type: problem.code, message: problemText(problem) });
+        set(errors, fieldOf(problem), errorOf(problem));
       }
       return { values: {}, errors };
     },

@@ -25,7 +25,7 @@ export function problemText({ path, code, limit = 0 }: Problem): string {
 function obstacleText(obstacle: UndoObstacle): string {
   if (obstacle.reason === "already_undone") return t("undo.already_undone");
   const name = subjectName(obstacle.record);
-  if (obstacle.reason === "operator_needed") return t("undo.operator_needed", { name });
+  if (obstacle.reason !== "changed_since") return t(`undo.${obstacle.reason}`, { name });
   return t("undo.changed_since", { name, ...whoAndWhen(obstacle) });
 }
 

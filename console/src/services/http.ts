@@ -19,6 +19,14 @@ export function isRefused(error: unknown, status: number): error is Refused {
   return error instanceof Refused && error.status === status;
 }
 
+/** The server may have done what was asked, and only its answer been lost. */
+export const isUnanswered = (error: unknown) => !(error instanceof Refused) || error.status >= 500;
+
+/** Who saved first, if that is why a write was refused. */
+export function conflictOf<Current>(error: unknown) {
+  return isRefused(error, 409) ? (error.body as StaffErrorBody<Current>).conflict : undefined;
+}
+
 interface Call {
   method?: "GET" | "POST" | "PUT" | "DELETE";
   query?: object;

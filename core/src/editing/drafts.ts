@@ -39,6 +39,12 @@ export type CarParkDraft = v.InferOutput<typeof draftSchemas.carPark>;
 export type OperatorDraft = v.InferOutput<typeof draftSchemas.operator>;
 export type SharedRulesChange = v.InferOutput<typeof sharedRulesChangeSchema>;
 
+/** Short, because drivers see the id of a zone that has no code. */
+export const newRecordId = () =>
+  Math.floor(Math.random() * 16 ** 10)
+    .toString(16)
+    .padStart(10, "0");
+
 export const checkDate = checkerOf(field.realDate);
 export const checkRules = checkerOf(ruleDrafts);
 export const checkOutline = checkerOf(outlineSchema);

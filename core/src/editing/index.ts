@@ -1,6 +1,8 @@
 export * from "./attention.ts";
 export * from "./choices.ts";
+export { SOURCE_PREFIX, differencesOf, differingFields, fieldsOf } from "./differences.ts";
 export * from "./drafts.ts";
+export * from "./merge.ts";
 export * from "./price-list.ts";
 export * from "./price-schedule.ts";
 export * from "./rule-warnings.ts";

@@ -28,6 +28,7 @@ const PROBLEM_CODES = [
   "outside_denmark",
   "axes_swapped",
   "unknown_operator",
+  "name_taken",
   "not_in_file",
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];

@@ -66,4 +66,4 @@ export type UndoObstacle =
   | { reason: "already_undone" }
   | { reason: "changed_since"; record: ChangeSubject; updatedAt: string; updatedBy: string }
   /** `record` would be left without its operator. */
-  | { reason: "operator_needed"; record: RecordRef };
+  | { reason: "operator_needed" | "name_taken"; record: RecordRef };

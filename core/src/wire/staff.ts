@@ -151,7 +151,7 @@ export interface StaffErrorBody<Current = unknown> extends ErrorBody {
   problems?: Problem[];
   /** With `problems` in an imported catalogue: the record that has them. */
   recordId?: string;
-  /** With `conflict` on an edit: who got there first, and the record now (null if deleted). */
+  /** With `conflict` on an edit or a taken id: who got there first, and the record now (null if deleted). */
   conflict?: { updatedAt: string; updatedBy: string; current: Current | null };
   /** With `in_use`. */
   usedBy?: OperatorUse & { examples: RecordRef[] };

@@ -1,7 +1,20 @@
+import { describe, inject } from "vitest";
+import { onBothDatabases } from "../../support/databases.ts";
 import { square } from "../../support/publisher-files.ts";
-import { press } from "./product.ts";
+import { inChromium, press } from "./product.ts";
 
 export const DESKTOP = { width: 1360, height: 900 };
+
+/**
+ * The app's browser suites run on SQLite, so the console's take PostgreSQL where there is one. They
+ * run on both with `onBoth`, and all of them do with BOTH_DATABASES=1.
+ */
+export function inConsole(title, suite, { onBoth = process.env.BOTH_DATABASES, ...options } = {}) {
+  const run = (engine) => inChromium("in Chromium", suite, { ...options, engine });
+  if (onBoth) return onBothDatabases(title, run);
+  const engine = inject("postgresUrl") ? "PostgreSQL" : "SQLite";
+  describe(`${title} on ${engine}`, () => run(engine));
+}
 
 /** Calls the staff routes as an editor at another desk. */
 async function staffMember({ stack: { deps, url } }, email) {

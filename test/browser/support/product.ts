@@ -11,14 +11,14 @@ const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
  * files in `openData` if that is given. `env` is a function that gives further settings.
  * `product.stack` is set once the tests run.
  */
-export function inChromium(title, suite, { openData = null, env } = {}) {
+export function inChromium(title, suite, { openData = null, env, engine } = {}) {
   describe.skipIf(!inject("chromium"))(title, () => {
     const product = {
       openPhone: (options) => openPhone(product, options),
       openPage: (options) => openPage(product, options),
     };
     beforeAll(async () => {
-      const settings = { ...(await emptyDatabase()), ...(await env?.()) };
+      const settings = { ...(await emptyDatabase(engine)), ...(await env?.()) };
       product.stack = await startStack({ env: settings, openData });
       product.browser = await chromium.launch({ executablePath: inject("chromium") });
     });

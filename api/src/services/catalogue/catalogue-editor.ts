@@ -1,20 +1,15 @@
-import { randomBytes } from "node:crypto";
-import type { RecordType, Undoable } from "@kvarter/core";
+import { newRecordId, type Problem, type RecordType, type Undoable } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
-import { Refusal } from "../../errors.ts";
+import { isAbroad, middleOf } from "../../importers/abroad.ts";
 import { storedBorders } from "../../municipalities/borders.ts";
 import { authorshipOf } from "../../repositories/catalogue/changes.ts";
 import { operatorUses, placesOf } from "../../repositories/catalogue/listings.ts";
-import {
-  findRecord,
-  isoOf,
-  readRecords,
-  type Content,
-} from "../../repositories/catalogue/records.ts";
+import { findRecord, isoOf, readRecords } from "../../repositories/catalogue/records.ts";
 import { TYPE_NAMES, checkedContent, notFound } from "../../validators/catalogue-records.ts";
 import { refusalOf, staffRefusal } from "../../validators/staff-refusal.ts";
 import { NEVER_STORED, type Journal, type OpenChange, type Revision } from "./journal.ts";
+import { takesUsedName } from "./operator-names.ts";
 import { EVERY_FIELD, staffRevision, withOwnRuleIds } from "./staff-fields.ts";
 
 const EXAMPLES_OF_USE = 3;
@@ -26,15 +21,17 @@ interface Target {
   updatedAt?: string;
 }
 
-/** Short, because drivers see the id of a zone that has no code. */
-const newId = () => randomBytes(5).toString("hex");
+/** Who wrote the record last, and what it is now. */
+async function conflictWith(trx: Db, row: RecordRow) {
+  const [current = null] = await readRecords(trx, row.type, [row.id]);
+  return { ...(await authorshipOf(trx, row)), current };
+}
 
 async function unchangedRecord(trx: Db, { type, id, updatedAt }: Target): Promise<RecordRow> {
   const row = await findRecord(trx, type, id);
   if (row && updatedAt && Date.parse(updatedAt) !== row.stamp) {
-    const [current = null] = await readRecords(trx, type, [id]);
-    const conflict = { ...(await authorshipOf(trx, row)), current };
-    const deed = `${current ? "changed" : "deleted"} this ${TYPE_NAMES[type].toLowerCase()}`;
+    const conflict = await conflictWith(trx, row);
+    const deed = `${conflict.current ? "changed" : "deleted"} this ${TYPE_NAMES[type].toLowerCase()}`;
     throw staffRefusal("conflict", `${conflict.updatedBy} ${deed} after you opened it.`, {
       conflict,
     });
@@ -53,15 +50,22 @@ async function refuseIfInUse(trx: Db, operatorId: string) {
   throw staffRefusal("in_use", message, { usedBy: { ...use, examples } });
 }
 
-async function refuseUnknownOperator(trx: Db, type: RecordType, content: Content) {
-  if (!("operatorId" in content)) return;
-  if ((await findRecord(trx, "operator", content.operatorId))?.body) return;
-  throw refusalOf(TYPE_NAMES[type], [{ path: "operatorId", code: "unknown_operator" }]);
+async function problemWith(trx: Db, revision: Revision): Promise<Problem | null> {
+  const content = revision.content!;
+  if (!("operatorId" in content)) {
+    return (await takesUsedName(trx, revision)) ? { path: "name", code: "name_taken" } : null;
+  }
+  if (isAbroad(middleOf(content))) {
+    return { path: "polygon" in content ? "polygon" : "location", code: "outside_denmark" };
+  }
+  const operator = await findRecord(trx, "operator", content.operatorId);
+  return operator?.body ? null : { path: "operatorId", code: "unknown_operator" };
 }
 
 async function saved(change: OpenChange, actor: string, type: RecordType, revision: Revision) {
   const { content, origin } = revision;
-  await refuseUnknownOperator(change.trx, type, content!);
+  const problem = await problemWith(change.trx, revision);
+  if (problem) throw refusalOf(TYPE_NAMES[type], [problem]);
   await change.save(type, [revision]);
   return { ...content, updatedAt: isoOf(change.stamp), updatedBy: actor, origin };
 }
@@ -70,15 +74,18 @@ async function saved(change: OpenChange, actor: string, type: RecordType, revisi
 export function catalogueEditor({ journal }: { journal: Journal }) {
   return {
     create(actor: string, type: RecordType, draft: object) {
-      const content = withOwnRuleIds(checkedContent(type, { id: newId(), ...draft }));
+      const content = withOwnRuleIds(checkedContent(type, { id: newRecordId(), ...draft }));
       const { id } = content;
       return journal.record({ actor, action: "create" }, async (change) => {
-        const before = (await findRecord(change.trx, type, id)) ?? NEVER_STORED;
-        if (before.body) throw new Refusal("conflict", `The id "${id}" is taken.`);
+        const before = await findRecord(change.trx, type, id);
+        if (before?.body) {
+          const conflict = await conflictWith(change.trx, before);
+          throw staffRefusal("conflict", `The id "${id}" is taken.`, { conflict });
+        }
         const { locate } = await storedBorders(change.trx);
         const revision = {
           id,
-          before,
+          before: before ?? NEVER_STORED,
           content: locate(content),
           origin: null,
           staffFields: EVERY_FIELD,

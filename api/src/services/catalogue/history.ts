@@ -1,3 +1,4 @@
+import { differencesOf } from "@kvarter/core";
 import type { ChangeEntry, ChangeQuery, ChangedRecord, Paged, Paging } from "@kvarter/core";
 import type { RecordType, UndoObstacle, Undoable } from "@kvarter/core";
 import type { Db } from "../../db/connect.ts";
@@ -8,7 +9,7 @@ import { operatorUses, placeWithoutOperator } from "../../repositories/catalogue
 import { findRecords } from "../../repositories/catalogue/records.ts";
 import { staffRefusal } from "../../validators/staff-refusal.ts";
 import type { Journal, OpenChange, Revision } from "./journal.ts";
-import { differencesOf } from "./staff-fields.ts";
+import { takesUsedName } from "./operator-names.ts";
 
 function cannotUndo(why: string, obstacle: UndoObstacle) {
   return staffRefusal("conflict", `This cannot be undone: ${why}.`, { obstacle });
@@ -52,6 +53,20 @@ async function reversalsOf(trx: Db, type: RecordType, items: changes.ChangeItem[
   return reversals;
 }
 
+async function restoreRecords(change: OpenChange, type: RecordType, items: changes.ChangeItem[]) {
+  const reversals = await reversalsOf(change.trx, type, items);
+  await change.save(type, reversals);
+  if (type !== "operator") return;
+  for (const reversal of reversals) {
+    if (!(await takesUsedName(change.trx, reversal))) continue;
+    const record = { type, id: reversal.id, name: reversal.content!.name };
+    throw cannotUndo(`another operator is now called ${record.name}`, {
+      reason: "name_taken",
+      record,
+    });
+  }
+}
+
 async function restoreLayers(change: OpenChange, items: changes.ChangeItem[]) {
   for (const item of items) {
     const current = (await backdropLayers({ db: change.trx }).geojsonOf(item.id)) ?? null;
@@ -91,7 +106,7 @@ export function history({ db, journal }: { db: Db; journal: Journal }) {
             const items =
               origin && type === "operator" ? await withoutAdoptedOperators(trx, all) : all;
             if (type === "backdrop") await restoreLayers(change, items);
-            else await change.save(type, await reversalsOf(trx, type, items));
+            else await restoreRecords(change, type, items);
           }
         }
 

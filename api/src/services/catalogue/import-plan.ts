@@ -1,4 +1,4 @@
-import { centreOf, metersBetween } from "@kvarter/core";
+import { differingFields, centreOf, metersBetween } from "@kvarter/core";
 import type { Bounds, ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
 import { chunk, uniqBy } from "es-toolkit/array";
 import type { RecordRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
@@ -16,7 +16,7 @@ import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { editedHere, mergeExported } from "./merge-exported.ts";
 import { STARTER, mergePublished, withStoredDate } from "./merge-published.ts";
 import { mergeRow } from "./merge-sheet.ts";
-import { EXPORTED, differingFields } from "./staff-fields.ts";
+import { EXPORTED } from "./staff-fields.ts";
 
 export interface ImportScope {
   origin: string;

@@ -1,10 +1,15 @@
 import { hash } from "node:crypto";
-import { IMPORT_EFFECTS, MAX_LISTED_RECORDS, boundsOf, centreOf } from "@kvarter/core";
+import {
+  differencesOf,
+  IMPORT_EFFECTS,
+  MAX_LISTED_RECORDS,
+  boundsOf,
+  centreOf,
+} from "@kvarter/core";
 import type { Bounds, ChangeSubject, Clash, ImportEffect, ImportReport } from "@kvarter/core";
 import type { ImportedRecord, Outline, RecordListing } from "@kvarter/core";
 import { pick } from "es-toolkit/object";
 import type { Content, Contents } from "../../repositories/catalogue/records.ts";
-import { differencesOf } from "./staff-fields.ts";
 
 /** Past the end of a list, so that one new price is seen among 30,000 new dates. */
 const LISTED_FOR_EACH_FIELD = 20;

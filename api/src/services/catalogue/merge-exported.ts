@@ -1,10 +1,11 @@
 // Staff's edits travel in an export, so that a publisher's file leaves them alone on any server.
+import { fieldsOf } from "@kvarter/core";
 import type { ExportedProvenance, RecordType } from "@kvarter/core";
 import type { RecordRow, RecordState } from "../../db/catalogue-tables.ts";
 import type { Content } from "../../repositories/catalogue/records.ts";
 import type { Revision } from "./journal.ts";
 import { mergePublished } from "./merge-published.ts";
-import { EVERY_FIELD, EXPORTED, fieldsOf, namedFields, withStaffFields } from "./staff-fields.ts";
+import { EVERY_FIELD, EXPORTED, namedFields, withStaffFields } from "./staff-fields.ts";
 
 /** The origin of a record that came in an export which named none. */
 const CATALOGUE = "catalogue";

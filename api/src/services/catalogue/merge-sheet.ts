@@ -1,4 +1,5 @@
 // A sheet is staff's own work, but it may be older than what they have done in the console.
+import { differingFields } from "@kvarter/core";
 import type { RecordType } from "@kvarter/core";
 import { takeRightWhile } from "es-toolkit/array";
 import type { RecordState, Stamp } from "../../db/catalogue-tables.ts";
@@ -6,7 +7,7 @@ import type { stepsOf } from "../../repositories/catalogue/changes.ts";
 import type { Content } from "../../repositories/catalogue/records.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
 import type { Revision } from "./journal.ts";
-import { EVERY_FIELD, differingFields, keepStaffFields, staffRevision } from "./staff-fields.ts";
+import { EVERY_FIELD, keepStaffFields, staffRevision } from "./staff-fields.ts";
 
 interface Past {
   steps: Awaited<ReturnType<typeof stepsOf>>;

@@ -74,7 +74,8 @@ export function sharedRules({ db, journal, catalogueSearch, now }: Needs) {
 
     apply(actor: string, input: unknown) {
       const asked = validOrRefused("Shared rules", checkSharedRulesChange(input));
-      const expected = rulesFingerprint(asked.from);
+      // A zone that has the new rules already is no obstacle, so a change can safely be sent again.
+      const expected = [asked.from, asked.rules].map(rulesFingerprint);
       return journal.record({ actor, action: "shared_rules" }, async (change) => {
         const operators = await readRecords(change.trx, "operator");
         for (const ids of chunk(uniq(asked.zoneIds), BATCH_ROWS)) {
@@ -83,7 +84,7 @@ export function sharedRules({ db, journal, catalogueSearch, now }: Needs) {
             const before = stored.get(id);
             if (!before?.body) throw new Refusal("conflict", `The zone "${id}" no longer exists.`);
             const zone: StoredZone = JSON.parse(before.body);
-            if (rulesFingerprint(zone.rules) !== expected) {
+            if (!expected.includes(rulesFingerprint(zone.rules))) {
               throw new Refusal(
                 "conflict",
                 `${zone.name} no longer has the rules that you began with.`,

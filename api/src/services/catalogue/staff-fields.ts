@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from "node:util";
-import { rulesFingerprint, rulesOwnedBy, type FieldDifference } from "@kvarter/core";
+import { SOURCE_PREFIX, differingFields, fieldsOf, rulesOwnedBy } from "@kvarter/core";
 import type { RecordState } from "../../db/catalogue-tables.ts";
 import type { Content } from "../../repositories/catalogue/records.ts";
 import type { Revision } from "./journal.ts";
@@ -24,39 +23,6 @@ export const hasStaffPrices = (staffFields: string) =>
 const GROUPS = [PRICE_FIELDS, ["polygon", "accuracyMeters", "source.outlineDate"]];
 /** Stands among the fields when they came with an export, and nobody here has edited since. */
 export const EXPORTED = "(exported)";
-
-const SOURCE = "source.";
-
-/** A record with its source spread out, as `source.priceYear` and so on. */
-export function fieldsOf(content: Content): Record<string, unknown> {
-  const { source = {}, ...fields }: Content & { source?: object } = content;
-  const ofSource = Object.entries(source).map(([key, value]) => [SOURCE + key, value]);
-  return { ...fields, ...Object.fromEntries(ofSource) };
-}
-
-/** A form may spell out what the stored record leaves out. That is no edit. */
-function meaningOf(content: Content): Record<string, unknown> {
-  const fields = fieldsOf(content);
-  return {
-    ...fields,
-    incomplete: fields.incomplete ?? false,
-    gaps: fields.gaps ?? [],
-    rules: "rules" in content && rulesFingerprint(content.rules),
-  };
-}
-
-export function differingFields(a: Content, b: Content): string[] {
-  const [first, second] = [meaningOf(a), meaningOf(b)];
-  const fields = Object.keys({ ...first, ...second });
-  return fields.filter((field) => !isDeepStrictEqual(first[field], second[field]));
-}
-
-export function differencesOf(before: Content, after: Content): FieldDifference[] {
-  const [was, is] = [fieldsOf(before), fieldsOf(after)];
-  return differingFields(before, after).map((field) =>
-    field === "polygon" ? { field } : { field, before: was[field], after: is[field] },
-  );
-}
 
 export const namedFields = (staffFields: string) =>
   staffFields.split(" ").filter((field) => field && field !== EXPORTED);
@@ -93,10 +59,10 @@ export function keepStaffFields(staffFields: string, stored: Content, published:
   const kept = fieldsOf(stored);
   const merged: Record<string, unknown> & { source?: object } = { ...published };
   for (const field of namedFields(staffFields)) {
-    if (!field.startsWith(SOURCE)) merged[field] = kept[field];
+    if (!field.startsWith(SOURCE_PREFIX)) merged[field] = kept[field];
     else if (merged.source || field in kept) {
       const source = merged.source ?? { publisher: kept["source.publisher"] };
-      merged.source = { ...source, [field.slice(SOURCE.length)]: kept[field] };
+      merged.source = { ...source, [field.slice(SOURCE_PREFIX.length)]: kept[field] };
     }
   }
   const sourceRemoved = staffFields.includes("source.publisher") && !kept["source.publisher"];

@@ -1,5 +1,5 @@
 import { Check } from "lucide-react";
-import type { ReactNode } from "react";
+import type { MouseEvent, ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
@@ -14,6 +14,9 @@ interface Props {
   /** Why the last save did not go through. */
   children?: ReactNode;
 }
+
+/** A double click is one save, also before the button has had time to turn busy. */
+const ignoreSecondClick = (event: MouseEvent) => event.detail > 1 && event.preventDefault();
 
 export function SaveBar({ label, busy, idleText, children }: Props) {
   const { t } = useTranslation("record");
@@ -32,7 +35,7 @@ export function SaveBar({ label, busy, idleText, children }: Props) {
             idleText
           )}
         </p>
-        <Button type="submit" kind="main" icon={Check} busy={busy}>
+        <Button type="submit" kind="main" icon={Check} busy={busy} onClick={ignoreSecondClick}>
           {label}
         </Button>
       </div>

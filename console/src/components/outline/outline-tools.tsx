@@ -15,7 +15,7 @@ export function OutlineTools({ editor, onType }: { editor: OutlineEditor; onType
 
   if (drawing) {
     return (
-      <Button size="small" icon={X} autoFocus onClick={() => pick(null)}>
+      <Button ref={focusTarget} size="small" icon={X} autoFocus onClick={() => pick(null)}>
         {t("stopDrawing")}
       </Button>
     );

@@ -13,8 +13,10 @@ import {
   type RingPlace,
 } from "./rings";
 
+export type NewRing = "part" | "hole";
+
 /** Drawing a new part or hole, or reshaping a ring that is there. */
-type Tool = "part" | "hole" | RingPlace | null;
+type Tool = NewRing | RingPlace | null;
 
 /** A ring repeats its first corner. */
 const TRIANGLE_LENGTH = 4;
@@ -25,19 +27,20 @@ export function useOutlineEditor() {
   const { t } = useTranslation("outline");
   const { field, fieldState } = useController({ name: "polygon" });
   const outline: Outline | null = field.value;
-  const [tool, setTool] = useState<Tool>(null);
+  const begun = useController({ name: "drawing" });
+  const drawing: NewRing | null = begun.field.value;
+  const [place, setPlace] = useState<RingPlace | null>(null);
   const [earlier, setEarlier] = useState<(Outline | null)[]>([]);
   const [strayHole, setStrayHole] = useState(false);
   const [corner, pickCorner] = useState<number>();
   const rings = ringsOf(outline);
-  const drawing = typeof tool === "string" ? tool : null;
-  const place = typeof tool === "string" ? null : tool;
   const reshaping = rings.find(({ part, ring }) => part === place?.part && ring === place.ring);
 
   function pick(next: Tool) {
     setStrayHole(false);
     pickCorner(undefined);
-    setTool(next);
+    begun.field.onChange(typeof next === "string" ? next : null);
+    setPlace(typeof next === "string" ? null : next);
   }
 
   function change(next: Outline | null) {
@@ -76,8 +79,8 @@ export function useOutlineEditor() {
     pickCorner,
     removeCorner: canSpareCorner ? removeCorner : undefined,
     undo: earlier.length > 0 ? undo : undefined,
-    error: strayHole ? t("strayHole") : fieldState.error?.message,
+    error: strayHole ? t("strayHole") : (begun.fieldState.error ?? fieldState.error)?.message,
     /** Marks the control that takes the focus when the outline is refused. */
-    focusTarget: field.ref,
+    focusTarget: drawing ? begun.field.ref : field.ref,
   };
 }

@@ -9,6 +9,7 @@ import { Dialog } from "@/components/dialog";
 import { Notice } from "@/components/notice";
 import { failureText } from "@/i18n/failure-text";
 import { announceChange } from "@/services/changes";
+import { conflictOf, isUnanswered } from "@/services/http";
 import { lists } from "@/services/lists";
 import { queryClient } from "@/services/query-client";
 import { records, type StoredRecord } from "@/services/records";
@@ -52,13 +53,20 @@ function DeleteQuestion({ type, record, onItsPage, onClose }: Props & { onClose(
   const { name } = record;
   const operators = useQuery({ ...lists.operators(), enabled: type === "operator" });
   const operator = type === "operator" && operators.data?.find(({ id }) => id === record.id);
+  // A second press must not delete a newer version than the one that was asked about.
+  const [asked] = useState(record);
   const deleting = useMutation({
-    mutationFn: () => records[type].remove(record),
-    onError: () => void queryClient.invalidateQueries(),
+    mutationFn: () =>
+      records[type].remove(asked).catch((error: unknown) => {
+        if (conflictOf(error)?.current === null) return { changeId: null };
+        throw error;
+      }),
+    onError: (error) => void (isUnanswered(error) || queryClient.invalidateQueries()),
     async onSuccess(change) {
       onClose();
       if (onItsPage) await navigate({ to: records[type].path, replace: true, ignoreBlocker: true });
-      announceChange(t("delete.done", { name }), change);
+      const done = t("delete.done", { name });
+      announceChange(done, change, done);
     },
   });
 
@@ -86,6 +94,7 @@ function DeleteQuestion({ type, record, onItsPage, onClose }: Props & { onClose(
           kind="danger"
           icon={Trash2}
           busy={deleting.isPending}
+          disabled={Boolean(conflictOf(deleting.error))}
           onClick={() => deleting.mutate()}
         >
           {t(`${type}.delete`)}
@@ -93,7 +102,10 @@ function DeleteQuestion({ type, record, onItsPage, onClose }: Props & { onClose(
       }
     >
       {deleting.isError && (
-        <Notice tone="bad" title={t("delete.failed")}>
+        <Notice
+          tone="bad"
+          title={t(isUnanswered(deleting.error) ? "delete.unanswered" : "delete.failed")}
+        >
           {failureText(deleting.error)}
         </Notice>
       )}

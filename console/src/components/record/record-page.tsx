@@ -4,16 +4,18 @@ import type { ReactNode } from "react";
 import { FormProvider, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
+import { Dialog } from "@/components/dialog";
 import { SaveBar } from "@/components/form/save-bar";
+import { SaveFailure } from "@/components/form/save-failure";
+import { MergeDialog } from "@/components/merge/merge-dialog";
+import { NewerVersion } from "@/components/merge/newer-version";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
-import { failureText } from "@/i18n/failure-text";
 import { whoAndWhen } from "@/i18n/who-and-when";
-import { isRefused } from "@/services/http";
 import type { StoredRecord } from "@/services/records";
-import { ClashNotice } from "./clash-notice";
 import { DeleteAction } from "./delete-action";
-import { useRecordForm, type Editing } from "./use-record-form";
+import { useRecordForm } from "./use-record-form";
+import type { Editing } from "./use-saving";
 
 interface Props<Stored extends StoredRecord, Values, Draft extends object> {
   editing: Editing<Stored, Values, Draft>;
@@ -32,7 +34,10 @@ export function RecordPage<
 >({ editing, record, about, actions, children }: Props<Stored, Values, Draft>) {
   const { t } = useTranslation(["record", "common"]);
   const { type, path } = editing.records;
-  const { form, saving, clash, discard } = useRecordForm(editing, record);
+  const { form, saving, news, conflict, versions, isDeleted, ...editor } = useRecordForm(
+    editing,
+    record,
+  );
   return (
     <Page
       title={record?.name ?? t(`${type}.new`)}
@@ -53,26 +58,53 @@ export function RecordPage<
       }
     >
       <FormProvider {...form}>
-        <form
-          noValidate
-          onSubmit={form.handleSubmit((draft) => saving.mutate(draft))}
-          className="flex flex-col gap-5"
-        >
+        <form noValidate onSubmit={editor.save} className="flex flex-col gap-5">
           {children}
           <SaveBar
             label={t(`${type}.save`)}
             busy={saving.isPending}
-            idleText={record && t("lastSaved", whoAndWhen(record))}
+            idleText={record && !isDeleted ? t("lastSaved", whoAndWhen(record)) : undefined}
           >
-            {clash && <ClashNotice clash={clash} onDiscard={discard} />}
-            {saving.isError && !(clash && isRefused(saving.error, 409)) && (
-              <Notice tone="bad" title={t("saveFailed")}>
-                {failureText(saving.error)}
+            {isDeleted && (
+              <Notice tone="caution" title={t("gone")}>
+                {t("missingHint")}
               </Notice>
             )}
+            {record && news && !isDeleted && (
+              <NewerVersion
+                type={type}
+                saved={record}
+                differences={news}
+                onDiscard={editor.isBehind ? editor.discard : undefined}
+              />
+            )}
+            {!conflict && <SaveFailure error={saving.error} />}
           </SaveBar>
         </form>
       </FormProvider>
+      {conflict && versions && (
+        <MergeDialog
+          type={type}
+          saved={conflict}
+          versions={versions}
+          mergeLabel={t("clash.mergeAndSave")}
+          onMerge={editor.saveMerged}
+          onClose={saving.reset}
+        />
+      )}
+      {conflict && !versions && (
+        <Dialog
+          title={t("clash.deleted", whoAndWhen(conflict))}
+          about={t("clash.stillHere")}
+          closeLabel={t("leave.stay")}
+          onClose={saving.reset}
+          actions={
+            <Button kind="main" onClick={editor.saveAsNew}>
+              {t("clash.saveAsNew")}
+            </Button>
+          }
+        />
+      )}
     </Page>
   );
 }

@@ -1,106 +1,92 @@
-import type { Checked } from "@kvarter/core";
-import { useMutation } from "@tanstack/react-query";
+import { differencesOf } from "@kvarter/core";
+import { useQuery } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
-import { isEqual } from "es-toolkit";
-import { useEffect, useEffectEvent, useState } from "react";
+import { isEqual, pickBy } from "es-toolkit";
+import { useEffect, useEffectEvent } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { toast } from "sonner";
-import { useCheckedForm } from "@/forms/use-checked-form";
-import { announceChange } from "@/services/changes";
-import { isRefused } from "@/services/http";
+import { showRefusedFields, useCheckedForm } from "@/forms/use-checked-form";
+import { conflictOf, isRefused } from "@/services/http";
 import { queryClient } from "@/services/query-client";
-import type { Records, StoredRecord } from "@/services/records";
+import type { StoredRecord } from "@/services/records";
+import { draftOf, useSaving, type Editing } from "./use-saving";
+import { useStartingVersion } from "./use-starting-version";
 
-/** How one kind of record becomes a form, and the form a draft. */
-export interface Editing<Stored extends StoredRecord, Values, Draft extends object> {
-  records: Records<Stored, Draft>;
-  valuesOf(record?: Stored): Values;
-  check(values: Values): Checked<Draft>;
-}
-
-/** Another editor saved first. */
-export interface Clash {
-  updatedBy: string;
-  updatedAt: string;
-  deleted: boolean;
-  theirFields: string[];
-  myFields: string[];
-}
-
+/** `latest` is the record as it was last read, which may be newer than what the form began from. */
 export function useRecordForm<
   Stored extends StoredRecord,
   Values extends FieldValues,
   Draft extends object,
->({ records, valuesOf, check }: Editing<Stored, Values, Draft>, record?: Stored) {
-  const { t } = useTranslation("record");
+>(editing: Editing<Stored, Values, Draft>, latest?: Stored) {
+  const { records, valuesOf, check } = editing;
   const navigate = useNavigate();
-  const form = useCheckedForm(valuesOf(record), check);
-  const [clash, setClash] = useState<Clash | null>(null);
-  const startingValues = () => form.formState.defaultValues as Values;
+  const form = useCheckedForm(valuesOf(latest), check);
+  const { saving, firstUnanswered } = useSaving(editing);
+  const { start, isBehind, unseen, moveOn } = useStartingVersion(latest, form.formState.isDirty);
+  const reading = useQuery({ ...records.one(latest?.id ?? ""), enabled: false });
+
+  const follow = useEffectEvent(() => unseen && form.reset(valuesOf(start)));
+  useEffect(() => void follow(), [start]);
+
   const remember = (stored: Stored) =>
     queryClient.setQueryData<Stored>([...records.one(stored.id).queryKey], stored);
 
-  /** Moves the form on to a newer version of the record, keeping what was edited since `start`. */
-  function rebase(stored: Stored, start: Values) {
-    const [edited, newer] = [form.getValues(), valuesOf(stored)];
-    form.reset(newer, { keepValues: true });
-    if (fieldsThatDiffer(edited, newer).length === 0) return;
-    form.reset(replayEdits(start, edited, newer), { keepDefaultValues: true });
+  function startFrom(stored: Stored, edits: Partial<Values> = {}) {
+    const values = valuesOf(stored);
+    moveOn(stored);
+    remember(stored);
+    form.reset(values, { keepValues: true });
+    if (isEqual(form.getValues(), values) && isEqual({ ...values, ...edits }, values)) return;
+    form.reset({ ...values, ...edits }, { keepDefaultValues: true });
   }
 
-  const follow = useEffectEvent((stored?: Stored) => stored && rebase(stored, startingValues()));
-  useEffect(() => follow(record), [record]);
+  const saveOnto = (onto?: Stored) =>
+    form.handleSubmit((draft) => {
+      const sent = structuredClone(form.getValues());
+      saving.mutate(
+        { draft, onto },
+        {
+          onError(error) {
+            showRefusedFields(form, error);
+            const current = conflictOf<Stored>(error)?.current;
+            if (current) remember(current);
+          },
+          onSuccess(saved) {
+            const typedSince = (value: unknown, field: keyof Values) =>
+              !isEqual(value, sent[field]);
+            startFrom(saved, pickBy(form.getValues(), typedSince));
+            if (saved.id === latest?.id) return;
+            const to = `${records.path}/$id` as const;
+            void navigate({ to, params: { id: saved.id }, replace: true, ignoreBlocker: true });
+          },
+        },
+      );
+    });
 
-  const saving = useMutation({
-    mutationFn: (draft: Draft) =>
-      record && !clash?.deleted ? records.replace(record, draft) : records.add(draft),
-    onMutate: () => structuredClone(form.getValues()),
-    async onSuccess(saved, _draft, sent) {
-      setClash(null);
-      rebase(saved, sent);
-      if (saved.id === record?.id) remember(saved);
-      else
-        await navigate({
-          to: `${records.path}/$id`,
-          params: { id: saved.id },
-          replace: true,
-          ignoreBlocker: true,
-        });
-      announceChange(t("saved", { name: saved.name }), saved);
+  const conflict = conflictOf<Stored>(saving.error);
+  const theirs = conflict?.current;
+  return {
+    form,
+    saving,
+    save: saveOnto(start),
+    saveAsNew: saveOnto(),
+    isBehind,
+    isDeleted: isRefused(reading.error, 404),
+    /** What has been saved since the editor last took a version into the form. */
+    news: unseen && differencesOf(draftOf(editing, unseen.from), draftOf(editing, unseen.to)),
+    conflict,
+    versions: theirs && {
+      start: start ? draftOf(editing, start) : (firstUnanswered ?? saving.variables!.draft),
+      mine: saving.variables!.draft,
+      theirs: draftOf(editing, theirs),
     },
-    onError(error) {
-      // An earlier "saved" would cover the notice, and contradict it.
-      toast.dismiss();
-      if (!isRefused(error, 409) || !error.body.conflict) return;
-      const { current, ...stamp } = error.body.conflict;
-      setClash({
-        ...stamp,
-        deleted: !current,
-        theirFields: current ? fieldsThatDiffer(valuesOf(record), valuesOf(current as Stored)) : [],
-        myFields: fieldsThatDiffer(startingValues(), form.getValues()),
-      });
-      if (current) remember(current as Stored);
+    saveMerged(merged: Draft) {
+      startFrom(theirs!, valuesOf(merged as Draft & Stored));
+      void saveOnto(theirs!)();
+      saving.reset();
     },
-  });
-
-  function discard() {
-    form.reset();
-    saving.reset();
-    setClash(null);
-  }
-
-  return { form, saving, clash, discard };
-}
-
-function fieldsThatDiffer<Values extends object>(a: Values, b: Values) {
-  const fields = Object.keys(a) as (keyof Values & string)[];
-  return fields.filter((field) => !isEqual(a[field], b[field]));
-}
-
-/** `newer`, with every field that was edited since `start` as the editor has it. */
-function replayEdits<Values extends object>(start: Values, edited: Values, newer: Values) {
-  const replayed = { ...newer };
-  for (const field of fieldsThatDiffer(start, edited)) replayed[field] = edited[field];
-  return replayed;
+    discard() {
+      startFrom(theirs ?? latest!);
+      saving.reset();
+    },
+  };
 }

@@ -15,13 +15,13 @@ interface Props<Stored extends StoredRecord> {
   show: ComponentType<{ record: Stored }>;
 }
 
-/** Loads the record that the address names. */
+/** Loads the record that the address names. A form stays open, with its edits, if the record goes. */
 export function WithRecord<Stored extends StoredRecord>({ records, show: Show }: Props<Stored>) {
   const { t } = useTranslation("record");
   const id = useParams({ strict: false }).id!;
   const { data, error, refetch } = useQuery(records.one(id));
   const { type, path } = records;
-  if (data && !isRefused(error, 404)) return <Show key={id} record={data} />;
+  if (data) return <Show key={id} record={data} />;
   if (!error)
     return (
       <Surface>

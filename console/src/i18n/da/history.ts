@@ -40,5 +40,6 @@ export const history: typeof english = {
   undoThis: "Fortryd ændringen",
   undone: "Fortrudt",
   undoDone: "Ændringen er fortrudt",
+  undoUnanswered: "Det vides ikke, om ændringen blev fortrudt",
   undoFailed: "Ændringen kunne ikke fortrydes",
 };

@@ -79,6 +79,12 @@ export const prices: typeof english = {
   applied_one: "{{count, number}} zone er opdateret",
   applied_other: "{{count, number}} zoner er opdateret",
   reachesPhones: "Ændringen når telefonerne ved næste synkronisering.",
-  overtaken:
-    "Nogen har ændret eller slettet en af zonerne, siden du begyndte. Fravælg den, eller indlæs siden igen for at begynde fra de nye regler.",
+  alreadySo: "Zonerne har allerede disse priser",
+  strayed: {
+    title_one: "{{count, number}} valgt zone har ikke længere disse regler",
+    title_other: "{{count, number}} valgte zoner har ikke længere disse regler",
+    about: "Zoner er ændret eller slettet, siden du begyndte. Historikken viser af hvem.",
+    leaveOut_one: "Udelad den",
+    leaveOut_other: "Udelad dem",
+  },
 };

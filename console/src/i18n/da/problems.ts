@@ -29,10 +29,13 @@ export const problems: typeof english = {
     outside_denmark: "Det ligger uden for Danmark.",
     axes_swapped: "Bredde- og længdegrad er byttet om.",
     not_in_file: "Filen har ikke dette felt.",
+    name_taken: "En anden operatør har dette navn.",
     unknown_operator: "Operatøren er slettet. Vælg en anden.",
   },
   particular: {
     polygon_required: "Tegn omridset, eller skriv dets koordinater.",
+    drawing_ring_open:
+      "Luk det, du tegner, ved at klikke på det første hjørne, eller stop med at tegne.",
     days_required: "Vælg mindst én dag.",
     operatorId_required: "Vælg en operatør.",
     nameProperty_required: "Vælg et felt.",
@@ -75,6 +78,7 @@ export const problems: typeof english = {
   undo: {
     already_undone: "Den er allerede fortrudt.",
     changed_since: "{{who}} har ændret {{name}} siden ({{when}}). Fortryd det først.",
+    name_taken: "En anden operatør hedder nu {{name}}. Omdøb den først.",
     operator_needed: "{{name}} ville stå uden sin operatør.",
   },
   refusal: {

@@ -82,12 +82,30 @@ export const record: typeof english = {
   },
   clash: {
     saved: "{{who}} gemte, mens du redigerede ({{when}})",
-    broughtIn: "Din kollegas ændringer er nu med i din formular: {{fields, list}}.",
-    both: "I har begge ændret: {{fields, list}}. Gemmer du, er det din udgave, der gælder.",
-    saveAgain: "Dine ændringer er bevaret. Se dem igennem, og gem igen.",
+    bothKept: "I har ændret hver sit, så en sammenfletning bevarer begges arbejde.",
+    choose: "Vælg en værdi, hvor I har ændret det samme. Alle andre ændringer bevares.",
+    changes: { theirs: "Din kollegas ændringer", mine: "Dine ændringer" },
+    keep: { theirs: "Behold kollegaens", mine: "Behold min" },
+    none: "Ingen, der har betydning her.",
+    rule: "Regel",
+    removed: "Fjernet",
+    merge: "Flet sammen",
+    mergeAndSave: "Flet og gem",
     discard: "Kassér mine ændringer",
     deleted: "{{who}} slettede posten, mens du redigerede ({{when}})",
-    saveAsNew: "Dit arbejde er her stadig. Gem igen for at oprette den på ny.",
+    stillHere: "Dit arbejde er her stadig og kan gemmes som en ny post.",
+    saveAsNew: "Gem som ny",
+  },
+  newer: {
+    title: "{{who}} har ændret posten, siden du åbnede den ({{when}})",
+    shown: "Formularen viser nu den nye udgave.",
+    waiting:
+      "Det er ikke med i din formular endnu. Når du gemmer, kan du flette det med dine ændringer.",
+  },
+  gone: "Posten er slettet",
+  unanswered: {
+    title: "Det vides ikke, om det blev gemt",
+    about: "Dit arbejde er her stadig, og der kommer ingen dublet af at gemme igen.",
   },
   delete: {
     label: "Slet",
@@ -96,6 +114,7 @@ export const record: typeof english = {
     about:
       "Posten forsvinder fra alle telefoner ved næste synkronisering. Du kan fortryde i historikken.",
     done: "{{name}} er slettet",
+    unanswered: "Det vides ikke, om posten blev slettet",
     failed: "Intet blev slettet",
   },
   inUse: {

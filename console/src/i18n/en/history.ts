@@ -38,5 +38,6 @@ export const history = {
   undoThis: "Undo this change",
   undone: "Undone",
   undoDone: "The change is undone",
+  undoUnanswered: "It is not known whether the change was undone",
   undoFailed: "The change could not be undone",
 };

@@ -73,6 +73,12 @@ export const prices = {
   applied_one: "{{count, number}} zone is updated",
   applied_other: "{{count, number}} zones are updated",
   reachesPhones: "The change reaches phones at their next sync.",
-  overtaken:
-    "Someone has changed or deleted one of these zones since you began. Untick it, or load the page again to start from the new rules.",
+  alreadySo: "The zones have these prices already",
+  strayed: {
+    title_one: "{{count, number}} chosen zone no longer has these rules",
+    title_other: "{{count, number}} chosen zones no longer have these rules",
+    about: "Zones have been changed or deleted since you began. The history says by whom.",
+    leaveOut_one: "Leave it out",
+    leaveOut_other: "Leave them out",
+  },
 };

@@ -27,10 +27,12 @@ export const problems = {
     outside_denmark: "This lies outside Denmark.",
     axes_swapped: "Latitude and longitude are swapped.",
     not_in_file: "This file has no such property.",
+    name_taken: "Another operator has this name.",
     unknown_operator: "That operator has been deleted. Choose another.",
   },
   particular: {
     polygon_required: "Draw the outline, or type its coordinates.",
+    drawing_ring_open: "Close what you are drawing by clicking its first corner, or stop drawing.",
     days_required: "Choose at least one day.",
     operatorId_required: "Choose an operator.",
     nameProperty_required: "Choose a property.",
@@ -72,6 +74,7 @@ export const problems = {
   undo: {
     already_undone: "It has been undone already.",
     changed_since: "{{who}} changed {{name}} afterwards ({{when}}). Undo that first.",
+    name_taken: "Another operator is now called {{name}}. Rename that one first.",
     operator_needed: "{{name}} would be left without its operator.",
   },
   refusal: {

@@ -1,6 +1,6 @@
 import { checkCarPark, type CarParkDraft, type StaffCarPark } from "@kvarter/core";
 import { mapValues } from "es-toolkit";
-import type { Editing } from "@/components/record/use-record-form";
+import type { Editing } from "@/components/record/use-saving";
 import { kronerText, plainText } from "@/forms/formats";
 import { ruleValues, uncheckedRule } from "@/forms/rule-values";
 import { sourceValues, uncheckedSource } from "@/forms/source-values";

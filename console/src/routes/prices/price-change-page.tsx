@@ -1,13 +1,15 @@
 import {
   calendarDate,
+  checkRules,
   lapsedRules,
+  rulesToChange,
   rulesValidOn,
   unlikelyJumps,
   withoutValidity,
 } from "@kvarter/core";
 import type { RuleContent, SharedRulesChange, SharingZone, StaffZone } from "@kvarter/core";
 import { useQuery } from "@tanstack/react-query";
-import { uniq } from "es-toolkit";
+import { intersection, uniq } from "es-toolkit";
 import { ListChecks } from "lucide-react";
 import { useState } from "react";
 import { Controller, FormProvider, useWatch } from "react-hook-form";
@@ -16,6 +18,9 @@ import { Button } from "@/components/button";
 import { CheckboxField, TextField } from "@/components/form/bound-fields";
 import { Columns } from "@/components/form/columns";
 import { SaveBar } from "@/components/form/save-bar";
+import { SaveFailure } from "@/components/form/save-failure";
+import { MergeDialog } from "@/components/merge/merge-dialog";
+import { NewerVersion } from "@/components/merge/newer-version";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
 import { Panel } from "@/components/panel";
@@ -27,19 +32,19 @@ import { useCheckedRules } from "@/components/rules/use-checked-rules";
 import { Loaded } from "@/components/states";
 import { usePhrases } from "@/i18n/language";
 import { dayText, today } from "@/i18n/time-text";
+import { isRefused } from "@/services/http";
 import { records } from "@/services/records";
 import { zonesSharingWith } from "@/services/shared-rules";
 import { AffectedZonesPanel } from "./affected-zones-panel";
-import { ChangeFailure } from "./change-failure";
 import { JumpQuestion } from "./jump-question";
 import { PriceList } from "./price-list";
 import { ScheduledPanel } from "./scheduled-panel";
-import { usePriceChange } from "./use-price-change";
+import { useSharedPriceChange } from "./use-shared-price-change";
 
 interface Props {
   zone: StaffZone;
   sharing: SharingZone[];
-  change: ReturnType<typeof usePriceChange>;
+  change: ReturnType<typeof useSharedPriceChange>;
 }
 
 /** Another town or code may have the same rules by chance, and sets its prices for itself. */
@@ -103,11 +108,19 @@ function WhatChanges({ zone, change, after }: Omit<Props, "sharing"> & { after: 
   );
 }
 
-function PriceChangeFields({ zone, sharing, change }: Props) {
-  const { t } = useTranslation(["prices", "rules"]);
-  const { form, day, applying } = change;
+const draftWith = (rules: RuleContent[]) => ({ rules: checkRules(rules).value! });
+
+function PriceChangeFields({ zone: latest, sharing, change }: Props) {
+  const { t } = useTranslation(["prices", "rules", "record"]);
+  const { zone, form, day, applying } = change;
   const [zoneIds, renew] = useWatch({ control: form.control, name: ["zoneIds", "renew"] });
   const edited = useCheckedRules().rules;
+  const stillSharing = intersection(
+    zoneIds,
+    sharing.map(({ id }) => id),
+  );
+  const strayed = change.isBehind ? 0 : zoneIds.length - stillSharing.length;
+  const isOvertaken = isRefused(applying.error, 409);
   const jumps = unlikelyJumps(change.before, edited);
   const [doubted, setDoubted] = useState<SharedRulesChange | null>(null);
   const preview = (
@@ -121,7 +134,12 @@ function PriceChangeFields({ zone, sharing, change }: Props) {
 
   function apply(checked: SharedRulesChange) {
     setDoubted(null);
-    applying.mutate(checked);
+    applying.mutate(checked, { onError: change.readAgain });
+  }
+
+  function leaveOutStrayed() {
+    form.setValue("zoneIds", stillSharing, { shouldDirty: true });
+    applying.reset();
   }
 
   return (
@@ -136,7 +154,7 @@ function PriceChangeFields({ zone, sharing, change }: Props) {
             {t("lapsed.about")}
           </Notice>
         )}
-        <ScheduledPanel zone={zone} zoneIds={zoneIds} />
+        <ScheduledPanel zone={zone} zoneIds={zoneIds} onFailure={change.readAgain} />
         {!change.pricesOnly && <RulesPanel kind={zone.kind} about={t("rules:about")} />}
         <PricesPanel zone={zone} change={change} />
         <WhatChanges zone={zone} change={change} after={edited} />
@@ -153,8 +171,44 @@ function PriceChangeFields({ zone, sharing, change }: Props) {
         idleText={t("reachesPhones")}
       >
         {zoneIds.length === 0 && <Notice tone="caution" title={t("reach.needed")} />}
-        <ChangeFailure error={applying.error} />
+        <NewerVersion
+          type="zone"
+          saved={latest}
+          differences={change.news}
+          onDiscard={change.isBehind ? () => change.takeLatest() : undefined}
+        />
+        {strayed > 0 && (
+          <Notice
+            tone="caution"
+            title={t("strayed.title", { count: strayed })}
+            action={
+              <Button size="small" onClick={leaveOutStrayed}>
+                {t("strayed.leaveOut", { count: strayed })}
+              </Button>
+            }
+          >
+            {t("strayed.about")}
+          </Notice>
+        )}
+        {!(isOvertaken && (change.isBehind || strayed > 0)) && (
+          <SaveFailure error={applying.error} />
+        )}
       </SaveBar>
+      {isOvertaken && change.isBehind && (
+        <MergeDialog
+          key={latest.updatedAt}
+          type="zone"
+          saved={latest}
+          versions={{
+            start: draftWith(change.before),
+            mine: draftWith(edited),
+            theirs: draftWith(rulesToChange(latest.rules, day)),
+          }}
+          mergeLabel={t("record:clash.merge")}
+          onMerge={({ rules }) => change.takeLatest(rules)}
+          onClose={applying.reset}
+        />
+      )}
       {doubted && (
         <JumpQuestion
           jumps={jumps}
@@ -168,7 +222,7 @@ function PriceChangeFields({ zone, sharing, change }: Props) {
 
 function PriceChangeForm({ zone, sharing }: Omit<Props, "change">) {
   const onTheList = zonesOnList(zone, sharing);
-  const change = usePriceChange(zone, onTheList);
+  const change = useSharedPriceChange(zone, onTheList);
   return (
     <FormProvider {...change.form}>
       <PriceChangeFields zone={zone} sharing={uniq([...onTheList, ...sharing])} change={change} />
@@ -185,9 +239,7 @@ function PriceChange({ record: zone }: { record: StaffZone }) {
       title={names.length > 2 ? t("andOthers", { name: zone.name }) : names.join(", ")}
       parent={{ label: t("all"), link: { to: "/prices" } }}
     >
-      <Loaded query={sharing}>
-        {(zones) => <PriceChangeForm key={zone.updatedAt} zone={zone} sharing={zones} />}
-      </Loaded>
+      <Loaded query={sharing}>{(zones) => <PriceChangeForm zone={zone} sharing={zones} />}</Loaded>
     </Page>
   );
 }

@@ -7,17 +7,18 @@ import { Undo2 } from "lucide-react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
+import { SaveFailure } from "@/components/form/save-failure";
 import { Panel } from "@/components/panel";
 import { RuleDifferences, ruleDifferences } from "@/components/rules/rule-differences";
 import { usePhrases } from "@/i18n/language";
 import { dayText, today } from "@/i18n/time-text";
 import { announceChange } from "@/services/changes";
 import { changeSharedRules } from "@/services/shared-rules";
-import { ChangeFailure } from "./change-failure";
 
 interface Props {
   zone: StaffZone;
   zoneIds: string[];
+  onFailure(error: Error): unknown;
 }
 
 interface ChangeProps extends Props {
@@ -25,7 +26,7 @@ interface ChangeProps extends Props {
   locked: boolean;
 }
 
-function ScheduledChange({ zone: { rules, kind }, zoneIds, day, locked }: ChangeProps) {
+function ScheduledChange({ zone: { rules, kind }, zoneIds, day, locked, onFailure }: ChangeProps) {
   const { t } = useTranslation("prices");
   const navigate = useNavigate();
   const date = dayText(day);
@@ -33,9 +34,11 @@ function ScheduledChange({ zone: { rules, kind }, zoneIds, day, locked }: Change
   const differences = ruleDifferences(usePhrases(), rulesOn(day - 1), rulesOn(day), kind);
   const withdrawing = useMutation({
     mutationFn: () => changeSharedRules({ zoneIds, from: rules, rules: withoutChange(rules, day) }),
+    onError: onFailure,
     async onSuccess(change) {
       await navigate({ to: "/prices", ignoreBlocker: true });
-      announceChange(t("scheduled.withdrawn", { date }), change);
+      const withdrawn = t("scheduled.withdrawn", { date });
+      announceChange(withdrawn, change, withdrawn);
     },
   });
   return (
@@ -61,7 +64,7 @@ function ScheduledChange({ zone: { rules, kind }, zoneIds, day, locked }: Change
       {lapsedRules(rules, day).length > 0 && (
         <p className="text-caution">{t("scheduled.lapses")}</p>
       )}
-      <ChangeFailure error={withdrawing.error} />
+      <SaveFailure error={withdrawing.error} />
     </li>
   );
 }

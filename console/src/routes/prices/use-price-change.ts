@@ -1,9 +1,16 @@
 import { asksPayment, checkDate, checkRules, checkSharedRulesChange } from "@kvarter/core";
 import { dateText, dayOfText, rulesToChange, rulesValidOn, withChange } from "@kvarter/core";
-import type { CalendarDay, Problem, RuleContent, SharingZone, StaffZone } from "@kvarter/core";
+import type {
+  CalendarDay,
+  Problem,
+  RuleContent,
+  RuleDraft,
+  SharingZone,
+  StaffZone,
+} from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
 import { useNavigate } from "@tanstack/react-router";
-import { isEqual } from "es-toolkit";
+import { isEqual, uniq } from "es-toolkit";
 import { useState } from "react";
 import { get } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,6 +22,7 @@ import { announceChange } from "@/services/changes";
 import { changeSharedRules } from "@/services/shared-rules";
 import { isOfEarlierYear, priceSlots } from "./price-slots";
 
+/** `zone` is the version that the editor began from. */
 export function usePriceChange(zone: StaffZone, onTheList: SharingZone[]) {
   const { t } = useTranslation("prices");
   const navigate = useNavigate();
@@ -70,12 +78,28 @@ export function usePriceChange(zone: StaffZone, onTheList: SharingZone[]) {
     if (value) moveTo(dayOfText(value));
   }
 
+  /** Starts again from a newer version's rules, with `merged` as the edits to them. */
+  function startFrom(newer: StaffZone, merged?: RuleDraft[]) {
+    const current = rulesToChange(newer.rules, day);
+    const values = { ...form.getValues(), rules: (merged ?? current).map(ruleValues) };
+    form.reset({ ...values, rules: current.map(ruleValues) });
+    form.reset(values, { keepDefaultValues: true });
+    const fitsList = priceSlots(current).every(
+      ({ uses }) => uniq(uses.map(({ field }) => get(values, field))).length === 1,
+    );
+    if (!fitsList || values.rules.length !== current.length) setWholeRules(true);
+  }
+
   const applying = useMutation({
     mutationFn: changeSharedRules,
     async onSuccess(change) {
       await navigate({ to: stored.some(asksPayment) ? "/prices" : "/zones", ignoreBlocker: true });
       const words = { count: change.changed, date: dayText(day) };
-      announceChange(t(day > today() ? "scheduled.done" : "applied", words), change);
+      announceChange(
+        t(day > today() ? "scheduled.done" : "applied", words),
+        change,
+        t("alreadySo"),
+      );
     },
   });
 
@@ -88,6 +112,7 @@ export function usePriceChange(zone: StaffZone, onTheList: SharingZone[]) {
     pricesOnly,
     canRenew: rulesValidOn(stored, day).some(isRenewable),
     typeDate,
+    startFrom,
     editWholeRules: () => setWholeRules(true),
   };
 }

@@ -1,5 +1,6 @@
 import { checkZone, type Gap, type RuledZone, type StaffZone, type ZoneDraft } from "@kvarter/core";
-import type { Editing } from "@/components/record/use-record-form";
+import type { NewRing } from "@/components/outline/use-outline-editor";
+import type { Editing } from "@/components/record/use-saving";
 import { plainText } from "@/forms/formats";
 import { ruleValues, uncheckedRule } from "@/forms/rule-values";
 import { sourceValues, uncheckedSource } from "@/forms/source-values";
@@ -17,6 +18,8 @@ export function zoneValues(zone?: Partial<RuledZone>) {
     note: zone?.note ?? "",
     openHours: zone?.openHours ?? "",
     polygon: zone?.polygon ?? null,
+    /** A ring that is begun is not in the outline until it is closed. */
+    drawing: null as NewRing | null,
     rules: zone?.rules?.map(ruleValues) ?? [],
     accuracyMeters: plainText(zone?.accuracyMeters),
     incomplete: zone?.incomplete ?? false,
@@ -42,5 +45,8 @@ export function uncheckedZone(values: ZoneValues) {
 export const ZONE_EDITING: Editing<StaffZone, ZoneValues, ZoneDraft> = {
   records: records.zone,
   valuesOf: zoneValues,
-  check: (values) => checkZone(uncheckedZone(values)),
+  check: (values) =>
+    values.drawing
+      ? { value: null, problems: [{ path: "drawing", code: "ring_open" }] }
+      : checkZone(uncheckedZone(values)),
 };
