@@ -1,3 +1,4 @@
+import { question, type SignAnswers } from "../text/doubts.ts";
 import { isBreak, isDuty, statesTerms, type Token, type WordMeaning } from "../text/token.ts";
 import { tidyText, tokenise } from "../text/tokenise.ts";
 import { bareHours, hoursProblem } from "./typed-hours.ts";
@@ -12,6 +13,7 @@ export interface PlateLine {
   /** The same, with the days that its colour or brackets stand for. */
   plainText: string;
   meanings: WordMeaning[];
+  red: boolean;
   /** Hours that make no sense. They narrow nothing, so the duty holds all through their days. */
   mistyped?: boolean;
 }
@@ -53,7 +55,7 @@ export function runningText(lines: PlateLine[]) {
 
 function wordsLine(typed: string, source: "limit" | number): PlateLine {
   const text = withDanishLetters(tidyText(typed).trim());
-  return { source, text, plainText: text, meanings: [] };
+  return { source, text, plainText: text, meanings: [], red: false };
 }
 
 function hoursLine(typed: string, print: HourPrint, daysNamed: boolean): PlateLine {
@@ -65,6 +67,7 @@ function hoursLine(typed: string, print: HourPrint, daysNamed: boolean): PlateLi
     text: hours && print === "bracketed" ? `(${hours})` : hours,
     plainText: days + (mistyped ? "0-24" : hours),
     meanings: meaningsOf(days + hours),
+    red: print === "red",
     mistyped,
   };
 }
@@ -103,12 +106,29 @@ function placeForHours(lines: PlateLine[], underBan: boolean): number {
   return linesMatching(underBan ? /^B*[DW]*H*/ : /^(R*(?=[BDT]))?(W*T|B*[DW]*)H*/, lines);
 }
 
-function typedLines({ face, words }: PostedSign): PlateLine[] {
+/** The same hours may stand in black too. The red ones are those under Saturday's, or else the last. */
+function isSaidRed(line: PlateLine, lines: PlateLine[], answers?: SignAnswers): boolean {
+  if (!question("red", line.text, answers).answer) return false;
+  const isSame = ({ text }: PlateLine) => text === line.text;
+  const underSaturday = lines.filter(
+    (each, at) => isSame(each) && lines[at - 1]?.text.endsWith(")"),
+  );
+  return underSaturday.length > 0 ? underSaturday.includes(line) : line === lines.findLast(isSame);
+}
+
+const inRed = (line: PlateLine) => ({
+  ...line,
+  red: true,
+  plainText: `${DAYS_OF.red} ${line.text}`,
+});
+
+function typedLines({ face, words, answers }: PostedSign): PlateLine[] {
   const heading = face === "private" ? PRIVATE_HEADING.toLowerCase() : "";
   const lines = words
     .split("\n")
     .map(wordsLine)
-    .filter(({ text }) => text && text.toLowerCase() !== heading);
+    .filter(({ text }) => text && text.toLowerCase() !== heading)
+    .map((line, _, all) => (isSaidRed(line, all, answers) ? inRed(line) : line));
   const { text, spans } = runningText(lines);
   const tokens = tokenise(text);
   return lines.map((line) => ({ ...line, meanings: meaningsIn(spans.get(line)!, tokens) }));

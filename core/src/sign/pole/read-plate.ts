@@ -105,7 +105,11 @@ export function readPlate(sign: PostedSign): PlateReading {
   const hoursCount = !placing || placing.answer;
   const { text, spans } = runningText(entered.filter((line) => hoursCount || !isHours(line)));
   const read = readText(text, { duty: shownDuty(sign, symbolEffect), answers: sign.answers });
-  const questions = [...(placing ? [placing] : []), ...read.questions];
+  const saidRed = entered
+    .filter((line) => line.red && !isHours(line))
+    .map(({ text }) => question("red", text, sign.answers));
+  const raised = [...(placing ? [placing] : []), ...saidRed, ...read.questions];
+  const questions = [...new Map(raised.map((each) => [each.key, each])).values()];
   const asked = questions.filter(isOpenQuestion);
   // Hours in which one may not even stop do not narrow the ban on parking above them.
   const addsToBan =
@@ -130,7 +134,7 @@ export function readPlate(sign: PostedSign): PlateReading {
     return read.unread
       .filter(within(span))
       .map(({ from, to }) =>
-        isHours(line)
+        isHours(line) || line.red
           ? line.text
           : excerpt(text.slice(Math.max(from, span.from), Math.min(to, span.to))),
       );

@@ -37,7 +37,7 @@ export function LineByLine({ sign, plate: { lines, symbolEffect }, index }: Line
         <Entry
           key={line.source}
           text={line.text}
-          ink={line.source === "red" ? "bad" : "main"}
+          ink={line.red ? "bad" : "main"}
           meaning={line.state === "understood" ? signLine(line.meanings) : t(`lines.${line.state}`)}
           doubted={line.state !== "understood"}
           onRemove={() => updateSign(withoutLine(sign, line), index)}

@@ -25,7 +25,7 @@ function typeSize(text: string): number {
 
 /** The rows of a plate, and the height that they take together. */
 export function layOutPlate(sign: PostedSign) {
-  const lines = plateLines(sign).map(({ text, source }) => ({ text, red: source === "red" }));
+  const lines = plateLines(sign).map(({ text, red }) => ({ text, red }));
   if (sign.face === "private") lines.unshift({ text: PRIVATE_HEADING, red: false });
   if (sign.scope && sign.symbols.length > 0)
     lines.push({ text: SCOPE_WORDS[sign.scope], red: false });
