@@ -12,6 +12,22 @@ const locationText = {
   en: "Kvarter uses your position to show the parking rules where you are.",
   da: "Kvarter bruger din placering til at vise parkeringsreglerne, hvor du er.",
 };
+const cameraText = {
+  en: "Kvarter uses the camera to read a parking sign. The photo stays on your phone.",
+  da: "Kvarter bruger kameraet til at læse et parkeringsskilt. Fotoet bliver på din telefon.",
+};
+const photosText = {
+  en: "Kvarter reads the parking sign in a photo that you choose. It stays on your phone.",
+  da: "Kvarter læser parkeringsskiltet på et foto, du vælger. Det bliver på din telefon.",
+};
+
+const reasonsIn = (language: "en" | "da") => ({
+  ios: {
+    NSCameraUsageDescription: cameraText[language],
+    NSLocationWhenInUseUsageDescription: locationText[language],
+    NSPhotoLibraryUsageDescription: photosText[language],
+  },
+});
 
 const config: ExpoConfig = {
   name: "Kvarter",
@@ -21,10 +37,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: locationText.en } },
-    da: { ios: { NSLocationWhenInUseUsageDescription: locationText.da } },
-  },
+  locales: { en: reasonsIn("en"), da: reasonsIn("da") },
   ios: {
     bundleIdentifier: identifier,
     config: { usesNonExemptEncryption: false },
@@ -60,6 +73,15 @@ const config: ExpoConfig = {
       "expo-notifications",
       { icon: "./assets/notification.png", color: "#5E6AD2", enableRemoteNotifications: false },
     ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: cameraText.en,
+        photosPermission: photosText.en,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-mlkit-ocr", { iosEngine: "vision" }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "da"] }],
     [

@@ -44,6 +44,7 @@ describe("the lines of a photo", () => {
     ["1/2-31/3", "1/2-31/3"],
     ["12kr.pr.time", "12 kr. pr. time"],
     ["P-skive pakraevet", "P-skive påkrævet"],
+    ["Elbilerundtaget", "Elbiler undtaget"],
     ["818", "818"],
   ])("turn %s into %s", (read, mended) => {
     expect(signsOn([read])[0].words).toBe(mended);

@@ -5,6 +5,7 @@ import { releaseSites } from "@kvarter/api/release-sites";
 import { execa } from "execa";
 import { oraPromise } from "ora";
 import { checkout, developmentSites } from "./folders.ts";
+import { addTextReader } from "./text-reader.ts";
 
 /** Keeps Expo's tools off the internet. */
 export const offlineExpo = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
@@ -32,7 +33,10 @@ export function appBuild(edition: "development" | "release"): Build {
     title: "the app",
     output,
     inputs: ["mobile/*.{ts,js,json}", "mobile/{src,editions,assets}/**", "dev/{*.ts,app/**}"],
-    run: () => inMobile`expo export --platform web --output-dir ${output}`,
+    async run() {
+      await inMobile`expo export --platform web --output-dir ${output}`;
+      await addTextReader(output);
+    },
   };
 }
 

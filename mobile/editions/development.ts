@@ -5,6 +5,7 @@ import { localBilling } from "../../dev/app/billing/local-billing";
 import { DevelopmentControl } from "../../dev/app/control/control";
 import { simulatedClock, simulatedPosition } from "../../dev/app/control/simulation";
 import { createDeviceReminders } from "../../dev/app/reminders/device-reminders";
+import { SamplePicture } from "../../dev/app/sample-picture/sample-picture";
 
 export const edition: Services = {
   api: createHttpApi(serverUrl),
@@ -13,4 +14,5 @@ export const edition: Services = {
   clock: simulatedClock,
   position: simulatedPosition,
   MapTool: DevelopmentControl,
+  PictureTool: SamplePicture,
 };

@@ -52,3 +52,7 @@ test("and in Danish", () => {
     ]
   `);
 });
+
+test("bare hours are the weekdays', also above a line that names other days", () => {
+  expect(explained("2 timer\n8-18\n(8-14)\nsøndag 10-16", "en")[1]).toBe("Mon–Fri · 08:00–18:00");
+});

@@ -75,6 +75,8 @@ async function expectPages(url) {
     "/privacy": "Kvarter",
     "/delete-account": "Kvarter",
     "/fonts/inter.woff2": "wOF2",
+    "/text-reader/worker.js": "recognition.onnx",
+    "/text-reader/letters.txt": "P",
     "/map/layers/coast": "DNK",
     "/map/tiles/14/8664/5150": "roads",
   })) {

@@ -96,7 +96,11 @@ test("the native projects get our identifiers and keys, and only the permissions
   expect(JSON.stringify(manifest.application)).toContain("android-key");
 
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
-  expect(reasons).toEqual(["NSLocationWhenInUseUsageDescription"]);
+  expect(reasons.sort()).toEqual([
+    "NSCameraUsageDescription",
+    "NSLocationWhenInUseUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
   for (const language of ["en", "da"])
     expect(Object.keys(config.locales[language].ios)).toEqual(reasons);
   expect(ios.entitlements).toEqual({

@@ -10,6 +10,7 @@ const TRACES = {
   "Q-Park Israels Plads": "dev/server/starter/*.ts",
   "Example paid zone": "dev/examples.ts",
   "Try a time and place": "dev/app/control/*.ts",
+  "sample-pole": "dev/app/sample-picture/*.tsx",
   losesAnswers: "test/stand-in/*.ts",
 };
 

@@ -53,6 +53,17 @@ const ON_THE_PHONE = [
     },
   },
   {
+    title: { en: "A photo of a sign", da: "Et foto af et skilt" },
+    text: {
+      en: "A photo that you take or choose is read on your device, and is never sent to us or to anyone else. The app sees none of your other photos.",
+      da: "Et foto, du tager eller vælger, læses på din enhed og sendes aldrig til os eller andre. Appen ser ingen af dine andre fotos.",
+    },
+    kept: {
+      en: "Kept among the app's temporary files until the phone clears them, or in a browser until you close the page",
+      da: "Gemmes blandt appens midlertidige filer, til telefonen rydder dem, eller i en browser, til du lukker siden",
+    },
+  },
+  {
     title: { en: "A copy of your account", da: "En kopi af din konto" },
     text: {
       en: "Your sign-in key, account, vehicles, parking and latest stays, and changes that wait to be sent. The phone's own backup may include them. Reminders are set on the phone, and pass through no server.",
@@ -82,6 +93,16 @@ const OTHERS = [
     text: {
       en: "The map under the zones comes from Google on Android, and from Apple or Google on iPhone. They get your IP address, facts about your device and the area that you look at, under their own privacy policies. In a browser the map comes from our own servers.",
       da: "Kortet under zonerne kommer fra Google på Android og fra Apple eller Google på iPhone. De får din IP-adresse, oplysninger om din enhed og det område, du ser på, efter deres egne privatlivspolitikker. I en browser kommer kortet fra vores egne servere.",
+    },
+  },
+  {
+    title: {
+      en: "Google, for reading a photo on Android",
+      da: "Google, til at læse et foto på Android",
+    },
+    text: {
+      en: "On Android, Google's ML Kit reads the photo on the phone. It may send Google facts about your device and how well it ran, but not the photo or its text.",
+      da: "På Android læser Googles ML Kit fotoet på telefonen. Det kan sende Google oplysninger om din enhed, og om hvor godt det kørte, men ikke fotoet eller dets tekst.",
     },
   },
   {

@@ -12,6 +12,7 @@ const en = {
   device: "This device",
   denied: "Location denied",
   atPin: "At the pin",
+  samplePicture: "Try the sample picture",
   spots: {
     paid: "Paid",
     twoHours: "2 hours",
@@ -45,6 +46,7 @@ const da: typeof en = {
   device: "Denne enhed",
   denied: "Placering afvist",
   atPin: "Ved nålen",
+  samplePicture: "Prøv eksempelbilledet",
   spots: {
     paid: "Betaling",
     twoHours: "2 timer",

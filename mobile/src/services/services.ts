@@ -15,6 +15,8 @@ export interface Services {
   position: PositionSource;
   /** A round button that an edition adds to the map, above "Locate me". */
   MapTool?: ComponentType;
+  /** A further source of pictures that an edition adds to the sign reader. */
+  PictureTool?: ComponentType<{ onPick(picture: { uri: string }): void }>;
 }
 
 let provided: Services | undefined;

@@ -13,6 +13,8 @@ const WIDEST_GAP = 2.5;
 
 const HOURS_ALONE = /^(?:\d\d?(?:[.:]\d\d)?-\d\d?(?:[.:]\d\d)? ?)+$/;
 
+const RUN_TOGETHER = /[a-z](?=undtage[nt]|påkrævet|forbudt|gratis|døgnet)|\bmod(?=betaling)/gi;
+
 /** Recognisers lack ½, æ, ø and å, and are loose with spaces. No figure is guessed. */
 function mended(read: string): string {
   const text = tidyText(read.normalize("NFKC"))
@@ -23,7 +25,9 @@ function mended(read: string): string {
     .replace(/ \)/g, ")")
     .replace(/([\d½])(?=[a-zæøå]{2})|([a-zæøå]{2}\.?)(?=\d)/gi, "$& ")
     .replace(/\b([kp]r\.)(?=[a-z])/gi, "$1 ");
-  return withDanishLetters(text.trim()).replace(/^privat ?område$/i, PRIVATE_HEADING);
+  return withDanishLetters(text.trim())
+    .replace(RUN_TOGETHER, "$& ")
+    .replace(/^privat ?område$/i, PRIVATE_HEADING);
 }
 
 /** The boxes that stand above each other and hold the most text. */

@@ -10,7 +10,7 @@ import { withoutHalfRead } from "./half-read.ts";
 import { joinPriceSteps } from "./price-steps.ts";
 import { withoutRepeats } from "./repeats.ts";
 import { takeRiders, withRiders } from "./riders.ts";
-import { isBreak, isCharge, isDuty, type Token } from "./token.ts";
+import { isBreak, isCharge, isDuty, isLineBreak, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -52,14 +52,22 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
     : [shown, ...written];
 }
 
+/** The times above the first line that has both days and hours of its own. */
+function aboveNamedDays(times: Token[]): Token[] {
+  const end = times.findIndex(
+    (token, at) =>
+      isLineBreak(token) && times[at + 1]?.kind === "days" && times[at + 2]?.kind === "hours",
+  );
+  return end === -1 ? times : times.slice(0, end);
+}
+
 /** Gives hours the days that their lack of any stands for, so that they can be explained. */
 function withWeekdays(words: Token[], clauses: Clause[]): Token[] {
-  const bare = clauses.filter(({ times }) =>
-    times.every(({ kind }) => kind !== "days" && kind !== "days_off"),
-  );
-  const starts = new Set(
-    bare.flatMap(({ times }) => times.flatMap((it) => (isBreak(it) ? [] : it.from))),
-  );
+  const bare = clauses
+    .filter(({ times }) => times.every(({ kind }) => kind !== "days_off"))
+    .map(({ times }) => aboveNamedDays(times))
+    .filter((times) => times.every(({ kind }) => kind !== "days"));
+  const starts = new Set(bare.flat().flatMap((it) => (isBreak(it) ? [] : it.from)));
   return words.map((word) =>
     word.kind === "hours" && !word.roundTheClock && !word.openEnded && starts.has(word.from)
       ? { ...word, days: word.days ?? MONDAY_TO_FRIDAY }

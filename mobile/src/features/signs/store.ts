@@ -1,15 +1,34 @@
 import { HOUR_MS, bareSign, isAtSign } from "@kvarter/core";
 import type { Instant, PostedSign, SignFace, SignQuestion, Signpost, Spot } from "@kvarter/core";
+import type { PhotoArea, PhotographedSign } from "@kvarter/core/photo";
 import { createState } from "@/services/app-state";
 import { signKeptAt } from "@/state/kept-signs";
+import type { Frame, Picture } from "@/services/photo/picture";
+
+export interface PolePhoto {
+  picture: Picture;
+  frame: Frame;
+  /** What the frame holds, and where in that the signs are. */
+  part: Picture;
+  area: PhotoArea;
+  /** What the driver has yet to say. Until that is nothing, there is no verdict. */
+  awaits: "symbols" | "match" | null;
+}
 
 interface PoleDraft extends Signpost {
+  signs: PhotographedSign[];
+  photo: PolePhoto | null;
   /** The sign that the controls change. One past the last while its face is being picked. */
   current: number;
   opened: { spot: Spot; at: Instant } | null;
 }
 
-const BLANK = { signs: [], noPaymentSeen: false, current: 0 };
+const BLANK: Omit<PoleDraft, "opened"> = {
+  signs: [],
+  noPaymentSeen: false,
+  current: 0,
+  photo: null,
+};
 
 export const usePole = createState<PoleDraft>({ ...BLANK, opened: null });
 
@@ -32,7 +51,7 @@ export function addSign(sign: PostedSign) {
   usePole.setState(({ signs }) => ({ signs: [...signs, sign], current: signs.length }));
 }
 
-export function updateSign(changes: Partial<PostedSign>, index = usePole.getState().current) {
+export function updateSign(changes: Partial<PhotographedSign>, index = usePole.getState().current) {
   usePole.setState(({ signs }) => ({
     signs: signs.map((sign, at) => (at === index ? { ...sign, ...changes } : sign)),
   }));
@@ -47,12 +66,31 @@ export function answerQuestion({ key, index }: PoleQuestion, answer?: boolean) {
   updateSign({ answers: { ...answers, [key]: answer } }, index);
 }
 
+function selectUnreadFace() {
+  const at = usePole.getState().signs.findIndex(({ faceUnread }) => faceUnread);
+  if (at !== -1) selectSign(at);
+}
+
 export function pickFace(face: SignFace) {
   const { signs, current } = usePole.getState();
-  if (signs[current]) updateSign({ face });
-  else addSign(bareSign(face));
+  if (!signs[current]) return addSign(bareSign(face));
+  updateSign({ face, faceUnread: false });
+  selectUnreadFace();
 }
 
 export function removeSign(index: number) {
-  usePole.setState(({ signs }) => ({ signs: signs.filter((_, at) => at !== index), current: 0 }));
+  const signs = usePole.getState().signs.filter((_, at) => at !== index);
+  usePole.setState(signs.length > 0 ? { signs, current: 0 } : BLANK);
 }
+
+export function fillFromPhoto(signs: PhotographedSign[], photo: Omit<PolePhoto, "awaits">) {
+  usePole.setState({ ...BLANK, signs, photo: { ...photo, awaits: "symbols" } });
+  selectUnreadFace();
+}
+
+export function photoAwaits(awaits: PolePhoto["awaits"]) {
+  usePole.setState(({ photo }) => ({ photo: photo && { ...photo, awaits } }));
+}
+
+/** The photo that the drawing has yet to be confirmed against. */
+export const useUnconfirmedPhoto = () => usePole(({ photo }) => (photo?.awaits ? photo : null));

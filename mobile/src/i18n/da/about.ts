@@ -63,5 +63,9 @@ export const about: typeof english = {
     copenhagen: { name: "Københavns Kommune", note: "Byens gadekort, hvor det vises" },
     fonts: { name: "Inter og JetBrains Mono", note: "Skrifttyper · SIL Open Font License 1.1" },
     icons: { name: "Ionicons", note: "Ikoner · MIT License" },
+    photos: {
+      name: "PaddleOCR og ONNX Runtime",
+      note: "Læsning af fotos · Apache License 2.0 og MIT License",
+    },
   },
 };

@@ -13,9 +13,79 @@ export const signs: typeof english = {
     numbered: "Skilt {{number}}",
     add: "Tilføj endnu et skilt",
   },
+  photo: {
+    take: "Tag foto",
+    choose: "Vælg foto",
+    typeInstead: "Tast i stedet",
+    crop: {
+      title: "Beskær til standeren",
+      note: "Træk hjørnerne ind om alle dens skilte. Fotoet bliver på din enhed.",
+      read: "Læs skiltet",
+      reading: "Læser skiltet …",
+      firstTime: "Første gang henter din browser cirka 20 MB.",
+    },
+    yours: "Dit foto. Beskær det igen",
+    unreadFace: "Skilt ikke valgt",
+    face: {
+      question: "Hvilket skilt sidder over teksten?",
+      why: "Kun teksten læses fra et foto. Vælg skiltet under tegningen.",
+    },
+    symbols: {
+      question: "Er der køretøjssymboler på skiltet?",
+      why: "De læses ikke fra et foto.",
+      no: "Nej, ingen",
+      yes: "Ja, tilføj",
+    },
+    match: {
+      question: "Svarer tegningen til skiltet?",
+      why: "Tjek alle skilte, tal, parenteser og røde tider. Ret eller tilføj det, der afviger.",
+      yes: "Ja, det passer",
+    },
+    red: "{{hours}} er tegnet med rødt. Skift",
+    notRed: "{{hours}} er ikke tegnet med rødt. Skift",
+    compare: "Læst fra dit foto. Sammenlign igen",
+    problems: {
+      camera_refused: {
+        title: "Kvarter må ikke bruge kameraet",
+        note: "Vælg et foto, du har, eller vælg skiltet nedenfor, og tast, hvad der står.",
+      },
+      no_camera: {
+        title: "Kameraet kunne ikke åbnes",
+        note: "Vælg et foto, du har, eller vælg skiltet nedenfor, og tast, hvad der står.",
+      },
+      not_a_picture: {
+        title: "Filen kunne ikke åbnes som et billede",
+        note: "Vælg en JPEG eller PNG, eller vælg skiltet nedenfor, og tast, hvad der står.",
+      },
+      too_large: {
+        title: "Billedet er for stort",
+        note: "Grænsen er {{megabytes}} MB og {{megapixels}} megapixel. Vælg et andet, eller vælg skiltet nedenfor, og tast, hvad der står.",
+      },
+      not_loaded: {
+        title: "Fotolæseren kunne ikke hentes",
+        note: "Prøv igen, når du er på nettet. Du kan taste skiltet uden net.",
+      },
+      blurred: {
+        title: "Fotoet er for sløret til at blive læst",
+        note: "Hold telefonen stille, og tag et nyt, eller tast skiltet.",
+      },
+      no_text: {
+        title: "Der blev ikke fundet nogen tekst",
+        note: "Beskær tættere, tag et nyt foto, eller tast skiltet.",
+      },
+      too_much_text: {
+        title: "Der er for meget tekst",
+        note: "Beskær til linjerne med tider og priser, eller tast dem.",
+      },
+      failed: { title: "Fotoet kunne ikke læses", note: "Prøv igen, eller tast skiltet." },
+    },
+  },
   guide: {
-    pick: { title: "Vælg skiltet", note: "Er der flere på standeren, så tilføj det næste med +." },
-    copy: { title: "Skriv undertavlen af", note: "Vælg eller skriv det, du ser." },
+    pick: {
+      title: "Tag et foto, eller vælg skiltet",
+      note: "Er der flere på standeren, så tilføj det næste med +.",
+    },
+    copy: { title: "Tjek eller tast undertavlen", note: "Vælg eller skriv det, du ser." },
     answer: {
       title: "Få svaret",
       note: "Om du må parkere, hvor længe, og hvad p-skiven skal stå på.",

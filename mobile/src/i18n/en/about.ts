@@ -61,5 +61,9 @@ export const about = {
     copenhagen: { name: "Københavns Kommune", note: "The city's street map, where it is shown" },
     fonts: { name: "Inter and JetBrains Mono", note: "Typefaces · SIL Open Font License 1.1" },
     icons: { name: "Ionicons", note: "Icons · MIT License" },
+    photos: {
+      name: "PaddleOCR and ONNX Runtime",
+      note: "Reading photos · Apache License 2.0 and MIT License",
+    },
   },
 };

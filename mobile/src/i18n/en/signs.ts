@@ -11,10 +11,80 @@ export const signs = {
     numbered: "Sign {{number}}",
     add: "Add another sign",
   },
+  photo: {
+    take: "Take photo",
+    choose: "Choose photo",
+    typeInstead: "Type it instead",
+    crop: {
+      title: "Crop to the pole",
+      note: "Drag the corners around all of its signs. The photo stays on your device.",
+      read: "Read the sign",
+      reading: "Reading the sign…",
+      firstTime: "The first time, your browser downloads about 20 MB.",
+    },
+    yours: "Your photo. Crop it again",
+    unreadFace: "Sign not picked",
+    face: {
+      question: "Which sign stands above the text?",
+      why: "Only the text is read from a photo. Pick the sign under the drawing.",
+    },
+    symbols: {
+      question: "Any vehicle symbols on the sign?",
+      why: "They are not read from a photo.",
+      no: "No symbols",
+      yes: "Add symbols",
+    },
+    match: {
+      question: "Does the drawing match the sign?",
+      why: "Check every sign, figure, bracket and red hour. Correct or add what differs.",
+      yes: "Yes, it matches",
+    },
+    red: "{{hours}} is drawn in red. Change",
+    notRed: "{{hours}} is not drawn in red. Change",
+    compare: "Read from your photo. Compare again",
+    problems: {
+      camera_refused: {
+        title: "Kvarter may not use the camera",
+        note: "Choose a photo that you have, or pick the sign below and type what it says.",
+      },
+      no_camera: {
+        title: "The camera could not be opened",
+        note: "Choose a photo that you have, or pick the sign below and type what it says.",
+      },
+      not_a_picture: {
+        title: "That file could not be opened as a picture",
+        note: "Choose a JPEG or PNG, or pick the sign below and type what it says.",
+      },
+      too_large: {
+        title: "That picture is too large",
+        note: "The limit is {{megabytes}} MB and {{megapixels}} megapixels. Choose another, or pick the sign below and type what it says.",
+      },
+      not_loaded: {
+        title: "The photo reader could not be downloaded",
+        note: "Try again when you are online. Typing the sign works offline.",
+      },
+      blurred: {
+        title: "The photo is too blurred to read",
+        note: "Hold still and take another, or type the sign.",
+      },
+      no_text: {
+        title: "No text was found",
+        note: "Crop closer, take another photo, or type the sign.",
+      },
+      too_much_text: {
+        title: "There is too much text",
+        note: "Crop to the lines with hours and prices, or type them.",
+      },
+      failed: { title: "The photo could not be read", note: "Try again, or type the sign." },
+    },
+  },
   guide: {
-    pick: { title: "Pick the sign", note: "If the pole has several, add the next with +." },
+    pick: {
+      title: "Take a photo, or pick the sign",
+      note: "If the pole has several, add the next with +.",
+    },
     copy: {
-      title: "Copy the plate under it",
+      title: "Check or copy the plate",
       note: "Tap or type what you see. You need no Danish.",
     },
     answer: {

@@ -11,6 +11,8 @@ const MAPS = Platform.select<("osm" | "copenhagen" | "towns" | "google" | "apple
   default: [onGoogleMap ? "google" : "apple", "towns"],
 });
 
+const READERS = Platform.OS === "web" ? (["photos"] as const) : [];
+
 function Credit({ name, note }: { name: string; note: string }) {
   return (
     <Column gap="none">
@@ -49,7 +51,7 @@ export function OtherCredits() {
   const { t } = useTranslation("about");
   return (
     <Card>
-      {([...MAPS, "fonts", "icons"] as const).map((part) => (
+      {([...MAPS, "fonts", "icons", ...READERS] as const).map((part) => (
         <Credit key={part} name={t(`credits.${part}.name`)} note={t(`credits.${part}.note`)} />
       ))}
     </Card>

@@ -7,9 +7,10 @@ import { paletteStyles } from "@/theme/use-palette";
 interface QuestionBoxProps {
   question: string;
   why: string;
-  no: string;
-  yes: string;
-  onAnswer(yes: boolean): void;
+  /** Left out where the answer is given with the page's own controls. */
+  no?: string;
+  yes?: string;
+  onAnswer?(yes: boolean): void;
 }
 
 /** Something that only the driver can see. Neither answer is made to look like the usual one. */
@@ -24,10 +25,20 @@ export function QuestionBox({ question, why, no, yes, onAnswer }: QuestionBoxPro
           {why}
         </Text>
       </Column>
-      <Row wrap gap="sm">
-        <Button fill compact look="soft" label={no} onPress={() => onAnswer(false)} />
-        <Button fill compact look="soft" label={yes} onPress={() => onAnswer(true)} />
-      </Row>
+      {onAnswer && (
+        <Row wrap gap="sm">
+          {no && <Button fill compact look="soft" label={no} onPress={() => onAnswer(false)} />}
+          {yes && (
+            <Button
+              fill
+              compact
+              look={no ? "soft" : "solid"}
+              label={yes}
+              onPress={() => onAnswer(true)}
+            />
+          )}
+        </Row>
+      )}
     </Column>
   );
 }

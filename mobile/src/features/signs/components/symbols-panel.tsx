@@ -5,20 +5,29 @@ import { Pill } from "@/components/choice-pills";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { SymbolPicture } from "@/components/pictogram";
+import { useNarrow } from "@/hooks/use-screen-size";
 import { updateSign } from "../store";
 import { OptionTile } from "./option-tile";
 
-export function SymbolsPanel({ sign }: { sign: PostedSign }) {
+/** `index` is the sign's place on the pole, if it may not be the current one. */
+export function SymbolsPanel({ sign, index }: { sign: PostedSign; index?: number }) {
   const { t } = useTranslation("signs");
+  const narrow = useNarrow();
+  const Scopes = narrow ? Row : Column;
   const undecided = sign.symbols.length > 0 && !sign.scope;
   const toggle = (pressed: VehicleSymbol) =>
-    updateSign({
-      symbols: VEHICLE_SYMBOLS.filter((each) => sign.symbols.includes(each) !== (each === pressed)),
-    });
+    updateSign(
+      {
+        symbols: VEHICLE_SYMBOLS.filter(
+          (each) => sign.symbols.includes(each) !== (each === pressed),
+        ),
+      },
+      index,
+    );
   return (
     <>
-      <Row align="flex-start">
-        <Row fill wrap gap="xs">
+      <Row wrap={narrow} align="flex-start">
+        <Row fill wrap gap="xs" style={narrow && styles.ownRow}>
           {VEHICLE_SYMBOLS.map((symbol) => (
             <OptionTile
               key={symbol}
@@ -32,17 +41,17 @@ export function SymbolsPanel({ sign }: { sign: PostedSign }) {
             </OptionTile>
           ))}
         </Row>
-        <Column role="radiogroup" aria-label={t("symbols.scope")} gap="xs">
+        <Scopes role="radiogroup" aria-label={t("symbols.scope")} gap="xs">
           {SYMBOL_SCOPES.map((scope) => (
             <Pill
               key={scope}
               role="radio"
               label={t(`symbols.${scope}`)}
               chosen={scope === sign.scope}
-              onPress={() => updateSign({ scope })}
+              onPress={() => updateSign({ scope }, index)}
             />
           ))}
-        </Column>
+        </Scopes>
       </Row>
       <Text variant="note" ink={undecided ? "caution" : "quiet"}>
         {t("symbols.hint")}
@@ -51,4 +60,4 @@ export function SymbolsPanel({ sign }: { sign: PostedSign }) {
   );
 }
 
-const styles = StyleSheet.create({ symbol: { flexBasis: "22%" } });
+const styles = StyleSheet.create({ symbol: { flexBasis: "22%" }, ownRow: { minWidth: "100%" } });

@@ -52,7 +52,13 @@ export function VerdictCard({
               })
             : t("verdict.anyVehicle")}
         </Text>
-        <Verdict words={{ ...words, remarks: [...unsettled, ...words.remarks] }} />
+        <Verdict
+          words={{
+            ...words,
+            follows: asked ? null : words.follows,
+            remarks: [...unsettled, ...words.remarks],
+          }}
+        />
       </Column>
       {feeOpen && !asked && <PaymentQuestion privateLand={cardFacts.privateLand} />}
       <Column gap="xs">

@@ -1,4 +1,5 @@
 import type { PostedSign } from "@kvarter/core";
+import type { PhotographedSign } from "@kvarter/core/photo";
 import { useId } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Defs, G, LinearGradient, Rect, Stop, Text } from "react-native-svg";
@@ -59,9 +60,10 @@ function layOutSign(sign: PostedSign) {
   return { rows, rowsTop, boardTop, height: height ? rowsTop + height + PADDING : FACE_SIDE };
 }
 
-type Mounted = ReturnType<typeof layOutSign> & Pick<PostedSign, "face"> & { top: number };
+type Mounted = ReturnType<typeof layOutSign> &
+  Pick<PhotographedSign, "face" | "faceUnread"> & { top: number };
 
-function MountedSign({ face, top, height, rows, rowsTop, boardTop }: Mounted) {
+function MountedSign({ face, faceUnread, top, height, rows, rowsTop, boardTop }: Mounted) {
   const zone = face === "zone";
   const dark = face === "private";
   return (
@@ -72,7 +74,7 @@ function MountedSign({ face, top, height, rows, rowsTop, boardTop }: Mounted) {
         </G>
       )}
       <G transform={zone ? `translate(0 ${PADDING}) scale(${ZONE.faceScale})` : "scale(1)"}>
-        <Face face={face} />
+        {faceUnread ? <Vacancy top={0} /> : <Face face={face} />}
       </G>
       <G transform={`translate(0 ${rowsTop})`}>
         {rows.map((row) => (
@@ -111,13 +113,13 @@ function Vacancy({ top }: { top: number }) {
 }
 
 /** Fills its parent. `vacant` leaves room at the bottom for the sign that is being picked. */
-export function Pole({ signs, vacant }: { signs: PostedSign[]; vacant: boolean }) {
+export function Pole({ signs, vacant }: { signs: PhotographedSign[]; vacant: boolean }) {
   const sheen = useId();
   const mounted: Mounted[] = [];
   let top = BARE_POLE;
   for (const sign of signs) {
     const layout = layOutSign(sign);
-    mounted.push({ ...layout, face: sign.face, top });
+    mounted.push({ ...layout, face: sign.face, faceUnread: sign.faceUnread, top });
     top += layout.height + 2 * GAP;
   }
   const height = Math.max(LEAST_HEIGHT, top + (vacant ? FACE_SIDE : 0) + PADDING);

@@ -13,13 +13,19 @@ import { RuleList } from "@/shared/place/rule-list";
 import { StatusBadge } from "@/shared/place/status-badge";
 import { KeptNote } from "../components/kept-note";
 import { LineByLine } from "../components/line-by-line";
+import { CropSheet } from "../components/photo/crop-sheet";
+import { PhotoButtons } from "../components/photo/photo-buttons";
+import { PhotoDock } from "../components/photo/photo-dock";
+import { PhotoPane } from "../components/photo/photo-pane";
+import { RedHoursLines } from "../components/photo/red-hours-lines";
 import { PlateEditor } from "../components/plate-editor";
 import { PoleEditor } from "../components/pole-editor";
 import { VerdictCard } from "../components/verdict-card";
 import { VerdictDock } from "../components/verdict-dock";
+import { usePhotoReader } from "../hooks/use-photo-reader";
 import { usePoleSpot } from "../hooks/use-pole-spot";
 import { useSignVerdict, type SignVerdict } from "../hooks/use-sign-verdict";
-import { clearPole, usePole } from "../store";
+import { clearPole, photoAwaits, usePole, useUnconfirmedPhoto } from "../store";
 
 const STEPS = [
   { name: "pick", icon: "hand-left-outline", tone: "accent" },
@@ -31,16 +37,31 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
   const { t } = useTranslation("signs");
   const { placeName } = usePhrases();
   const { spot, assumed } = usePoleSpot(route.params.spot);
-  const { signs, current } = usePole();
+  const { signs, current, photo } = usePole();
   const { text, verdict } = useSignVerdict(spot);
   const sign = signs[current];
+  const unconfirmed = useUnconfirmedPhoto();
+  const reader = usePhotoReader();
+  const startOver = (
+    <Button
+      compact
+      look="outline"
+      icon="refresh-outline"
+      label={t("startOver")}
+      onPress={clearPole}
+    />
+  );
   return (
     <Page
+      // Comparing starts at the top, where the photo is.
+      key={unconfirmed ? "comparing" : "reading"}
       back
       overline={verdict?.place.name ? placeName(verdict.place.name) : t("overline")}
       title={t("title")}
       aside={verdict && <StatusBadge terms={verdict.cardFacts.terms} />}
-      dock={verdict && <VerdictDock {...verdict} />}
+      dock={
+        unconfirmed ? <PhotoDock photo={unconfirmed} /> : verdict && <VerdictDock {...verdict} />
+      }
     >
       <Column>
         {assumed && (
@@ -51,11 +72,30 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
             onPress={navigation.goBack}
           />
         )}
+        {signs.length === 0 && <PhotoButtons {...reader} />}
         <Card flush>
-          <PoleEditor text={text} />
+          <PoleEditor
+            text={text}
+            photo={
+              unconfirmed && (
+                <PhotoPane photo={unconfirmed} onPress={() => reader.crop(unconfirmed)} />
+              )
+            }
+          />
           {sign && <PlateEditor sign={sign} />}
         </Card>
+        {unconfirmed && <RedHoursLines />}
+        {unconfirmed && startOver}
         {verdict && <VerdictCard {...verdict} />}
+        {verdict && photo && (
+          <NoticeLine
+            tone="neutral"
+            icon="image-outline"
+            text={t("photo.compare")}
+            onPress={() => photoAwaits("match")}
+          />
+        )}
+        {reader.cropping && <CropSheet {...reader} cropping={reader.cropping} />}
       </Column>
       {signs.length === 0 && (
         <Column gap="lg">
@@ -69,13 +109,7 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
           {verdict.plates.map((plate, index) => (
             <LineByLine key={index} sign={signs[index]!} plate={plate} index={index} />
           ))}
-          <Button
-            compact
-            look="outline"
-            icon="refresh-outline"
-            label={t("startOver")}
-            onPress={clearPole}
-          />
+          {startOver}
         </Section>
       )}
       {verdict &&

@@ -1,0 +1,3 @@
+import { failWith } from "./picture";
+
+export const loadReader = () => import("./photo-reader").catch(failWith("not_loaded"));
