@@ -3,7 +3,7 @@ import { HOUR_PRINTS, SIGN_FACES, SYMBOL_SCOPES, VEHICLE_SYMBOLS } from "../sign
 import { between, label, listOf, someOf, timestamp } from "./fields.ts";
 
 // Well above what the app lets a driver enter.
-const MOST_SIGNS = 8;
+export const MOST_SIGNS = 8;
 const LONGEST_PLATE = 2000;
 
 export const postedSignSchema = v.object({

@@ -42,8 +42,8 @@ function DrawnSign({ sign }: { sign: PostedSign }) {
         className="w-full rounded-md border-2 border-current px-1.5 py-2 text-center text-[15px]/5 font-bold wrap-anywhere empty:hidden"
       >
         {zone && <Face face={sign.face} />}
-        {lines.map(({ source, text }) => (
-          <p key={source} style={source === "red" ? { color: roadside.red } : undefined}>
+        {lines.map(({ source, red, text }) => (
+          <p key={source} style={red ? { color: roadside.red } : undefined}>
             {text}
           </p>
         ))}

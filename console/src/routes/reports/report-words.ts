@@ -14,9 +14,7 @@ export function symbolsText({ symbols, scope }: PostedSign): string {
 
 /** "Parking · 2 timer · 8-18" */
 export function signText(sign: PostedSign): string {
-  const lines = plateLines(sign).map(({ source, text, plainText }) =>
-    source === "red" ? plainText : text,
-  );
+  const lines = plateLines(sign).map(({ red, text, plainText }) => (red ? plainText : text));
   return [i18n.t(`reports:faces.${sign.face}`), ...lines, symbolsText(sign)]
     .filter(Boolean)
     .join(" · ");

@@ -1,3 +1,4 @@
+import { MOST_SIGNS } from "../../schemas/signpost.ts";
 import { PRIVATE_HEADING } from "../pole/plate-lines.ts";
 import { bareSign, type PostedSign, type SignFace } from "../pole/signpost.ts";
 import { question } from "../text/doubts.ts";
@@ -76,6 +77,8 @@ export function readPhoto(photo: PhotoText): PhotoReading {
   // A large P is still made out when the plate under it no longer is.
   if (lines.every(isLetterP))
     return { problem: sharpness(photo.pixels) < LEAST_SHARPNESS ? "blurred" : "no_text" };
-  if (textOf(lines).length > MAX_SIGN_LENGTH) return { problem: "too_much_text" };
-  return { signs: cutBefore(lines, startsSign).map(signOf), area: poleArea(lines, photo.pixels) };
+  const signs = cutBefore(lines, startsSign).map(signOf);
+  if (textOf(lines).length > MAX_SIGN_LENGTH || signs.length > MOST_SIGNS)
+    return { problem: "too_much_text" };
+  return { signs, area: poleArea(lines, photo.pixels) };
 }
