@@ -1,4 +1,10 @@
-import { PlaceIndex, UNKNOWN_OPERATOR_ID, boundsOf, stockNameOf } from "@kvarter/core";
+import {
+  PlaceIndex,
+  UNKNOWN_OPERATOR_ID,
+  boundsOf,
+  metersBetween,
+  stockNameOf,
+} from "@kvarter/core";
 import type { Bounds, Outline, PrivateCarPark } from "@kvarter/core";
 import Flatbush from "flatbush";
 import type { EarlierZone } from "./batch.ts";
@@ -7,6 +13,7 @@ import { COMPANIES } from "./operators.ts";
 
 /** One source marks a car park's entrance and another its middle. */
 export const SAME_BLOCK_METERS = 150;
+const SAME_BUILDING_METERS = 30;
 
 type Sighting = Pick<PrivateCarPark, "name" | "location" | "operatorId" | "capacity">;
 
@@ -29,8 +36,17 @@ function namesOf({ name }: Sighting): string[] {
 const mayBe = (a: string, b: string) =>
   a === b || a === b.replace(ENDING, "") || b === a.replace(ENDING, "");
 
+/** "Magasin" is "Magasin du Nord", but only in the same building: "Fields Nord" may be another. */
+const isShortFor = (a: Sighting, b: Sighting) =>
+  namesOf(a).length > 0 &&
+  b.name.toLowerCase().startsWith(`${a.name.toLowerCase()} `) &&
+  metersBetween(a.location, b.location) < SAME_BUILDING_METERS;
+
 function agree(a: Sighting, b: Sighting): boolean {
-  const sameName = namesOf(a).some((name) => namesOf(b).some((other) => mayBe(name, other)));
+  const sameName =
+    isShortFor(a, b) ||
+    isShortFor(b, a) ||
+    namesOf(a).some((name) => namesOf(b).some((other) => mayBe(name, other)));
   if ([a, b].some(({ operatorId }) => operatorId === UNKNOWN_OPERATOR_ID)) return sameName;
   // Rivals name their car parks after the same street.
   if (a.operatorId !== b.operatorId) return sameName && comparable(a.name) === comparable(b.name);

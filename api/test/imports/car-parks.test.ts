@@ -87,12 +87,20 @@ test.each([
   [false, ["Q-Park Adelgade", "q-park", 92], ["OnePark Adelgade 7-9", "onepark", 92]],
   [false, ["Q-Park", "q-park"], ["Q-Park", "q-park"]],
   [false, ["Terminal 2"], ["Terminal 3"]],
+  [false, ["Fields"], ["Fields Nord"]],
   [false, ["Rasteplads"], ["Rasteplads"]],
 ])("it is %s that %j and %j, 44 m apart, are one car park", (same, ...pair) => {
   const [a, b] = pair.map(([name, operatorId = "unknown", capacity = null], n) => {
     return { id: `${n}`, name, operatorId, capacity, location: movedBy(spot(0), 44 * n, 0) };
   });
   expect([carParkMatcher([a])(b), carParkMatcher([b])(a)].map(Boolean)).toEqual([same, same]);
+});
+
+test("a name and its longer form are one car park within one building", () => {
+  const [short, long] = ["Magasin", "Magasin du Nord"].map((name, n) => {
+    return { id: `${n}`, name, operatorId: "unknown", location: movedBy(spot(0), 25 * n, 0) };
+  });
+  expect([carParkMatcher([short])(long), carParkMatcher([long])(short)]).toEqual([short, long]);
 });
 
 describe("a sheet of car parks", () => {

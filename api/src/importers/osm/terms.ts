@@ -6,6 +6,7 @@ import { Skip } from "../refusals.ts";
 import { gap, type ZoneTerms } from "../zone-terms.ts";
 import { minutesOf, priceOf, type Price } from "./amounts.ts";
 import { clausesOf } from "./conditional.ts";
+import { inPlainWords } from "./plain-words.ts";
 
 /** From the most general to the most particular. */
 const ACCESS_KEYS = ["access", "vehicle", "motor_vehicle", "motorcar"] as const;
@@ -89,7 +90,7 @@ function statementsOf(tags: TermTags) {
   const gaps: Gap[] = [];
   for (const key of KEYS) {
     const unread = (text: string) =>
-      gaps.push(key === "fee" ? gap("fee_unknown", text) : gap("unread_text", `${key}: ${text}`));
+      gaps.push(gap(key === "fee" ? "fee_unknown" : "unread_text", inPlainWords(key, text)));
     const [plain, conditional] = [tags[key], tags[`${key}:conditional`]];
     const usual = plain && READERS[key](plain);
     if (usual) statements.push({ hours: [always()], fact: { [key]: usual } });
