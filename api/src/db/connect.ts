@@ -1,4 +1,4 @@
-import { CompiledQuery, Kysely, type Compilable } from "kysely";
+import { Kysely, type Compilable } from "kysely";
 import type { Settings } from "../settings.ts";
 import { postgresDialect } from "./postgres-dialect.ts";
 import { sqliteDialect } from "./sqlite-dialect.ts";
@@ -28,10 +28,3 @@ export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Resul
 
 /** A write that has been built and not yet run. */
 export type Statement = Compilable & { execute(): Promise<unknown> };
-
-/** Its text and values alone, which take a fraction of the memory. */
-export function readyToRun(statement: Statement) {
-  const { sql, parameters } = statement.compile();
-  // The text is copied, or it would keep the thousands of pieces that it was joined from.
-  return CompiledQuery.raw(Buffer.from(sql).toString(), [...parameters]);
-}

@@ -1,6 +1,11 @@
-import { checkCarPark, checkOperator, checkZone, rulesOwnedBy } from "@kvarter/core";
-import type { CarParkDraft, Catalogue, Checked, Operator, ZoneDraft } from "@kvarter/core";
+import { checkCarPark, checkOperator, checkZone } from "@kvarter/core";
+import type { CarParkDraft, Checked, Operator, ZoneDraft } from "@kvarter/core";
 import type { Bounds, ImportReport, PrivateCarPark } from "@kvarter/core";
+import { BATCH_ROWS } from "../db/connect.ts";
+import { PackedList } from "../packed-list.ts";
+import type { Contents } from "../repositories/catalogue/records.ts";
+import type { Published } from "../services/catalogue/import-plan.ts";
+import { checkedContent, contentOf } from "../validators/catalogue-records.ts";
 import { isAbroad, middleOf } from "./abroad.ts";
 import { Skip } from "./refusals.ts";
 
@@ -22,7 +27,7 @@ export interface EarlierZone {
 }
 
 export interface Batch {
-  catalogue: Catalogue;
+  contents: Published;
   skipped: ImportReport["skipped"];
   /** The records of features that could not be read this time. */
   retain: string[];
@@ -35,8 +40,8 @@ export type Place = { operator: Operator } & (
   { zone: Omit<ZoneDraft, "operatorId"> } | { carPark: Omit<CarParkDraft, "operatorId"> }
 );
 
-function skipUnlessValid({ problems: [problem] }: Checked<unknown>, within = "") {
-  if (!problem) return;
+function validOrSkipped<Value>({ value, problems: [problem] }: Checked<Value>, within = "") {
+  if (!problem) return value!;
   const abroad = problem.code === "outside_denmark" || problem.code === "axes_swapped";
   const reason = abroad
     ? "outside_denmark"
@@ -46,38 +51,42 @@ function skipUnlessValid({ problems: [problem] }: Checked<unknown>, within = "")
   throw new Skip(reason, null, { problem: { ...problem, path: within + problem.path } });
 }
 
-/** The catalogue would refuse a whole batch for one bad record, so each is checked as it is read. */
-export function checkPlace(place: Place, id?: string) {
+/** The record that a place is stored as. A bad one is skipped, and the rest of its file goes on. */
+export function recordOf(place: Place, id: string): Contents["zone" | "carPark"] {
   const shared = { id, operatorId: place.operator.id };
-  skipUnlessValid(checkOperator(place.operator), "operator.");
-  skipUnlessValid(
+  validOrSkipped(checkOperator(place.operator), "operator.");
+  const draft =
     "zone" in place
-      ? checkZone({ ...place.zone, ...shared })
-      : checkCarPark({ ...place.carPark, ...shared }),
-  );
-  const { lat, lng } = middleOf("zone" in place ? place.zone : place.carPark);
+      ? validOrSkipped(checkZone({ ...place.zone, ...shared }))
+      : validOrSkipped(checkCarPark({ ...place.carPark, ...shared }));
+  const { lat, lng } = middleOf(draft);
   if (isAbroad({ lat, lng }))
     throw new Skip("outside_denmark", `${lat.toFixed(4)}, ${lng.toFixed(4)}`);
+  return contentOf<"zone" | "carPark">(id, draft);
 }
 
-export function catalogueOf(places: Iterable<[id: string, place: Place]>): Catalogue {
-  const operators = new Map<string, Operator>();
-  const catalogue: Catalogue = { zones: [], rules: [], operators: [], privateCarParks: [] };
-  for (const [id, place] of places) {
-    const operatorId = place.operator.id;
-    operators.set(operatorId, place.operator);
-    if ("zone" in place) {
-      const { rules, ...zone } = place.zone;
-      // The catalogue stamps a zone when it stores it.
-      catalogue.zones.push({ ...zone, id, operatorId, updatedAt: "" });
-      catalogue.rules.push(...rulesOwnedBy(id, rules));
-    } else {
-      const rules = rulesOwnedBy(id, place.carPark.rules).map((rule, at) => ({
-        ...rule,
-        ...place.carPark.rules[at],
-      }));
-      catalogue.privateCarParks.push({ ...place.carPark, id, operatorId, rules });
-    }
+/** The records of a file, as they will be stored. */
+export class RecordList {
+  readonly contents = {
+    zone: new PackedList<Contents["zone"]>(BATCH_ROWS),
+    carPark: new PackedList<Contents["carPark"]>(BATCH_ROWS),
+    operator: [] as Operator[],
+  };
+  readonly #ids = new Set<string>();
+  readonly #operatorIds = new Set<string>();
+
+  get size() {
+    return this.#ids.size;
   }
-  return { ...catalogue, operators: [...operators.values()] };
+
+  add(id: string, place: Place) {
+    const record = recordOf(place, id);
+    if (this.#ids.has(id)) throw new Skip("repeated_id", id);
+    this.#ids.add(id);
+    if ("polygon" in record) this.contents.zone.push(record);
+    else this.contents.carPark.push(record);
+    if (this.#operatorIds.has(record.operatorId)) return;
+    this.#operatorIds.add(record.operatorId);
+    this.contents.operator.push(checkedContent("operator", place.operator));
+  }
 }

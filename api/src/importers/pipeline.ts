@@ -1,5 +1,6 @@
 import { isFlaw } from "@kvarter/core";
-import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place } from "./batch.ts";
+import type { Sequence } from "../packed-list.ts";
+import { RecordList, recordOf, type Batch, type ExistingRecords, type Place } from "./batch.ts";
 import type { Feature } from "./files/feature.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
 import { carParkMatcher, idsByShape } from "./same-place.ts";
@@ -23,10 +24,10 @@ export interface Layer {
 
 export async function readLayer(
   layer: Layer,
-  features: Feature[],
+  features: Sequence<Feature>,
   known: ExistingRecords,
 ): Promise<Batch> {
-  if (!features.some(layer.recognises)) {
+  if (!features.values().some(layer.recognises)) {
     throw fileRefusal("wrong_layer", `The file is not ${layer.title}.`);
   }
   const knownElsewhere = carParkMatcher(
@@ -37,31 +38,31 @@ export async function readLayer(
   const own = known.carParks.filter(({ origin }) => origin === known.origin);
   const knownAsOwn = carParkMatcher(own);
   const skips = new SkipList();
-  const places = new Map<string, Place>();
+  const places = new RecordList();
   const anonymous: Extract<Place, { zone: unknown }>[] = [];
   const anonymousCarParks: Extract<Place, { carPark: unknown }>[] = [];
   const flawed: { id?: string; name: string | null }[] = [];
 
-  features.forEach((feature, index) => {
+  features.values().forEach((feature, index) => {
     const name = layer.nameOf(feature);
     let id: string | undefined;
     const reason = skips.attempt(index + 1, name, () => {
       id = layer.idOf && `${layer.idPrefix}-${layer.idOf(feature)}`;
       const place = layer.read(feature, known);
-      checkPlace(place, id);
+      // Its id is not known yet, but a flaw must be counted at its place in the file.
+      if (!id) recordOf(place, "unknown");
       const carPark = "carPark" in place && { ...place.carPark, operatorId: place.operator.id };
       const double =
         carPark && !(id ? stored.has(id) : knownAsOwn(carPark)) && knownElsewhere(carPark);
       if (double) throw new Skip("already_known", double.name);
-      if (id && places.has(id)) throw new Skip("repeated_id", id);
-      if (id) places.set(id, place);
+      if (id) places.add(id, place);
       else if ("zone" in place) anonymous.push(place);
       else anonymousCarParks.push(place);
     });
     if (reason && isFlaw(reason)) flawed.push({ id, name });
   });
   const sightings = anonymousCarParks.map(({ carPark }) => carPark);
-  matchRows(sightings, own, []).forEach(({ id }, at) => places.set(id, anonymousCarParks[at]!));
+  matchRows(sightings, own, []).forEach(({ id }, at) => places.add(id, anonymousCarParks[at]!));
   const allKnown = skips.groups.some(({ reason }) => reason === "already_known");
   if (places.size + anonymous.length === 0 && !allKnown) throw skips.nothingUsable("feature");
 
@@ -72,12 +73,12 @@ export async function readLayer(
     anonymous.map(({ zone }) => zone.polygon),
     earlier,
   );
-  ids.forEach((id, at) => places.set(id, anonymous[at]!));
+  ids.forEach((id, at) => places.add(id, anonymous[at]!));
 
   // A flawed feature with no id may have been any earlier record of its name.
   const suspects = [...earlier, ...known.carParks].filter(
     ({ name }) => unidentified.has(name) || unidentified.has(null),
   );
   const retain = [...flawed, ...suspects].flatMap(({ id }) => id ?? []);
-  return { catalogue: catalogueOf(places), skipped: skips.groups, retain };
+  return { contents: places.contents, skipped: skips.groups, retain };
 }

@@ -79,6 +79,6 @@ test("the report counts and quotes what was not understood", async () => {
   const odd = lots({ parking: "rooftop", "maxstay:conditional": "no @ SH" })[0];
   expect(reportLines(await run("osm", lots({ fee: "no" }).with(0, odd))).slice(-2)).toEqual([
     "Not understood, and shown to drivers as it stands: 1",
-    "  osm-way-0: maxstay: no @ SH",
+    "  osm-way-0: no limit (SH)",
   ]);
 });

@@ -140,10 +140,22 @@ test("a cut, damaged or foreign file is refused with the cause, and changes noth
       fields: { file: fault },
     });
   }
-  // Cut between two blocks it is a valid file, but one that would remove too much.
+  // Cut after its last node or way it is a valid file, but one that would remove too much.
   for (const length of [...blockEnds].slice(0, -1)) {
     await expect(run("osm", whole.subarray(0, length))).rejects.toBeInstanceOf(Refusal);
   }
   await expect(run("osm", whole, { maxFeatures: 3 })).rejects.toMatchObject({ code: "too_large" });
   expect(await stored()).toEqual(before);
+});
+
+test("a file that is cut between two full blocks is refused on a first import too", async () => {
+  const { run } = await importer();
+  const many = (object) => Array.from({ length: 9000 }, (_, n) => ({ ...object, id: n + 100 }));
+  const objects = town()
+    .toSpliced(-1, 0, ...many({ type: "way", nodes: [100, 101] }))
+    .toSpliced(1, 0, ...many({ type: "node", ...at(0, 0) }));
+  const blocks = [...pbfBlocks(objects)];
+  await expect(run("osm", Buffer.concat(blocks.slice(0, 2)))).rejects.toThrow("among its nodes");
+  await expect(run("osm", Buffer.concat(blocks.slice(0, 4)))).rejects.toThrow("among its ways");
+  expect(effects(await run("osm", Buffer.concat(blocks)))).toEqual({ added: 4 });
 });

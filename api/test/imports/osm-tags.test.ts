@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { PlaceIndex, Timeline, answerQuestion, attachRules } from "@kvarter/core";
+import { PlaceIndex, Timeline, answerQuestion } from "@kvarter/core";
 import { cardFactsAt, carParkTimeline, dayOfText, instantAt, minuteOfText } from "@kvarter/core";
 import { movedBy, ruleContent, rulesOwnedBy, timeLimit } from "@kvarter/core";
 import { phrasebook } from "@kvarter/phrasebook";
@@ -36,9 +36,9 @@ async function read(tags, shape = "lot") {
     timestamp: "2026-12-08T21:00:00Z",
   });
   const known = { origin: "osm", carParks: [], operators: [], operatorNamed: operatorFinder([]) };
-  const { catalogue, skipped } = await readOsm(new Blob([file]), known, { onProgress() {} });
-  const carPark = catalogue.privateCarParks.find(({ id }) => id === "osm-way-1");
-  return { ...catalogue, zones: attachRules(catalogue), carPark, skipped };
+  const { contents, skipped } = await readOsm(new Blob([file]), known, { onProgress() {} });
+  const carPark = contents.carPark.values().find(({ id }) => id === "osm-way-1");
+  return { zones: [...contents.zone.values()], operators: contents.operator, carPark, skipped };
 }
 
 const cardOf = (timeline, when) => phrasebook("en").card(cardFactsAt(timeline, on(when)));
@@ -104,12 +104,13 @@ test.each([
 
 // prettier-ignore
 test.each([
-  [{ maxstay: "1 hour", "maxstay:conditional": "no @ (Sa,Su,SH)" }, "Max 1 hour", "no @ (Sa,Su,SH)"],
-  [{ fee: "yes", "fee:conditional": "no @ customers" }, "Paid at all hours", "no @ customers"],
+  [{ maxstay: "1 hour", "maxstay:conditional": "no @ (Sa,Su,SH)" }, "Max 1 hour", "“no limit (Sa,Su,SH)”"],
+  [{ fee: "yes", "fee:conditional": "no @ customers" }, "Paid at all hours", "“no fee (customers)”"],
   [{ fee: "yes", "fee:conditional": "no @ (stay > 2 hours)" }, "Paid at all hours", "stay > 2 hours"],
   [{ access: "private", "access:conditional": "yes @ (sunset-sunrise)" }, "Reserved: permit holders", "sunset"],
-  [{ "maxstay:conditional": "2 hours @ 06:00-19:00 (06:00-14:00)" }, "Check the sign", "06:00-19:00"],
-  [{ maxstay: "90" }, "Check the sign", "maxstay: 90"],
+  [{ "maxstay:conditional": "2 hours @ 06:00-19:00 (06:00-14:00)" }, "Check the sign", "“max 2 hours (06:00-19:00 (06:00-14:00))”"],
+  [{ maxstay: "90" }, "Check the sign", "“max 90”"],
+  [{ motor_vehicle: "forestry_only" }, "Check the sign", "“access forestry only”"],
   [{ opening_hours: "9-18 (9-14) 2 hours max" }, "Check the sign", "2 hours max"],
 ])("%j loosens nothing, and is shown to the driver", async (tags, headline, words) => {
   const card = cardOf(new Timeline((await read(tags)).zones), "Sat 23:00");

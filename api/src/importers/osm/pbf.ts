@@ -6,6 +6,8 @@ import { objectsIn, type OsmObject } from "./pbf-objects.ts";
 import { isLot, isTaggedStreet } from "./street-sides.ts";
 
 const LOW_BITS = 2 ** 22 - 1;
+/** As osmium and Osmosis write them. */
+const OBJECTS_IN_FULL_BLOCK = 8000;
 
 function isAboutParking({ type, tags }: OsmObject): boolean {
   if (!tags) return false;
@@ -72,10 +74,26 @@ export interface Reading {
   onProgress(message: string): void;
 }
 
-/** The parking in an .osm.pbf file, as GeoJSON. Only one block of the file is in memory at a time. */
-export async function geojsonOfPbf(file: Blob, { maxFeatures, onProgress }: Reading) {
+/**
+ * Cut between two blocks, a file is still valid. But an extract ends with relations, and a smaller
+ * file with whatever was left over, so a last block that is full of nodes or ways gives it away.
+ */
+async function refuseIfCut(lastBlock: Blob) {
+  const content = await contentOf(lastBlock);
+  const objects = decoded(() => objectsIn(content, () => true));
+  if (objects.length !== OBJECTS_IN_FULL_BLOCK || objects.at(-1)!.type === "relation") return;
+  const message = `The file is truncated: it stops among its ${objects.at(-1)!.type}s. Download it again.`;
+  throw fileRefusal("truncated", message);
+}
+
+/**
+ * The parking in an .osm.pbf file. Only one block of the file is in memory at a time, and each
+ * GeoJSON feature is made when it is asked for.
+ */
+export async function parkingInPbf(file: Blob, { maxFeatures, onProgress }: Reading) {
   const [first, ...blocks] = await blocksOf(file);
   const header = readHeader(await contentOf(first!));
+  if (header.sorted && blocks.length > 0) await refuseIfCut(blocks.at(-1)!);
   const gathering = new Gathering();
 
   // An extract has nodes, then ways, then relations. Read from its end, each object comes before
@@ -98,10 +116,11 @@ export async function geojsonOfPbf(file: Blob, { maxFeatures, onProgress }: Read
   if (gathering.objects.size === 0) {
     throw fileRefusal("wrong_layer", "The file is from OpenStreetMap, but has no parking in it.");
   }
-  const features = Array.from(gathering.objects, ([id, object]) => ({
-    id,
-    properties: object.tags,
-    geometry: gathering.geometryOf(object),
-  }));
-  return { type: "FeatureCollection", timestamp: header.timestamp, features };
+  const features = () =>
+    gathering.objects.entries().map(([id, object]) => ({
+      id,
+      properties: object.tags,
+      geometry: gathering.geometryOf(object),
+    }));
+  return { timestamp: header.timestamp, features };
 }

@@ -1,7 +1,7 @@
 import { MAX_LISTED_RECORDS, SHEET_COLUMNS, UNKNOWN_OPERATOR_ID } from "@kvarter/core";
 import type { Operator, PrivateCarPark, SheetMapping } from "@kvarter/core";
 import { danishOrder } from "../../repositories/catalogue/search.ts";
-import { catalogueOf, checkPlace, type Batch, type ExistingRecords, type Place } from "../batch.ts";
+import { RecordList, type Batch, type ExistingRecords, type Place } from "../batch.ts";
 import { readSheet, writeSheet } from "../files/sheet.ts";
 import { Skip, fileRefusal } from "../refusals.ts";
 import { matchRows } from "../same-row.ts";
@@ -62,23 +62,20 @@ export async function readCarParkSheet(
     await known.deletedCarParks(),
   );
   const placeOf = placeMaker(known);
-  const places = new Map<string, Place>();
+  const places = new RecordList();
   const versions = new Map<string, number>();
   const renamed: { row: number; from: string; to: string }[] = [];
   matches.forEach(({ id, stored, ...match }, at) => {
     const row = readable[at]!;
     skips.attempt(row.number, row.name, () => {
-      const place = placeOf(row, stored);
-      checkPlace(place, id);
-      if (places.has(id)) throw new Skip("repeated_id", id);
-      places.set(id, place);
+      places.add(id, placeOf(row, stored));
       if (row.version) versions.set(id, row.version);
       if (match.renamed) renamed.push({ row: row.number, from: stored!.name, to: row.name });
     });
   });
   if (places.size === 0) throw skips.nothingUsable("row", { columns });
   return {
-    catalogue: catalogueOf(places),
+    contents: places.contents,
     skipped: skips.groups,
     retain: [],
     versions,

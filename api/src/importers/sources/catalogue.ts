@@ -1,11 +1,12 @@
 import { checkProvenance, type Catalogue } from "@kvarter/core";
+import { checkedContents } from "../../validators/catalogue-file.ts";
 import { validOrRefused } from "../../validators/staff-refusal.ts";
 import { jsonOf } from "../files/text.ts";
 import { fileRefusal, refuseTooMany } from "../refusals.ts";
 
 const LISTS = ["zones", "rules", "operators", "privateCarParks"] as const;
 
-/** Our own export. The catalogue checks each record itself, and takes all of them or none. */
+/** Our own export. All of its records are taken, or none. */
 export function readCatalogueFile(bytes: Uint8Array, limit?: number) {
   const catalogue: Catalogue = Object(jsonOf(bytes, { isUpload: Boolean(limit) }));
   const missing = LISTS.find((list) => !Array.isArray(catalogue[list]));
@@ -18,5 +19,5 @@ export function readCatalogueFile(bytes: Uint8Array, limit?: number) {
     throw fileRefusal("empty", "The catalogue is empty.");
   refuseTooMany(catalogue.zones.length + catalogue.privateCarParks.length, limit);
   const { provenance } = validOrRefused("The export", checkProvenance(catalogue));
-  return { catalogue, provenance, skipped: [], retain: [] };
+  return { contents: checkedContents(catalogue), provenance, skipped: [], retain: [] };
 }

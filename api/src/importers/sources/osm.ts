@@ -9,13 +9,14 @@ import {
 import type { Operator, RuleContent, Source } from "@kvarter/core";
 import { memoize } from "es-toolkit/function";
 import type { Batch, ExistingRecords, Place } from "../batch.ts";
-import type { Feature } from "../files/feature.ts";
+import { Feature } from "../files/feature.ts";
 import { featuresOf } from "../files/geojson.ts";
+import { projectionOf } from "../files/projection.ts";
 import { jsonOf } from "../files/text.ts";
 import { partsWithin } from "../osm/multipolygon.ts";
 import { isPrivatelyRun, operatorNameOf } from "../osm/operator.ts";
 import { formatOf } from "../osm/pbf-blocks.ts";
-import { geojsonOfPbf, type Reading } from "../osm/pbf.ts";
+import { parkingInPbf, type Reading } from "../osm/pbf.ts";
 import { SIDES, isLot, isTaggedStreet, tagsOfSide } from "../osm/street-sides.ts";
 import { stripBeside } from "../osm/strip.ts";
 import { TERM_TAGS, termsOfTags, type TermTags } from "../osm/terms.ts";
@@ -158,19 +159,30 @@ function sidesOf(feature: unknown): unknown[] {
   }));
 }
 
+async function readPbf(file: Blob, reading: Reading) {
+  const { timestamp, features } = await parkingInPbf(file, reading);
+  const [project, asked] = [projectionOf("EPSG:4326"), new Set<string>()];
+  const values = () =>
+    features()
+      .flatMap(sidesOf)
+      .map((raw) => new Feature(raw, project, asked));
+  return { timestamp, features: { values } };
+}
+
+async function readGeojson(file: Blob, { maxFeatures }: Reading) {
+  const json = Object(jsonOf(await file.bytes()));
+  if (Array.isArray(json.features)) json.features = json.features.flatMap(sidesOf);
+  return { timestamp: json.timestamp as unknown, features: featuresOf(json, maxFeatures) };
+}
+
 /** Takes an .osm.pbf extract, or GeoJSON as Overpass exports it. */
 export async function readOsm(
   file: Blob,
   known: ExistingRecords,
   reading: Reading,
 ): Promise<Batch> {
-  const json = Object(
-    (await formatOf(file)) === "pbf"
-      ? await geojsonOfPbf(file, reading)
-      : jsonOf(await file.bytes()),
-  );
-  if (Array.isArray(json.features)) json.features = json.features.flatMap(sidesOf);
-  const date = typeof json.timestamp === "string" ? json.timestamp.slice(0, 10) : "";
-  const layer = layerOf(isRealDate(date) && date > "2000" ? date : undefined);
-  return readLayer(layer, featuresOf(json, reading.maxFeatures), known);
+  const read = (await formatOf(file)) === "pbf" ? readPbf : readGeojson;
+  const { timestamp, features } = await read(file, reading);
+  const date = typeof timestamp === "string" ? timestamp.slice(0, 10) : "";
+  return readLayer(layerOf(isRealDate(date) && date > "2000" ? date : undefined), features, known);
 }

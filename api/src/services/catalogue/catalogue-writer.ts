@@ -1,9 +1,9 @@
 import type { Catalogue, Undoable } from "@kvarter/core";
 import { inSnapshot, type Db } from "../../db/connect.ts";
-import { BORDERS_LAYER, Borders, storedBorders } from "../../municipalities/borders.ts";
+import { BORDERS_LAYER, Borders } from "../../municipalities/borders.ts";
 import { backdropLayers } from "../../repositories/backdrop-layers.ts";
 import { checkedContents } from "../../validators/catalogue-file.ts";
-import { ImportPlan, type ImportScope } from "./import-plan.ts";
+import { ImportPlan, type ImportScope, type Published } from "./import-plan.ts";
 import { ImportTally, type ImportOutcome } from "./import-tally.ts";
 import { effectOf, type Journal, type OpenChange } from "./journal.ts";
 import { locatePlaces } from "./locate-places.ts";
@@ -16,9 +16,7 @@ export interface ImportTerms {
   approve?(outcome: ImportOutcome): void;
 }
 
-export interface ImportOrder extends ImportTerms, ImportScope {
-  catalogue: Catalogue;
-}
+type ImportOrder = ImportTerms & ImportScope;
 
 export type CatalogueWriter = ReturnType<typeof catalogueWriter>;
 
@@ -36,16 +34,19 @@ export function catalogueWriter({ db, journal }: { db: Db; journal: Journal }) {
     });
   }
 
+  /** What staff edited or deleted stays as they left it. */
+  function importContents({ contents, ...order }: ImportOrder & { contents: Published }) {
+    return carryOut(order, (snapshot, change) =>
+      new ImportPlan(snapshot, contents, order).run((...batch) => change?.save(...batch)),
+    );
+  }
+
   return {
-    /** What staff edited or deleted stays as they left it. */
-    async applyImport({ catalogue, ...order }: ImportOrder) {
-      const { locate } = await storedBorders(db);
-      const contents = checkedContents(catalogue);
-      contents.zone = contents.zone.map(locate);
-      contents.carPark = contents.carPark.map(locate);
-      return carryOut(order, (snapshot, change) =>
-        new ImportPlan(snapshot, contents, order).run((...batch) => change?.save(...batch)),
-      );
+    importContents,
+
+    /** The same for a catalogue that nobody has checked. */
+    async applyImport({ catalogue, ...order }: ImportOrder & { catalogue: Catalogue }) {
+      return importContents({ ...order, contents: checkedContents(catalogue) });
     },
 
     /** Replaces layers of the backdrop, or the borders, each given as GeoJSON text. */

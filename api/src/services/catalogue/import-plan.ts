@@ -1,12 +1,14 @@
 import { differingFields, centreOf, metersBetween } from "@kvarter/core";
 import type { Bounds, ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
-import { chunk, uniqBy } from "es-toolkit/array";
+import { uniqBy } from "es-toolkit/array";
 import type { RecordRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
+import { storedBorders } from "../../municipalities/borders.ts";
+import { batchesOf, type Sequence } from "../../packed-list.ts";
 import { stepsOf } from "../../repositories/catalogue/changes.ts";
 import { placesAddedBy, placesFrom } from "../../repositories/catalogue/listings.ts";
-import { findRecords, readRecords, type Content } from "../../repositories/catalogue/records.ts";
-import type { ContentLists } from "../../validators/catalogue-file.ts";
+import { findRecords, readRecords } from "../../repositories/catalogue/records.ts";
+import type { Content, Contents } from "../../repositories/catalogue/records.ts";
 import { TYPE_NAMES } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import { OTHER_TYPE, asNewType, handsOverEverything } from "./change-of-type.ts";
@@ -34,11 +36,15 @@ export interface ImportScope {
   provenance?: readonly ExportedProvenance[];
 }
 
+/** The records of a file, each of which has been checked. */
+export type Published = { [Type in RecordType]: Sequence<Contents[Type]> };
+
 type Stored = RecordState & Partial<RecordRow>;
 
 const ANOTHER_PLACE_METERS = 100;
 
 const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
+const idsIn = (records: Sequence<Content>) => new Set(records.values().map(({ id }) => id));
 const meet = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 
 /** Another file that numbers its features alike would take over their ids, and remove none. */
@@ -59,7 +65,7 @@ function altersRecord({ before, content, staffFields }: Revision): boolean {
 export class ImportPlan {
   private readonly tally = new ImportTally();
   private readonly db: Db;
-  private readonly published: ContentLists;
+  private readonly published: Published;
   private readonly scope: ImportScope;
   private readonly provenance: Map<string, ExportedProvenance>;
   /** Each operator that a written record names, with one such record. */
@@ -67,7 +73,7 @@ export class ImportPlan {
   /** What the source gave before under the same id, but as the other type of place. */
   private readonly predecessors = new Map<string, RecordState>();
 
-  constructor(db: Db, published: ContentLists, scope: ImportScope) {
+  constructor(db: Db, published: Published, scope: ImportScope) {
     this.db = db;
     this.published = published;
     this.scope = scope;
@@ -76,6 +82,8 @@ export class ImportPlan {
 
   async run(save: (type: RecordType, revisions: Revision[]) => unknown) {
     const formerly = await this.formerPlaces();
+    const ids = { zone: idsIn(this.published.zone), carPark: idsIn(this.published.carPark) };
+    const retained = new Set(this.scope.retain);
     for (const type of ["zone", "carPark"] as const) {
       for await (const merged of this.merges(type)) {
         await save(
@@ -83,15 +91,15 @@ export class ImportPlan {
           merged.flatMap(([place, revision]) => this.revisePlace(type, place, revision) ?? []),
         );
       }
-      const ids = this.published[type].map((place) => place.id);
-      const staying = new Set([...ids, ...(this.scope.retain ?? [])]);
-      const missing = formerly.filter((place) => place.type === type && !staying.has(place.id));
-      const retyped = new Set(this.published[OTHER_TYPE[type]].map((place) => place.id));
+      const missing = formerly.filter(
+        (place) => place.type === type && !ids[type].has(place.id) && !retained.has(place.id),
+      );
       for await (const batch of this.withStored(type, missing)) {
         await save(
           type,
           batch.flatMap(
-            ([place, before]) => this.removePlace(place, before, retyped.has(place.id)) ?? [],
+            ([place, before]) =>
+              this.removePlace(place, before, ids[OTHER_TYPE[type]].has(place.id)) ?? [],
           ),
         );
       }
@@ -106,8 +114,8 @@ export class ImportPlan {
     return this.tally.outcome;
   }
 
-  private async *withStored<Item extends { id: string }>(type: RecordType, items: Item[]) {
-    for (const batch of chunk(items, BATCH_ROWS)) {
+  private async *withStored<Item extends { id: string }>(type: RecordType, items: Sequence<Item>) {
+    for (const batch of batchesOf(items, BATCH_ROWS)) {
       const ids = batch.map((item) => item.id);
       const stored = await findRecords(this.db, type, ids);
       yield batch.map((item): [Item, Stored] => [item, stored.get(item.id) ?? NEVER_STORED]);
@@ -118,6 +126,7 @@ export class ImportPlan {
   private async *merges(type: RecordType) {
     const { origin, byStaff, versions, provenance } = this.scope;
     const onItsPriceList = await priceListJoiner(this.db);
+    const { locate } = await storedBorders(this.db);
     const areRows = byStaff && type !== "operator";
     for await (const batch of this.withStored<Content>(type, this.published[type])) {
       const ids = batch.map(([{ id }]) => id);
@@ -136,7 +145,7 @@ export class ImportPlan {
         return mergeRow(type, record, before, origin, past);
       };
       yield batch.map(([published, before]) => {
-        const record = withStoredDate(published, before);
+        const record = withStoredDate(locate(published), before);
         return [record, merge(record, before)] as const;
       });
     }
@@ -166,7 +175,7 @@ export class ImportPlan {
       return distinct([...own, ...deleted]);
     }
     if (!replacesStarter || origin === STARTER) return own;
-    const towns = new Set<unknown>(this.published.zone.map((zone) => zone.municipality));
+    const towns = new Set<unknown>(this.published.zone.values().map((zone) => zone.municipality));
     return own.concat((await placesFrom(db, STARTER)).filter((it) => towns.has(it.municipality)));
   }
 
@@ -234,7 +243,10 @@ export class ImportPlan {
   }
 
   private async refuseUnknownOperators() {
-    const operators = [...(await readRecords(this.db, "operator")), ...this.published.operator];
+    const operators = [
+      ...(await readRecords(this.db, "operator")),
+      ...this.published.operator.values(),
+    ];
     const known = new Set(operators.map((operator) => operator.id));
     for (const [operatorId, { type, id }] of this.neededOperators) {
       if (known.has(operatorId)) continue;

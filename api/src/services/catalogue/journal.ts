@@ -1,8 +1,10 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { ChangeEffect, ChangeSubject, RecordType, Undoable } from "@kvarter/core";
 import { Mutex } from "es-toolkit/promise";
+import { CompiledQuery } from "kysely";
 import type { ChangeItemRow, ChangeRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
-import { inSnapshot, readyToRun, type Db, type Statement } from "../../db/connect.ts";
+import { inSnapshot, type Db, type Statement } from "../../db/connect.ts";
+import { PackedList } from "../../packed-list.ts";
 import { savingLayer } from "../../repositories/backdrop-layers.ts";
 import { saveChange, savingItems } from "../../repositories/catalogue/changes.ts";
 import { advanceHead, headStamp, moveHead } from "../../repositories/catalogue/head.ts";
@@ -121,17 +123,21 @@ export function journal({ db, now }: { db: Db; now: () => number }) {
 
   /** Null if someone else wrote to the catalogue meanwhile. */
   async function prepareAndWrite<Result>(heading: Heading, work: Work<Result>) {
-    const statements: ReturnType<typeof readyToRun>[] = [];
+    const statements = new PackedList<[sql: string, parameters: unknown[]]>(1);
+    function prepare(statement: Statement) {
+      const { sql, parameters } = statement.compile();
+      statements.push([sql, [...parameters]]);
+    }
     const { seen, change, result } = await inSnapshot(db, async (snapshot) => {
       const seen = await headStamp(snapshot);
       const stamp = Math.max(now(), seen + 1);
-      const change = new OpenChange(snapshot, stamp, (it) => statements.push(readyToRun(it)));
+      const change = new OpenChange(snapshot, stamp, prepare);
       return { seen, change, result: await work(change) };
     });
     if (!change.subject) return { ...result, changeId: null };
     return inTurn(async (trx) => {
       if (!(await moveHead(trx, seen, change.stamp))) return null;
-      for (const statement of statements) await trx.executeQuery(statement);
+      for (const it of statements.values()) await trx.executeQuery(CompiledQuery.raw(...it));
       await close(trx, heading, change);
       return { ...result, changeId: change.stamp };
     });

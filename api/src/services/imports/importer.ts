@@ -11,6 +11,7 @@ import { carParkTemplate } from "../../importers/sources/car-park-sheet.ts";
 import { readBackdrop } from "../../importers/sources/copenhagen-backdrop.ts";
 import { readBorders } from "../../importers/sources/municipalities.ts";
 import { BORDERS_LAYER } from "../../municipalities/borders.ts";
+import type { Contents } from "../../repositories/catalogue/records.ts";
 import type { Settings } from "../../settings.ts";
 import { layerText } from "../backdrop.ts";
 import type { CatalogueReader } from "../catalogue/catalogue-reader.ts";
@@ -65,6 +66,12 @@ function termsOf(order: Order): ImportTerms {
   };
 }
 
+/** Every unconfirmed place is incomplete, so only those with words that were not understood count. */
+const needsALook = (place: Contents["zone" | "carPark"]) =>
+  isUnconfirmed(place)
+    ? place.gaps?.some(({ text }) => text)
+    : "incomplete" in place && place.incomplete;
+
 async function importPlaces({ catalogueReader, catalogueWriter }: Needs, order: Order) {
   const terms = termsOf(order);
   const operators = await catalogueReader.operators();
@@ -76,14 +83,9 @@ async function importPlaces({ catalogueReader, catalogueWriter }: Needs, order: 
     deletedCarParks: catalogueReader.deletedCarParks,
     earlierZones: () => catalogueReader.zonesFrom(terms.origin),
   });
-  const outcome = await catalogueWriter.applyImport({ ...batch, ...terms });
-  const { zones, privateCarParks } = batch.catalogue;
-  // Every unconfirmed place is incomplete, so only those with words that were not understood count.
-  const incomplete = [...zones, ...privateCarParks].filter((place) =>
-    isUnconfirmed(place)
-      ? place.gaps?.some(({ text }) => text)
-      : "incomplete" in place && place.incomplete,
-  );
+  const outcome = await catalogueWriter.importContents({ ...batch, ...terms });
+  const { zone, carPark } = batch.contents;
+  const incomplete = [...zone.values().filter(needsALook), ...carPark.values().filter(needsALook)];
   return {
     ...outcome,
     ...remarks,
