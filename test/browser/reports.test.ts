@@ -1,25 +1,57 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { addZone, choose, openConsole, panel, save } from "./support/console.ts";
+import { choosePhoto, dragCorner } from "./support/photo.ts";
 import { cardOn, expectTexts } from "./support/place.ts";
 import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
 import { field, openSignedIn } from "./support/sign-in.ts";
 
 const IN_ODENSE = { at: "2027-01-12T13:05:00+01:00", position: { lat: 55.4, lng: 10.39 } };
 const IN_NYBORG = { lat: 55.312, lng: 10.79 };
+const OF_THE_READER = /photo-reader|text-reader/;
 const MARKUP = '<img src="x" onerror="throw 1"> New sign';
 
 inChromium("from the street back into the map", (product) => {
-  test("from a sign in Odense to a reminder, a report, an editor's zone and another driver's card", async () => {
+  test("from a picture in Odense to a reminder, a report, an editor's zone and another driver's card", async () => {
+    const requests = [];
     const { page, user } = await openSignedIn(product, {
       ...IN_ODENSE,
       vehicles: [{}],
       permissions: ["notifications"],
+      before: (blank) => blank.context().on("request", (request) => requests.push(request)),
     });
+    const verdict = page.getByTestId("sign-verdict");
     await press(page, "Read a sign here");
-    await press(page, "Parking", "radio");
-    await field(page, "Other words").fill("15 min. 8-19");
+    await expectText(page, "Take photo");
+    const atLaunch = requests.splice(0);
+    expect(atLaunch.map((each) => each.url()).filter((url) => OF_THE_READER.test(url))).toEqual([]);
+    for (const script of atLaunch.filter((each) => each.url().includes("/_expo/"))) {
+      const code = await (await fetch(script.url())).text();
+      expect(code.match(/text-reader|launchCameraAsync|ImageManipulator/)?.[0]).toBeUndefined();
+    }
+
+    await choosePhoto(page);
+    await dragCorner(page, "top-left", 90, 50);
+    await dragCorner(page, "bottom-right", -70, -120);
+    await expectAccessible(page);
+    await press(page, "Read the sign");
+    await press(page, "No symbols");
+    expect(await field(page, "Other words").inputValue()).toMatch(
+      /^15 min\.?\n8-19\n\(9-15\)\n0-24\nElbiler undtaget$/,
+    );
+    await expectText(page, "0-24 is drawn in red. Change");
+    expect(await verdict.count()).toBe(0);
+    await expectAccessible(page);
+
+    // The reader came from our own server, and nothing was sent anywhere.
+    const urls = requests.map((each) => each.url()).filter((url) => url.startsWith("http"));
+    expect(urls).toContain(`${product.stack.url}/text-reader/recognition.onnx`);
+    expect(urls.filter((url) => !url.startsWith(product.stack.url))).toEqual([]);
+    expect(requests.filter((each) => each.method() !== "GET")).toEqual([]);
+
+    await press(page, "Yes, it matches");
     await press(page, "No, none");
+    await expectTexts(verdict, /Max 15 min/, "13:30");
     await press(page, "Park here");
     await page.getByRole("button", { name: "Edit arrival" }).waitFor();
     await press(page, "Park here");
@@ -41,7 +73,7 @@ inChromium("from the street back into the map", (product) => {
     await press(desk, "Reports 1 open", "link");
     await press(desk, "Near Odense", "link");
     await expectText(panel(desk, "What the app says there"), "No rule data for this spot.");
-    await expectTexts(panel(desk, "What the driver saw"), MARKUP, /Max 15 min/);
+    await expectTexts(panel(desk, "What the driver saw"), MARKUP, "(9-15)", /Max 15 min/);
     await expectAccessible(desk);
     await press(desk, "Draft a zone", "link");
     await field(desk, "Name").fill("Nørregade");
