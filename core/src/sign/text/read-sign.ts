@@ -10,7 +10,7 @@ import { withoutHalfRead } from "./half-read.ts";
 import { joinPriceSteps } from "./price-steps.ts";
 import { withoutRepeats } from "./repeats.ts";
 import { takeRiders, withRiders } from "./riders.ts";
-import { isBreak, isCharge, isDuty, isLineBreak, type Token } from "./token.ts";
+import { isBreak, isCharge, isDuty, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -52,11 +52,11 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
     : [shown, ...written];
 }
 
-/** The times above the first line that has both days and hours of its own. */
-function aboveNamedDays(times: Token[]): Token[] {
+/** The times before the first phrase that has both days and hours of its own. */
+function beforeNamedDays(times: Token[]): Token[] {
   const end = times.findIndex(
     (token, at) =>
-      isLineBreak(token) && times[at + 1]?.kind === "days" && times[at + 2]?.kind === "hours",
+      isBreak(token) && times[at + 1]?.kind === "days" && times[at + 2]?.kind === "hours",
   );
   return end === -1 ? times : times.slice(0, end);
 }
@@ -65,7 +65,7 @@ function aboveNamedDays(times: Token[]): Token[] {
 function withWeekdays(words: Token[], clauses: Clause[]): Token[] {
   const bare = clauses
     .filter(({ times }) => times.every(({ kind }) => kind !== "days_off"))
-    .map(({ times }) => aboveNamedDays(times))
+    .map(({ times }) => beforeNamedDays(times))
     .filter((times) => times.every(({ kind }) => kind !== "days"));
   const starts = new Set(bare.flat().flatMap((it) => (isBreak(it) ? [] : it.from)));
   return words.map((word) =>
