@@ -22,6 +22,6 @@ export interface AccountTables {
   /** `content` is a `Report` as JSON. `userId` is there so that it goes with the account. */
   reports: ReportOutcome & { id: string; userId: string; receivedAt: string; content: string };
   /** A `subject` is a keyed digest of an e-mail or network address, never the address itself. */
-  signInCodes: { subject: string; digest: string; triesLeft: number; expiresAt: string };
+  signInCodes: { subject: string; digest: string; expiresAt: string };
   rateCounts: { subject: string; allowance: string; used: number; expiresAt: string };
 }

@@ -3,7 +3,6 @@ import type { Tables } from "../db/tables.ts";
 
 export type CodeRecords = ReturnType<typeof codeRecords>;
 
-/** Each step is one statement, so simultaneous guesses cannot share a try or a code. */
 export function codeRecords({ db }: { db: Db }) {
   return {
     replace: (code: Tables["signInCodes"]) =>
@@ -13,14 +12,12 @@ export function codeRecords({ db }: { db: Db }) {
         .onConflict((conflict) => conflict.column("subject").doUpdateSet(code))
         .execute(),
 
-    spendTry: (subject: string, now: string) =>
+    live: (subject: string, now: string) =>
       db
-        .updateTable("signInCodes")
-        .set((row) => ({ triesLeft: row("triesLeft", "-", 1) }))
+        .selectFrom("signInCodes")
+        .selectAll()
         .where("subject", "=", subject)
-        .where("triesLeft", ">", 0)
         .where("expiresAt", ">", now)
-        .returning("triesLeft")
         .executeTakeFirst(),
 
     /** True for exactly one caller with the right digest. */

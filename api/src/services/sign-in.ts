@@ -9,8 +9,6 @@ import { keyedDigest, type Accounts } from "./accounts.ts";
 import type { RateLimiter } from "./rate-limiter.ts";
 import type { Mailer } from "./mailer.ts";
 
-const TRIES_PER_CODE = 5;
-
 const CODE_REFUSALS = {
   wrong_code: "That code is not right.",
   code_spent: "That code no longer works. Ask for a new one.",
@@ -78,7 +76,6 @@ export function signInCodes(needs: Needs) {
       await codeRecords.replace({
         subject,
         digest: digestOf(email, code),
-        triesLeft: TRIES_PER_CODE,
         expiresAt: new Date(now() + CODE_MINUTES * MINUTE_MS).toISOString(),
       });
     },
@@ -86,10 +83,16 @@ export function signInCodes(needs: Needs) {
     async verify({ email, code }: CodeAttempt, callerAddress: string): Promise<SignedIn> {
       const subject = digestOf(email);
       await rateLimiter.count("guessesByCaller", digestOf(callerAddress));
-      const attempt = await codeRecords.spendTry(subject, new Date(now()).toISOString());
-      if (!attempt) refuseCode("code_spent");
+      const live = await codeRecords.live(subject, new Date(now()).toISOString());
+      if (!live) refuseCode("code_spent");
+      // Each count is one statement and comes before the check, so simultaneous guesses share no try.
+      const ofThisCode = digestOf(callerAddress, live.digest);
+      const tries = await rateLimiter.spend("triesOfCode", subject, ofThisCode);
+      if (tries.left < 0) refuseCode("code_spent");
+      await rateLimiter.count("dailyGuessesAtAddress", subject, digestOf(callerAddress, email));
+      await rateLimiter.count("dailyGuessesFromAll", subject);
       if (!(await codeRecords.redeem(subject, digestOf(email, code)))) {
-        refuseCode(attempt.triesLeft > 0 ? "wrong_code" : "code_spent");
+        refuseCode(tries.left > 0 ? "wrong_code" : "code_spent");
       }
       await rateCounts.forget(subject);
       return accounts.issueToken(email);

@@ -10,6 +10,7 @@ import * as savedSources from "./008-saved-sources.ts";
 import * as deletedTokens from "./009-deleted-tokens.ts";
 import * as reports from "./010-reports.ts";
 import * as changeMarks from "./011-change-marks.ts";
+import * as triesByCaller from "./012-tries-by-caller.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "009-deleted-tokens": deletedTokens,
   "010-reports": reports,
   "011-change-marks": changeMarks,
+  "012-tries-by-caller": triesByCaller,
 };
