@@ -20,12 +20,13 @@ export async function backUp(file: string) {
 }
 
 export async function restore(file: string) {
-  const { home } = readSettings(process.env);
+  const { home, databaseUrl } = readSettings(process.env);
   await mkdir(home, { recursive: true, mode: 0o700 });
   const moment = new Date().toISOString().replace(/[:.]/g, "-");
   const wayBack = path.resolve(home, `before-restore-${moment}.backup`);
   const restored = await withDatabase((db) => restoreBackup(db, file, wayBack));
-  console.log(`Restored ${restored.rows} rows from ${file}. Everyone must sign in again.
+  const target = databaseUrl ? "the database at DATABASE_URL" : sqliteFileIn(home);
+  console.log(`Restored ${restored.rows} rows from ${file} to ${target}. Everyone must sign in again.
 Staff who came back: ${restored.staffBack.join(", ") || "none"}
 Accounts that came back: ${restored.accountsBack}
 To undo this, restore ${wayBack}`);

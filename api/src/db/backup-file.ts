@@ -49,11 +49,11 @@ export async function* batchesOf(file: string): AsyncGenerator<Batch> {
   }
 }
 
-/** False also for a file that is missing or is no backup. */
-export async function hasRowsIn(file: string, tables: readonly (keyof Tables)[]) {
-  if (!(await verifiedHeading(file).catch(() => null))) return false;
-  for await (const { table } of batchesOf(file)) if (tables.includes(table)) return true;
-  return false;
+/** The first batch of any of these tables. Empty also for a file that is missing or is no backup. */
+export async function firstRowsIn(file: string, tables: readonly (keyof Tables)[]) {
+  if (!(await verifiedHeading(file).catch(() => null))) return [];
+  for await (const { table, rows } of batchesOf(file)) if (tables.includes(table)) return rows;
+  return [];
 }
 
 async function refuseToReplaceOtherFile(file: string) {

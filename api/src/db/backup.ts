@@ -4,12 +4,13 @@ import { advanceHead, headStamp } from "../repositories/catalogue/head.ts";
 import {
   BACKUP_FORMAT,
   batchesOf,
-  hasRowsIn,
+  firstRowsIn,
   saveBackup,
   verifiedHeading,
   type Batch,
   type Heading,
 } from "./backup-file.ts";
+import type { ChangeRow } from "./catalogue-tables.ts";
 import { inSnapshot, type Db } from "./connect.ts";
 import { MIGRATION_NAMES, appliedMigrations } from "./migrate.ts";
 import { inScratchDatabase, migrateScratch, tablesOf } from "./scratch-database.ts";
@@ -58,16 +59,27 @@ async function isEmpty(db: Db) {
   return true;
 }
 
+/** Why this database must not replace that backup. History only grows, and a restore brings it along. */
+async function mismatchWith(db: Db, file: string) {
+  if (await isEmpty(db)) {
+    const worthKeeping = await firstRowsIn(file, WORTH_KEEPING);
+    return worthKeeping.length > 0 && `The database is empty and ${file} is not`;
+  }
+  const steps = ((await firstRowsIn(file, ["changes"])) as ChangeRow[]).map(({ id }) => id);
+  if (steps.length === 0) return false;
+  const shared = await db.selectFrom("changes").select("id").where("id", "in", steps).execute();
+  return shared.length === 0 && `${file} is a backup of another database`;
+}
+
 /** Only reads, so a database of an earlier version is saved as it is. Returns the number of rows. */
 export async function writeBackup(db: Db, file: string): Promise<number> {
   const migrations = await appliedMigrations(db);
   if (migrations.length === 0) {
     throw new Error("Kvarter has never used this database. Check KVARTER_HOME or DATABASE_URL.");
   }
-  if ((await isEmpty(db)) && (await hasRowsIn(file, WORTH_KEEPING))) {
-    throw new Error(
-      `The database is empty and ${file} is not, so it was left alone. Check KVARTER_HOME or DATABASE_URL.`,
-    );
+  const mismatch = await mismatchWith(db, file);
+  if (mismatch) {
+    throw new Error(`${mismatch}, so it was left alone. Check KVARTER_HOME or DATABASE_URL.`);
   }
   return inSnapshot(db, (snapshot) => saveRows(snapshot, migrations, file));
 }

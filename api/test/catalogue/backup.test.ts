@@ -125,6 +125,10 @@ onBothDatabases("a backup", (engine) => {
 
     await kvarter(fromCron, ["staff", "add", "editor@example.com"]);
     expect(await kvarter(fromCron, ["backup", file])).toMatchObject(refusal("database is empty"));
+
+    const sheet = path.join(import.meta.dirname, "../fixtures/files/clean.csv");
+    await kvarter(fromCron, ["import", "car-parks", sheet]);
+    expect(await kvarter(fromCron, ["backup", file])).toMatchObject(refusal("another database"));
     expect(readFileSync(file).equals(good)).toBe(true);
   });
 
@@ -135,9 +139,15 @@ onBothDatabases("a backup", (engine) => {
   });
 
   test("replaces an earlier backup, but no other file", async () => {
-    const { db } = (await openCatalogue(engine)).server.deps;
-    const file = newFile();
-    expect(await writeBackup(db, file)).toBe(await writeBackup(db, file));
+    const { server, publish } = await openCatalogue(engine);
+    const { db } = server.deps;
+    const [file, older] = [newFile(), newFile()];
+    await publish([zone("a")]);
+    expect(await writeBackup(db, older)).toBe(await writeBackup(db, older));
+    await publish([zone("a"), zone("b")]);
+    const rows = await writeBackup(db, file);
+    await restoreBackup(db, older, newFile());
+    expect(await writeBackup(db, file)).toBeLessThan(rows);
 
     writeFileSync(file, "Something else");
     await expect(writeBackup(db, file)).rejects.toThrow("left alone");
