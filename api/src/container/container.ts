@@ -14,7 +14,7 @@ import { journal } from "../services/catalogue/journal.ts";
 import { municipalities } from "../services/catalogue/municipalities.ts";
 import { sharedRules } from "../services/catalogue/shared-rules.ts";
 import { importThreads } from "../services/imports/import-threads.ts";
-import { importer } from "../services/imports/importer.ts";
+import { lazyImporter } from "../services/imports/lazy-importer.ts";
 import { savedSources } from "../services/imports/saved-sources.ts";
 import { maintenance } from "../services/maintenance.ts";
 import type { Settings } from "../settings.ts";
@@ -35,7 +35,7 @@ const services = {
   catalogueSearch: asFunction(catalogueSearch).singleton(),
   catalogueWriter: asFunction(catalogueWriter).singleton(),
   history: asFunction(history).singleton(),
-  importer: asFunction(importer).singleton(),
+  importer: asFunction(lazyImporter).singleton(),
   journal: asFunction(journal).singleton(),
   maintenance: asFunction(maintenance).singleton(),
   savedSources: asFunction(savedSources).singleton(),

@@ -111,6 +111,6 @@ export const exportCarParks = controller({
 
 export const carParkTemplate = controller({
   summary: "An empty car-park sheet",
-  handle: ({ importer }) =>
-    new File([importer.carParkTemplate()], "car-parks-template.csv", { type: "text/csv" }),
+  handle: async ({ importer }) =>
+    new File([await importer.carParkTemplate()], "car-parks-template.csv", { type: "text/csv" }),
 });

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import type { ZoneMapping } from "@kvarter/core";
 import slugify from "slugify";
 
 /** The same for "Q-Park" and "q park", and for "By & Havn" and "By og Havn". */
@@ -19,3 +20,8 @@ export function slugOf(name: string, taken?: ReadonlySet<string>): string {
   const slug = slugify(name, { lower: true, strict: true, locale: "da" }).slice(0, 50);
   return slug && !taken?.has(slug) ? slug : slug + shortHash(name);
 }
+
+export const datasetOf = ({
+  municipality,
+  layer = "zones",
+}: Pick<ZoneMapping, "municipality" | "layer">) => slugOf(`${municipality} ${layer}`);

@@ -6,6 +6,7 @@ import type { Feature } from "./files/feature.ts";
 import { featuresOf, unreadProperties } from "./files/geojson.ts";
 import { jsonOf } from "./files/text.ts";
 import type { Batch, ExistingRecords } from "./batch.ts";
+import { datasetOf } from "./names.ts";
 import { readLayer } from "./pipeline.ts";
 import { aarhus } from "./sources/aarhus.ts";
 import { readCarParkSheet } from "./sources/car-park-sheet.ts";
@@ -15,7 +16,7 @@ import { copenhagenKerbs } from "./sources/copenhagen-kerbs.ts";
 import { copenhagenZones } from "./sources/copenhagen-zones.ts";
 import { frederiksberg } from "./sources/frederiksberg.ts";
 import { readOsm } from "./sources/osm.ts";
-import { datasetOf, ownGeojson } from "./sources/own-geojson.ts";
+import { ownGeojson } from "./sources/own-geojson.ts";
 import { vejle } from "./sources/vejle.ts";
 
 export interface ImportInput {

@@ -2,16 +2,11 @@ import { TEXT_LIMITS, problemsForZones, type ZoneMapping } from "@kvarter/core";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import type { Feature } from "../files/feature.ts";
 import type { ExistingRecords, Place } from "../batch.ts";
-import { comparable, slugOf } from "../names.ts";
+import { comparable, datasetOf } from "../names.ts";
 import type { Layer } from "../pipeline.ts";
 import { Skip } from "../refusals.ts";
 import { TOWNS, type Town } from "../towns/index.ts";
 import { gap, tariffOf, termsOfSign, townSource, townZone } from "../zone-terms.ts";
-
-export const datasetOf = ({
-  municipality,
-  layer = "zones",
-}: Pick<ZoneMapping, "municipality" | "layer">) => slugOf(`${municipality} ${layer}`);
 
 const textIn = (feature: Feature, property?: string) => (property ? feature.text(property) : null);
 

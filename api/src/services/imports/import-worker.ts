@@ -1,8 +1,12 @@
+import { enableCompileCache, flushCompileCache } from "node:module";
 import { parentPort, workerData } from "node:worker_threads";
-import { openContainer } from "../../container/container.ts";
 import { Refusal } from "../../errors.ts";
-import { JOBS } from "./import-jobs.ts";
 import type { JobRequest, JobOutcome } from "./import-threads.ts";
+
+// Loading is most of a small job's time, and each thread has to ask for the cache itself.
+enableCompileCache();
+const { openContainer } = await import("../../container/container.ts");
+const { JOBS } = await import("./import-jobs.ts");
 
 const { settings, job, input }: JobRequest = workerData;
 const container = await openContainer(settings);
@@ -15,4 +19,6 @@ try {
 } finally {
   await container.dispose();
 }
+// The thread is ended as soon as it has answered.
+flushCompileCache();
 parentPort!.postMessage(outcome);

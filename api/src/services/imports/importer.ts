@@ -7,7 +7,6 @@ import { batchOf, layersOf, originOf, type ImportInput } from "../../importers/r
 import { fileRefusal } from "../../importers/refusals.ts";
 import { removalWarning } from "../../importers/report-words.ts";
 import { SkipList } from "../../importers/skip-list.ts";
-import { carParkTemplate } from "../../importers/sources/car-park-sheet.ts";
 import { readBackdrop } from "../../importers/sources/copenhagen-backdrop.ts";
 import { readBorders } from "../../importers/sources/municipalities.ts";
 import { BORDERS_LAYER } from "../../municipalities/borders.ts";
@@ -29,7 +28,7 @@ export interface ImportRequest extends Omit<ImportInput, "download"> {
   onProgress?(message: string): void;
 }
 
-interface Needs {
+export interface Needs {
   catalogueReader: CatalogueReader;
   catalogueWriter: CatalogueWriter;
   downloadPolicy: Download["policy"];
@@ -123,19 +122,13 @@ const LAYER_IMPORTS = new Map([
   ["municipalities", importBorders],
 ]);
 
-export function importer(needs: Needs) {
+/** Everything is read and checked before anything is written. */
+export async function runImport(needs: Needs, request: ImportRequest): Promise<ImportReport> {
   const { settings, downloadPolicy, savedSources } = needs;
-  return {
-    /** Everything is read and checked before anything is written. */
-    async run(request: ImportRequest): Promise<ImportReport> {
-      const { source, dryRun, mapping, onProgress = () => {} } = request;
-      const download = { address: settings.copenhagenWfsUrl, policy: downloadPolicy, onProgress };
-      const run = LAYER_IMPORTS.get(source) ?? importPlaces;
-      const findings = await run(needs, { ...request, download });
-      if (source === "geojson" && !dryRun) await savedSources.save(mapping!);
-      return { source, applied: !dryRun, ...NO_REMARKS, ...findings };
-    },
-
-    carParkTemplate,
-  };
+  const { source, dryRun, mapping, onProgress = () => {} } = request;
+  const download = { address: settings.copenhagenWfsUrl, policy: downloadPolicy, onProgress };
+  const run = LAYER_IMPORTS.get(source) ?? importPlaces;
+  const findings = await run(needs, { ...request, download });
+  if (source === "geojson" && !dryRun) await savedSources.save(mapping!);
+  return { source, applied: !dryRun, ...NO_REMARKS, ...findings };
 }

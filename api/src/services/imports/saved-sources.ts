@@ -1,8 +1,7 @@
 import type { SavedSource, ZoneMapping } from "@kvarter/core";
 import type { Db } from "../../db/connect.ts";
 import { Refusal } from "../../errors.ts";
-import { slugOf } from "../../importers/names.ts";
-import { datasetOf } from "../../importers/sources/own-geojson.ts";
+import { datasetOf, slugOf } from "../../importers/names.ts";
 import * as stored from "../../repositories/saved-sources.ts";
 
 export type SavedSources = ReturnType<typeof savedSources>;
