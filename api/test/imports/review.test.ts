@@ -63,7 +63,7 @@ onBothDatabases("a review", (engine) => {
     expect(await here.stored()).toEqual(before);
   });
 
-  test("of many records lists a rare change, however late it comes", async () => {
+  test("of many records lists a rare change, however late it comes, and every removal", async () => {
     const { run } = await importer(engine);
     const { catalogue } = generateCatalogue({ kerbs: 300, large: 0 });
     await run("catalogue", JSON.stringify(catalogue));
@@ -74,6 +74,9 @@ onBothDatabases("a review", (engine) => {
     expect(changed).toMatchObject({ count: 300, fields: { note: 300, rules: 1 } });
     expect([changed.items.length, changed.spots.length]).toEqual([MAX_LISTED_RECORDS + 1, 300]);
     expect(changed.items.at(-1).id).toBe("kerb-299");
+
+    const none = JSON.stringify({ ...catalogue, zones: [], rules: [] });
+    expect((await run("catalogue", none, { dryRun: true })).removed.items).toHaveLength(300);
   });
 });
 

@@ -13,6 +13,8 @@ import type { Content, Contents } from "../../repositories/catalogue/records.ts"
 
 /** Past the end of a list, so that one new price is seen among 30,000 new dates. */
 const LISTED_FOR_EACH_FIELD = 20;
+/** What is removed, or clashes with staff's work, has to be looked through one by one. */
+const MOST_LISTED: Partial<Record<string, number>> = { removed: 5000, kept: 1000 };
 const MOST_CORNERS = 100_000;
 const MOST_SPOTS = 50_000;
 
@@ -43,6 +45,11 @@ class Lister {
   private readonly items: ImportedRecord[] = [];
   private readonly fields: Record<string, number> = {};
   private readonly spots: RecordListing["spots"] = [];
+  private readonly most: number;
+
+  constructor(most = MAX_LISTED_RECORDS) {
+    this.most = most;
+  }
 
   add(subject: ChangeSubject, { before, after, clash }: Finding) {
     const differences = before && after ? differencesOf(before, after) : [];
@@ -50,8 +57,7 @@ class Lister {
       ({ field }) => (this.fields[field] = (this.fields[field] ?? 0) + 1),
     );
     const item: ImportedRecord = { ...subject, differences, ...(clash && { clash }) };
-    const listed =
-      this.count++ < MAX_LISTED_RECORDS || seen.some((count) => count <= LISTED_FOR_EACH_FIELD);
+    const listed = this.count++ < this.most || seen.some((count) => count <= LISTED_FOR_EACH_FIELD);
     if (listed) this.items.push(item);
 
     const shown = after ?? before;
@@ -91,7 +97,7 @@ export class ImportTally {
   readonly losses = { count: 0, of: 0 };
   private digest = 0n;
   private readonly listers = new Map(
-    [...IMPORT_EFFECTS, "operators"].map((heading) => [heading, new Lister()]),
+    [...IMPORT_EFFECTS, "operators"].map((heading) => [heading, new Lister(MOST_LISTED[heading])]),
   );
 
   note(heading: Heading, subject: ChangeSubject, finding: Finding = {}) {
