@@ -16,6 +16,8 @@ export interface ExistingRecords {
   operatorNamed(name: string | null | undefined): Operator;
   carParks: (PrivateCarPark & { origin: string | null })[];
   deletedCarParks(): Promise<PrivateCarPark[]>;
+  /** These car parks as they were before each of staff's edits. */
+  formerCarParks(ids: string[]): Promise<PrivateCarPark[]>;
   /** The zones that this origin gave last time. */
   earlierZones(): Promise<EarlierZone[]>;
 }

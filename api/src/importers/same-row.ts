@@ -1,4 +1,5 @@
 import { PlaceIndex, metersBetween, type PrivateCarPark } from "@kvarter/core";
+import { sortBy } from "es-toolkit/array";
 import { comparable, shortHash, slugOf } from "./names.ts";
 import { SAME_BLOCK_METERS } from "./same-place.ts";
 
@@ -42,8 +43,16 @@ function withoutRivals(rows: Sighting[], found: (PrivateCarPark | undefined)[]) 
   );
 }
 
-/** The car park that each row of a sheet is about. Those that staff deleted count, but come last. */
-export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: PrivateCarPark[]) {
+/**
+ * The car park that each row of a sheet is about. Those that staff deleted count, but come last.
+ * `former` has the stored ones as they were before staff's edits.
+ */
+export function matchRows(
+  rows: Sighting[],
+  live: PrivateCarPark[],
+  deleted: PrivateCarPark[],
+  former: PrivateCarPark[] = [],
+) {
   const all = [...live, ...deleted];
   const ids = new Set(all.map(({ id }) => id));
   const byId = Map.groupBy(all, ({ id }) => id.replace(SUFFIX, ""));
@@ -51,29 +60,47 @@ export function matchRows(rows: Sighting[], live: PrivateCarPark[], deleted: Pri
   const near = (index: PlaceIndex, { location }: Sighting, meters: number) =>
     index.carParksNear(location, meters).map(({ carPark }) => carPark);
 
+  const formerById = Map.groupBy(former, ({ id }) => id);
+  const hasName = (row: Sighting, { name }: PrivateCarPark) =>
+    comparable(name) === comparable(row.name);
+  const isWithin = (meters: number, row: Sighting, { location }: PrivateCarPark) =>
+    metersBetween(location, row.location) <= meters;
+  const withId = ({ id = "" }: Sighting) =>
+    sortBy(byId.get(id.replace(SUFFIX, "")) ?? [], [(it) => Number(it.id !== id)]);
+
   /** Sheets number their rows from 1, so an id needs the position or the name to agree. */
-  function byIdOrName(row: Sighting): PrivateCarPark | undefined {
-    const hasName = ({ name }: PrivateCarPark) => comparable(name) === comparable(row.name);
-    const agrees = (carPark: PrivateCarPark) => {
-      const meters = metersBetween(carPark.location, row.location);
-      if (row.exported && carPark.id === row.id)
-        return hasName(carPark) || meters <= SAME_TOWN_METERS;
-      return meters <= (hasName(carPark) ? SAME_TOWN_METERS : SAME_POSITION_METERS);
-    };
-    const numbered = byId.get(row.id?.replace(SUFFIX, "") ?? "")?.filter(agrees) ?? [];
-    return (
-      numbered.find(({ id }) => id === row.id) ??
-      numbered[0] ??
-      [standing, gone]
-        .flatMap((index) => near(index, row, SAME_BLOCK_METERS))
-        .find((carPark) => hasName(carPark) && !(row.id && rowIds.has(carPark.id))) ??
-      // The one that this row once made, which staff have since renamed or moved.
-      byId.get(idFor(row))?.[0]
-    );
+  function isSurely(row: Sighting, carPark: PrivateCarPark) {
+    if (row.exported && carPark.id === row.id) {
+      if (hasName(row, carPark) || isWithin(SAME_TOWN_METERS, row, carPark)) return true;
+    }
+    const states = [carPark, ...(formerById.get(carPark.id) ?? [])];
+    return states.some((state) => isWithin(SAME_POSITION_METERS, row, state));
   }
 
-  const rowIds = new Set(rows.map(({ id }) => id));
-  const found = withoutRivals(rows, rows.map(byIdOrName));
+  /** Surest first. An id and a name come late: a new row at the top numbers all the others anew. */
+  const ways: ((row: Sighting) => PrivateCarPark[])[] = [
+    (row) => withId(row).filter((it) => isSurely(row, it)),
+    (row) => near(standing, row, SAME_POSITION_METERS).filter((it) => hasName(row, it)),
+    (row) => withId(row).filter((it) => hasName(row, it) && isWithin(SAME_TOWN_METERS, row, it)),
+    (row) =>
+      [standing, gone]
+        .flatMap((index) => near(index, row, SAME_BLOCK_METERS))
+        .filter((it) => hasName(row, it)),
+    // The one that this row once made, which staff have since renamed or moved.
+    (row) => byId.get(idFor(row)) ?? [],
+  ];
+
+  let found: (PrivateCarPark | undefined)[] = [];
+  for (const candidatesOf of ways) {
+    const taken = new Set(found);
+    const next = withoutRivals(
+      rows,
+      rows.map((row, at) =>
+        found[at] ? undefined : candidatesOf(row).find((it) => !taken.has(it)),
+      ),
+    );
+    found = next.map((stored, at) => found[at] ?? stored);
+  }
   const claimed = new Set(found);
   return rows.map((row, at): Match => {
     const stored = found[at];

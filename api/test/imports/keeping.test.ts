@@ -96,6 +96,27 @@ onBothDatabases("a sheet of car parks", (engine) => {
     });
   });
 
+  test("finds a numbered car park that staff have both renamed and moved", async () => {
+    const here = await importer(engine);
+    const first = await here.run("car-parks", AALBORG);
+    const moved = { name: "Nordhuset", location: { lat: 57.0505, lng: 9.92 } };
+    const edit = await here.edit("carPark", "1", moved);
+    expect(effects(await here.run("car-parks", AALBORG))).toEqual({ kept: 1, unchanged: 2 });
+
+    for (const { changeId } of [edit, first]) await here.deps.history.undo("editor", changeId);
+    await here.run("car-parks", sheet("1;Odense;55,40;10,38;;20"));
+    expect(effects(await here.run("car-parks", AALBORG))).toEqual({ added: 3 });
+  });
+
+  test("that is numbered anew moves none of its car parks, though they share a name", async () => {
+    const here = await importer(engine);
+    const numbered = (...lats) =>
+      sheet(...lats.map((lat, at) => `${at + 1};P-plads;${lat};9,92;;8`));
+    await here.run("car-parks", numbered("57,04", "57,03"));
+    const report = await here.run("car-parks", numbered("57,05", "57,04", "57,03"));
+    expect([effects(report), report.renamed.count]).toEqual([{ added: 1, unchanged: 2 }, 0]);
+  });
+
   test.each([
     ["an export", ({ deps }) => JOBS.carParkExport(deps)],
     ["staff's own", () => AALBORG],
@@ -173,6 +194,21 @@ onBothDatabases("a sheet of car parks", (engine) => {
       { row: 2, from: "Prøvehus Østergade", to: "Byens P-hus" },
     ]);
     expect((await here.stored()).privateCarParks).toHaveLength(3);
+  });
+});
+
+onBothDatabases("an operator that staff added first", (engine) => {
+  test("gets the places of its name, from a town or an export, also once renamed", async () => {
+    const [here, elsewhere] = [await importer(engine), await importer(engine)];
+    const byHand = { name: "Københavns kommune", kind: "municipal", paymentMethods: ["Mønter"] };
+    const { id } = await here.deps.catalogueEditor.create("editor", "operator", byHand);
+    await elsewhere.run("copenhagen-zones", copenhagenZones());
+
+    await here.run("copenhagen-zones", copenhagenZones());
+    await here.edit("operator", id, { name: "Center for Parkering" });
+    expect((await here.run("copenhagen-zones", copenhagenZones())).changeId).toBeNull();
+    expect((await here.run("catalogue", await wholeExport(elsewhere))).changeId).toBeNull();
+    expect((await here.stored()).operators).toMatchObject([{ id, paymentMethods: ["Mønter"] }]);
   });
 });
 

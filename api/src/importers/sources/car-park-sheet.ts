@@ -60,6 +60,7 @@ export async function readCarParkSheet(
     })),
     known.carParks,
     await known.deletedCarParks(),
+    await known.formerCarParks(readable.flatMap(({ id }) => id ?? [])),
   );
   const placeOf = placeMaker(known);
   const places = new RecordList();

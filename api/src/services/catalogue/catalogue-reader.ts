@@ -6,11 +6,11 @@ import {
 } from "@kvarter/core";
 import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
 import type { ExportedProvenance, PrivateCarPark } from "@kvarter/core";
-import { chunk } from "es-toolkit/array";
+import { chunk, takeRightWhile } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import type { RecordRow, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
-import { operatorNames } from "../../repositories/catalogue/changes.ts";
+import { operatorNames, stepsOf } from "../../repositories/catalogue/changes.ts";
 import { hasChange, headReader } from "../../repositories/catalogue/head.ts";
 import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
 import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
@@ -148,5 +148,14 @@ export function catalogueReader({ db }: { db: Db }) {
       (await deletedByStaff(db)).flatMap(({ type, body }) =>
         type === "carPark" && body ? JSON.parse(body) : [],
       ),
+
+    async formerCarParks(ids: string[]): Promise<PrivateCarPark[]> {
+      const read = (batch: string[]) => stepsOf(db, "carPark", batch);
+      const steps = (await Array.fromAsync(chunk(ids, BATCH_ROWS), read)).flat();
+      // Only since it was last added: after an undo, the id may have gone to another car park.
+      return [...Map.groupBy(steps, ({ id }) => id).values()]
+        .flatMap((ofOne) => takeRightWhile(ofOne, ({ body }) => body !== null))
+        .flatMap(({ origin, body }) => (origin === null ? JSON.parse(body!) : []));
+    },
   };
 }

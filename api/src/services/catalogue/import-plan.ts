@@ -18,6 +18,7 @@ import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { editedHere, mergeExported } from "./merge-exported.ts";
 import { STARTER, mergePublished, withStoredDate } from "./merge-published.ts";
 import { mergeRow } from "./merge-sheet.ts";
+import { storedNamesakes } from "./same-operator.ts";
 import { EXPORTED } from "./staff-fields.ts";
 
 export interface ImportScope {
@@ -70,6 +71,7 @@ export class ImportPlan {
   private readonly provenance: Map<string, ExportedProvenance>;
   /** Each operator that a written record names, with one such record. */
   private readonly neededOperators = new Map<string, RecordRef>();
+  private namesakes = new Map<string, string>();
   /** What the source gave before under the same id, but as the other type of place. */
   private readonly predecessors = new Map<string, RecordState>();
 
@@ -81,6 +83,7 @@ export class ImportPlan {
   }
 
   async run(save: (type: RecordType, revisions: Revision[]) => unknown) {
+    this.namesakes = await storedNamesakes(this.db, [...this.published.operator.values()]);
     const formerly = await this.formerPlaces();
     const ids = { zone: idsIn(this.published.zone), carPark: idsIn(this.published.carPark) };
     const retained = new Set(this.scope.retain);
@@ -145,10 +148,15 @@ export class ImportPlan {
         return mergeRow(type, record, before, origin, past);
       };
       yield batch.map(([published, before]) => {
-        const record = withStoredDate(locate(published), before);
+        const record = withStoredDate(locate(this.withStoredOperator(published)), before);
         return [record, merge(record, before)] as const;
       });
     }
+  }
+
+  private withStoredOperator(record: Content): Content {
+    const operatorId = "operatorId" in record && this.namesakes.get(record.operatorId);
+    return operatorId ? { ...record, operatorId } : record;
   }
 
   private async findPredecessors(type: RecordType, batch: [Content, Stored][]) {
@@ -233,6 +241,7 @@ export class ImportPlan {
   /** Origins share operators, so none is removed. A deleted one returns only when it is needed. */
   private reviseOperator(published: Content, merged: Revision) {
     const { id, before } = merged;
+    if (this.namesakes.has(id)) return null;
     const returns = !merged.content && this.neededOperators.has(id);
     const revision = returns ? { ...merged, content: published, staffFields: "" } : merged;
     if (!altersRecord(revision)) return null;

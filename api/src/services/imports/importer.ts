@@ -79,6 +79,7 @@ async function importPlaces({ catalogueReader, catalogueWriter }: Needs, order: 
     operators,
     operatorNamed: operatorFinder(operators, await catalogueReader.operatorNames()),
     carParks: await catalogueReader.carParks(),
+    formerCarParks: catalogueReader.formerCarParks,
     deletedCarParks: catalogueReader.deletedCarParks,
     earlierZones: () => catalogueReader.zonesFrom(terms.origin),
   });
