@@ -144,6 +144,9 @@ export const imports: typeof english = {
     change: "Ret, hvordan den læses",
     save: "Gem kilden",
     done: "Kilden er gemt",
+    taken: "{{name}} er allerede en kilde",
+    takenHint:
+      "Denne fil vil træde i stedet, og måden, den læses på, bliver erstattet for altid. Giv datasættet sit eget navn for at beholde begge.",
     forget: "Glem kilden",
     forgetQuestion: "Vil du glemme {{name}}?",
     forgetAbout: "Dens zoner og p-anlæg bliver. Til den næste fil skal du vælge felterne igen.",

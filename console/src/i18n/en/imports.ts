@@ -144,6 +144,9 @@ export const imports = {
     change: "Change how it is read",
     save: "Save the source",
     done: "The source is saved",
+    taken: "{{name}} is a source already",
+    takenHint:
+      "This file would take its place, and the way it is read would be replaced for good. To keep both, give the data set a name of its own.",
     forget: "Forget the source",
     forgetQuestion: "Forget {{name}}?",
     forgetAbout:

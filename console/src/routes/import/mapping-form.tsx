@@ -9,6 +9,7 @@ import { OperatorField } from "@/components/record/operator-field";
 import { useCheckedForm } from "@/forms/use-checked-form";
 import { FilterValues } from "./mapping-filter";
 import { checkMapping, mappingValues, type PROPERTY_FIELDS } from "./mapping-values";
+import { NameTaken } from "./name-taken";
 import { TariffTerms } from "./tariff-terms";
 
 interface PropertyProps {
@@ -72,6 +73,7 @@ export function MappingForm({ saved, summary, applied, onEdit, onReady }: Props)
               <>
                 <TextField name="municipality" label={t("record:fields.municipality")} />
                 <TextField name="layer" label={t("mapping.layer")} hint={t("mapping.layerHint")} />
+                {!applied && <NameTaken />}
               </>
             )}
             <PropertyField name="nameProperty" summary={summary} />
