@@ -117,7 +117,13 @@ function suite(product) {
     await upload(page, "aalborg-again.geojson", fileOf(lots));
     await expectText(page, "2 records are the same as before.");
 
+    await press(page, "Another town's zones", "radio");
+    await upload(page, "aalborg-second.geojson", fileOf(lots));
+    await field(page, "Municipality").fill("aalborg");
+    await expectText(page, "Aalborg is a source already");
+
     await press(page, "Prices", "link");
+    await press(page, "Leave");
     await page
       .getByRole("row", { name: /Aalborg/ })
       .getByRole("link")
@@ -190,6 +196,11 @@ function suite(product) {
       .poll(() => page.getByText("The import is applied").count(), { timeout: 5000 })
       .toBe(0);
     expect(await left()).toHaveLength(3);
+
+    await call("POST", `/changes/${(await call("GET", "/changes")).rows[0].id}/undo`);
+    await page.clock.setSystemTime(Date.now() + 60_000);
+    await page.dispatchEvent("body", "visibilitychange");
+    await expectText(page, "The import is applied");
   });
 
   test("a Danish editor assigns a sheet's columns, and declines a car park as the same one", async () => {

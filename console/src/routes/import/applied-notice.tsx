@@ -9,9 +9,11 @@ import { lists } from "@/services/lists";
 /** Follows the history, so that it stays true whoever undoes the import, and wherever. */
 export function AppliedNotice({ changeId }: { changeId: number }) {
   const { t } = useTranslation("imports");
-  const change = useQuery(lists.change(changeId)).data;
+  const undoneBy = useQuery(lists.change(changeId)).data?.undoneBy;
+  const redoneBy = useQuery(lists.change(undoneBy ?? changeId)).data?.undoneBy;
   const undoing = useMutation({ mutationFn: undoChange });
-  if (change?.undoneBy) {
+  if (redoneBy) return <AppliedNotice changeId={redoneBy} />;
+  if (undoneBy) {
     return (
       <Notice tone="info" title={t("undone")}>
         {t("undoneHint")}
