@@ -3,7 +3,7 @@ import type { Sequence } from "../packed-list.ts";
 import { RecordList, recordOf, type Batch, type ExistingRecords, type Place } from "./batch.ts";
 import type { Feature } from "./files/feature.ts";
 import { Skip, fileRefusal } from "./refusals.ts";
-import { carParkMatcher, idsByShape } from "./same-place.ts";
+import { carParkMatcher, idsByPlace } from "./same-place.ts";
 import { matchRows } from "./same-row.ts";
 import { SkipList } from "./skip-list.ts";
 
@@ -18,9 +18,14 @@ export interface Layer {
   nameOf(feature: Feature): string | null;
   /** The publisher's own id. Zones that have none are known by their shape. */
   idOf?(feature: Feature): string;
+  /** Its ids may be row numbers that change with each file, so the place has to agree. */
+  renumbers?: boolean;
   /** Throws a `Skip` to leave the feature out. */
   read(feature: Feature, known: ExistingRecords): Place;
 }
+
+/** A place whose id depends on the rest of the file. */
+type Unsettled<Kind> = Extract<Place, Kind> & { number: number; id?: string };
 
 export async function readLayer(
   layer: Layer,
@@ -39,8 +44,9 @@ export async function readLayer(
   const knownAsOwn = carParkMatcher(own);
   const skips = new SkipList();
   const places = new RecordList();
-  const anonymous: Extract<Place, { zone: unknown }>[] = [];
-  const anonymousCarParks: Extract<Place, { carPark: unknown }>[] = [];
+  const zones: Unsettled<{ zone: unknown }>[] = [];
+  const carParks: Unsettled<{ carPark: unknown }>[] = [];
+  const unsettledIds = new Set<unknown>();
   const flawed: { id?: string; name: string | null }[] = [];
 
   features.values().forEach((feature, index) => {
@@ -49,31 +55,38 @@ export async function readLayer(
     const reason = skips.attempt(index + 1, name, () => {
       id = layer.idOf && `${layer.idPrefix}-${layer.idOf(feature)}`;
       const place = layer.read(feature, known);
+      const firmId = !layer.renumbers && id;
       // Its id is not known yet, but a flaw must be counted at its place in the file.
-      if (!id) recordOf(place, "unknown");
+      if (!firmId) recordOf(place, id ?? "unknown");
       const carPark = "carPark" in place && { ...place.carPark, operatorId: place.operator.id };
-      const double =
-        carPark && !(id ? stored.has(id) : knownAsOwn(carPark)) && knownElsewhere(carPark);
+      const isOwn = carPark && (stored.has(id) || (!firmId && knownAsOwn(carPark)));
+      const double = carPark && !isOwn && knownElsewhere(carPark);
       if (double) throw new Skip("already_known", double.name);
-      if (id) places.add(id, place);
-      else if ("zone" in place) anonymous.push(place);
-      else anonymousCarParks.push(place);
+      if (firmId) return places.add(firmId, place);
+      if (id && unsettledIds.has(id)) throw new Skip("repeated_id", id);
+      unsettledIds.add(id);
+      if ("zone" in place) zones.push({ ...place, id, number: index + 1 });
+      else carParks.push({ ...place, id, number: index + 1 });
     });
     if (reason && isFlaw(reason)) flawed.push({ id, name });
   });
-  const sightings = anonymousCarParks.map(({ carPark }) => carPark);
-  matchRows(sightings, own, []).forEach(({ id }, at) => places.add(id, anonymousCarParks[at]!));
+  const sightings = carParks.map(({ carPark, id }) => ({ ...carPark, id }));
+  const former = await known.formerCarParks(carParks.flatMap(({ id }) => id ?? []));
+  matchRows(sightings, own, [], former).forEach(({ id }, at) => {
+    const place = carParks[at]!;
+    skips.attempt(place.number, place.carPark.name, () => places.add(id, place));
+  });
   const allKnown = skips.groups.some(({ reason }) => reason === "already_known");
-  if (places.size + anonymous.length === 0 && !allKnown) throw skips.nothingUsable("feature");
+  if (places.size + zones.length === 0 && !allKnown) throw skips.nothingUsable("feature");
 
   const unidentified = new Set(flawed.filter(({ id }) => !id).map(({ name }) => name));
-  const earlier = anonymous.length + unidentified.size > 0 ? await known.earlierZones() : [];
-  const ids = idsByShape(
+  const earlier = zones.length + unidentified.size > 0 ? await known.earlierZones() : [];
+  const ids = idsByPlace(
     layer.idPrefix,
-    anonymous.map(({ zone }) => zone.polygon),
+    zones.map(({ zone, id }) => ({ ...zone, id })),
     earlier,
   );
-  ids.forEach((id, at) => places.add(id, anonymous[at]!));
+  ids.forEach((id, at) => places.add(id, zones[at]!));
 
   // A flawed feature with no id may have been any earlier record of its name.
   const suspects = [...earlier, ...known.carParks].filter(

@@ -6,6 +6,7 @@ import {
   stockNameOf,
 } from "@kvarter/core";
 import type { Bounds, Outline, PrivateCarPark } from "@kvarter/core";
+import { partition, zip } from "es-toolkit/array";
 import Flatbush from "flatbush";
 import type { EarlierZone } from "./batch.ts";
 import { comparable, shortHash } from "./names.ts";
@@ -67,6 +68,8 @@ export function carParkMatcher(carParks: PrivateCarPark[]) {
 const sizeOf = ([west, south, east, north]: Bounds) =>
   Math.max(0, east - west) * Math.max(0, north - south);
 
+const MOSTLY = 0.5;
+
 /** 1 for equal boxes, and 0 for boxes that do not meet. */
 function likeness(a: Bounds, b: Bounds): number {
   const shared = sizeOf(
@@ -79,7 +82,7 @@ function likeness(a: Bounds, b: Bounds): number {
  * Ids for outlines that come with none. An outline is named after its shape, but one that was
  * redrawn takes over the id of the earlier zone that it mostly covers.
  */
-export function idsByShape(prefix: string, outlines: Outline[], earlier: EarlierZone[]): string[] {
+function idsByShape(prefix: string, outlines: Outline[], earlier: EarlierZone[]): string[] {
   const twins = new Map<string, number>();
   const ids = outlines.map((outline) => {
     const id = `${prefix}-${shortHash(outline)}`;
@@ -104,9 +107,40 @@ export function idsByShape(prefix: string, outlines: Outline[], earlier: Earlier
         id: vacant[index]!.id,
         likeness: likeness(bounds, vacant[index]!.bounds),
       }))
-      .filter((candidate) => candidate.likeness > 0.5)
+      .filter((candidate) => candidate.likeness > MOSTLY)
       .sort((a, b) => b.likeness - a.likeness || (a.id < b.id ? -1 : 1));
     if (heir) taken.add(heir.id);
     return heir?.id ?? id;
+  });
+}
+
+/**
+ * Ids for zones that have none, or one that may be a mere row number. The place counts first, so
+ * that staff's edits never pass to another zone when a file is numbered anew.
+ */
+export function idsByPlace(
+  prefix: string,
+  zones: { id?: string; name: string; polygon: Outline }[],
+  earlier: EarlierZone[],
+): string[] {
+  const byId = new Map<unknown, EarlierZone>(earlier.map((zone) => [zone.id, zone]));
+  const overlap = ({ id, polygon }: (typeof zones)[number]) =>
+    byId.has(id) ? likeness(boundsOf(polygon), byId.get(id)!.bounds) : 0;
+  const [inPlace, others] = partition(zones, (zone) => overlap(zone) > MOSTLY);
+  const settled = new Set(inPlace.map(({ id }) => id));
+  const shapeIds = idsByShape(
+    prefix,
+    others.map(({ polygon }) => polygon),
+    earlier.filter(({ id }) => !settled.has(id)),
+  );
+  const taken = new Set(shapeIds);
+  const byShape = new Map(zip(others, shapeIds));
+
+  return zones.map((zone) => {
+    const { id, name } = zone;
+    const found = byShape.get(zone) ?? id!;
+    if (!id || byId.has(found) || taken.has(id)) return found;
+    const isAnother = byId.has(id) && byId.get(id)!.name !== name && overlap(zone) === 0;
+    return isAnother ? found : id;
   });
 }

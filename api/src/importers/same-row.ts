@@ -61,6 +61,7 @@ export function matchRows(
     index.carParksNear(location, meters).map(({ carPark }) => carPark);
 
   const formerById = Map.groupBy(former, ({ id }) => id);
+  const statesOf = (carPark: PrivateCarPark) => [carPark, ...(formerById.get(carPark.id) ?? [])];
   const hasName = (row: Sighting, { name }: PrivateCarPark) =>
     comparable(name) === comparable(row.name);
   const isWithin = (meters: number, row: Sighting, { location }: PrivateCarPark) =>
@@ -73,15 +74,19 @@ export function matchRows(
     if (row.exported && carPark.id === row.id) {
       if (hasName(row, carPark) || isWithin(SAME_TOWN_METERS, row, carPark)) return true;
     }
-    const states = [carPark, ...(formerById.get(carPark.id) ?? [])];
-    return states.some((state) => isWithin(SAME_POSITION_METERS, row, state));
+    return statesOf(carPark).some((state) => isWithin(SAME_POSITION_METERS, row, state));
   }
+
+  const isLikely = (row: Sighting, carPark: PrivateCarPark) =>
+    statesOf(carPark).some(
+      (state) => hasName(row, state) && isWithin(SAME_TOWN_METERS, row, state),
+    );
 
   /** Surest first. An id and a name come late: a new row at the top numbers all the others anew. */
   const ways: ((row: Sighting) => PrivateCarPark[])[] = [
     (row) => withId(row).filter((it) => isSurely(row, it)),
     (row) => near(standing, row, SAME_POSITION_METERS).filter((it) => hasName(row, it)),
-    (row) => withId(row).filter((it) => hasName(row, it) && isWithin(SAME_TOWN_METERS, row, it)),
+    (row) => withId(row).filter((it) => isLikely(row, it)),
     (row) =>
       [standing, gone]
         .flatMap((index) => near(index, row, SAME_BLOCK_METERS))

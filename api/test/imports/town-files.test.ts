@@ -48,6 +48,28 @@ onBothDatabases("a town's own file", (engine) => {
     await expect(deps.savedSources.mappingOf("Prøveby pladser")).rejects.toThrow("Saved: none");
   });
 
+  test.each([
+    ["zone", square],
+    ["carPark", point],
+  ])("that is numbered anew leaves staff's edit on its own %s", async (type, shape) => {
+    const { run, edit } = await importer(engine);
+    const numbered = (...spots) =>
+      spots.map((n, at) =>
+        feature({ nr: at + 1, navn: `Plads ${n}`, skilt: "2 timer" }, shape(spot(n))),
+      );
+    const byNumber = { mapping: { ...mapping, idProperty: "nr" } };
+    await run("geojson", numbered(1, 2, 3), byNumber);
+    await edit(type, "proeveby-zones-2", { name: "Torvet" });
+
+    const shifted = numbered(0, 1, 2, 3);
+    const report = await run("geojson", shifted, byNumber);
+    expect(effects(report)).toEqual({ added: 1, kept: 1, unchanged: 2 });
+    expect(report.kept.items[0].differences).toEqual([
+      { field: "name", before: "Plads 2", after: "Torvet" },
+    ]);
+    expect(effects(await run("geojson", shifted, byNumber))).toEqual({ kept: 1, unchanged: 3 });
+  });
+
   test("keeps its zones with an operator that staff have renamed", async () => {
     const { run, edit } = await importer(engine);
     const file = caseFile("bornholm-old-crs.geojson");
@@ -100,6 +122,7 @@ test("a file of points needs no terms, and a neighbour with the same name is ano
     feature({ navn: "P-huset" }, point(at)),
   );
   expect(effects(await run("geojson", both, points))).toEqual({ added: 1, unchanged: 1 });
+  expect(skipCounts(await run("geojson", [...both, both[0]], points))).toEqual({ repeated_id: 1 });
 });
 
 test("a long line is a strip from end to end, around its bends too", async () => {

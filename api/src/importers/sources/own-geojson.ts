@@ -108,6 +108,7 @@ export function ownGeojson(mapping: ZoneMapping, known: ExistingRecords): Layer 
     },
     nameOf,
     idOf: idProperty ? idOf : undefined,
+    renumbers: true,
     read(feature) {
       skipUnlessWanted(feature);
       return feature.isPoint ? readCarPark(feature) : readZone(feature);
