@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { EXAMPLE_CATALOGUE } from "../../dev/examples.ts";
 import { onBothDatabases } from "../../test/support/databases.ts";
 import { generateCatalogue } from "../../test/support/generated-catalogue.ts";
+import { mapFileOf } from "../../test/support/map-file.ts";
 import { samplesBySource } from "../../test/support/publisher-files.ts";
 import { endpoints } from "../src/routers/endpoints.ts";
 import { createFuzzer } from "./support/request-fuzzer.ts";
@@ -50,7 +51,7 @@ function asDescribed(answer, body) {
 onBothDatabases("fuzzed requests", (engine) => {
   const faults = [];
   const log = pino({ level: "error" }, { write: (line) => faults.push(line) });
-  const server = serverForSuite(engine, { parts: { log } });
+  const server = serverForSuite(engine, { env: { KVARTER_MAP_FILE: mapFileOf() }, parts: { log } });
   const { chance, pick, plausible, spoil } = createFuzzer(SEED);
 
   /** Values that name what exists now, so that a request gets past the first refusals. */
