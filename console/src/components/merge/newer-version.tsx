@@ -28,10 +28,10 @@ export function NewerVersion({ type, saved, differences, onDiscard }: Props) {
         )
       }
     >
-      <p>{t(onDiscard ? "newer.waiting" : "newer.shown")}</p>
+      <p className="max-sm:sr-only">{t(onDiscard ? "newer.waiting" : "newer.shown")}</p>
       <div
         tabIndex={0}
-        className="mt-2 flex max-h-[20dvh] flex-wrap gap-x-8 gap-y-2 overflow-y-auto"
+        className="mt-2 flex max-h-16 flex-wrap gap-x-8 gap-y-2 overflow-y-auto sm:max-h-[20dvh]"
       >
         {differences.map((difference) => (
           <FieldChange key={difference.field} type={type} {...difference} />
