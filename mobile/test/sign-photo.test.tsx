@@ -112,7 +112,7 @@ test("a picture that cannot be used says why, and the sign can be typed", async 
   aimAt([], { uri: "file:///400x600" });
   await photograph();
   await expectShown("No text was found");
-  await press("Type it instead");
+  await press("Type it");
   await press("Parking", "radio");
   expect(screen.getByTestId("sign-verdict")).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test("a reading that comes late does not replace what was typed meanwhile", asyn
   camera.recognising = new Promise((resolve) => (finish = resolve));
   await photograph();
   await expectShown("Reading the sign…");
-  await press("Type it instead");
+  await press("Type it");
   await press("No stopping", "radio");
   await act(async () => finish());
   expect(drawing()).toHaveAccessibleName("The sign as entered: No stopping");

@@ -46,7 +46,7 @@ inChromium("reading a sign from a photo", (product) => {
     await press(page, "Read the sign");
     await expectText(page, "The photo is too blurred to read");
 
-    await press(page, "Type it instead");
+    await press(page, "Type it");
     await press(page, "Parking", "radio");
     await page.getByTestId("sign-verdict").waitFor();
   });

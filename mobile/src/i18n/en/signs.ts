@@ -14,7 +14,7 @@ export const signs = {
   photo: {
     take: "Take photo",
     choose: "Choose photo",
-    typeInstead: "Type it instead",
+    typeInstead: "Type it",
     crop: {
       title: "Crop to the pole",
       note: "Drag the corners around all of its signs. The photo stays on your device.",
