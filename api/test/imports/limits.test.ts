@@ -33,6 +33,11 @@ onBothDatabases("a server with a heap of 512 MB", (engine) => {
 test.each([
   ["millions of empty lists", "catalogue", () => `[${"[],".repeat(4e6)}[]]`],
   ["an object of very many keys", "catalogue", () => JSON.stringify({ ...Array(10_001).fill(0) })],
+  [
+    "a new key in every object",
+    "catalogue",
+    () => JSON.stringify(Array.from({ length: 11_000 }, (_, key) => ({ [key]: 0 }))),
+  ],
   ["a row of millions of cells", "car-parks", () => `name;lat;lng\nP${";".repeat(8.1e6)}`],
   ["one row too many", "car-parks", () => `name;lat;lng\n${"P;56,1;9,5\n".repeat(1001)}`],
   [
