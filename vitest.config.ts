@@ -1,10 +1,15 @@
 import { defineConfig } from "vitest/config";
 
-const project = (name: string, include: string[], ...setups: string[]) => ({
+const project = (name: string, include: string[], ...globalSetup: string[]) => ({
   test: {
     name,
     include: include.map((folder) => `${folder}/**/*.test.ts`),
-    globalSetup: ["test/support/scratch.ts", ...setups],
+    globalSetup,
+    setupFiles: ["test/support/compile-cache.ts"],
+    // Node loads the source as it does in `npm start`, and once for each worker. So a test puts
+    // back whatever it changes in a module, and `vi.mock` is not available.
+    experimental: { viteModuleRunner: false, nodeLoader: false },
+    isolate: false,
     testTimeout: 180_000,
     hookTimeout: 180_000,
   },
@@ -12,8 +17,12 @@ const project = (name: string, include: string[], ...setups: string[]) => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: "100%",
+    globalSetup: ["test/support/scratch.ts"],
     projects: [
-      project("unit", ["{core,phrasebook,console,dev}/test"]),
+      project("unit", ["{core,phrasebook,dev}/test"]),
+      // The console's source is written for Vite to load.
+      { test: { name: "console", include: ["console/test/*.test.ts"], isolate: false } },
       project("api", ["api/test", "test/contract"], "test/support/postgres.ts"),
       project(
         "browser",

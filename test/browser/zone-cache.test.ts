@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { chromium } from "playwright-core";
-import { expect, inject, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples.ts";
 import { developmentSites } from "../../dev/server/folders.ts";
+import { launchChromium } from "./support/chromium.ts";
 import { drawnZones, expectCard, tapMap } from "./support/map.ts";
 import { expectText, inChromium } from "./support/product.ts";
 
@@ -47,10 +47,10 @@ inChromium("the zone cache", (product) => {
   });
 
   test("works over plain http, where a page has no files", async () => {
-    const browser = await chromium.launch({
-      executablePath: inject("chromium"),
-      args: ["--host-resolver-rules=MAP kvarter.test 127.0.0.1", "--no-proxy-server"],
-    });
+    const browser = await launchChromium(
+      "--host-resolver-rules=MAP kvarter.test 127.0.0.1",
+      "--no-proxy-server",
+    );
     onTestFinished(() => browser.close());
     const page = await browser.newPage({ locale: "en-GB" });
     await page.addInitScript(() => {

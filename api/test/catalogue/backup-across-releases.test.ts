@@ -1,18 +1,19 @@
 import path from "node:path";
 import { sql } from "kysely";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
 import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
 import { saveBackup, verifiedHeading } from "../../src/db/backup-file.ts";
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
 import { connect } from "../../src/db/connect.ts";
-import { migrate } from "../../src/db/migrate.ts";
+import { MIGRATION_NAMES, migrate } from "../../src/db/migrate.ts";
+import { MIGRATIONS } from "../../src/db/migrations/index.ts";
 import { readSettings } from "../../src/settings.ts";
 import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
 import { everyRow } from "../support/probes.ts";
 
 // A release to come. It adds a table that sorts before the one it refers to, moves a column's data
 // there, adds a column, drops a table and writes to the catalogue.
-vi.mock("../../src/db/migrations/index.ts", async (original) => {
+beforeAll(() => {
   const steps = [
     `create table "aPlates" ("vehicleId" text not null references vehicles (id), plate text)`,
     `insert into "aPlates" select id, plate from vehicles where plate is not null`,
@@ -25,7 +26,9 @@ vi.mock("../../src/db/migrations/index.ts", async (original) => {
   async function up(db) {
     for (const step of steps) await sql.raw(step).execute(db);
   }
-  return { MIGRATIONS: { ...(await original()).MIGRATIONS, "900-to-come": { up } } };
+  MIGRATIONS["900-to-come"] = { up };
+  MIGRATION_NAMES.push("900-to-come");
+  return () => delete MIGRATIONS[MIGRATION_NAMES.pop()];
 });
 
 const newFile = () => path.join(scratchFolder(), "kvarter.backup");

@@ -1,8 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { chromium } from "playwright-core";
 import { afterAll, beforeAll, describe, expect, inject, onTestFinished } from "vitest";
 import { startStack } from "../../../dev/server/stack.ts";
 import { emptyDatabase } from "../../support/databases.ts";
+import { launchChromium } from "./chromium.ts";
 
 const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
 
@@ -20,7 +20,7 @@ export function inChromium(title, suite, { openData = null, env, engine } = {}) 
     beforeAll(async () => {
       const settings = { ...(await emptyDatabase(engine)), ...(await env?.()) };
       product.stack = await startStack({ env: settings, openData });
-      product.browser = await chromium.launch({ executablePath: inject("chromium") });
+      product.browser = await launchChromium();
     });
     afterAll(async () => {
       await product.browser?.close();
