@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { GENERATED_CENTRE } from "../../test/support/generated-catalogue.ts";
 import {
   PlaceIndex,
   Timeline,
@@ -23,6 +24,7 @@ import {
   termsHaveChanged,
 } from "../src/index.ts";
 import { caseZones, instantOf, ruleSetOf, timelineOf } from "./support/case-places.ts";
+import { rectangle } from "./support/rectangles.ts";
 
 const map = new PlaceIndex(Object.values(caseZones));
 const TWO_HOURS = { lat: 56, lng: 9.21 };
@@ -52,6 +54,19 @@ test.each([
   ["a pin beside its kerb", KERB_EDGE, movedBy(KERB_EDGE, 0, 6), false],
 ])("a stay is meant by %s: %#", (_, parked, spot, expected) => {
   expect(isAtStay(stayIn(parked), { spot }, map)).toBe(expected);
+});
+
+test("the next stretch of a kerb goes on with the stay, unless its rules are other ones", () => {
+  const stretch = (id, south, maxMinutes) =>
+    rectangle(id, [-2, south, 2, south + 20], { maxMinutes }, { name: "Amagerbrogade" });
+  const street = new PlaceIndex([
+    stretch("a", -10, 60),
+    stretch("b", 40, 60),
+    stretch("c", -60, 30),
+  ]);
+  const stay = stayAt(placeOf(street, { spot: GENERATED_CENTRE }), instantOf("Tue 13:05"), null);
+  const isAt = (north) => isAtStay(stay, { spot: position(GENERATED_CENTRE, north) }, street);
+  expect([isAt(50), isAt(-50)]).toEqual([true, false]);
 });
 
 test("a car park is not the street beside it", () => {

@@ -1,8 +1,10 @@
+import { rulesFingerprint } from "../editing/same-rules.ts";
 import { metersBetween } from "../geo/measure.ts";
+import type { RuledZone } from "../model/catalogue.ts";
 import type { ParkingSession, Stay } from "../model/driver.ts";
 import { positionErrorMeters, type Spot } from "../place/border.ts";
 import type { PlaceIndex } from "../place/place-index.ts";
-import { placeOf, type PlaceRef } from "../place/place.ts";
+import type { PlaceRef } from "../place/place.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from "../time/instant.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { isBannedAt } from "./checklist.ts";
@@ -44,6 +46,15 @@ const isPin = (spot: Spot) => spot.accuracyMeters === undefined;
 const couldBeAt = (point: Spot, spot: Spot) =>
   metersBetween(point, spot) <= Math.min(positionErrorMeters(spot), SAME_PLACE_METERS);
 
+/** Equal for the stretches of one kerb, which publishers cut at each gateway and side street. */
+const likenessOf = (zones: RuledZone[]) =>
+  JSON.stringify(
+    zones.map(({ name, code, operatorId, kind, gaps, incomplete, rules }) => [
+      [name, code, operatorId, kind, gaps, incomplete],
+      rulesFingerprint(rules),
+    ]),
+  );
+
 /**
  * Whether a look at a place is a look at the stay: close by and in the same zone. A position
  * that has drifted off the car's kerb still is, while a pin means the very ground that it is on.
@@ -52,8 +63,9 @@ export function isAtStay(stay: Stay, wanted: PlaceRef, placeIndex: PlaceIndex): 
   const { spot, carParkId = null } = wanted;
   if (carParkId !== stay.carParkId || metersBetween(stay, spot) > SAME_PLACE_METERS) return false;
   if (carParkId || (!isPin(spot) && couldBeAt(stay, spot))) return true;
-  const zoneAt = (point: Spot) => placeOf(placeIndex, { spot: point }).zoneId;
-  return [stay.zoneId, zoneAt(stay)].includes(zoneAt(spot));
+  const zones = placeIndex.zonesAt(spot);
+  if ((zones[0]?.id ?? null) === stay.zoneId) return true;
+  return likenessOf(zones) === likenessOf(placeIndex.zonesAt(stay));
 }
 
 /** The stay's own place, with any sign or bay that the driver has come with since. */
