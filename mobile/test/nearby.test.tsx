@@ -50,6 +50,17 @@ test("a stay that is not allowed here says so before anything else, and lapses a
   await expectCard("Max 2 hours");
 });
 
+test("the detail follows the stay, and lets go of it when it is cleared", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  await press("Now · Tue 10:00");
+  await press("Weekend", "radio");
+  await press("Show this stay");
+  await press(/^Example paid zone, /);
+  expect(await screen.findByTestId("stay-estimate")).toHaveTextContent(/until Mon 08:00/);
+  await fireEvent.press(screen.getByText("Back to now"));
+  expect(screen.getByTestId("stay-estimate")).toHaveTextContent(/until 12:00/);
+});
+
 describe("where the car stands, a chosen stay", () => {
   async function stayOn(from, until) {
     await skipTo(tuesday(from));

@@ -1,3 +1,4 @@
+import { staysUnknown } from "@kvarter/core";
 import type { CardFacts, Instant, Source, Status } from "@kvarter/core";
 import type { Vocabulary } from "./english.ts";
 import { quantityPhrases } from "./quantities.ts";
@@ -55,11 +56,10 @@ export function cardPhrases(words: Vocabulary) {
     }
   }
 
-  function follows({ at, terms, next, doubts }: CardFacts): string | null {
+  function follows(facts: CardFacts): string | null {
+    const { at, terms, next, doubts } = facts;
     if (!next) return terms.status === "no_data" || doubts.length > 0 ? null : say.steady;
-    // "Rules not known from 18:00" would suggest that they are known until then.
-    const nothingKnownNext = next.terms.status === "unknown" && next.terms.rules.length === 0;
-    if (terms.status === "unknown" && nothingKnownNext) return null;
+    if (staysUnknown(facts)) return null;
     if (terms.status === "free" || terms.reservedFor) {
       return `${until(next.start, at)}, ${say.thereafter(summary(next.terms))}`;
     }

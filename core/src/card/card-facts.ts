@@ -32,6 +32,11 @@ export interface CardFacts extends Caveats {
   laterRestriction: ComingTerms | null;
 }
 
+/** "Rules not known from 18:00" would suggest that they are known until then. */
+export function staysUnknown({ terms, next }: CardFacts): boolean {
+  return terms.status === "unknown" && next?.terms.status === "unknown" && !next.terms.rules[0];
+}
+
 function keyFigure(
   { status, priceRule }: Terms,
   { moveBy }: StayPlan,

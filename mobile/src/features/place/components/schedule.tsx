@@ -1,4 +1,5 @@
-import { holidayOn, wallClock, weekdayOf, type CardFacts, type Timeline } from "@kvarter/core";
+import { holidayOn, staysUnknown, wallClock, weekdayOf } from "@kvarter/core";
+import type { CardFacts, Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { FactGrid } from "@/components/facts";
@@ -21,7 +22,9 @@ function wellBroken(text: string): string {
   return text.replaceAll(", ", ",\n").replace(/ (?=\d\d:)/, "\u00A0");
 }
 
-export function NowAndNext({ cardFacts: { at, terms, next, doubts }, previewing }: ScheduleProps) {
+export function NowAndNext({ cardFacts, previewing }: ScheduleProps) {
+  const { at, terms, doubts } = cardFacts;
+  const next = staysUnknown(cardFacts) ? null : cardFacts.next;
   const { t } = useTranslation("place");
   const phrases = usePhrases();
   const steady = t(doubts.length > 0 ? "schedule.noKnownChange" : "schedule.noChange");

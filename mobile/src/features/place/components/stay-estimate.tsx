@@ -14,7 +14,7 @@ import { useNarrow } from "@/hooks/use-screen-size";
 import { useViewedTime } from "@/state/viewed-time";
 import { statusLook } from "@/theme/status-look";
 
-/** Opens on the stay that is chosen on the map, if there is one. */
+/** Follows the stay that is chosen on the map, until another is chosen here. */
 export function StayEstimate({
   timeline,
   cardFacts,
@@ -27,10 +27,11 @@ export function StayEstimate({
   const phrases = usePhrases();
   const { lengths, first } = lengthsToQuote(cardFacts);
   const offered = useNarrow() ? lengths.slice(0, -1) : lengths;
-  const [chosenLength, setChosenLength] = useState<number | null>(null);
-  const [chosenEnd, setChosenEnd] = useState<Instant | null>(useViewedTime().until);
+  const { until } = useViewedTime();
+  const [chosen, choose] = useState<{ minutes?: number; end?: Instant } | null>(null);
+  const chosenEnd = chosen ? (chosen.end ?? null) : until;
   const [picking, setPicking] = useState(false);
-  const minutes = lengths.find((length) => length === chosenLength) ?? first;
+  const minutes = lengths.find((length) => length === chosen?.minutes) ?? first;
   const untilChosen = chosenEnd !== null && chosenEnd > at;
   const end = untilChosen ? chosenEnd : at + minutes * MINUTE_MS;
   const { cost, overstay } = quoteStay(timeline, at, end, stay);
@@ -85,11 +86,9 @@ export function StayEstimate({
             { value: "until", label: t("stay.until") },
           ]}
           value={untilChosen ? "until" : minutes}
-          onChange={(choice) => {
-            if (choice === "until") return setPicking(true);
-            setChosenLength(choice);
-            setChosenEnd(null);
-          }}
+          onChange={(choice) =>
+            choice === "until" ? setPicking(true) : choose({ minutes: choice })
+          }
         />
         {explanation()}
       </Section>
@@ -99,7 +98,7 @@ export function StayEstimate({
           value={end}
           min={at + MINUTE_MS}
           max={at + HORIZON_MS}
-          onPick={setChosenEnd}
+          onPick={(end) => choose({ end })}
           onClose={() => setPicking(false)}
         />
       )}
