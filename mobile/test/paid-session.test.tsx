@@ -9,9 +9,11 @@ import { setPosition } from "./support/fake-location";
 import { notifications } from "./support/fake-notifications";
 import {
   arrive,
+  confirmParking,
   exampleWith,
   expectShown,
   northOf,
+  openFor,
   parkFromMap,
   remindersDue,
   remindersShown,
@@ -196,4 +198,36 @@ test("a driver without the plan sees their stay on the Parking tab, and can leav
   await expectShown("You are not parked");
   await press("Undo");
   await expectShown("Arrived 13:05");
+});
+
+test("a car that is back the next morning has yet to be paid for", async () => {
+  await arrive({ spot: EXAMPLE_SPOTS.paid, time: "16:00" });
+  await press("Checklist");
+  await press(/Pay Example/, "checkbox");
+  await skipTo(wednesday("09:00"));
+  await press("I arrived just now");
+  expect(screen.getByRole("checkbox", { name: /Pay Example/ })).not.toBeChecked();
+});
+
+test("parking elsewhere says to stop the payment", async () => {
+  await parkAndPay();
+  await openFor("ParkHere", { spot: EXAMPLE_SPOTS.twoHours });
+  await expectShown(/Example paid zone\. Stop any payment there\.$/);
+});
+
+test("a car park's closing time is on the checklist, on Park here and in the session", async () => {
+  const privateCarParks = EXAMPLE_CATALOGUE.privateCarParks.map((carPark) => ({
+    ...carPark,
+    openHours: "07:00-22:00",
+  }));
+  const place = { spot: EXAMPLE_SPOTS.carPark, carParkId: "example-car-park" };
+  await arrive({ spot: place.spot, catalogue: { ...EXAMPLE_CATALOGUE, privateCarParks } });
+  await openFor("Checklist", place);
+  await expectShown("Closes 22:00");
+  await press("Back");
+  await openFor("ParkHere", place);
+  await expectShown("Closes 22:00");
+  await confirmParking();
+  await skipTo(tuesday("22:30"));
+  await expectShown("Closed now · opens Wed 07:00");
 });

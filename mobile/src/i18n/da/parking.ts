@@ -15,6 +15,7 @@ export const parking: typeof english = {
     title: "Parkér her",
     movePin: "Tryk på kortet, hvis bilen holder et andet sted.",
     replaces: "Afslutter din nuværende parkering: {{place}}",
+    replacesPaid: "Afslutter din nuværende parkering: {{place}}. Stop betalingen der.",
     atOnce: "Du får påmindelsen nu og ikke senere",
     unreminded: "Du får ingen påmindelse",
     noLimit: "Ingen tidsbegrænsning forude",

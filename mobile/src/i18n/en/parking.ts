@@ -13,6 +13,7 @@ export const parking = {
     title: "Park here",
     movePin: "Tap the map if the car is somewhere else.",
     replaces: "This ends your current parking: {{place}}",
+    replacesPaid: "This ends your current parking: {{place}}. Stop any payment there.",
     atOnce: "You will be reminded now, and not later",
     unreminded: "You will get no reminder",
     noLimit: "No time limit ahead",

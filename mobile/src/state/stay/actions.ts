@@ -20,6 +20,7 @@ import { currentSession, useParking } from "./store";
 const NO_STAY = { stay: null, ticks: [], termsChanged: false, left: null };
 
 const DISC_TICKS: string[] = ["set_disc", "set_disc_ahead"] satisfies ChecklistKind[];
+const PAYMENT_TICKS: string[] = ["pay", "register", "registration"] satisfies ChecklistKind[];
 
 function queueChange({ id }: ParkingSession, body: Partial<ParkingSession>) {
   queueWrite({ method: "PATCH", path: `/sessions/${id}`, body, ifPresent: true });
@@ -32,10 +33,13 @@ function endSession(session: ParkingSession, summary: Partial<ParkingSession> = 
   changeEnded((sessions) => [{ ...session, ...ending }, ...sessions]);
 }
 
-/** A disc that was set to another time has yet to be set. */
+/** A disc that was set to another time has yet to be set, and a later arrival to be paid for. */
 function ticksKept(ticks: string[], before: Stay, after: Stay): string[] {
-  if (before.discTime === null || before.discTime === after.discTime) return ticks;
-  return ticks.filter((kind) => !DISC_TICKS.includes(kind));
+  const undone = [
+    ...(before.discTime !== null && before.discTime !== after.discTime ? DISC_TICKS : []),
+    ...(Date.parse(after.startedAt) > Date.parse(before.startedAt) ? PAYMENT_TICKS : []),
+  ];
+  return undone.length > 0 ? ticks.filter((kind) => !undone.includes(kind)) : ticks;
 }
 
 /** The new stay takes the place of any other. */

@@ -6,6 +6,7 @@ import { QuestionDialog } from "@/components/overlay";
 import { RemarkLine } from "@/components/remark-line";
 import { Column } from "@/components/stack";
 import { usePhrases } from "@/hooks/use-phrases";
+import { ClosingLine } from "@/shared/place/closing-line";
 import { SmallPrint } from "@/shared/place/small-print";
 import { ArrivalRow } from "@/shared/stay/arrival-row";
 import { OtherVehicleLine, TermsChangedNotice } from "@/shared/stay/stay-notices";
@@ -43,6 +44,7 @@ export function StayChecklist({ list, now }: { list: StayChecklistState; now: In
       <Column>
         {place.stay && <TermsChangedNotice stay={place.stay} now={now} />}
         <TooLateNotice times={plan} now={now} onArrive={setArrival} />
+        <ClosingLine place={place} at={now} />
         {neighbour && (
           <RemarkLine
             tone="caution"

@@ -9,6 +9,7 @@ import { Page } from "@/components/page";
 import { Column } from "@/components/stack";
 import { useNow } from "@/hooks/use-now";
 import { usePhrases } from "@/hooks/use-phrases";
+import { ClosingLine } from "@/shared/place/closing-line";
 import { DoubtsNotice } from "@/shared/place/doubts-notice";
 import { SmallPrint } from "@/shared/place/small-print";
 import { StatusBadge } from "@/shared/place/status-badge";
@@ -75,6 +76,7 @@ export function RunningSession({ session }: { session: ParkingSession }) {
           <LimitEndedNotice times={times} now={now} />
         )}
         <BanAheadLine stay={session} now={now} />
+        {place && <ClosingLine place={place} at={now} />}
         {caveats?.doubts.length ? (
           <DoubtsNotice caveats={caveats} />
         ) : (

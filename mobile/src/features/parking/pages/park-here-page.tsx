@@ -1,4 +1,5 @@
 import { caveatsAt, weightiestNeighbour, type Place } from "@kvarter/core";
+import { paymentHasBegun, timesOf } from "@kvarter/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -10,8 +11,10 @@ import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useNow } from "@/hooks/use-now";
 import { usePhrases } from "@/hooks/use-phrases";
+import { useShort } from "@/hooks/use-screen-size";
 import type { PageProps } from "@/navigation/routes";
 import { MiniMap } from "@/shared/map/mini-map";
+import { ClosingLine } from "@/shared/place/closing-line";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
 import { DoubtsNotice } from "@/shared/place/doubts-notice";
 import { SmallPrint } from "@/shared/place/small-print";
@@ -55,6 +58,16 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
   const neighbour = place && !asking && weightiestNeighbour(place, place.placeIndex, now);
   const remindersOff = obstacle === "denied" || obstacle === "failed";
   const reminderNotice = draft?.planned && obstacle && <ReminderNotice obstacle={obstacle} />;
+  // On a short screen the map would push the price and the limit out of view.
+  const short = useShort();
+  const map = (
+    <Column gap="sm">
+      <MiniMap spot={place?.spot ?? spot} onMove={setSpot} />
+      <Text variant="note" ink="quiet">
+        {t("start.movePin")}
+      </Text>
+    </Column>
+  );
 
   function moveTo({ spot, carPark }: Place) {
     setSpot(spot);
@@ -86,7 +99,10 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
             <RemarkLine
               tone="caution"
               icon="swap-horizontal-outline"
-              text={t("start.replaces", { place: runningName })}
+              text={t(
+                paymentHasBegun(timesOf(running), now) ? "start.replacesPaid" : "start.replaces",
+                { place: runningName },
+              )}
             />
           )}
           {draft?.planned && remindersOff && (
@@ -124,12 +140,7 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
           />
         )}
         {hasCarLeft && whichSpot?.value !== null && <HasCarLeft {...hasCarLeft} now={now} />}
-        <Column gap="sm">
-          <MiniMap spot={place?.spot ?? spot} onMove={setSpot} />
-          <Text variant="note" ink="quiet">
-            {t("start.movePin")}
-          </Text>
-        </Column>
+        {!short && map}
         {neighbour && (
           <NoticeLine
             tone="caution"
@@ -149,7 +160,9 @@ export function ParkHerePage({ route, navigation }: PageProps<"ParkHere">) {
           <StayFacts stay={draft.stay} timeline={place.timeline} now={now} />
         )}
         {allowed && <BanAheadLine stay={draft.stay} now={now} />}
+        {place && allowed && <ClosingLine place={place} at={now} />}
         {place && allowed && <SmallPrint place={place} at={now} />}
+        {short && map}
         {place && draft?.times.moveBy === null && !draft.planned && (
           <PositionOnlyNotice {...draft} downloaded={hasRules(place)} />
         )}
