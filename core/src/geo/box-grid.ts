@@ -1,51 +1,57 @@
 import type { Bounds } from "../model/geometry.ts";
 
-/** Squares of about 110 by 60 m. */
-const SQUARES_PER_DEGREE = 1000;
-
-const squareOf = (degrees: number) => Math.floor(degrees * SQUARES_PER_DEGREE);
-
-/** Small boxes, hashed by the squares that they touch. A point takes one step, where a tree takes many. */
-export class BoxGrid {
+/** Boxes of like size, hashed by the squares that they touch. A point takes one step, where a tree takes many. */
+export class BoxGrid<Item extends { box: Bounds }> {
+  private readonly items: readonly Item[];
+  private readonly squaresPerDegree: number;
   private readonly sides: Float64Array;
+  private readonly lastBucket: number;
   private readonly bucketStarts: Uint32Array;
   private readonly filed: Uint32Array;
 
-  constructor(boxes: readonly Bounds[]) {
-    this.sides = new Float64Array(4 * boxes.length);
-    boxes.forEach((box, index) => this.sides.set(box, 4 * index));
-    const eachFiling = (file: (bucket: number, index: number) => void) =>
-      boxes.forEach(([west, south, east, north], index) => {
-        for (let column = squareOf(west); column <= squareOf(east); column++) {
-          for (let row = squareOf(south); row <= squareOf(north); row++) {
-            file(this.bucketOf(column, row), index);
-          }
+  constructor(items: readonly Item[], squaresPerDegree: number) {
+    this.items = items;
+    this.squaresPerDegree = squaresPerDegree;
+    this.sides = new Float64Array(4 * items.length);
+    const squareOf = (degrees: number) => Math.floor(degrees * squaresPerDegree);
+    const hashes: number[] = [];
+    const owners: number[] = [];
+    items.forEach(({ box }, index) => {
+      this.sides.set(box, 4 * index);
+      for (let column = squareOf(box[0]); column <= squareOf(box[2]); column++) {
+        for (let row = squareOf(box[1]); row <= squareOf(box[3]); row++) {
+          hashes.push(hashOf(column, row));
+          owners.push(index);
         }
-      });
+      }
+    });
 
     // A counting sort: find where each bucket ends, then fill it backwards.
-    const starts = (this.bucketStarts = new Uint32Array(2 * boxes.length + 2));
-    eachFiling((bucket) => starts[bucket]!++);
+    const last = (this.lastBucket = (1 << (32 - Math.clz32(hashes.length))) - 1);
+    const starts = (this.bucketStarts = new Uint32Array(last + 2));
+    for (const hash of hashes) starts[hash & last]!++;
     for (let bucket = 1; bucket < starts.length; bucket++) starts[bucket]! += starts[bucket - 1]!;
-    this.filed = new Uint32Array(starts[starts.length - 1]!);
-    eachFiling((bucket, index) => (this.filed[--starts[bucket]!] = index));
+    this.filed = new Uint32Array(hashes.length);
+    hashes.forEach((hash, index) => (this.filed[--starts[hash & last]!] = owners[index]!));
   }
 
-  /** The numbers of the boxes that hold the point. One may come twice. */
-  at(lng: number, lat: number): number[] {
-    const found: number[] = [];
-    const { sides, filed, bucketStarts } = this;
-    const bucket = this.bucketOf(squareOf(lng), squareOf(lat));
-    for (let i = bucketStarts[bucket]!; i < bucketStarts[bucket + 1]!; i++) {
+  /** Calls `visit` for each item whose box holds the point. One may come twice. */
+  visitAt<Found>(
+    lng: number,
+    lat: number,
+    visit: (item: Item, lng: number, lat: number, found: Found) => void,
+    found: Found,
+  ) {
+    const { sides, filed, bucketStarts, squaresPerDegree } = this;
+    const hash = hashOf(Math.floor(lng * squaresPerDegree), Math.floor(lat * squaresPerDegree));
+    const bucket = hash & this.lastBucket;
+    for (let i = bucketStarts[bucket]!, end = bucketStarts[bucket + 1]!; i < end; i++) {
       const at = 4 * filed[i]!;
       if (lng < sides[at]! || lat < sides[at + 1]! || lng > sides[at + 2]! || lat > sides[at + 3]!)
         continue;
-      found.push(filed[i]!);
+      visit(this.items[filed[i]!]!, lng, lat, found);
     }
-    return found;
-  }
-
-  private bucketOf(column: number, row: number): number {
-    return ((Math.imul(column, 73_856_093) + row) & 0x3fffffff) % (this.bucketStarts.length - 1);
   }
 }
+
+const hashOf = (column: number, row: number) => (Math.imul(column, 0x9e3779b1) >>> 8) + row;

@@ -8,12 +8,17 @@ const [UNTRIED, OUTSIDE, INSIDE, ON_EDGE] = [0, 1, 2, 3];
 /** A shape under a grid. One ray settles the whole of any square that no edge passes through. */
 export class LargeShape {
   private readonly exact: Shape;
-  private readonly box: Bounds;
+  private readonly west: number;
+  private readonly south: number;
+  private readonly columnsPerDegree: number;
+  private readonly rowsPerDegree: number;
   private readonly squares = new Uint8Array(SIDE * SIDE);
 
   constructor(part: OutlinePart, box: Bounds) {
     this.exact = new Shape(part);
-    this.box = box;
+    [this.west, this.south] = box;
+    this.columnsPerDegree = (SIDE - 1) / (box[2] - box[0]);
+    this.rowsPerDegree = (SIDE - 1) / (box[3] - box[1]);
     for (const ring of part) {
       for (let i = 1; i < ring.length; i++) {
         const [west, south, east, north] = boundsOfRings([[ring[i - 1]!, ring[i]!]]);
@@ -37,9 +42,8 @@ export class LargeShape {
   }
 
   private squareOf(lng: number, lat: number): number {
-    const { box } = this;
-    const column = Math.floor(((lng - box[0]) / (box[2] - box[0])) * (SIDE - 1));
-    const row = Math.floor(((lat - box[1]) / (box[3] - box[1])) * (SIDE - 1));
+    const column = Math.floor((lng - this.west) * this.columnsPerDegree);
+    const row = Math.floor((lat - this.south) * this.rowsPerDegree);
     return row * SIDE + column;
   }
 }
