@@ -75,6 +75,7 @@ onBothDatabases("the server's verbs", (engine) => {
     const driver = calling(token);
     await driver.post("/sessions", { lat: 55.675912, lng: 12.569123 });
     await driver.post("/sessions", Buffer.from('{"lat": 55.675912,'));
+    await calling().post("/zones/square", { format: 2, square: "390/3095" });
     await driver.get(`/nowhere/${email}?token=${token}`);
     const receipt = `local-receipt:${user.id}`;
     expect((await driver.post("/account/receipt", { receipt })).status).toBe(400);
@@ -82,7 +83,7 @@ onBothDatabases("the server's verbs", (engine) => {
     process.kill(child.pid, "SIGTERM");
     const { stdout, stderr } = await child;
     expect(stdout + stderr).toContain('"route":"/sessions","status":201');
-    for (const secret of [email, token, user.id, "55.6759", "12.5691", "192.0.2.7"]) {
+    for (const secret of [email, token, user.id, "55.6759", "12.5691", "390/3095", "192.0.2.7"]) {
       expect(stdout + stderr).not.toContain(secret);
     }
     expect(stdout + stderr).not.toMatch(new RegExp(`\\b${code}\\b`));

@@ -1,4 +1,5 @@
 import { accountRepositories, accountServices } from "@kvarter/api/container/accounts";
+import * as sync from "@kvarter/api/controllers/sync";
 import { migrate } from "@kvarter/api/db/migrate";
 import { Refusal } from "@kvarter/api/errors";
 import { authorize, runController } from "@kvarter/api/http/dispatch";
@@ -49,10 +50,17 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     query: Joi.object({ format: Joi.number().required(), since: Joi.string().isoDate().allow("") }),
     handle: (_services, { query }) => zones.page(query.since),
   };
+  const squareEndpoint = {
+    method: "post",
+    path: "/zones/square",
+    access: "public",
+    body: sync.square.body,
+    handle: (_services, { body }) => zones.square(body.square),
+  };
 
   async function route({ method, path, body, token }) {
     const [pathname, search] = path.split("?");
-    for (const endpoint of [zonesEndpoint, ...driverEndpoints]) {
+    for (const endpoint of [zonesEndpoint, squareEndpoint, ...driverEndpoints]) {
       const found = endpoint.method === method.toLowerCase() && match(endpoint.path)(pathname);
       if (!found) continue;
       const { status, answer } = await runController(deps, endpoint, {

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { SYNC_FORMAT, attachRules } from "@kvarter/core";
+import { SYNC_FORMAT, attachRules, partInSquare } from "@kvarter/core";
 
 const KINDS = ["operators", "zones", "privateCarParks"];
 const FIRST_STAMP = Date.parse("2027-01-01T00:00:00Z");
 
-/** A catalogue that answers `GET /zones` as the server does, and that a test can edit. */
+/** A catalogue that gives pages and squares as the server does, and that a test can edit. */
 export function createZoneFeed(catalogue, pageSize) {
   /** The latest change to each record, oldest first. A removal has no `record`. */
   const changes = new Map();
@@ -34,10 +34,10 @@ export function createZoneFeed(catalogue, pageSize) {
     save(given);
   }
 
-  function page(since) {
+  function page(since, size = pageSize) {
     const after = since ? Date.parse(since) : 0;
     const waiting = [...changes.values()].filter(({ stamp }) => stamp > after);
-    const taken = waiting.slice(0, pageSize);
+    const taken = waiting.slice(0, size);
     const lists = () => Object.fromEntries(KINDS.map((kind) => [kind, []]));
     const answer = { ...lists(), rules: [], removed: lists() };
     for (const { kind, id, record, stamp } of taken) {
@@ -54,6 +54,12 @@ export function createZoneFeed(catalogue, pageSize) {
     return { ...answer, format: SYNC_FORMAT, catalogueId, next, more };
   }
 
+  const square = (name) => ({
+    ...partInSquare(page("", Infinity), name),
+    format: SYNC_FORMAT,
+    edition: `${catalogueId}_${clock}`,
+  });
+
   replace(catalogue);
-  return { save, remove, replace, page };
+  return { save, remove, replace, page, square };
 }

@@ -13,6 +13,7 @@ import { history } from "../services/catalogue/history.ts";
 import { journal } from "../services/catalogue/journal.ts";
 import { municipalities } from "../services/catalogue/municipalities.ts";
 import { sharedRules } from "../services/catalogue/shared-rules.ts";
+import { syncFeed } from "../services/catalogue/sync-feed.ts";
 import { importThreads } from "../services/imports/import-threads.ts";
 import { lazyImporter } from "../services/imports/lazy-importer.ts";
 import { savedSources } from "../services/imports/saved-sources.ts";
@@ -41,6 +42,7 @@ const services = {
   savedSources: asFunction(savedSources).singleton(),
   municipalities: asFunction(municipalities).singleton(),
   sharedRules: asFunction(sharedRules).singleton(),
+  syncFeed: asFunction(syncFeed).singleton(),
   mapSketch: asValue<MapSketch | null>(null),
   downloadPolicy: asValue(DOWNLOAD_POLICY),
   importThreads: asFunction(importThreads)

@@ -51,3 +51,6 @@ export class RawAnswer {
     this.headers = headers;
   }
 }
+
+/** JSON that is text, or bytes in gzip. Those are unpacked for a caller that cannot take them. */
+export class PackedAnswer extends RawAnswer {}

@@ -1,20 +1,17 @@
-import { wallClock } from "@kvarter/core";
-import { syncPageSchema } from "@kvarter/core/wire";
+import { SQUARE_NAME } from "@kvarter/core";
+import { syncPageSchema, syncSquareSchema } from "@kvarter/core/wire";
 import Joi from "joi";
 import { readCursor, type SyncCursor } from "../services/catalogue/sync-cursor.ts";
-import { inFormat1 } from "../services/catalogue/sync-format-1.ts";
-import { controller } from "./controller.ts";
+import { PackedAnswer, controller } from "./controller.ts";
 
 const NOT_A_CURSOR = { custom: "since must be an ISO time, or the `next` of an earlier page" };
+
+const format = Joi.number().integer().description("The newest format that you can read.");
 
 export const changes = controller({
   summary: "Zones, rules, operators and car parks that changed since a time, one page at a time",
   query: Joi.object<{ format: number; since?: SyncCursor }>({
-    format: Joi.number()
-      .integer()
-      .min(1)
-      .default(1)
-      .description("The newest format that you can read."),
+    format: format.min(1).default(1),
     since: Joi.string()
       .max(80)
       .empty("")
@@ -22,8 +19,20 @@ export const changes = controller({
       .description("An ISO time or the last page's `next`. Leave it out to get everything."),
   }),
   answer: syncPageSchema,
-  async handle({ catalogueReader, now }, { query }) {
-    const page = await catalogueReader.changesSince(query.since);
-    return query.format === 1 ? inFormat1(page, wallClock(now()).day) : page;
-  },
+  handle: async ({ syncFeed }, { query }) =>
+    new PackedAnswer(await syncFeed.page(query.format, query.since)),
+});
+
+export const square = controller({
+  summary: "All that bears on the points in one square of 2 km, ahead of a full sync",
+  // In an address, the square would end up in a proxy's log.
+  body: Joi.object<{ format: number; square: string }>({
+    format: format.min(2).required(),
+    square: Joi.string()
+      .pattern(SQUARE_NAME)
+      .message("square must be a column and a row, such as 390/3095")
+      .required(),
+  }).example({ format: 2, square: "390/3095" }),
+  answer: syncSquareSchema,
+  handle: async ({ syncFeed }, { body }) => new PackedAnswer(await syncFeed.square(body.square)),
 });

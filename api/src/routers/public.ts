@@ -5,6 +5,7 @@ import { endpoint } from "./endpoint.ts";
 
 export const publicEndpoints = [
   endpoint("get", "/zones", "public", sync.changes),
+  endpoint("post", "/zones/square", "public", sync.square),
   endpoint("get", "/map/style.json", "public", backdrop.style),
   endpoint("get", "/map/layers/:layer", "public", backdrop.layer),
   endpoint("get", "/map/tiles/:z/:x/:y", "public", backdrop.tile),

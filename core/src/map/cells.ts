@@ -66,15 +66,19 @@ function cellsReaching(grids: Grid[], [west, south, east, north]: Bounds): strin
   return cells;
 }
 
-export function cellOfZone(zone: Zone): string {
-  const bounds = boundsOf(zone.polygon);
+function cellOfBox(grids: Grid[], bounds: Bounds): string {
   const [west, south, east, north] = bounds;
-  const home = [...(isKerb(zone) ? KERB_GRIDS : []), ...AREA_GRIDS].find(
-    ({ width, height }) => east - west <= width && north - south <= height,
-  );
+  const home = grids.find(({ width, height }) => east - west <= width && north - south <= height);
   const { lat, lng } = centreOf(bounds);
   return home ? cellAt(home, lng, lat) : NATIONAL_CELL;
 }
+
+export function cellOfZone(zone: Zone): string {
+  return cellOfBox(isKerb(zone) ? ALL_GRIDS : AREA_GRIDS, boundsOf(zone.polygon));
+}
+
+/** The cell of a zone with these bounds, unless it is a kerb. */
+export const cellOfArea = (bounds: Bounds) => cellOfBox(AREA_GRIDS, bounds);
 
 export function cellOfCarPark({ location }: PrivateCarPark): string {
   return cellAt(CAR_PARK_GRID, location.lng, location.lat);
@@ -87,6 +91,17 @@ export function cellsAround(spot: Spot): string[] {
     NATIONAL_CELL,
     ...cellsReaching(AREA_GRIDS, boundsAround(spot, doubt + AREA_REACH_METERS)),
     ...cellsReaching(KERB_GRIDS, boundsAround(spot, Math.min(doubt, LONGEST_KERB_REACH_METERS))),
+  ];
+}
+
+/** The cells that hold all that bears on any exact point within the bounds. */
+export function cellsOver(bounds: Bounds): string[] {
+  const [west, south, east, north] = bounds;
+  const { width, height } = grid("area", AREA_REACH_METERS);
+  return [
+    NATIONAL_CELL,
+    ...cellsReaching(AREA_GRIDS, [west - width, south - height, east + width, north + height]),
+    ...cellsReaching(KERB_GRIDS, bounds),
   ];
 }
 

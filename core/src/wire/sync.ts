@@ -17,3 +17,10 @@ export const syncPageSchema = v.object({
   more: v.boolean(),
 });
 export type SyncPage = v.InferOutput<typeof syncPageSchema>;
+
+/** The answer to `POST /zones/square`. */
+export const syncSquareSchema = v.object({
+  ...v.pick(syncPageSchema, ["format", "zones", "rules", "operators", "privateCarParks"]).entries,
+  edition: v.pipe(text, v.description("Only squares of the same edition fit together.")),
+});
+export type SyncSquare = v.InferOutput<typeof syncSquareSchema>;

@@ -16,7 +16,9 @@ export function headReader(db: Db) {
     .compile();
   return async () => {
     const { catalogueId, stamp, id, mark } = (await db.executeQuery(query)).rows[0]!;
-    return { catalogueId, stamp, latest: { id: id ?? 0, mark: mark ?? 0 } };
+    // No two states of the catalogue share an edition, even across a restore or a winding back.
+    const edition = `${catalogueId}_${stamp}.${mark ?? 0}`;
+    return { catalogueId, stamp, edition, latest: { id: id ?? 0, mark: mark ?? 0 } };
   };
 }
 

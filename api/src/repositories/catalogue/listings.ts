@@ -29,6 +29,11 @@ export function needs(attention: Attention, today: CalendarDay) {
   return sql<SqlBool>`("lapsedFrom" <= ${date} and coalesce("lapsedUntil", ${date}) >= ${date})`;
 }
 
+const SIDES = ["west", "south", "east", "north"] as const;
+
+const boundsOfRow = (row: Record<(typeof SIDES)[number], number | null>) =>
+  SIDES.map((side) => row[side]) as Bounds;
+
 function meets([west, south, east, north]: Bounds) {
   return sql<SqlBool>`east >= ${west} and west <= ${east} and north >= ${south} and south <= ${north}`;
 }
@@ -55,16 +60,23 @@ export function pageOfIds(db: Db, type: RecordType, query: ZoneQuery, today: Cal
 const SHORT_ZONE = 0.005;
 
 /** A short zone that reaches the bounds begins just south of them, and tall zones are few. */
-export function zonesIn(db: Db, bounds: Bounds, { onlyApproximate = false } = {}) {
+export async function zonesIn(
+  db: Db,
+  bounds: Bounds,
+  { onlyApproximate = false, longerThanDegrees = 0 } = {},
+) {
+  const isLong = sql<SqlBool>`(east - west > ${longerThanDegrees} or north - south > ${longerThanDegrees})`;
   const zones = listed(db, "zone")
-    .select("id")
+    .select(["id", ...SIDES])
     .where(meets(bounds))
+    .$if(longerThanDegrees > 0, (query) => query.where(isLong))
     .$if(onlyApproximate, (query) => query.where(hasShortcoming("approximate")));
-  return zones
+  const rows = await zones
     .where(sql<SqlBool>`north - south <= ${sql.lit(SHORT_ZONE)}`)
     .where("south", ">=", bounds[1] - SHORT_ZONE)
     .unionAll(zones.where(sql<SqlBool>`north - south > ${sql.lit(SHORT_ZONE)}`))
     .execute();
+  return rows.map((row) => ({ id: row.id, bounds: boundsOfRow(row) }));
 }
 
 export async function largestZonesIn(
@@ -115,12 +127,10 @@ export function placesAddedBy(db: Db, origin: string) {
 
 export async function zoneBoxesFrom(db: Db, origin: string) {
   const rows = await listed(db, "zone")
-    .select(["id", "name", "west", "south", "east", "north"])
+    .select(["id", "name", ...SIDES])
     .where("origin", "=", origin)
     .execute();
-  return rows.map(({ id, name, west, south, east, north }) => {
-    return { id, name, bounds: [west, south, east, north] as Bounds };
-  });
+  return rows.map((row) => ({ id: row.id, name: row.name, bounds: boundsOfRow(row) }));
 }
 
 export function placesOf(db: Db, operatorId: string, limit: number) {

@@ -47,6 +47,11 @@ export async function readRecords<Type extends RecordType>(db: Db, type: Type, i
   }));
 }
 
+/** As `readRecords`, but as they are stored. */
+export function storedRecords(db: Db, type: RecordType, ids?: string[]) {
+  return ofType(db, type, ids).selectAll().where("body", "is not", null).execute();
+}
+
 /** The records behind some listings, in the same order. */
 export async function recordsOf<Type extends RecordType>(
   db: Db,

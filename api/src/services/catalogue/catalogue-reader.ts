@@ -1,67 +1,18 @@
-import {
-  SYNC_FORMAT,
-  WORST_ACCURACY_METERS,
-  boundsAround,
-  positionErrorMeters,
-} from "@kvarter/core";
-import type { Bounds, Catalogue, Spot, SyncPage } from "@kvarter/core";
-import type { ExportedProvenance, PrivateCarPark } from "@kvarter/core";
+import { WORST_ACCURACY_METERS, boundsAround, positionErrorMeters } from "@kvarter/core";
+import type { Bounds, Catalogue, ExportedProvenance, PrivateCarPark, Spot } from "@kvarter/core";
 import { chunk, takeRightWhile } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
-import type { RecordRow, Stamp } from "../../db/catalogue-tables.ts";
+import type { RecordRow } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
 import { operatorNames, stepsOf } from "../../repositories/catalogue/changes.ts";
-import { hasChange, headReader } from "../../repositories/catalogue/head.ts";
 import { zoneBoxesFrom, zonesIn } from "../../repositories/catalogue/listings.ts";
-import { isoOf, operatorsAfter, readRecords } from "../../repositories/catalogue/records.ts";
+import { deletedByStaff, isoOf, readRecords } from "../../repositories/catalogue/records.ts";
 import { recordsAfter, recordsOf } from "../../repositories/catalogue/records.ts";
-import { deletedByStaff } from "../../repositories/catalogue/records.ts";
 import { provenanceOf } from "./merge-exported.ts";
-import { BEGINNING, WHOLE_WRITE, cursorText, type SyncCursor } from "./sync-cursor.ts";
-
-/** A phone parses and stores a page in one go, so pages are kept small in both respects. */
-const PAGE_ROWS = 1000;
-const PAGE_CHARACTERS = 1_000_000;
+import { BEGINNING } from "./sync-cursor.ts";
+import { noChanges, unpack } from "./unpack.ts";
 
 /** A border is judged by what lies a step across it. */
 const BEYOND_BORDER_METERS = 2;
-
-const LISTS = { zone: "zones", carPark: "privateCarParks", operator: "operators" } as const;
-
-type Changes = Pick<SyncPage, keyof Catalogue | "removed">;
-
-const noChanges = (): Changes => ({
-  zones: [],
-  rules: [],
-  operators: [],
-  privateCarParks: [],
-  removed: { zones: [], operators: [], privateCarParks: [] },
-});
-
-function unpack(rows: RecordRow[], into = noChanges()): Changes {
-  for (const { type, id, stamp, body } of rows) {
-    if (body === null) into.removed[LISTS[type]].push(id);
-    else if (type !== "zone") into[LISTS[type]].push(JSON.parse(body));
-    else {
-      const { rules, ...zone } = JSON.parse(body);
-      zone.updatedAt = isoOf(stamp);
-      into.zones.push(zone);
-      into.rules.push(...rules);
-    }
-  }
-  return into;
-}
-
-const endOf = (stamp: Stamp) => ({ stamp, position: WHOLE_WRITE });
-
-function firstPageOf(rows: RecordRow[]): RecordRow[] {
-  let characters = 0;
-  return rows.slice(0, PAGE_ROWS).filter(({ body }) => {
-    const fits = characters < PAGE_CHARACTERS;
-    characters += body?.length ?? 0;
-    return fits;
-  });
-}
 
 async function wholeOf(
   snapshot: Db,
@@ -70,10 +21,10 @@ async function wholeOf(
   const everything = noChanges();
   let rows: RecordRow[] = [];
   do {
-    rows = await recordsAfter(snapshot, rows.at(-1) ?? BEGINNING, PAGE_ROWS);
+    rows = await recordsAfter(snapshot, rows.at(-1) ?? BEGINNING, BATCH_ROWS);
     unpack(rows, everything);
     rows.forEach(visit);
-  } while (rows.length === PAGE_ROWS);
+  } while (rows.length === BATCH_ROWS);
   const { removed, ...catalogue } = everything;
   return catalogue;
 }
@@ -81,39 +32,12 @@ async function wholeOf(
 export type CatalogueReader = ReturnType<typeof catalogueReader>;
 
 export function catalogueReader({ db }: { db: Db }) {
-  const readHead = headReader(db);
-
   async function zonesWithin(bounds: Bounds, filter?: { onlyApproximate: boolean }) {
     const batches = chunk(await zonesIn(db, bounds, filter), BATCH_ROWS);
     return (await Promise.all(batches.map((batch) => recordsOf(db, "zone", batch)))).flat();
   }
 
-  async function pageAfter(since: SyncCursor, headStamp: Stamp) {
-    const found = await recordsAfter(db, since, PAGE_ROWS + 1);
-    const rows = firstPageOf(found);
-    const last = rows.at(-1) ?? BEGINNING;
-    const more = rows.length < found.length;
-    // An operator that was written after its zones must not reach the phone after them.
-    if (more) rows.push(...(await operatorsAfter(db, last)));
-    // Read after the rows, so that none of them is of a later change.
-    const { latest } = await readHead();
-    const next = cursorText(more ? last : endOf(Math.max(headStamp, last.stamp)), latest);
-    return { ...unpack(rows), next, more };
-  }
-
   return {
-    async changesSince(since = BEGINNING): Promise<SyncPage> {
-      const { catalogueId, stamp, latest } = await readHead();
-      if (since.position === WHOLE_WRITE && since.stamp >= stamp && isEqual(since.seen, latest)) {
-        const next = cursorText(endOf(stamp), latest);
-        return { format: SYNC_FORMAT, catalogueId, ...noChanges(), next, more: false };
-      }
-      const page = await pageAfter(since, stamp);
-      // To a phone that has seen a change which is gone, this is another catalogue.
-      const suffix = (await hasChange(db, since.seen)) ? "" : "-wound-back";
-      return { format: SYNC_FORMAT, catalogueId: catalogueId + suffix, ...page };
-    },
-
     whole: () => inSnapshot(db, (snapshot) => wholeOf(snapshot)),
 
     /** The catalogue, with where each record came from and what staff have done to it. */
