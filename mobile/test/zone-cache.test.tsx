@@ -58,7 +58,7 @@ test("launch reads a neighbourhood, not the country", async () => {
 describe("a sync that is cut off", () => {
   test("gives no answer from half a catalogue, and goes on where it stopped", async () => {
     const api = examples(3);
-    await launchAt(here, cutAfter(2, api));
+    await launchAt(here, cutAfter(1, api));
     await launchAt(here, unreachableApi);
     expect(screen.getByText("Not downloaded yet")).toBeOnTheScreen();
     expect(screen.queryByTestId("place-card")).toBeNull();

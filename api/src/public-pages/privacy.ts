@@ -5,8 +5,8 @@ const FOR_EVERYONE = [
   {
     title: { en: "Your position", da: "Din placering" },
     text: {
-      en: "The app downloads the zones and finds the rules on your phone. It reads your position only if you allow it, and only while it is open. Looking at the map on a phone does not send it to us. A browser asks us for the part of the street map that it shows, which may be where you are. We do not store which part.",
-      da: "Appen henter zonerne og finder reglerne på din telefon. Den aflæser kun din placering, hvis du tillader det, og kun mens den er åben. Den sendes ikke til os, når du ser på kortet på en telefon. En browser beder os om den del af gadekortet, den viser, og det kan være der, hvor du er. Vi gemmer ikke, hvilken del det er.",
+      en: "The app downloads the zones and finds the rules on your phone. It reads your position only if you allow it, and only while it is open. Looking at the map does not send it to us. Until its first download is finished, the app asks us first for the squares of 2 by 2 km around where you are, look or have parked. A browser also asks for the part of the street map that it shows, which may be where you are. We neither store nor log which squares or parts you ask for.",
+      da: "Appen henter zonerne og finder reglerne på din telefon. Den aflæser kun din placering, hvis du tillader det, og kun mens den er åben. Den sendes ikke til os, når du ser på kortet. Indtil alle zoner er hentet første gang, beder appen os først om de felter på 2 gange 2 km, der ligger omkring det sted, hvor du er, kigger eller har parkeret. En browser beder også om den del af gadekortet, den viser, og det kan være der, hvor du er. Vi hverken gemmer eller logger, hvilke felter eller dele du beder om.",
     },
   },
   {

@@ -3,7 +3,8 @@ import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { combine, contentsOf } from "@/services/zone-cache/records";
 import { zoneCache } from "@/services/zone-cache/running-cache";
-import { useCacheState, type Coverage } from "@/services/zone-cache/zone-cache";
+import { coverageOf, storedCoverage, useCacheState } from "@/services/zone-cache/zone-cache";
+import type { Coverage } from "@/services/zone-cache/zone-cache";
 
 export interface Surroundings {
   /** Empty unless the coverage is complete. */
@@ -13,7 +14,6 @@ export interface Surroundings {
   retry(): void;
 }
 
-const READING: Coverage = { state: "reading" };
 const NOWHERE = new PlaceIndex([]);
 
 const retry = () => void zoneCache().sync();
@@ -23,6 +23,11 @@ export function useCells(names: string[]) {
   useEffect(() => zoneCache().hold(names), [names]);
   const contents = useCacheState(useShallow(({ cells }) => contentsOf(cells, names)));
   return useMemo(() => combine(contents), [contents]);
+}
+
+/** "complete" once the cells are whole on the phone, and until then why they are not. */
+export function useDownloadState(names: () => string[]): Coverage["state"] {
+  return useCacheState((state) => storedCoverage(state, names).state);
 }
 
 /** Changes with every sync that brings anything, since that reads all cells anew. */
@@ -37,9 +42,7 @@ export function useSurroundings({ lat, lng, accuracyMeters }: Spot): Surrounding
     [lat, lng, accuracyMeters],
   );
   const { placeIndex, operators } = useCells(names);
-  const coverage = useCacheState(({ cells, coverage }) =>
-    coverage.state === "complete" && !names.every((name) => cells.has(name)) ? READING : coverage,
-  );
+  const coverage = useCacheState((state) => coverageOf(state, names));
   return {
     placeIndex: coverage.state === "complete" ? placeIndex : NOWHERE,
     operators,

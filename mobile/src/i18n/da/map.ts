@@ -14,6 +14,8 @@ export const map: typeof english = {
   locationOff: "Slå placering til for at se reglerne, hvor du er.",
   abroad: "Kvarter dækker Danmark. Tag et kig på København.",
   rough: "Din placering kan afvige {{distance}}. Tryk på kortet, hvor bilen holder.",
+  zonesComing: "Flere zoner er på vej",
+  zonesMissing: "Nogle zoner er ikke hentet",
   blocked: {
     title: "Placering er blokeret",
     text: "Giv adgang i browserens indstillinger for siden.",

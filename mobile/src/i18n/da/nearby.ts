@@ -26,6 +26,8 @@ export const nearby: typeof english = {
   yourStay: "Dit ophold · {{duration}}",
   straightLine: "I fugleflugt. Ledige pladser kendes ikke.",
   nothing: "Vi kender ikke andre steder inden for 1 km til dette ophold.",
+  coming: "Henter stederne i nærheden…",
+  missing: "Stederne i nærheden er ikke hentet endnu.",
   showAll: "Flere",
   all: "Inden for 1 km",
   opensDetail: "Åbner detaljerne",

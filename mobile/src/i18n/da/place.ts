@@ -22,7 +22,7 @@ export const place: typeof english = {
     undated: "Offline · reglerne kan være ændret",
   },
   coverage: {
-    soFar: "Zoner indtil nu: {{zones}}",
+    soFar: "Steder indtil nu: {{zones}}",
     downloading: {
       title: "Henter reglerne",
       text: "Det sker kun én gang. Derefter virker Kvarter uden net.",

@@ -12,6 +12,8 @@ export const map = {
   locationOff: "Turn on location to see rules where you are.",
   abroad: "Kvarter covers Denmark. Have a look at Copenhagen.",
   rough: "Your position may be {{distance}} off. Tap the map where the car is.",
+  zonesComing: "More zones are on their way",
+  zonesMissing: "Some zones are not downloaded",
   blocked: {
     title: "Location is blocked",
     text: "Allow it in the browser's settings for this site.",

@@ -24,6 +24,8 @@ export const nearby = {
   yourStay: "Your stay · {{duration}}",
   straightLine: "In a straight line. Free spaces are not known.",
   nothing: "We know of no other place within 1 km for this stay.",
+  coming: "Downloading the places nearby…",
+  missing: "The places nearby are not downloaded yet.",
   showAll: "More",
   all: "Within 1 km",
   opensDetail: "Opens the details",

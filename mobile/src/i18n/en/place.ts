@@ -20,7 +20,7 @@ export const place = {
     undated: "Offline · the rules may have changed",
   },
   coverage: {
-    soFar: "Zones so far: {{zones}}",
+    soFar: "Places so far: {{zones}}",
     downloading: {
       title: "Downloading the rules",
       text: "This happens once. After that, Kvarter works offline.",

@@ -1,4 +1,4 @@
-import { SYNC_FORMAT, type SyncPage } from "@kvarter/core";
+import { SYNC_FORMAT, type SyncPage, type SyncSquare } from "@kvarter/core";
 import type { Api } from "../api";
 import { RECORD_KINDS, recordsToStore } from "./records";
 import type { SyncProgress, DownloadedPage } from "./zone-storage";
@@ -6,17 +6,24 @@ import type { SyncProgress, DownloadedPage } from "./zone-storage";
 export class ServerUnreachable extends Error {}
 
 /** A hotel's sign-in page or a proxy can answer in the server's place. */
-function isSyncPage(body: unknown): body is SyncPage {
-  const page = body as SyncPage | null;
+function holdsRecords(body: SyncPage | SyncSquare | null): boolean {
   const hasIds = (list: unknown) =>
     Array.isArray(list) && list.every((record) => typeof record?.id === "string");
   return (
-    page?.format === SYNC_FORMAT &&
+    body?.format === SYNC_FORMAT &&
+    RECORD_KINDS.every((kind) => hasIds(body[kind])) &&
+    hasIds(body.rules)
+  );
+}
+
+function isSyncPage(body: unknown): body is SyncPage {
+  const page = body as SyncPage;
+  return (
+    holdsRecords(page) &&
     typeof page.catalogueId === "string" &&
     typeof page.next === "string" &&
     typeof page.more === "boolean" &&
-    RECORD_KINDS.every((kind) => hasIds(page[kind]) && Array.isArray(page.removed?.[kind])) &&
-    hasIds(page.rules)
+    RECORD_KINDS.every((kind) => Array.isArray(page.removed?.[kind]))
   );
 }
 
@@ -40,7 +47,7 @@ export async function downloadPage(
 
   const mode = resumed ? (resumed.underWay ?? "update") : "replace";
   return {
-    records: recordsToStore(page),
+    records: await recordsToStore(page),
     first,
     finish: page.more ? null : mode,
     progress: {
@@ -48,7 +55,17 @@ export async function downloadPage(
       since: page.next,
       complete: Boolean(from?.complete) || !page.more,
       underWay: page.more ? mode : null,
-      zones: page.more ? (resumed?.zones ?? 0) + page.zones.length : 0,
+      zones: page.more ? (resumed?.zones ?? 0) + page.zones.length + page.privateCarParks.length : 0,
     },
   };
+}
+
+export async function downloadSquare(api: Api, name: string) {
+  const body = { format: SYNC_FORMAT, square: name };
+  const reply = await api.send({ method: "POST", path: "/zones/square", body });
+  const square = reply.body as SyncSquare;
+  if (reply.status !== 200 || !holdsRecords(square) || typeof square.edition !== "string") {
+    throw new Error("The reply is not a square of zones.");
+  }
+  return { edition: square.edition, records: await recordsToStore(square) };
 }

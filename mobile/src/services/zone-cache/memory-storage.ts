@@ -1,4 +1,10 @@
-import type { SyncProgress, StoredRecord, StoredSource, ZoneStorage } from "./zone-storage";
+import type {
+  Squares,
+  SyncProgress,
+  StoredRecord,
+  StoredSource,
+  ZoneStorage,
+} from "./zone-storage";
 
 /** For where SQLite cannot be opened: a second browser tab, or a page served over plain http. */
 export function createMemoryStorage(): ZoneStorage {
@@ -6,9 +12,20 @@ export function createMemoryStorage(): ZoneStorage {
   const cells = new Map<string | null | undefined, Map<string, string>>();
   let incoming: StoredRecord[][] = [];
   let progress: SyncProgress | null = null;
+  let squares: Squares | null = null;
+
+  function file(records: StoredRecord[]) {
+    for (const [key, cell, body] of records) {
+      cells.get(cellOfKey.get(key))?.delete(key);
+      cellOfKey.set(key, cell);
+      if (body) cells.set(cell, (cells.get(cell) ?? new Map()).set(key, body));
+    }
+  }
 
   return {
     readProgress: async () => progress,
+
+    readSquares: async () => squares,
 
     read: async (wanted) =>
       wanted.flatMap((cell) =>
@@ -34,11 +51,14 @@ export function createMemoryStorage(): ZoneStorage {
       incoming = [...(page.first ? [] : incoming), page.records];
       if (!page.finish) return;
       if (page.finish === "replace") cells.clear();
-      for (const [key, cell, body] of incoming.splice(0).flat()) {
-        cells.get(cellOfKey.get(key))?.delete(key);
-        cellOfKey.set(key, cell);
-        if (body) cells.set(cell, (cells.get(cell) ?? new Map()).set(key, body));
-      }
+      squares = null;
+      file(incoming.splice(0).flat());
+    },
+
+    async storeSquares(download) {
+      if (download.first) cells.clear();
+      squares = download.squares;
+      file(download.records);
     },
 
     destroy: async () => cells.clear(),

@@ -1,6 +1,7 @@
 import { PlaceIndex, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } from "@kvarter/core";
 import { readSyncedCarPark, readSyncedZone } from "@kvarter/core";
-import type { Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
+import type { Catalogue, Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
+import { AppState } from "react-native";
 import type { StoredRecord, ZoneStorage } from "./zone-storage";
 
 export interface CellContent {
@@ -11,28 +12,41 @@ export interface CellContent {
 
 export const RECORD_KINDS = ["zones", "operators", "privateCarParks"] as const;
 
-/** The cells that have been read. An empty one is null. */
+/** Half a frame. */
+const TURN_MS = 8;
+
+/** The cells that have been read, each of them whole. An empty one is null. */
 export type Cells = ReadonlyMap<string, CellContent | null>;
 
-/** Records are stored whole, with all that this build does not know, for a later build to read. */
-export function recordsToStore(page: SyncPage): StoredRecord[] {
-  const rowsOf = <Item extends { id: string }>(
+/**
+ * Records are stored whole, with all that this build does not know, for a later build to read.
+ * A page takes several frames' work, so the map gets its turns in between.
+ */
+export async function recordsToStore(
+  page: Catalogue & Partial<Pick<SyncPage, "removed">>,
+): Promise<StoredRecord[]> {
+  const records: StoredRecord[] = [];
+  let turnBegan = performance.now();
+
+  async function add<Item extends { id: string }>(
     kind: keyof CellContent,
     items: Item[],
     cellOf: (item: Item) => string,
-  ) => [
-    ...page.removed[kind].map((id): StoredRecord => [`${kind}/${id}`, null, null]),
-    ...items.map((item): StoredRecord => [
-      `${kind}/${item.id}`,
-      cellOf(item),
-      JSON.stringify(item),
-    ]),
-  ];
-  return [
-    ...rowsOf("zones", attachRules(page), cellOfZone),
-    ...rowsOf("operators", page.operators, () => NATIONAL_CELL),
-    ...rowsOf("privateCarParks", page.privateCarParks, cellOfCarPark),
-  ];
+  ) {
+    for (const id of page.removed?.[kind] ?? []) records.push([`${kind}/${id}`, null, null]);
+    for (const item of items) {
+      records.push([`${kind}/${item.id}`, cellOf(item), JSON.stringify(item)]);
+      // In the background there is nothing to draw, and timers may stand still.
+      if (performance.now() - turnBegan < TURN_MS || AppState.currentState !== "active") continue;
+      await new Promise((resolve) => setTimeout(resolve));
+      turnBegan = performance.now();
+    }
+  }
+
+  await add("zones", attachRules(page), cellOfZone);
+  await add("operators", page.operators, () => NATIONAL_CELL);
+  await add("privateCarParks", page.privateCarParks, cellOfCarPark);
+  return records;
 }
 
 export async function readCells(storage: ZoneStorage, names: string[]): Promise<Cells> {

@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import type { ZoneStorage } from "./zone-storage";
+import type { StoredRecord, ZoneStorage } from "./zone-storage";
 
 const FILE = "zones.db";
 /** Raise it when the tables or the cell names change. A new field in a record needs nothing. */
@@ -11,8 +11,11 @@ const TABLES = `
   CREATE TABLE IF NOT EXISTS incoming (key TEXT PRIMARY KEY, cell TEXT, body TEXT);
   CREATE INDEX IF NOT EXISTS records_by_cell ON records (cell);`;
 
+const BOOKMARKS = { progress: 1, squares: 2 };
+
 const FINISH = {
-  replace: `DROP TABLE records; ALTER TABLE incoming RENAME TO records; ${TABLES}`,
+  replace: `DROP TABLE records; ALTER TABLE incoming RENAME TO records; ${TABLES}
+    DELETE FROM bookmark WHERE id = ${BOOKMARKS.squares};`,
   update: "REPLACE INTO records SELECT * FROM incoming; DELETE FROM incoming;",
 };
 
@@ -23,6 +26,24 @@ export function isCorruption(error: unknown): boolean {
 
 export async function openSqliteStorage(): Promise<ZoneStorage> {
   const db = await openDatabaseAsync(FILE);
+
+  async function readBookmark(id: number) {
+    const row = await db.getFirstAsync<{ body: string }>(
+      "SELECT body FROM bookmark WHERE id = ?",
+      id,
+    );
+    return row && JSON.parse(row.body);
+  }
+
+  const setBookmark = (id: number, value: unknown) =>
+    db.runAsync("REPLACE INTO bookmark VALUES (?, ?)", id, JSON.stringify(value));
+
+  const insert = (table: "records" | "incoming", records: StoredRecord[]) =>
+    db.runAsync(
+      `REPLACE INTO ${table} SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+      JSON.stringify(records),
+    );
+
   return {
     async readProgress() {
       const header = await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
@@ -31,9 +52,10 @@ export async function openSqliteStorage(): Promise<ZoneStorage> {
       } else if (header?.user_version !== FORMAT) {
         throw new Error("The zone cache is of another format.");
       }
-      const row = await db.getFirstAsync<{ body: string }>("SELECT body FROM bookmark");
-      return row && JSON.parse(row.body);
+      return readBookmark(BOOKMARKS.progress);
     },
+
+    readSquares: () => readBookmark(BOOKMARKS.squares),
 
     read: (cells) =>
       db.getAllAsync(
@@ -59,12 +81,16 @@ export async function openSqliteStorage(): Promise<ZoneStorage> {
     store: ({ records, progress, first, finish }) =>
       db.withTransactionAsync(async () => {
         if (first) await db.execAsync("DELETE FROM incoming");
-        await db.runAsync(
-          "REPLACE INTO incoming SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)",
-          JSON.stringify(records),
-        );
+        await insert("incoming", records);
         if (finish) await db.execAsync(`${FINISH[finish]} DELETE FROM records WHERE cell IS NULL;`);
-        await db.runAsync("REPLACE INTO bookmark VALUES (1, ?)", JSON.stringify(progress));
+        await setBookmark(BOOKMARKS.progress, progress);
+      }),
+
+    storeSquares: ({ records, squares, first }) =>
+      db.withTransactionAsync(async () => {
+        if (first) await db.execAsync("DELETE FROM records");
+        await insert("records", records);
+        await setBookmark(BOOKMARKS.squares, squares);
       }),
 
     async destroy() {

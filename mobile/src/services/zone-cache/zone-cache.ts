@@ -3,34 +3,60 @@ import { createState } from "../app-state";
 import { ServerUnreachable, downloadPage } from "./download";
 import { noteCheck } from "./freshness";
 import { createMemoryStorage } from "./memory-storage";
+import { cellsOfSquares, downloadSquares, mostNeededSquare } from "./near-first";
 import { readCells, type Cells } from "./records";
-import type { SyncProgress, DownloadedPage, ZoneStorage } from "./zone-storage";
+import type { DownloadedPage, DownloadedSquares, Squares } from "./zone-storage";
+import type { SyncProgress, ZoneStorage } from "./zone-storage";
 import { isCorruption, openSqliteStorage } from "./sqlite-storage";
 
-/** Only a complete cache gives answers: in any other, a spot with no zone proves nothing. */
+/** Only where it is complete are there answers: elsewhere, a spot with no zone proves nothing. */
 export type Coverage =
   | { state: "reading" | "complete" | "not_downloaded" | "failed" }
   | { state: "downloading"; zones: number };
 
 const COMPLETE: Coverage = { state: "complete" };
+const READING: Coverage = { state: "reading" };
 
 /** Past this many cells, those that no screen is using are let go. */
 const MOST_CELLS_IN_MEMORY = 8000;
 
-export const useCacheState = createState<{ cells: Cells; coverage: Coverage }>(
-  { cells: new Map(), coverage: { state: "reading" } },
+interface CacheState {
+  cells: Cells;
+  /** Of the whole catalogue. */
+  coverage: Coverage;
+  /** The cells that are whole on the phone while the catalogue is not. */
+  early: ReadonlySet<string>;
+}
+
+export const useCacheState = createState<CacheState>(
+  { cells: new Map(), coverage: READING, early: new Set() },
   { belongsToPhone: true },
 );
+
+/** Whether the phone has all of some cells, in memory or not. They are named only if it matters. */
+export function storedCoverage({ coverage, early }: CacheState, names: () => string[]): Coverage {
+  const whole = coverage.state === "complete" || names().every((name) => early.has(name));
+  return whole ? COMPLETE : coverage;
+}
+
+/** Whether answers can be given from the cells. */
+export function coverageOf(state: CacheState, names: string[]): Coverage {
+  const stored = storedCoverage(state, () => names);
+  return stored === COMPLETE && !names.every((name) => state.cells.has(name)) ? READING : stored;
+}
 
 /** Keeps the catalogue on the phone, and the cells that screens need in `useCacheState`. */
 export class ZoneCache {
   private readonly api: Api;
   private readonly signal: AbortSignal;
   private readonly held = new Set<string[]>();
+  private readonly wanted = new Set<string[]>();
   private storage: ZoneStorage = createMemoryStorage();
   private progress: SyncProgress | null = null;
+  private squares: Squares | null = null;
   private rebuilt = false;
   private syncing: Promise<boolean> | null = null;
+  private fetchingSquares: Promise<void> | null = null;
   private lastTask: Promise<unknown>;
 
   constructor(api: Api, signal: AbortSignal) {
@@ -43,12 +69,24 @@ export class ZoneCache {
   hold(cells: string[]): () => void {
     this.held.add(cells);
     void this.load(cells);
+    void this.fetchSquares();
     return () => this.held.delete(cells);
   }
 
-  /** Null if the cells are in memory already, so that the caller can go on in the same frame. */
+  /** Has the cells come ahead of the rest of a first download, until the returned function is called. */
+  want(cells: string[]): () => void {
+    this.wanted.add(cells);
+    void this.fetchSquares();
+    return () => this.wanted.delete(cells);
+  }
+
+  /** Null if there is nothing more to read of the cells, so that the caller can go on in the same frame. */
   load(names: string[]): Promise<void> | null {
-    const unread = () => names.filter((name) => !useCacheState.getState().cells.has(name));
+    const unread = () => {
+      const { cells, coverage, early } = useCacheState.getState();
+      const mayHaveAll = coverage.state === "complete" || coverage.state === "reading";
+      return names.filter((name) => !cells.has(name) && (mayHaveAll || early.has(name)));
+    };
     if (unread().length === 0) return null;
     return this.enqueue(async () => {
       const { cells } = useCacheState.getState();
@@ -82,6 +120,7 @@ export class ZoneCache {
       while (!this.signal.aborted) {
         const from = this.progress;
         this.reportIncomplete({ state: "downloading", zones: from?.zones ?? 0 });
+        await this.fetchSquares();
         const page = await downloadPage(this.api, from);
         // If the cache was rebuilt meanwhile, the page follows on from nothing.
         await this.enqueue(async () => this.progress === from && this.store(page));
@@ -95,19 +134,54 @@ export class ZoneCache {
     return false;
   }
 
+  /** While squares are coming, the next page waits. */
+  private fetchSquares(): Promise<void> | null {
+    const first = !this.fetchingSquares && this.nextSquare();
+    if (first) this.fetchingSquares = this.bringSquares(first);
+    return this.fetchingSquares;
+  }
+
+  private async bringSquares(first: string) {
+    try {
+      for (let name: string | undefined = first; name; name = this.nextSquare()) {
+        const had = this.squares;
+        const download = await downloadSquares(this.api, name, had, [...this.held]);
+        const stillFits = () => this.isFilling() && this.squares === had;
+        await this.enqueue(async () => stillFits() && this.storeSquares(download));
+      }
+    } catch {
+      // They are asked for again before the next page, and it is the pages that report a failure.
+    }
+    this.fetchingSquares = null;
+  }
+
+  private nextSquare() {
+    if (!this.isFilling()) return undefined;
+    return mostNeededSquare([...this.held, ...this.wanted], useCacheState.getState().early);
+  }
+
+  /** Between the first page and the last of a first download. A catalogue of one page needs no squares. */
+  private isFilling() {
+    return !this.signal.aborted && this.progress?.complete === false;
+  }
+
   private async open() {
     this.storage = await openSqliteStorage().catch(createMemoryStorage);
     try {
-      this.progress = await this.storage.readProgress();
-      this.publish(new Map());
+      const progress = await this.storage.readProgress();
+      this.squares = progress?.complete === false ? await this.storage.readSquares() : null;
+      this.progress = progress;
+      this.publish(new Map(), cellsOfSquares(this.squares?.names));
     } catch {
       await this.rebuild();
     }
   }
 
   private async read(names: string[], kept: Cells = new Map()) {
+    const early = cellsOfSquares(this.squares?.names);
+    const whole = this.progress?.complete ? names : names.filter((name) => early.has(name));
     try {
-      this.publish(new Map([...kept, ...(await readCells(this.storage, names))]));
+      this.publish(new Map([...kept, ...(await readCells(this.storage, whole))]), early);
     } catch {
       await this.rebuild();
     }
@@ -124,7 +198,26 @@ export class ZoneCache {
       throw error;
     }
     this.progress = page.progress;
-    if (page.finish) await this.read([...this.held].flat());
+    if (!page.finish) return;
+    this.squares = null;
+    await this.readHeld();
+  }
+
+  private async storeSquares(download: DownloadedSquares) {
+    try {
+      await this.storage.storeSquares(download);
+    } catch {
+      return this.rebuild();
+    }
+    this.squares = download.squares;
+    await this.readHeld(download.first ? undefined : useCacheState.getState().cells);
+  }
+
+  private async readHeld(kept: Cells = new Map()) {
+    const unread = [...this.held].flat().filter((name) => !kept.has(name));
+    await this.read(unread, kept);
+    // A screen may have come meanwhile, and found nothing to read.
+    void this.load([...this.held].flat());
   }
 
   /** Starts on a new file. If that one fails too, the storage is at fault and memory must do. */
@@ -132,17 +225,22 @@ export class ZoneCache {
     const destroying = this.storage.destroy();
     const firstTime = !this.rebuilt;
     this.rebuilt = true;
-    this.progress = null;
+    this.progress = this.squares = null;
     this.storage = createMemoryStorage();
     this.reportIncomplete({ state: "downloading", zones: 0 });
+    this.publish(new Map(), new Set());
     const [{ status }] = await Promise.allSettled([destroying]);
     if (firstTime && status === "fulfilled") await this.open();
     void this.sync();
   }
 
-  private publish(cells: Cells) {
+  private publish(cells: Cells, early: CacheState["early"]) {
     if (this.signal.aborted) return;
-    useCacheState.setState(this.progress?.complete ? { cells, coverage: COMPLETE } : { cells });
+    useCacheState.setState({
+      cells,
+      early,
+      ...(this.progress?.complete && { coverage: COMPLETE }),
+    });
   }
 
   /** Says why there are no answers. A complete cache goes on answering whatever a sync meets. */

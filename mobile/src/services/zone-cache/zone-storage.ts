@@ -12,7 +12,7 @@ export interface SyncProgress {
   complete: boolean;
   /** Set from the first page of several until the last. */
   underWay: SyncMode | null;
-  /** How many zones those pages have brought. */
+  /** How many zones and car parks those pages have brought. */
   zones: number;
 }
 
@@ -23,6 +23,20 @@ export interface DownloadedPage {
   first: boolean;
   /** Set on the last page. */
   finish: SyncMode | null;
+}
+
+/** The squares that have come ahead of the first whole catalogue. They are all of one edition. */
+export interface Squares {
+  edition: string;
+  names: string[];
+}
+
+export interface DownloadedSquares {
+  records: StoredRecord[];
+  /** All that the phone has, once these records are stored. */
+  squares: Squares;
+  /** Drops the squares that were there. */
+  first: boolean;
 }
 
 export interface StoredSource {
@@ -36,6 +50,7 @@ export interface StoredSource {
  */
 export interface ZoneStorage {
   readProgress(): Promise<SyncProgress | null>;
+  readSquares(): Promise<Squares | null>;
   read(cells: string[]): Promise<{ key: string; cell: string; body: string }[]>;
   /** Each source that the records name, once. This goes through them all. */
   readSources(): Promise<StoredSource[]>;
@@ -43,6 +58,8 @@ export interface ZoneStorage {
   countByCell(): Promise<Record<string, number>>;
   /** Stores all of the page or none of it. */
   store(page: DownloadedPage): Promise<void>;
+  /** These can be read at once, until the last page replaces them. */
+  storeSquares(download: DownloadedSquares): Promise<void>;
   /** Throws away everything, the file included. */
   destroy(): Promise<void>;
 }

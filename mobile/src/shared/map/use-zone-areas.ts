@@ -1,13 +1,15 @@
 import { cellsInView, lookOf, mapReader, shapesInView } from "@kvarter/core";
-import type { Instant, MapView, Spot } from "@kvarter/core";
+import type { Instant, MapShape, MapView, Spot } from "@kvarter/core";
 import { useMemo } from "react";
 import { useSteady } from "@/hooks/use-steady";
-import { useCells } from "@/state/surroundings";
+import { useCells, useDownloadState } from "@/state/surroundings";
 import { useActiveVehicle } from "@/state/vehicles/store";
 import { accuracyPaint, emphasisPaint, zonePaint } from "@/theme/map-look";
 import { size } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
 import { circleAround, type Area } from "./canvas/drawing";
+
+const NOTHING_TO_LABEL: MapShape[] = [];
 
 interface Options {
   at: Instant;
@@ -25,12 +27,19 @@ export function useZoneAreas(
 ) {
   const palette = usePalette();
   const vehicle = useActiveVehicle();
-  const { placeIndex } = useCells(useMemo(() => cellsInView(view), [view]));
+  const cells = useMemo(() => cellsInView(view), [view]);
+  const { placeIndex } = useCells(cells);
+  const download = useDownloadState(() => cells);
+  // A zone that has yet to come may put a price or a ban on ground that looks free without it.
+  const whole = download === "complete";
   const shapes = useMemo(() => shapesInView(placeIndex, view), [placeIndex, view]);
   const read = useMemo(() => mapReader(at, until, vehicle), [at, until, vehicle]);
   const drawn = useMemo(
-    () => shapes.map((shape) => ({ ...shape, look: lookOf(shape, placeIndex, read) })),
-    [shapes, placeIndex, read],
+    () =>
+      shapes
+        .map((shape) => ({ ...shape, look: lookOf(shape, placeIndex, read) }))
+        .filter(({ look }) => whole || look.color !== "free"),
+    [shapes, placeIndex, read, whole],
   );
   const zones = useMemo(
     () => drawn.map(({ key, rings, look }) => ({ key, rings, ...zonePaint(palette, look, faint) })),
@@ -48,5 +57,12 @@ export function useZoneAreas(
     return [...areas, { key: "accuracy", rings, ...accuracyPaint(palette) }];
   }, [drawn, currentId, unsure, palette]);
 
-  return { placeIndex, shapes, read, zones: useSteady(zones), highlights: useSteady(highlights) };
+  return {
+    placeIndex,
+    shapes: whole ? shapes : NOTHING_TO_LABEL,
+    read,
+    download,
+    zones: useSteady(zones),
+    highlights: useSteady(highlights),
+  };
 }

@@ -3,19 +3,19 @@ import { awaitedPaymentStart, isSession } from "@kvarter/core";
 import type { ParkingSession, Place, Stay } from "@kvarter/core";
 import { services } from "@/services/services";
 import { combine, contentsOf } from "@/services/zone-cache/records";
-import { useCacheState } from "@/services/zone-cache/zone-cache";
+import { coverageOf, useCacheState } from "@/services/zone-cache/zone-cache";
 import { useVehicleStore } from "../vehicles/store";
 
 export const cellsOfStay = (stay: Stay) => cellsAround(placeOfStay(stay).spot);
 
 /** Null while the phone lacks the zones or the vehicle that the stay's figures rest on. */
 export function knownPlaceOf(stay: Stay): Place | null {
-  const { cells, coverage } = useCacheState.getState();
+  const cache = useCacheState.getState();
   const { vehicles } = useVehicleStore.getState();
   const names = cellsOfStay(stay);
-  const mapped = coverage.state === "complete" && names.every((name) => cells.has(name));
+  const mapped = coverageOf(cache, names).state === "complete";
   if ((!mapped && restsOnMap(stay)) || (stay.vehicleId && !vehicles)) return null;
-  const { placeIndex } = combine(mapped ? contentsOf(cells, names) : []);
+  const { placeIndex } = combine(mapped ? contentsOf(cache.cells, names) : []);
   const vehicle = vehicles?.find(({ id }) => id === stay.vehicleId);
   return placeOf(placeIndex, placeOfStay(stay), vehicle);
 }

@@ -14,6 +14,7 @@ import { useMapMarks, type Corners } from "../hooks/use-map-marks";
 import { useOverview } from "../hooks/use-overview";
 import { useReadAhead } from "../hooks/use-read-ahead";
 import { useCarMarks } from "./car-on-map";
+import { DownloadNote } from "./download-note";
 import { useSignMarks } from "./sign-marks";
 
 interface ZoneMapProps {
@@ -34,7 +35,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
     [view, frame, top, bottom],
   );
   const { at, until } = useViewedTime();
-  const { zones, highlights, ...scene } = useZoneAreas(view, pin ?? fix, { at, until });
+  const { zones, highlights, download, ...scene } = useZoneAreas(view, pin ?? fix, { at, until });
   const dots = useOverview(view);
   const areas = useMemo(() => [...zones, ...dots], [zones, dots]);
   const ownSigns = useSignMarks(view);
@@ -51,17 +52,20 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
   useKeepInView(uncovered, pin ?? fix, until !== null);
   useReadAhead(view);
   return (
-    <MapCanvas
-      label={t("map")}
-      frame={frame}
-      camera={aimed}
-      zones={areas}
-      highlights={highlights}
-      marks={[...marks, ...ownSigns, ...car, ...spotMarks(pin, fix)]}
-      creditsLift={bottom}
-      onTap={placePin}
-      onSettle={settleCamera}
-    />
+    <>
+      <MapCanvas
+        label={t("map")}
+        frame={frame}
+        camera={aimed}
+        zones={areas}
+        highlights={highlights}
+        marks={[...marks, ...ownSigns, ...car, ...spotMarks(pin, fix)]}
+        creditsLift={bottom}
+        onTap={placePin}
+        onSettle={settleCamera}
+      />
+      <DownloadNote state={download} top={top + corners.chip.height} />
+    </>
   );
 });
 

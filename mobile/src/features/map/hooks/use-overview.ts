@@ -2,6 +2,7 @@ import { OVERVIEW_METERS_PER_POINT, clustersOfCells, overviewDots } from "@kvart
 import type { Cluster, MapView } from "@kvarter/core";
 import { useEffect, useMemo, useState } from "react";
 import { zoneCache } from "@/services/zone-cache/running-cache";
+import { useCacheState } from "@/services/zone-cache/zone-cache";
 import { circleAround, type Area } from "@/shared/map/canvas/drawing";
 import { useCatalogueEdition } from "@/state/surroundings";
 import { overviewPaint } from "@/theme/map-look";
@@ -15,7 +16,9 @@ export function useOverview(view: MapView): Area[] {
   const palette = usePalette();
   const edition = useCatalogueEdition();
   const [counted, setCounted] = useState<{ edition: unknown; clusters: Cluster[] }>();
-  const far = view.metersPerPoint > OVERVIEW_METERS_PER_POINT;
+  // Dots for only the squares that came first would say that there is no data elsewhere.
+  const whole = useCacheState(({ coverage }) => coverage.state === "complete");
+  const far = whole && view.metersPerPoint > OVERVIEW_METERS_PER_POINT;
   const due = far && (!counted || counted.edition !== edition);
 
   useEffect(() => {

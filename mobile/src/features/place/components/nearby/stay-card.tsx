@@ -25,7 +25,7 @@ export function StayCard({ spot, place, onShowSpot, children }: StayCardProps) {
   const { t } = useTranslation("nearby");
   const phrases = usePhrases();
   const { at, until } = useViewedTime();
-  const { question, places: found } = useNearby(spot, { from: at, until: until ?? at });
+  const { question, download, places: found } = useNearby(spot, { from: at, until: until ?? at });
   const here = useMemo(() => placeHere(place, question), [place, question]);
   const places = useMemo(() => found && withPlaceHere(here, found), [here, found]);
   const advice = places && adviceFor(here, places);
@@ -42,6 +42,9 @@ export function StayCard({ spot, place, onShowSpot, children }: StayCardProps) {
 
   const all = places?.slice(0, LONGEST_NEARBY_LIST) ?? [];
   const alone = places?.every(isHere);
+  const missing = download === "not_downloaded" || download === "failed";
+  const awaited = missing ? "missing" : download === "downloading" && "coming";
+  const blanks = missing ? 0 : lastLength - shown.length;
   const length = t("yourStay", { duration: phrases.duration((question.until - at) / MINUTE_MS) });
   const list = {
     spot,
@@ -67,12 +70,10 @@ export function StayCard({ spot, place, onShowSpot, children }: StayCardProps) {
         </Text>
       </Column>
       {children}
-      {Math.max(lastLength, shown.length) > 0 && (
-        <PlaceList {...list} places={shown} blanks={lastLength - shown.length} />
-      )}
+      {(shown.length > 0 || blanks > 0) && <PlaceList {...list} places={shown} blanks={blanks} />}
       <Row spread gap="sm">
         <Text variant="note" ink="quiet">
-          {t(alone ? "nothing" : "straightLine")}
+          {t(awaited || (alone ? "nothing" : "straightLine"))}
         </Text>
         {all.some((place) => !shown.includes(place)) && (
           <Button

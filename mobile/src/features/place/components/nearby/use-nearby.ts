@@ -10,9 +10,10 @@ import type { LatLng, NearbyPlace, NearbyQuestion, PlaceIndex, StaySpan } from "
 import { useEffect, useMemo, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { combine, contentsOf } from "@/services/zone-cache/records";
-import { useCacheState } from "@/services/zone-cache/zone-cache";
+import { zoneCache } from "@/services/zone-cache/running-cache";
+import { coverageOf, useCacheState } from "@/services/zone-cache/zone-cache";
 import { readWhenIdle } from "@/state/read-when-idle";
-import { useCatalogueEdition } from "@/state/surroundings";
+import { useCatalogueEdition, useDownloadState } from "@/state/surroundings";
 import { useActiveVehicle } from "@/state/vehicles/store";
 
 /** Long enough for the card to be painted and the pin to move. */
@@ -35,7 +36,10 @@ function answers({ question, placeIndex }: Search, asked: NearbyQuestion): boole
   );
 }
 
-/** Where the stay is allowed near the spot. Null at first: the search never holds up the card. */
+/**
+ * Where the stay is allowed near the spot. Null at first, since the search never holds up the card,
+ * and for as long as any of the ground that it covers has yet to be downloaded.
+ */
 export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true) {
   const vehicle = useActiveVehicle();
   const question = useMemo(
@@ -45,18 +49,26 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
   const edition = useCatalogueEdition();
   const [search, setSearch] = useState<Search | null>(null);
   const upToDate = search !== null && search.edition === edition && answers(search, question);
+  const download = useDownloadState(() => cellsNearby(spot));
+  const whole = download === "complete";
 
   useEffect(() => {
-    if (upToDate || !wanted) return;
+    if (wanted && !whole) return zoneCache().want(cellsNearby(spot));
+  }, [wanted, whole, spot]);
+
+  useEffect(() => {
+    if (upToDate || !wanted || !whole) return;
     const names = cellsNearby(question.spot);
     return readWhenIdle(names, REST_MS, () => {
-      const { placeIndex } = combine(contentsOf(useCacheState.getState().cells, names));
+      const cache = useCacheState.getState();
+      if (coverageOf(cache, names).state !== "complete") return;
+      const { placeIndex } = combine(contentsOf(cache.cells, names));
       setSearch({ question, edition, placeIndex, places: nearbyPlaces(placeIndex, question) });
     });
-  }, [upToDate, wanted, question, edition]);
+  }, [upToDate, wanted, whole, question, edition]);
 
   // As the clock ticks, the last minute's list stands in until this minute's has come.
   const ticked = search && from - search.question.from === MINUTE_MS;
   const asked = ticked ? { ...search.question, spot, vehicle } : question;
-  return { question, places: search && answers(search, asked) ? search.places : null };
+  return { question, download, places: search && answers(search, asked) ? search.places : null };
 }
