@@ -90,8 +90,10 @@ test("a place that has yet to come does not read as one with no data", async () 
   await letTimePass(1000);
   expect(screen.queryByText(COMING)).toBeNull();
   line.squaresLeft = 0;
+  await moveMap(AARHUS, 500);
+  await expectShown(COMING);
   await tapMap(AARHUS);
-  await expectShown("Downloading the rules", COMING);
+  await expectShown("Downloading the rules");
   expect(screen.queryByTestId("place-card")).toBeNull();
   await line.finish();
   await expectCard("Aarhus lot");
@@ -102,8 +104,10 @@ test("after a restart offline, the squares that came answer and the others say w
   const line = await launchAt(HERE, slowLine());
   await launchAt(HERE, unreachableApi);
   await expectCard("Example paid zone", "20 kr");
+  await moveMap(AARHUS, 500);
+  await expectShown("Some zones are not downloaded");
   await tapMap(AARHUS);
-  await expectShown("Not downloaded yet", "Some zones are not downloaded");
+  await expectShown("Not downloaded yet");
 
   await launchAt(AARHUS, line);
   await expectCard("Aarhus lot");

@@ -30,6 +30,10 @@ export function useDownloadState(names: () => string[]): Coverage["state"] {
   return useCacheState((state) => storedCoverage(state, names).state);
 }
 
+export function useSpotDownload(spot: Spot | null): Coverage["state"] {
+  return useDownloadState(() => (spot ? cellsAround(spot) : []));
+}
+
 /** Changes with every sync that brings anything, since that reads all cells anew. */
 export function useCatalogueEdition(): unknown {
   return useCacheState(({ cells }) => cells.get(NATIONAL_CELL));

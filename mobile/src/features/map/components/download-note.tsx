@@ -1,16 +1,26 @@
+import type { Spot } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/icon";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import type { Coverage } from "@/services/zone-cache/zone-cache";
+import { useSpotDownload } from "@/state/surroundings";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 
+interface DownloadNoteProps {
+  /** Of the cells in view. */
+  state: Coverage["state"];
+  spot: Spot | null;
+  top: number;
+}
+
 /** Says that zones are missing from the view, since blank ground otherwise means "no data". */
-export function DownloadNote({ state, top }: { state: Coverage["state"]; top: number }) {
+export function DownloadNote({ state, spot, top }: DownloadNoteProps) {
   const { t } = useTranslation("map");
   const styles = useSheet();
-  if (state === "complete" || state === "reading") return null;
+  const cardSaysSo = useSpotDownload(spot) !== "complete";
+  if (state === "complete" || state === "reading" || cardSaysSo) return null;
   const coming = state === "downloading";
   return (
     <Row gap="sm" style={[styles.note, { top: top + space.sm }]}>

@@ -64,7 +64,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
         onTap={placePin}
         onSettle={settleCamera}
       />
-      <DownloadNote state={download} top={top + corners.chip.height} />
+      <DownloadNote state={download} spot={pin ?? fix} top={top + corners.chip.height} />
     </>
   );
 });

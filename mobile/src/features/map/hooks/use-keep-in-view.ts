@@ -1,9 +1,9 @@
 import { MAP_SCALES, boundsContain, metersBetween, movedBy, viewBounds } from "@kvarter/core";
-import { cellsAround, type MapView, type Spot } from "@kvarter/core";
+import type { MapView, Spot } from "@kvarter/core";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { GLIDE_MS } from "@/shared/map/canvas/drawing";
 import { PIN } from "@/shared/map/map-marks";
-import { useDownloadState } from "@/state/surroundings";
+import { useSpotDownload } from "@/state/surroundings";
 import { aimCamera, presentScale, scaleAt } from "../camera-store";
 
 const PIN_MARGIN_POINTS = PIN.height / 2 + 12;
@@ -26,7 +26,7 @@ const centreOn = (spot: Spot, scale: number) => aimCamera(markOf(spot, scale), s
  * When a stay is chosen, it steps back to show the places that are compared.
  */
 export function useKeepInView(view: MapView, spot: Spot | null, comparing: boolean) {
-  const zonesKnown = useDownloadState(() => (spot ? cellsAround(spot) : [])) === "complete";
+  const zonesKnown = useSpotDownload(spot) === "complete";
   const previous = useRef<Spot | null>(null);
 
   const follow = useEffectEvent((to: Spot, from: Spot | null) => {
