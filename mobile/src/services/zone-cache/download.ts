@@ -55,7 +55,9 @@ export async function downloadPage(
       since: page.next,
       complete: Boolean(from?.complete) || !page.more,
       underWay: page.more ? mode : null,
-      zones: page.more ? (resumed?.zones ?? 0) + page.zones.length + page.privateCarParks.length : 0,
+      zones: page.more
+        ? (resumed?.zones ?? 0) + page.zones.length + page.privateCarParks.length
+        : 0,
     },
   };
 }
