@@ -39,6 +39,7 @@ test.each([
     () => JSON.stringify(Array.from({ length: 11_000 }, (_, key) => ({ [key]: 0 }))),
   ],
   ["a row of millions of cells", "car-parks", () => `name;lat;lng\nP${";".repeat(8.1e6)}`],
+  ["brackets in place of rows", "car-parks", () => "[".repeat(2e6)],
   ["one row too many", "car-parks", () => `name;lat;lng\n${"P;56,1;9,5\n".repeat(1001)}`],
   [
     "a cell far out in a workbook",

@@ -12,6 +12,8 @@ import { textOf } from "./text.ts";
 const SEPARATORS = [";", ",", "\t", "|"];
 export const MOST_ROWS_ABOVE_HEADER = 20;
 const TOP_CHARACTERS = 100_000;
+const MOST_BYTES_IN_FIRST_ROW = 1_000_000;
+const LINE_ENDS = ["\n", "\r"];
 
 /** Excel's own limit. Empty rows count here, and not as records. */
 const MOST_ROWS = 2 ** 20;
@@ -40,8 +42,12 @@ function tableOfText(
   asHeader: (cells: string[]) => number,
   limit?: number,
 ): Table {
-  if (limit && ["\n", "\r"].some((end) => occursMoreThan(MOST_ROWS, end, bytes))) {
+  if (limit && LINE_ENDS.some((end) => occursMoreThan(MOST_ROWS, end, bytes))) {
     refuseTooMany(MOST_ROWS, limit);
+  }
+  if (limit && bytes.length > MOST_BYTES_IN_FIRST_ROW) {
+    const opening = bytes.subarray(0, MOST_BYTES_IN_FIRST_ROW);
+    if (!LINE_ENDS.some((end) => occursMoreThan(0, end, opening))) throw tooMuch();
   }
   const text = textOf(bytes).replace(/\r\n?/g, "\n");
   const separator = maxBy(SEPARATORS, (delimiter) => {
