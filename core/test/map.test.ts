@@ -217,6 +217,19 @@ describe("marks", () => {
     expect(Math.hypot(x - 195, y - 220)).toBeGreaterThan(33);
   });
 
+  test("a district's price keeps its distance from a car park's sign", () => {
+    const placeIndex = new PlaceIndex([paid], [{ id: "park", location: GENERATED_CENTRE }]);
+    const { x, y } = toScreen(viewOf(1), marksOn(placeIndex, viewOf(1)).labels[0].point);
+    expect(Math.hypot(x - 195, y - 220)).toBeGreaterThan(48);
+  });
+
+  test("a zone in two outlines has one label", () => {
+    const halves = [-200, 0].map((west) =>
+      rectangle(`${west}`, [west, -200, west + 200, 200], { pricePerHourDkk: 25 }, { name: "Rød" }),
+    );
+    expect(marksOn(new PlaceIndex(halves), viewOf(1)).labels).toHaveLength(1);
+  });
+
   test("a label stays where it is when the pin leaves or the card changes height", () => {
     const [placeIndex, place] = [new PlaceIndex([paid]), markPlacer()];
     const taken = [{ x: 195, y: 220, width: 40, height: 40 }];

@@ -20,6 +20,8 @@ export async function launch(env: NodeJS.ProcessEnv) {
     console.error(`Kvarter did not start. ${error.message}`);
     process.exit(1);
   });
+  // The first style draws the sketch, which would hold up the first visitor's requests.
+  await stack.deps.backdrop.style("dark", "en");
   console.log(`
 Kvarter is running.
 

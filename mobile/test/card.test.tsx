@@ -181,3 +181,13 @@ test("a car park says that it is closed, and says once what is not known", async
   await expectShown("Closed now · opens 12:00", "Mon–Fri 12:00–20:00", "Customers only");
   expect(screen.getByText(/not known/i)).toHaveTextContent("Not known: price and entry method.");
 });
+
+test("a lot with no fee in OpenStreetMap does not also call its price unknown", async () => {
+  const [bare] = ODD_CATALOGUE.privateCarParks;
+  const source = { publisher: "OpenStreetMap", unconfirmed: true };
+  const privateCarParks = [{ ...bare, source, gaps: [{ reason: "no_fee_in_osm" }] }];
+  await launchAt(bare.location, createStandIn({ catalogue: { ...catalogue, privateCarParks } }));
+  await press(/^Baggården, 1 m away: a car park/);
+  await expectShown("No fee, according to OpenStreetMap");
+  expect(screen.queryByText(/Not known:.*price/)).toBeNull();
+});

@@ -14,7 +14,7 @@ async function chooseThreeHours() {
 
 test("with no stay chosen, one line leads to where two hours are cheaper", async () => {
   await launchAt(EXAMPLE_SPOTS.paid);
-  await press(/^Cheaper nearby.*0 kr · disc in 200 m$/);
+  await press(/^Cheaper nearby.*0 kr in 200 m · disc$/);
   await expectCard("Example 2-hour zone");
   await letTimePass(1000);
   expect(screen.queryByText(/Cheaper nearby/)).toBeNull();

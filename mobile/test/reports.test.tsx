@@ -90,7 +90,7 @@ test("a report with a sign waits offline, through a restart", async () => {
   const { api, restart } = await arrive({ spot: ODENSE });
   await readSign("2 timer 8-18");
   api.offline = true;
-  await press(REPORT);
+  await press("Help us correct the map");
   await sendReport(" By the bakery ");
   await expectShown("Saved on this phone");
   api.offline = false;

@@ -117,6 +117,7 @@ export const danish: Vocabulary = {
     parkedSince: (time) => `parkeret siden ${time}`,
     carPark: "p-anlæg",
     setDisc: "stil p-skiven",
+    noFee: "ingen betaling",
     costUnknown: "prisen kendes ikke",
     checkSign: "tjek skiltet",
     moveBy: (moment) => `flyt senest ${moment}`,
@@ -190,6 +191,7 @@ export const danish: Vocabulary = {
       no_data: "Ingen data",
     },
     zoneKind: {
+      no_data: "Ukendt",
       paid: "Betaling",
       time_limited: "Tidsbegrænset",
       free: "Gratis",

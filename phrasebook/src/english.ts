@@ -124,6 +124,7 @@ export const english = {
     parkedSince: (time: string) => `parked since ${time}`,
     carPark: "car park",
     setDisc: "set the disc",
+    noFee: "no fee",
     costUnknown: "cost not known",
     checkSign: "check the sign",
     moveBy: (moment: string) => `move by ${moment}`,
@@ -200,6 +201,7 @@ export const english = {
       no_data: "No data",
     },
     zoneKind: {
+      no_data: "Not known",
       paid: "Paid",
       time_limited: "Time-limited",
       free: "Free",

@@ -1,6 +1,7 @@
 import {
   USUAL_STAY_MINUTES,
   isHere,
+  isSaidToHaveNoFee,
   sizeOf,
   stockNameOf,
   wallClock,
@@ -39,12 +40,12 @@ export function nearbyPhrases(words: Vocabulary) {
     return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
   }
 
-  function stayLabel({ overstay, costDkk, needsDisc, conditions, terms }: StayOutcome): string {
-    if (overstay) return say.notAllowed;
-    if (costDkk === null) return words.names.status[terms.status === "paid" ? "paid" : "unknown"];
+  function stayParts({ overstay, costDkk, needsDisc, conditions, terms }: StayOutcome): string[] {
+    if (overstay) return [say.notAllowed];
+    if (costDkk === null) return [words.names.status[terms.status === "paid" ? "paid" : "unknown"]];
     // "0 kr" alone would read as if there were nothing to see to.
     const duty = conditions[0] ? say.conditions[conditions[0]] : needsDisc && say.disc;
-    return nonEmpty([money(costDkk), costDkk === 0 && duty]).join(" · ");
+    return nonEmpty([money(costDkk), costDkk === 0 && duty]);
   }
 
   /** Who may park there, and how far the figure can be trusted. */
@@ -85,7 +86,7 @@ export function nearbyPhrases(words: Vocabulary) {
       return capitalised(today ? `${dayName(weekdayOf(wallClock(now).day))} ${times}` : times);
     },
     /** "90 kr", "0 kr · disc", "Not allowed" */
-    stayLabel,
+    stayLabel: (outcome: StayOutcome) => stayParts(outcome).join(" · "),
     /** A place by what a stay comes to there. */
     placeForStay(place: NearbyPlace, from: Instant): NearbyWords {
       const { outcome, carPark, distanceMeters } = place;
@@ -102,18 +103,21 @@ export function nearbyPhrases(words: Vocabulary) {
       };
     },
     /** A place by its terms on arrival. */
-    placeOnArrival(
-      { name, outcome, zones, carPark, distanceMeters }: NearbyPlace,
-      at: Instant,
-    ): NearbyWords {
+    placeOnArrival(place: NearbyPlace, at: Instant): NearbyWords {
+      const { name, outcome, zones, carPark, distanceMeters } = place;
       const { terms, moveBy } = outcome;
       const { source } = carPark ?? zones[0]!;
       const move = moveBy !== null && terms.maxMinutes === null && say.moveBy(moment(moveBy, at));
-      const credit = source?.unconfirmed && source.publisher.replace(/^© | contributors$/g, "");
+      // A row has one line, and so one reason to doubt it.
+      const credit =
+        outcome.pastPriceYear === null &&
+        source?.unconfirmed &&
+        source.publisher.replace(/^© | contributors$/g, "");
+      const notes = isSaidToHaveNoFee(place) ? [say.noFee] : arrivalNotes(outcome, at);
       const oneFigure = terms.priceRule ? { ...terms, maxMinutes: null } : terms;
       return {
         name: placeName(name),
-        note: joinWithDots(...arrivalNotes(outcome, at), move, ...provisos(outcome), credit),
+        note: joinWithDots(...notes, move, ...provisos(outcome), credit),
         figure: terms.status === "unknown" ? null : mapLabel(oneFigure),
         distance: roughly(distanceMeters),
       };
@@ -133,10 +137,11 @@ export function nearbyPhrases(words: Vocabulary) {
     },
     /** "Cheaper nearby" and "27 kr/h in 360 m", for a driver who has chosen no stay. */
     advice({ kind, place: { outcome, distanceMeters } }: Advice) {
+      const [terms, ...duty] = rates(outcome) ? [rates(outcome)] : stayParts(outcome);
       const allowed = capitalised(say.allowed(duration(USUAL_STAY_MINUTES)));
       return {
         lead: kind === "cheaper" ? say.cheaper : allowed,
-        text: say.away(rates(outcome) ?? stayLabel(outcome), roughly(distanceMeters)),
+        text: [say.away(terms!, roughly(distanceMeters)), ...duty].join(" · "),
       };
     },
   };

@@ -74,6 +74,10 @@ inChromium(
 );
 
 inChromium("the map with no map file", (product) => {
+  test("keeps room for each label among its names", async () => {
+    await expectDrawn(await product.openPhone(), "clearings");
+  });
+
   test("gives the nearest town and a scale, until the sketch's streets are in view", async () => {
     const page = await product.openPhone({ position: A_FIELD_ON_FUNEN });
     await expectText(page, "No street map here");

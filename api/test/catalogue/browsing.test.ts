@@ -97,6 +97,13 @@ onBothDatabases("staff's lists", (engine) => {
     expect(await names({ operatorId: "firm", kind: "paid" })).toEqual(["incomplete"]);
   });
 
+  test("a lot with no rules is not drawn as a time-limited one", async () => {
+    const { read } = await catalogueWith(engine, [
+      zone("lot", { kind: "time_limited", rules: [] }),
+    ]);
+    expect((await read("zone-outlines")).zones).toMatchObject([{ shownKind: "no_data" }]);
+  });
+
   test("a map view gets a bounded number of outlines, the largest first", async () => {
     const small = Array.from({ length: 1600 }, (_, n) => zone(`z${n}`));
     const others = [

@@ -1,6 +1,7 @@
 import { metersBetween } from "../geo/measure.ts";
 import type { PrivateCarPark } from "../model/catalogue.ts";
 import type { LatLng } from "../model/geometry.ts";
+import { stockNameOf } from "../place/stock-names.ts";
 import type { PlaceIndex } from "../place/place-index.ts";
 import { OVERVIEW_METERS_PER_POINT } from "./overview.ts";
 import { MAP_SCALES } from "./scale.ts";
@@ -8,13 +9,21 @@ import { viewBounds, type MapView } from "./view.ts";
 
 export const MOST_CAR_PARK_SIGNS = 10;
 
-/** In screen points. At street level, only signs that would touch are gathered. */
-const GATHERING = { close: 36, far: 90 };
+/** In screen points. Close in, only signs that would touch are gathered. */
+function gatheringReach(metersPerPoint: number): number {
+  if (metersPerPoint > 1.5 * MAP_SCALES.district) return 90;
+  return metersPerPoint > 1.5 * MAP_SCALES.lot ? 60 : 36;
+}
 
 /** Stands at the largest of its car parks that has room for it. */
 export interface CarParkSign {
   point: LatLng;
   carParks: PrivateCarPark[];
+}
+
+/** Most of the country's car parks are lots with no name, price or rule, which must not shout. */
+export function isPlainLot({ name, pricePerHourDkk, rules }: PrivateCarPark): boolean {
+  return Boolean(stockNameOf(name)) && pricePerHourDkk === null && rules.length === 0;
 }
 
 function largestFirst(a: PrivateCarPark, b: PrivateCarPark): number {
@@ -29,8 +38,7 @@ export function gatherCarParks(
 ): CarParkSign[] {
   const { metersPerPoint } = view;
   if (metersPerPoint > OVERVIEW_METERS_PER_POINT) return [];
-  const zoomedOut = metersPerPoint > 1.5 * MAP_SCALES.district;
-  const reach = GATHERING[zoomedOut ? "far" : "close"] * metersPerPoint;
+  const reach = gatheringReach(metersPerPoint) * metersPerPoint;
   const signs: CarParkSign[] = [];
   const inView = placeIndex.carParksWithin(viewBounds(view)).sort(largestFirst);
   const metersTo = ({ location }: PrivateCarPark) =>

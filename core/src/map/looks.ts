@@ -37,6 +37,11 @@ export interface ShapeLook extends Pick<MapShape, "size"> {
   shade: number;
 }
 
+/** No kind means "not known", so a lot with no rules is stored as time-limited. It must not look so. */
+export function shownKind({ kind, rules }: { kind: ZoneKind; rules: readonly unknown[] }) {
+  return kind === "time_limited" && rules.length === 0 ? "no_data" : kind;
+}
+
 function colorOf({ zone: { kind, rules }, size }: MapShape, { terms, stay }: MapReading) {
   if (kind === "private") return kind;
   if (stay) return statusOfStay(stay);

@@ -15,6 +15,8 @@ export const MOST_LABELS = 16;
 /** In screen points. A callout stands on a stem. */
 export const LABEL = { height: 26, padding: 20, letter: 7.5, pictogram: 24, stem: 9 };
 const CAR_PARK_SIGN = { width: 40, height: 26 };
+/** A price right beside a sign would be taken for the car park's. */
+const AROUND_A_SIGN = { width: 64, height: 64 };
 const SMALL_ZONE_SIDE = 56;
 /** Callouts and equal prices come in crowds, so they keep further from their own kind. */
 const GAPS = { any: 4, callouts: 16, sameText: 56 };
@@ -34,6 +36,9 @@ export interface LabelLook {
   /** The label would hide so small a zone, so it stands above it and points to it. */
   callout: boolean;
 }
+
+export const labelWidth = ({ text, bay }: Pick<LabelLook, "text" | "bay">) =>
+  LABEL.padding + text.length * LABEL.letter + (bay ? LABEL.pictogram : 0);
 
 export interface ZoneLabel extends LabelLook {
   zone: RuledZone;
@@ -100,7 +105,11 @@ function placeMarks(request: MarkRequest, earlier: ZoneLabel[]) {
     const zones = hasRoom(box) ? placeIndex.zonesAt(point) : [];
     const words = zones[0]?.id === zone.id && wordsFor(shape, zones, request);
     if (!words) return false;
-    box.width += words.text.length * LABEL.letter + (words.bay ? LABEL.pictogram : 0);
+    // A town's zone often comes in many outlines, and one label speaks for them all.
+    const isRepeat = (it: ZoneLabel) =>
+      !it.callout && it.zone.name === zone.name && it.text === words.text;
+    if (shape.size === "district" && [...labels.values()].some(isRepeat)) return true;
+    box.width = labelWidth(words);
     const equals = boxesByWords.get(words.text + words.bay) ?? [];
     if (!hasRoom(box) || !isClear(box, equals, words.text ? GAPS.sameText : 0)) return false;
     boxesByWords.set(words.text + words.bay, [...equals, box]);
@@ -119,7 +128,7 @@ function placeMarks(request: MarkRequest, earlier: ZoneLabel[]) {
   // A sign cannot step aside, as a district's label can.
   const boxOfSign = (point: LatLng) => ({ ...toScreen(view, point), ...CAR_PARK_SIGN });
   const signs = gatherCarParks(placeIndex, view, (point) => fits(boxOfSign(point)));
-  taken.push(...signs.map(({ point }) => boxOfSign(point)));
+  taken.push(...signs.map(({ point }) => ({ ...boxOfSign(point), ...AROUND_A_SIGN })));
 
   const unlabelled = labelAll(shapes.filter(({ size }) => size === "district"));
   for (const shape of unlabelled) {

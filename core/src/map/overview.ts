@@ -12,7 +12,7 @@ const FINEST_METERS = 1000;
 /** What a zone counts for if it is filed in a larger cell than that. */
 const PLACES_IN_DISTRICT = 100;
 /** In screen points. */
-const DOT = { apart: 20, leastRadius: 2.5, mostRadius: 10 };
+const DOT = { apart: 20, leastRadius: 2, tenfold: 1.6, mostRadius: 8 };
 
 /** So many places, around their common centre. */
 export interface Cluster extends LatLng {
@@ -53,7 +53,10 @@ export function overviewDots(clusters: Cluster[], view: MapView) {
     .sort((a, b) => metersBetween(view.centre, a) - metersBetween(view.centre, b))
     .slice(0, MOST_SHAPES)
     .map((dot) => {
-      const radius = Math.min(DOT.leastRadius + 2.5 * Math.log10(dot.count), DOT.mostRadius);
+      const radius = Math.min(
+        DOT.leastRadius + DOT.tenfold * Math.log10(dot.count),
+        DOT.mostRadius,
+      );
       return { ...dot, radiusMeters: radius * view.metersPerPoint };
     });
 }

@@ -52,9 +52,17 @@ export function shortlist(here: NearbyPlace | null, places: NearbyPlace[], lengt
   return [...refused, ...places.filter((place) => chosen.has(place))];
 }
 
+/** All that is known of the place just now is that OpenStreetMap says it has no fee. */
+export const isSaidToHaveNoFee = ({ outcome: { terms }, carPark, zones }: NearbyPlace) =>
+  terms.status === "unknown" &&
+  !terms.priceRule &&
+  terms.maxMinutes === null &&
+  (carPark ?? zones[0]!).gaps?.map(({ reason }) => reason).join() === "no_fee_in_osm";
+
 /** The nearest places of which more is known than that they exist, and then the others. */
 export function nearestKnown(places: NearbyPlace[], length: number): NearbyPlace[] {
-  const isBlank = ({ outcome }: NearbyPlace) => Number(outcome.terms.status === "unknown");
+  const isBlank = (place: NearbyPlace) =>
+    Number(place.outcome.terms.status === "unknown" && !isSaidToHaveNoFee(place));
   return [...places]
     .sort((a, b) => isBlank(a) - isBlank(b) || nearestFirst(a, b))
     .slice(0, length)

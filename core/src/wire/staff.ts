@@ -66,7 +66,12 @@ export type ZoneSummary = v.InferOutput<typeof zoneSummarySchema>;
 
 export const zoneOutlinesSchema = v.object({
   /** Largest first, as many as a map draws with ease. */
-  zones: v.array(v.pick(zoneSchema, ["id", "name", "kind", "polygon"])),
+  zones: v.array(
+    v.object({
+      ...v.pick(zoneSchema, ["id", "name", "kind", "polygon"]).entries,
+      shownKind: v.union([zoneSchema.entries.kind, v.literal("no_data")]),
+    }),
+  ),
   /** How many are in view. */
   total: count,
 });

@@ -51,7 +51,12 @@ export function emphasisPaint({ scheme, text }: Palette, { color, size }: ShapeL
 
 /** A dot that says, from far out, that there is data here. */
 export function overviewPaint({ tones: { accent } }: Palette): AreaPaint {
-  return { fill: faded(accent.shape, 0.55), stroke: accent.shape, strokeWidth: 1, raised: true };
+  return {
+    fill: faded(accent.shape, 0.45),
+    stroke: faded(accent.shape, 0.6),
+    strokeWidth: 1,
+    raised: true,
+  };
 }
 
 export function accuracyPaint({ accent }: Palette): AreaPaint {

@@ -1,4 +1,4 @@
-import { DENMARK_BOUNDS, attentionsOf, boundsOf, wallClock } from "@kvarter/core";
+import { DENMARK_BOUNDS, attentionsOf, boundsOf, shownKind, wallClock } from "@kvarter/core";
 import type {
   Bounds,
   CarParkPin,
@@ -48,7 +48,13 @@ export function catalogueSearch({ db, now }: { db: Db; now: () => number }) {
       const zones = await recordsOf(db, "zone", rows);
       return {
         total,
-        zones: zones.map(({ id, name, kind, polygon }) => ({ id, name, kind, polygon })),
+        zones: zones.map(({ id, name, kind, polygon, rules }) => ({
+          id,
+          name,
+          kind,
+          shownKind: shownKind({ kind, rules }),
+          polygon,
+        })),
       };
     },
 

@@ -8,10 +8,10 @@ export function mapColor(token: Tone | "primary" | "primary-foreground") {
   return color as `#${string}`;
 }
 
-export const kindColor = (kind: ZoneKind) => statusColor(useScheme.getState(), kind);
+export const kindColor = (kind: ZoneKind | "no_data") => statusColor(useScheme.getState(), kind);
 
-/** Colours a feature by its `kind`. */
+/** Colours a feature by its `shownKind`. */
 export function colorByKind(): ExpressionSpecification {
-  const colors = ZONE_KINDS.map((kind) => [kind, kindColor(kind)]);
-  return ["get", ["get", "kind"], ["literal", Object.fromEntries(colors)]];
+  const colors = [...ZONE_KINDS, "no_data" as const].map((kind) => [kind, kindColor(kind)]);
+  return ["get", ["get", "shownKind"], ["literal", Object.fromEntries(colors)]];
 }

@@ -1,4 +1,4 @@
-import type { ChangeSubject, ImportedRecord } from "@kvarter/core";
+import { shownKind, type ChangeSubject, type ImportedRecord } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { FieldChange } from "@/components/record/field-change";
@@ -15,7 +15,7 @@ function Summary({ place, newOperators }: { place: Place; newOperators: ChangeSu
   const phrases = usePhrases();
   const { kind, code, rules, pricePerHourDkk: price, capacity, operatorId } = place;
   const facts = [
-    kind ? phrases.names.zoneKind[kind] : t("record:carPark.one"),
+    kind ? phrases.names.zoneKind[shownKind({ kind, rules })] : t("record:carPark.one"),
     price != null && (price > 0 ? phrases.hourlyPrice(price) : t("noCharge")),
     mainDuty(phrases, { kind: kind ?? "paid", rules }),
     code && t("code", { code }),

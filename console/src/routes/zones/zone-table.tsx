@@ -1,3 +1,4 @@
+import { shownKind } from "@kvarter/core";
 import type { ZoneRow } from "@kvarter/core";
 import { countBy } from "es-toolkit";
 import { memo } from "react";
@@ -72,7 +73,9 @@ export const ZoneTable = memo(function ZoneTable({ rows, onMark }: Props) {
             </CellNote>
           </Cell>
           <Cell className={WIDE_ONLY}>
-            <Badge {...statusLook[zone.kind]}>{phrases.names.zoneKind[zone.kind]}</Badge>
+            <Badge {...statusLook[shownKind(zone)]}>
+              {phrases.names.zoneKind[shownKind(zone)]}
+            </Badge>
           </Cell>
           <Cell>
             <span className="font-medium wrap-anywhere">{mainDuty(phrases, zone)}</span>

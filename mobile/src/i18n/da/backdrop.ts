@@ -2,6 +2,5 @@ import type { backdrop as english } from "../en/backdrop";
 
 export const backdrop: typeof english = {
   townAway: "{{name}} · {{km, number}} km",
-  noStreets: "Intet gadekort her",
-  notLoaded: "Venter på kortet",
+  missing: { names: "Ingen gadenavne her", streets: "Intet gadekort her", map: "Venter på kortet" },
 };

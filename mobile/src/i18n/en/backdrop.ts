@@ -1,5 +1,8 @@
 export const backdrop = {
   townAway: "{{name}} · {{km, number}} km",
-  noStreets: "No street map here",
-  notLoaded: "Waiting for the map",
+  missing: {
+    names: "No street names here",
+    streets: "No street map here",
+    map: "Waiting for the map",
+  },
 };

@@ -41,12 +41,12 @@ export function TermsLabel({ text, status, bay, callout }: LabelLook) {
 }
 
 /** One car park, or so many gathered. */
-export function CarParkMark({ count }: { count: number }) {
+export function CarParkMark({ count, quiet }: { count: number; quiet?: boolean }) {
   const styles = useSheet();
   return (
     <View collapsable={false} style={styles.target}>
-      <View style={styles.carPark}>
-        <Text {...MAP_TEXT} weight="bold" ink="onAccent">
+      <View style={[styles.carPark, quiet && styles.quiet]}>
+        <Text {...MAP_TEXT} weight="bold" ink={quiet ? "accent" : "onAccent"}>
           {count > 1 ? `P ×${count}` : "P"}
         </Text>
       </View>
@@ -82,5 +82,6 @@ const useSheet = paletteStyles((palette) => {
       borderColor: palette.onAccent,
       backgroundColor: palette.accent,
     },
+    quiet: { borderWidth: 1, borderColor: palette.accent, backgroundColor: palette.card },
   };
 });

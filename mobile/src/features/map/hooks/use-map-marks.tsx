@@ -1,4 +1,4 @@
-import { MAP_SCALES, markPlacer, toScreen } from "@kvarter/core";
+import { MAP_SCALES, isPlainLot, labelWidth, markPlacer, toScreen } from "@kvarter/core";
 import type { CarParkSign, LatLng, MapReader, MapReading, MapShape } from "@kvarter/core";
 import type { MapView, PlaceIndex, ScreenBox, ZoneLabel } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
@@ -93,6 +93,7 @@ export function useMapMarks({
       point,
       view: <TermsLabel {...look} />,
       zIndex: 1,
+      width: labelWidth(look),
       standingHeight: look.callout ? size.touch : undefined,
       action: {
         label: t("label", { terms: look.text || phrases.reservedFor(look.bay) }),
@@ -112,8 +113,15 @@ export function useMapMarks({
       }
       const label =
         count > 1 ? t("carParks", { count }) : t("carPark", { name: phrases.placeName(name) });
-      const view = <CarParkMark count={count} />;
-      return { key: `car-park/${id}/${count}`, point, view, zIndex: 2, action: { label, onPress } };
+      const quiet = carParks.every(isPlainLot);
+      const view = <CarParkMark count={count} quiet={quiet} />;
+      return {
+        key: `car-park/${id}/${count}/${quiet}`,
+        point,
+        view,
+        zIndex: 2,
+        action: { label, onPress },
+      };
     }
 
     const wording = ({ terms, stay }: MapReading) =>

@@ -40,8 +40,10 @@ export function CarParkFacts({ carPark, operator, timeline, at }: CarParkFactsPr
     const value = known[name];
     return value ? { icon: ICONS[name], label: t(`carPark.${name}`), value } : [];
   });
+  // The notice beneath says that there is no fee, and on whose word.
+  const noFee = carPark.gaps?.some(({ reason }) => reason === "no_fee_in_osm") && !terms.priceRule;
   const missing = (["price", "hours", "entry", "operator"] as const)
-    .filter((name) => !known[name])
+    .filter((name) => !known[name] && !(name === "price" && noFee))
     .map((name) => t(`carPark.missing.${name}`));
   const oldPrices = priceYears(priceYearsAt(timeline, at));
   return (
@@ -51,7 +53,7 @@ export function CarParkFacts({ carPark, operator, timeline, at }: CarParkFactsPr
       {openHours && <OpeningHours hours={openHours} />}
       {missing.length > 0 && (
         <RemarkLine
-          tone={known.price ? "neutral" : "caution"}
+          tone={known.price || noFee ? "neutral" : "caution"}
           icon="alert-circle-outline"
           text={t("carPark.notKnown", { facts: list(missing) })}
         />

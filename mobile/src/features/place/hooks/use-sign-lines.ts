@@ -57,7 +57,9 @@ export function useSignLines(place: Place, { reading, onChooseSign }: SignChoice
 
   if (canReport(place)) {
     const onPress = () => openReport(reportAbout(place));
-    lines.push({ rank: "quiet", text: t(sign ? "tellUs" : "title"), onPress });
+    // Where the map says nothing, no sign can say something else.
+    const invitation = place.zones.length > 0 ? "title" : "invitation";
+    lines.push({ rank: "quiet", text: t(sign ? "tellUs" : invitation), onPress });
   }
   return lines;
 }

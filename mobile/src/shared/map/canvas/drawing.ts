@@ -39,6 +39,8 @@ export interface Mark {
   zIndex: number;
   /** The height of a view that stands on its point, as a pin does. Others are centred on it. */
   standingHeight?: number;
+  /** Given for a label, so that the names of a map that we draw keep clear of it. */
+  width?: number;
   /** Without one, a tap on the mark is a tap on the map. */
   action?: { label: string; onPress(): void };
 }

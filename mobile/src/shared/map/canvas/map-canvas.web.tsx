@@ -4,6 +4,7 @@ import { Layer, Map, Marker, Source } from "@vis.gl/react-maplibre";
 import type { MapRef } from "@vis.gl/react-maplibre";
 import { memo, useEffect, useEffectEvent, useState } from "react";
 import { BackdropNotes } from "./backdrop/backdrop-notes";
+import { Clearings } from "./backdrop/clearings";
 import { useBackdrop } from "./backdrop/use-backdrop";
 import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps, type Mark } from "./drawing";
 import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
@@ -71,6 +72,7 @@ export function MapCanvas(props: CanvasProps) {
     >
       <Areas id="zones" areas={props.zones} />
       <Areas id="highlights" areas={props.highlights} />
+      <Clearings marks={props.marks} />
       {props.marks.map((mark) => (
         <WebMark key={mark.key} mark={mark} />
       ))}

@@ -20,13 +20,15 @@ export const BackdropNotes = memo(function BackdropNotes({
   camera,
   lift,
 }: BackdropNotesProps) {
-  const missing = useMissingStreets(backdrop);
+  const missing = useMissingStreets(backdrop, lift);
+  // On a small map, the note would hide the streets that there are.
+  const worthANote = lift > 0 || missing !== "names";
   const palette = usePalette();
   const { fontSize, lineHeight } = typeface.caption;
   const roomForButtons = lift ? size.touch + space.xl : 0;
   return (
     <>
-      {missing && <Bearings camera={camera} missing={missing} />}
+      {missing && worthANote && <Bearings camera={camera} missing={missing} />}
       <AttributionControl
         compact={false}
         position="bottom-left"

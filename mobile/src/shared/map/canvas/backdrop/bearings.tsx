@@ -54,11 +54,9 @@ export function Bearings({ camera, missing }: { camera: Camera; missing: Missing
   const plate = (
     <Column gap="none" style={styles.plate}>
       <NearestTown camera={camera} />
-      {missing !== "names" && (
-        <Text variant="caption" ink="quiet">
-          {t(missing === "map" ? "notLoaded" : "noStreets")}
-        </Text>
-      )}
+      <Text variant="caption" ink="quiet">
+        {t(`missing.${missing}`)}
+      </Text>
       <Row gap="sm">
         <View style={[styles.scale, { width: grid.meters / camera.metersPerPoint }]} />
         <Text variant="caption" ink="quiet">

@@ -1,7 +1,7 @@
 import { BACKDROP_RETRY_MS } from "@kvarter/core";
 import { useMap, type MapRef, type StyleSpecification } from "@vis.gl/react-maplibre";
 import { debounce } from "es-toolkit/function";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 /** Further out than these, no map shows streets, or their names. */
 const STREETS_ZOOM = 11;
@@ -13,7 +13,7 @@ export type Missing = "names" | "streets" | "map";
 
 const isPlain = ({ sources }: StyleSpecification) => Object.keys(sources).length === 0;
 
-function missingFrom(map: MapRef, style: StyleSpecification): Missing | null {
+function missingFrom(map: MapRef, style: StyleSpecification, covered: number): Missing | null {
   if (isPlain(style)) return "map";
   const layersOf = (subject: string) =>
     style.layers
@@ -23,27 +23,37 @@ function missingFrom(map: MapRef, style: StyleSpecification): Missing | null {
   const roads = layersOf("roads");
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
-  const streets = map.queryRenderedFeatures({ layers: roads });
+  const { clientWidth, clientHeight } = map.getContainer();
+  const inView = (layers: string[]) =>
+    map.queryRenderedFeatures(
+      [
+        [0, 0],
+        [clientWidth, clientHeight - covered],
+      ],
+      { layers },
+    );
+  const streets = inView(roads);
   if (streets.length === 0) {
     // In Copenhagen's own map, the gaps between the blocks are the streets.
-    if (map.queryRenderedFeatures({ layers: layersOf("buildings") }).length > 0) return "names";
+    if (inView(layersOf("buildings")).length > 0) return "names";
     return map.loaded() ? "streets" : "map";
   }
   const named = streets.some(({ properties }) => properties.name);
   return named || map.getZoom() < NAMES_ZOOM ? null : "names";
 }
 
-/** What the map in view lacks for telling where one is. */
-export function useMissingStreets(style: StyleSpecification): Missing | null {
+/** What the map in view lacks for telling where one is. The card covers so much of its bottom. */
+export function useMissingStreets(style: StyleSpecification, covered: number): Missing | null {
   const map = useMap().current!;
   const [missing, setMissing] = useState<Missing | null>(null);
+  const lackNow = useEffectEvent(() => missingFrom(map, style, covered));
   useEffect(() => {
     // Looking takes some milliseconds in a city, and a tap on the map must not pay them.
     let seen = false;
     let failedAt = -Infinity;
     function look() {
       if (seen) return;
-      const lack = missingFrom(map, style);
+      const lack = lackNow();
       const failing = performance.now() - failedAt < BACKDROP_RETRY_MS + PATIENCE_MS;
       seen = !lack;
       setMissing(lack === "streets" && failing ? "map" : lack);
