@@ -63,7 +63,7 @@ onBothDatabases("a database that was wound back", (engine) => {
     expect((await unaffected.takePage(client)).zones).toMatchObject([{ id: "b" }]);
   });
 
-  test("is noticed by a phone whose cursor is the plain time that 1.0.0 gave", async () => {
+  test("is noticed by a phone that has synced once from a plain time", async () => {
     const { client, setPrice, windBack } = await afterDump();
     const phone = syncingPhone(1);
     const { updatedAt } = await setPrice("a", 99);
@@ -71,7 +71,6 @@ onBothDatabases("a database that was wound back", (engine) => {
     phone.next = updatedAt;
     expect((await phone.takePage(client)).zones).toEqual([]);
 
-    phone.next = updatedAt;
     await windBack();
     await setPrice("b", 30);
     await phone.sync(client);

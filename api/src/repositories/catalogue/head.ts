@@ -26,7 +26,7 @@ export function headReader(db: Db) {
 export async function hasChange(db: Db, { id, mark }: Partial<MarkedChange>): Promise<boolean> {
   if (!id) return true;
   const found = await db.selectFrom("changes").select("mark").where("id", "=", id).execute();
-  return found.some((change) => mark === undefined || change.mark === mark);
+  return found.some((change) => change.mark === mark);
 }
 
 /**

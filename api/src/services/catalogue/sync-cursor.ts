@@ -15,9 +15,6 @@ export const BEGINNING: SyncCursor = { stamp: 0, position: WHOLE_WRITE, seen: {}
 
 const CURSOR = /^([^~_]+)(?:~(\d{1,9}))?(?:_(\d{1,15})\.(\d{1,9}))?$/;
 
-/** The cursors that phones have from 1.0.0 name no change, but their time is the id of one. */
-const TIME_OF_A_CHANGE = /\.\d{3}Z$/;
-
 export function cursorText({ stamp, position }: Cursor, seen: MarkedChange) {
   const within = position === WHOLE_WRITE ? "" : `~${position}`;
   return `${isoOf(stamp)}${within}_${seen.id}.${seen.mark}`;
@@ -30,6 +27,5 @@ export function readCursor(text: string): SyncCursor | null {
   const stamp = readInstant(time.replace(/(?<=:.+) (?=\d\d:?\d\d$)/, "+"));
   if (stamp === null) return null;
   const cursor = { stamp, position: Number(position ?? WHOLE_WRITE) };
-  if (id) return { ...cursor, seen: { id: Number(id), mark: Number(mark) } };
-  return { ...cursor, seen: TIME_OF_A_CHANGE.test(time) ? { id: stamp } : {} };
+  return { ...cursor, seen: id ? { id: Number(id), mark: Number(mark) } : {} };
 }
