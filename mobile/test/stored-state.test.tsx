@@ -1,3 +1,5 @@
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
@@ -13,8 +15,16 @@ import firstFormat from "./fixtures/stored-state-format-1.json";
 import wholePhone from "./fixtures/whole-phone-format-1.json";
 import { setPosition } from "./support/fake-location";
 import { library, notifications } from "./support/fake-notifications";
+import { databaseFile } from "./support/fake-sqlite";
 import { expectCard } from "./support/map-card";
-import { expectShown, remindersDue, tuesday, wakeUp } from "./support/parking";
+import {
+  expectShown,
+  remindersDue,
+  remindersShown,
+  skipTo,
+  tuesday,
+  wakeUp,
+} from "./support/parking";
 import { launchApp, press } from "./support/phone";
 import { EMAIL, signInAs } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
@@ -132,6 +142,27 @@ describe("a phone that holds every kind of data in the first format", () => {
     expect(states()["kvarter.write-queue"]).toMatchObject({ writes: [], refused });
     expect(remindersDue()).toEqual([tuesday("14:45")]);
   });
+
+  test.each(["offline", "online"])(
+    "runs its session on %s, and the reminder comes once",
+    async (line) => {
+      const { server, launch } = await restoreWholePhone();
+      copyFileSync(join(__dirname, "fixtures/zones-format-1.db"), databaseFile("zones.db"));
+      await setPosition(EXAMPLE_SPOTS.twoHours);
+      server.offline = line === "offline";
+      await launch();
+      await wakeUp();
+      await expectCard("Example 2-hour zone", "15:15");
+      await press("Parking", "tab");
+      await expectShown("Example 2-hour zone · Work van", "Move by 15:15");
+
+      await skipTo(tuesday("14:44"));
+      expect(remindersShown()).toEqual([]);
+      await skipTo(tuesday("14:45"));
+      expect(remindersShown()).toEqual(["Your time runs out at 15:15"]);
+      expect(remindersDue()).toEqual([]);
+    },
+  );
 
   test("keeps the deadline of a sign, which that format did not store", async () => {
     const { server, launch } = await restoreWholePhone();
