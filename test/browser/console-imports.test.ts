@@ -4,7 +4,14 @@ import path from "node:path";
 import { MAX_UPLOAD_BYTES } from "@kvarter/core";
 import { afterAll, expect, test } from "vitest";
 import { startMockPublisher } from "../support/mock-publisher.ts";
-import { copenhagenZones, feature, fileOf, spot, square } from "../support/publisher-files.ts";
+import {
+  copenhagenZones,
+  feature,
+  fileOf,
+  samplesBySource,
+  spot,
+  square,
+} from "../support/publisher-files.ts";
 import { choose, inConsole, openConsole, panel } from "./support/console.ts";
 import { expectAccessible, expectText, press } from "./support/product.ts";
 import { field } from "./support/sign-in.ts";
@@ -91,6 +98,28 @@ function suite(product) {
     await truncate(huge, MAX_UPLOAD_BYTES + 1);
     await page.getByLabel("File to import").setInputFiles(huge);
     await expectText(page, "huge.geojson is 51 MB. A file can be at most 50 MB.");
+    expect(await call("GET", "/changes")).toEqual(before);
+  });
+
+  test("a publisher that hangs is cancelled, during the review and while applying", async () => {
+    const { page, call } = await openConsole(product, "/import?source=copenhagen-kerbs");
+    const before = await call("GET", "/changes");
+    publisher.layers.p_pladser = samplesBySource()["copenhagen-kerbs"];
+
+    async function pressAndCancel(button) {
+      const waiting = publisher.hang();
+      await press(page, button);
+      await expect.poll(() => waiting.size, { timeout: 30_000 }).toBe(1);
+      await press(page, "Cancel the download");
+      await expect.poll(() => waiting.size, { timeout: 10_000 }).toBe(0);
+      publisher.tamper = (sent) => sent;
+    }
+
+    await pressAndCancel("Update from the publisher");
+    await press(page, "Update from the publisher");
+    await expectText(page, "Review before you apply");
+    await pressAndCancel("Apply the import");
+    await expectText(page, /^You cancelled it/);
     expect(await call("GET", "/changes")).toEqual(before);
   });
 

@@ -24,6 +24,14 @@ export async function startMockPublisher(layers = {}) {
     layers,
     queries: [],
     tamper: (page) => page,
+    /** Answers no more. The set holds the requests whose callers are still waiting. */
+    hang() {
+      const waiting = new Set();
+      publisher.tamper = (_, response) => {
+        waiting.add(response.on("close", () => waiting.delete(response)));
+      };
+      return waiting;
+    },
     close: () => server.close().closeAllConnections(),
   };
   return publisher;

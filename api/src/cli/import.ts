@@ -1,4 +1,4 @@
-import type { ImportSource } from "@kvarter/core";
+import { IMPORT_SOURCES, type ImportSource } from "@kvarter/core";
 import { fileAt } from "../importers/files/on-disk.ts";
 import { reportLines } from "../importers/report-words.ts";
 import { checkedMapping } from "../validators/import-mapping.ts";
@@ -18,6 +18,9 @@ export async function importSource(
     actor: "command line",
     onProgress: console.error,
   };
+  if (path === undefined && IMPORT_SOURCES[source].downloadable) {
+    console.error("Downloading from the publisher. Ctrl-C cancels, and nothing is changed.");
+  }
   const report = await withDependencies(async ({ importer, savedSources }) =>
     importer.run({
       ...request,

@@ -12,6 +12,8 @@ export interface Call<Body = unknown, Query = unknown, Params = unknown> {
   user: User;
   token: string | undefined;
   callerAddress(): string;
+  /** Aborts when the caller stops waiting. Only a call over HTTP has it. */
+  hangUp?(): AbortSignal;
 }
 
 /** What a route takes and answers, and the service that does its work. */

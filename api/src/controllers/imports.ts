@@ -39,9 +39,10 @@ const upload = { upload: true, maxBodyBytes: MAX_UPLOAD_BYTES };
 
 function reviewOrApply(
   { importThreads }: Services,
-  { params, query, body, user }: Call<Buffer | undefined, ImportQuery, { source: ImportSource }>,
+  call: Call<Buffer | undefined, ImportQuery, { source: ImportSource }>,
 ) {
-  return importThreads.run("import", {
+  const { params, query, body, user } = call;
+  const request = {
     source: params.source,
     file: body,
     ...checkedMapping(params.source, query.mapping),
@@ -49,7 +50,8 @@ function reviewOrApply(
     dryRun: !query.apply,
     reviewed: query.apply,
     allowRemoval: query.allowRemoval,
-  });
+  };
+  return importThreads.run("import", request, call.hangUp?.());
 }
 
 export const fromFile = controller({

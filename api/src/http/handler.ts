@@ -1,4 +1,4 @@
-import type { Request, RequestHandler } from "express";
+import type { Request, RequestHandler, Response } from "express";
 import ipaddr from "ipaddr.js";
 import type { Services } from "../container/container.ts";
 import type { Endpoint } from "../routers/endpoint.ts";
@@ -17,6 +17,13 @@ function callerOf(request: Request): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();
 }
 
+function hangUpOf(response: Response): AbortSignal {
+  if (response.closed) return AbortSignal.abort();
+  const waiting = new AbortController();
+  response.once("close", () => waiting.abort());
+  return waiting.signal;
+}
+
 export function handlerFor(services: Services, endpoint: Endpoint): RequestHandler {
   const readBody = bodyReader(endpoint);
   return async (request, response) => {
@@ -26,6 +33,7 @@ export function handlerFor(services: Services, endpoint: Endpoint): RequestHandl
       user,
       token,
       callerAddress: () => callerOf(request),
+      hangUp: () => hangUpOf(response),
       params: request.params,
       query: request.query,
       body: await readBody?.(request, response),

@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_FEATURES } from "@kvarter/core";
+import { compact } from "es-toolkit/array";
 import pRetry, { AbortError } from "p-retry";
 import { fileRefusal, refuseTooMany } from "./refusals.ts";
 
@@ -14,6 +15,7 @@ export interface Download {
   address: string;
   policy: typeof DOWNLOAD_POLICY;
   onProgress(message: string): void;
+  signal?: AbortSignal;
 }
 
 interface Page {
@@ -37,8 +39,9 @@ function pageIn(text: string): Page {
   throw new Error("its answer is not GeoJSON with a count of the features");
 }
 
-async function fetchPage(url: URL, timeoutMs: number): Promise<Page> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
+async function fetchPage(url: URL, timeoutMs: number, cancelled?: AbortSignal): Promise<Page> {
+  const signal = AbortSignal.any(compact([AbortSignal.timeout(timeoutMs), cancelled]));
+  const response = await fetch(url, { signal });
   const text = await response.text();
   if (response.ok) return pageIn(text.trim());
   const failure = new Error(`it answered with status ${response.status}`);
@@ -53,7 +56,8 @@ function causeOf({ name, message }: Error): string {
 }
 
 /** A whole layer as one FeatureCollection, or a refusal that says what went wrong. */
-export async function downloadLayer(layer: string, { address, policy, onProgress }: Download) {
+export async function downloadLayer(layer: string, download: Download) {
+  const { address, policy, onProgress, signal } = download;
   const { pageSize, timeoutMs, retries, firstPauseMs } = policy;
 
   function pageFrom(startIndex: number): Promise<Page> {
@@ -68,7 +72,8 @@ export async function downloadLayer(layer: string, { address, policy, onProgress
       maxFeatures: String(pageSize),
       startIndex: String(startIndex),
     }).toString();
-    return pRetry(() => fetchPage(url, timeoutMs), {
+    return pRetry(() => fetchPage(url, timeoutMs, signal), {
+      signal,
       retries,
       minTimeout: firstPauseMs,
       onFailedAttempt({ error, retriesLeft }) {

@@ -1,6 +1,8 @@
-import { expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { startMockPublisher } from "../../../test/support/mock-publisher.ts";
 import { copenhagenZones, feature, spot, square } from "../../../test/support/publisher-files.ts";
+import { openCatalogue } from "../support/catalogue.ts";
+import { kvarter } from "../support/cli.ts";
 import { effects, importer } from "../support/importing.ts";
 
 async function withPublisher(layers = { p_zoner_kbh: copenhagenZones() }) {
@@ -72,6 +74,49 @@ test("a publisher that stalls is given up on", async () => {
   downloadPolicy.timeoutMs = 50;
   publisher.tamper = (_, response) => void response.write("{");
   await expect(run("copenhagen-zones")).rejects.toThrow("did not answer in time");
+});
+
+describe("a download that hangs is cancelled, and changes nothing", () => {
+  const LOADED = { timeout: 60_000 };
+
+  async function hanging() {
+    const publisher = await startMockPublisher();
+    onTestFinished(publisher.close);
+    const setup = await openCatalogue("SQLite", { env: { COPENHAGEN_WFS_URL: publisher.url } });
+    return { publisher, waiting: publisher.hang(), ...setup };
+  }
+
+  test("by a caller who hangs up, which frees the import threads", async () => {
+    const { publisher, waiting, server, staff, read } = await hanging();
+    const editor = new AbortController();
+    for (const query of ["", "?apply=00"]) {
+      fetch(`${server.url}/staff/imports/copenhagen-zones/publisher${query}`, {
+        method: "POST",
+        headers: { Authorization: `Bearer ${staff.token}` },
+        signal: editor.signal,
+      }).catch(() => {});
+    }
+    await expect.poll(() => waiting.size, LOADED).toBe(2);
+
+    editor.abort();
+    await expect.poll(() => waiting.size, { timeout: 10_000 }).toBe(0);
+    expect(await read("exports/catalogue.json")).toMatchObject({ zones: [] });
+    expect(publisher.queries).toHaveLength(2);
+  });
+
+  test("by Ctrl-C on the command line", async () => {
+    const { waiting, server, read } = await hanging();
+    const command = kvarter(server.env, ["import", "copenhagen-zones"]);
+    onTestFinished(() => void command.kill());
+    await expect.poll(() => waiting.size, LOADED).toBe(1);
+
+    command.kill("SIGINT");
+    expect(await command).toMatchObject({
+      signal: "SIGINT",
+      stderr: expect.stringContaining("Ctrl-C cancels"),
+    });
+    expect((await read("changes")).rows).toEqual([]);
+  });
 });
 
 test("the backdrop is replaced only when all four layers have arrived", async () => {

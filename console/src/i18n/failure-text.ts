@@ -31,6 +31,7 @@ function obstacleText(obstacle: UndoObstacle): string {
 
 /** Why a call to the server failed, in the editor's language. */
 export function failureText(error: unknown): string {
+  if (error instanceof DOMException && error.name === "AbortError") return t("cancelled");
   if (!(error instanceof Refused)) return t("unreachable");
   const { code, message, fields, row, obstacle, problems: [problem] = [] } = error.body;
   const columns = error.body.faultyColumns?.map((column) => i18n.t(`imports:columns.${column}`));

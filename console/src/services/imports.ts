@@ -21,10 +21,15 @@ interface Consent {
 }
 
 /** Only reviews, unless the editor has agreed to a review. */
-export function runImport({ source, file, mapping }: ImportOrder, consent?: Consent) {
+export function runImport(
+  { source, file, mapping }: ImportOrder,
+  signal: AbortSignal,
+  consent?: Consent,
+) {
   return askStaffApi<ImportReport>(`/imports/${source}/${file ? "file" : "publisher"}`, {
     method: "POST",
     body: file,
+    signal,
     query: { ...consent, mapping: JSON.stringify(mapping) },
   });
 }

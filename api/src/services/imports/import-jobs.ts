@@ -7,8 +7,12 @@ import type { ImportRequest } from "./importer.ts";
 
 /** Staff's work that is too long to do on the thread that answers drivers. */
 export const JOBS = {
-  import: ({ importer }: Services, request: ImportRequest): Promise<ImportReport> =>
-    importer.run({ ...request, maxFeatures: MAX_UPLOAD_FEATURES }),
+  import: (
+    { importer }: Services,
+    request: ImportRequest,
+    signal: AbortSignal,
+  ): Promise<ImportReport> =>
+    importer.run({ ...request, maxFeatures: MAX_UPLOAD_FEATURES, signal }),
 
   summary: (_services: Services, file: Uint8Array) =>
     summarise(featuresOf(jsonOf(file, { isUpload: true }), MAX_UPLOAD_FEATURES)),

@@ -27,10 +27,17 @@ const WORKER_FILE = path.join(
 /** Each holds a whole file in memory. */
 const MOST_THREADS = 2;
 
-async function inThread(workerData: JobRequest, signal: AbortSignal): Promise<JobOutcome> {
+async function inThread(
+  workerData: JobRequest,
+  closing: AbortSignal,
+  cancelled?: AbortSignal,
+): Promise<JobOutcome> {
   const worker = new Worker(WORKER_FILE, { workerData });
+  const cancel = () => worker.postMessage("cancel");
+  if (cancelled?.aborted) cancel();
+  cancelled?.addEventListener("abort", cancel);
   try {
-    const [outcome] = await once(worker, "message", { signal });
+    const [outcome] = await once(worker, "message", { signal: closing });
     return outcome;
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY" ? tooMuch() : error;
@@ -40,7 +47,12 @@ async function inThread(workerData: JobRequest, signal: AbortSignal): Promise<Jo
 }
 
 export interface ImportThreads {
-  run<Job extends keyof Jobs>(job: Job, input?: Parameters<Jobs[Job]>[1]): Promise<ResultOf<Job>>;
+  /** `cancelled` stops a download. An import that has its data runs to the end. */
+  run<Job extends keyof Jobs>(
+    job: Job,
+    input?: Parameters<Jobs[Job]>[1],
+    cancelled?: AbortSignal,
+  ): Promise<ResultOf<Job>>;
   /** An import that is stopped is rolled back. */
   stop(): void;
 }
@@ -50,10 +62,14 @@ export function importThreads({ settings }: { settings: Settings }): ImportThrea
   const turns = new Semaphore(MOST_THREADS);
   const closing = new AbortController();
   return {
-    async run<Job extends keyof Jobs>(job: Job, input: unknown): Promise<ResultOf<Job>> {
+    async run<Job extends keyof Jobs>(
+      job: Job,
+      input: unknown,
+      cancelled?: AbortSignal,
+    ): Promise<ResultOf<Job>> {
       await turns.acquire();
-      const outcome = await inThread({ settings, job, input }, closing.signal).finally(() =>
-        turns.release(),
+      const outcome = await inThread({ settings, job, input }, closing.signal, cancelled).finally(
+        () => turns.release(),
       );
       if ("refusal" in outcome) throw new Refusal(...outcome.refusal);
       return outcome.result as ResultOf<Job>;

@@ -9,10 +9,12 @@ const { openContainer } = await import("../../container/container.ts");
 const { JOBS } = await import("./import-jobs.ts");
 
 const { settings, job, input }: JobRequest = workerData;
+const cancelled = new AbortController();
+parentPort!.once("message", () => cancelled.abort());
 const container = await openContainer(settings);
 let outcome: JobOutcome;
 try {
-  outcome = { result: await JOBS[job](container.cradle, input as never) };
+  outcome = { result: await JOBS[job](container.cradle, input as never, cancelled.signal) };
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
   outcome = { refusal: [error.code, error.message, error.fields, error.extra] };

@@ -26,6 +26,8 @@ export interface ImportRequest extends Omit<ImportInput, "download"> {
   /** Lets it remove over a fifth of what the source gave before. */
   allowRemoval?: boolean;
   onProgress?(message: string): void;
+  /** Cancels the download. */
+  signal?: AbortSignal;
 }
 
 export interface Needs {
@@ -126,8 +128,13 @@ const LAYER_IMPORTS = new Map([
 /** Everything is read and checked before anything is written. */
 export async function runImport(needs: Needs, request: ImportRequest): Promise<ImportReport> {
   const { settings, downloadPolicy, savedSources } = needs;
-  const { source, dryRun, mapping, onProgress = () => {} } = request;
-  const download = { address: settings.copenhagenWfsUrl, policy: downloadPolicy, onProgress };
+  const { source, dryRun, mapping, signal, onProgress = () => {} } = request;
+  const download = {
+    address: settings.copenhagenWfsUrl,
+    policy: downloadPolicy,
+    onProgress,
+    signal,
+  };
   const run = LAYER_IMPORTS.get(source) ?? importPlaces;
   const findings = await run(needs, { ...request, download });
   if (source === "geojson" && !dryRun) await savedSources.save(mapping!);

@@ -55,6 +55,7 @@ export const imports: typeof english = {
   },
   template: "Hent skabelon",
   fromPublisher: "Opdatér fra udgiveren",
+  cancelDownload: "Afbryd hentningen",
   file: "Fil til import",
   drop: "Slip en fil her, eller klik for at vælge en",
   dropAnother: "Slip eller vælg en anden fil for at begynde forfra.",

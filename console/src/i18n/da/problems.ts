@@ -92,6 +92,8 @@ export const problems: typeof english = {
     too_large: "Det er for stort til, at serveren kan modtage det.",
     unavailable: "Serveren kan ikke klare det lige nu. Prøv igen om lidt.",
   },
+  cancelled:
+    "Du afbrød. Hvis serveren var nået for langt til at stoppe, vil det stå i historikken.",
   unreachable: "Der er ikke forbindelse til serveren. Tjek forbindelsen, og prøv igen.",
   serverFault: "Der opstod en fejl på serveren. Prøv igen om lidt.",
 };

@@ -55,6 +55,7 @@ export const imports = {
   },
   template: "Download template",
   fromPublisher: "Update from the publisher",
+  cancelDownload: "Cancel the download",
   file: "File to import",
   drop: "Drop a file here, or click to choose one",
   dropAnother: "Drop or choose another file to start again.",

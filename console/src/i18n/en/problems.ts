@@ -88,6 +88,7 @@ export const problems = {
     too_large: "It is too large for the server to take.",
     unavailable: "The server cannot do this just now. Try again shortly.",
   },
+  cancelled: "You cancelled it. If the server had got too far to stop, the history will show it.",
   unreachable: "The server cannot be reached. Check the connection and try again.",
   serverFault: "The server ran into a problem. Try again shortly.",
 };

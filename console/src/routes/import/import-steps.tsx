@@ -1,7 +1,7 @@
 import { IMPORT_SOURCES } from "@kvarter/core";
 import type { ImportSource, SavedSource, SheetMapping } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
-import { CloudDownload, SlidersHorizontal } from "lucide-react";
+import { CloudDownload, SlidersHorizontal, X } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -28,9 +28,10 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
   const [sheet, setSheet] = useState<SheetMapping>();
   const [remapping, setRemapping] = useState(false);
   const summary = useMutation({ mutationFn: summariseFile });
-  const { review, applying, questions, ask, drop } = useImport(source);
+  const { review, applying, questions, ask, drop, cancel } = useImport(source);
   const report = applying.data ?? review.data;
   const error = summary.error ?? review.error;
+  const downloading = !file && (review.isPending || applying.isPending);
   const showsMapping = source === "geojson" && (!saved || remapping);
   // Someone who is working through a sheet's columns is left where they are.
   const arrival = sheet ? undefined : bringIntoView;
@@ -66,10 +67,15 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
               <Button
                 kind={report ? "plain" : "main"}
                 icon={CloudDownload}
-                busy={review.isPending && !file}
+                busy={downloading}
                 onClick={askPublisher}
               >
                 {t("fromPublisher")}
+              </Button>
+            )}
+            {downloading && (
+              <Button icon={X} onClick={cancel}>
+                {t("cancelDownload")}
               </Button>
             )}
             {format === "csv" && (

@@ -1,6 +1,6 @@
 import type { ImportSource, ReadColumn, SheetMapping, ZoneMapping } from "@kvarter/core";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useRef, useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { announceChange } from "@/services/changes";
 import { Refused } from "@/services/http";
@@ -17,19 +17,35 @@ interface SheetQuestions {
 
 const NO_QUESTIONS: SheetQuestions = { columns: [], renames: [] };
 
+function restart(call: RefObject<AbortController | null>) {
+  call.current?.abort();
+  call.current = new AbortController();
+  return call.current.signal;
+}
+
 /** One source's way from a file to a review, and on to the catalogue. */
 export function useImport(source: ImportSource) {
   const { t } = useTranslation("imports");
   const [questions, setQuestions] = useState(NO_QUESTIONS);
-  const review = useMutation({ mutationFn: (order: ImportOrder) => runImport(order) });
+  const reviewCall = useRef<AbortController>(null);
+  const applyCall = useRef<AbortController>(null);
+  const review = useMutation({
+    mutationFn: (order: ImportOrder) => runImport(order, restart(reviewCall)),
+  });
   const applying = useMutation({
     mutationFn: (allowRemoval: boolean) =>
-      runImport(review.variables!, { apply: review.data!.fingerprint, allowRemoval }),
+      runImport(review.variables!, restart(applyCall), {
+        apply: review.data!.fingerprint,
+        allowRemoval,
+      }),
     onSuccess: (report) =>
       report.changeId === null
         ? queryClient.invalidateQueries(lists.savedSources())
         : announceChange(t("applied"), report),
   });
+
+  // A download holds one of the server's few import threads, so one that nobody waits for is stopped.
+  useEffect(() => () => reviewCall.current?.abort(), []);
 
   function ask(file?: File, mapping?: ZoneMapping | SheetMapping) {
     const separate = mapping && "separateRows" in mapping ? mapping.separateRows : [];
@@ -52,10 +68,13 @@ export function useImport(source: ImportSource) {
   }
 
   function drop() {
+    reviewCall.current?.abort();
     review.reset();
     applying.reset();
     setQuestions(NO_QUESTIONS);
   }
 
-  return { review, applying, questions, ask, drop };
+  const cancel = () => (applying.isPending ? applyCall.current?.abort() : drop());
+
+  return { review, applying, questions, ask, drop, cancel };
 }
