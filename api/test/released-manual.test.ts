@@ -12,8 +12,8 @@ import { clientOf, openServer } from "./support/server.ts";
 
 let server;
 beforeAll(async () => {
-  const env = await firstReleaseDatabase("SQLite");
-  server = await openServer("SQLite", { env, parts: { now: FIRST_RELEASE.now } });
+  const { KVARTER_HOME } = await firstReleaseDatabase("SQLite");
+  server = await openServer("SQLite", { env: { KVARTER_HOME }, parts: { now: FIRST_RELEASE.now } });
 });
 afterAll(() => server.close());
 
