@@ -73,11 +73,6 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
                 {t("fromPublisher")}
               </Button>
             )}
-            {downloading && (
-              <Button icon={X} onClick={cancel}>
-                {t("cancelDownload")}
-              </Button>
-            )}
             {format === "csv" && (
               <DownloadButton name="car-parks-template.csv">{t("template")}</DownloadButton>
             )}
@@ -107,9 +102,14 @@ export function ImportSteps({ source, saved }: { source: ImportSource; saved?: S
           <SameCarParks renames={questions.renames} sheet={sheet} onSettle={settleSheet} />
         </>
       )}
-      {(review.isPending || (summary.isPending && showsMapping)) && (
-        <Surface ref={arrival}>
+      {(downloading || review.isPending || (summary.isPending && showsMapping)) && (
+        <Surface ref={arrival} className="flex scroll-mt-20 flex-col">
           <Loading label={t(file ? "reading" : "downloading")} />
+          {downloading && (
+            <Button icon={X} onClick={cancel} className="mb-4 self-center sm:mb-5">
+              {t("cancelDownload")}
+            </Button>
+          )}
         </Surface>
       )}
       {error && (
