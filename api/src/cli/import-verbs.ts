@@ -19,7 +19,9 @@ export function addImportVerbs(program: Command) {
       ),
     )
     .action(async (source, file, options) =>
-      (await import("./import.ts")).importSource(source, file, options),
+      source === "osm"
+        ? (await import("./import-osm.ts")).importOsm(file, options)
+        : (await import("./import.ts")).importSource(source, file, options),
     );
 
   program

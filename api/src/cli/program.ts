@@ -6,7 +6,8 @@ import { addServerVerbs } from "./server-verbs.ts";
 
 function causeOf(error: NodeJS.ErrnoException): string {
   // A host with several addresses fails with one error for each, and no message of its own.
-  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  const [first] = (error as Partial<AggregateError>).errors ?? [];
+  if (first) return causeOf(first);
   if (error.code === "EISDIR") return "that is a folder, and a file is needed";
   const { path, errno, message } = error;
   return path && errno ? `${path}: ${getSystemErrorMessage(errno)}` : message;
