@@ -1,3 +1,4 @@
+import { dayOfText, rulesToChange, rulesValidOn, withChange, withoutChange } from "@kvarter/core";
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
 import { bodyOf, dayPrice, openCatalogue, zone } from "../support/catalogue.ts";
@@ -36,6 +37,49 @@ onBothDatabases("a price list", (engine) => {
     const { lists, reprice } = await openTown(engine, ZONES);
     await reprice(["blue-1", "blue-2"], 26, 45);
     expect(await lists()).toEqual(["Blå 2", "Rød 1"]);
+  });
+
+  test("keeps it with no code too, and a new outline with its rules joins it", async () => {
+    const uncoded = (id, price) => zone(id, { name: id.split("-")[0], rules: [dayPrice(price)] });
+    const zones = [uncoded("Havn-1", 26), uncoded("Havn-2", 26), uncoded("Torv-1", 45)];
+    const { lists, reprice, publish, undo } = await openTown(engine, zones);
+
+    await bodyOf(undo(await reprice(["Havn-1"], 26, 31)));
+    await reprice(["Havn-1", "Havn-2"], 26, 29);
+    await publish([...zones, uncoded("Havn-3", 29)]);
+    expect(await lists()).toEqual(["Havn 3", "Torv 1"]);
+
+    await reprice(["Havn-1", "Havn-2", "Havn-3"], 29, 45);
+    expect(await lists()).toEqual(["Havn 3", "Torv 1"]);
+  });
+
+  test.each([
+    [27, [20, 18, 6]],
+    [18, [27, 20, 6]],
+  ])("keeps the order of the day when %i kr changes from a date", async (old, coming) => {
+    const evening = dayPrice(18, { start: "18:00", end: "23:00" });
+    const night = dayPrice(6, { start: "23:00", end: "08:00" });
+    const { staff, read } = await openTown(engine, [
+      coded("a", "Blå", dayPrice(27), evening, night),
+    ]);
+    const stored = async () => (await read("tariffs")).rows[0].rules;
+    async function save(change) {
+      const from = await stored();
+      await bodyOf(
+        staff.post("/staff/shared-rules", { zoneIds: ["a"], from, rules: change(from) }),
+      );
+    }
+    const pricesOn = async (day) =>
+      rulesValidOn(await stored(), day).map((it) => it.pricePerHourDkk);
+    const [today, from] = ["2027-01-12", "2027-03-01"].map(dayOfText);
+    const edit = (rule) => (rule.pricePerHourDkk === old ? { ...rule, pricePerHourDkk: 20 } : rule);
+
+    await save((all) =>
+      withChange(all, { from, rules: rulesToChange(all, from).map(edit) }, today),
+    );
+    expect([await pricesOn(today), await pricesOn(from)]).toEqual([[27, 18, 6], coming]);
+    await save((all) => withoutChange(all, from));
+    expect(await pricesOn(from)).toEqual([27, 18, 6]);
   });
 
   test("is joined by a new outline with its code, unless that has a limit of its own", async () => {

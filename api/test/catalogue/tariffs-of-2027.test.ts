@@ -63,7 +63,7 @@ onBothDatabases("in a database that the first release filled,", (engine) => {
     }
     const migrated = await listings();
     const contents = rows.map(({ body }) => JSON.parse(body));
-    for (const statement of updatingListings(db, rows, contents)) await statement.execute();
+    for (const statement of await updatingListings(db, rows, contents)) await statement.execute();
     expect(migrated).toEqual(await listings());
   });
 

@@ -48,7 +48,11 @@ export function lapsedDates(rules: readonly RuleContent[]): Dates | null {
 
 /** What a change from that day starts with: the rules that hold then, and the lapsed ones renewed. */
 export function rulesToChange<Rule extends RuleContent>(rules: readonly Rule[], day: CalendarDay) {
-  return [...lapsedRules(rules, day).map(withoutValidity), ...rulesValidOn(rules, day)];
+  const lapsed = lapsedRules(rules, day);
+  return rulesValidOn(
+    rules.map((rule) => (lapsed.includes(rule) ? withoutValidity(rule) : rule)),
+    day,
+  );
 }
 
 const earliest = (dates: (string | undefined)[]) => dates.filter(Boolean).sort()[0];
@@ -74,11 +78,10 @@ export function withChange(
   };
   const current = rulesValidOn(all, from);
   const replaced = current.filter(changedAgainst(rules));
-  const ended = replaced
-    .filter((rule) => hasBegun(rule, from - 1))
-    .map((rule) => ({ ...rule, validUntil: dateText(from - 1) }));
+  const ended = replaced.filter((rule) => hasBegun(rule, from - 1));
+  const lapsed = lapsedRules(all, from);
   // Hours that lose their price must say that they are free, or they would read as lapsed.
-  const freed = unpricedHours([...ended, ...lapsedRules(all, from)], rules).map((when) =>
+  const freed = unpricedHours([...ended, ...lapsed], rules).map((when) =>
     ruleContent({ ...when, pricePerHourDkk: 0 }),
   );
   const coming = all.filter((rule) => !hasBegun(rule, from));
@@ -89,10 +92,22 @@ export function withChange(
       .map((next) => addDays(next.validFrom!, -1));
     return { ...rule, validFrom, validUntil: earliest([rule.validUntil, ...ends]) };
   });
-  const untouched = all.filter(
-    (rule) => !replaced.includes(rule) && !isSuperseded(rule, all, today - DAYS_OF_HISTORY),
+
+  function whatStaysOf(rule: RuleContent): RuleContent[] {
+    if (ended.includes(rule)) return [{ ...rule, validUntil: dateText(from - 1) }];
+    return replaced.includes(rule) || isSuperseded(rule, all, today - DAYS_OF_HISTORY)
+      ? []
+      : [rule];
+  }
+  // A new rule stands where the one that it follows does, so that the list keeps its order.
+  const followed = begun.map((rule) =>
+    [...replaced, ...lapsed].find((old) => areCounterparts(rule, old)),
   );
-  return [...begun, ...untouched, ...ended];
+  const following = (old?: RuleContent) => begun.filter((_, index) => followed[index] === old);
+  return [
+    ...all.flatMap((rule) => [...following(rule), ...whatStaysOf(rule)]),
+    ...following(undefined),
+  ];
 }
 
 /** The days after `today` on which some rule begins, or no longer holds. */

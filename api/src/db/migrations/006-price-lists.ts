@@ -1,6 +1,6 @@
 import { priceListOf } from "@kvarter/core";
 import { chunk } from "es-toolkit/array";
-import type { Kysely } from "kysely";
+import { sql, type Kysely } from "kysely";
 
 interface Tables {
   catalogueRecords: { type: string; id: string; body: string };
@@ -19,7 +19,10 @@ export async function up(db: Kysely<Tables>) {
     .where("id", "in", db.selectFrom("catalogueListings").select("id").where("statesPrice", "=", 1))
     .execute();
   const lists = Map.groupBy(priced, ({ body }) => priceListOf(JSON.parse(body)));
-  for (const [priceList, zones] of lists) {
+  for (const [owner, zones] of lists) {
+    // A list with no code is named for its rules.
+    const hasCode = JSON.parse(zones[0]!.body).code;
+    const priceList = hasCode ? owner : sql<string>`${owner} || "rulesKey"`;
     const ids = zones.map(({ id }) => id);
     const update = db
       .updateTable("catalogueListings")

@@ -5,7 +5,7 @@ import { rulesOwnedBy, ruleSchema, searchTextOf, type Rule, type RuledZone } fro
 import { partition, sortBy } from "es-toolkit/array";
 import type { Kysely } from "kysely";
 import * as v from "valibot";
-import { rulesKeyOf } from "../../repositories/catalogue/listing-rows.ts";
+import { rulesKeyOf } from "../../repositories/catalogue/price-lists.ts";
 
 type Row = Record<string, string | number | null>;
 type Table = "catalogueHead" | "catalogueRecords" | "catalogueListings" | "changes" | "changeItems";

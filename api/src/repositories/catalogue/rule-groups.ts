@@ -1,8 +1,8 @@
 import { dateText, type CalendarDay, type SharingZone, type TariffQuery } from "@kvarter/core";
 import { sql, type SqlBool } from "kysely";
 import type { Db } from "../../db/connect.ts";
-import { rulesKeyOf } from "./listing-rows.ts";
 import { needs } from "./listings.ts";
+import { rulesKeyOf } from "./price-lists.ts";
 import type { Contents } from "./records.ts";
 import { holdsWords, pageOf } from "./search.ts";
 

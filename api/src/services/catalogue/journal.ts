@@ -62,7 +62,7 @@ export class OpenChange {
     const contents = revisions.map((revision) => revision.content);
     await this.run(savingRecords(trx, rows));
     await this.run(savingItems(trx, items));
-    for (const statement of updatingListings(trx, rows, contents)) await this.run(statement);
+    for (const statement of await updatingListings(trx, rows, contents)) await this.run(statement);
     await letOthersRun();
   }
 

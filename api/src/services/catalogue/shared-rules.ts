@@ -1,4 +1,4 @@
-import { checkSharedRulesChange, priceListOf, rulesFingerprint, wallClock } from "@kvarter/core";
+import { checkSharedRulesChange, rulesFingerprint, wallClock } from "@kvarter/core";
 import type { Operator, Paged, SharedRulesChange, TariffQuery, TariffRow } from "@kvarter/core";
 import { chunk, uniq } from "es-toolkit/array";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
@@ -22,8 +22,9 @@ const NAMES_SHOWN = 5;
 
 async function tariffOf(db: Db, zone: StoredZone): Promise<TariffRow> {
   const { id: zoneId, operatorId, code, kind, source, rules } = zone;
-  const priceList = priceListOf(zone);
-  const sharing = (await zonesSharingRules(db, zone)).filter((it) => it.priceList === priceList);
+  const alike = await zonesSharingRules(db, zone);
+  const priceList = alike.find(({ id }) => id === zoneId)?.priceList;
+  const sharing = alike.filter((it) => it.priceList === priceList);
   const [oldestYear = null] = uniq(sharing.flatMap((it) => it.priceYear ?? [])).sort();
   return {
     zoneId,
