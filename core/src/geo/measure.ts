@@ -32,6 +32,10 @@ export function boundsContain([west, south, east, north]: Bounds, { lat, lng }: 
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+export function boundsMeet(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
 export function partsOf(outline: Outline): OutlinePart[] {
   return outline.type === "Polygon" ? [outline.coordinates] : outline.coordinates;
 }
@@ -73,3 +77,13 @@ export function areaOf(outline: Outline): number {
   }
   return Math.round(area * 100) / 100;
 }
+
+/** From corner to corner. */
+export function metersAcross([west, south, east, north]: Bounds): number {
+  return metersBetween({ lat: south, lng: west }, { lat: north, lng: east });
+}
+
+export const cornersOf = ([west, south, east, north]: Bounds): Position[] => [
+  [west, south],
+  [east, north],
+];

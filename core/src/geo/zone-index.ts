@@ -1,7 +1,7 @@
 import type { Bounds, LatLng, Outline, OutlinePart } from "../model/geometry.ts";
 import { BoxGrid } from "./box-grid.ts";
 import { LargeShape } from "./large-shape.ts";
-import { boundsOfRings, partsOf } from "./measure.ts";
+import { boundsMeet, boundsOfRings, partsOf } from "./measure.ts";
 import { Shape } from "./shape.ts";
 
 /** About 450 m from south to north. */
@@ -67,9 +67,8 @@ export class ZoneIndex<Item extends { polygon: Outline }> {
   }
 
   /** The zones with a part whose box meets the bounds, the large first. It goes through them all. */
-  within([west, south, east, north]: Bounds): Item[] {
-    const meets = ({ box }: Piece<Item>) =>
-      box[0] <= east && box[1] <= north && box[2] >= west && box[3] >= south;
+  within(bounds: Bounds): Item[] {
+    const meets = ({ box }: Piece<Item>) => boundsMeet(box, bounds);
     return [...new Set(this.pieces.filter(meets).map(({ zone }) => zone))];
   }
 }

@@ -1,13 +1,15 @@
 import simplify from "simplify-js";
 import {
   METERS_PER_DEGREE_LAT,
+  boundsMeet,
   boundsOfRings,
+  metersAcross,
   metersBetween,
   metersPerDegreeLng,
   partsOf,
 } from "../geo/measure.ts";
 import type { RuledZone } from "../model/catalogue.ts";
-import type { Bounds, OutlinePart, Position } from "../model/geometry.ts";
+import type { OutlinePart, Position } from "../model/geometry.ts";
 import { zoneArea, type PlaceIndex } from "../place/place-index.ts";
 import { zoneWidth } from "../place/zone-width.ts";
 import { centreOf, drawnBounds, type MapView } from "./view.ts";
@@ -27,10 +29,6 @@ export interface MapShape {
   /** As the zone has it. */
   part: OutlinePart;
   rings: OutlinePart;
-}
-
-function metersAcross([west, south, east, north]: Bounds): number {
-  return metersBetween({ lat: south, lng: west }, { lat: north, lng: east });
 }
 
 export function simplifyRing(ring: Position[], toleranceMeters: number): Position[] {
@@ -57,16 +55,15 @@ function simplified(part: OutlinePart, metersPerPoint: number): OutlinePart {
 /** Largest zone first. If there are too many, those that are small and far from the centre go. */
 export function shapesInView(placeIndex: PlaceIndex, view: MapView): MapShape[] {
   const { centre, metersPerPoint } = view;
-  const [west, south, east, north] = drawnBounds(view);
-  const candidates = placeIndex.zonesWithin([west, south, east, north]).flatMap((zone) => {
+  const bounds = drawnBounds(view);
+  const candidates = placeIndex.zonesWithin(bounds).flatMap((zone) => {
     const size = sizeOf(zone);
     const widest = size === "kerb" ? KERB_METERS_PER_POINT : zoneWidth(zone) / NARROWEST_LOT_POINTS;
     if (size !== "district" && metersPerPoint > widest) return [];
     return partsOf(zone.polygon).flatMap((part, index) => {
       const box = boundsOfRings(part);
       const meters = metersAcross(box);
-      const outside = box[0] > east || box[1] > north || box[2] < west || box[3] < south;
-      if (outside || meters < SMALLEST_SHAPE_POINTS * metersPerPoint) return [];
+      if (!boundsMeet(box, bounds) || meters < SMALLEST_SHAPE_POINTS * metersPerPoint) return [];
       const distance = Math.max(0, metersBetween(centre, centreOf(box)) - meters / 2);
       const key = `${zone.id}/${zone.updatedAt}/${index}`;
       const remoteness = size === "kerb" ? distance : distance / meters;

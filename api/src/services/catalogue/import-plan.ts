@@ -1,5 +1,5 @@
-import { differingFields, centreOf, metersBetween } from "@kvarter/core";
-import type { Bounds, ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
+import { boundsMeet, centreOf, differingFields, metersBetween } from "@kvarter/core";
+import type { ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
 import { uniqBy } from "es-toolkit/array";
 import type { RecordRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
@@ -46,13 +46,12 @@ const ANOTHER_PLACE_METERS = 100;
 
 const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
 const idsIn = (records: Sequence<Content>) => new Set(records.values().map(({ id }) => id));
-const meet = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 
 /** Another file that numbers its features alike would take over their ids, and remove none. */
 function isElsewhere(before: Content, after: Content): boolean {
   if (!("operatorId" in before && "operatorId" in after)) return false;
   const [was, is] = [extentOf(before), extentOf(after)];
-  return !meet(was, is) && metersBetween(centreOf(was), centreOf(is)) > ANOTHER_PLACE_METERS;
+  return !boundsMeet(was, is) && metersBetween(centreOf(was), centreOf(is)) > ANOTHER_PLACE_METERS;
 }
 
 function altersRecord({ before, content, staffFields }: Revision): boolean {

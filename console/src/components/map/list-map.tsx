@@ -1,4 +1,4 @@
-import { boundsOfRings, centreOf, metersBetween, type Bounds } from "@kvarter/core";
+import { boundsOfRings, centreOf, cornersOf, metersBetween, type Bounds } from "@kvarter/core";
 import { useDeferredValue } from "react";
 import { useDebounce } from "use-debounce";
 import { BackdropMap, type BackdropMapProps } from "./backdrop-map";
@@ -16,10 +16,7 @@ function townOf(lead: PlacedRow, rows: PlacedRow[]): Bounds {
   return boundsOfRings(
     rows
       .filter(({ bounds }) => metersBetween(centre, centreOf(bounds)) < ONE_TOWN_METERS)
-      .map(({ bounds: [west, south, east, north] }) => [
-        [west, south],
-        [east, north],
-      ]),
+      .map(({ bounds }) => cornersOf(bounds)),
   );
 }
 

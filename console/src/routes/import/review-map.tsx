@@ -3,7 +3,8 @@ import {
   boundsAround,
   boundsOfRings,
   centreOf,
-  metersBetween,
+  cornersOf,
+  metersAcross,
 } from "@kvarter/core";
 import type { Bounds, ImportEffect, ImportReport, ImportedRecord } from "@kvarter/core";
 import type { Position, RecordListing } from "@kvarter/core";
@@ -21,21 +22,13 @@ export const OUTCOME_TONES = { ...EFFECT_TONES, kept: "caution", skipped: "accen
 /** Enough around a single kerb or car park to tell where it is. */
 const SURROUNDINGS_METERS = 120;
 
-const cornersOf = ([west, south, east, north]: Bounds): Position[] => [
-  [west, south],
-  [east, north],
-];
-
-const radiusOf = (bounds: Bounds) =>
-  metersBetween(centreOf(bounds), { lng: bounds[0], lat: bounds[1] });
-
 /** With a margin, which keeps the corners clear of the map's buttons. */
 function frameOf(records: ImportedRecord[], spots: Position[] = []): Bounds {
   const bounds = boundsOfRings([
     spots,
     ...records.map(({ place }) => (place ? cornersOf(place.bounds) : [])),
   ]);
-  const margin = Math.max(SURROUNDINGS_METERS, radiusOf(bounds) / 8);
+  const margin = Math.max(SURROUNDINGS_METERS, metersAcross(bounds) / 16);
   return boundsOfRings(
     cornersOf(bounds).map(([lng, lat]) => cornersOf(boundsAround({ lat, lng }, margin))),
   );
@@ -54,7 +47,7 @@ function shapesOf(listing: RecordListing) {
     const { lat, lng } = centreOf(bounds);
     if (formerOutline) shapes.push(["formerOutline", formerOutline, at]);
     if (outline) shapes.push(["outline", outline, at]);
-    if (!outline || radiusOf(bounds) < SURROUNDINGS_METERS) {
+    if (!outline || metersAcross(bounds) < 2 * SURROUNDINGS_METERS) {
       shapes.push(["spots", { type: "Point", coordinates: [lng, lat] }, at]);
     }
   });

@@ -1,4 +1,4 @@
-import { centreOf, metersBetween, type Bounds, type ZoneFilter, type ZoneRow } from "@kvarter/core";
+import { centreOf, metersAcross, type Bounds, type ZoneFilter, type ZoneRow } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { MapNote } from "@/components/map/backdrop-map";
 import { Halo } from "@/components/map/halo";
@@ -8,8 +8,7 @@ import { ZONE_LAYER, ZoneShapes, useZonesInView } from "@/components/map/zone-sh
 
 /** The middle of a zone that is too small to be found by its outline alone, such as a kerb. */
 function speckAt(bounds: Bounds) {
-  const centre = centreOf(bounds);
-  return metersBetween(centre, { lng: bounds[0], lat: bounds[1] }) < 200 ? centre : undefined;
+  return metersAcross(bounds) < 400 ? centreOf(bounds) : undefined;
 }
 
 function CrowdingNote({ filter }: { filter: ZoneFilter }) {
