@@ -2,7 +2,7 @@ import type { Rule } from "../model/catalogue.ts";
 import { forcingRestriction } from "../stay/restriction.ts";
 import { planStay, type StayPlan } from "../stay/stay.ts";
 import { dropSeconds, type Instant } from "../time/instant.ts";
-import { asksPayment, type Terms } from "../timeline/terms.ts";
+import { hasPaidHours, type Terms } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { caveatsAt, type Caveats } from "./caveats.ts";
 
@@ -51,7 +51,7 @@ function keyFigure(
 }
 
 function firstPayment(timeline: Timeline, at: Instant): ComingTerms | null {
-  if (!timeline.ruleSets.some(({ rules }) => rules.some(asksPayment))) return null;
+  if (!timeline.ruleSets.some(hasPaidHours)) return null;
   for (const period of timeline.periods(at)) {
     if (period.terms.priceRule) return period;
   }

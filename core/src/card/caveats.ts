@@ -3,7 +3,7 @@ import type { Gap, RuledZone, Source } from "../model/catalogue.ts";
 import { openingAt, type OpenState } from "../place/opening.ts";
 import { isUnconfirmed } from "../place/unconfirmed.ts";
 import type { Instant } from "../time/instant.ts";
-import type { RuleSet, SourcedRuleSet } from "../timeline/terms.ts";
+import { lacksRules, type RuleSet, type SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import { priceYearsAt, type PriceYears } from "./price-years.ts";
 import { unconfirmedDoubts } from "./unconfirmed-doubts.ts";
@@ -36,9 +36,7 @@ function doubtsAbout({ kind, rules, incomplete, gaps, needsUpdate }: SourcedRule
   const stated = (incomplete && gaps) || [];
   if (needsUpdate) return [{ reason: "needs_update" }, ...stated];
   if (stated.length > 0) return stated;
-  if (rules.length === 0 && kind !== "free" && kind !== "no_parking") {
-    return [{ reason: "no_rules" }];
-  }
+  if (lacksRules({ kind, rules })) return [{ reason: "no_rules" }];
   return incomplete ? [{ reason: "unspecified" }] : [];
 }
 

@@ -3,7 +3,7 @@ import { calendarDate, type CalendarDay } from "../time/calendar.ts";
 import { wallClock } from "../time/copenhagen.ts";
 import type { Instant } from "../time/instant.ts";
 import { feeOf, yearOfPrice } from "../timeline/fee.ts";
-import { asksPayment, type SourcedRuleSet } from "../timeline/terms.ts";
+import { hasPaidHours, type SourcedRuleSet } from "../timeline/terms.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
 export interface PriceYears {
@@ -20,7 +20,7 @@ export function pastYearOfPrice(rule: RuleContent, source: Source | undefined, d
 
 /** The price now and the one that follows it or, where there is none now, the first to come. */
 function namedPrices(timeline: Timeline, at: Instant): Rule[] {
-  if (!timeline.ruleSets.some(({ rules }) => rules.some(asksPayment))) return [];
+  if (!timeline.ruleSets.some(hasPaidHours)) return [];
   const seen: (Rule | null)[] = [];
   for (const { terms } of timeline.periods(at)) {
     if (seen.push(terms.priceRule) > 1 && seen.some(Boolean)) break;

@@ -1,6 +1,7 @@
 import type { RuledZone } from "../model/catalogue.ts";
 import { calendarDate, type CalendarDay } from "../time/calendar.ts";
 import { feeOf, yearOfPrice } from "../timeline/fee.ts";
+import { lacksRules } from "../timeline/terms.ts";
 import { lapsedRules } from "./price-schedule.ts";
 
 /** Databases store one bit for each, so add new ones last. */
@@ -33,11 +34,11 @@ export function priceYearOf({ rules, source }: Pick<ZoneFacts, "rules" | "source
 
 /** What is missing from a zone. Unlike old and lapsed prices, none of it depends on the date. */
 export function shortcomingsOf(zone: ZoneFacts): Partial<Record<Attention, boolean>> {
-  const { kind, rules, gaps = [] } = zone;
+  const { rules, gaps = [] } = zone;
   // Thousands of these lack nearly everything, and would bury what the towns' own zones lack.
   if (zone.source?.unconfirmed) return { unconfirmed: true };
   return {
-    no_rules: rules.length === 0 && kind !== "free" && kind !== "no_parking",
+    no_rules: lacksRules(zone),
     unknown_price:
       rules.some((rule) => rule.priceUnknown) || gaps.some((gap) => gap.reason === "fee_unknown"),
     incomplete: Boolean(zone.incomplete),

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { caveatsAt } from "../card/caveats.ts";
+import { isSameValue } from "../editing/differences.ts";
 import type { SignRules, Stay, StayFacts, StayFigures } from "../model/driver.ts";
 import type { Place } from "../place/place.ts";
 import { ruleSchema } from "../schemas/rule.ts";
@@ -26,7 +27,7 @@ export function changedFields<Changes extends object>(
   changes: Changes,
 ): Partial<Changes> | null {
   const changed = Object.entries(changes).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof Changes]),
+    ([name, value]) => !isSameValue(value, before[name as keyof Changes]),
   );
   return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Changes>) : null;
 }

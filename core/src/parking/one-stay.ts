@@ -2,7 +2,7 @@ import { rulesFingerprint } from "../editing/same-rules.ts";
 import { metersBetween } from "../geo/measure.ts";
 import type { RuledZone } from "../model/catalogue.ts";
 import type { ParkingSession, Stay } from "../model/driver.ts";
-import { positionErrorMeters, type Spot } from "../place/border.ts";
+import { isPin, positionErrorMeters, type Spot } from "../place/border.ts";
 import type { PlaceIndex } from "../place/place-index.ts";
 import type { PlaceRef } from "../place/place.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from "../time/instant.ts";
@@ -40,8 +40,6 @@ export function stayGoesOn(stay: Stay, now: Instant): boolean {
 export function placeOfStay({ lat, lng, carParkId, sign, mayUseBay }: Stay): PlaceRef {
   return { spot: { lat, lng }, carParkId, sign, mayUseBay };
 }
-
-const isPin = (spot: Spot) => spot.accuracyMeters === undefined;
 
 const couldBeAt = (point: Spot, spot: Spot) =>
   metersBetween(point, spot) <= Math.min(positionErrorMeters(spot), SAME_PLACE_METERS);

@@ -21,6 +21,8 @@ export interface Border {
   across: LatLng;
 }
 
+export const isPin = (spot: Spot) => spot.accuracyMeters === undefined;
+
 /** How far from the spot the car may really be. */
 export function positionErrorMeters({ accuracyMeters }: Spot): number {
   if (accuracyMeters === undefined) return PIN_ERROR_METERS;

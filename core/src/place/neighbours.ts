@@ -4,7 +4,7 @@ import type { RuledZone } from "../model/catalogue.ts";
 import { forcingRestriction } from "../stay/restriction.ts";
 import { planStay } from "../stay/stay.ts";
 import type { Instant } from "../time/instant.ts";
-import { asksPayment, dearestFirst, type Terms } from "../timeline/terms.ts";
+import { dearestFirst, isPaidPlace, type Terms } from "../timeline/terms.ts";
 import type { Period } from "../timeline/timeline.ts";
 import { bordersNear, positionErrorMeters } from "./border.ts";
 import type { PlaceIndex } from "./place-index.ts";
@@ -29,7 +29,7 @@ type Outlook = Pick<Neighbour, "place" | "terms" | "moveBy" | "ahead">;
 
 /** On a kerb inside a paid zone, it is the larger zone that a payment app asks for. */
 export function paymentZone(zones: readonly RuledZone[]): RuledZone | undefined {
-  return zones.find(({ kind, rules }) => kind === "paid" || rules.some(asksPayment));
+  return zones.find(isPaidPlace);
 }
 
 function outlookAt(place: Place, at: Instant): Outlook {

@@ -1,7 +1,7 @@
 // Anyone may have written an unconfirmed place, so it may make a town's answer stricter and no more.
 import { UNKNOWN_OPERATOR_ID } from "../imports/sources.ts";
 import type { Gap, Rule, Zone } from "../model/catalogue.ts";
-import { asksPayment, isBan, type SourcedRuleSet } from "../timeline/terms.ts";
+import { asksPayment, isBan, isPaidPlace, type SourcedRuleSet } from "../timeline/terms.ts";
 
 type Ground = SourcedRuleSet & Pick<Zone, "operatorId">;
 
@@ -49,7 +49,7 @@ const additions = new WeakMap<Ground, Map<string, Ground | null>>();
 export function underTownRules<Place extends Ground>(places: Place[]): Place[] {
   if (!places.some(isUnconfirmed) || places.every(isUnconfirmed)) return places;
   const own = places.filter((place) => !isUnconfirmed(place));
-  const charges = own.some(({ kind, rules }) => kind === "paid" || rules.some(asksPayment));
+  const charges = own.some(isPaidPlace);
   const { operatorId } = own[0]!;
   const key = `${charges} ${operatorId}`;
   return places.flatMap((place) => {

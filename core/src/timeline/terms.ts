@@ -80,6 +80,16 @@ export function isBan(rule: RuleContent, kind: ZoneKind): boolean {
 
 export const asksPayment = (rule: RuleContent) => isDue(feeOf(rule));
 
+export const hasPaidHours = ({ rules }: Pick<RuleSet, "rules">) => rules.some(asksPayment);
+
+/** Also a paid zone whose prices are not known. */
+export const isPaidPlace = (place: Pick<RuleSet, "kind" | "rules">) =>
+  place.kind === "paid" || hasPaidHours(place);
+
+/** A free zone and a no-parking zone need none. */
+export const lacksRules = ({ kind, rules }: Pick<RuleSet, "kind" | "rules">) =>
+  rules.length === 0 && kind !== "free" && kind !== "no_parking";
+
 /** True also of a price of 0, which says that its hours are free. */
 export const statesFee = (rule: RuleContent) => feeOf(rule).kind !== "unstated";
 

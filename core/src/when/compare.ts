@@ -46,19 +46,23 @@ function anyParts(a: When, b: When, test: (x: DaysAndWindow, y: DaysAndWindow) =
   return splitAtMidnight(a).some((part) => others.some((other) => test(part, other)));
 }
 
-const intersect = (a: RuleWindow, b: RuleWindow) => a.start < b.end && b.start < a.end;
+export const windowsOverlap = (a: RuleWindow, b: RuleWindow) => a.start < b.end && b.start < a.end;
 
 /** Whether some minute of the week, or of a holiday, is in both, on dates that meet. */
 export function overlaps(a: When, b: When): boolean {
   if (!datesMeet(a, b)) return false;
-  return anyParts(a, b, (x, y) => intersect(x, y) && x.days.some((day) => y.days.includes(day)));
+  return anyParts(
+    a,
+    b,
+    (x, y) => windowsOverlap(x, y) && x.days.some((day) => y.days.includes(day)),
+  );
 }
 
 /** Whatever their days and dates, the windows overlap on the clock or meet at midnight. */
 export function sameTimeOfDay(a: When, b: When): boolean {
   const runsInto = (evening: When, morning: When) =>
     windowOf(evening).end === DAY_MINUTES && windowOf(morning).start === 0;
-  return anyParts(a, b, intersect) || runsInto(a, b) || runsInto(b, a);
+  return anyParts(a, b, windowsOverlap) || runsInto(a, b) || runsInto(b, a);
 }
 
 /** A rule on the days on which one of `covers` takes in its window and dates, and on the others. */

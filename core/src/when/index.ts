@@ -6,6 +6,7 @@ export {
   overlaps,
   sameTimeOfDay,
   splitByCover,
+  windowsOverlap,
 } from "./compare.ts";
 export * from "./combine.ts";
 export {

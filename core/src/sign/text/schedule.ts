@@ -1,5 +1,5 @@
 import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
-import { always, clockTimesOf, type When } from "../../when/index.ts";
+import { always, clockTimesOf, windowsOverlap, type When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
 import { isAboutTime, isOnlyDays, type Token, type TokenOf } from "./token.ts";
@@ -31,7 +31,7 @@ function mayBeRed({ head, body, bodyFirst }: Pair, afterSaturday: boolean): Hour
   const figures = hoursIn(body).filter(({ roundTheClock }) => !roundTheClock);
   if (afterSaturday && head.length === 0) return figures;
   const last = figures.pop();
-  const overlaps = last && figures.some(({ start, end }) => start < last.end && last.start < end);
+  const overlaps = last && figures.some((hours) => windowsOverlap(hours, last));
   return overlaps && !bodyFirst ? [last] : [];
 }
 

@@ -4,7 +4,7 @@ import { createState } from "@/services/app-state";
 import { services } from "@/services/services";
 import { openSystemSettings } from "@/services/system-settings";
 import { refreshPosition, removePin, useFocus } from "@/state/focus";
-import { showPoint, useCamera } from "./camera-store";
+import { presentScale, showPoint } from "./camera-store";
 
 /** Whether the map is offering the way to the phone's settings. */
 export const useSettingsOffer = createState({ shown: false });
@@ -31,5 +31,5 @@ export async function locateMe() {
   const { fix } = useFocus.getState();
   if (!fix) return askForPosition();
   removePin();
-  showPoint(fix, useCamera.getState().settled.metersPerPoint);
+  showPoint(fix, presentScale());
 }

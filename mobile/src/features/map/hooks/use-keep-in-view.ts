@@ -1,4 +1,11 @@
-import { MAP_SCALES, boundsContain, metersBetween, movedBy, viewBounds } from "@kvarter/core";
+import {
+  MAP_SCALES,
+  boundsContain,
+  isPin,
+  metersBetween,
+  movedBy,
+  viewBounds,
+} from "@kvarter/core";
 import type { MapView, Spot } from "@kvarter/core";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { GLIDE_MS } from "@/shared/map/canvas/drawing";
@@ -12,8 +19,6 @@ const POSITION_MARGIN_POINTS = 36;
 const CARD_GROWTH_POINTS = 240;
 /** A position that moves this far at once has been found anew. */
 const LEAP_METERS = 300;
-
-const isPin = (spot: Spot) => spot.accuracyMeters === undefined;
 
 /** The middle of the spot's mark. A pin stands above its point. */
 const markOf = (spot: Spot, metersPerPoint: number) =>

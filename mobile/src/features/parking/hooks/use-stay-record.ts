@@ -1,4 +1,12 @@
-import { MINUTE_MS, clockText, readKeptTerms, timeOf, timesOf, wallClock } from "@kvarter/core";
+import {
+  MINUTE_MS,
+  clockText,
+  paymentHasBegun,
+  readKeptTerms,
+  timeOf,
+  timesOf,
+  wallClock,
+} from "@kvarter/core";
 import { calendarDate, type ParkingSession } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { usePhrases } from "@/hooks/use-phrases";
@@ -15,13 +23,14 @@ export function useStayRecord(session: ParkingSession) {
   const { t } = useTranslation("parking");
   const phrases = usePhrases();
   const vehicle = useVehicle(session.vehicleId);
-  const { arrival, discTime, moveBy, paidFrom } = timesOf(session);
+  const times = timesOf(session);
+  const { arrival, discTime, moveBy } = times;
   const { day } = wallClock(arrival);
   const endedAt = timeOf(session.endedAt);
   const moment = (at: number | null) => at !== null && phrases.moment(at, arrival);
   const length =
     endedAt !== null && phrases.shortDuration(Math.round((endedAt - arrival) / MINUTE_MS));
-  const paid = paidFrom !== null && paidFrom <= (endedAt ?? arrival);
+  const paid = paymentHasBegun(times, endedAt ?? arrival);
   const { costDkk } = session;
   const cost = costDkk !== null && (paid ? phrases.money(costDkk) : t("facts.noCharge"));
 
