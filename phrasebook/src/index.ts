@@ -1,3 +1,4 @@
+import type { LANGUAGES } from "@kvarter/core";
 import { cardPhrases } from "./card.ts";
 import { danish } from "./danish.ts";
 import { english, type Vocabulary } from "./english.ts";
@@ -17,7 +18,7 @@ export type { Answer, Remark } from "./remarks.ts";
 export type { NearbyWords } from "./nearby.ts";
 export type { RuleWords } from "./rules.ts";
 
-export type Language = "en" | "da";
+export type Language = (typeof LANGUAGES)[number];
 export type Phrases = ReturnType<typeof compile>;
 
 function compile(words: Vocabulary) {

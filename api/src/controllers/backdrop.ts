@@ -1,3 +1,4 @@
+import { LANGUAGES } from "@kvarter/core";
 import type { Scheme } from "@kvarter/core/colors";
 import type { Language } from "@kvarter/phrasebook";
 import Joi from "joi";
@@ -11,7 +12,9 @@ export const style = controller({
   summary: "The MapLibre style of the map under the zones in a browser",
   query: Joi.object<{ theme: Scheme; language: Language }>({
     theme: Joi.valid("dark", "light").default("dark"),
-    language: Joi.valid("en", "da").default("en").description("Of the map's credit."),
+    language: Joi.valid(...LANGUAGES)
+      .default("en")
+      .description("Of the map's credit."),
   }),
   handle: ({ backdrop, settings }, { query }) =>
     settings.mapStyleUrl

@@ -1,10 +1,11 @@
 import { fileURLToPath } from "node:url";
+import { LANGUAGES } from "@kvarter/core";
 import { Router } from "express";
 import { accountDeletionPage } from "../public-pages/account-deletion.ts";
 import { renderPage } from "../public-pages/page.ts";
 import { privacyPage } from "../public-pages/privacy.ts";
 import { FONT_PATH } from "../public-pages/stylesheet.ts";
-import { LANGUAGES } from "../public-pages/words.ts";
+
 import type { Settings } from "../settings.ts";
 
 const PAGES = [privacyPage, accountDeletionPage];

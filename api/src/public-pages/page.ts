@@ -1,13 +1,15 @@
+import type { Scheme } from "@kvarter/core/colors";
+import type { Language } from "@kvarter/phrasebook";
 import { html, type SafeHtml } from "@remix-run/html-template";
 import { MARK_URL } from "../http/mark.ts";
 import type { Settings } from "../settings.ts";
 import { STYLESHEET } from "./stylesheet.ts";
-import type { Language, Words } from "./words.ts";
+import type { Words } from "./words.ts";
 
 export interface View {
   language: Language;
   /** The app passes on the driver's choice. Without one, the browser decides. */
-  theme?: "dark" | "light";
+  theme?: Scheme;
   operator: Settings["operator"];
 }
 

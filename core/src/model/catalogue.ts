@@ -5,6 +5,15 @@ import type { priceStepSchema, ruleContentSchema, ruleSchema } from "../schemas/
 export const ZONE_KINDS = ["paid", "time_limited", "free", "private", "no_parking"] as const;
 export type ZoneKind = (typeof ZONE_KINDS)[number];
 
+export const STATUSES = [
+  "no_data",
+  "no_parking",
+  "unknown",
+  "paid",
+  "time_limited",
+  "free",
+] as const;
+
 /** 1 is Monday and 7 is Sunday. On a public holiday the day is 8 and not its weekday. */
 export const RULE_DAYS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export type RuleDay = (typeof RULE_DAYS)[number];

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { BAY_HOLDERS } from "../model/catalogue.ts";
+import { BAY_HOLDERS, STATUSES } from "../model/catalogue.ts";
 import { zoneSchema } from "./catalogue.ts";
 import { between, label, listOf, reference, timestamp, uuid } from "./fields.ts";
 import { ruleContentSchema, ruleSchema } from "./rule.ts";
@@ -17,7 +17,7 @@ export const signRulesSchema = v.object({
 /** The terms from one minute of a stay until the next entry's. */
 export const keptTermsSchema = v.object({
   from: timestamp,
-  status: v.picklist(["no_data", "no_parking", "unknown", "paid", "time_limited", "free"]),
+  status: v.picklist(STATUSES),
   /** Set when payment is due. */
   price: v.optional(
     v.pick(ruleContentSchema, ["pricePerHourDkk", "priceUnknown", "priceSteps", "freeMinutes"]),

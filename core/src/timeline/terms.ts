@@ -1,4 +1,4 @@
-import { CONDITIONS, type Condition } from "../model/catalogue.ts";
+import { CONDITIONS, type Condition, type STATUSES } from "../model/catalogue.ts";
 import type { BayHolder, Rule, RuleContent, Zone, ZoneKind } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import { sizesOf } from "../model/rules.ts";
@@ -20,7 +20,7 @@ export interface RuleSet {
 export type SourcedRuleSet = RuleSet &
   Pick<Zone, "gaps" | "source" | "accuracyMeters" | "openHours">;
 
-export type Status = "no_data" | "no_parking" | "unknown" | "paid" | "time_limited" | "free";
+export type Status = (typeof STATUSES)[number];
 
 /** What is asked of a driver at one minute. */
 export interface Terms {

@@ -1,11 +1,11 @@
 import * as v from "valibot";
-import { MAIL_LANGUAGES } from "../driver/sign-in.ts";
+import { LANGUAGES } from "../driver/sign-in.ts";
 import { userSchema } from "../schemas/driver.ts";
 
 export const codeRequestSchema = v.object({
   email: v.string(),
   /** Of the mail. English unless given. */
-  language: v.optional(v.picklist(MAIL_LANGUAGES)),
+  language: v.optional(v.picklist(LANGUAGES)),
 });
 export type CodeRequest = v.InferOutput<typeof codeRequestSchema>;
 
