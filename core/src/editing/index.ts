@@ -3,6 +3,7 @@ export * from "./choices.ts";
 export { SOURCE_PREFIX, differencesOf, differingFields, fieldsOf } from "./differences.ts";
 export * from "./drafts.ts";
 export * from "./merge.ts";
+export * from "./price-jumps.ts";
 export * from "./price-list.ts";
 export * from "./price-schedule.ts";
 export * from "./rule-warnings.ts";

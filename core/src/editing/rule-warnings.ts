@@ -2,7 +2,7 @@ import type { RuleContent, ZoneKind } from "../model/catalogue.ts";
 import { sizesOf } from "../model/rules.ts";
 import { isBan } from "../timeline/terms.ts";
 import { hasSundayWithoutHolidays, overlaps } from "../when/index.ts";
-import { unlikelyJumps } from "./price-list.ts";
+import { unlikelyJumps } from "./price-jumps.ts";
 
 /** Lawful, but often a slip. `rule` and `other` are places in the list, and `other` comes first. */
 export type RuleWarning =

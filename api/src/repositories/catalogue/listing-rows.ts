@@ -3,11 +3,10 @@ import { changeDates, lapsedDates } from "@kvarter/core";
 import { searchTextOf, shortcomingsOf, type Attention } from "@kvarter/core";
 import type { RecordRow } from "../../db/catalogue-tables.ts";
 import type { Db } from "../../db/connect.ts";
+import { attentionBit } from "./listings.ts";
 import { priceListNamer, rulesKeyOf } from "./price-lists.ts";
 import type { Content, Contents } from "./records.ts";
 import { sortNameOf } from "./search.ts";
-
-export const attentionBit = (attention: Attention) => 1 << ATTENTIONS.indexOf(attention);
 
 type PriceListOf = Awaited<ReturnType<typeof priceListNamer>>;
 

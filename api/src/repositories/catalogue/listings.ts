@@ -3,7 +3,6 @@ import type { Attention, Bounds, CalendarDay, RecordType } from "@kvarter/core";
 import type { ZoneFilter, ZoneQuery, ZoneSummary } from "@kvarter/core";
 import { sql, type SqlBool } from "kysely";
 import type { Db } from "../../db/connect.ts";
-import { attentionBit } from "./listing-rows.ts";
 import { countOf, danishOrder, holdsWords, pageOf } from "./search.ts";
 
 const SORT_COLUMNS = {
@@ -18,6 +17,8 @@ const listed = (db: Db, type: RecordType) =>
   db.selectFrom("catalogueListings").where("type", "=", type);
 
 const listedRefs = (db: Db) => db.selectFrom("catalogueListings").select(["type", "id", "name"]);
+
+export const attentionBit = (attention: Attention) => 1 << ATTENTIONS.indexOf(attention);
 
 const hasShortcoming = (attention: Attention) =>
   sql<SqlBool>`(shortcomings & ${attentionBit(attention)}) <> 0`;

@@ -13,7 +13,7 @@ import { TYPE_NAMES } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
 import { OTHER_TYPE, asNewType, handsOverEverything } from "./change-of-type.ts";
 import { ImportTally, extentOf } from "./import-tally.ts";
-import { priceListJoiner } from "./joining.ts";
+import { priceListJoiner } from "./join-price-list.ts";
 import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { editedHere, mergeExported } from "./merge-exported.ts";
 import { STARTER, mergePublished, withStoredDate } from "./merge-published.ts";

@@ -3,13 +3,14 @@ import type { Operator, Paged, SharedRulesChange, TariffQuery, TariffRow } from 
 import { chunk, uniq } from "es-toolkit/array";
 import { BATCH_ROWS, inSnapshot, type Db } from "../../db/connect.ts";
 import { Refusal } from "../../errors.ts";
+import { pageOfPriceLists } from "../../repositories/catalogue/price-lists.ts";
 import {
   findRecords,
   readRecords,
   recordsOf,
   type Contents,
 } from "../../repositories/catalogue/records.ts";
-import { pageOfPriceLists, zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
+import { zonesSharingRules } from "../../repositories/catalogue/rule-groups.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
 import { validOrRefused } from "../../validators/staff-refusal.ts";
 import type { CatalogueSearch } from "./catalogue-search.ts";

@@ -2,7 +2,7 @@ import { isBan, priceListOf, rulesOwnedBy, whenKey, withoutValidity } from "@kva
 import { chunk } from "es-toolkit/array";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { findRecords, type Contents } from "../../repositories/catalogue/records.ts";
-import { leadersOfPriceLists } from "../../repositories/catalogue/rule-groups.ts";
+import { leadersOfPriceLists } from "../../repositories/catalogue/price-lists.ts";
 import { checkedContent } from "../../validators/catalogue-records.ts";
 import type { Revision } from "./journal.ts";
 import { PRICE_FIELDS, hasStaffPrices, keepStaffFields } from "./staff-fields.ts";
