@@ -51,6 +51,11 @@ export function fieldRefusal(field: string, message: string, code: Refusal["code
   return new Refusal(code, message, { [field]: message });
 }
 
+export function rateRefusal(message: string, waitMs: number) {
+  const retryAfterSeconds = Math.ceil(waitMs / 1000);
+  return new Refusal("rate_limited", message, undefined, { retryAfterSeconds });
+}
+
 export function deletedAccountRefusal() {
   return new Refusal("signed_out", "This account was deleted.", undefined, {
     accountDeleted: true,

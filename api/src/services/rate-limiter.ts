@@ -1,5 +1,5 @@
 import { CODE_MINUTES, DAY_MS, MINUTE_MS, type Instant } from "@kvarter/core";
-import { Refusal } from "../errors.ts";
+import { rateRefusal } from "../errors.ts";
 import type { RateCounts } from "../repositories/rate-counts.ts";
 
 export const RATE_LIMITS = {
@@ -42,8 +42,7 @@ export function rateLimiter({ rateCounts, now }: { rateCounts: RateCounts; now()
       const { window, left, waitMs } = await spend(...use);
       if (left >= 0) return () => rateCounts.giveOneBack(window);
       const message = `Too many attempts. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`;
-      const retryAfterSeconds = Math.ceil(waitMs / 1000);
-      throw new Refusal("rate_limited", message, undefined, { retryAfterSeconds });
+      throw rateRefusal(message, waitMs);
     },
   };
 }

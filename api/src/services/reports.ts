@@ -1,5 +1,5 @@
 import { DAY_MS, type Instant, type Report, type ReportOutcome } from "@kvarter/core";
-import { Refusal } from "../errors.ts";
+import { Refusal, rateRefusal } from "../errors.ts";
 import type { DriverRecords } from "../repositories/driver-records.ts";
 import type { ReportInbox } from "../repositories/reports.ts";
 
@@ -27,10 +27,7 @@ export function reports({ driverRecords, reportInbox, now }: Needs) {
         const oldest = await own.reports.receivedAtOfLatest(REPORTS_A_DAY);
         const waitMs = oldest ? Date.parse(oldest) + DAY_MS - now() : 0;
         if (waitMs > 0) {
-          const message = `An account can send ${REPORTS_A_DAY} reports in a day.`;
-          throw new Refusal("rate_limited", message, undefined, {
-            retryAfterSeconds: Math.ceil(waitMs / 1000),
-          });
+          throw rateRefusal(`An account can send ${REPORTS_A_DAY} reports in a day.`, waitMs);
         }
         const receivedAt = new Date(now()).toISOString();
         const seenAt = Date.parse(report.seenAt) < now() ? report.seenAt : receivedAt;

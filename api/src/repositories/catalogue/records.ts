@@ -13,11 +13,11 @@ export type Cursor = Pick<RecordRow, "stamp" | "position">;
 
 export const isoOf = (stamp: Stamp) => new Date(stamp).toISOString();
 
-const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
+export const recordKey = (type: RecordType, id: string) => `${type}/${id}`;
 
 function ofType(db: Db, type: RecordType, ids?: string[]) {
   const records = db.selectFrom("catalogueRecords as record");
-  const keys = ids?.map((id) => keyOf(type, id));
+  const keys = ids?.map((id) => recordKey(type, id));
   return keys ? records.where("key", "in", keys) : records.where("type", "=", type);
 }
 
@@ -102,7 +102,7 @@ export function operatorsAfter(db: Db, { stamp, position }: Cursor) {
 export function savingRecords(db: Db, rows: RecordRow[]) {
   return db
     .insertInto("catalogueRecords")
-    .values(rows.map((row) => ({ ...row, key: keyOf(row.type, row.id) })))
+    .values(rows.map((row) => ({ ...row, key: recordKey(row.type, row.id) })))
     .onConflict((conflict) =>
       conflict.column("key").doUpdateSet((eb) => ({
         stamp: eb.ref("excluded.stamp"),

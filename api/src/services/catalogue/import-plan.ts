@@ -7,7 +7,7 @@ import { storedBorders } from "../../municipalities/borders.ts";
 import { batchesOf, type Sequence } from "../../packed-list.ts";
 import { stepsOf } from "../../repositories/catalogue/changes.ts";
 import { placesAddedBy, placesFrom } from "../../repositories/catalogue/listings.ts";
-import { findRecords, readRecords } from "../../repositories/catalogue/records.ts";
+import { findRecords, recordKey, readRecords } from "../../repositories/catalogue/records.ts";
 import type { Content, Contents } from "../../repositories/catalogue/records.ts";
 import { TYPE_NAMES } from "../../validators/catalogue-records.ts";
 import { refusalOf } from "../../validators/staff-refusal.ts";
@@ -18,7 +18,7 @@ import { NEVER_STORED, effectOf, type Revision } from "./journal.ts";
 import { editedHere, mergeExported } from "./merge-exported.ts";
 import { STARTER, mergePublished, withStoredDate } from "./merge-published.ts";
 import { mergeRow } from "./merge-sheet.ts";
-import { storedNamesakes } from "./same-operator.ts";
+import { storedNamesakes } from "./operator-names.ts";
 import { EXPORTED } from "./staff-fields.ts";
 
 export interface ImportScope {
@@ -44,7 +44,6 @@ type Stored = RecordState & Partial<RecordRow>;
 
 const ANOTHER_PLACE_METERS = 100;
 
-const keyOf = (type: RecordType, id: string) => `${type}/${id}`;
 const idsIn = (records: Sequence<Content>) => new Set(records.values().map(({ id }) => id));
 
 /** Another file that numbers its features alike would take over their ids, and remove none. */
@@ -78,7 +77,7 @@ export class ImportPlan {
     this.db = db;
     this.published = published;
     this.scope = scope;
-    this.provenance = new Map(scope.provenance?.map((it) => [keyOf(it.type, it.id), it]));
+    this.provenance = new Map(scope.provenance?.map((it) => [recordKey(it.type, it.id), it]));
   }
 
   async run(save: (type: RecordType, revisions: Revision[]) => unknown) {
@@ -137,9 +136,9 @@ export class ImportPlan {
       const merge = (record: Content, before: Stored) => {
         const { id } = record;
         if (provenance)
-          return mergeExported(type, record, before, this.provenance.get(keyOf(type, id)));
+          return mergeExported(type, record, before, this.provenance.get(recordKey(type, id)));
         if (!areRows) {
-          const earlier = this.predecessors.get(keyOf(type, id));
+          const earlier = this.predecessors.get(recordKey(type, id));
           const stored = earlier && "operatorId" in record ? asNewType(earlier, record) : before;
           return onItsPriceList({ ...mergePublished(type, record, stored, origin), before });
         }
@@ -163,7 +162,7 @@ export class ImportPlan {
     if (type === "operator" || ids.length === 0) return;
     for (const [id, row] of await findRecords(this.db, OTHER_TYPE[type], ids)) {
       const leftATrace = row.origin === this.scope.origin && (row.body || row.staffFields);
-      if (leftATrace) this.predecessors.set(keyOf(type, id), row);
+      if (leftATrace) this.predecessors.set(recordKey(type, id), row);
     }
   }
 
@@ -171,7 +170,7 @@ export class ImportPlan {
   private async formerPlaces(): Promise<RecordRef[]> {
     const { db, scope } = this;
     const { origin, removeMissing = true, replacesStarter, provenance } = scope;
-    const distinct = (places: RecordRef[]) => uniqBy(places, ({ type, id }) => keyOf(type, id));
+    const distinct = (places: RecordRef[]) => uniqBy(places, ({ type, id }) => recordKey(type, id));
     const own = distinct([
       ...(removeMissing ? await placesFrom(db, origin) : []),
       ...(provenance ? await placesAddedBy(db, origin) : []),
@@ -201,7 +200,7 @@ export class ImportPlan {
       return null;
     }
     const before: Content | null = revision.before.body && JSON.parse(revision.before.body);
-    const retyped = this.predecessors.has(keyOf(type, ref.id));
+    const retyped = this.predecessors.has(recordKey(type, ref.id));
     tally.note(effectOf(before ?? retyped, after), ref, { before, after });
     const isOwn = revision.before.origin === this.scope.origin && !this.scope.byStaff;
     if (isOwn && before && isElsewhere(before, after)) tally.losses.count++;
@@ -216,7 +215,7 @@ export class ImportPlan {
   ): Revision | null {
     const { tally, scope } = this;
     const ref = { type, id, name };
-    const { deleted, origin = stored.origin } = this.provenance.get(keyOf(type, id)) ?? {};
+    const { deleted, origin = stored.origin } = this.provenance.get(recordKey(type, id)) ?? {};
     const staffFields = deleted ? EXPORTED : "";
     const removal = { id, name, before: stored, content: null, origin, staffFields };
     if (!stored.body) {
