@@ -1,6 +1,6 @@
 import { ZONE_SLOTS, slotLayer } from "@kvarter/core";
 import { MAP_COLORS, type Scheme } from "@kvarter/core/colors";
-import { pensFor, type Pen, type Subject } from "./pens.ts";
+import { layerStylesFor, type LayerStyle, type Subject } from "./layer-styles.ts";
 
 /** Copenhagen's own map, as `copenhagen-backdrop` imports it. */
 export const STORED_LAYERS = ["districts", "blocks", "parks", "water"] as const;
@@ -27,10 +27,18 @@ const COUNTRY_ZOOM = 7;
 
 const NOT_TOO_CLOSE = ["<", ["zoom"], ["coalesce", ["get", "max_zoom"], 99]];
 
-function layerFrom(sources: Sources, source: string, { subject, filter = true, ...pen }: Pen) {
-  const layer = { ...pen, id: `${source}-${pen.id}`, source, filter, metadata: { subject } };
+function layerFrom(
+  sources: Sources,
+  source: string,
+  { subject, filter = true, ...style }: LayerStyle,
+) {
+  const layer = { ...style, id: `${source}-${style.id}`, source, filter, metadata: { subject } };
   if (source === "tiles") {
-    return { ...layer, "source-layer": subject, minzoom: Math.max(pen.minzoom ?? 0, COUNTRY_ZOOM) };
+    return {
+      ...layer,
+      "source-layer": subject,
+      minzoom: Math.max(style.minzoom ?? 0, COUNTRY_ZOOM),
+    };
   }
   if (source === "sketch") {
     return {
@@ -44,9 +52,9 @@ function layerFrom(sources: Sources, source: string, { subject, filter = true, .
 
 /** The one MapLibre style. It draws all its sources alike, the later over the earlier. */
 export function backdropStyle(theme: Scheme, sources: Sources) {
-  const { ground, ways, names } = pensFor(theme);
-  const drawn = (pens: Pen[], from = Object.keys(sources)) =>
-    pens.flatMap((pen) => from.flatMap((source) => layerFrom(sources, source, pen)));
+  const { ground, ways, names } = layerStylesFor(theme);
+  const drawn = (styles: LayerStyle[], from = Object.keys(sources)) =>
+    styles.flatMap((style) => from.flatMap((source) => layerFrom(sources, source, style)));
   return {
     version: 8,
     sources,

@@ -5,7 +5,7 @@ const PATIENCE_MS = 5000;
 
 async function openPool(connectionString: string, patienceMs: number) {
   const { default: pg } = await import("pg");
-  const { carryOn, watchForSilence } = await import("./postgres-silence.ts");
+  const { ignoreError, watchForSilence } = await import("./postgres-silence.ts");
   // Our counts and millisecond stamps fit a number, which is also what SQLite gives.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,7 +15,7 @@ async function openPool(connectionString: string, patienceMs: number) {
     connectionTimeoutMillis: 2 * patienceMs,
     keepAlive: true,
     onConnect: (client) => watchForSilence(client as Client, connectionString, patienceMs),
-  }).on("error", carryOn);
+  }).on("error", ignoreError);
 }
 
 /** `patienceMs` is how long a connection may be silent before the database is asked about it. */

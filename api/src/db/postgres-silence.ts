@@ -13,10 +13,10 @@ const AT_WORK = `select from pg_stat_activity
   where pid = $1 and wait_event_type is distinct from 'Client'`;
 
 /** A lost connection fails its own query. Unheard, it would end the process. */
-export const carryOn = () => {};
+export const ignoreError = () => {};
 
 async function isAtWork(connectionString: string, pid: number, patienceMs: number) {
-  const client = new pg.Client({ connectionString }).on("error", carryOn);
+  const client = new pg.Client({ connectionString }).on("error", ignoreError);
   const deadline = setTimeout(() => client.connection.stream.destroy(), patienceMs);
   try {
     await client.connect();
@@ -30,7 +30,7 @@ async function isAtWork(connectionString: string, pid: number, patienceMs: numbe
 }
 
 export async function watchForSilence(client: pg.Client, url: string, patienceMs: number) {
-  const socket = client.on("error", carryOn).connection.stream as Socket;
+  const socket = client.on("error", ignoreError).connection.stream as Socket;
   let pid = 0;
   let answeredUpTo = socket.bytesWritten;
   client.on("drain", () => (answeredUpTo = socket.bytesWritten));

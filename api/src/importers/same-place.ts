@@ -65,17 +65,17 @@ export function carParkMatcher(carParks: PrivateCarPark[]) {
       .find(({ carPark }) => agree(carPark, sighting))?.carPark;
 }
 
-const sizeOf = ([west, south, east, north]: Bounds) =>
+const areaOfBox = ([west, south, east, north]: Bounds) =>
   Math.max(0, east - west) * Math.max(0, north - south);
 
 const MOSTLY = 0.5;
 
 /** 1 for equal boxes, and 0 for boxes that do not meet. */
 function likeness(a: Bounds, b: Bounds): number {
-  const shared = sizeOf(
+  const shared = areaOfBox(
     a.map((edge, side) => Math[side < 2 ? "max" : "min"](edge, b[side]!)) as Bounds,
   );
-  return shared / (sizeOf(a) + sizeOf(b) - shared);
+  return shared / (areaOfBox(a) + areaOfBox(b) - shared);
 }
 
 /**

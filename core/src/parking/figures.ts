@@ -13,13 +13,13 @@ import type { Timeline } from "../timeline/timeline.ts";
 import { keepTerms } from "./kept-terms.ts";
 import { planParking, storedTimes, timesOf } from "./times.ts";
 
-function fieldsOf<Fields extends object>(record: Fields, { entries }: { entries: object }) {
+function pickFields<Fields extends object>(record: Fields, { entries }: { entries: object }) {
   const names = Object.keys(entries) as (keyof Fields)[];
   return Object.fromEntries(names.map((name) => [name, record[name]])) as Fields;
 }
 
-export const factsOf = (stay: Stay) => fieldsOf<StayFacts>(stay, stayFactsSchema);
-export const figuresOf = (stay: Stay) => fieldsOf<StayFigures>(stay, stayFiguresSchema);
+export const factsOf = (stay: Stay) => pickFields<StayFacts>(stay, stayFactsSchema);
+export const figuresOf = (stay: Stay) => pickFields<StayFigures>(stay, stayFiguresSchema);
 
 /** Those of `changes` that would make a difference. Null if none would. */
 export function changedFields<Changes extends object>(

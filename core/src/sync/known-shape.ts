@@ -25,14 +25,14 @@ const PLAIN_TYPES = ["string", "number", "boolean", "custom"];
 function shapeOf({ type, entries, wrapped, item, options, pipe }: Schema): KnownShape {
   const inner = wrapped ?? item;
   if (inner) return shapeOf(inner);
-  if (entries) return fieldsOf({ entries });
+  if (entries) return knownFieldsOf({ entries });
   if (type === "picklist") return new Set(options);
   if (!PLAIN_TYPES.includes(type)) throw new Error(`A synced record cannot hold a ${type}.`);
   return pipe?.map((step) => step.requirement).find((it) => it instanceof RegExp) ?? true;
 }
 
 /** Limits of size are left out, since a longer note or a higher price is still understood. */
-export function fieldsOf({ entries }: { entries: v.ObjectEntries }): KnownFields {
+export function knownFieldsOf({ entries }: { entries: v.ObjectEntries }): KnownFields {
   return Object.fromEntries(Object.entries(entries).map(([name, it]) => [name, shapeOf(it)]));
 }
 

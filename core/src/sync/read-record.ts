@@ -5,13 +5,13 @@ import { carParkSchema, zoneSchema } from "../schemas/catalogue.ts";
 import { ruleSchema } from "../schemas/rule.ts";
 import type { RuleSet } from "../timeline/terms.ts";
 import type { Synced } from "./format.ts";
-import { fieldsOf, isKnown } from "./known-shape.ts";
+import { knownFieldsOf, isKnown } from "./known-shape.ts";
 import { strictestCarPark, strictestZone, type KnownRecord } from "./strictest-reading.ts";
 
 /** To overlook part of a source never asks less of a driver, so anything may be added to it. */
-const SHARED: KnownRecord = { source: true, rules: fieldsOf(ruleSchema) };
-const ZONE: KnownRecord = { ...fieldsOf(zoneSchema), ...SHARED };
-const CAR_PARK: KnownRecord = { ...fieldsOf(carParkSchema), ...SHARED };
+const SHARED: KnownRecord = { source: true, rules: knownFieldsOf(ruleSchema) };
+const ZONE: KnownRecord = { ...knownFieldsOf(zoneSchema), ...SHARED };
+const CAR_PARK: KnownRecord = { ...knownFieldsOf(carParkSchema), ...SHARED };
 
 type Judged<Item> = Item & Pick<RuleSet, "needsUpdate">;
 

@@ -1,4 +1,4 @@
-import type { Subject } from "@kvarter/api/backdrop/pens";
+import type { Subject } from "@kvarter/api/backdrop/layer-styles";
 import { METERS_PER_DEGREE_LAT, metersPerDegreeLng, type LatLng } from "@kvarter/core";
 import type { Feature, Geometry } from "geojson";
 import { EXAMPLE_SPOTS } from "../../examples.ts";

@@ -50,12 +50,12 @@ export function NoZoneCard({ spot, facts: { dieselTown }, headline, children }: 
         <Remarks remarks={[{ kind: "diesel", text: phrases.dieselNotice(dieselTown) }]} />
       )}
       {children}
-      <WaysOn spot={useLatest(spot)} />
+      <SignChoices spot={useLatest(spot)} />
     </>
   );
 }
 
-const WaysOn = memo(function WaysOn({ spot }: { spot: RefObject<Spot> }) {
+const SignChoices = memo(function SignChoices({ spot }: { spot: RefObject<Spot> }) {
   const { t } = useTranslation("place");
   const { duration, shortDuration } = usePhrases();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { MAP_COLORS, type Scheme } from "@kvarter/core/colors";
 export type Subject = "earth" | "landuse" | "buildings" | "water" | "roads" | "places";
 
 /** A MapLibre layer without its source. It draws its subject, wherever that comes from. */
-export interface Pen {
+export interface LayerStyle {
   id: string;
   subject: Subject;
   type: "fill" | "line" | "symbol";
@@ -79,10 +79,15 @@ const ROADS = [
 ] as const;
 
 /** In the order of drawing. Zones' fills go after `ground`, and their outlines after `ways`. */
-export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[]> {
+export function layerStylesFor(theme: Scheme): Record<"ground" | "ways" | "names", LayerStyle[]> {
   const colors = MAP_COLORS[theme];
 
-  const area = (id: string, subject: Subject, color: unknown, rest?: Partial<Pen>): Pen => ({
+  const area = (
+    id: string,
+    subject: Subject,
+    color: unknown,
+    rest?: Partial<LayerStyle>,
+  ): LayerStyle => ({
     id,
     subject,
     type: "fill",
@@ -90,7 +95,7 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
     ...rest,
   });
 
-  function road({ id, color, filter, widths }: (typeof ROADS)[number], edge = false): Pen {
+  function road({ id, color, filter, widths }: (typeof ROADS)[number], edge = false): LayerStyle {
     const stops = Object.entries(widths).flatMap(([zoom, width]) => [
       Number(zoom),
       edge ? width + Math.min(1.5 * width, 2.2) : width,
@@ -106,7 +111,11 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
     };
   }
 
-  const lettering = (id: string, subject: Subject, { layout, ...rest }: Partial<Pen>): Pen => ({
+  const lettering = (
+    id: string,
+    subject: Subject,
+    { layout, ...rest }: Partial<LayerStyle>,
+  ): LayerStyle => ({
     id,
     subject,
     type: "symbol",
@@ -170,7 +179,7 @@ export function pensFor(theme: Scheme): Record<"ground" | "ways" | "names", Pen[
       ...edged.map((rank) => road(rank, true)),
       ...ROADS.map((rank) => road(rank)),
     ],
-    // Where names collide, the later pen wins.
+    // Where names collide, the later layer wins.
     names: [
       lettering("street-names", "roads", {
         filter: ["any", kind("minor_road"), LANE],
