@@ -1,6 +1,6 @@
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-export const LANGUAGES = ["en", "da"] as const;
+
 
 const EMAIL_MAX_LENGTH = 254;
 // No quotes, commas or brackets: in a mail header they could name a second recipient.

@@ -8,6 +8,8 @@ export type Fuel = (typeof FUELS)[number];
 export const VEHICLE_SIZES = ["car", "van", "motorcycle"] as const;
 export type VehicleSize = (typeof VEHICLE_SIZES)[number];
 
+export const LANGUAGES = ["en", "da"] as const;
+
 export const LEAD_MINUTES = [5, 10, 15, 30] as const;
 export type LeadMinutes = (typeof LEAD_MINUTES)[number];
 

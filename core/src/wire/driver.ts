@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { LANGUAGES } from "../driver/sign-in.ts";
+import { LANGUAGES } from "../model/driver.ts";
 import { userSchema } from "../schemas/driver.ts";
 
 export const codeRequestSchema = v.object({

@@ -1,4 +1,4 @@
-import { type SharingZone } from "@kvarter/core";
+import type { SharingZone } from "@kvarter/core";
 import type { Db } from "../../db/connect.ts";
 import { rulesKeyOf } from "./price-lists.ts";
 import type { Contents } from "./records.ts";

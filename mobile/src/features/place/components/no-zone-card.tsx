@@ -50,12 +50,12 @@ export function NoZoneCard({ spot, facts: { dieselTown }, headline, children }: 
         <Remarks remarks={[{ kind: "diesel", text: phrases.dieselNotice(dieselTown) }]} />
       )}
       {children}
-      <SignChoices spot={useLatest(spot)} />
+      <GoBySign spot={useLatest(spot)} />
     </>
   );
 }
 
-const SignChoices = memo(function SignChoices({ spot }: { spot: RefObject<Spot> }) {
+const GoBySign = memo(function GoBySign({ spot }: { spot: RefObject<Spot> }) {
   const { t } = useTranslation("place");
   const { duration, shortDuration } = usePhrases();
   const navigation = useNavigation();
