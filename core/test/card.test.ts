@@ -134,3 +134,18 @@ test.each([
 ])("the diesel notice for %s in %s", (fuel, _, lat, lng, town) => {
   expect(dieselTownAt({ lat, lng }, { fuel, size: "car" })).toBe(town);
 });
+
+test("a priced car park with words that were not understood says to check the sign", () => {
+  const gaps = [{ reason: "unread_text", text: "20 kr/time, lukket på markedsdage" }];
+  const timeline = carParkTimeline({ id: "park", rules: [], pricePerHourDkk: 20, gaps });
+  expect(cardFactsAt(timeline, Date.parse("2027-01-12T10:00+01:00"))).toMatchObject({
+    terms: { status: "paid", pricePerHourDkk: 20, incomplete: true },
+    doubts: gaps,
+  });
+});
+
+test("such a car park is never free", () => {
+  const gaps = [{ reason: "unread_text", text: "Gratis, lukket på markedsdage" }];
+  const timeline = carParkTimeline({ id: "park", rules: [], pricePerHourDkk: 0, gaps });
+  expect(timeline.termsAt(Date.parse("2027-01-12T10:00+01:00")).status).toBe("unknown");
+});

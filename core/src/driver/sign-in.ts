@@ -1,7 +1,6 @@
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 
-
 const EMAIL_MAX_LENGTH = 254;
 // No quotes, commas or brackets: in a mail header they could name a second recipient.
 const WORD = String.raw`[\p{L}\d!#$%&'*+/=?^_{|}~-]+`;

@@ -21,10 +21,13 @@ export function carParkRuleSet(carPark: PrivateCarPark & Pick<RuleSet, "needsUpd
 }
 
 export function carParkTimeline(carPark: PrivateCarPark, vehicle: VehicleTraits | null = null) {
-  // The gap counts only if the car park is incomplete, which a missing price alone makes it.
+  // Words that were not understood could be a ban or a limit, however well the price is known.
+  const isPartlyRead = carPark.gaps?.some(({ reason }) => reason === "unread_text");
   const ruleSet: SourcedRuleSet = {
     ...carParkRuleSet(carPark),
+    ...(isPartlyRead && { incomplete: true }),
     source: carPark.source,
+    // These count only while it is incomplete.
     gaps: carPark.gaps ?? [{ reason: "fee_unknown" }],
   };
   return new Timeline([ruleSet], vehicle);
