@@ -53,8 +53,8 @@ test("new hours also reach a price that the colleague has begun from a date", ()
     merged: {
       rules: [
         weekdays({ ...DEARER, ...LATER, validFrom: "2027-03-01" }),
-        saturday(),
         weekdays({ ...LATER, validUntil: "2027-02-28" }),
+        saturday(),
       ],
     },
   });
