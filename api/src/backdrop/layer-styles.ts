@@ -220,6 +220,8 @@ export function layerStylesFor(theme: Scheme): Record<"ground" | "ways" | "names
         layout: {
           "text-font": MEDIUM,
           "text-size": ["step", POPULATION, 12, 100_000, 14],
+          // Above its town, or it would hide the dot that says there is data.
+          "text-offset": [0, -1.2],
           "text-padding": 8,
           "symbol-sort-key": ["-", POPULATION],
         },
