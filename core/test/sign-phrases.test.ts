@@ -58,3 +58,17 @@ reads("text from a photograph", [
   ["30kr.pr.pabegyndttime", "30kr per60"],
   ["1 time\nGaelder ikke\nmotorcykler", "60m [car,van]"],
 ]);
+
+reads("figures that look like something else", [
+  ["Parkering forbudt 1-15 juni", "ban", "1-15 juni"],
+  ["Parkering forbudt 3-5 maj 2027", "ban", "3-5 maj 2027"],
+  ["P-forbud 1-15 juli undtaget", "ban", "1-15 juli undtaget"],
+  ["P-forbud 8-16 juni-august", "12345 08-16 ban 06-01..08-31"],
+  ["Betaling 24 timer", "?kr"],
+  ["1 time\n3 timer for kunder", "60m; 180m", "for kunder"],
+]);
+
+reads("a name in the small print hides no terms", [
+  ["2 timer\nVelkommen til Lidl", "120m"],
+  ["2 timer\nVelkommen til Lidl kun søndag", "", "Velkommen til Lidl kun søndag"],
+]);

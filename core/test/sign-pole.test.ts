@@ -308,3 +308,10 @@ test("a strange word is named and gives no all-clear, whatever else is on the po
   });
   fc.assert(property, { seed: 510, numRuns: 2000 });
 });
+
+test("a shop's lot is not known to be open to all outside its hours", () => {
+  const isIncomplete = (words) =>
+    readSignpost({ signs: [P(words)], noPaymentSeen: true }, []).ruleSet.incomplete;
+  expect(isIncomplete("Kundeparkering 2 timer 7-22")).toBe(true);
+  expect(isIncomplete("Kundeparkering 2 timer")).toBe(false);
+});

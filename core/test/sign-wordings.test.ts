@@ -9,7 +9,9 @@ test.each(signCases("wordings"))("$text", (wording) => {
   expect(allowed).toContain(outcomeOf(wording));
 });
 
-const MEASURED = ["wordings-100", "wordings-50", "wordings-50-more"];
+const MEASURED = ["100", "50", "50-more", "mixed-1", "mixed-2", "mixed-3", "mixed-4"].map(
+  (name) => `wordings-${name}`,
+);
 
 test.each(MEASURED)("nine in ten of %s are read whole, and none wrongly", (name) => {
   const { right, wrong = [] } = Object.groupBy(signCases(name), outcomeOf);

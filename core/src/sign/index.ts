@@ -7,7 +7,12 @@ export * from "./pole/read-signpost.ts";
 export * from "./pole/signpost.ts";
 export { hoursProblem } from "./pole/typed-hours.ts";
 export type { SignQuestion } from "./text/doubts.ts";
-export { MAX_SIGN_LENGTH, readSign, type SignReading } from "./text/read-sign.ts";
+export {
+  MAX_SIGN_LENGTH,
+  prepareSignReader,
+  readSign,
+  type SignReading,
+} from "./text/read-sign.ts";
 export type { AsideTopic, DutyTopic, WordMeaning } from "./text/token.ts";
 export * from "./timeline.ts";
 export * from "./verdict.ts";

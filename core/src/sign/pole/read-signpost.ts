@@ -33,6 +33,8 @@ function mapKnowsFee(zones: readonly RuledZone[]): boolean {
 const alwaysPermits = (rule: RuleContent) =>
   holdsAlways(rule) && (rule.maxMinutes !== null || statesFee(rule));
 
+const isForCustomers = (rule: RuleContent) => rule.conditions?.includes("customers");
+
 /** The rules of a pole that stands in `zones`. Whatever is left open makes them incomplete. */
 export function readSignpost(
   { signs, noPaymentSeen }: Signpost,
@@ -53,7 +55,7 @@ export function readSignpost(
   if (plates.some(({ ambiguity }) => ambiguity)) gaps.push({ reason: "duty_unknown" });
   if (paymentUnstated && !noPaymentSeen) gaps.push({ reason: "fee_unknown" });
 
-  const ownerDecides = privateLand || plates.some(saysPrivate);
+  const ownerDecides = privateLand || plates.some(saysPrivate) || rules.some(isForCustomers);
   const ruleSet: SourcedRuleSet = {
     kind: privateLand ? "private" : "free",
     rules: rulesOwnedBy("sign", rules),

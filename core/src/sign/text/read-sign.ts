@@ -113,6 +113,9 @@ export function readText(text: string, { duty, answers }: SignOptions = {}) {
 export const excerpt = (words: string) =>
   words.length > MAX_SIGN_LENGTH ? `${words.slice(0, 40)}…` : words.trim();
 
+/** Compiles the wordings ahead of their first use. A strange word is tried against them all. */
+export const prepareSignReader = () => void readText("x x x");
+
 /** Reads the text of a parking sign, in Danish or plain English. */
 export function readSign(text: string, options?: SignOptions): SignReading {
   const tidy = tidyText(text);

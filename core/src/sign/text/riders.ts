@@ -2,7 +2,7 @@
 import { CONDITIONS, type Condition, type RuleContent } from "../../model/catalogue.ts";
 import { ruleContent } from "../../model/rules.ts";
 import { statesFee } from "../../timeline/terms.ts";
-import { holdsAlways } from "../../when/index.ts";
+import { holdsAlways, overlaps } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { phrasesAndBreaks } from "./pairing.ts";
 import { UNKNOWN, isAboutTime, reread, statesTerms } from "./token.ts";
@@ -14,11 +14,18 @@ const isRider = (token: Token): token is Rider =>
   token.kind === "condition" || token.kind === "aside";
 const nameOf = (rider: Rider) => (rider.kind === "aside" ? rider.topic : rider.condition);
 
+/** "P-skive påkrævet hele døgnet" gives the limit's own hours. */
+const isDiscAllDay = ([first, ...times]: Token[]) =>
+  first?.kind === "aside" &&
+  first.topic === "disc" &&
+  times.every((token) => token.kind === "hours" && token.roundTheClock);
+
 /** Takes out the riders, but for those that have times of their own or qualify an exception. */
 export function takeRiders(tokens: Token[]) {
   const riders: Rider[] = [];
   const rest = phrasesAndBreaks(tokens).flatMap((phrase) => {
-    const ownsTimes = phrase.some(isAboutTime) && !phrase.some(statesTerms);
+    const ownsTimes =
+      phrase.some(isAboutTime) && !phrase.some(statesTerms) && !isDiscAllDay(phrase);
     return phrase.flatMap((token, at): Token | Token[] => {
       if (!isRider(token)) return token;
       const qualifies = phrase[at - 1]?.kind === "exception";
@@ -43,6 +50,13 @@ const anyRule = (rules: RuleContent[]) => rules.length > 0;
 const leavesRoom = (rules: RuleContent[]) =>
   !rules.some((rule) => isPlainBan(rule) && holdsAlways(rule));
 
+/** In "1 time, 3 timer for kunder", the condition chooses between the limits. */
+const bindsEveryone = (rules: RuleContent[]) =>
+  leavesRoom(rules) &&
+  !rules.some((a) =>
+    rules.some((b) => a.maxMinutes && a.maxMinutes < (b.maxMinutes ?? 0) && overlaps(a, b)),
+  );
+
 /** The rules beside which a rider makes sense. Without them, it hints at terms that were not read. */
 const FITS: Partial<Record<AsideTopic | Condition, (rules: RuleContent[]) => boolean>> = {
   disc: (rules) => rules.some((rule) => rule.maxMinutes || rule.freeMinutes),
@@ -57,9 +71,9 @@ const FITS: Partial<Record<AsideTopic | Condition, (rules: RuleContent[]) => boo
   // Beside a limit, a ban "foran porten" holds for only a part of the ground.
   place: (rules) => anyRule(rules) && rules.every(isPlainBan),
   charging: (rules) => rules.some(({ reservedFor }) => reservedFor === "electric"),
-  customers: leavesRoom,
+  customers: bindsEveryone,
   marked_bays: leavesRoom,
-  registration: leavesRoom,
+  registration: bindsEveryone,
 };
 
 /** Conditions hold whenever one may park, so hours that have no rule get one to carry them. */

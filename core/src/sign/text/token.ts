@@ -15,6 +15,7 @@ export type AsideTopic =
   | "arrow"
   | "reason"
   | "place"
+  | "whole_site"
   | "drop_off"
   | "bay_count"
   | "camera"

@@ -1,12 +1,16 @@
 import type { AsideTopic } from "../token.ts";
+import { SHOP } from "./groups.ts";
+import { PAY_APPS } from "./prices.ts";
 import { MONEY } from "./quantities.ts";
-import { AT_PHRASE_END, mentioned, wording } from "./wording.ts";
+import { AT_PHRASE_END, BESIDE, NAME, mentioned, wording } from "./wording.ts";
 
 const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
 
 const DISC =
   "(?:(?:med|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set) )?(?:din |a |your )?" +
   "(?:korrekt (?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:parking )?dis[ck])";
+const ON_ARRIVAL =
+  "(?: (?:korrekt )?(?:ved (?:ankomst|parkering(?:ens (?:start|begyndelse))?)|på ankomsttid(?:en|spunktet)|on arrival))?";
 
 const TERMS =
   "(?:(?:parkerings)?(?:regler|bestemmelser|betingelser)(?:ne)?|vilkår(?:ene)?|ovenstående)";
@@ -16,33 +20,42 @@ const LEADS_TO =
 const FINE = "kontrol(?:afgift|gebyr)|bøde|(?:control|penalty) (?:fee|charge)|(?:parking )?fine";
 const FINE_SUM = String.raw`(?:(?: på| of|:)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?)?`;
 
+const PAY_CODE = String.raw`(?:(?:område|zone|p-)(?:kode|nr\.?|nummer)|(?:area|zone) code)`;
+
 const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|due to)`;
 const WORKS =
   "(?:gade)?fejning|snerydning|vintertjeneste|renhold(?:else)?|rengøring|vejarbejde|byggeri|" +
-  "flytning|torvedage?|marked|arrangement|street cleaning|road works";
+  "(?:asfalt|kloak|grave|lednings|kran)arbejde|(?:træ)?beskæring|(?:affalds|container)?tømning|" +
+  "flytning|torve(?:dage?|handel)|marked(?:sdage?)?|arrangement|street cleaning|road works";
 const SPOTS =
   "port(?:en)?|(?:ind|ud)kørse?l(?:en)?|garage(?:n|rne)?|indgang(?:en)?|vendeplads(?:en)?|" +
-  "rabat(?:ten)?|fortov(?:et)?|græs(?:set)?|gården|kørebanen|vejen|området|pladsen|begge sider(?: af vejen)?";
+  "rabat(?:ten)?|fortov(?:et)?|græs(?:set|areal(?:et|er(?:ne)?)?|plænen)?|gården|kørebanen|vejen|området|pladsen|" +
+  "kantsten(?:en)?|cykelsti(?:en)?|container(?:en|ne)|rampen|bygningen|facaden|kajen|stranden|" +
+  "(?:begge sider|denne side)(?: af vejen)?";
+const WAYS =
+  "(?:brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)|nødudgang|" +
+  "vendeplads|(?:ind- og ud|ind|ud)kørsel|fire lane";
 
 /** Words that set no terms of their own. */
 export const ASIDE_WORDS = [
-  aside("disc", `${mentioned(DISC)}|tidsbegræns(?:et|ning)|korttids-?parkering`),
+  aside("disc", `${mentioned(DISC)}${ON_ARRIVAL}|tidsbegræns(?:et|ning)|korttids-?parkering`),
   aside(
     "fine",
     `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|${FINE})${FINE_SUM}(?: (?:${BREACH}))?`,
   ),
   aside(
     "private",
-    "privat (?:(?:parkerings)?(?:område|areal)|grund|ejendom|vej|(?:p-|parkerings)plads|parkering(?! forbudt))|" +
+    "privat (?:(?:parkerings)?(?:område|areal)|grund|ejendom|(?:fælles)?vej|(?:p-|parkerings)plads|parkering(?! forbudt))|" +
       "private (?:property|land|area|parking|car park)",
   ),
   aside(
     "pay_code",
-    String.raw`(?:(?:område|zone|p-)(?:kode|nr\.?|nummer)|(?:area|zone) code):? ?\d{3,6}`,
+    String.raw`(?:(?:${PAY_APPS}[ :-]{0,2})?${PAY_CODE}|${PAY_APPS}(?:[ -]?kode)?):? ?\d{3,6}`,
   ),
   aside(
     "prices",
-    "(?:p-|parkerings|normal)?(?:pris(?:er|liste)?|takst(?:er)?)|(?:det )?koster|costs|prices?|rates?|inkl\\.? moms",
+    "(?:p-|parkerings|normal)?(?:pris(?:er|liste)?|takst(?:er)?)|(?:det )?koster|costs|prices?|rates?|inkl\\.? moms|" +
+      "minut(?:afregning|takst)|(?:der )?(?:afregnes|betales|afregning) (?:pr\\.?|per) (?:påbegyndt )?minut",
   ),
   // Without its hours, a night price would be taken to hold always.
   aside(
@@ -55,11 +68,12 @@ export const ASIDE_WORDS = [
       "(?:fjerne[st]|bortbugsere[st]|bugsere[st] (?:væk|bort))(?: (?:for|på) ejer(?:en)?s regning(?: og risiko)?)?|" +
       "(?:unauthori[sz]ed )?(?:vehicles|cars) (?:will|may) be (?:towed(?: away)?|removed)",
   ),
-  aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
   aside(
-    "place",
-    `(?:foran|ud for|på|i) (?:hele )?(?:${SPOTS})|(?:brandvej|redningsvej|vendeplads|fire lane)(?: skal (?:holdes fri|friholdes))?`,
+    "whole_site",
+    "(?:(?:på|for|i) )?hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet)|vejen|gaden|gården|strækningen|zonen)",
   ),
+  aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
+  aside("place", `(?:også )?${BESIDE} (?:${SPOTS})|(?:${WAYS})(?: skal (?:holdes fri|friholdes))?`),
   aside(
     "place",
     `(?:${SPOTS}|brandvej) (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|keep clear`,
@@ -77,6 +91,12 @@ export const ASIDE_WORDS = [
   aside(
     "own_risk",
     "(?:al )?(?:parkering )?(?:sker )?på eget ansvar|(?:park(?:ing)? )?at (?:your )?own risk",
+  ),
+  aside(
+    "small_print",
+    `(?:velkommen til|welcome to|(?:(?:området|(?:p-)?pladsen|parkeringen) )?` +
+      `(?:kontrolleres|administreres|drives|overvåges) af|(?:operated|managed) by) ${NAME}|` +
+      String.raw`(?<=^|\n)${SHOP}(?=\n|$)`,
   ),
   aside(
     "small_print",

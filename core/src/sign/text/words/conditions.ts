@@ -16,12 +16,14 @@ const BAYS =
   "(?:p-|parkerings)?(?:båse?|pladser|felter|bays?|spaces)|båsene|(?:af|op)mærkning(?:en)?)";
 const PLATE =
   "(?:(?:af |din |dit |your )?(?:nummerpladen?|bil(?:en)?|køretøj(?:et)?|(?:(?:number|licen[cs]e) )?plate|car))";
+const REGISTRATION = `(?:(?:nummerplade|digital )?registrering(?: ${PLATE})?|registration)`;
 const WHERE =
-  "(?: (?:i|på|ved|via|at) (?:the )?(?:butikken|reception(?:en)?|app(?:en)?|skærmen|standeren|automaten|ankomst))?";
+  " (?:i|på|ved|via|at) (?:the )?(?:butikken|reception(?:en)?|app(?:en)?|skærmen|standeren|automaten|ankomst)";
 
 export const CONDITION_WORDS = [
   condition(
-    `${NO_PARKING} (?:uden for|outside) ${BAYS}|parkering uden for ${BAYS} ${FORBIDDEN}`,
+    `${NO_PARKING} (?:uden for|outside) ${BAYS}|uden for ${BAYS} er parkering ${FORBIDDEN}|` +
+      `parkering uden for ${BAYS} (?:${FORBIDDEN}|(?:medfører|udløser)(?: en)?(?= kontrol))`,
     "marked_bays",
   ),
   condition(
@@ -29,10 +31,15 @@ export const CONDITION_WORDS = [
     "marked_bays",
   ),
   condition(
-    `(?:${demanded(`(?:nummerplade)?registrering(?: ${PLATE})?|registration`)}|` +
-      `(?:husk at |please )?(?:registr[eé]re?|register|indtast|enter) ${PLATE}|${PLATE} skal registreres)${WHERE}`,
+    `(?:${demanded(REGISTRATION)}|(?:ved|mod|med|efter) ${REGISTRATION}|` +
+      `(?:husk at |please )?(?:registr[eé]re?|register|indtast|enter) ${PLATE}|${PLATE} skal registreres)(?:${WHERE})?|` +
+      `${REGISTRATION}(?: sker| skal ske)?${WHERE}`,
     "registration",
   ),
   condition(`for ${CUSTOMERS}(?: only)?|${CUSTOMERS}(?=:? ?${AT_MOST})`, "customers"),
+  condition(
+    `(?:${ONLY} )?(?:(?:under|ved|i forbindelse med) indkøb|mens (?:du|man) handler)`,
+    "customers",
+  ),
   condition(CHARGING, "charging"),
 ];

@@ -76,6 +76,12 @@ function readOffSeason(match: RegExpExecArray): WordMeaning {
 }
 
 export const DATE_WORDS = [
+  // "1-15 juni" may be a fortnight, or hours in June. "8-19 juli undtaget" is plainly hours.
+  wording(
+    String.raw`(\d\d?) ?- ?\d\d? ?${MONTHS.any}(?!\.?${TO}${MONTHS.any})( ?undtaget)?`,
+    ([, first, excepted]) =>
+      excepted && first !== "1" ? null : { kind: "unknown", timeLike: true },
+  ),
   wording(`(?:${EXCEPT}|dog ikke|ikke) ${DATES}${AT_PHRASE_END}`, readOffSeason),
   wording(`${DATES} ?(?:er )?(?:undtaget|excepted)${AT_PHRASE_END}`, readOffSeason),
   wording(DATES, readDates),

@@ -1,7 +1,7 @@
 import { timeLimit } from "../../duties.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { AT_MOST, DURATION, minutesOf } from "./quantities.ts";
-import { ONLY, duty, wording } from "./wording.ts";
+import { BESIDE, ONLY, duty, wording } from "./wording.ts";
 
 function withDuration(meaningOf: (minutes: number) => WordMeaning) {
   return ([, text]: RegExpExecArray): WordMeaning => {
@@ -49,6 +49,10 @@ export const DUTY_WORDS = [
   }),
   wording(
     `${TEMPORARY}(?:(?:al )?uvedkommende )?(?:(?:ind)?kørsel og )?${NO_PARKING}(?: for uvedkommende)?`,
+    duty("ban", { noParking: true }),
+  ),
+  wording(
+    `(?<=parkering[ ]${BESIDE}[ ][a-zæøå]{3,20}[ ])${FORBIDDEN}`,
     duty("ban", { noParking: true }),
   ),
   wording(`${LOADING} (?:er )?(?:dog )?(?:tilladt|allowed|permitted)`, {

@@ -1,7 +1,7 @@
 import type { BayHolder } from "../../../model/catalogue.ts";
 import type { Fuel, VehicleSize } from "../../../model/driver.ts";
 import type { WordMeaning } from "../token.ts";
-import { AND, WORD_END, matcher, type Wording } from "./wording.ts";
+import { AND, IN_VIEW, NAME, WORD_END, matcher, type Wording } from "./wording.ts";
 
 /** Vehicles or people that a sign singles out. Empty `sizes` means none of our vehicles. */
 export interface Group {
@@ -18,14 +18,15 @@ const WITH = `(?:(?:${CAR} )?(?:med|with) )?`;
 
 export const PERMIT =
   `${VALID}(?:(?:p-? |parkerings|beboer|gæste|erhvervs)?(?:tilladelse|licens)|` +
-  "(?:p-|parkerings|beboer|gæste)kort|(?:a )?(?:parking )?permit)";
+  `(?:p-|parkerings|beboer|gæste)kort|(?:a )?(?:parking )?permit)` +
+  `(?: (?:til|for) (?:området|zonen|zone[ ][a-zæøå]{1,2}${WORD_END})| udstedt af ${NAME})?${IN_VIEW}`;
+export const SHOP =
+  "(?:butikken|cent(?:e)?ret|netto|rema(?: 1000)?|føtex|bilka|lidl|meny|kvickly|spar|ikea|(?:coop )?365(?: discount)?|(?:super)?brugsen)";
 /** "Butikkens kunder", "klubbens medlemmer" */
-const WHOSE = "(?:(?:vores|[a-zæøå]{3,20}(?:ens|ets|nes)) )?";
-const SHOP =
-  "(?:butikken|cent(?:e)?ret|netto|rema(?: 1000)?|føtex|bilka|lidl|meny|kvickly|(?:super)?brugsen)";
+const WHOSE = `(?:(?:vores|[a-zæøå]{3,20}(?:ens|ets|nes)|${SHOP}'?s?-?) )?`;
 export const CUSTOMERS =
   `${WHOSE}(?:(?:hotel|restaurant|butiks|shop) )?` +
-  `(?:kunder|gæster|besøgende|patienter|customers?|guests?|visitors?)(?: (?:i|hos|til) ${SHOP})?`;
+  `(?:kunder|gæster|besøgende|patienter|pårørende|(?:tog)?rejsende|customers?|guests?|visitors?)(?: (?:i|hos|til) ${SHOP})?`;
 /** No car or van weighs more. */
 export const OVER_3500_KG = String.raw`(?:(?:med )?(?:en )?(?:tilladt )?totalvægt (?:på )?)?over (?:3\.?500 kg|3[.,]5 t(?:ons?)?)\.?(?: totalvægt)?`;
 
@@ -51,12 +52,16 @@ const NAMES: [string, Group][] = [
       "lorries|trucks?|caravans?",
     { sizes: [] },
   ],
-  [`dele${CARS}`, { holder: "car_share" }],
+  [`(?:el-?)?dele${CARS}`, { holder: "car_share" }],
   [`ambassade(?:${CARS}|r|n)?`, { holder: "embassy" }],
   [`erhverv?s${CARS}(?: (?:på|med) gule (?:nummer)?plader)?`, { holder: "business" }],
   [
     `${WHOSE}(?:beboere?|lejere|personalet?|ansatte|medarbejdere?|medlemmer)|residents?|staff`,
     { holder: "permit" },
+  ],
+  [
+    `ærindekørsel|politi(?:et)?|læger?|hjemmeplejen?|håndværkere|(?:service|renovations|udryknings|tjeneste)${CARS}`,
+    {},
   ],
   [`${CUSTOMERS}|kunde|gæste|patient|besøgs`, { customers: true }],
 ];
@@ -75,7 +80,7 @@ interface List {
 
 /** Each list of groups that begins at a place in the text. */
 function listsAt(text: string, from: number, earlier: Group[] = []): List[] {
-  if (!/[a-z]/i.test(text.charAt(from))) return [];
+  if (!/[a-zæøå]/.test(text.charAt(from))) return [];
   let list: List | undefined;
   for (const { group, matchAt } of GROUPS) {
     const to = from + (matchAt(text, from)?.[0].length ?? 0);

@@ -78,16 +78,18 @@ const STAGE_WORDS = [
   ),
 ];
 
+export const PAY_APPS = "(?:easy park|parkman|parkpark|oparko|apcoa flow)";
 const MEANS =
   "(?:the )?(?:(?:p-|parkerings|billet|betalings)?(?:automat(?:en)?|app(?:en)?|kort)|dankort|mønter|" +
-  "mobil(?:en| pay)?|sms|easy park|parkman|parkpark|apcoa flow|(?:pay |ticket )?machine|card|phone|" +
+  `mobil(?:en| pay)?|sms|${PAY_APPS}|(?:pay |ticket )?machine|card|phone|` +
   "udkørse?l(?:en)?|ankomst|afgang|exit|arrival|leaving)";
 const BY = "(?:i|med|via|ved|før|inden|på|at|by|with|in|on|before)";
 const HOW = `(?: ${BY} ${MEANS}(?:(?:${AND}|, )(?:${BY} )?${MEANS}){0,4}){0,2}`;
+const IN_TIME = `(?: (?:senest|inden(?: for)?|within) ${DURATION}(?: (?:efter|after|of) ${MEANS})?)?`;
 const TICKET = "(?:(?:gyldig|valid) )?(?:p[- ]?|parkerings|parking )?(?:billet|ticket)";
 const PAYMENT =
   "(?:mod )?(?:p-)?betaling(?:s(?:zone|parkering|pligt|område))?(?: sker| skal ske)?|(?:betale?|der skal betales)(?: for parkering(?:en)?)?|" +
-  "betalt parkering|(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
+  "betalt parkering|(?:mod )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
   `(?:træk |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
 
 export const PRICE_WORDS = [
@@ -103,9 +105,10 @@ export const PRICE_WORDS = [
   wording(`(${MONEY}) (?:i timen|an hour)|(?:time|hourly )${PRICE}:? (${MONEY})`, ([, a, b]) =>
     rate((a ?? b)!, "time"),
   ),
+  wording(`(?<=${LATER} ${HOUR}:? )${MONEY}`, ([money]) => rate(money, "time")),
   wording(MONEY, ([money]) => ({ kind: "amount", kroner: kronerOf(money) })),
   ...STAGE_WORDS,
-  wording(`${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}${HOW}`, {
+  wording(`${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}${HOW}${IN_TIME}`, {
     ...duty("price", { priceUnknown: true }),
     vague: true,
   }),

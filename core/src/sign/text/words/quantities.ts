@@ -24,7 +24,7 @@ const FRACTIONS = wordList([
   ["¾|3/4", 0.75],
 ]);
 export const UNITS = wordList([
-  [String.raw`time(?:rs?|s)?|hours?|hrs?\.?|tim\.|t\.?|h`, 60],
+  [String.raw`time(?:rs?|s)?|hours?|stunden?|hrs?\.?|tim\.|t\.?|h`, 60],
   [String.raw`minut(?:ters?|es?)?|mii?ns?\.?`, 1],
   ["kvarter(?:er|s)?", 15],
   ["døgns?|dage?s?|days?", DAY_MINUTES],

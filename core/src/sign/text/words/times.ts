@@ -4,7 +4,7 @@ import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { AND, AT_PHRASE_END, EXCEPT, wordList, wording } from "./wording.ts";
 
 const dayNames = (danish: string, english: string, rest = "") =>
-  String.raw`${danish}(?:dage?|d?\.)?|${english}(?:${rest}days?|\.)?`;
+  String.raw`${danish}(?:dag(?:en|e)?|d?\.)?|${english}(?:${rest}days?|\.)?`;
 
 const WEEKDAYS = wordList<RuleDay>([
   [dayNames("man", "mon"), 1],
@@ -79,7 +79,8 @@ export const TIME_WORDS = [
     readOpenHours,
   ),
   wording(
-    "hele (?:døgnet|dagen)|døgnet rundt|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day",
+    "(?<=(?:betaling|forbudt?|gælder)[ ])24 timer(?! i døgnet)|" +
+      "hele (?:døgnet|dagen)|døgnet rundt|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day",
     { kind: "hours", start: 0, end: DAY_MINUTES, roundTheClock: true },
   ),
   wording(

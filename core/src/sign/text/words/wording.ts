@@ -83,6 +83,9 @@ export const AND = String.raw`-?\s(?:og|eller|samt|and|or)\s|-? ?[/&] ?`;
 export const EXCEPT =
   "(?:dog )?(?:undtage[nt]|gælder (?:dog )?ikke|med undtagelse af|bortset fra|except|does not apply)";
 export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!)\n]|$))`;
+/** Of a firm or a place. It is one word that ends its phrase, since a second might set terms. */
+export const NAME = `[a-zæøå-]{2,30}(?:[ ](?:kommune|parking|parkering|(?:stor)?cent(?:er|re?t|eret)|a/s|aps))?${AT_PHRASE_END}`;
+export const BESIDE = "(?:foran|ud for|langs|ved|på|i)";
 export const ONLY = "(?:er |må )?(?:kun|udelukkende)(?: tilladt| ske| parkering)?";
 
 const DEMANDS = `${ONLY} (?:med|mod)|husk(?: at)?|kræver|krav om|remember(?: to)?|please`;
@@ -90,7 +93,8 @@ const IS_DEMANDED =
   "(?:er )?(?:påkrævet|påbudt|obligatorisk|nødvendig)|kræves|(?:is )?required|" +
   "skal (?:altid )?(?:anvendes|benyttes|bruges|(?:ind)?stilles|sættes|placeres|ligge|være)|" +
   "must be (?:used|set|displayed)";
-const IN_VIEW = "(?: (?:tydeligt |let )?synligt?)?(?: (?:i|bag) forruden)?";
+export const IN_VIEW =
+  "(?: placeret| anbragt)?(?: (?:tydeligt |let )?synligt?)?(?: (?:i|bag) forruden)?";
 
 /** A thing with or without the words that demand it: "husk P-skive", "billet påkrævet". */
 export const mentioned = (thing: string) =>
