@@ -33,7 +33,7 @@ onBothDatabases("the inbox", (engine) => {
   test("holds a report once, as it was sent and with nothing about its sender", async () => {
     const zones = await server.anyone.get("/zones");
     const { staff, report, path } = await sent();
-    const shown = { ...report, state: "open", zoneId: null };
+    const shown = { ...report, state: "open", zoneId: null, changeId: null };
     expect((await staff.get("/staff/reports")).body.rows).toEqual([shown]);
     expect((await staff.get(path)).body).toEqual(shown);
     const done = { state: "done", zoneId: "a-zone" };
@@ -52,6 +52,18 @@ onBothDatabases("the inbox", (engine) => {
     expect(await ids("dismissed")).toEqual([report.id]);
     await staff.put(path, { state: "open" });
     expect(await ids("open")).toContain(report.id);
+  });
+
+  test("undoing the save that settled a report opens it again, and undoing another does not", async () => {
+    const { staff, path } = await sent();
+    const save = async (name) =>
+      (await staff.post("/staff/operators", { name, kind: "private" })).body.changeId;
+    const [changeId, other] = [await save("Havnen"), await save("Torvet")];
+    await staff.put(path, { state: "done", zoneId: "a-zone", changeId });
+    await staff.post(`/staff/changes/${other}/undo`);
+    expect((await staff.get(path)).body).toMatchObject({ state: "done", changeId });
+    await staff.post(`/staff/changes/${changeId}/undo`);
+    expect((await staff.get(path)).body).toMatchObject({ state: "open", zoneId: null });
   });
 
   test("another driver cannot write over it, and it goes with its sender's account", async () => {

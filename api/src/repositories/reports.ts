@@ -3,7 +3,9 @@ import type { Db } from "../db/connect.ts";
 import { pageOf } from "./catalogue/search.ts";
 
 /** The sender is not among these, and no query here reads any other column. */
-const SHOWN = ["content", "state", "zoneId"] as const;
+const SHOWN = ["content", "state", "zoneId", "changeId"] as const;
+
+const OPEN: ReportOutcome = { state: "open", zoneId: null, changeId: null };
 
 function unpacked({ content, ...outcome }: ReportOutcome & { content: string }): StaffReport {
   return { ...JSON.parse(content), ...outcome };
@@ -33,13 +35,15 @@ export function reportsOf(db: Db, userId: string) {
           userId,
           receivedAt,
           content: JSON.stringify(report),
-          state: "open",
-          zoneId: null,
+          ...OPEN,
         })
         .onConflict((conflict) => conflict.doNothing())
         .execute(),
   };
 }
+
+export const reopenReportsSettledBy = (db: Db, changeId: number) =>
+  db.updateTable("reports").set(OPEN).where("changeId", "=", changeId).execute();
 
 export type ReportInbox = ReturnType<typeof reportInbox>;
 

@@ -15,6 +15,6 @@ export const sentReport = Joi.object<Report>(joiFieldsOf(reportSchema))
 
 export const reportOutcome = Joi.object<ReportOutcome>(joiFieldsOf(reportOutcomeSchema))
   .fork(["state"], (field) => field.required())
-  .fork(["zoneId"], (field) => field.default(null));
+  .fork(["zoneId", "changeId"], (field) => field.default(null));
 
 export const reportQuery = joiQueryOf(reportQuerySchema);

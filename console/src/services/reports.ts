@@ -6,9 +6,12 @@ import { askStaffApi } from "./http";
 import { queryClient } from "./query-client";
 
 /** Returns whether it went through. If not, the editor has been told. */
-export async function settleReport(id: string, { state, zoneId }: ReportOutcome): Promise<boolean> {
+export async function settleReport(
+  id: string,
+  { state, zoneId, changeId }: ReportOutcome,
+): Promise<boolean> {
   try {
-    await askStaffApi(`/reports/${id}`, { method: "PUT", body: { state, zoneId } });
+    await askStaffApi(`/reports/${id}`, { method: "PUT", body: { state, zoneId, changeId } });
     for (const path of ["/reports", `/reports/${id}`]) {
       void queryClient.invalidateQueries({ queryKey: [path] });
     }

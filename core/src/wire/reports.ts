@@ -9,6 +9,8 @@ export const reportOutcomeSchema = v.object({
   state,
   /** The zone that was drafted or corrected from the report. */
   zoneId: v.nullable(reference),
+  /** The save that settled it. Undoing that opens the report again. */
+  changeId: v.nullable(v.pipe(v.number(), v.integer(), v.minValue(0))),
 });
 export type ReportOutcome = v.InferOutput<typeof reportOutcomeSchema>;
 

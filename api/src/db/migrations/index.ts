@@ -11,6 +11,7 @@ import * as deletedTokens from "./009-deleted-tokens.ts";
 import * as reports from "./010-reports.ts";
 import * as changeMarks from "./011-change-marks.ts";
 import * as triesByCaller from "./012-tries-by-caller.ts";
+import * as reportChanges from "./013-report-changes.ts";
 
 /** Oldest first. Their names are the format of the database, and of its backups. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "010-reports": reports,
   "011-change-marks": changeMarks,
   "012-tries-by-caller": triesByCaller,
+  "013-report-changes": reportChanges,
 };

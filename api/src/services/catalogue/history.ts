@@ -7,6 +7,7 @@ import { backdropLayers } from "../../repositories/backdrop-layers.ts";
 import * as changes from "../../repositories/catalogue/changes.ts";
 import { operatorUses, placeWithoutOperator } from "../../repositories/catalogue/listings.ts";
 import { findRecords } from "../../repositories/catalogue/records.ts";
+import { reopenReportsSettledBy } from "../../repositories/reports.ts";
 import { staffRefusal } from "../../validators/staff-refusal.ts";
 import type { Journal, OpenChange, Revision } from "./journal.ts";
 import { takesUsedName } from "./operator-names.ts";
@@ -115,6 +116,7 @@ export function history({ db, journal }: { db: Db; journal: Journal }) {
           const why = `${record.name} would be left without its operator`;
           throw cannotUndo(why, { reason: "operator_needed", record });
         }
+        await reopenReportsSettledBy(trx, undoes);
         return {};
       });
     },

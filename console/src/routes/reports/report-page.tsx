@@ -33,7 +33,7 @@ function SettleButton({ report, state }: { report: StaffReport; state: StaffRepo
   const navigate = useNavigate();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      if (!(await settleReport(report.id, { state, zoneId: null }))) return;
+      if (!(await settleReport(report.id, { state, zoneId: null, changeId: null }))) return;
       toast.success(t(`settled.${state}`), {
         duration: TIME_TO_ACT_MS,
         action: { label: t("common:undo"), onClick: () => void settleReport(report.id, report) },

@@ -12,10 +12,13 @@ import { settleReport } from "@/services/reports";
 import { DriverSaw } from "./driver-saw";
 import { WithReport, type ReportedPlace } from "./with-report";
 
-/** A new zone starts from the report, and a save that changes anything settles it. */
+/** A new zone starts from the report, and a save settles it. */
 function editingFor({ report, place }: ReportedPlace): typeof ZONE_EDITING {
   async function settle(saved: StaffZone & Undoable) {
-    if (saved.changeId !== null) await settleReport(report.id, { state: "done", zoneId: saved.id });
+    const { id: zoneId, changeId } = saved;
+    // Made again after a lost answer, a save changes nothing.
+    if (changeId !== null || report.state === "open")
+      await settleReport(report.id, { state: "done", zoneId, changeId });
     return saved;
   }
   return {
