@@ -1,16 +1,13 @@
-import { useEffect, useLayoutEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { StyleSheet, View, type GestureResponderEvent, type PressableProps } from "react-native";
 import { createState } from "@/services/app-state";
 import { size } from "@/theme/tokens";
 
 const DOUBLE_TAP_MS = 400;
-/** A control that goes away this soon after a tap was closed by it. */
-const CLOSING_MS = 1000;
 
 interface Tap {
   x: number;
   y: number;
-  at: number;
 }
 
 const useShield = createState<{ tap: Tap | null }>({ tap: null }, { belongsToPhone: true });
@@ -20,16 +17,26 @@ export function useShieldedPress(onPress: PressableProps["onPress"]) {
   const latest = useRef<Tap | null>(null);
   useLayoutEffect(
     () => () => {
-      const tap = latest.current;
-      if (tap && Date.now() - tap.at < CLOSING_MS) useShield.setState({ tap });
+      if (latest.current) useShield.setState({ tap: latest.current });
     },
     [],
   );
+
+  function watch(tap: Tap) {
+    latest.current = tap;
+    const end = () => {
+      if (latest.current === tap) latest.current = null;
+      if (useShield.getState().tap === tap) useShield.setState({ tap: null });
+    };
+    // Counted from when the press has been dealt with, since a second tap waits behind that work.
+    setTimeout(() => setTimeout(end, DOUBLE_TAP_MS));
+  }
+
   if (!onPress) return undefined;
   return (event: GestureResponderEvent) => {
     // A key or a screen reader presses at no point.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    latest.current = x && y ? { x, y, at: Date.now() } : null;
+    if (x && y) watch({ x, y });
     onPress(event);
   };
 }
@@ -37,15 +44,11 @@ export function useShieldedPress(onPress: PressableProps["onPress"]) {
 /** Goes last in a view that fills the window. */
 export function TapShield() {
   const tap = useShield((shield) => shield.tap);
-  useEffect(() => {
-    if (!tap) return;
-    const timer = setTimeout(() => useShield.setState({ tap: null }), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [tap]);
   if (!tap) return null;
   return (
     <View
       aria-hidden
+      testID="tap-shield"
       onStartShouldSetResponder={() => true}
       style={[styles.shield, { left: tap.x - size.touch / 2, top: tap.y - size.touch / 2 }]}
     />

@@ -40,7 +40,8 @@ export function VerdictDock({ cardFacts, place, placeRef, plates, questions }: S
           </Text>
         </Row>
       )}
-      {!typing && asked && <HoursQuestion asked={asked} />}
+      {/* Each question has buttons of its own, so that a double tap answers only one. */}
+      {!typing && asked && <HoursQuestion key={`${asked.index} ${asked.key}`} asked={asked} />}
       {!typing && !asked && <PlaceActions place={placeRef} timeline={place.timeline} />}
     </>
   );
