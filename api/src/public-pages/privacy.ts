@@ -101,8 +101,8 @@ const OTHERS = [
       da: "Google, til at læse et foto på Android",
     },
     text: {
-      en: "On Android, Google's ML Kit reads the photo on the phone. It may send Google facts about your device and how well it ran, but not the photo or its text.",
-      da: "På Android læser Googles ML Kit fotoet på telefonen. Det kan sende Google oplysninger om din enhed, og om hvor godt det kørte, men ikke fotoet eller dets tekst.",
+      en: "On Android, Google's ML Kit reads the photo on the phone. It sends Google facts about your device and the app, an id for this installation, and how it was used and how well it ran, for diagnostics and usage statistics. It does not send the photo.",
+      da: "På Android læser Googles ML Kit fotoet på telefonen. Det sender Google oplysninger om din enhed og appen, et id for denne installation samt målinger af brug og ydeevne til fejlfinding og brugsstatistik. Fotoet sendes ikke.",
     },
   },
   {
