@@ -8,6 +8,17 @@ const drawn = (sign) => plateLines(sign).map(({ text, red }) => (red ? `red ${te
 const plateOf = (sign) => readSignpost({ signs: [sign], noPaymentSeen: true }, []).plates[0];
 const red = (text) => ({ text, ink: "red" });
 
+function outOfFocus(lines) {
+  const { boxes, pixels } = paintedPlate(lines);
+  const data = pixels.data.map((_, at) => 128 + 100 * Math.sin(Math.floor(at / 4) / 12));
+  return { boxes, pixels: { ...pixels, data } };
+}
+
+test("a photo is called blurred also when some of its text was made out", () => {
+  expect(readPhoto(outOfFocus(["2 timer"])).blurred).toBe(true);
+  expect(readPhoto(paintedPlate(["2 timer"])).blurred).toBe(false);
+});
+
 describe("the lines of a photo", () => {
   test("come from the top and from the left, in whatever order they were found", () => {
     const photo = paintedPlate([
@@ -113,9 +124,7 @@ describe("a photo gives no sign", () => {
   });
 
   test("if it is blurred", () => {
-    const { pixels } = paintedPlate([]);
-    const data = pixels.data.map((_, at) => 128 + 100 * Math.sin(Math.floor(at / 4) / 12));
-    expect(readPhoto({ boxes: [], pixels: { ...pixels, data } })).toEqual({ problem: "blurred" });
+    expect(readPhoto(outOfFocus([]))).toEqual({ problem: "blurred" });
   });
 
   test("if it holds more than the reader takes, since the rest may matter", () => {

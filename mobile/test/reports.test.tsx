@@ -47,6 +47,7 @@ test("a sign is offered within 20 m on a later day, applied by a tap, changed an
 
   await press("Read 12 Jan · Change or remove");
   await press("Change");
+  await expectShown(/Your sign from 12 Jan is filled in/);
   await typeInto("Other words", "1 time 8-18");
   await press("Back");
   await press("Back");
@@ -76,6 +77,24 @@ test("the map's price holds beside a kept sign, and nothing of the sign outlives
   await act(signOut);
   expect([offer(), card().queryByText(/Max 2 hours/)]).toEqual([null, null]);
   expect(await storedText()).not.toContain("2 timer");
+});
+
+test("a sign across the street starts from an empty pole, and both are offered by their words", async () => {
+  const { api } = await arrive({ spot: ODENSE });
+  await readSign("2 timer 8-18");
+  await lookAt(northOf(ODENSE, 10));
+  await press("Read a sign");
+  expect(screen.getByRole("img", { name: "An empty pole" })).toBeOnTheScreen();
+  await press("Back");
+  await readSign("1 time 8-18");
+  expect(screen.getAllByLabelText("Your sign")).toHaveLength(2);
+  await press("Use your sign · Parking, 1 time 8-18 · Read 12 Jan");
+  expect(card().getByText("Max 1 hour")).toBeOnTheScreen();
+
+  await lookAt(northOf(ODENSE, 2));
+  await press("Tell Kvarter");
+  await sendReport("North side");
+  expect(reportsTo(api)).toMatchObject([{ pole: { signs: [{ words: "1 time 8-18" }] } }]);
 });
 
 test("a sign whose hours are in question is not kept", async () => {

@@ -18,6 +18,8 @@ type PhotoReading =
       signs: PhotographedSign[];
       /** Where the signs are, in shares of the picture's sides. */
       area: PhotoArea;
+      /** Small lines are then likely to be missing. */
+      blurred: boolean;
     }
   | { problem: "blurred" | "no_text" | "too_much_text" };
 
@@ -74,11 +76,11 @@ function poleArea(lines: PhotoLine[], pixels: Pixels): PhotoArea {
 /** The signs in a photo, for the driver to check. A line may have been missed or misread. */
 export function readPhoto(photo: PhotoText): PhotoReading {
   const lines = photoLines(photo);
+  const blurred = sharpness(photo.pixels) < LEAST_SHARPNESS;
   // A large P is still made out when the plate under it no longer is.
-  if (lines.every(isLetterP))
-    return { problem: sharpness(photo.pixels) < LEAST_SHARPNESS ? "blurred" : "no_text" };
+  if (lines.every(isLetterP)) return { problem: blurred ? "blurred" : "no_text" };
   const signs = cutBefore(lines, startsSign).map(signOf);
   if (textOf(lines).length > MAX_SIGN_LENGTH || signs.length > MOST_SIGNS)
     return { problem: "too_much_text" };
-  return { signs, area: poleArea(lines, photo.pixels) };
+  return { signs, area: poleArea(lines, photo.pixels), blurred };
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, bareSign, isAtSign } from "@kvarter/core";
+import { HOUR_MS, bareSign, isAtSign, type KeptSign } from "@kvarter/core";
 import type { Instant, PostedSign, SignFace, SignQuestion, Signpost, Spot } from "@kvarter/core";
 import type { PhotoArea, PhotographedSign } from "@kvarter/core/photo";
 import { createState } from "@/services/app-state";
@@ -11,6 +11,7 @@ export interface PolePhoto {
   /** What the frame holds, and where in that the signs are. */
   part: Picture;
   area: PhotoArea;
+  blurred: boolean;
   /** What the driver has yet to say. Until that is nothing, there is no verdict. */
   awaits: "symbols" | "match" | null;
 }
@@ -18,6 +19,8 @@ export interface PolePhoto {
 interface PoleDraft extends Signpost {
   signs: PhotographedSign[];
   photo: PolePhoto | null;
+  /** The sign from an earlier visit that the pole began as. */
+  earlier: KeptSign | null;
   /** The sign that the controls change. One past the last while its face is being picked. */
   current: number;
   opened: { spot: Spot; at: Instant } | null;
@@ -28,6 +31,7 @@ const BLANK: Omit<PoleDraft, "opened"> = {
   noPaymentSeen: false,
   current: 0,
   photo: null,
+  earlier: null,
 };
 
 export const usePole = createState<PoleDraft>({ ...BLANK, opened: null });
@@ -40,7 +44,8 @@ export function openPoleAt(spot: Spot, now: Instant) {
   const isSame =
     opened && isAtSign(opened.spot, spot) && signKeptAt(opened.spot) === signKeptAt(spot);
   if (isSame && signs.length > 0 && Math.abs(now - opened.at) < HOUR_MS) return;
-  usePole.setState({ ...BLANK, ...signKeptAt(spot)?.pole, opened: { spot, at: now } });
+  const earlier = signKeptAt(spot);
+  usePole.setState({ ...BLANK, ...earlier?.pole, earlier, opened: { spot, at: now } });
 }
 
 export const selectSign = (current: number) => usePole.setState({ current });

@@ -4,6 +4,7 @@ export const signs: typeof english = {
   overline: "Overalt i Danmark",
   title: "Læs et skilt",
   startOver: "Start forfra",
+  earlier: "Dit skilt fra {{date}} er udfyldt. Ser du et andet? Start forfra",
   spotAssumed: "Uden din placering bruger vi kortets midte. Tryk på kortet, hvor skiltet står.",
   pole: {
     pick: "Hvilket skilt ser du?",
@@ -25,6 +26,7 @@ export const signs: typeof english = {
       firstTime: "Første gang henter din browser cirka 20 MB.",
     },
     yours: "Dit foto. Beskær det igen",
+    blurred: "Fotoet er sløret, så der kan mangle linjer. Sammenlign med selve skiltet.",
     unreadFace: "Skilt ikke valgt",
     face: {
       question: "Hvilket skilt sidder over teksten?",

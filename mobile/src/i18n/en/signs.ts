@@ -2,6 +2,7 @@ export const signs = {
   overline: "Anywhere in Denmark",
   title: "Read a sign",
   startOver: "Start over",
+  earlier: "Your sign from {{date}} is filled in. Not the one you see? Start over",
   spotAssumed: "No position, so the middle of the map is used. Tap the right spot on the map.",
   pole: {
     pick: "Which sign do you see?",
@@ -23,6 +24,7 @@ export const signs = {
       firstTime: "The first time, your browser downloads about 20 MB.",
     },
     yours: "Your photo. Crop it again",
+    blurred: "The photo is blurred, so lines may be missing. Check against the sign itself.",
     unreadFace: "Sign not picked",
     face: {
       question: "Which sign stands above the text?",

@@ -1,12 +1,15 @@
-import { DENMARK_BOUNDS, boundsContain, poleOfLimit, type Place } from "@kvarter/core";
+import { DENMARK_BOUNDS, boundsContain, type Place } from "@kvarter/core";
+import { hasRulesOf, keptSignsNear, poleOfLimit } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReportSubject } from "@/navigation/routes";
 import { useToken } from "@/state/account/store";
-import { signKeptAt } from "@/state/kept-signs";
+import { useKeptSigns } from "@/state/kept-signs";
 
-/** A place, with whatever sign the driver has entered there. */
+/** A place, with the sign that is applied there, or else the nearest that the driver has kept. */
 export function reportAbout({ spot, carPark, sign }: Place): ReportSubject {
-  return { spot, carParkId: carPark?.id, pole: signKeptAt(spot)?.pole ?? poleOfLimit(sign) };
+  const near = keptSignsNear(useKeptSigns.getState().kept, spot);
+  const kept = near.find((each) => !sign || hasRulesOf(each, sign));
+  return { spot, carParkId: carPark?.id, pole: kept?.pole ?? poleOfLimit(sign) };
 }
 
 export const canReport = ({ spot }: Pick<Place, "spot">) => boundsContain(DENMARK_BOUNDS, spot);

@@ -1,5 +1,5 @@
 import { metersBetween, positionErrorMeters, spotFactsOf } from "@kvarter/core";
-import type { BayHolder, KeptSign, LatLng, PlaceRef, Spot } from "@kvarter/core";
+import type { BayHolder, LatLng, PlaceRef, Spot } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,7 @@ import { usePlace, type Place } from "@/shared/place/use-place";
 import { Remarks } from "@/shared/place/verdict";
 import { useViewedTime } from "@/state/viewed-time";
 import { useCardLines } from "../hooks/use-card-lines";
-import { useKeptReading } from "../hooks/use-kept-reading";
+import { useChosenSign } from "../hooks/use-chosen-sign";
 import type { SignChoice } from "../hooks/use-sign-lines";
 import { QuietLines, RankedLines } from "./card-lines";
 import { NearestKnown } from "./nearby/nearest-known";
@@ -32,12 +32,8 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
   const { previewing } = useViewedTime();
   const [claim, setClaim] = useState<PlaceRef | null>(null);
   const atClaim = claim && metersBetween(claim.spot, spot) <= positionErrorMeters(spot);
-  const reading = useKeptReading(spot);
-  const [chosenSign, setChosenSign] = useState<KeptSign | null>(null);
-  const sign = reading?.kept === chosenSign ? reading.sign : null;
-  // Back at the sign another day, the driver is asked again.
-  if (chosenSign && !sign) setChosenSign(null);
-  const wanted = { spot, sign, mayUseBay: atClaim ? claim.mayUseBay : null };
+  const chosenSign = useChosenSign(spot);
+  const wanted = { spot, sign: chosenSign.sign, mayUseBay: atClaim ? claim.mayUseBay : null };
   const place = usePlace(wanted, { anew: previewing });
   if (!place) return null;
   if (place.coverage.state !== "complete") return <CoverageNotice {...place} />;
@@ -46,8 +42,7 @@ export function PlaceCard({ spot, onShowSpot }: PlaceCardProps) {
       wanted={wanted}
       place={place}
       onShowSpot={onShowSpot}
-      reading={reading}
-      onChooseSign={setChosenSign}
+      chosenSign={chosenSign}
       onClaimBay={(mayUseBay) => setClaim({ spot, mayUseBay })}
     />
   );

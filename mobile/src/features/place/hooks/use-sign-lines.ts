@@ -1,4 +1,5 @@
-import { isSession, rulesFingerprint, signOfStay, type KeptSign } from "@kvarter/core";
+import { hasRulesOf, isSession, plateLines, readSignpost, signOfStay } from "@kvarter/core";
+import type { KeptSign } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { CardLine } from "@/shared/place/card-line";
@@ -6,52 +7,65 @@ import type { Place } from "@/shared/place/use-place";
 import { canReport, reportAbout, useOpenReport } from "@/shared/sign/use-open-report";
 import { useReadDate } from "@/shared/sign/use-read-date";
 import { changeStay } from "@/state/stay/actions";
-import type { KeptReading } from "./use-kept-reading";
+import type { ChosenSign } from "./use-chosen-sign";
 
 export interface SignChoice {
-  reading: KeptReading;
-  onChooseSign(kept: KeptSign | null): void;
+  chosenSign: ChosenSign;
 }
 
-/** The offer of a kept sign, the way back from a sign, and the way to report one. */
-export function useSignLines(place: Place, { reading, onChooseSign }: SignChoice): CardLine[] {
-  const { t } = useTranslation(["reports", "place"]);
+const MOST_LETTERS = 40;
+const shortened = (words: string) =>
+  words.length > MOST_LETTERS ? `${words.slice(0, MOST_LETTERS)}…` : words;
+
+/** The offer of each kept sign, the way back from a sign, and the way to report one. */
+export function useSignLines(place: Place, { chosenSign }: SignChoice): CardLine[] {
+  const { t } = useTranslation(["reports", "place", "signs"]);
   const navigation = useNavigation();
   const openReport = useOpenReport();
   const readDate = useReadDate();
   const { stay, sign } = place;
-  const lines: CardLine[] = [];
+  const { offered, choose } = chosenSign;
 
-  if (reading) {
-    const { kept } = reading;
-    const date = readDate(kept);
-    const applied = sign && rulesFingerprint(sign.rules) === rulesFingerprint(reading.sign.rules);
-    lines.push(
-      applied
-        ? {
-            rank: "sign",
-            lead: t("kept.read", { date }),
-            text: t("kept.manage"),
-            onPress: () =>
-              navigation.navigate("KeptSign", { spot: { lat: kept.lat, lng: kept.lng } }),
-          }
-        : {
-            rank: "sign",
-            lead: t("kept.use"),
-            text: t("kept.read", { date }),
-            onPress: () =>
-              stay ? changeStay(stay, { sign: signOfStay(reading.sign) }) : onChooseSign(kept),
-          },
-    );
+  function apply(kept: KeptSign) {
+    if (!stay) return choose(kept);
+    const { ruleSet } = readSignpost(kept.pole, place.placeIndex.zonesAt(place.spot));
+    changeStay(stay, { sign: signOfStay(ruleSet) });
+  }
+
+  // A position cannot tell the sides of a street apart, so the driver chooses by the words.
+  const wordsOn = ({ pole }: KeptSign) =>
+    pole.signs
+      .flatMap((posted) => [
+        t(`signs:faces.${posted.face}.name`),
+        ...plateLines(posted).map(({ text }) => text),
+      ])
+      .join(", ");
+
+  const applied = sign && offered.find((kept) => hasRulesOf(kept, sign));
+  const lines = offered
+    .filter((kept) => kept !== applied)
+    .map((kept): CardLine => {
+      const read = t("kept.read", { date: readDate(kept) });
+      const text = offered.length > 1 ? `${shortened(wordsOn(kept))} · ${read}` : read;
+      return { rank: "sign", lead: t("kept.use"), text, onPress: () => apply(kept) };
+    });
+  if (applied) {
+    const { lat, lng } = applied;
+    lines.unshift({
+      rank: "sign",
+      lead: t("kept.read", { date: readDate(applied) }),
+      text: t("kept.manage"),
+      onPress: () => navigation.navigate("KeptSign", { spot: { lat, lng } }),
+    });
   }
 
   // A sign takes one tap to apply, and so must take no more to take back. The arrival is kept.
   if (sign && !isSession(stay)) {
     const onPress = () => {
-      onChooseSign(null);
+      choose(null);
       if (stay) changeStay(stay, { sign: null });
     };
-    if (stay || sign === reading?.sign)
+    if (stay || sign === chosenSign.sign)
       lines.push({ rank: "quiet", text: t("place:wrongSign"), onPress });
   }
 

@@ -5,7 +5,6 @@ import { RoundButton } from "@/components/button";
 import { Card } from "@/components/card";
 import { QuestionDialog } from "@/components/overlay";
 import { TileRow } from "@/components/tile-row";
-import { useLatest } from "@/hooks/use-latest";
 import { ReportLink } from "@/shared/sign/report-link";
 import { useReadDate } from "@/shared/sign/use-read-date";
 import { keepSign, removeKeptSign, useKeptSignAt } from "@/state/kept-signs";
@@ -36,20 +35,20 @@ export function RemoveSignDialog({ spot, onClose }: RemoveProps) {
 }
 
 /** Keeps the pole on the driver's map as it is entered, says so, and offers to report it. */
-export function KeptNote({ ruleSet, placeRef: { spot } }: SignVerdict) {
+export function KeptNote({ ruleSet, placeRef }: SignVerdict) {
   const { t } = useTranslation("reports");
+  // A position that moves on must not plant the same sign again.
+  const [spot] = useState(placeRef.spot);
   const { signs, noPaymentSeen } = usePole();
   const kept = useKeptSignAt(spot);
   const readDate = useReadDate();
   const [removing, setRemoving] = useState(false);
   const worthKeeping = isWorthKeeping(ruleSet);
 
-  // A position that moves on must not plant the same sign again.
-  const latestSpot = useLatest(spot);
   useEffect(() => {
-    if (worthKeeping) keepSign(latestSpot.current, { signs, noPaymentSeen });
-    else removeKeptSign(latestSpot.current);
-  }, [signs, noPaymentSeen, worthKeeping, latestSpot]);
+    if (worthKeeping) keepSign(spot, { signs, noPaymentSeen });
+    else removeKeptSign(spot);
+  }, [signs, noPaymentSeen, worthKeeping, spot]);
 
   return (
     <>

@@ -58,8 +58,8 @@ export function usePhotoReader() {
       void attempt(
         { busyWith: "reading", cropping: { picture, frame } },
         loadReader().then(({ readPicture }) => readPicture(picture, frame)),
-        ({ signs, part, area }) => {
-          fillFromPhoto(signs, { picture, frame, part, area });
+        ({ signs, ...found }) => {
+          fillFromPhoto(signs, { picture, frame, ...found });
           show({});
         },
       ),

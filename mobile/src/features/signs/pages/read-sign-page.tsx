@@ -1,3 +1,5 @@
+import { prepareSignReader } from "@kvarter/core";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -11,6 +13,7 @@ import type { PageProps } from "@/navigation/routes";
 import { GeneralRulesLink } from "@/shared/place/general-rules-link";
 import { RuleList } from "@/shared/place/rule-list";
 import { StatusBadge } from "@/shared/place/status-badge";
+import { useReadDate } from "@/shared/sign/use-read-date";
 import { KeptNote } from "../components/kept-note";
 import { LineByLine } from "../components/line-by-line";
 import { CropSheet } from "../components/photo/crop-sheet";
@@ -33,15 +36,23 @@ const STEPS = [
   { name: "answer", icon: "checkmark-circle-outline", tone: "good" },
 ] as const;
 
+/** By then the page has slid in, and the driver is looking at the pole. */
+const OPENING_MS = 500;
+
 export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
   const { t } = useTranslation("signs");
   const { placeName } = usePhrases();
   const { spot, assumed } = usePoleSpot(route.params.spot);
-  const { signs, current, photo } = usePole();
+  const { signs, current, photo, earlier } = usePole();
+  const readDate = useReadDate();
   const { text, verdict } = useSignVerdict(spot);
   const sign = signs[current];
   const unconfirmed = useUnconfirmedPhoto();
   const reader = usePhotoReader();
+  useEffect(() => {
+    const timer = setTimeout(prepareSignReader, OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const startOver = (
     <Button
       compact
@@ -72,7 +83,16 @@ export function ReadSignPage({ route, navigation }: PageProps<"ReadSign">) {
             onPress={navigation.goBack}
           />
         )}
+        {earlier && (
+          <NoticeLine
+            tone="info"
+            icon="bookmark-outline"
+            text={t("earlier", { date: readDate(earlier) })}
+            onPress={clearPole}
+          />
+        )}
         {signs.length === 0 && <PhotoButtons {...reader} />}
+        {unconfirmed?.blurred && <NoticeLine tone="caution" text={t("photo.blurred")} />}
         <Card flush>
           <PoleEditor
             text={text}
