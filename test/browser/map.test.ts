@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { EXAMPLE_SPOTS } from "../../dev/examples.ts";
 import { onOpenData } from "../support/open-data.ts";
 import { drawnZones, expectCard, findMap, moveMap, tapMap } from "./support/map.ts";
-import { expectAccessible, expectText, inChromium, press } from "./support/product.ts";
+import { SMALL_PHONE, expectAccessible, expectText, inChromium, press } from "./support/product.ts";
 import { openSignedIn } from "./support/sign-in.ts";
 
 const CITY_HALL_SQUARE = { lat: 55.6761, lng: 12.5683 };
@@ -85,14 +85,7 @@ inChromium("the map", (product) => {
   });
 
   test("on a small phone with a notch, neither banner, session nor card covers the pin", async () => {
-    const { page } = await openSignedIn(product, {
-      viewport: { width: 320, height: 568 },
-      async before(page) {
-        const devTools = await page.context().newCDPSession(page);
-        const insets = { top: 44, bottom: 34 };
-        await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-      },
-    });
+    const { page } = await openSignedIn(product, SMALL_PHONE);
     // The pin lets taps through, so wherever it shows, the map is on top.
     const pinShows = () =>
       page
@@ -114,6 +107,25 @@ inChromium("the map", (product) => {
     await press(page, "Map", "tab");
     await expectText(page, "Parked");
     await expect.poll(pinShows, PATIENT).toBe(true);
+  });
+
+  test("on a small phone, showing the car and the driver leaves nothing over the car", async () => {
+    const { page } = await openSignedIn(product, { ...SMALL_PHONE, position: EXAMPLE_SPOTS.paid });
+    await press(page, "Park here");
+    await page.getByRole("heading", { name: "Park here" }).waitFor();
+    await press(page, "Park here");
+    await press(page, "Map", "tab");
+    const { lat: latitude, lng: longitude } = CITY_HALL_SQUARE;
+    await page.context().setGeolocation({ latitude, longitude, accuracy: 8 });
+    await expectCard(page, "Rød zone");
+    await press(page, /Show it and me$/);
+    const carShows = () =>
+      page.getByRole("button", { name: "Your car", exact: true }).evaluate((car) => {
+        const { left, right, top, bottom } = car.getBoundingClientRect();
+        const onTopAt = (y) => document.elementFromPoint((left + right) / 2, y);
+        return [top, bottom].every((y) => onTopAt(y)?.closest(".maplibregl-map"));
+      });
+    await expect.poll(carShows, PATIENT).toBe(true);
   });
 
   test("without WebGL, zones are still drawn and tapped", async () => {

@@ -99,3 +99,12 @@ export async function expectAccessible(page) {
     .map(({ id, nodes }) => ({ id, where: nodes.map((node) => node.html) }));
   expect(serious).toEqual([]);
 }
+
+/** For `openPhone`: the smallest screen, with a notch and a home bar. */
+export const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  async before(page) {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 44, bottom: 34 } });
+  },
+};

@@ -2,13 +2,18 @@ import { movedBy, placeOfStay, type Stay } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/button";
-import type { Size } from "@/hooks/use-size";
+import { useSize } from "@/hooks/use-size";
 import type { Frame, Mark } from "@/shared/map/canvas/drawing";
 import { cameraForBoth, carMark } from "@/shared/map/car-mark";
 import { useCarDistance } from "@/shared/stay/use-car-distance";
 import { placePin, useFocus } from "@/state/focus";
 import { useStay } from "@/state/stay/store";
+import { size } from "@/theme/tokens";
 import { aimCamera } from "../camera-store";
+import type { SheetLayout } from "../hooks/use-sheet-layout";
+
+/** With less of the map in view than this, the card is folded to show the car and the driver. */
+const ROOM_FOR_BOTH = 200;
 
 /** A tap on the car brings up its card, or its car park. */
 export function useCarMarks(): Mark[] {
@@ -24,8 +29,9 @@ export function useCarMarks(): Mark[] {
 
 interface CarButtonProps {
   frame: Frame;
-  /** The size of the buttons in the lower right corner, this one among them. */
-  buttons: Size;
+  /** How far the session's chip reaches below the frame's top. */
+  chipHeight: number;
+  sheet: SheetLayout;
 }
 
 /** Says how far away the car is, and brings both it and the driver into view. */
@@ -34,18 +40,22 @@ export function CarButton(props: CarButtonProps) {
   return stay && <ButtonFor stay={stay} {...props} />;
 }
 
-function ButtonFor({ stay, frame, buttons }: CarButtonProps & { stay: Stay }) {
+function ButtonFor({ stay, frame, chipHeight, sheet }: CarButtonProps & { stay: Stay }) {
   const { t } = useTranslation("parking");
   const distance = useCarDistance(stay);
+  const [{ width }, measure] = useSize({ width: size.touch, height: size.touch });
 
   function showBoth() {
-    // Both are kept above a row of buttons, or to the left of a stack.
-    const [right, below] =
-      buttons.width > 2 * buttons.height ? [0, buttons.height] : [buttons.width, 0];
-    const clear = { ...frame, width: frame.width - right, bottom: frame.bottom + below };
+    // Both are kept under the session's chip, and to the left of the buttons.
+    const clear = { ...frame, width: frame.width - width, top: frame.top + chipHeight };
+    if (clear.height - clear.top - clear.bottom < ROOM_FOR_BOTH) {
+      sheet.fold(true);
+      clear.bottom = sheet.foldedHeight;
+    }
     const { centre, metersPerPoint } = cameraForBoth(stay, useFocus.getState().fix ?? stay, clear);
     const half = metersPerPoint / 2;
-    aimCamera(movedBy(centre, right * half, -below * half), metersPerPoint);
+    const lower = chipHeight + frame.bottom - clear.bottom;
+    aimCamera(movedBy(centre, width * half, lower * half), metersPerPoint);
   }
 
   return (
@@ -55,6 +65,7 @@ function ButtonFor({ stay, frame, buttons }: CarButtonProps & { stay: Stay }) {
       labelled={distance !== null}
       label={distance ?? t("car.show")}
       aria-label={t(distance ? "car.showBoth" : "car.show", { distance })}
+      onLayout={measure}
       onPress={showBoth}
     />
   );

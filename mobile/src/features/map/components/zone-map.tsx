@@ -22,10 +22,13 @@ interface ZoneMapProps {
   /** How much is covered just now. The frame allows for the most that has been. */
   top: number;
   bottom: number;
+  /** The card is folded to its heading. */
+  folded: boolean;
   corners: Corners;
 }
 
-export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: ZoneMapProps) {
+export const ZoneMap = memo(function ZoneMap(props: ZoneMapProps) {
+  const { frame, top, bottom, folded, corners } = props;
   const { t } = useTranslation("map");
   const { aimed, settled } = useCamera();
   const { pin, fix } = useDeferredFocus();
@@ -49,7 +52,7 @@ export const ZoneMap = memo(function ZoneMap({ frame, top, bottom, corners }: Zo
     corners,
   });
   const car = useCarMarks();
-  useKeepInView(uncovered, pin ?? fix, until !== null);
+  useKeepInView(uncovered, pin ?? fix, { comparing: until !== null, folded });
   useReadAhead(view);
   return (
     <>

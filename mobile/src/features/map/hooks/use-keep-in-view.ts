@@ -30,7 +30,11 @@ const centreOn = (spot: Spot, scale: number) => aimCamera(markOf(spot, scale), s
  * Moves the map when the spot nears its edge, unless the driver has dragged it away on purpose.
  * When a stay is chosen, it steps back to show the places that are compared.
  */
-export function useKeepInView(view: MapView, spot: Spot | null, comparing: boolean) {
+export function useKeepInView(
+  view: MapView,
+  spot: Spot | null,
+  { comparing, folded }: Record<"comparing" | "folded", boolean>,
+) {
   const zonesKnown = useSpotDownload(spot) === "complete";
   const previous = useRef<Spot | null>(null);
 
@@ -41,8 +45,8 @@ export function useKeepInView(view: MapView, spot: Spot | null, comparing: boole
       // A pin that lands out of view was sent from the card, perhaps to a kerb too small to see.
       const sent = to !== from && !boundsContain(viewBounds(view), to);
       const closer = sent && scaleAt(to) < MAP_SCALES.district ? scaleAt(to) : Infinity;
-      const draggedAway = to === from && !boundsContain(viewBounds(view, CARD_GROWTH_POINTS), to);
-      if (leaving && !draggedAway) centreOn(to, Math.min(presentScale(), closer));
+      const covered = !folded && boundsContain(viewBounds(view, CARD_GROWTH_POINTS), to);
+      if (leaving && (to !== from || covered)) centreOn(to, Math.min(presentScale(), closer));
     } else if (from === null || metersBetween(from, to) > LEAP_METERS) {
       centreOn(to, comparing ? MAP_SCALES.nearby : scaleAt(to));
     } else if (leaving && boundsContain(viewBounds(view), from)) aimCamera(to);

@@ -46,7 +46,15 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
   const flexDirection = room - sheet.height < STACKED_BUTTONS_HEIGHT ? "row" : "column";
   return (
     <View onLayout={measurePage} style={styles.page}>
-      {started && <ZoneMap frame={frame} top={top} bottom={sheet.height} corners={corners} />}
+      {started && (
+        <ZoneMap
+          frame={frame}
+          top={top}
+          bottom={sheet.height}
+          folded={sheet.folded}
+          corners={corners}
+        />
+      )}
       <Column gap="sm" onLayout={measureBar} style={[styles.bar, { top: barTop }]}>
         <TopBar timePill={timePill} />
         {!short && sessionStrip}
@@ -61,7 +69,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
         onLayout={measureButtons}
         style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
       >
-        <CarButton frame={frame} buttons={buttons} />
+        <CarButton frame={frame} chipHeight={chip.height} sheet={sheet} />
         <CornerButtons />
       </View>
       <CardSheet layout={sheet}>
