@@ -64,7 +64,7 @@ export function QuietLines({ lines }: { lines: readonly QuietLine[] }) {
             onPress={onPress}
             style={({ pressed }) => [styles.link, pressed && styles.pressed]}
           >
-            <Text variant="caption" weight="semibold" ink="accent">
+            <Text variant="caption" weight="regular" ink="quiet" style={styles.underlined}>
               {text}
             </Text>
           </Pressable>
@@ -83,5 +83,7 @@ const styles = StyleSheet.create({
   quiet: { rowGap: 0 },
   // Its target reaches into the gaps above and below.
   link: { minHeight: size.touch, marginVertical: -space.md, justifyContent: "center" },
+  // Lavender is kept for the main action.
+  underlined: { textDecorationLine: "underline" },
   pressed: { opacity: 0.7 },
 });
