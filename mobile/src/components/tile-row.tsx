@@ -1,4 +1,6 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useLargeText, useNarrow } from "@/hooks/use-screen-size";
 import type { ToneName } from "@/theme/tokens";
 import { IconTile, type IconName } from "./icon";
 import { Column, Row } from "./stack";
@@ -12,12 +14,14 @@ interface TileRowProps {
   children?: ReactNode;
 }
 
-/** Any children stand on the right. */
+/** Any children stand on the right, or below large text. Where words need its room, the tile goes. */
 export function TileRow({ icon, tone, title, note, children }: TileRowProps) {
+  const [narrow, largeText] = [useNarrow(), useLargeText()];
+  const crowded = largeText || (narrow && Boolean(children));
   return (
-    <Row>
-      <IconTile name={icon} tone={tone} />
-      <Column fill gap="none">
+    <Row wrap={largeText}>
+      {!crowded && <IconTile name={icon} tone={tone} />}
+      <Column fill gap="none" style={largeText && styles.wide}>
         <Text weight="semibold">{title}</Text>
         <Text variant="note" ink="quiet">
           {note}
@@ -45,3 +49,5 @@ export function TileHeading({ icon, tone, title, note, children }: TileRowProps)
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ wide: { minWidth: "70%" } });

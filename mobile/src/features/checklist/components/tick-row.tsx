@@ -4,6 +4,7 @@ import { Icon, IconTile, type IconName } from "@/components/icon";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
+import { useNarrow } from "@/hooks/use-screen-size";
 import { TimedText } from "@/shared/stay/timed-text";
 import { statusLook } from "@/theme/status-look";
 import { space, type ToneName } from "@/theme/tokens";
@@ -39,9 +40,10 @@ interface TickRowProps extends ItemWords {
 
 export function TickRow({ kind, title, notes, ticked, onToggle }: TickRowProps) {
   const { tone, icon } = LOOKS[kind];
+  const narrow = useNarrow();
   return (
     <Touchable role="checkbox" aria-checked={ticked} onPress={onToggle} style={styles.row}>
-      <IconTile name={icon} tone={tone} />
+      {!narrow && <IconTile name={icon} tone={tone} />}
       <Column fill gap="none">
         <TimedText text={title} ink={ticked ? "quiet" : "main"} timeInk={ticked ? "quiet" : tone} />
         {notes.map((note) => (
