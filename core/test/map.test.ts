@@ -108,6 +108,12 @@ describe("shapes", () => {
 });
 
 describe("looks", () => {
+  test("a reader that outlives a sync gives the new price", () => {
+    const read = mapReader(at, null, null);
+    expect(read([paid]).pricePerHourDkk).toBe(45);
+    expect(read([district({ pricePerHourDkk: 50 })]).pricePerHourDkk).toBe(50);
+  });
+
   const evening = { start: "18:00", end: "22:00" };
   const limit = { kind: "time_limited" };
 

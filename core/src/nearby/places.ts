@@ -60,9 +60,15 @@ export function isOpenOffer({ outcome }: NearbyPlace): boolean {
   return outcome.known && !outcome.heldBay && !outcome.conditions.includes("customers");
 }
 
-function lawfulZones(placeIndex: PlaceIndex, question: NearbyQuestion): NearbyPlace[] {
-  const { spot, vehicle, enough = Infinity } = question;
-  const outcomeIn = sharedReadings(vehicle, (timeline) => outcomeOf(timeline, question));
+/** What the stay comes to under any zones. Searches for the same stay can share one. */
+export function stayReader({ vehicle, ...span }: Omit<NearbyQuestion, "spot">) {
+  return sharedReadings(vehicle, (timeline) => outcomeOf(timeline, span));
+}
+
+type StayReader = ReturnType<typeof stayReader>;
+
+function lawfulZones(placeIndex: PlaceIndex, question: NearbyQuestion, outcomeIn: StayReader) {
+  const { spot, enough = Infinity } = question;
   const found = new Map<string, { place: NearbyPlace; clear: boolean }>();
 
   /** Of places that are alike, the nearest that is clear of edges stands, or else the nearest. */
@@ -136,11 +142,15 @@ export function withPlaceHere(here: NearbyPlace | null, places: NearbyPlace[]): 
 }
 
 /** Where the whole stay is lawful: cheapest first, then nearest, and last what is not known. */
-export function nearbyPlaces(placeIndex: PlaceIndex, question: NearbyQuestion): NearbyPlace[] {
+export function nearbyPlaces(
+  placeIndex: PlaceIndex,
+  question: NearbyQuestion,
+  outcomeIn = stayReader(question),
+): NearbyPlace[] {
   const carParks = placeIndex
     .carParksNear(question.spot, NEARBY_METERS)
     .filter(({ carPark }) => !isClosed(carPark, question))
     .map((near) => carParkPlace(near, question))
     .filter(({ outcome }) => !outcome.overstay);
-  return [...lawfulZones(placeIndex, question), ...carParks].sort(cheapestFirst);
+  return [...lawfulZones(placeIndex, question, outcomeIn), ...carParks].sort(cheapestFirst);
 }

@@ -4,13 +4,17 @@ import { asksPayment, type RuleSet } from "../timeline/terms.ts";
 import { Timeline } from "../timeline/timeline.ts";
 
 const keys = new WeakMap<RuleSet, string>();
+let pricedZones = 0;
 
-/** Equal for zones that say the same. Ids settle ties between prices, so a priced zone is like no other. */
+/**
+ * Equal for zones that say the same. Ids settle ties between prices, so a priced zone is like no
+ * other, not even itself as it was before a sync.
+ */
 function keyOf(zone: RuledZone & RuleSet): string {
   if (!keys.has(zone)) {
-    const { id, kind, incomplete, needsUpdate, source, rules } = zone;
+    const { kind, incomplete, needsUpdate, source, rules } = zone;
     const said = rules.some(asksPayment)
-      ? id
+      ? pricedZones++
       : rules.map((rule) => ({ ...rule, id: 0, zoneId: 0 }));
     keys.set(zone, JSON.stringify([kind, incomplete, needsUpdate, source?.unconfirmed, said]));
   }

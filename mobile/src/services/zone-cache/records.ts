@@ -2,6 +2,7 @@ import { PlaceIndex, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } fro
 import { readSyncedCarPark, readSyncedZone } from "@kvarter/core";
 import type { Catalogue, Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
 import { AppState } from "react-native";
+import { shallow } from "zustand/shallow";
 import type { StoredRecord, ZoneStorage } from "./zone-storage";
 
 export interface CellContent {
@@ -66,7 +67,7 @@ export function contentsOf(cells: Cells, names: string[]): CellContent[] {
   return names.map((name) => cells.get(name)).filter((content) => content != null);
 }
 
-export function combine(contents: CellContent[]) {
+function indexOf(contents: CellContent[]) {
   const zones = contents.flatMap((cell) => cell.zones);
   const carParks = contents.flatMap((cell) => cell.privateCarParks);
   const operators = contents.flatMap((cell) => cell.operators);
@@ -74,4 +75,19 @@ export function combine(contents: CellContent[]) {
     placeIndex: new PlaceIndex(zones, carParks),
     operators: new Map(operators.map((operator) => [operator.id, operator])),
   };
+}
+
+/** The card's, the map's and Nearby's, and those of the tap before. */
+const MOST_INDEXES_KEPT = 6;
+
+let kept: { contents: CellContent[]; index: ReturnType<typeof indexOf> }[] = [];
+
+/** One index of the cells. A tap asks for the same ones several times, and often the next tap too. */
+export function combine(contents: CellContent[]) {
+  const latest = kept.find((each) => shallow(each.contents, contents)) ?? {
+    contents,
+    index: indexOf(contents),
+  };
+  kept = [...new Set([latest, ...kept])].slice(0, MOST_INDEXES_KEPT);
+  return latest.index;
 }

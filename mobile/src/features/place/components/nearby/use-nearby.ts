@@ -5,6 +5,7 @@ import {
   metersBetween,
   nearbyPlaces,
   sameZones,
+  stayReader,
 } from "@kvarter/core";
 import type { LatLng, NearbyPlace, NearbyQuestion, PlaceIndex, StaySpan } from "@kvarter/core";
 import { useEffect, useMemo, useState } from "react";
@@ -46,6 +47,7 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
     () => ({ spot, from, until, vehicle, enough: LONGEST_NEARBY_LIST }),
     [spot, from, until, vehicle],
   );
+  const read = useMemo(() => stayReader({ from, until, vehicle }), [from, until, vehicle]);
   const edition = useCatalogueEdition();
   const [search, setSearch] = useState<Search | null>(null);
   const upToDate = search !== null && search.edition === edition && answers(search, question);
@@ -63,9 +65,14 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
       const cache = useCacheState.getState();
       if (coverageOf(cache, names).state !== "complete") return;
       const { placeIndex } = combine(contentsOf(cache.cells, names));
-      setSearch({ question, edition, placeIndex, places: nearbyPlaces(placeIndex, question) });
+      setSearch({
+        question,
+        edition,
+        placeIndex,
+        places: nearbyPlaces(placeIndex, question, read),
+      });
     });
-  }, [upToDate, wanted, whole, question, edition]);
+  }, [upToDate, wanted, whole, question, edition, read]);
 
   // As the clock ticks, the last minute's list stands in until this minute's has come.
   const ticked = search && from - search.question.from === MINUTE_MS;
