@@ -1,6 +1,6 @@
 import { cardFactsOf, dieselTownAt, type CardFacts, type PlaceRef } from "@kvarter/core";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/notice";
 import { Page } from "@/components/page";
@@ -61,6 +61,8 @@ export function DetailFrame({
   const scheduled = !nothingIsKnown(cardFacts) && (!lead || next !== null);
   const estimated = terms.status !== "no_parking" && (scheduled || phrases.charge(terms) !== null);
   const dieselTown = dieselTownAt(placeRef.spot, timeline.vehicle);
+  // The page is several screens long, and the first need not wait for the others.
+  const opened = useDeferredValue(true, false);
   return (
     <Page
       back
@@ -92,10 +94,10 @@ export function DetailFrame({
             note={t("about.diesel")}
           />
         )}
-        {next && <WeekOverview timeline={timeline} at={at} />}
+        {opened && next && <WeekOverview timeline={timeline} at={at} />}
       </Column>
-      {children}
-      <ReportLink about={reportAbout(place)} />
+      {opened && children}
+      {opened && <ReportLink about={reportAbout(place)} />}
     </Page>
   );
 }
