@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 /** Further out than these, no map shows streets, or their names. */
 const STREETS_ZOOM = 11;
 const NAMES_ZOOM = 14;
+const STRIP_POINTS = 32;
 /** A map whose server hangs is never idle, so it is also looked at once it has been still this long. */
 const PATIENCE_MS = 2500;
 
@@ -24,22 +25,25 @@ function missingFrom(map: MapRef, style: StyleSpecification, covered: number): M
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
   const { clientWidth, clientHeight } = map.getContainer();
-  const inView = (layers: string[]) =>
+  const inView = (layers: string[], width = clientWidth) =>
     map.queryRenderedFeatures(
       [
         [0, 0],
-        [clientWidth, clientHeight - covered],
+        [width, clientHeight - covered],
       ],
       { layers },
     );
+  const isEnough = ({ properties }: ReturnType<typeof inView>[number]) =>
+    properties.name || map.getZoom() < NAMES_ZOOM;
+  // In a town, where there is most to look through, a strip of the view settles it.
+  if (inView(roads, STRIP_POINTS).some(isEnough)) return null;
   const streets = inView(roads);
   if (streets.length === 0) {
     // In Copenhagen's own map, the gaps between the blocks are the streets.
     if (inView(layersOf("buildings")).length > 0) return "names";
     return map.loaded() ? "streets" : "map";
   }
-  const named = streets.some(({ properties }) => properties.name);
-  return named || map.getZoom() < NAMES_ZOOM ? null : "names";
+  return streets.some(isEnough) ? null : "names";
 }
 
 /** What the map in view lacks for telling where one is. The card covers so much of its bottom. */
