@@ -1,7 +1,8 @@
-import { MOST_SHAPES, metersBetween, movedBy } from "@kvarter/core";
+import { MOST_SHAPES, bareSign, metersBetween, movedBy } from "@kvarter/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { AppState, Dimensions } from "react-native";
+import { useKeptSigns } from "@/state/kept-signs";
 import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
@@ -83,6 +84,21 @@ describe("taps", () => {
     expect(shapes.filter(({ props }) => props.tappable !== false)).toEqual([]);
     await tapShop(EXAMPLE_SPOTS.twoHours, EXAMPLE_SPOTS.free);
     await expectCard("Example free zone");
+  });
+
+  test("what a tap leaves as it was is not drawn again", async () => {
+    await launchAt(EXAMPLE_SPOTS.paid);
+    const label = async () => (await screen.findByLabelText("Zone: 2 h")).props;
+    const zones = () =>
+      screen.getAllByTestId("polygon").flatMap(({ props }) => (props.zIndex ? [] : props));
+    const [labelBefore, zonesBefore] = [await label(), zones()];
+    expect(zonesBefore.length).toBeGreaterThan(1);
+
+    await tapMap(EXAMPLE_SPOTS.private);
+    await expectCard("Example private lot");
+    await waitFor(() => expect(screen.getByTestId("pin", { hidden: true })).toBeTruthy());
+    expect(zones().filter((props) => !zonesBefore.includes(props))).toEqual([]);
+    expect(await label()).toBe(labelBefore);
   });
 
   test("a small lot inside a large zone answers for itself", async () => {
@@ -229,6 +245,17 @@ test("from far out, a dot shows where there is data", async () => {
   const { coordinates } = (await screen.findByTestId("polygon")).props;
   const edge = { lat: coordinates[0].latitude, lng: coordinates[0].longitude };
   expect(metersBetween(edge, EXAMPLE_SPOTS.free)).toBeLessThan(6000);
+});
+
+test("of 200 kept signs in view, the 20 nearest the middle are marked", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  const sign = { readAt: "2027-01-10T10:00:00Z", pole: { signs: [bareSign("no_parking")] } };
+  const kept = Array.from({ length: 200 }, (_, n) => {
+    return { ...sign, ...movedBy(EXAMPLE_SPOTS.paid, 260 - n, 0) };
+  });
+  await act(async () => useKeptSigns.setState({ kept }));
+  expect(await screen.findAllByLabelText("Your sign")).toHaveLength(20);
+  expect(markersAt(kept.at(-1))).toHaveLength(1);
 });
 
 test("30,000 kerbs make a bounded number of native shapes at every scale", async () => {

@@ -1,8 +1,9 @@
-import { MAP_SCALES, boundsContain, drawnBounds, type MapView } from "@kvarter/core";
+import { MAP_SCALES, boundsContain, drawnBounds, metersBetween, type MapView } from "@kvarter/core";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { useSteady } from "@/hooks/use-steady";
 import type { Mark } from "@/shared/map/canvas/drawing";
 import { placePin } from "@/state/focus";
 import { useKeptSigns } from "@/state/kept-signs";
@@ -12,6 +13,8 @@ import { palettes, roadside, size } from "@/theme/tokens";
 export const SIGN_MARK = { width: size.touch, height: 72 };
 
 const FURTHEST_SCALE = 4 * MAP_SCALES.nearby;
+/** Each mark is a view that moves with the map, and more would hide the streets anyway. */
+const MOST_MARKS = 20;
 
 const { accent } = palettes.dark;
 
@@ -40,15 +43,20 @@ const SIGN = (
   </View>
 );
 
-/** The driver's own signs. A tap on one brings up the card that offers it. */
+/** A mark's key says where it stands. */
+const alike = (a: Mark, b: Mark) => a.action?.label === b.action?.label;
+
+/** The driver's own signs nearest the middle of the map. A tap on one brings up its card. */
 export function useSignMarks(view: MapView): Mark[] {
   const { t } = useTranslation("parking");
   const { kept } = useKeptSigns();
-  return useMemo(() => {
+  const marks = useMemo((): Mark[] => {
     if (view.metersPerPoint > FURTHEST_SCALE) return [];
     const bounds = drawnBounds(view);
     return kept
       .filter((sign) => boundsContain(bounds, sign))
+      .sort((a, b) => metersBetween(view.centre, a) - metersBetween(view.centre, b))
+      .slice(0, MOST_MARKS)
       .map(({ lat, lng }) => ({
         key: `sign/${lat}/${lng}`,
         point: { lat, lng },
@@ -58,4 +66,5 @@ export function useSignMarks(view: MapView): Mark[] {
         action: { label: t("yourSign"), onPress: () => placePin({ lat, lng }) },
       }));
   }, [kept, view, t]);
+  return useSteady(marks, alike);
 }

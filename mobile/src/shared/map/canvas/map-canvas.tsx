@@ -1,9 +1,10 @@
 import { metersPerDegreeLng, viewBounds } from "@kvarter/core";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLatest } from "@/hooks/use-latest";
 import { onGoogleMap } from "@/services/map-provider";
 import { googleMapStyle } from "@/theme/map-look";
 import { usePalette } from "@/theme/use-palette";
@@ -32,6 +33,7 @@ export function MapCanvas({ frame, camera, still, onTap, onSettle, ...drawing }:
   }, [ready, camera]);
 
   const { mapHandlers, pressMark } = useNativeTaps(map, onTap);
+  const press = useLatest(pressMark);
 
   // Apple's map takes its padding as layout margins, to which UIKit adds the safe area.
   const safeTop = useSafeAreaInsets().top;
@@ -66,17 +68,18 @@ export function MapCanvas({ frame, camera, still, onTap, onSettle, ...drawing }:
       <NativeAreas areas={drawing.zones} layer={0} />
       <NativeAreas areas={drawing.highlights} layer={1} />
       {drawing.marks.map((mark) => (
-        <NativeMark
-          key={`${palette.scheme}/${mark.key}`}
-          mark={mark}
-          onPress={(event) => pressMark(mark, event)}
-        />
+        <NativeMark key={`${palette.scheme}/${mark.key}`} mark={mark} press={press} />
       ))}
     </MapView>
   );
 }
 
-function NativeMark({ mark, onPress }: { mark: Mark; onPress(event: PressEvent): void }) {
+interface NativeMarkProps {
+  mark: Mark;
+  press: RefObject<(mark: Mark, event: PressEvent) => void>;
+}
+
+const NativeMark = memo(function NativeMark({ mark, press }: NativeMarkProps) {
   // Google's map takes a new picture of a tracked view on every frame.
   const [tracked, setTracked] = useState(true);
   useEffect(() => {
@@ -95,9 +98,9 @@ function NativeMark({ mark, onPress }: { mark: Mark; onPress(event: PressEvent):
       stopPropagation
       // Only Google's map on iOS heeds this. It centres itself on a marker that takes a tap.
       tappable={Boolean(mark.action)}
-      onPress={onPress}
+      onPress={(event) => press.current(mark, event)}
     >
       {mark.view}
     </Marker>
   );
-}
+});
