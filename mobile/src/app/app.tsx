@@ -8,11 +8,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { TapShield } from "@/components/tap-shield";
 import { ToastOutlet } from "@/components/toast";
-import { i18n, useLanguage } from "@/i18n/language";
+import { LanguageContext, i18n, useChosenLanguage } from "@/i18n/language";
 import { navigator } from "@/navigation/navigator";
 import type { StackRoutes } from "@/navigation/routes";
 import { size } from "@/theme/tokens";
-import { paletteStyles, usePalette } from "@/theme/use-palette";
+import { PaletteContext, paletteStyles, useChosenPalette, usePalette } from "@/theme/use-palette";
 import { ErrorBoundary } from "./error-boundary";
 import { launch } from "./launch";
 import { Pages } from "./pages";
@@ -29,9 +29,8 @@ const browserHistory: LinkingOptions<StackRoutes> = {
 };
 
 export function App() {
-  const styles = useSheet();
-  const palette = usePalette();
-  const language = useLanguage();
+  const palette = useChosenPalette();
+  const language = useChosenLanguage();
   const [launched, setLaunched] = useState(false);
 
   useEffect(() => {
@@ -45,12 +44,24 @@ export function App() {
     setWindowAppearance(palette, language);
   }, [palette, language]);
 
+  if (!launched) return null;
+  return (
+    <PaletteContext value={palette}>
+      <LanguageContext value={language}>
+        <AppWindow />
+      </LanguageContext>
+    </PaletteContext>
+  );
+}
+
+function AppWindow() {
+  const styles = useSheet();
+  const palette = usePalette();
   const theme = useMemo(() => {
     const colors = { ...DefaultTheme.colors, background: palette.page, card: palette.card };
     return { ...DefaultTheme, dark: palette.scheme === "dark", colors };
   }, [palette]);
 
-  if (!launched) return null;
   return (
     <GestureHandlerRootView onLayout={() => SplashScreen.hide()} style={styles.window}>
       <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />

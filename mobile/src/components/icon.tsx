@@ -1,5 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { VehicleSymbol } from "@kvarter/core";
+import { memo } from "react";
 import { View } from "react-native";
 import { corner, size as sizes, type ToneName } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
@@ -12,7 +13,7 @@ export type IconName = keyof typeof Ionicons.glyphMap | { vehicle: VehicleSymbol
 const VEHICLE_WIDTH = 1.5;
 
 /** Icons are decoration: the text or control beside them carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   ink = "main",
@@ -25,7 +26,7 @@ export function Icon({
   if (typeof name === "string")
     return <Ionicons aria-hidden name={name} size={size} color={color} />;
   return <SymbolPicture symbol={name.vehicle} width={size * VEHICLE_WIDTH} color={color} />;
-}
+});
 
 interface IconTileProps {
   name: IconName;

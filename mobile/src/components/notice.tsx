@@ -1,8 +1,10 @@
-import { View } from "react-native";
+import { mapValues } from "es-toolkit/object";
+import { Pressable, View } from "react-native";
 import { corner, size, space, type ToneName } from "@/theme/tokens";
-import { paletteStyles, usePalette } from "@/theme/use-palette";
+import { paletteStyles } from "@/theme/use-palette";
 import { Icon, type IconName } from "./icon";
 import { Column, Row } from "./stack";
+import { useShieldedPress } from "./tap-shield";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -14,17 +16,16 @@ interface NoticeProps {
   action?: { label: string; onPress(): void };
 }
 
-function useTint(tone: ToneName) {
-  const { wash, outline } = usePalette().tones[tone];
-  return { backgroundColor: wash, borderColor: outline };
-}
+const useTints = paletteStyles(({ tones }) =>
+  mapValues(tones, ({ wash, outline }) => ({ backgroundColor: wash, borderColor: outline })),
+);
 
 /** Opaque, so that it can also float over the map. */
 export function Notice({ tone, icon = "alert-circle-outline", title, note, action }: NoticeProps) {
   const styles = useSheet();
   return (
     <View role={tone === "bad" ? "alert" : undefined} style={styles.backing}>
-      <Row align="flex-start" style={[styles.notice, useTint(tone)]}>
+      <Row align="flex-start" style={[styles.notice, useTints()[tone]]}>
         <Icon name={icon} ink={tone} />
         <Column fill gap="xs">
           <Text variant="small" weight="semibold" ink={tone}>
@@ -65,7 +66,8 @@ export function NoticeLine({
   onPress,
 }: NoticeLineProps) {
   const styles = useSheet();
-  const style = [styles.line, useTint(tone)];
+  const style = [styles.line, useTints()[tone]];
+  const press = useShieldedPress(onPress);
   const rest = lead ? ` · ${text}` : text;
   const content = (
     <>
@@ -81,11 +83,17 @@ export function NoticeLine({
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
+  // A line comes or goes with most taps on the map, and a Touchable's spring is slow to set up.
   return (
-    <Touchable aria-label={(lead ?? "") + rest} onPress={onPress} style={style}>
+    <Pressable
+      role="button"
+      aria-label={(lead ?? "") + rest}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
       {content}
       <Icon name="chevron-forward" size={16} />
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -111,4 +119,5 @@ const useSheet = paletteStyles((palette) => ({
     borderWidth: 1,
   },
   lineText: { flex: 1 },
+  pressed: { opacity: 0.7 },
 }));

@@ -1,4 +1,5 @@
 import { mapValues } from "es-toolkit/object";
+import { memo } from "react";
 import { Text as PlainText, StyleSheet, type TextProps as PlainTextProps } from "react-native";
 import { font, typeface, type Palette, type ToneName } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
@@ -16,7 +17,14 @@ interface TextProps extends PlainTextProps {
   align?: "center" | "right";
 }
 
-export function Text({ variant = "body", ink = "main", weight, align, style, ...rest }: TextProps) {
+export const Text = memo(function Text({
+  variant = "body",
+  ink = "main",
+  weight,
+  align,
+  style,
+  ...rest
+}: TextProps) {
   const inks = useInks();
   return (
     <PlainText
@@ -31,7 +39,7 @@ export function Text({ variant = "body", ink = "main", weight, align, style, ...
       ]}
     />
   );
-}
+});
 
 const faces = StyleSheet.create(mapValues(typeface, (face) => ({ ...face, flexShrink: 1 })));
 const weights = StyleSheet.create(mapValues(font, (fontFamily) => ({ fontFamily })));

@@ -1,6 +1,4 @@
 import { phrasebook } from "@kvarter/phrasebook";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "@/i18n/language";
 
-export function usePhrases() {
-  return phrasebook(useTranslation().i18n.language === "da" ? "da" : "en");
-}
+export const usePhrases = () => phrasebook(useLanguage());

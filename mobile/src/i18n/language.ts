@@ -1,6 +1,7 @@
 import type { Language } from "@kvarter/phrasebook";
 import { useLocales } from "expo-localization";
 import { createInstance } from "i18next";
+import { createContext, use } from "react";
 import { usePreferences } from "@/services/preferences";
 import * as da from "./da";
 import * as en from "./en";
@@ -24,7 +25,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export function useLanguage(): Language {
+export const LanguageContext = createContext<Language>("en");
+
+export const useLanguage = () => use(LanguageContext);
+
+/** By the driver's choice, or else the phone's. */
+export function useChosenLanguage(): Language {
   const choice = usePreferences((preferences) => preferences.language);
   const spoken = useLocales().find(
     ({ languageCode }) => languageCode === "da" || languageCode === "en",

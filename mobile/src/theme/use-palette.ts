@@ -1,8 +1,15 @@
+import { createContext, use } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { usePreferences } from "@/services/preferences";
 import { palettes, type Palette } from "./tokens";
 
-export function usePalette(): Palette {
+/** Nearly every view asks for it, and a context costs far less than a subscription for each. */
+export const PaletteContext = createContext<Palette>(palettes.dark);
+
+export const usePalette = () => use(PaletteContext);
+
+/** By the driver's choice, or else the phone's. */
+export function useChosenPalette(): Palette {
   const choice = usePreferences((preferences) => preferences.theme);
   const phone = useColorScheme() === "light" ? "light" : "dark";
   return palettes[choice === "system" ? phone : choice];

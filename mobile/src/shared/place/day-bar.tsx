@@ -1,6 +1,7 @@
 import { DAY_MINUTES, dayChart, wallClock } from "@kvarter/core";
 import type { DayChart, Instant, Terms, Timeline } from "@kvarter/core";
 import { bandFill } from "@kvarter/core/colors";
+import { memo } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
@@ -24,7 +25,7 @@ interface DayBarProps {
 }
 
 /** The day of `at` from midnight to midnight, with a needle at that time. */
-export function DayBar({ timeline, at, inset = space.xxl }: DayBarProps) {
+export const DayBar = memo(function DayBar({ timeline, at, inset = space.xxl }: DayBarProps) {
   const { day, minute } = wallClock(at);
   const chart = dayChart(timeline, day);
   return (
@@ -33,7 +34,7 @@ export function DayBar({ timeline, at, inset = space.xxl }: DayBarProps) {
       <Ticks minutes={chart.ticks} />
     </View>
   );
-}
+});
 
 export function Ticks({ minutes }: { minutes: readonly number[] }) {
   const styles = useSheet();
