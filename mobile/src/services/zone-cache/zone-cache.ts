@@ -54,6 +54,7 @@ export class ZoneCache {
   private storage: ZoneStorage = createMemoryStorage();
   private progress: SyncProgress | null = null;
   private squares: Squares | null = null;
+  private hasManyPages = false;
   private rebuilt = false;
   private syncing: Promise<boolean> | null = null;
   private fetchingSquares: Promise<void> | null = null;
@@ -122,6 +123,9 @@ export class ZoneCache {
         this.reportIncomplete({ state: "downloading", zones: from?.zones ?? 0 });
         await this.fetchSquares();
         const page = await downloadPage(this.api, from);
+        // The server can work on the first square while the first page is being stored.
+        this.hasManyPages = !page.finish;
+        if (!from) void this.fetchSquares();
         // If the cache was rebuilt meanwhile, the page follows on from nothing.
         await this.enqueue(async () => this.progress === from && this.store(page));
         if (page.finish && this.progress) return true;
@@ -162,7 +166,7 @@ export class ZoneCache {
 
   /** Between the first page and the last of a first download. A catalogue of one page needs no squares. */
   private isFilling() {
-    return !this.signal.aborted && this.progress?.complete === false;
+    return !this.signal.aborted && (this.progress ? !this.progress.complete : this.hasManyPages);
   }
 
   private async open() {
@@ -177,11 +181,11 @@ export class ZoneCache {
     }
   }
 
-  private async read(names: string[], kept: Cells = new Map()) {
+  private async read(names: string[], kept: Cells = new Map(), storage = this.storage) {
     const early = cellsOfSquares(this.squares?.names);
     const whole = this.progress?.complete ? names : names.filter((name) => early.has(name));
     try {
-      this.publish(new Map([...kept, ...(await readCells(this.storage, whole))]), early);
+      this.publish(new Map([...kept, ...(await readCells(storage, whole))]), early);
     } catch {
       await this.rebuild();
     }
@@ -204,13 +208,19 @@ export class ZoneCache {
   }
 
   private async storeSquares(download: DownloadedSquares) {
+    this.squares = download.squares;
+    if (download.first) {
+      // These are all that the phone will have, so the first card need not wait for the disk.
+      const inMemory = createMemoryStorage();
+      await inMemory.storeSquares(download);
+      await this.read([...this.held].flat(), new Map(), inMemory);
+    }
     try {
       await this.storage.storeSquares(download);
     } catch {
       return this.rebuild();
     }
-    this.squares = download.squares;
-    await this.readHeld(download.first ? undefined : useCacheState.getState().cells);
+    await this.readHeld(useCacheState.getState().cells);
   }
 
   private async readHeld(kept: Cells = new Map()) {
