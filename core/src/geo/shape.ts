@@ -31,14 +31,22 @@ export class Shape {
     this.bandsPerDegree = climb > 0 ? edges.length / Math.max(climb, north - south) : 0;
     this.bandCount = this.bandOf(north) + 1;
 
-    const bands = Array.from({ length: this.bandCount }, (): number[] => []);
-    for (const edge of edges) {
-      const last = this.bandOf(edge[1]);
-      for (let band = this.bandOf(edge[0]); band <= last; band++) bands[band]!.push(...edge);
+    // A counting sort: find where each band ends, then fill it backwards.
+    const sizes = Array<number>(this.bandCount + 1).fill(0);
+    for (const [low, high] of edges) {
+      for (let band = this.bandOf(low); band <= this.bandOf(high); band++)
+        sizes[band]! += EDGE_SIZE;
     }
-    const starts = [bands.length + 1];
-    for (const band of bands) starts.push(starts.at(-1)! + band.length);
-    this.table = starts.concat(bands.flat());
+    const table: number[] = (this.table = []);
+    let end = sizes.length;
+    for (const size of sizes) table.push((end += size));
+    table.length = end;
+    for (const edge of edges.reverse()) {
+      for (let band = this.bandOf(edge[0]); band <= this.bandOf(edge[1]); band++) {
+        const at = (table[band]! -= EDGE_SIZE);
+        for (let i = 0; i < EDGE_SIZE; i++) table[at + i] = edge[i]!;
+      }
+    }
   }
 
   /** Inside the outer ring and inside no hole. Rings count singly, so holes may overlap. */
