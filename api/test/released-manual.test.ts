@@ -37,7 +37,7 @@ describe("routes", () => {
     expect(user).toMatchObject({ email, planStatus: "trial" });
     const driver = clientOf(server.url, token);
 
-    const id = randomUUID();
+    const [id, sessionId] = [randomUUID(), randomUUID()];
     const car = { name: "Family car", fuel: "petrol", size: "car" };
     const where = { lat: 55.6761, lng: 12.5683 };
     const tooShort = "name must have 1 to 40 characters";
@@ -50,11 +50,11 @@ describe("routes", () => {
       ["patch", `/vehicles/${id}`, { fuel: "gas" }, 200, { fuel: "gas", size: "van" }],
       ["patch", "/account", { activeVehicleId: id }, 200, { activeVehicleId: id }],
       ["get", "/vehicles", undefined, 200, [{ id }]],
-      ["post", "/sessions", { id, ...where }, 201, { ...where, state: "active" }],
-      ["put", `/sessions/${id}`, { expiresAt: "2027-01-04T10:00" }, 200, { expiresAt: "2027-01-04T09:00:00.000Z" }],
-      ["get", "/sessions", undefined, 200, [{ id, state: "expired" }]],
-      ["patch", `/sessions/${id}`, { state: "ended" }, 200, { state: "ended" }],
-      ["delete", `/sessions/${id}`, undefined, 204, null],
+      ["post", "/sessions", { id: sessionId, ...where }, 201, { ...where, state: "active" }],
+      ["put", `/sessions/${sessionId}`, { expiresAt: "2027-01-04T10:00" }, 200, { expiresAt: "2027-01-04T09:00:00.000Z" }],
+      ["get", "/sessions", undefined, 200, [{ id: sessionId, state: "expired" }]],
+      ["patch", `/sessions/${sessionId}`, { state: "ended" }, 200, { state: "ended" }],
+      ["delete", `/sessions/${sessionId}`, undefined, 204, null],
       ["delete", `/vehicles/${id}`, undefined, 204, null],
       ["get", `/vehicles/${id}`, undefined, 404, { code: "not_found" }],
       ["get", "/staff/zones", undefined, 403, { code: "forbidden" }],
