@@ -1,4 +1,4 @@
-import { Kysely, type Compilable } from "kysely";
+import { CompiledQuery, Kysely, type Compilable } from "kysely";
 import type { Settings } from "../settings.ts";
 import { postgresDialect } from "./postgres-dialect.ts";
 import { sqliteDialect } from "./sqlite-dialect.ts";
@@ -28,3 +28,6 @@ export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Resul
 
 /** A write that has been built and not yet run. */
 export type Statement = Compilable & { execute(): Promise<unknown> };
+
+export const runCompiled = (db: Db, sql: string, parameters: unknown[]) =>
+  db.executeQuery(CompiledQuery.raw(sql, parameters));

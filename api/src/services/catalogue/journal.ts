@@ -1,9 +1,8 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { ChangeEffect, ChangeSubject, RecordType, Undoable } from "@kvarter/core";
 import { Mutex } from "es-toolkit/promise";
-import { CompiledQuery } from "kysely";
 import type { ChangeItemRow, ChangeRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
-import { inSnapshot, type Db, type Statement } from "../../db/connect.ts";
+import { inSnapshot, runCompiled, type Db, type Statement } from "../../db/connect.ts";
 import { PackedList } from "../../packed-list.ts";
 import { savingLayer } from "../../repositories/backdrop-layers.ts";
 import { saveChange, savingItems } from "../../repositories/catalogue/changes.ts";
@@ -137,7 +136,7 @@ export function journal({ db, now }: { db: Db; now: () => number }) {
     if (!change.subject) return { ...result, changeId: null };
     return inTurn(async (trx) => {
       if (!(await moveHead(trx, seen, change.stamp))) return null;
-      for (const it of statements.values()) await trx.executeQuery(CompiledQuery.raw(...it));
+      for (const it of statements.values()) await runCompiled(trx, ...it);
       await close(trx, heading, change);
       return { ...result, changeId: change.stamp };
     });
