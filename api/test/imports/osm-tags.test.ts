@@ -35,7 +35,13 @@ async function read(tags, shape = "lot") {
   const file = fileOf([feature(properties, SHAPES[shape]), other], {
     timestamp: "2026-12-08T21:00:00Z",
   });
-  const known = { origin: "osm", carParks: [], operators: [], operatorNamed: operatorFinder([]) };
+  const known = {
+    origin: "osm",
+    carParks: [],
+    formerCarParks: async () => [],
+    operators: [],
+    operatorNamed: operatorFinder([]),
+  };
   const { contents, skipped } = await readOsm(new Blob([file]), known, { onProgress() {} });
   const carPark = contents.carPark.values().find(({ id }) => id === "osm-way-1");
   return { zones: [...contents.zone.values()], operators: contents.operator, carPark, skipped };
