@@ -1,4 +1,4 @@
-export { WORST_ACCURACY_METERS, carParkSchema, operatorSchema, zoneSchema } from "./catalogue.ts";
+export { WORST_ACCURACY_METERS, zoneSchema } from "./catalogue.ts";
 export * from "./driver.ts";
 export { TEXT_LIMITS } from "./fields.ts";
 export type { Checked, Problem, ProblemCode } from "./problems.ts";
