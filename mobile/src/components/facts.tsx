@@ -1,4 +1,4 @@
-import { useLargeText } from "@/hooks/use-screen-size";
+import { useLargeText, useNarrow } from "@/hooks/use-screen-size";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Icon, type IconName } from "./icon";
@@ -15,10 +15,11 @@ export interface Fact {
 export function FactGrid({ facts }: { facts: readonly Fact[] }) {
   const styles = useSheet();
   const flexBasis = useLargeText() ? "100%" : "40%";
+  const paddingHorizontal = useNarrow() ? space.md : space.lg;
   return (
     <Row wrap align="stretch">
       {facts.map(({ icon, label, value, ink }) => (
-        <Column key={label} gap="sm" style={[styles.cell, { flexBasis }]}>
+        <Column key={label} gap="sm" style={[styles.cell, { flexBasis, paddingHorizontal }]}>
           <Row gap="sm">
             <Icon name={icon} size={16} ink="quiet" />
             <Text variant="overline" ink="quiet">
@@ -57,7 +58,6 @@ const useSheet = paletteStyles((palette) => ({
   cell: {
     flexGrow: 1,
     minHeight: 80,
-    paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: corner.control,
     borderWidth: 1,

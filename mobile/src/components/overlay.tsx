@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 import { Button, RoundButton } from "./button";
 import { Column, Row } from "./stack";
@@ -62,7 +62,7 @@ function Overlay(props: PanelProps) {
         >
           <Row style={styles.head}>
             <Column fill gap="xs">
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                 {title}
               </Text>
               {note ? (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { useLatest } from "@/hooks/use-latest";
 import { useNow } from "@/hooks/use-now";
+import { useLargeText } from "@/hooks/use-screen-size";
 import { useOpenWithPlan } from "@/shared/account/use-open-with-plan";
 import { endPreview } from "@/state/viewed-time";
 
@@ -39,12 +40,14 @@ const ActionButtons = memo(function ActionButtons({
   const { t } = useTranslation("place");
   const navigation = useNavigation();
   const openWithPlan = useOpenWithPlan();
+  // Without icons the two still share a row, which keeps the main action in view.
+  const largeText = useLargeText();
   return (
     <>
       <Button
         fill
         look="soft"
-        icon="checkbox-outline"
+        icon={largeText ? undefined : "checkbox-outline"}
         label={t("checklist")}
         onPress={() => {
           endPreview();
@@ -54,7 +57,7 @@ const ActionButtons = memo(function ActionButtons({
       {!banned && (
         <Button
           fill
-          icon="timer-outline"
+          icon={largeText ? undefined : "timer-outline"}
           label={t(previewing ? "parkNow" : "parkHere")}
           onPress={() => {
             endPreview();

@@ -12,7 +12,7 @@ import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
 import { overviewPaint, zonePaint, type AreaPaint } from "@/theme/map-look";
 import { statusLook } from "@/theme/status-look";
-import { corner, size, space } from "@/theme/tokens";
+import { TIGHT_TEXT_SCALE, corner, size, space } from "@/theme/tokens";
 import { paletteStyles, usePalette } from "@/theme/use-palette";
 import { CarParkMark, TermsLabel } from "./place-marks";
 
@@ -92,7 +92,12 @@ function PriceScale() {
           return (
             <View key={price} style={styles.ground}>
               <View style={[styles.shade, painted(paint)]}>
-                <Text variant="note" weight="semibold" align="center">
+                <Text
+                  variant="note"
+                  weight="semibold"
+                  align="center"
+                  maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                >
                   {next ? `${price}–${next - 1}` : `${price}+`}
                 </Text>
               </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/button";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
+import { useShort } from "@/hooks/use-screen-size";
 import { usePreferences } from "@/services/preferences";
 import { services } from "@/services/services";
 import { refreshPosition } from "@/state/focus";
@@ -36,6 +37,7 @@ export function OnboardingPage() {
   const styles = useSheet();
   const { t } = useTranslation("onboarding");
   const { top, bottom } = useSafeAreaInsets();
+  const short = useShort();
   const [current, setCurrent] = useState(0);
   const panel = PANELS[current] ?? PANELS[0];
 
@@ -76,8 +78,9 @@ export function OnboardingPage() {
           ))}
         </Slides>
       </ScrollView>
-      <Column gap="sm" style={styles.actions}>
+      <Column gap="sm" style={[styles.actions, short && styles.sideBySide]}>
         <Button
+          fill={short}
           look="emphatic"
           label={t(`${panel.name}.action`)}
           onPress={() => panel.ask().then(moveOn, moveOn)}
@@ -100,8 +103,9 @@ const useSheet = paletteStyles((palette) => ({
   lowerShape: { width: "90%", bottom: "-10%", left: "-38%" },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg },
   panel: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.lg },
-  drawing: { flexGrow: 1, minHeight: 140, maxHeight: 350, marginBottom: space.md },
+  drawing: { flexGrow: 1, minHeight: 120, maxHeight: 350, marginBottom: space.md },
   // Room for three lines keeps the drawings level from one panel to the next.
   words: { minHeight: 3 * typeface.body.lineHeight, maxWidth: 330, alignSelf: "center" },
   actions: { padding: space.lg, paddingBottom: space.sm },
+  sideBySide: { flexDirection: "row-reverse", flexWrap: "wrap", justifyContent: "center" },
 }));

@@ -14,6 +14,11 @@ export function CountdownCard({ session }: { session: ParkingSession }) {
   const noteFits = useWindowDimensions().fontScale <= 1;
   return (
     <Card accessible role="timer" aria-label={spoken} edge={tone}>
+      {!noteFits && (
+        <Text align="center" weight="semibold">
+          {note}
+        </Text>
+      )}
       <ProgressRing share={share || 1} tone={tone} diameter={220}>
         <Text {...inRing} variant="clock" ink={tone === "bad" ? "bad" : "main"}>
           {figure}
@@ -27,11 +32,6 @@ export function CountdownCard({ session }: { session: ParkingSession }) {
           </Text>
         )}
       </ProgressRing>
-      {!noteFits && (
-        <Text align="center" weight="semibold">
-          {note}
-        </Text>
-      )}
     </Card>
   );
 }

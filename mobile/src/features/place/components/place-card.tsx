@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
-import { useShort } from "@/hooks/use-screen-size";
+import { useLargeText, useShort } from "@/hooks/use-screen-size";
 import { CoverageNotice } from "@/shared/place/coverage-notice";
 import { PlaceActions } from "@/shared/place/place-actions";
 import { usePlace, type Place } from "@/shared/place/use-place";
@@ -57,7 +57,7 @@ interface AnswerCardProps extends Pick<PlaceCardProps, "onShowSpot">, SignChoice
 function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
   const { t } = useTranslation("place");
   const navigation = useNavigation();
-  const short = useShort();
+  const [short, largeText] = [useShort(), useLargeText()];
   const { at, until, previewing } = useViewedTime();
   const facts = useMemo(() => spotFactsOf(place, place.placeIndex, at), [place, at]);
   const words = usePhrases().card(facts, { previewing, vehicleName: place.vehicle?.name });
@@ -104,7 +104,7 @@ function AnswerCard({ wanted, place, ...handlers }: AnswerCardProps) {
   );
   const remarks = words.remarks.filter((remark) => !later.includes(remark));
   const lines = <RankedLines lines={ranked} most={short || remarks.length > 0 ? 1 : 2} />;
-  const linesWait = short && remarks.length > 0 && ranked[0]?.rank !== "warning";
+  const linesWait = short && (largeText || remarks.length > 0) && ranked[0]?.rank !== "warning";
   const smallPrint = (
     <QuietLines
       lines={words.footnote ? [{ rank: "quiet", text: words.footnote }, ...quiet] : quiet}

@@ -7,10 +7,11 @@ import { Page } from "@/components/page";
 import { Section } from "@/components/section";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { usePhrases } from "@/hooks/use-phrases";
+import { useLargeText } from "@/hooks/use-screen-size";
 import type { place } from "@/i18n/en/place";
 import { corner, roadside, size, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
-import { usePhrases } from "@/hooks/use-phrases";
 
 /** From the Road Traffic Act (færdselsloven), sections 28 and 29. */
 const CLEARANCES = [
@@ -24,6 +25,7 @@ export function GeneralRulesPage() {
   const styles = useSheet();
   const { t } = useTranslation("place");
   const phrases = usePhrases();
+  const flexBasis = useLargeText() ? "100%" : "40%";
   return (
     <Page
       back
@@ -34,7 +36,7 @@ export function GeneralRulesPage() {
       <Section overline={t("general.sections.distances")}>
         <Row wrap align="stretch">
           {CLEARANCES.map(([from, meters]) => (
-            <Card key={from} accessible style={styles.clearance}>
+            <Card key={from} accessible style={[styles.clearance, { flexBasis }]}>
               <Text variant="figure" ink="caution">
                 {phrases.distance(meters)}
               </Text>
@@ -131,7 +133,7 @@ function Glyph({ name }: { name: IconName }) {
 }
 
 const useSheet = paletteStyles((palette) => ({
-  clearance: { flexBasis: "40%", flexGrow: 1, gap: space.xs },
+  clearance: { flexGrow: 1, gap: space.xs },
   picture: {
     width: 64,
     height: size.touch,

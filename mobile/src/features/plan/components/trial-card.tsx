@@ -5,6 +5,7 @@ import { Card } from "@/components/card";
 import { ProgressRing } from "@/components/progress-ring";
 import { Text } from "@/components/text";
 import { usePhrases } from "@/hooks/use-phrases";
+import { useShort } from "@/hooks/use-screen-size";
 import { useUser } from "@/state/account/store";
 import { usePlanStage } from "../hooks/use-plan-stage";
 
@@ -13,8 +14,19 @@ export function TrialCard({ children }: { children: ReactNode }) {
   const phrases = usePhrases();
   const user = useUser();
   const { stage, daysLeft, tone } = usePlanStage();
+  // On a short screen the ring would push the price out of view.
+  const short = useShort();
+  const offer = (
+    <>
+      <Text variant="title" align="center">
+        {t(`standing.${stage}`)}
+      </Text>
+      {children}
+    </>
+  );
   return (
     <Card>
+      {short && offer}
       <ProgressRing share={daysLeft / TRIAL_DAYS} tone={tone}>
         <Text variant="figure">{daysLeft}</Text>
         <Text variant="overline" ink="quiet">
@@ -26,10 +38,7 @@ export function TrialCard({ children }: { children: ReactNode }) {
           </Text>
         )}
       </ProgressRing>
-      <Text variant="title" align="center">
-        {t(`standing.${stage}`)}
-      </Text>
-      {children}
+      {!short && offer}
     </Card>
   );
 }
