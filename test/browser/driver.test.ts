@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { EXAMPLE_SPOTS } from "../../dev/examples.ts";
 import { LOGINS } from "../../dev/server/logins.ts";
 import {
+  SMALL_PHONE,
   expectAccessible,
   expectNoText,
   expectText,
@@ -34,6 +35,23 @@ inChromium("the driver's account", (product) => {
 
     await page.reload();
     await expectText(page, "Turn on location to see rules where you are.");
+  });
+
+  test("on a small phone, the welcome's words and the plan's price stand above the button", async () => {
+    const page = await product.openPhone({
+      ...SMALL_PHONE,
+      position: EXAMPLE_SPOTS.twoHours,
+      preferences: { onboarded: false },
+    });
+    async function expectAbove(text, name) {
+      const words = await page.getByText(text).boundingBox();
+      const button = await page.getByRole("button", { name }).boundingBox();
+      expect(words.y + words.height).toBeLessThanOrEqual(button.y - 12);
+    }
+    await expectAbove(/It works offline too/, "Get started");
+    await press(page, "Skip");
+    await press(page, "Park here");
+    await expectAbove("29 kr", "Start free month");
   });
 
   test("acceptance check 5: Park here opens the Paywall once the trial has expired", async () => {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Card } from "@/components/card";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { useLargeText } from "@/hooks/use-screen-size";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
 
@@ -13,14 +14,17 @@ const AVATAR = 64;
 export function IdentityCard({ user, badge }: { user: User; badge: ReactNode }) {
   const styles = useSheet();
   const { t } = useTranslation("account");
+  const largeText = useLargeText();
   return (
     <Card style={styles.card}>
       <Row gap="lg">
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="pageTitle" ink="onAccent" maxFontSizeMultiplier={1}>
-            {user.email.charAt(0).toUpperCase()}
-          </Text>
-        </View>
+        {!largeText && (
+          <View aria-hidden style={styles.avatar}>
+            <Text variant="pageTitle" ink="onAccent" maxFontSizeMultiplier={1}>
+              {user.email.charAt(0).toUpperCase()}
+            </Text>
+          </View>
+        )}
         <Column fill gap="xs">
           <Text variant="overline" ink="quiet">
             {t("identity")}
