@@ -13,6 +13,7 @@ const TRANSFORMED = [
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: "100%",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -23,6 +24,8 @@ module.exports = {
     setupFilesAfterEnv: ["phone", "map", "account", "parking"].map(
       (name) => `<rootDir>/test/support/${name}-fakes.ts`,
     ),
+    // Looking a global up in Jest's sandbox is slow, and React does it for every element.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Number", "Object", "Set", "Symbol"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join("|")})`],
   })),

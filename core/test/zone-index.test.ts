@@ -6,8 +6,9 @@ import { ZoneIndex } from "../src/index.ts";
 function rayCast(ring, { lat, lng }) {
   let inside = false;
   for (let i = 1; i < ring.length; i++) {
+    if (ring[i - 1][1] > lat === ring[i][1] > lat) continue;
     const [[ax, ay], [bx, by]] = [ring[i - 1], ring[i]];
-    if (ay > lat !== by > lat && lng < ax + ((bx - ax) * (lat - ay)) / (by - ay)) inside = !inside;
+    if (lng < ax + ((bx - ax) * (lat - ay)) / (by - ay)) inside = !inside;
   }
   return inside;
 }

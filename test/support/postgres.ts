@@ -5,6 +5,16 @@ import { execa } from "execa";
 import getPort from "get-port";
 import { findProgram } from "./programs.ts";
 
+/** Its hundreds of databases are each used for a moment, and need outlive no crash. */
+const THROWAWAY = [
+  "--fsync=off",
+  "--synchronous_commit=off",
+  "--full_page_writes=off",
+  "--wal_level=minimal",
+  "--max_wal_senders=0",
+  "--autovacuum=off",
+].join(" ");
+
 /** Vitest's global setup: one throwaway PostgreSQL for the run, provided as `postgresUrl`. */
 export default async function startPostgres({ provide }) {
   const pgCtl = findProgram("PostgreSQL", ["pg_ctl"], ["/usr/lib/postgresql/*/bin"]);
@@ -29,7 +39,7 @@ export default async function startPostgres({ provide }) {
     "-l",
     path.join(folder, "log"),
     "-o",
-    `-h 127.0.0.1 -p ${port} -k ${folder} -F`,
+    `-h 127.0.0.1 -p ${port} -k ${folder} ${THROWAWAY}`,
   );
   provide("postgresUrl", `postgres://postgres@127.0.0.1:${port}`);
   // Blocking here would run out the clock on the workers that Vitest is stopping meanwhile.

@@ -32,7 +32,7 @@ const dayOf = (date) => ({ date, number: dayNumber(date), ofYear: date.slice(5) 
 const hourOnTheWall = remembered((hour) => {
   const [date, time] = clock.format(hour * 60 * MINUTE).split(" ");
   const dayBefore = new Date(Date.parse(date) - DAY).toISOString().slice(0, 10);
-  return { today: dayOf(date), yesterday: dayOf(dayBefore), hour: time.slice(0, 2) };
+  return { today: dayOf(date), yesterday: dayOf(dayBefore), hour: Number(time.slice(0, 2)) };
 });
 
 const isValid = (rule, date) => !(date < rule.validFrom || date > rule.validUntil);
@@ -43,10 +43,14 @@ function inSeason({ season }, day) {
   return !(day > season.until && day < season.from);
 }
 
+const clockText = remembered((minute) =>
+  [Math.floor(minute / 60), minute % 60].map((n) => String(n).padStart(2, "0")).join(":"),
+);
+
 /** The date on which the window that covers `at` began, whatever the rule's own dates. */
 function dateOfWindow(rule, at) {
   const { today, yesterday, hour } = hourOnTheWall(Math.floor(at / MINUTE / 60));
-  const time = `${hour}:${String((at / MINUTE) % 60).padStart(2, "0")}`;
+  const time = clockText(hour * 60 + ((at / MINUTE) % 60));
   const close = rule.end === "23:59" ? "24:00" : rule.end;
   const overnight = close <= rule.start;
   let day = null;
@@ -144,7 +148,7 @@ function costOf(minutes, arrival) {
     if (status === "no_parking" || status === "unknown") return null;
     if (priced ? priced.priceUnknown : incomplete) return null;
     const hours = (arrival / MINUTE + n) / 60;
-    if (Number.isInteger(hours) && hourOnTheWall(hours).hour === "00") totalToday = paidToday = 0;
+    if (Number.isInteger(hours) && hourOnTheWall(hours).hour === 0) totalToday = paidToday = 0;
     if (!priced) continue;
     if (n >= blockEnd && paid >= (priced.freeMinutes ?? 0)) {
       const step = priced.priceSteps?.findLast(({ afterMinutes }) => afterMinutes <= paidToday);

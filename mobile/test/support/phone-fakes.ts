@@ -24,6 +24,9 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 jest.mock("expo-localization", () => ({ useLocales: () => [{ languageCode: "en" }] }));
 
+// React Native's preset makes this a mock, which would record each of React's many calls.
+performance.now = Date.now;
+
 // Remembers every store, so that a restart can empty the app's memory.
 jest.mock("zustand", () => {
   const zustand = jest.requireActual("zustand");
