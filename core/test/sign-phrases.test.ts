@@ -63,6 +63,10 @@ reads("figures that look like something else", [
   ["Parkering forbudt 1-15 juni", "ban", "1-15 juni"],
   ["Parkering forbudt 3-5 maj 2027", "ban", "3-5 maj 2027"],
   ["P-forbud 1-15 juli undtaget", "ban", "1-15 juli undtaget"],
+  ["P-forbud fra 1 til 15. juni", "ban", "fra 1 til 15. juni"],
+  ["No parking June 1-15", "ban", "June 1-15"],
+  ["P-forbud d. 8.5.2027 kl. 7-16", "07-16 ban 2027-05-08..2027-05-08"],
+  ["P-forbud 2.-6. juni kl. 10-22", "10-22 ban 06-02..06-06"],
   ["P-forbud 8-16 juni-august", "12345 08-16 ban 06-01..08-31"],
   ["Betaling 24 timer", "?kr"],
   ["1 time\n3 timer for kunder", "60m; 180m", "for kunder"],
@@ -70,5 +74,6 @@ reads("figures that look like something else", [
 
 reads("a name in the small print hides no terms", [
   ["2 timer\nVelkommen til Lidl", "120m"],
+  ["2 timer\nVelkommen til betalingszonen", "120m", "Velkommen til betalingszonen"],
   ["2 timer\nVelkommen til Lidl kun søndag", "", "Velkommen til Lidl kun søndag"],
 ]);

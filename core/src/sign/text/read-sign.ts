@@ -10,6 +10,7 @@ import { withoutHalfRead } from "./half-read.ts";
 import { joinPriceSteps } from "./price-steps.ts";
 import { withoutRepeats } from "./repeats.ts";
 import { takeRiders, withRiders } from "./riders.ts";
+import { isFewDays } from "./seasons.ts";
 import { isBreak, isCharge, isDuty, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
@@ -64,7 +65,7 @@ function beforeNamedDays(times: Token[]): Token[] {
 /** Gives hours the days that their lack of any stands for, so that they can be explained. */
 function withWeekdays(words: Token[], clauses: Clause[]): Token[] {
   const bare = clauses
-    .filter(({ times }) => times.every(({ kind }) => kind !== "days_off"))
+    .filter(({ times }) => !times.some((token) => token.kind === "days_off" || isFewDays(token)))
     .map(({ times }) => beforeNamedDays(times))
     .filter((times) => times.every(({ kind }) => kind !== "days"));
   const starts = new Set(bare.flat().flatMap((it) => (isBreak(it) ? [] : it.from)));

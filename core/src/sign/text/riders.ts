@@ -14,7 +14,7 @@ const isRider = (token: Token): token is Rider =>
   token.kind === "condition" || token.kind === "aside";
 const nameOf = (rider: Rider) => (rider.kind === "aside" ? rider.topic : rider.condition);
 
-/** "P-skive påkrævet hele døgnet" gives the limit's own hours. */
+/** "P-skive påkrævet hele døgnet" gives the limit's own hours, if the sign has no others. */
 const isDiscAllDay = ([first, ...times]: Token[]) =>
   first?.kind === "aside" &&
   first.topic === "disc" &&
@@ -23,9 +23,12 @@ const isDiscAllDay = ([first, ...times]: Token[]) =>
 /** Takes out the riders, but for those that have times of their own or qualify an exception. */
 export function takeRiders(tokens: Token[]) {
   const riders: Rider[] = [];
+  const hasOneTime = tokens.filter(isAboutTime).length === 1;
   const rest = phrasesAndBreaks(tokens).flatMap((phrase) => {
     const ownsTimes =
-      phrase.some(isAboutTime) && !phrase.some(statesTerms) && !isDiscAllDay(phrase);
+      phrase.some(isAboutTime) &&
+      !phrase.some(statesTerms) &&
+      !(hasOneTime && isDiscAllDay(phrase));
     return phrase.flatMap((token, at): Token | Token[] => {
       if (!isRider(token)) return token;
       const qualifies = phrase[at - 1]?.kind === "exception";

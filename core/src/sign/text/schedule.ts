@@ -86,11 +86,12 @@ function statedTimes(tokens: Token[], unnamed: RuleDay[], doubts: Doubts): When[
   });
 }
 
-/** Days and hours. Bare hours are Monday to Friday's, unless a day of the weekend is excepted. */
-export function readWeek(tokens: Token[], doubts: Doubts): When[] {
+/** Days and hours. Bare hours are Monday to Friday's, unless they are dated or a day of the weekend is excepted. */
+export function readWeek(tokens: Token[], doubts: Doubts, dated: boolean): When[] {
   const exceptions = tokens.filter((token) => token.kind === "days_off");
   const daysOff = exceptions.flatMap(({ days }) => days);
-  const unnamed = daysOff.includes(6) || daysOff.includes(7) ? [...RULE_DAYS] : MONDAY_TO_FRIDAY;
+  const unnamed =
+    dated || daysOff.includes(6) || daysOff.includes(7) ? [...RULE_DAYS] : MONDAY_TO_FRIDAY;
   const stated = statedTimes(
     tokens.filter(({ kind }) => kind !== "days_off"),
     unnamed,

@@ -1,3 +1,4 @@
+import { addDays, inLeapYear } from "../../time/date-text.ts";
 import type { When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { cutBefore, phrasesAndBreaks } from "./pairing.ts";
@@ -6,6 +7,16 @@ import { isAboutTime, type Token } from "./token.ts";
 
 const isDates = (token?: Token) => token?.kind === "dates";
 const isWeekly = (token: Token) => isAboutTime(token) && !isDates(token);
+
+/** Dates that span less than a week name their days, be they Saturdays or holidays. */
+export function isFewDays(token: Token): boolean {
+  if (token.kind !== "dates") return false;
+  const { season, validFrom, validUntil } = token.dates;
+  const [first, last] = season
+    ? [season.from, season.until].map(inLeapYear)
+    : [validFrom, validUntil];
+  return first! <= last! && last! < addDays(first!, 6);
+}
 
 /** Dates are for the times in their own phrase and, if they lead it, for those that follow. */
 function sectionsOf(tokens: Token[]): Token[][] {
@@ -36,6 +47,7 @@ export function readSchedule(tokens: Token[], doubts: Doubts): When[] {
     const week = readWeek(
       section.filter((token) => !isDates(token)),
       doubts,
+      dates.some(isFewDays),
     );
     return week.map((when) => ({ ...when, ...dates[0]?.dates }));
   });

@@ -75,13 +75,15 @@ function readOffSeason(match: RegExpExecArray): WordMeaning {
   return { kind: "dates", dates: { season } };
 }
 
+const UNCLEAR_TIMES: WordMeaning = { kind: "unknown", timeLike: true };
+
 export const DATE_WORDS = [
   // "1-15 juni" may be a fortnight, or hours in June. "8-19 juli undtaget" is plainly hours.
   wording(
-    String.raw`(\d\d?) ?- ?\d\d? ?${MONTHS.any}(?!\.?${TO}${MONTHS.any})( ?undtaget)?`,
-    ([, first, excepted]) =>
-      excepted && first !== "1" ? null : { kind: "unknown", timeLike: true },
+    String.raw`(?:fra |from )?(\d\d?)${TO}\d\d?\.? ?${MONTHS.any}(?!\.?${TO}${MONTHS.any})( ?undtaget)?`,
+    ([, first, excepted]) => (excepted && first !== "1" ? null : UNCLEAR_TIMES),
   ),
+  wording(String.raw`${MONTHS.any} ?\d\d? ?- ?\d\d?(?![\d.:])`, UNCLEAR_TIMES),
   wording(`(?:${EXCEPT}|dog ikke|ikke) ${DATES}${AT_PHRASE_END}`, readOffSeason),
   wording(`${DATES} ?(?:er )?(?:undtaget|excepted)${AT_PHRASE_END}`, readOffSeason),
   wording(DATES, readDates),

@@ -83,8 +83,10 @@ export const AND = String.raw`-?\s(?:og|eller|samt|and|or)\s|-? ?[/&] ?`;
 export const EXCEPT =
   "(?:dog )?(?:undtage[nt]|gælder (?:dog )?ikke|med undtagelse af|bortset fra|except|does not apply)";
 export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!)\n]|$))`;
-/** Of a firm or a place. It is one word that ends its phrase, since a second might set terms. */
-export const NAME = `[a-zæøå-]{2,30}(?:[ ](?:kommune|parking|parkering|(?:stor)?cent(?:er|re?t|eret)|a/s|aps))?${AT_PHRASE_END}`;
+/** Of a firm or a place. It is one word that ends its phrase, and none that might set terms. */
+export const NAME =
+  "(?![a-zæøå-]{0,20}(?:parkering|betal|afgift|licens|zone|privat))" +
+  `[a-zæøå-]{2,30}(?:[ ](?:kommune|parking|parkering|(?:stor)?cent(?:er|re?t|eret)|a/s|aps))?${AT_PHRASE_END}`;
 export const BESIDE = "(?:foran|ud for|langs|ved|på|i)";
 export const ONLY = "(?:er |må )?(?:kun|udelukkende)(?: tilladt| ske| parkering)?";
 
