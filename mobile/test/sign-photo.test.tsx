@@ -50,7 +50,9 @@ test("a photo fills in the sign, which has no verdict until it is corrected and 
     "The sign as entered: Parking, 1 time, 8-18, (8-14), 10-16",
   );
   await expectShown("10-16 is drawn in red. Change");
-  await typeInto("Other words", "2 timer\n8-18\n(8-14)\n10-16");
+  await typeInto("Other words", "2 timer\n8-18\n(8-14)\n10-15");
+  await press("10-15 is not drawn in red. Change");
+  await expectShown("10-15 is drawn in red. Change");
   expectNoVerdict();
 
   await press("Yes, it matches");

@@ -8,7 +8,7 @@ export function RedHoursLines() {
   const { t } = useTranslation("signs");
   return readSignpost(usePole(), []).plates.flatMap(({ questions }, index) =>
     questions
-      .filter(({ kind, answer }) => kind === "red" && answer !== undefined)
+      .filter(({ kind }) => kind === "red")
       .map((question) => (
         <NoticeLine
           key={`${index} ${question.key}`}
