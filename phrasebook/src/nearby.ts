@@ -24,7 +24,7 @@ export interface NearbyWords {
 }
 
 export function nearbyPhrases(words: Vocabulary) {
-  const { distance, duration, hourlyPrice, money, number } = quantityPhrases(words);
+  const { distance, duration, hourlyRange, money } = quantityPhrases(words);
   const { dayName, dayUnlessSame, moment, span } = timePhrases(words);
   const { ban, limit, summary } = termsFragments(words);
   const { mapLabel } = termsPhrases(words);
@@ -35,9 +35,7 @@ export function nearbyPhrases(words: Vocabulary) {
   const roughly = (meters: number) => distance(Math.max(10, Math.round(meters / 10) * 10));
 
   function rates({ hourlyPrices }: StayOutcome): string | null {
-    if (hourlyPrices.length === 0) return null;
-    const [lowest, highest] = [Math.min(...hourlyPrices), Math.max(...hourlyPrices)];
-    return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
+    return hourlyPrices.length > 0 ? hourlyRange(hourlyPrices) : null;
   }
 
   function stayParts({ overstay, costDkk, needsDisc, conditions, terms }: StayOutcome): string[] {

@@ -23,11 +23,19 @@ export function quantityPhrases({ locale, units }: Vocabulary) {
   /** "45 kr", "12,50 kr." */
   const money = (dkk: number) => `${number(dkk)} ${units.kroner}`;
 
+  /** "45 kr/h" */
+  const hourlyPrice = (dkk: number) => `${money(dkk)}/${units.hours}`;
+
   return {
     number,
     money,
-    /** "45 kr/h" */
-    hourlyPrice: (dkk: number) => `${money(dkk)}/${units.hours}`,
+    hourlyPrice,
+
+    /** "10–27 kr/h", or one price if they are all the same. */
+    hourlyRange(prices: readonly number[]): string {
+      const [lowest, highest] = [Math.min(...prices), Math.max(...prices)];
+      return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
+    },
     /** "15 m", "2.4 km" */
     distance: (meters: number) =>
       meters > 1000

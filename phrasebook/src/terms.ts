@@ -12,15 +12,14 @@ function priceRange(fee: MeteredFee): [lowest: number, highest: number] {
 
 /** Parts of sentences, uncapitalised, from which the other phrases are built. */
 export function termsFragments(words: Vocabulary) {
-  const { number, duration, hourlyPrice } = quantityPhrases(words);
+  const { duration, hourlyPrice, hourlyRange } = quantityPhrases(words);
   const say = words.terms;
 
   /** "45 kr/h", or "10–27 kr/h" where it changes during the stay. */
   function price(rule: RuleContent): string {
     const fee = feeOf(rule);
     if (fee.kind !== "metered") return fee.kind === "unknown" ? say.paid : hourlyPrice(0);
-    const [lowest, highest] = priceRange(fee);
-    return `${lowest < highest ? `${number(lowest)}–` : ""}${hourlyPrice(highest)}`;
+    return hourlyRange(priceRange(fee));
   }
 
   const limit = (minutes: number) => say.max(duration(minutes));

@@ -33,7 +33,6 @@ export function mainDuty(phrases: Phrases, { rules: all, kind }: RuleSet): strin
   const prices = rules
     .flatMap((rule) => [rule, ...(rule.priceSteps ?? [])])
     .flatMap(({ pricePerHourDkk }) => pricePerHourDkk ?? []);
-  const [lowest, highest] = [Math.min(...prices), Math.max(...prices)];
-  if (lowest < highest) return `${phrases.number(lowest)}–${phrases.hourlyPrice(highest)}`;
+  if (new Set(prices).size > 1) return phrases.hourlyRange(prices);
   return wordsOfRules(phrases, rules.toSorted(dearestFirst).slice(0, 1), kind)[0]?.duty;
 }
