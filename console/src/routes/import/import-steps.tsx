@@ -8,6 +8,7 @@ import { Button } from "@/components/button";
 import { Panel, Surface } from "@/components/panel";
 import { Loading } from "@/components/states";
 import { summariseFile } from "@/services/imports";
+import { bringIntoView } from "./bring-into-view";
 import { DownloadButton } from "./download-button";
 import { FileDrop } from "./file-drop";
 import { ImportFailure } from "./import-failure";
@@ -17,9 +18,6 @@ import { SameCarParks } from "./same-car-parks";
 import { ForgetSource, savedName } from "./saved-source";
 import { SheetColumns } from "./sheet-columns";
 import { useImport } from "./use-import";
-
-const bringIntoView = (element: HTMLElement | null) =>
-  void element?.scrollIntoView({ block: "nearest" });
 
 export function ImportSteps({ source, saved }: { source: ImportSource; saved?: SavedSource }) {
   const { t } = useTranslation("imports");

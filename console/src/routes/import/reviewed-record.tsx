@@ -7,6 +7,7 @@ import { RuleHours } from "@/components/rules/rule-hours";
 import { mainDuty, wordsOfRules } from "@/components/rules/rule-words";
 import { usePhrases } from "@/i18n/language";
 import { subjectName } from "@/i18n/subject-name";
+import { bringIntoView } from "./bring-into-view";
 
 type Place = NonNullable<ImportedRecord["place"]>;
 
@@ -42,8 +43,6 @@ function Rules({ place: { rules, kind } }: { place: Place }) {
   );
 }
 
-const reveal = (row: HTMLElement | null) => void row?.scrollIntoView({ block: "nearest" });
-
 interface Props {
   record: ImportedRecord;
   newOperators: ChangeSubject[];
@@ -57,7 +56,7 @@ export function ReviewedRecord({ record, newOperators, marked, onMark }: Props) 
   const { type, place, differences, clash } = record;
   return (
     <li
-      ref={marked ? reveal : undefined}
+      ref={marked ? bringIntoView : undefined}
       className="relative flex flex-col gap-2.5 px-4 py-3 has-aria-pressed:bg-primary/12 has-enabled:hover:bg-primary/8"
     >
       <div className="flex flex-wrap items-start justify-between gap-x-3 gap-y-1">
