@@ -226,7 +226,8 @@ describe("damage loses only the part that is damaged", () => {
       for (const [field, initial] of Object.entries(store.getInitialState())) {
         for (const junk of [undefined, null, { junk: true }]) {
           await damage(key, (state) => (state[field] = junk));
-          const losesWrites = field === "writes" || (field === "held" && junk !== undefined);
+          const isSetAside = field === "held" || field === "postponed";
+          const losesWrites = field === "writes" || (isSetAside && junk !== undefined);
           await expectLoaded(key, { [field]: initial, ...(losesWrites && noticeOfLoss) });
         }
       }
