@@ -1,12 +1,10 @@
-import seedrandom from "seedrandom";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { cellsAround, cellsNearby, cellsOfSquare, squaresFor } from "../src/index.ts";
 
-const random = seedrandom("squares");
-const spots = Array.from({ length: 100 }, () => ({
-  lat: 54.6 + 3 * random(),
-  lng: 8 + 7 * random(),
-}));
+const degrees = (from, span) => fc.noBias(fc.nat(span * 1e6)).map((n) => from + n / 1e6);
+const inDenmark = fc.record({ lat: degrees(54.6, 3), lng: degrees(8, 7) });
+const spots = fc.sample(inDenmark, { seed: 510, numRuns: 100 });
 
 /** Takes one square after another, as the app does, until the cells are whole. */
 function squaresTaken(cells) {
