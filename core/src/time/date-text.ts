@@ -23,3 +23,6 @@ export function isRealDate(date: string): boolean {
 
 /** MM-DD as a date in a year that has them all. */
 export const inLeapYear = (dayOfYear: string) => `2000-${dayOfYear}`;
+
+export const shiftDayOfYear = (dayOfYear: string, days: number) =>
+  addDays(inLeapYear(dayOfYear), days).slice(5);

@@ -1,6 +1,6 @@
 import type { InferOutput } from "valibot";
 import type { CalendarDay } from "../time/calendar.ts";
-import { addDays, dateText, inLeapYear } from "../time/date-text.ts";
+import { addDays, dateText, shiftDayOfYear } from "../time/date-text.ts";
 import type { datesSchema } from "./schema.ts";
 
 /** The dates on which a rule's windows may open. With no field set, that is every date. */
@@ -46,9 +46,6 @@ function includes({ from, until }: Season, dayOfYear: string): boolean {
 
 export const isInSeason = ({ season }: Dates, day: CalendarDay) =>
   !season || includes(season, dateText(day).slice(5));
-
-const shiftDayOfYear = (dayOfYear: string, days: number) =>
-  addDays(inLeapYear(dayOfYear), days).slice(5);
 
 /** Whether neither their dates nor their seasons keep them apart. */
 export function datesMeet(a: Dates, b: Dates): boolean {

@@ -1,4 +1,4 @@
-import { addDays, inLeapYear, isRealDate } from "../../../time/date-text.ts";
+import { inLeapYear, isRealDate, shiftDayOfYear } from "../../../time/date-text.ts";
 import type { Dates } from "../../../when/index.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { TO } from "./times.ts";
@@ -39,7 +39,6 @@ function edgeOf(text: string): Edge {
 
 const dayOfYear = (month: number, day: string | number) =>
   [month, day].map((part) => String(part).padStart(2, "0")).join("-");
-const shifted = (day: string, days: number) => addDays(inLeapYear(day), days).slice(5);
 
 function datesBetween(first: Edge, last: Edge): Dates | null {
   const exists = (day: string, year?: string) =>
@@ -70,8 +69,8 @@ function readDates(match: RegExpExecArray): WordMeaning | null {
 
 function readOffSeason(match: RegExpExecArray): WordMeaning {
   const off = datesOf(match)?.season;
-  if (!off || shifted(off.until, 1) === off.from) return UNKNOWN;
-  const season = { from: shifted(off.until, 1), until: shifted(off.from, -1) };
+  if (!off || shiftDayOfYear(off.until, 1) === off.from) return UNKNOWN;
+  const season = { from: shiftDayOfYear(off.until, 1), until: shiftDayOfYear(off.from, -1) };
   return { kind: "dates", dates: { season } };
 }
 
