@@ -76,6 +76,28 @@ inConsole("The console's pages", (product) => {
     await expectText(page, "Tomten");
   });
 
+  test("a car park's unread words are shown, and stay until an editor removes them", async () => {
+    const { page, call, stored } = await openConsole(product, "/operators");
+    const gaps = [{ reason: "unread_text", text: "ferier undtaget" }];
+    const { id } = await call("POST", "/car-parks", {
+      name: "Siloen",
+      location: { lat: 55.4, lng: 10.39 },
+      operatorId: (await call("GET", "/zones")).rows[0].operatorId,
+      pricePerHourDkk: 12,
+      rules: [],
+      gaps,
+    });
+    await page.goto(`/console/car-parks/${id}`);
+    await panel(page, "What the driver sees").getByText("ferier undtaget").first().waitFor();
+    await field(page, "Spaces").fill("40");
+    await save(page, "Save car park");
+    expect(await stored()).toMatchObject({ capacity: 40, gaps });
+
+    await press(panel(page, "Doubts"), "Remove the reason");
+    await press(page, "Save car park");
+    await expect.poll(stored, { timeout: 30_000 }).not.toHaveProperty("gaps");
+  });
+
   test("a car park is placed on the map, and its operator cannot be deleted until it is gone", async () => {
     const { page, call, stored } = await openConsole(product, "/operators/new");
     await field(page, "Name").fill("Havnens P-selskab");

@@ -1,4 +1,4 @@
-import type { Source } from "@kvarter/core";
+import type { Gap, Source } from "@kvarter/core";
 import { plainText } from "./formats";
 import { readDate, readNumber } from "./typed-text";
 
@@ -22,4 +22,9 @@ export function uncheckedSource({ unconfirmed, ...values }: SourceValues): Sourc
     priceYear: readNumber(values.priceYear),
     unconfirmed: unconfirmed || undefined,
   };
+}
+
+/** What the source left open. */
+export function gapValues(gaps: Gap[] = []): Required<Gap>[] {
+  return gaps.map((gap) => ({ text: "", ...gap }));
 }

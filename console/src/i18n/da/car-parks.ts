@@ -12,6 +12,9 @@ export const carParks: typeof english = {
   },
   detailsAbout: "Tomme felter vises for bilisterne som ukendte.",
   priceHint: "Gælder, hvis ingen regel har en pris.",
+  doubts: "Tvivl",
+  doubtsAbout:
+    "Vises for bilisterne, så længe prisen er ukendt, eller noget af skiltets tekst ikke er forstået.",
   locationAbout: "Klik på indkørslen på kortet, eller skriv dens koordinater.",
   latitude: "Breddegrad",
   longitude: "Længdegrad",

@@ -10,6 +10,9 @@ export const carParks = {
   },
   detailsAbout: "Leave blank what you do not know, and drivers are told so.",
   priceHint: "Holds unless a rule has a price.",
+  doubts: "Doubts",
+  doubtsAbout:
+    "Drivers are told of these while the price is not known, or some sign text is not understood.",
   locationAbout: "Click the entrance on the map, or type its coordinates.",
   latitude: "Latitude",
   longitude: "Longitude",

@@ -12,6 +12,7 @@ import { Columns } from "@/components/form/columns";
 import { choicesOf } from "@/components/inputs";
 import { Panel } from "@/components/panel";
 import { PreviewPanel } from "@/components/preview/preview-panel";
+import { GapFields } from "@/components/record/gap-fields";
 import { OperatorField } from "@/components/record/operator-field";
 import { RecordPage } from "@/components/record/record-page";
 import { SourcePanel } from "@/components/record/source-panel";
@@ -27,9 +28,9 @@ import { LocationPanel } from "./location-panel";
 
 function CarParkPreview() {
   const { control } = useFormContext<CarParkValues>();
-  const [name, operatorId, typedPrice, source] = useWatch({
+  const [name, operatorId, typedPrice, source, gaps] = useWatch({
     control,
-    name: ["name", "operatorId", "pricePerHourDkk", "source"],
+    name: ["name", "operatorId", "pricePerHourDkk", "source", "gaps"],
   });
   const { rules, outdated } = useCheckedRules();
   const price = readKroner(typedPrice);
@@ -38,6 +39,7 @@ function CarParkPreview() {
     rules,
     pricePerHourDkk: Number.isFinite(price) ? price : null,
     source: uncheckedSource(source),
+    gaps: gaps.length > 0 ? gaps : undefined,
   } as PrivateCarPark;
   return (
     <PreviewPanel
@@ -95,6 +97,9 @@ export function CarParkForm({ record }: { record?: StaffCarPark }) {
         </Panel>
         <LocationPanel />
         <RulesPanel kind="private" about={t("rules:aboutCarPark")} />
+        <Panel title={t("carParks:doubts")} about={t("carParks:doubtsAbout")}>
+          <GapFields />
+        </Panel>
         <SourcePanel />
       </Columns>
     </RecordPage>

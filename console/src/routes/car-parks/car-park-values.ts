@@ -3,7 +3,7 @@ import { mapValues } from "es-toolkit";
 import type { Editing } from "@/components/record/use-saving";
 import { kronerText, plainText } from "@/forms/formats";
 import { ruleValues, uncheckedRule } from "@/forms/rule-values";
-import { sourceValues, uncheckedSource } from "@/forms/source-values";
+import { gapValues, sourceValues, uncheckedSource } from "@/forms/source-values";
 import { readDegrees, readKroner, readNumber } from "@/forms/typed-text";
 import { records } from "@/services/records";
 
@@ -20,7 +20,7 @@ function valuesOf(carPark?: StaffCarPark) {
     rules: carPark?.rules.map(ruleValues) ?? [],
     source: sourceValues(carPark?.source),
     municipality: carPark?.municipality ?? "",
-    gaps: carPark?.gaps ?? [],
+    gaps: gapValues(carPark?.gaps),
   };
 }
 
@@ -36,8 +36,7 @@ function check(values: CarParkValues) {
     location: mapValues(values.location, readDegrees),
     rules: values.rules.map(uncheckedRule),
     source: uncheckedSource(values.source),
-    // They are the source's doubts, which staff settle by confirming the car park.
-    gaps: values.source.unconfirmed && values.gaps.length > 0 ? values.gaps : undefined,
+    gaps: values.gaps.length > 0 ? values.gaps : undefined,
   } satisfies Record<Exclude<keyof CarParkDraft, "id">, unknown>);
 }
 

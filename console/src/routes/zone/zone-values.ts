@@ -1,9 +1,9 @@
-import { checkZone, type Gap, type RuledZone, type StaffZone, type ZoneDraft } from "@kvarter/core";
+import { checkZone, type RuledZone, type StaffZone, type ZoneDraft } from "@kvarter/core";
 import type { NewRing } from "@/components/outline/use-outline-editor";
 import type { Editing } from "@/components/record/use-saving";
 import { plainText } from "@/forms/formats";
 import { ruleValues, uncheckedRule } from "@/forms/rule-values";
-import { sourceValues, uncheckedSource } from "@/forms/source-values";
+import { gapValues, sourceValues, uncheckedSource } from "@/forms/source-values";
 import { readNumber } from "@/forms/typed-text";
 import { records } from "@/services/records";
 
@@ -23,7 +23,7 @@ export function zoneValues(zone?: Partial<RuledZone>) {
     rules: zone?.rules?.map(ruleValues) ?? [],
     accuracyMeters: plainText(zone?.accuracyMeters),
     incomplete: zone?.incomplete ?? false,
-    gaps: zone?.gaps?.map((gap): Required<Gap> => ({ text: "", ...gap })) ?? [],
+    gaps: gapValues(zone?.gaps),
     source: sourceValues(zone?.source),
   };
 }
