@@ -44,7 +44,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["mobile/**", "console/**", "dev/app/**"],
+    files: ["mobile/**", "console/**", "dev/app/**/*.{ts,tsx}"],
     extends: [reactHooks.configs.flat.recommended],
   },
   {
@@ -87,7 +87,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["mobile/src/**", "dev/app/**"],
+    files: ["mobile/src/**", "dev/app/**/*.{ts,tsx}"],
     ignores: ["mobile/src/theme/**"],
     rules: { "no-restricted-syntax": ["error", iteratorHelper, looseColour] },
   },

@@ -78,6 +78,7 @@ export function Page({
             {!back && aside}
           </Row>
         </Column>
+        {/* eslint-disable-next-line es-x/no-iterator-prototype-toarray -- it is React's */}
         {Children.toArray(children).map((block, order) => (
           <FadingBlock key={isValidElement(block) ? block.key : order} order={order}>
             {block}
