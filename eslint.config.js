@@ -44,7 +44,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["mobile/**", "console/**", "dev/app/**/*.{ts,tsx}"],
+    files: ["mobile/**", "console/**", "dev/app/**"],
     extends: [reactHooks.configs.flat.recommended],
   },
   {
@@ -58,7 +58,8 @@ export default defineConfig(
     files: [
       "{core,phrasebook,mobile}/src/**",
       "mobile/{index.ts,editions/**}",
-      "dev/{*.ts,app/**}",
+      "dev/*.ts",
+      "dev/app/**",
     ],
     extends: [
       esX.configs["restrict-to-es2022"],
@@ -87,7 +88,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["mobile/src/**", "dev/app/**/*.{ts,tsx}"],
+    files: ["mobile/src/**", "dev/app/**"],
     ignores: ["mobile/src/theme/**"],
     rules: { "no-restricted-syntax": ["error", iteratorHelper, looseColour] },
   },
