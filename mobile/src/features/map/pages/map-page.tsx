@@ -43,7 +43,7 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
   const frame = useFrame(page, top, sheet.height);
   const started = useMapStarted();
 
-  const flexDirection = room - sheet.height < STACKED_BUTTONS_HEIGHT ? "row" : "column";
+  const inRow = room - sheet.height < STACKED_BUTTONS_HEIGHT;
   return (
     <View onLayout={measurePage} style={styles.page}>
       {started && (
@@ -67,9 +67,9 @@ export function MapPage({ PlaceCard, timePill, sessionStrip }: MapPageProps) {
       )}
       <View
         onLayout={measureButtons}
-        style={[styles.buttons, { flexDirection, bottom: sheet.height + space.xl }]}
+        style={[styles.buttons, inRow && styles.row, { bottom: sheet.height + space.xl }]}
       >
-        <CarButton frame={frame} chipHeight={chip.height} sheet={sheet} />
+        <CarButton frame={frame} chipHeight={chip.height} sheet={sheet} inRow={inRow} />
         <CornerButtons />
       </View>
       <CardSheet layout={sheet}>
@@ -87,5 +87,6 @@ const useSheet = paletteStyles((palette) => {
     bar: { ...floating, left: space.lg },
     chip: { position: "absolute", left: space.lg },
     buttons: { ...floating, alignItems: "flex-end", gap: space.sm },
+    row: { flexDirection: "row", gap: space.xs, right: space.sm },
   };
 });
