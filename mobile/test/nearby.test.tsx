@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
+import { tapMap } from "./support/fake-maps";
 import { expectCard, launchAt } from "./support/map-card";
 import { arrive, confirmParking, exampleWith, openFor, parkFromMap } from "./support/parking";
 import { signAt, skipTo, tuesday } from "./support/parking";
@@ -18,6 +19,15 @@ test("with no stay chosen, one line leads to where two hours are cheaper", async
   await expectCard("Example 2-hour zone");
   await letTimePass(1000);
   expect(screen.queryByText(/Cheaper nearby/)).toBeNull();
+});
+
+test("that line keeps its place through a tap in the same zone, and then has the new distance", async () => {
+  await launchAt(EXAMPLE_SPOTS.paid);
+  const saving = (distance) => ({ name: new RegExp(`^Cheaper nearby.* in ${distance} m`) });
+  await screen.findByRole("button", saving(200));
+  await tapMap({ ...EXAMPLE_SPOTS.paid, lng: EXAMPLE_SPOTS.paid.lng + 0.0008 });
+  expect(screen.getByRole("button", saving("\\d+"))).toBeOnTheScreen();
+  await screen.findByRole("button", saving(150));
 });
 
 test("a chosen stay leads labels and card until it is cleared", async () => {

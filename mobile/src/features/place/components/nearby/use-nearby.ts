@@ -29,10 +29,10 @@ interface Search {
   places: NearbyPlace[];
 }
 
-function answers({ question, placeIndex }: Search, asked: NearbyQuestion): boolean {
+function answers({ question, placeIndex }: Search, asked: NearbyQuestion, meters = WANDER_METERS) {
   return (
     shallow(question, { ...asked, spot: question.spot }) &&
-    metersBetween(question.spot, asked.spot) < WANDER_METERS &&
+    metersBetween(question.spot, asked.spot) < meters &&
     sameZones(placeIndex.zonesAt(question.spot), placeIndex.zonesAt(asked.spot))
   );
 }
@@ -77,5 +77,8 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
   // As the clock ticks, the last minute's list stands in until this minute's has come.
   const ticked = search && from - search.question.from === MINUTE_MS;
   const asked = ticked ? { ...search.question, spot, vehicle } : question;
-  return { question, download, places: search && answers(search, asked) ? search.places : null };
+  // So does the last tap's in the same zone, or the card would lose a line and its buttons jump.
+  const meters = whole && search?.placeIndex.zonesAt(spot).length ? Infinity : WANDER_METERS;
+  const places = search && answers(search, asked, meters) ? search.places : null;
+  return { question, download, places };
 }
