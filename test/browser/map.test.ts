@@ -118,6 +118,9 @@ inChromium("the map", (product) => {
     const { lat: latitude, lng: longitude } = CITY_HALL_SQUARE;
     await page.context().setGeolocation({ latitude, longitude, accuracy: 8 });
     await expectCard(page, "Rød zone");
+    // The map follows the driver a moment after the card does.
+    const middle = async () => (await findMap(page)).evaluate((map) => map.getCenter().lat);
+    await expect.poll(middle, PATIENT).toBeCloseTo(latitude, 1);
     await press(page, /Show it and me$/);
     const carShows = () =>
       page.getByRole("button", { name: "Your car", exact: true }).evaluate((car) => {

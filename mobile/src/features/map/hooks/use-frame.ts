@@ -15,7 +15,9 @@ export function useFrame(
   coveredTop: number,
   coveredBottom: number,
 ): Frame {
-  const top = useLargest(coveredTop);
-  const bottom = Math.min(useLargest(coveredBottom), Math.max(0, height - top - LEAST_MAP_HEIGHT));
+  const [mostTop, mostBottom] = [useLargest(coveredTop), useLargest(coveredBottom)];
+  // A banner that has gone gives its room back first, or the middle would lie under the card.
+  const top = Math.max(coveredTop, Math.min(mostTop, height - mostBottom - LEAST_MAP_HEIGHT));
+  const bottom = Math.min(mostBottom, Math.max(0, height - top - LEAST_MAP_HEIGHT));
   return useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
 }
