@@ -77,3 +77,34 @@ reads("a name in the small print hides no terms", [
   ["2 timer\nVelkommen til betalingszonen", "120m", "Velkommen til betalingszonen"],
   ["2 timer\nVelkommen til Lidl kun søndag", "", "Velkommen til Lidl kun søndag"],
 ]);
+
+reads("times that are added narrow nothing", [
+  ["P-forbud inkl. weekend", "ban", "inkl. weekend"],
+  ["P-forbud hele døgnet, inkl. helligdage", "ban", "inkl. helligdage"],
+  ["Betaling hverdage inkl. lørdag 8-18", "123456 08-18 ?kr"],
+  ["P-forbud søndag og juli", "ban", "søndag og juli"],
+  ["2 timer 8-18 samt december", "12345 08-18 120m", "samt december"],
+]);
+
+reads("times that may belong to an exception", [
+  ["P-forbud\nundtagen søndag\n10-12", "ban", "undtagen søndag", "10-12"],
+  ["P-forbud undtagen lørdag\nsøndag", "ban", "undtagen lørdag", "søndag"],
+  ["P-forbud undtagen juli\n10-18", "ban", "undtagen juli", "10-18"],
+  ["2 timer 8-18 undtagen onsdag\nLørdag 8-14", "1245 08-18 120m; 6 08-14 120m"],
+]);
+
+reads("figures that may be about something other than the duty", [
+  ["Betaling zone 1-3", "?kr", "1-3"],
+  ["Betalingszone 8-18", "12345 08-18 ?kr"],
+  ["Kun beboere i 12-18", "permit", "12-18"],
+  ["P-forbud\nTlf. 11 22 33 44\nHverdage 9-15", "ban", "Tlf. 11 22 33 44", "Hverdage 9-15"],
+  ["Kun elbiler\nOpladning 4 kr/time", "electric -electric", "Opladning 4 kr/time"],
+  [
+    "Kun elbiler\n20 kr/t\n1 time gratis ladning",
+    "electric -electric; 20kr",
+    "1 time gratis ladning",
+  ],
+  ["10 min\nAf- og påstigning\n7-16", "10m; 12345 07-16 ban noted", "7-16"],
+  ["P-forbud\nFor busser 2 timer", "ban", "For busser 2 timer"],
+  ["P-forbud\nFor motorcykler gratis", "ban", "For motorcykler gratis"],
+]);

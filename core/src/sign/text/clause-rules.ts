@@ -84,6 +84,18 @@ function checkLoading(readings: Reading[], markUnread: MarkUnread) {
   }
 }
 
+/** In minutes. A limit this short may be the time allowed for loading. */
+const BRIEF_STOP = 30;
+
+/** In "10 min, af- og påstigning 7-16", the hours may be the limit's and no ban meant. */
+function checkBriefStops(readings: Reading[], markUnread: MarkUnread) {
+  readings.forEach(({ duties, times }, at) => {
+    const above = readings[at - 1];
+    const isBrief = above?.times.length === 0 && (above.terms.maxMinutes ?? Infinity) <= BRIEF_STOP;
+    if (isBrief && duties[0]!.topic === "loading_only") markUnread(times);
+  });
+}
+
 /** One rule for each duty and window, whatever the number of days. */
 export function rulesOf(clauses: Clause[], doubts: Doubts): RuleContent[] {
   const { markUnread } = doubts;
@@ -94,6 +106,7 @@ export function rulesOf(clauses: Clause[], doubts: Doubts): RuleContent[] {
   fillOtherTimes(readings, markUnread);
   checkWaivers(readings, markUnread);
   checkLoading(readings, markUnread);
+  checkBriefStops(readings, markUnread);
   // Only times that were understood can narrow a ban.
   for (const { terms, schedule } of readings) {
     if (terms.noParking && schedule.length === 0) schedule.push(always());

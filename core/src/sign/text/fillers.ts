@@ -13,12 +13,24 @@ function permitsParking(token?: Token): boolean {
 const areLoneDays = (side: Token[]) =>
   side[0]?.kind === "days" && side.find(({ kind }) => kind !== "days")?.kind !== "hours";
 
+const nearestWords = (...sides: Token[][]) =>
+  sides.map((side) => side.find((token) => !isBreak(token)));
+
+function addsDates(before: Token[], after: Token[]): boolean {
+  const words = nearestWords(before, after);
+  return words.every(isAboutTime) && words.some((word) => word?.kind === "dates");
+}
+
 /** Whether dropping a filler could change what the times around it are for. Nearest words first. */
 const MATTERS = {
-  // In "7-9 samt lørdag", the hours are not Saturday's.
+  // In "7-9 samt lørdag", the hours are not Saturday's, and "søndag og juli" is not July's Sundays.
   and: (before: Token[], after: Token[]) =>
+    addsDates(before, after) ||
     (before[0]?.kind === "hours" && areLoneDays(after)) ||
     (after[0]?.kind === "hours" && areLoneDays(before)),
+  // "P-forbud inkl. weekend" is not for the weekend alone, so days can only be added to days.
+  including: (before: Token[], after: Token[]) =>
+    nearestWords(before, after).some((word) => word?.kind !== "days"),
   // In "P-forbud, parkering 18-7", the hours are not the ban's.
   parking(before: Token[], after: Token[]) {
     const words = after.filter((token) => !isBreak(token));

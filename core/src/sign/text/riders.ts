@@ -20,15 +20,19 @@ const isDiscAllDay = ([first, ...times]: Token[]) =>
   first.topic === "disc" &&
   times.every((token) => token.kind === "hours" && token.roundTheClock);
 
+const isBareTimes = (phrase: Token[] = []) => phrase.some(isAboutTime) && !phrase.some(statesTerms);
+
 /** Takes out the riders, but for those that have times of their own or qualify an exception. */
 export function takeRiders(tokens: Token[]) {
   const riders: Rider[] = [];
   const hasOneTime = tokens.filter(isAboutTime).length === 1;
-  const rest = phrasesAndBreaks(tokens).flatMap((phrase) => {
-    const ownsTimes =
-      phrase.some(isAboutTime) &&
-      !phrase.some(statesTerms) &&
-      !(hasOneTime && isDiscAllDay(phrase));
+  const rest = phrasesAndBreaks(tokens).flatMap((phrase, index, phrases) => {
+    // Below the terms, times under a shop's name or a phone number may be its opening hours.
+    const headsTimes =
+      phrase.every((token) => token.kind === "aside" && token.topic === "small_print") &&
+      isBareTimes(phrases[index + 2]) &&
+      phrases.slice(0, index).flat().some(statesTerms);
+    const ownsTimes = headsTimes || (isBareTimes(phrase) && !(hasOneTime && isDiscAllDay(phrase)));
     return phrase.flatMap((token, at): Token | Token[] => {
       if (!isRider(token)) return token;
       const qualifies = phrase[at - 1]?.kind === "exception";

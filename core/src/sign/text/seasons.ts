@@ -6,6 +6,7 @@ import { readWeek } from "./schedule.ts";
 import { isAboutTime, type Token } from "./token.ts";
 
 const isDates = (token?: Token) => token?.kind === "dates";
+const has = (tokens: Token[], kind: Token["kind"]) => tokens.some((it) => it.kind === kind);
 const isWeekly = (token: Token) => isAboutTime(token) && !isDates(token);
 
 /** Dates that span less than a week name their days, be they Saturdays or holidays. */
@@ -29,14 +30,27 @@ function sectionsOf(tokens: Token[]): Token[][] {
     .filter((section) => section.some(isAboutTime));
   // On a last line that only completes those above, they are for all of them.
   const [above = [], last = []] = sections;
-  const has = (section: Token[], kind: Token["kind"]) => section.some((it) => it.kind === kind);
   const ownTimes = (["hours", "days"] as const).some((kind) => has(last, kind) && has(above, kind));
   const forAll = sections.length === 2 && !has(above, "dates") && !ownTimes;
   return forAll ? [tokens] : sections;
 }
 
+/** In "undtagen søndag, 10-12" and "undtagen lørdag, søndag", the exception may go on. */
+function mayContinueException(tokens: Token[]): boolean {
+  const at = tokens.findLastIndex(
+    (token) => token.kind === "days_off" || (token.kind === "dates" && token.excepted),
+  );
+  if (at === -1) return false;
+  const [before, after] = [tokens.slice(0, at), tokens.slice(at + 1)];
+  return after.some(isAboutTime) && !(has(before, "hours") && has(after, "hours"));
+}
+
 /** All the times of one duty. */
 export function readSchedule(tokens: Token[], doubts: Doubts): When[] {
+  if (mayContinueException(tokens)) {
+    doubts.markUnread(tokens);
+    return [];
+  }
   const namesWeek = tokens.some(isWeekly);
   return sectionsOf(tokens).flatMap((section) => {
     const dates = section.filter((token) => token.kind === "dates");

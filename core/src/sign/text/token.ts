@@ -48,11 +48,11 @@ export type WordMeaning =
   | ({ kind: "hours" } & Hours)
   | { kind: "days"; days: RuleDay[] }
   | { kind: "days_off"; days: RuleDay[] }
-  | { kind: "dates"; dates: Dates }
+  | { kind: "dates"; dates: Dates; excepted?: boolean }
   | { kind: "other_times" | "open" | "close" }
   | { kind: "break"; lineBreak: boolean }
   /** Some fillers do mean something where they stand beside times. */
-  | { kind: "filler"; sense?: "and" | "parking" | "allowed" }
+  | { kind: "filler"; sense?: "and" | "including" | "parking" | "allowed" }
   /** A `familiar` word is known, and only its part in the sign is not. */
   | { kind: "unknown"; timeLike?: boolean; familiar?: boolean };
 

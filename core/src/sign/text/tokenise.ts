@@ -35,10 +35,8 @@ const WORDINGS = [
   wording("(?:p-|parkerings)?zone|restriktion|gælder(?: kun)?|gældende|applies|hele året|her", {
     kind: "filler",
   }),
-  wording(String.raw`og|samt|and|in[kc]l\.?|inklusive?|including`, {
-    kind: "filler",
-    sense: "and",
-  }),
+  wording("og|samt|and", { kind: "filler", sense: "and" }),
+  wording(String.raw`in[kc]l\.?|inklusive?|including`, { kind: "filler", sense: "including" }),
   wording(
     "(?:park(?:er)?ing )?(?:er |is )?(?:tilladt|allowed|permitted)|(?:må (?:du|der)|(?:du|der) må) (?:holde|parkere)s?|you may park",
     {

@@ -73,7 +73,10 @@ export const ASIDE_WORDS = [
     "(?:(?:på|for|i) )?hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet)|vejen|gaden|gården|strækningen|zonen)",
   ),
   aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
-  aside("place", `(?:også )?${BESIDE} (?:${SPOTS})|(?:${WAYS})(?: skal (?:holdes fri|friholdes))?`),
+  aside(
+    "place",
+    `(?:også )?${BESIDE} (?:${SPOTS})|(?:${WAYS})(?:(?: ?[-:,])? skal (?:holdes fri|friholdes))?`,
+  ),
   aside(
     "place",
     `(?:${SPOTS}|brandvej) (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|keep clear`,

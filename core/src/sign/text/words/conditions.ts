@@ -1,7 +1,8 @@
 import type { Condition } from "../../../model/catalogue.ts";
-import { FORBIDDEN, NO_PARKING } from "./duties.ts";
+import { UNKNOWN } from "../token.ts";
+import { FORBIDDEN, FREE, NO_PARKING } from "./duties.ts";
 import { CUSTOMERS } from "./groups.ts";
-import { AT_MOST } from "./quantities.ts";
+import { AT_MOST, MONEY } from "./quantities.ts";
 import { ONLY, demanded, wording } from "./wording.ts";
 
 const condition = (source: string, name: Condition) =>
@@ -9,7 +10,9 @@ const condition = (source: string, name: Condition) =>
 
 export const CHARGING =
   "(?:(?:(?:under|ved|til) )?(?:aktiv )?(?:op)?ladning(?: af el-?biler)?|(?:der|som) (?:op)?lader|" +
-  "(?:while |when )?charging)";
+  "tilsluttet (?:en )?lade(?:stander|station)(?:en)?|(?:while |when )?charging)";
+
+const POWER = "(?:(?:op)?ladning|charging)";
 
 const BAYS =
   "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|anviste|marked|designated) " +
@@ -40,6 +43,11 @@ export const CONDITION_WORDS = [
   condition(
     `(?:${ONLY} )?(?:(?:under|ved|i forbindelse med) indkøb|mens (?:du|man) handler)`,
     "customers",
+  ),
+  // What the power costs is not what parking costs.
+  wording(
+    `(?<=(?:gratis|free) ?)${POWER}|${POWER}(?=:? ?(?:koster )?(?:${MONEY}|${FREE}))`,
+    UNKNOWN,
   ),
   condition(CHARGING, "charging"),
 ];

@@ -71,7 +71,7 @@ function readOffSeason(match: RegExpExecArray): WordMeaning {
   const off = datesOf(match)?.season;
   if (!off || shiftDayOfYear(off.until, 1) === off.from) return UNKNOWN;
   const season = { from: shiftDayOfYear(off.until, 1), until: shiftDayOfYear(off.from, -1) };
-  return { kind: "dates", dates: { season } };
+  return { kind: "dates", dates: { season }, excepted: true };
 }
 
 const UNCLEAR_TIMES: WordMeaning = { kind: "unknown", timeLike: true };

@@ -1,7 +1,7 @@
 import type { BayHolder } from "../../../model/catalogue.ts";
 import type { Fuel, VehicleSize } from "../../../model/driver.ts";
 import type { WordMeaning } from "../token.ts";
-import { AND, IN_VIEW, NAME, WORD_END, matcher, type Wording } from "./wording.ts";
+import { AND, AT_PHRASE_END, IN_VIEW, NAME, WORD_END, matcher, type Wording } from "./wording.ts";
 
 /** Vehicles or people that a sign singles out. Empty `sizes` means none of our vehicles. */
 export interface Group {
@@ -16,10 +16,13 @@ const CARS = `-? ${CAR}`;
 const VALID = "(?:(?:gyldigt?|særlig|synlig|digital|elektronisk|(?:a )?valid) ){0,2}";
 const WITH = `(?:(?:${CAR} )?(?:med|with) )?`;
 
+/** The codes of Copenhagen's time-limited areas. */
+const LICENCE_AREA = "(?:as|bb|gd|gj|ha|hk|hs|ke|lp|nv|rp|sj|sv|sø|vi|vl|vs|åh)";
+
 export const PERMIT =
   `${VALID}(?:(?:p-? |parkerings|beboer|gæste|erhvervs)?(?:tilladelse|licens)|` +
   `(?:p-|parkerings|beboer|gæste)kort|(?:a )?(?:parking )?permit)` +
-  `(?: (?:til|for) (?:området|zonen|zone[ ][a-zæøå]{1,2}${WORD_END})| udstedt af ${NAME})?${IN_VIEW}`;
+  `(?: (?:til|for) (?:området|zonen|zone[ ][a-zæøå]{1,2}${WORD_END})|[ ]${LICENCE_AREA}${AT_PHRASE_END}| udstedt af ${NAME})?${IN_VIEW}`;
 export const SHOP =
   "(?:butikken|cent(?:e)?ret|netto|rema(?: 1000)?|føtex|bilka|lidl|meny|kvickly|spar|ikea|(?:coop )?365(?: discount)?|(?:super)?brugsen)";
 /** "Butikkens kunder", "klubbens medlemmer" */
@@ -44,7 +47,10 @@ const NAMES: [string, Group][] = [
   ["vare(?:bil(?:er)?|vogne?)|vans", { sizes: ["van"] }],
   // The car on a sign stands for everything up to 3,500 kg.
   ["(?:person)?bil(?:er)?|cars", { sizes: ["car", "van"] }],
-  [`(?:handicap|invalide)(?:${CARS}|pede)?|disabled|blue badge holders`, { holder: "disabled" }],
+  [
+    `(?:handicap|invalide)(?:${CARS}|vogne?|pede)?|disabled|blue badge holders`,
+    { holder: "disabled" },
+  ],
   ["tax[ia](?:er|s)?|hyrevogne?", { holder: "taxi" }],
   ["(?:turist)?bus(?:ser|es)?|coach(?:es)?", { sizes: [], holder: "bus" }],
   [

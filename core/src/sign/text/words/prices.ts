@@ -81,7 +81,7 @@ const STAGE_WORDS = [
 export const PAY_APPS = "(?:easy park|parkman|parkpark|oparko|apcoa flow)";
 const MEANS =
   "(?:the )?(?:(?:p-|parkerings|billet|betalings)?(?:automat(?:en)?|app(?:en)?|kort)|dankort|mønter|" +
-  `mobil(?:en| pay)?|sms|${PAY_APPS}|(?:pay |ticket )?machine|card|phone|` +
+  `mobil(?:en| pay)?|sms|online|${PAY_APPS}|(?:pay |ticket )?machine|card|phone|` +
   "udkørse?l(?:en)?|ankomst|afgang|exit|arrival|leaving)";
 const BY = "(?:i|med|via|ved|før|inden|på|at|by|with|in|on|before)";
 const HOW = `(?: ${BY} ${MEANS}(?:(?:${AND}|, )(?:${BY} )?${MEANS}){0,4}){0,2}`;

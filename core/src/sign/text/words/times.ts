@@ -71,6 +71,8 @@ function readOpenHours([, after, ...clock]: RegExpExecArray): WordMeaning {
 }
 
 export const TIME_WORDS = [
+  // "Zone 1-3" and "beboere i 12-18" number zones and houses.
+  wording(String.raw`(?<=zone:? ?)[1-5] ?- ?\d(?![.:]?\d)|(?<=\si ?)\d\d? ?- ?\d\d?`, UNKNOWN),
   // "0-2 timer" is a part of the stay.
   wording(String.raw`(?:fra |from )?${CLOCK}${TO}${CLOCK}(?! ?(?:timer?|hours?)\b)`, readHours),
   wording(`(?:mellem|between) ${CLOCK}(?: og | and |${TO})${CLOCK}`, readHours),

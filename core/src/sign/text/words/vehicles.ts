@@ -4,7 +4,8 @@ import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { CHARGING } from "./conditions.ts";
 import { FORBIDDEN, FREE, LOADING, NO_PARKING } from "./duties.ts";
 import { OVER_3500_KG, PERMIT, naming, type Group } from "./groups.ts";
-import { AT_PHRASE_END, EXCEPT, ONLY, demanded, duty, wording } from "./wording.ts";
+import { AT_MOST, DURATION, MONEY } from "./quantities.ts";
+import { AT_PHRASE_END, EXCEPT, ONLY, WORD_END, demanded, duty, wording } from "./wording.ts";
 
 const fuelsOf = (groups: Group[]) =>
   FUELS.filter((fuel) => groups.some((group) => group.fuel === fuel));
@@ -60,11 +61,19 @@ function readBanOn(groups: Group[]): WordMeaning | null {
 
 const KEPT_FOR = `(?:${ONLY}|(?:er )?(?:forbeholdt|reserveret)|reserved|only)(?: til| for| af)?:?`;
 const BAY = "(?:(?:holde|p-|parkerings)?plads(?:er)?|parkering|parking)";
+/** In "P-forbud for busser 2 timer", the buses may be the only ones let in. */
+const LEAVE = `(?:(?:${AT_MOST} )?${DURATION}|${MONEY}|${FREE}|tilladt)${WORD_END}`;
 
 export const VEHICLE_WORDS = [
-  naming([`${NO_PARKING} (?:for|med|af) `], readBanOn),
+  naming([`${NO_PARKING} (?:for|med|af) `, `(?!:? ?${LEAVE})`], readBanOn),
   naming(["(?:parkering|henstilling) (?:af|med|for) ", ` ${FORBIDDEN}`], readBanOn),
-  naming(["", `(?:-?parkering)? (?:${FORBIDDEN}|må ikke (?:parkeres?|henstilles))`], readBanOn),
+  naming(
+    [
+      "",
+      `(?:-?parkering)? (?:${FORBIDDEN}|må ikke (?:parkeres?|henstilles)(?: på (?:pladsen|området))?)`,
+    ],
+    readBanOn,
+  ),
   naming(["(?:ingen|no) ", `(?:-? ?${BAY})?`], readBanOn),
   naming(["gælder (?:kun )?(?:for )?"], readNarrowing),
   wording(`(?:gælder (?:kun )?)?${OVER_3500_KG}`, readNarrowing([{ sizes: [] }])),
