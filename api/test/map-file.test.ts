@@ -1,7 +1,7 @@
 import { ZONE_SLOTS } from "@kvarter/core";
 import { describe, expect, test } from "vitest";
 import { scratchFolder } from "../../test/support/databases.ts";
-import { STREET_TILE, mapFileOf, streetMap } from "../../test/support/map-file.ts";
+import { mapFileOf, streetMap, streetTile } from "../../test/support/map-file.ts";
 import { openMapFile } from "../src/backdrop/map-file.ts";
 import { importLayer } from "./support/importing.ts";
 import { serverForSuite } from "./support/server.ts";
@@ -21,7 +21,7 @@ describe("a server with a map file", () => {
       "content-encoding": "gzip",
       "cache-control": "public, max-age=86400",
     });
-    expect(Buffer.from(await response.arrayBuffer())).toEqual(STREET_TILE);
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(streetTile());
   });
 
   test.each([

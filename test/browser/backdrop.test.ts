@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { TOWN_SPOTS } from "../../dev/town-spots.ts";
-import { mapFileOf } from "../support/map-file.ts";
+import { mapFileOf, streetMap } from "../support/map-file.ts";
 import { addZone, drawSquare, openConsole } from "./support/console.ts";
 import { drawnZones, findMap, moveMap } from "./support/map.ts";
 import {
@@ -71,6 +71,23 @@ inChromium(
     });
   },
   { env: () => ({ KVARTER_MAP_FILE: mapFileOf() }) },
+);
+
+inChromium(
+  "a map file whose streets have no names",
+  (product) => {
+    test("gets the grid where they only graze the view", async () => {
+      const betweenStreets = { lat: 55.20082, lng: 10.45349 };
+      const page = await product.openPhone({ position: betweenStreets });
+      await expectText(page, "No street map here");
+      await expectDrawn(page, "tiles-streets");
+      await expectDrawn(page, "grid");
+
+      await moveMap(page, { lat: 55.19768, lng: 10.448 }, 14);
+      await expectText(page, "No street names here");
+    });
+  },
+  { env: () => ({ KVARTER_MAP_FILE: mapFileOf(streetMap({ streetName: "" })) }) },
 );
 
 inChromium("the map with no map file", (product) => {

@@ -9,26 +9,26 @@ const number = (field, n) => [field * 8, ...varint(n)];
 const bytes = (field, content) => [field * 8 + 2, ...varint(content.length), ...content];
 const text = (field, words) => bytes(field, Buffer.from(words));
 
-const STREET = { kind: "minor_road", name: "Prøvegade" };
 const ACROSS_THE_TILE = [9, 0, 0, 10, 8192, 8192].flatMap(varint);
 
-/** A vector tile with one named street from corner to corner. */
-export const STREET_TILE = Buffer.from(
-  bytes(3, [
-    ...number(15, 2),
-    ...text(1, "roads"),
-    ...bytes(2, [...bytes(2, [0, 0, 1, 1]), ...number(3, 2), ...bytes(4, ACROSS_THE_TILE)]),
-    ...Object.keys(STREET).flatMap((key) => text(3, key)),
-    ...Object.values(STREET).flatMap((value) => bytes(4, text(1, value))),
-  ]),
-);
+/** A vector tile with one street from corner to corner. */
+export const streetTile = (name = "Prøvegade") =>
+  Buffer.from(
+    bytes(3, [
+      ...number(15, 2),
+      ...text(1, "roads"),
+      ...bytes(2, [...bytes(2, [0, 0, 1, 1]), ...number(3, 2), ...bytes(4, ACROSS_THE_TILE)]),
+      ...["kind", "name"].flatMap((key) => text(3, key)),
+      ...["minor_road", name].flatMap((value) => bytes(4, text(1, value))),
+    ]),
+  );
 
 const MAX_ZOOM = 14;
 const GZIP = 2;
 
 /** A map in which every tile is that one. */
-export function streetMap({ layers = ["earth", "roads"], tileType = 1 } = {}) {
-  const tile = gzipSync(STREET_TILE);
+export function streetMap({ layers = ["earth", "roads"], tileType = 1, streetName } = {}) {
+  const tile = gzipSync(streetTile(streetName));
   const tileCount = (4 ** (MAX_ZOOM + 1) - 1) / 3;
   const sections = [
     gzipSync(Buffer.from([1, 0, tileCount, tile.length, 1].flatMap(varint))),

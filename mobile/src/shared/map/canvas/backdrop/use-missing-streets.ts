@@ -25,25 +25,25 @@ function missingFrom(map: MapRef, style: StyleSpecification, covered: number): M
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
   const { clientWidth, clientHeight } = map.getContainer();
-  const inView = (layers: string[], width = clientWidth) =>
+  const [width, height] = [clientWidth, clientHeight - covered];
+  const within = (layers: string[], left = 0, top = 0, right = width, bottom = height) =>
     map.queryRenderedFeatures(
       [
-        [0, 0],
-        [width, clientHeight - covered],
+        [left, top],
+        [right, bottom],
       ],
       { layers },
     );
-  const isEnough = ({ properties }: ReturnType<typeof inView>[number]) =>
+  const isEnough = ({ properties }: ReturnType<typeof within>[number]) =>
     properties.name || map.getZoom() < NAMES_ZOOM;
   // In a town, where there is most to look through, a strip of the view settles it.
-  if (inView(roads, STRIP_POINTS).some(isEnough)) return null;
-  const streets = inView(roads);
-  if (streets.length === 0) {
-    // In Copenhagen's own map, the gaps between the blocks are the streets.
-    if (inView(layersOf("buildings")).length > 0) return "names";
-    return map.loaded() ? "streets" : "map";
-  }
-  return streets.some(isEnough) ? null : "names";
+  if (within(roads, 0, 0, STRIP_POINTS).some(isEnough) || within(roads).some(isEnough)) return null;
+  // A road that only grazes a corner leaves the screen empty. In Copenhagen's own map, the gaps
+  // between the blocks are the streets.
+  const layers = [...roads, ...layersOf("buildings")];
+  const inTheMiddle = within(layers, width / 4, height / 4, width * 0.75, height * 0.75);
+  if (inTheMiddle.length > 0) return "names";
+  return map.loaded() ? "streets" : "map";
 }
 
 /** What the map in view lacks for telling where one is. The card covers so much of its bottom. */
