@@ -20,7 +20,8 @@ reads("price boards", [
   ["Hverdage\n20 kr/t\nWeekend\n10 kr/t", "12345 20kr; 678 10kr"],
   ["Betaling 8-18\n18-22: 5 kr/time", "12345 08-18 ?kr; 12345 18-22 5kr"],
   ["Lørdag 8-14: 10 kr/time\nMax 3 timer", "6 08-14 10kr; 180m"],
-  ["Betalingsparkering\nLørdag 8-14: 10 kr/t\nBetal med app", "6 08-14 10kr"],
+  ["Betalingsparkering\nMan-lør 8-14: 10 kr/t\nBetal med app", "123456 08-14 10kr"],
+  ["Betalingsparkering\nLørdag 8-14: 10 kr/t\nBetal med app", "6 08-14 10kr", "Lørdag 8-14"],
   ["20 kr/t 8-18\n5 kr/t 18-22\nMax 90 kr pr dag", "12345 08-18 20kr cap90; 12345 18-22 5kr cap90"],
   ["100 kr pr. døgn", "", "100 kr pr. døgn"],
   ["1. time 10 kr, 3. time 15 kr", "", "1. time 10 kr, 3. time 15 kr"],
@@ -80,7 +81,8 @@ reads("a name in the small print hides no terms", [
 
 reads("times that are added narrow nothing", [
   ["P-forbud inkl. weekend", "ban", "inkl. weekend"],
-  ["P-forbud hele døgnet, inkl. helligdage", "ban", "inkl. helligdage"],
+  ["P-forbud hele døgnet, inkl. helligdage", "ban"],
+  ["P-forbud 8-18, inkl. helligdage", "12345 08-18 ban", "inkl. helligdage"],
   ["Betaling hverdage inkl. lørdag 8-18", "123456 08-18 ?kr"],
   ["P-forbud søndag og juli", "ban", "søndag og juli"],
   ["2 timer 8-18 samt december", "12345 08-18 120m", "samt december"],

@@ -24,6 +24,7 @@ const MEASURED = [
 /** These are read more strictly than they are labelled, and must stay just as strict. */
 const STRICTER = new Map([
   ["Uvedkommende parkering forbudt", "ban"],
+  ["P\nPersonbiler\n2 timer\n8-18", "ban [motorcycle] noted; 12345 08-18 120m"],
   [
     "P-zone\n3 timer\nAlle dage 8-20\nKun i afmærkede båse",
     "08-20 180m +marked_bays; +marked_bays",

@@ -46,7 +46,11 @@ export function withoutBrackets(tokens: Token[], doubts: Doubts): Token[] {
       );
     }
     if (isOnlyDays(inside)) return inside;
-    if (inside.some(({ kind }) => kind === "unknown")) doubts.markUnread(group);
+    const has = (kind: Token["kind"]) => inside.some((token) => token.kind === kind);
+    // "8-18 (8-14 i juli)" may still be Saturday's hours.
+    const mixed = inside.some(isFigures) && !inside.every(isFigures) && !has("days");
+    if (has("unknown") || (mixed && isFigures(wordsOf(groups[at - 1]).at(-1))))
+      doubts.markUnread(group);
     if (!inside.every(isFigures)) return [BREAK, ...group.slice(1, -1), BREAK];
     const days = daysOfFigures(groups, at, doubts);
     return inside.map((hours) => (days === null ? unclear(hours) : ({ ...hours, days } as Token)));

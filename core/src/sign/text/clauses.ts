@@ -1,9 +1,20 @@
 import { VEHICLE_SIZES } from "../../model/driver.ts";
+import type { When } from "../../when/index.ts";
 import type { Duty } from "../duties.ts";
-import { pairUp } from "./pairing.ts";
+import { pairUp, phrasesOf } from "./pairing.ts";
 import { dutyPhrases } from "./duty-phrases.ts";
 import type { MarkUnread } from "./doubts.ts";
-import { isAboutTime, isBreak, isLineBreak, isWaiver, unclear } from "./token.ts";
+import {
+  areLimitAndPrice,
+  excepts,
+  isAboutTime,
+  isDuty,
+  isBreak,
+  isLineBreak,
+  isWaiver,
+  sparesVehicles,
+  unclear,
+} from "./token.ts";
 import type { Token, TokenOf } from "./token.ts";
 
 type DutyWord = TokenOf<"duty">;
@@ -14,6 +25,17 @@ export interface Clause {
   exceptions: TokenOf<"exception">[];
   times: Token[];
   hasUnreadTimes: boolean;
+}
+
+/** A clause, and what it comes to. */
+export interface Reading extends Clause {
+  terms: Duty;
+  schedule: When[];
+}
+
+export function holdsAtOtherTimes({ times }: Clause): boolean {
+  const words = times.filter(isAboutTime);
+  return words.length === 1 && words[0]!.kind === "other_times";
 }
 
 const emptyClause = (): Clause => ({
@@ -44,8 +66,8 @@ function joins({ duties }: Clause, tokens: Token[], index: number): boolean {
     isLineBreak(tokens[index - 1]) ||
     (isBreak(tokens[index - 1]) && isAboutTime(tokens[index + 2]));
   const stacked = listed && !hasOwnTimes && !followsOwnTimes(tokens, firstAt);
-  const shares = (other: DutyWord) => [other.aspect, duty.aspect].sort().join() === "limit,price";
-  if (!duties.every((other) => shares(other) || restates(other, duty))) return false;
+  if (!duties.every((other) => areLimitAndPrice(other, duty) || restates(other, duty)))
+    return false;
   if (!hasOwnTimes && duties.some((other) => restates(other, duty))) return true;
   return (
     tokens[index - (stacked ? 2 : 1)] === duties.at(-1) &&
@@ -53,17 +75,29 @@ function joins({ duties }: Clause, tokens: Token[], index: number): boolean {
   );
 }
 
-/** What follows an exception may restrict it, so neither is relied on: "elbiler undtaget 8-10". */
+/** Words beside an exception may restrict it, so neither is relied on: "elbiler undtaget 8-10". */
 function withoutQualifiedExceptions(words: Token[], markUnread: MarkUnread): Token[] {
   const tokens = [...words];
   const isTime = (token?: Token) => isAboutTime(token) && token?.kind !== "other_times";
-  words.forEach(({ kind }, index) => {
-    if (kind !== "exception") return;
-    let end = index + (isLineBreak(words[index + 1]) ? 2 : 1);
+  function setAside(start: number, end: number) {
+    markUnread(words.slice(start, end));
+    for (let at = start; at < end; at++) if (!isBreak(words[at])) tokens[at] = unclear(words[at]!);
+  }
+  words.forEach((word, index) => {
+    if (word.kind !== "exception") return;
+    // Only under a limit is "8-19 undtaget med licens" the usual way to write the duty's hours.
+    const duty = words.slice(0, index).findLast(({ kind }) => kind === "duty");
+    const usual = isDuty(duty, "limit") && words[index - 1]?.kind === "hours" && !excepts(word);
+    if (followsOwnTimes(words, index) && !usual)
+      setAside(words.slice(0, index).findLastIndex(isBreak) + 1, index + 1);
+
+    const [next = []] = phrasesOf(words.slice(index + 1));
+    const runsOn =
+      isLineBreak(words[index + 1]) || (isBreak(words[index + 1]) && next.every(isTime));
+    let end = index + (runsOn ? 2 : 1);
     if (words[end]?.kind !== "unknown" && !isTime(words[end])) return;
     while (isTime(words[end]) || isLineBreak(words[end])) end++;
-    markUnread(words.slice(index, end));
-    for (let at = index; at < end; at++) if (!isBreak(words[at])) tokens[at] = unclear(words[at]!);
+    setAside(index, end);
   });
   return tokens;
 }
@@ -107,6 +141,19 @@ export function readClauses(words: Token[], markUnread: MarkUnread): Clause[] {
   return [...byFirstDuty.values()];
 }
 
+/** Vehicles are let off only a single, plain duty: "kun elbiler, gælder ikke hybrid" admits none. */
+function fits(exception: TokenOf<"exception">, asked: DutyWord[], terms: Duty): boolean {
+  if (asked.length === 0) return false;
+  if (!exception.only && !sparesVehicles(exception.terms)) return true;
+  const aspect = exception.only ?? asked[0]!.aspect;
+  const plain = asked.every(
+    (it) => it.aspect === aspect && !it.terms.reservedFor && !it.terms.note,
+  );
+  // After other vehicles, "over 3500 kg" may describe them or add to them.
+  const namesOthers = terms.note || (sparesVehicles(terms) && terms.allowedSizes?.length !== 0);
+  return plain && !(exception.narrows && namesOthers);
+}
+
 /** What a clause asks of our vehicles. An exception that does not fit its duty is doubted. */
 export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread): Duty {
   const asked = duties.filter(
@@ -116,10 +163,7 @@ export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread):
   for (const exception of exceptions) {
     const { exemptFuels = [], allowedSizes = VEHICLE_SIZES, note } = exception.terms;
     const sizes = allowedSizes.filter((size) => terms.allowedSizes?.includes(size) ?? true);
-    const fits =
-      !exception.only ||
-      (!terms.reservedFor && !terms.note && asked.every(({ aspect }) => aspect === exception.only));
-    if (asked.length === 0 || !fits || (sizes.length === 0 && allowedSizes.length > 0)) {
+    if (!fits(exception, asked, terms) || (sizes.length === 0 && allowedSizes.length > 0)) {
       markUnread([exception]);
       continue;
     }

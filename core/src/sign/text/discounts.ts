@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from "../../time/instant.ts";
 import { timeLimit, type Duty } from "../duties.ts";
 import { phrasesAndBreaks } from "./pairing.ts";
-import { UNKNOWN, isAboutTime, isCharge, isLineBreak, reread } from "./token.ts";
+import { UNKNOWN, isAboutTime, isCharge, isDuty, isLineBreak, reread } from "./token.ts";
 import type { Token, TokenOf } from "./token.ts";
 
 type Charge = TokenOf<"duty">;
@@ -33,6 +33,12 @@ const takes = ({ terms }: Charge, { freeMinutes }: Duty) =>
     ? !terms.freeMinutes && freeMinutes <= DAY_MINUTES
     : !terms.dailyMaxDkk && !terms.priceUnknown;
 
+/** Between two sets of a price's times, a discount may be for one of them. */
+function partsTimes(phrases: Token[][], at: number): boolean {
+  const above = phrases.slice(Math.max(0, at - 2), at + 1).flat();
+  return above.some(isAboutTime) && (phrases[at + 2]?.every(isAboutTime) ?? false);
+}
+
 /** Gives each free period and daily maximum to the price that it belongs to. */
 export function applyDiscounts(words: Token[]): Token[] {
   const tokens = words.map((word) => ({ ...word }));
@@ -46,9 +52,18 @@ export function applyDiscounts(words: Token[]): Token[] {
 
   function ownersOf(discount: Token, phrase: Token[], startsLine: boolean): Charge[] {
     if (phrase.some(isPrice)) return [latest!];
-    if (phrase.some(isAboutTime)) return [];
-    if (prices.length === 1 || (startsLine && caps.length === 1 && discount === caps[0]))
-      return prices;
+    const above = tokens.slice(0, tokens.indexOf(discount)).findLast(({ kind }) => kind === "duty");
+    // Under "kun elbiler", it may be theirs alone.
+    if (phrase.some(isAboutTime) || isDuty(above, "ban") || isDuty(above, "other")) return [];
+    const amongRows = prices[0]!.from < discount.from && discount.from < prices.at(-1)!.from;
+    const capsAll = startsLine && caps.length === 1 && discount === caps[0] && !amongRows;
+    // In "betaling hverdage, 1 time gratis / lørdag 10 kr/t", the only figure is another row's.
+    const isAnothers =
+      isCharge(above) &&
+      above !== prices[0] &&
+      tokens.slice(tokens.indexOf(discount)).some(isAboutTime);
+    if (prices.length === 1 && isAnothers) return [];
+    if (prices.length === 1 || capsAll) return prices;
     return latest && (!startsLine || discount.kind === "daily_max") ? [latest] : [];
   }
 
@@ -61,7 +76,11 @@ export function applyDiscounts(words: Token[]): Token[] {
         return token;
       }
       const owners = ownersOf(token, phrase, at === 0 || isLineBreak(phrases[at - 1]![0]));
-      if (owners.length === 0 || !owners.every((owner) => takes(owner, discount)))
+      if (
+        owners.length === 0 ||
+        partsTimes(phrases, at) ||
+        !owners.every((owner) => takes(owner, discount))
+      )
         return reread(token, UNKNOWN);
       for (const owner of owners) owner.terms = { ...owner.terms, ...discount };
       return [];

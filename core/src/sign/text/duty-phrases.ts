@@ -1,7 +1,14 @@
 import type { MarkUnread } from "./doubts.ts";
 import { carryHeadings, joinHeadings, opensNextDuty } from "./headings.ts";
 import { cutBefore, phrasesOf } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, namesDays, type Token } from "./token.ts";
+import {
+  isAboutTime,
+  isLineBreak,
+  isOnlyDays,
+  meansAlways,
+  namesDays,
+  type Token,
+} from "./token.ts";
 
 /** "man-fre 2 timer 8-18" says the same as "2 timer man-fre 8-18". */
 function dutyBeforeDays(phrase: Token[]): Token[] {
@@ -43,6 +50,36 @@ function strayDuty(phrase: Token[]): Token[] {
   return last && encloses && last.aspect === before!.aspect && last.aspect !== "ban" ? [last] : [];
 }
 
+/** In "20 kr/time / weekend / 10 kr/time", the days may head the last duty. */
+function isStrayHeading(phrase: Token[], index: number, phrases: Token[][]): boolean {
+  const isTimes = (other?: Token[]) => other?.every(isAboutTime) ?? false;
+  const above = phrases.slice(0, index).findLast((other) => !isTimes(other)) ?? [];
+  const [first, last, ...more] = [...above, ...(phrases[index + 1] ?? [])];
+  if (first?.kind !== "duty" || last?.kind !== "duty" || more.length > 0) return false;
+  const rivals = first.aspect === last.aspect && first.aspect !== "ban";
+  const loneDays =
+    phrases[index - 1] === above &&
+    phrase.every(({ kind }) => kind === "days") &&
+    !meansAlways(phrase);
+  return (
+    (rivals || loneDays) &&
+    !(rivals && first.vague) &&
+    isTimes(phrase) &&
+    !isTimes(phrases[index + 2])
+  );
+}
+
+/** Under another duty, all the hours of "7-9, 15-18 P-forbud" may be their own line's. */
+function strayOpening(line: Token[]): Token[] {
+  const phrases = phrasesOf(line);
+  const at = phrases.findIndex((phrase) => !phrase.every(isAboutTime));
+  if (at < 1) return [];
+  const [opening, own] = [phrases.slice(0, at), phrases[at]!];
+  const kindsOf = (phrase: Token[]) => phrase.map(({ kind }) => kind).join();
+  const listed = kindsOf(own).startsWith(kindsOf(opening.at(-1)!));
+  return listed || !phrases.slice(at).flat().some(isAboutTime) ? opening.flat() : [];
+}
+
 /** Alone between two duties that have no times, "øvrig tid" may be either's. */
 function isStrayOtherTimes(phrase: Token[], index: number, phrases: Token[][]): boolean {
   const untimed = (other?: Token[]) => other?.every(({ kind }) => kind === "duty") ?? false;
@@ -56,6 +93,8 @@ export function dutyPhrases(tokens: Token[], markUnread: MarkUnread): Token[][] 
   const phrases = carryHeadings(joinHeadings(lines), markUnread).map(dutyBeforeDays);
   const strays = phrases.filter(isStrayOtherTimes);
   markUnread([...phrases.flatMap(strayDays), ...phrases.flatMap(strayDuty)]);
-  markUnread([...strays.flat(), ...closingDays(phrases)]);
+  markUnread([...strays.flat(), ...closingDays(phrases), ...phrases.filter(isStrayHeading).flat()]);
+  const firstDuty = tokens.findIndex(({ kind }) => kind === "duty");
+  markUnread(cutBefore(tokens.slice(firstDuty), isLineBreak).flatMap(strayOpening));
   return phrases.filter((phrase) => !strays.includes(phrase));
 }

@@ -8,10 +8,11 @@ import { applyDiscounts } from "./discounts.ts";
 import { doubtsAbout, type MarkUnread, type SignAnswers } from "./doubts.ts";
 import { withoutHalfRead } from "./half-read.ts";
 import { joinPriceSteps } from "./price-steps.ts";
-import { withoutRepeats } from "./repeats.ts";
-import { takeRiders, withRiders } from "./riders.ts";
+import { withoutNotices, withoutRepeats } from "./repeats.ts";
+import { isRider, withRiders, withoutLocalRiders } from "./riders.ts";
+import { withoutUnclearScope } from "./scope.ts";
 import { isFewDays } from "./seasons.ts";
-import { isBreak, isCharge, isDuty, type Token } from "./token.ts";
+import { isBreak, isCharge, isDuty, sparesVehicles, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -43,6 +44,11 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
     Clause,
     ...Clause[],
   ];
+  // Under a ban, "personbiler" names those that may not park.
+  const [first] = tokens;
+  const admits = first?.kind === "duty" && first.terms.note && sparesVehicles(first.terms);
+  if (admits && terms.noParking && !terms.reservedFor && !sparesVehicles(terms))
+    markUnread([first]);
   // "Parkering forbudt for lastbiler" repeats a ban, and says whom it is for.
   const wording = (duty: Duty) => JSON.stringify({ ...ruleContent(duty), allowedSizes: null });
   const repeated = written.some(({ duties }) =>
@@ -86,22 +92,22 @@ export function readText(text: string, { duty, answers }: SignOptions = {}) {
     markUnread(left.filter(({ kind }) => kind === "unknown"));
     return left;
   };
+  const through = (steps: ((tokens: Token[]) => Token[])[], first: Token[]) =>
+    steps.reduce((before, step) => settled(step(before)), first);
   const tooLong: Token[] = [{ kind: "unknown", timeLike: true, from: 0, to: text.length }];
   const found = text.length > MAX_SIGN_LENGTH ? tooLong : tokenise(text);
   const words = settled(withoutBrackets(settled(found), doubts));
-  const { riders, rest } = takeRiders(words);
-  const tokens = [joinPriceSteps, withoutRepeats, applyDiscounts].reduce(
-    (before, step) => settled(step(before)),
-    settled(rest),
-  );
+  const scoped = through([withoutLocalRiders, withoutUnclearScope, withoutRepeats], words);
+  const rest = scoped.filter((token) => !isRider(token));
+  const tokens = through([joinPriceSteps, withoutNotices, applyDiscounts], settled(rest));
   const clauses = duty ? clausesUnder(duty, tokens, markUnread) : readClauses(tokens, markUnread);
-  const stated = rulesOf(clauses, doubts);
+  const stated = rulesOf(clauses, words, doubts);
 
   const saysFree = tokens.some((token) => isDuty(token, "price") && !isCharge(token));
   const onlyFree = saysFree && stated.length === 0 && !found.some(doubts.isUnread);
   const rules = withRiders(
     onlyFree ? [ruleContent({ pricePerHourDkk: 0 })] : stated,
-    riders,
+    scoped.filter(isRider),
     doubts,
   );
   const unread = doubts

@@ -10,8 +10,8 @@ const saysTheSame = (a: Token, b?: Token) =>
   a.topic === b.topic &&
   JSON.stringify(a.terms) === JSON.stringify(b.terms);
 
-/** "Betalingsparkering" above a price list, and "Betal i automaten" under it. */
-function paymentNotices(tokens: Token[]): Token[] {
+/** Drops "Betalingsparkering" above a price list, and "Betal i automaten" under it. */
+export function withoutNotices(tokens: Token[]): Token[] {
   const phrases = phrasesOf(tokens);
   const firstCharge = phrases.findIndex((phrase) => phrase.some(isCharge));
   const lastTimed = phrases.findLastIndex((phrase) => phrase.some(isAboutTime));
@@ -22,18 +22,25 @@ function paymentNotices(tokens: Token[]): Token[] {
     const awaited = phrases[at - 1]?.at(-1)?.kind === "other_times";
     return phrase.every(isVague) && !awaited && (heads || (at > firstCharge && at > lastTimed));
   };
-  return phrases.filter(isNotice).flat();
+  const notices = phrases.filter(isNotice).flat();
+  return tokens.filter((token) => !notices.includes(token));
 }
 
 /**
- * Drops a duty that only announces or repeats another: "Parkering forbudt / No parking 7-9". With
- * no times of its own, it would otherwise hold always.
+ * Drops a duty that the next one repeats: "Parkering forbudt / No parking / 7-9". With no times of
+ * its own, it would otherwise hold always. A phrase that says more than the duty is no repeat.
  */
 export function withoutRepeats(tokens: Token[]): Token[] {
-  const dropped = new Set(paymentNotices(tokens));
-  const words = tokens.filter((token) => !isBreak(token) && !dropped.has(token));
-  words.forEach((word, at) => {
-    if (saysTheSame(word, words[at + 1]) && !isAboutTime(words[at - 1])) dropped.add(word);
-  });
-  return tokens.filter((token) => !dropped.has(token));
+  const words = tokens.filter((token) => !isBreak(token));
+  const saysMore = (word: Token) => {
+    const at = tokens.indexOf(word);
+    return isBreak(tokens[at - 1]) && at + 1 < tokens.length && !isBreak(tokens[at + 1]);
+  };
+  const repeated = words.filter(
+    (word, at) =>
+      saysTheSame(word, words[at + 1]) &&
+      !isAboutTime(words[at - 1]) &&
+      (isVague(word) || !saysMore(words[at + 1]!)),
+  );
+  return tokens.filter((token) => !repeated.includes(token));
 }

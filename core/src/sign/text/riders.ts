@@ -5,14 +5,16 @@ import { statesFee } from "../../timeline/terms.ts";
 import { holdsAlways, overlaps } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { phrasesAndBreaks } from "./pairing.ts";
-import { UNKNOWN, isAboutTime, reread, statesTerms } from "./token.ts";
+import { BRIEF_STOP } from "./sense.ts";
+import { UNKNOWN, isAboutTime, reread, sparesVehicles, statesTerms } from "./token.ts";
 import type { AsideTopic, Token, TokenOf } from "./token.ts";
 
 type Rider = TokenOf<"condition" | "aside">;
+export type RiderName = AsideTopic | Condition;
 
-const isRider = (token: Token): token is Rider =>
+export const isRider = (token: Token): token is Rider =>
   token.kind === "condition" || token.kind === "aside";
-const nameOf = (rider: Rider) => (rider.kind === "aside" ? rider.topic : rider.condition);
+export const nameOf = (rider: Rider) => (rider.kind === "aside" ? rider.topic : rider.condition);
 
 /** "P-skive påkrævet hele døgnet" gives the limit's own hours, if the sign has no others. */
 const isDiscAllDay = ([first, ...times]: Token[]) =>
@@ -22,24 +24,19 @@ const isDiscAllDay = ([first, ...times]: Token[]) =>
 
 const isBareTimes = (phrase: Token[] = []) => phrase.some(isAboutTime) && !phrase.some(statesTerms);
 
-/** Takes out the riders, but for those that have times of their own or qualify an exception. */
-export function takeRiders(tokens: Token[]) {
-  const riders: Rider[] = [];
+/** A rider with times of its own, or one that qualifies an exception, is not for the whole sign. */
+export function withoutLocalRiders(tokens: Token[]): Token[] {
   const hasOneTime = tokens.filter(isAboutTime).length === 1;
-  const rest = phrasesAndBreaks(tokens).flatMap((phrase, index, phrases) => {
-    // Below the terms, times under a shop's name or a phone number may be its opening hours.
+  return phrasesAndBreaks(tokens).flatMap((phrase, index, phrases) => {
+    // Times under a shop's name or a phone number may be its opening hours.
     const headsTimes =
       phrase.every((token) => token.kind === "aside" && token.topic === "small_print") &&
-      isBareTimes(phrases[index + 2]) &&
-      phrases.slice(0, index).flat().some(statesTerms);
+      isBareTimes(phrases[index + 2]);
     const ownsTimes = headsTimes || (isBareTimes(phrase) && !(hasOneTime && isDiscAllDay(phrase)));
-    return phrase.flatMap((token, at): Token | Token[] => {
-      if (!isRider(token)) return token;
+    return phrase.map((token, at) => {
+      if (!isRider(token) || ["arrow", "reason", "prices"].includes(nameOf(token))) return token;
       const qualifies = phrase[at - 1]?.kind === "exception";
-      if (["arrow", "reason", "prices"].includes(nameOf(token)) || !(ownsTimes || qualifies)) {
-        riders.push(token);
-        return [];
-      }
+      if (!ownsTimes && !qualifies) return token;
       if (qualifies || token.kind === "aside" || token.condition === "charging")
         return reread(token, UNKNOWN);
       return reread(token, {
@@ -49,11 +46,12 @@ export function takeRiders(tokens: Token[]) {
       });
     });
   });
-  return { riders, rest };
 }
 
 const isPlainBan = (rule: RuleContent) => rule.noParking && !rule.reservedFor;
 const anyRule = (rules: RuleContent[]) => rules.length > 0;
+const asksSomething = (rules: RuleContent[]) =>
+  rules.some((rule) => rule.pricePerHourDkk !== 0 || rule.conditions?.length);
 const leavesRoom = (rules: RuleContent[]) =>
   !rules.some((rule) => isPlainBan(rule) && holdsAlways(rule));
 
@@ -65,12 +63,14 @@ const bindsEveryone = (rules: RuleContent[]) =>
   );
 
 /** The rules beside which a rider makes sense. Without them, it hints at terms that were not read. */
-const FITS: Partial<Record<AsideTopic | Condition, (rules: RuleContent[]) => boolean>> = {
+const FITS: Partial<Record<RiderName, (rules: RuleContent[]) => boolean>> = {
   disc: (rules) => rules.some((rule) => rule.maxMinutes || rule.freeMinutes),
-  drop_off: (rules) => rules.some((rule) => rule.maxMinutes),
-  fine: anyRule,
+  drop_off: (rules) => rules.some(({ maxMinutes }) => maxMinutes && maxMinutes <= BRIEF_STOP),
+  fine: asksSomething,
   towing: (rules) => rules.some((rule) => rule.noParking),
-  private: anyRule,
+  // "Gratis parkering →" may point the way.
+  arrow: (rules) => rules.every((rule) => rule.pricePerHourDkk !== 0),
+  private: asksSomething,
   camera: anyRule,
   pay_code: (rules) => rules.some(statesFee),
   prices: (rules) => rules.some(statesFee),
@@ -101,16 +101,19 @@ function withConditions(rules: RuleContent[], conditions: Condition[]): RuleCont
 }
 
 export function withRiders(rules: RuleContent[], riders: Rider[], doubts: Doubts): RuleContent[] {
-  const names = [...new Set(riders.map(nameOf))].filter((name) => FITS[name]?.(rules) ?? true);
+  const named = [...new Set(riders.map(nameOf))];
+  const conditions = CONDITIONS.filter((name) => named.includes(name) && FITS[name]!(rules));
+  // A fine or a camera may be there for a condition alone.
+  const whole = withConditions(rules, conditions);
+  const names = named.filter((name) => FITS[name]?.(whole) ?? true);
   doubts.markUnread(riders.filter((rider) => !names.includes(nameOf(rider))));
+  if (leavesRoom(rules.filter((rule) => !sparesVehicles(rule))))
+    doubts.markUnread(riders.filter((rider) => rider.kind === "aside" && rider.standing));
   // Arrows that differ give each side of the pole its own rules.
   const arrows = riders.filter((rider) => nameOf(rider) === "arrow");
   if (new Set(arrows.map((arrow) => doubts.textOf([arrow]))).size > 1) doubts.markUnread(arrows);
 
   const withDisc = (rule: RuleContent) =>
     rule.freeMinutes && names.includes("disc") ? { ...rule, discRequired: true } : rule;
-  return withConditions(
-    rules.map(withDisc),
-    CONDITIONS.filter((name) => names.includes(name)),
-  );
+  return whole.map(withDisc);
 }

@@ -2,7 +2,8 @@ import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue
 import { always, clockTimesOf, windowsOverlap, type When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
-import { isAboutTime, isOnlyDays, type Token, type TokenOf } from "./token.ts";
+import { isAboutTime, isBreak, isLineBreak, isOnlyDays, meansAlways } from "./token.ts";
+import type { Token, TokenOf } from "./token.ts";
 
 type Hours = TokenOf<"hours">;
 
@@ -15,6 +16,18 @@ function listsWeekendFirst(head: Token[]): boolean {
   const [first, ...rest] = head.filter((token) => token.kind === "days");
   const namesWorkdays = rest.some(({ days }) => days.filter((day) => day <= 5).length > 1);
   return namesWorkdays && first!.days.every((day) => day > 5);
+}
+
+/** In "hverdage, lørdag 8-14", the hours may be Saturday's alone. "Man, ons 8-10" is a list. */
+function daysStandApart({ head, body, bodyFirst }: Pair, words: Token[]): boolean {
+  const next = (token: Token) => words[words.indexOf(token) + 1];
+  const last = head.at(-1);
+  if (bodyFirst || !last || next(last)?.kind !== "hours" || meansAlways([last])) return false;
+  const endsItem = (token: Token) =>
+    token.kind === "days" && token.days.length > 1
+      ? isBreak(next(token))
+      : isLineBreak(next(token));
+  return head.some(endsItem) && !meansAlways(hoursIn(body));
 }
 
 /** In "7-9, lørdag", the hours may be the weekdays' and Saturday meant in full. */
@@ -39,8 +52,9 @@ function timesOfPair(pair: Pair, unnamed: RuleDay[], perhapsRed: Hours[], doubts
   const { head, body, bodyFirst } = pair;
   const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
   const hours = hoursIn(body);
-  // In "8-18 10-14 søndag", the first hours may be the weekdays' or Sunday's.
-  if (hours.length === 0 || (bodyFirst && hours.length > 1 && named.every((day) => day > 5))) {
+  // In "7-9 10-14 søndag" and "15-18 14-18 fredag", the first hours may be the weekdays'.
+  const differs = (each: Hours) => named.every((day) => day > 5) || windowsOverlap(each, hours[0]!);
+  if (hours.length === 0 || (bodyFirst && hours.slice(1).some(differs))) {
     doubts.markUnread([...head, ...body]);
     return [];
   }
@@ -78,7 +92,11 @@ function statedTimes(tokens: Token[], unnamed: RuleDay[], doubts: Doubts): When[
     }
     const pairs = pairUp(joinDayLists(phrasesOf(group)), ({ kind }) => kind === "days");
     return pairs.flatMap((pair) => {
-      if (listsWeekendFirst(pair.head) || weekendStandsApart(pair, group))
+      if (
+        listsWeekendFirst(pair.head) ||
+        weekendStandsApart(pair, group) ||
+        daysStandApart(pair, group)
+      )
         doubts.markUnread(pair.head);
       const perhapsRed = at === groups.length - 1 ? mayBeRed(pair, at > 0) : [];
       return timesOfPair(pair, unnamed, perhapsRed, doubts);

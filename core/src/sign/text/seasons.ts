@@ -1,9 +1,9 @@
 import { addDays, inLeapYear } from "../../time/date-text.ts";
 import type { When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
-import { cutBefore, phrasesAndBreaks } from "./pairing.ts";
+import { cutBefore, phrasesAndBreaks, phrasesOf } from "./pairing.ts";
 import { readWeek } from "./schedule.ts";
-import { isAboutTime, type Token } from "./token.ts";
+import { exceptsTimes, isAboutTime, meansAlways, type Token } from "./token.ts";
 
 const isDates = (token?: Token) => token?.kind === "dates";
 const has = (tokens: Token[], kind: Token["kind"]) => tokens.some((it) => it.kind === kind);
@@ -18,6 +18,13 @@ export function isFewDays(token: Token): boolean {
     : [validFrom, validUntil];
   return first! <= last! && last! < addDays(first!, 6);
 }
+
+/** The "lørdag" of "lørdag 5. juni" tells no more than the date. */
+const namesDate = (token: Token, next?: Token) =>
+  token.kind === "days" &&
+  token.days.filter((day) => day <= 7).length === 1 &&
+  next !== undefined &&
+  isFewDays(next);
 
 /** Dates are for the times in their own phrase and, if they lead it, for those that follow. */
 function sectionsOf(tokens: Token[]): Token[][] {
@@ -37,12 +44,24 @@ function sectionsOf(tokens: Token[]): Token[][] {
 
 /** In "undtagen søndag, 10-12" and "undtagen lørdag, søndag", the exception may go on. */
 function mayContinueException(tokens: Token[]): boolean {
-  const at = tokens.findLastIndex(
-    (token) => token.kind === "days_off" || (token.kind === "dates" && token.excepted),
-  );
+  const at = tokens.findLastIndex(exceptsTimes);
   if (at === -1) return false;
   const [before, after] = [tokens.slice(0, at), tokens.slice(at + 1)];
   return after.some(isAboutTime) && !(has(before, "hours") && has(after, "hours"));
+}
+
+/**
+ * Dates or days off that share a phrase with some of the times may not be for the rest:
+ * "8-18, i juli alle dage", "8-18 og søndag 10-14 i december", "7-9, 15-18 undtagen fredag".
+ */
+function mayBeForPart(section: Token[]): boolean {
+  const at = section.findLastIndex((token) => isDates(token) || exceptsTimes(token));
+  const phrase = phrasesOf(section).find((each) => each.includes(section[at]!));
+  if (!phrase) return false;
+  const above = section.slice(0, section.indexOf(phrase[0]!));
+  const hasOwn = has(phrase, "hours") || has(phrase, "days");
+  const kinds = phrase.slice(0, phrase.indexOf(section[at]!)).map(({ kind }) => kind);
+  return (hasOwn && has(above, "hours")) || /hours(?: days)+ hours/.test(kinds.join(" "));
 }
 
 /** All the times of one duty. */
@@ -54,15 +73,17 @@ export function readSchedule(tokens: Token[], doubts: Doubts): When[] {
   const namesWeek = tokens.some(isWeekly);
   return sectionsOf(tokens).flatMap((section) => {
     const dates = section.filter((token) => token.kind === "dates");
-    if (dates.length > 1 || (namesWeek && !section.some(isWeekly))) {
+    const dated = dates.some(isFewDays);
+    const weekly = section.filter(
+      (token, at) => !isDates(token) && !namesDate(token, section[at + 1]),
+    );
+    // "Søndage, 24. december" is not only a Christmas Eve that falls on a Sunday.
+    const addsDays = dated && weekly.some((it) => it.kind === "days" && !meansAlways([it]));
+    if (dates.length > 1 || addsDays || (namesWeek && !section.some(isWeekly))) {
       doubts.markUnread(section);
       return [];
     }
-    const week = readWeek(
-      section.filter((token) => !isDates(token)),
-      doubts,
-      dates.some(isFewDays),
-    );
-    return week.map((when) => ({ ...when, ...dates[0]?.dates }));
+    if (mayBeForPart(section)) doubts.markUnread(section);
+    return readWeek(weekly, doubts, dated).map((when) => ({ ...when, ...dates[0]?.dates }));
   });
 }

@@ -1,4 +1,6 @@
-import type { Condition, RuleDay } from "../../model/catalogue.ts";
+import { RULE_DAYS, type Condition, type RuleDay } from "../../model/catalogue.ts";
+import { VEHICLE_SIZES } from "../../model/driver.ts";
+import { DAY_MINUTES } from "../../time/instant.ts";
 import type { Dates, RuleWindow } from "../../when/index.ts";
 import type { Duty } from "../duties.ts";
 
@@ -25,6 +27,8 @@ export type AsideTopic =
 /** What a duty's words say that its terms do not. */
 export type DutyTopic = "no_stopping" | "loading" | "loading_only" | "camping";
 
+type FillerSense = "and" | "including" | "parking" | "allowed" | "all_year" | "divider" | "colon";
+
 interface Hours extends RuleWindow {
   /** Set once brackets, or the lack of them, have told the days. */
   days?: RuleDay[];
@@ -36,10 +40,15 @@ interface Hours extends RuleWindow {
 export type WordMeaning =
   /** Empty terms waive the aspect ("gratis"). A vague duty lacks its figure ("betaling"). */
   | { kind: "duty"; aspect: Aspect; terms: Duty; vague?: boolean; topic?: DutyTopic }
-  /** Lets some vehicles off a duty. Some wordings are clear under only one kind of duty. */
-  | { kind: "exception"; terms: Duty; only?: Aspect }
-  | { kind: "condition"; condition: Condition }
-  | { kind: "aside"; topic: AsideTopic }
+  /**
+   * Lets some vehicles off a duty, or `narrows` it by naming those that it binds. Some wordings are
+   * clear under only one kind of duty.
+   */
+  | { kind: "exception"; terms: Duty; only?: Aspect; narrows?: boolean }
+  /** An `exclusive` one says that nobody else may park. */
+  | { kind: "condition"; condition: Condition; exclusive?: boolean }
+  /** A `standing` one, such as a fire lane, leaves no hour in which to park. */
+  | { kind: "aside"; topic: AsideTopic; standing?: boolean }
   | { kind: "free_period"; minutes: number }
   /** Minutes of the stay that have a price of their own. "Derefter" has neither end. */
   | { kind: "stage"; after: number | null; until: number | null }
@@ -52,7 +61,7 @@ export type WordMeaning =
   | { kind: "other_times" | "open" | "close" }
   | { kind: "break"; lineBreak: boolean }
   /** Some fillers do mean something where they stand beside times. */
-  | { kind: "filler"; sense?: "and" | "including" | "parking" | "allowed" }
+  | { kind: "filler"; sense?: FillerSense }
   /** A `familiar` word is known, and only its part in the sign is not. */
   | { kind: "unknown"; timeLike?: boolean; familiar?: boolean };
 
@@ -78,6 +87,7 @@ export const isAboutTime = isOneOf("hours", "days", "days_off", "dates", "other_
 export const namesDays = isOneOf("days", "dates");
 /** A duty, or a part of a tariff that will become one. */
 export const statesTerms = isOneOf("duty", "free_period", "stage", "amount");
+export const isDiscount = isOneOf("free_period", "daily_max");
 export const isBreak = isOneOf("break");
 
 export const isLineBreak = (token?: Token) => token?.kind === "break" && token.lineBreak;
@@ -86,10 +96,33 @@ export const isOnlyDays = (tokens: Token[]) => tokens.every(namesDays);
 export const isDuty = (word: WordMeaning | undefined, aspect: Aspect) =>
   word?.kind === "duty" && word.aspect === aspect;
 
+export const areLimitAndPrice = (a?: Token, b?: Token) =>
+  a?.kind === "duty" && b?.kind === "duty" && [a.aspect, b.aspect].sort().join() === "limit,price";
+
 export const isWaiver = ({ terms }: { terms: Duty }) => Object.keys(terms).length === 0;
 
 export const isCharge = (word: WordMeaning | undefined) =>
   word?.kind === "duty" && word.aspect === "price" && !isWaiver(word);
+
+export const sparesVehicles = ({ exemptFuels = [], allowedSizes = [...VEHICLE_SIZES] }: Duty) =>
+  exemptFuels.length > 0 || allowedSizes.length < VEHICLE_SIZES.length;
+
+export const exceptsTimes = (word: WordMeaning) =>
+  word.kind === "days_off" || (word.kind === "dates" && Boolean(word.excepted));
+
+/** Leaves out some days or some of our vehicles. An exception that is only a note does neither. */
+export const excepts = (word: WordMeaning) =>
+  exceptsTimes(word) || (word.kind === "exception" && sparesVehicles(word.terms));
+
+/** "Alle dage 0-24" or "hele døgnet", but not a bare "0-24", which is Monday to Friday. */
+export function meansAlways(times: Token[]): boolean {
+  const isEveryDay = (it: Token) =>
+    it.kind === "days"
+      ? it.days.length === RULE_DAYS.length
+      : it.kind === "hours" && it.roundTheClock;
+  const isAllDay = (it: Token) => it.kind === "hours" && it.end - it.start === DAY_MINUTES;
+  return times.some(isEveryDay) && times.every((it) => isEveryDay(it) || isAllDay(it));
+}
 
 /** A known word that cannot be relied on where it stands. */
 export const unclear = (token: Token) =>

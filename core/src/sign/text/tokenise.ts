@@ -5,6 +5,7 @@ import { CONDITION_WORDS } from "./words/conditions.ts";
 import { DATE_WORDS } from "./words/dates.ts";
 import { DUTY_WORDS } from "./words/duties.ts";
 import { PRICE_WORDS } from "./words/prices.ts";
+import { MONEY } from "./words/quantities.ts";
 import { TIME_WORDS } from "./words/times.ts";
 import { VEHICLE_WORDS } from "./words/vehicles.ts";
 import { mark, wording } from "./words/wording.ts";
@@ -15,8 +16,13 @@ const WORDINGS = [
     kind: "aside",
     topic: "arrow",
   }),
-  mark(/:\n|[ :/"'*=-]/y, { kind: "filler" }),
-  mark(/[&+]/y, { kind: "filler", sense: "and" }),
+  mark(/(?<= )\/(?= )/y, { kind: "break", lineBreak: false }),
+  mark(/[ "']/y, { kind: "filler" }),
+  mark(/:\n|[:=]/y, { kind: "filler", sense: "colon" }),
+  mark(/[/*-]/y, { kind: "filler", sense: "divider" }),
+  // A surcharge is neither another price nor a maximum.
+  wording(String.raw`\+ ?(?:${MONEY}|gebyr)`, UNKNOWN),
+  mark(/(?:[&+]|(?:og|samt|and)(?![a-zæøåé]))\n?/y, { kind: "filler", sense: "and" }),
   // ".5 time" is not five hours.
   mark(/(?<!\S)[.,]\d+/y, UNKNOWN),
   mark(/\n/y, { kind: "break", lineBreak: true }),
@@ -32,10 +38,10 @@ const WORDINGS = [
   ...ASIDE_WORDS,
   // A line that ends in a preposition goes on in the next.
   wording(String.raw`(?:i tidsrummet|på|om|i|on)\n?`, { kind: "filler" }),
-  wording("(?:p-|parkerings)?zone|restriktion|gælder(?: kun)?|gældende|applies|hele året|her", {
+  wording("(?:p-|parkerings)?zone|restriktion|gælder(?: kun)?|gældende|applies|her", {
     kind: "filler",
   }),
-  wording("og|samt|and", { kind: "filler", sense: "and" }),
+  wording("hele året|året rundt|all year", { kind: "filler", sense: "all_year" }),
   wording(String.raw`in[kc]l\.?|inklusive?|including`, { kind: "filler", sense: "including" }),
   wording(
     "(?:park(?:er)?ing )?(?:er |is )?(?:tilladt|allowed|permitted)|(?:må (?:du|der)|(?:du|der) må) (?:holde|parkere)s?|you may park",
@@ -45,7 +51,8 @@ const WORDINGS = [
     },
   ),
   wording(
-    "(?:p-|parkerings)(?:plads|hus|kælder)|(?:offentlig |pendler|langtids)?park(?:er)?ing|p",
+    "(?:p-|parkerings)(?:plads|hus|kælder)|samkørselsplads|park[eé]r (?:og|&) rejs|" +
+      "(?:offentlig |pendler|langtids)?park(?:er)?ing|p",
     {
       kind: "filler",
       sense: "parking",

@@ -1,7 +1,7 @@
 import type { AsideTopic } from "../token.ts";
 import { SHOP } from "./groups.ts";
 import { PAY_APPS } from "./prices.ts";
-import { MONEY } from "./quantities.ts";
+import { MONEY, THEREAFTER } from "./quantities.ts";
 import { AT_PHRASE_END, BESIDE, NAME, mentioned, wording } from "./wording.ts";
 
 const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
@@ -20,6 +20,10 @@ const LEADS_TO =
 const FINE = "kontrol(?:afgift|gebyr)|bøde|(?:control|penalty) (?:fee|charge)|(?:parking )?fine";
 const FINE_SUM = String.raw`(?:(?: på| of|:)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?)?`;
 
+const alone = (source: string) => String.raw`(?<=^|\n)(?:${source})(?=\n|$)`;
+const OPERATOR =
+  "(?:q-? park|apcoa|euro park|one park|park zone|city parkeringsservice)(?: parking)?(?: a/s)?";
+
 const PAY_CODE = String.raw`(?:(?:område|zone|p-)(?:kode|nr\.?|nummer)|(?:area|zone) code)`;
 
 const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|due to)`;
@@ -31,22 +35,27 @@ const SPOTS =
   "port(?:en)?|(?:ind|ud)kørse?l(?:en)?|garage(?:n|rne)?|indgang(?:en)?|vendeplads(?:en)?|" +
   "rabat(?:ten)?|fortov(?:et)?|græs(?:set|areal(?:et|er(?:ne)?)?|plænen)?|gården|kørebanen|vejen|området|pladsen|" +
   "kantsten(?:en)?|cykelsti(?:en)?|container(?:en|ne)|rampen|bygningen|facaden|kajen|stranden|" +
-  "(?:begge sider|denne side)(?: af vejen)?";
-const WAYS =
-  "(?:brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)|nødudgang|" +
-  "vendeplads|(?:ind- og ud|ind|ud)kørsel|fire lane";
+  "denne side(?: af vejen)?";
+const RESCUE_WAYS =
+  "(?:brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)|nødudgang|fire lane";
+const WAYS = "vendeplads|(?:ind- og ud|ind|ud)kørsel";
 
 /** Words that set no terms of their own. */
 export const ASIDE_WORDS = [
   aside("disc", `${mentioned(DISC)}${ON_ARRIVAL}|tidsbegræns(?:et|ning)|korttids-?parkering`),
   aside(
+    "disc",
+    `(?:ved )?(?:manglende p-skive|(?:tids)?overskridelse(?: af (?:tiden|tidsbegrænsningen))?)(?=:? (?:${LEADS_TO} )?(?:${FINE}))`,
+  ),
+  aside(
     "fine",
-    `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|${FINE})${FINE_SUM}(?: (?:${BREACH}))?`,
+    `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|` +
+      `(?:(?:${THEREAFTER}|(?<=(?:skive|overskridelse|tiden|begrænsningen):? )${LEADS_TO}) )?(?:${FINE}))${FINE_SUM}(?: (?:${BREACH}))?`,
   ),
   aside(
     "private",
     "privat (?:(?:parkerings)?(?:område|areal)|grund|ejendom|(?:fælles)?vej|(?:p-|parkerings)plads|parkering(?! forbudt))|" +
-      "private (?:property|land|area|parking|car park)",
+      `private (?:property|land|area|parking|car park)|${alone(`privat|${OPERATOR}`)}`,
   ),
   aside(
     "pay_code",
@@ -56,6 +65,12 @@ export const ASIDE_WORDS = [
     "prices",
     "(?:p-|parkerings|normal)?(?:pris(?:er|liste)?|takst(?:er)?)|(?:det )?koster|costs|prices?|rates?|inkl\\.? moms|" +
       "minut(?:afregning|takst)|(?:der )?(?:afregnes|betales|afregning) (?:pr\\.?|per) (?:påbegyndt )?minut",
+  ),
+  aside(
+    "prices",
+    "(?:(?:alle )?priser(?:ne)? er in[kc]l\\.? moms|se (?:priser|takster) (?:på|i) (?:automaten|appen)|" +
+      "^(?:rød|grøn|blå|gul|orange) zone|automaten (?:modtager|tager) ikke (?:kontanter|mønter|sedler)|" +
+      `(?:(?:mistet |tabt |døgn|dags|uge)billet|(?:uge|måneds|års)kort):? ?${MONEY}(?=[.]?$))${AT_PHRASE_END}`,
   ),
   // Without its hours, a night price would be taken to hold always.
   aside(
@@ -70,20 +85,22 @@ export const ASIDE_WORDS = [
   ),
   aside(
     "whole_site",
-    "(?:(?:på|for|i) )?hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet)|vejen|gaden|gården|strækningen|zonen)",
+    "(?:(?:på|for|i) )?(?:begge (?:vej)?sider(?: af (?:vejen|gaden))?|" +
+      "hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet|huset|kælderen)|vejen|gaden|gården|torvet|strækningen|zonen))",
   ),
   aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
-  aside(
-    "place",
-    `(?:også )?${BESIDE} (?:${SPOTS})|(?:${WAYS})(?:(?: ?[-:,])? skal (?:holdes fri|friholdes))?`,
+  wording(
+    `(?:${RESCUE_WAYS}|${WAYS}|${SPOTS})(?: ?[-:,])? (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|` +
+      `${RESCUE_WAYS}|keep clear`,
+    { kind: "aside", topic: "place", standing: true },
   ),
   aside(
     "place",
-    `(?:${SPOTS}|brandvej) (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|keep clear`,
+    `(?:(?:også )?${BESIDE} |(?<=gælder )(?:også )?)(?:${SPOTS})|mellem skiltene|${WAYS}`,
   ),
   aside(
     "drop_off",
-    "(?:kun )?(?:til )?(?:afsætning|aflevering)(?: (?:og|/) afhentning)?(?: af (?:børn|elever|passagerer))?|" +
+    "(?:kun )?(?:til )?(?:afsætning|af- og påsætning|aflevering)(?: (?:og|/) afhentning)?(?: af (?:børn|elever|passagerer))?|" +
       "kys (?:og|&) kør|kiss (?:and|&) (?:ride|fly)|drop-? off(?: only)?",
   ),
   aside("bay_count", String.raw`\d{1,3} ?(?:(?:p-)?pladser|plads|båse|spaces|bays)`),
@@ -99,10 +116,12 @@ export const ASIDE_WORDS = [
     "small_print",
     `(?:velkommen til|welcome to|(?:(?:området|(?:p-)?pladsen|parkeringen) )?` +
       `(?:kontrolleres|administreres|drives|overvåges) af|(?:operated|managed) by) ${NAME}|` +
-      String.raw`(?<=^|\n)${SHOP}(?=\n|$)`,
+      alone(`${SHOP}|[a-zæøå-]{3,20} kommune`),
   ),
   aside(
     "small_print",
-    String.raw`velkommen|welcome|tak|thank you|www\.[a-z-]{1,30}\.(?:dk|com)|tlf[.:]{0,2} (?:\d\d ?){3}\d\d`,
+    `velkommen|welcome|tak(?: for (?:hjælpen|besøget))?|thank you|(?:med )?venlig hilsen ${NAME}|` +
+      "sluk motoren|" +
+      String.raw`www\.[a-z-]{1,30}\.(?:dk|com)|(?:kundeservice:? )?tlf[.:]{0,2} (?:\d\d ?){3}\d\d`,
   ),
 ];

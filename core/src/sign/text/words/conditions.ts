@@ -3,20 +3,20 @@ import { UNKNOWN } from "../token.ts";
 import { FORBIDDEN, FREE, NO_PARKING } from "./duties.ts";
 import { CUSTOMERS } from "./groups.ts";
 import { AT_MOST, MONEY } from "./quantities.ts";
-import { ONLY, demanded, wording } from "./wording.ts";
+import { AT_PHRASE_END, EXCEPT, ONLY, demanded, wording } from "./wording.ts";
 
 const condition = (source: string, name: Condition) =>
   wording(source, { kind: "condition", condition: name });
 
 export const CHARGING =
-  "(?:(?:(?:under|ved|til) )?(?:aktiv )?(?:op)?ladning(?: af el-?biler)?|(?:der|som) (?:op)?lader|" +
-  "tilsluttet (?:en )?lade(?:stander|station)(?:en)?|(?:while |when )?charging)";
+  "(?:(?:(?:under|ved|til) )?(?:aktiv )?(?:op)?ladning(?: af el-?biler)?|(?:der|som) (?:op)?lader|mens der (?:op)?lades|" +
+  "(?:bilen skal være )?tilsluttet (?:en )?lade(?:stander|station)(?:en)?|(?:while |when )?charging)";
 
 const POWER = "(?:(?:op)?ladning|charging)";
 
 const BAYS =
   "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|anviste|marked|designated) " +
-  "(?:p-|parkerings)?(?:båse?|pladser|felter|bays?|spaces)|båsene|(?:af|op)mærkning(?:en)?)";
+  "(?:p-|parkerings)?(?:båse?|pladser|felter|områder|bays?|spaces)|båsene|(?:af|op)mærkning(?:en)?)";
 const PLATE =
   "(?:(?:af |din |dit |your )?(?:nummerpladen?|bil(?:en)?|køretøj(?:et)?|(?:(?:number|licen[cs]e) )?plate|car))";
 const REGISTRATION = `(?:(?:nummerplade|digital )?registrering(?: ${PLATE})?|registration)`;
@@ -26,6 +26,7 @@ const WHERE =
 export const CONDITION_WORDS = [
   condition(
     `${NO_PARKING} (?:uden for|outside) ${BAYS}|uden for ${BAYS} er parkering ${FORBIDDEN}|` +
+      `${NO_PARKING},? ${EXCEPT} (?:i|på) ${BAYS}${AT_PHRASE_END}|` +
       `parkering uden for ${BAYS} (?:${FORBIDDEN}|(?:medfører|udløser)(?: en)?(?= kontrol))`,
     "marked_bays",
   ),

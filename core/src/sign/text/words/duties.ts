@@ -23,6 +23,7 @@ const NO_STOPPING =
   `(?:standsnings|stop)(?:- og parkerings)? forbudt?|no stopping(?: or parking)?|` +
   `(?:al )?(?:standsning(?: og parkering)?|parkering og standsning) ${FORBIDDEN}`;
 const TEMPORARY = "(?:midlertidigt? |temporary )?";
+const CAMPING = "(?:camping|campering|overnatning)";
 const STAY = "(?:(?:p-|parkerings|opholds)tid|stay|parking time|time limit):?";
 
 export const LOADING =
@@ -40,7 +41,7 @@ export const DUTY_WORDS = [
   ),
   wording("(?:uden|ingen) tidsbegrænsning|(?:tids)?ubegrænset|no time limit", duty("limit", {})),
   wording(
-    `(?:er |is |are )?${FREE}|(?:uden|ingen) (?:betaling|(?:p-)?afgift)|no (?:parking )?(?:charge|fee)`,
+    `(?:er |is |are )?${FREE}|(?:uden|ingen) (?:betaling|(?:p-)?afgift)(?![ :=,-]{0,3} (?:kontrol|bøde))|no (?:parking )?(?:charge|fee)`,
     duty("price", {}),
   ),
   wording(`${TEMPORARY}(?:${NO_STOPPING})`, {
@@ -48,7 +49,8 @@ export const DUTY_WORDS = [
     topic: "no_stopping",
   }),
   wording(
-    `${TEMPORARY}(?:(?:al )?uvedkommende )?(?:(?:ind)?kørsel og )?${NO_PARKING}(?: for uvedkommende)?`,
+    `${TEMPORARY}(?:(?:al )?uvedkommende )?(?:(?:(?:ind)?kørsel|${CAMPING}) og )?${NO_PARKING}(?: for uvedkommende)?|` +
+      `parkering og ${CAMPING} ${FORBIDDEN}`,
     duty("ban", { noParking: true }),
   ),
   wording(
@@ -63,9 +65,8 @@ export const DUTY_WORDS = [
     `(?:(?:kun|forbeholdt|reserveret)(?: til| for)? )?${LOADING}(?: only| zone)?|læssezone`,
     ([note]) => ({ ...duty("ban", { noParking: true, note }), topic: "loading_only" }),
   ),
-  wording(
-    `(?:camping|campering|overnatning)(?: og (?:camping|overnatning))? ${FORBIDDEN}|` +
-      "(?:ingen|no) (?:camping|overnatning)",
-    { ...duty("other", {}), topic: "camping" },
-  ),
+  wording(`${CAMPING}(?: og ${CAMPING})? ${FORBIDDEN}|` + "(?:ingen|no) (?:camping|overnatning)", {
+    ...duty("other", {}),
+    topic: "camping",
+  }),
 ];

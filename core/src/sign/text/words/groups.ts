@@ -13,6 +13,8 @@ export interface Group {
 
 const CAR = "(?:bil(?:er)?|køretøj(?:er)?|cars?|vehicles?)";
 const CARS = `-? ${CAR}`;
+/** The "el" of "el- og hybridbiler". */
+const CUT_SHORT = String.raw`(?=-\s(?:og|eller)\s[a-zæøå-]{2,12}${CAR})`;
 const VALID = "(?:(?:gyldigt?|særlig|synlig|digital|elektronisk|(?:a )?valid) ){0,2}";
 const WITH = `(?:(?:${CAR} )?(?:med|with) )?`;
 
@@ -29,7 +31,7 @@ export const SHOP =
 const WHOSE = `(?:(?:vores|[a-zæøå]{3,20}(?:ens|ets|nes)|${SHOP}'?s?-?) )?`;
 export const CUSTOMERS =
   `${WHOSE}(?:(?:hotel|restaurant|butiks|shop) )?` +
-  `(?:kunder|gæster|besøgende|patienter|pårørende|(?:tog)?rejsende|customers?|guests?|visitors?)(?: (?:i|hos|til) ${SHOP})?`;
+  `(?:kunder|gæster|besøgende|patienter|pårørende|brugere|kirkegængere|(?:tog)?rejsende|customers?|guests?|visitors?)(?: (?:i|hos|til) ${SHOP})?`;
 /** No car or van weighs more. */
 export const OVER_3500_KG = String.raw`(?:(?:med )?(?:en )?(?:tilladt )?totalvægt (?:på )?)?over (?:3\.?500 kg|3[.,]5 t(?:ons?)?)\.?(?: totalvægt)?`;
 
@@ -37,22 +39,25 @@ const NAMES: [string, Group][] = [
   [`(?:${CAR}|lastbiler) ${OVER_3500_KG}`, { sizes: [] }],
   [`${WITH}${VALID}(?:handicap|invalide)-?(?:parkerings)?(?:kort|skilt)`, { holder: "disabled" }],
   [`permit holders?|${WITH}${PERMIT}|licenshavere`, { holder: "permit" }],
-  [`el(?:ektriske|ectric)?${CARS}|evs?`, { fuel: "electric", holder: "electric" }],
+  [`el(?:ektriske|ectric)?${CARS}|evs?|el${CUT_SHORT}`, { fuel: "electric", holder: "electric" }],
   [`(?:plug-?in[- ]?|lade)hybrid(?:${CARS}|er)?`, { fuel: "plugin_hybrid" }],
   [`hybrid(?:${CARS}|er)?`, { fuel: "hybrid" }],
   [`diesel(?:${CARS})?`, { fuel: "diesel" }],
   [`benzin(?:${CARS})?`, { fuel: "petrol" }],
   [`gas${CARS}`, { fuel: "gas" }],
   ["motorcy(?:kel|kler|cles?)|mc", { sizes: ["motorcycle"], holder: "motorcycle" }],
-  ["vare(?:bil(?:er)?|vogne?)|vans", { sizes: ["van"] }],
+  [`vare(?:bil(?:er)?|vogne?|${CUT_SHORT})|vans`, { sizes: ["van"] }],
   // The car on a sign stands for everything up to 3,500 kg.
-  ["(?:person)?bil(?:er)?|cars", { sizes: ["car", "van"] }],
+  [`(?:person)?bil(?:er)?|person(?:vogne?|${CUT_SHORT})|cars`, { sizes: ["car", "van"] }],
   [
     `(?:handicap|invalide)(?:${CARS}|vogne?|pede)?|disabled|blue badge holders`,
     { holder: "disabled" },
   ],
   ["tax[ia](?:er|s)?|hyrevogne?", { holder: "taxi" }],
-  ["(?:turist)?bus(?:ser|es)?|coach(?:es)?", { sizes: [], holder: "bus" }],
+  [
+    "(?:turist|skole|rute)?bus(?:ser|es)?(?: i rute(?:fart)?)?|coach(?:es)?",
+    { sizes: [], holder: "bus" },
+  ],
   [
     "last(?:bil(?:er)?|vogne?)|(?:camping|påhængs|sætte)vogne?|påhængskøretøjer|trailer[es]?|" +
       "lorries|trucks?|caravans?",
@@ -62,7 +67,7 @@ const NAMES: [string, Group][] = [
   [`ambassade(?:${CARS}|r|n)?`, { holder: "embassy" }],
   [`erhverv?s${CARS}(?: (?:på|med) gule (?:nummer)?plader)?`, { holder: "business" }],
   [
-    `${WHOSE}(?:beboere?|lejere|personalet?|ansatte|medarbejdere?|medlemmer)|residents?|staff`,
+    `${WHOSE}(?:beboere?|lejere|personalet?|ansatte|medarbejdere?|medlemmer|studerende|elever)|residents?|staff`,
     { holder: "permit" },
   ],
   [
@@ -74,8 +79,8 @@ const NAMES: [string, Group][] = [
 
 // One pattern for a list of these takes a tenth of a second to compile, so lists are walked instead.
 const GROUPS = NAMES.map(([source, group]) => ({ group, matchAt: matcher(source) }));
-/** After a comma, a group with a figure of its own begins a new phrase. */
-const separatorAt = matcher(String.raw`${AND}|, ?(?![a-zæøå-]{1,30}:? ?(?:ma[xks.]{1,3} ?)?\d)`);
+/** After a comma, a group with words of its own begins a new phrase. */
+const separatorAt = matcher(`${AND}|, ?(?=[a-zæøå-]{1,30}(?:${AND}|${AT_PHRASE_END}))`);
 const withPermitAt = matcher(` (?:med|with) ${PERMIT}`);
 const LONGEST_LIST = 6;
 

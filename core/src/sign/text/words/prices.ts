@@ -4,21 +4,25 @@ import { DAY_MINUTES } from "../../../time/instant.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { PERMIT } from "./groups.ts";
 import { AT_MOST, DURATION, MONEY, UNITS, kronerOf, minutesOf } from "./quantities.ts";
-import { AND, duty, mentioned, wordList, wording } from "./wording.ts";
+import { AND, AT_PHRASE_END, duty, mentioned, wordList, wording } from "./wording.ts";
 
 const PER = String.raw`(?:/|pr\.?|per|for hver|hver|each|every)`;
 const STARTED = String.raw`(påbegyndte?|påbeg\.?|påb\.?|started|commenced)`;
 const PERIOD = `(${DURATION}|${UNITS.any})`;
 const OR_PART = "( or part(?: thereof)?| eller del (?:heraf|deraf))?";
-const A_DAY = `(?:${PER} (?:kalender)?(?:dag|døgn|day|24 (?:timer|hours))|i døgnet|om dagen|a day)`;
+const A_DAY = `(?:${PER} (?:kalender)?(?:dag|døgn|day|24 (?:timer|hours))|for (?:24 timer|(?:et|1) døgn)|i døgnet|om dagen|a day)`;
 const PRICE = "(?:pris|takst|betaling|price|rate|charge)";
 const DAY_PRICE = `(?:døgn|dags|daily )(?:${PRICE}|${AT_MOST})`;
 
 const lengthOf = (period: string) => UNITS.valueOf(period) ?? minutesOf(period);
 
+/** In kroner. So much for each started day is what operators fine, whatever they call it. */
+const LEAST_FINE = 500;
+
 function rate(money: string, period: string, started?: string): WordMeaning {
   const minutes = lengthOf(period);
   if (!minutes || minutes > (started ? DAY_MINUTES : 60)) return UNKNOWN;
+  if (minutes > 60 && kronerOf(money) >= LEAST_FINE) return UNKNOWN;
   const pricePerHourDkk = (Math.round(kronerOf(money) * 100) * 60) / minutes / 100;
   if (!v.is(kroner(), pricePerHourDkk)) return UNKNOWN;
   const inBlocks = Boolean(started) && minutes > 1;
@@ -73,7 +77,7 @@ const STAGE_WORDS = [
     return minutes ? stage(minutes, null) : UNKNOWN;
   }),
   wording(
-    `[dh]erefter|then|thereafter|after that|(?:${PER} )?${THE}${LATER} ${HOUR}|efterfølgende`,
+    `[dh]erefter(?! kontrol)|then|thereafter|after that|(?:${PER} )?${THE}${LATER} ${HOUR}|efterfølgende`,
     stage(null, null),
   ),
 ];
@@ -89,7 +93,7 @@ const IN_TIME = `(?: (?:senest|inden(?: for)?|within) ${DURATION}(?: (?:efter|af
 const TICKET = "(?:(?:gyldig|valid) )?(?:p[- ]?|parkerings|parking )?(?:billet|ticket)";
 const PAYMENT =
   "(?:mod )?(?:p-)?betaling(?:s(?:zone|parkering|pligt|område))?(?: sker| skal ske)?|(?:betale?|der skal betales)(?: for parkering(?:en)?)?|" +
-  "betalt parkering|(?:mod )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
+  "betalt parkering|parking fee|(?:p-|parkerings)?gebyr|(?:mod )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
   `(?:træk |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
 
 export const PRICE_WORDS = [
@@ -108,6 +112,8 @@ export const PRICE_WORDS = [
   wording(`(?<=${LATER} ${HOUR}:? )${MONEY}`, ([money]) => rate(money, "time")),
   wording(MONEY, ([money]) => ({ kind: "amount", kroner: kronerOf(money) })),
   ...STAGE_WORDS,
+  // The "afgift" that follows a limit may be the fine.
+  wording(`(?<=[dh]erefter:? )(?:p[- ]?|parkerings)?(?:afgift|gebyr)${AT_PHRASE_END}`, UNKNOWN),
   wording(`${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}${HOW}${IN_TIME}`, {
     ...duty("price", { priceUnknown: true }),
     vague: true,

@@ -61,6 +61,9 @@ export function minutesOf(text: string): number | null {
   return clear && possible && !otherSense ? minutes : null;
 }
 
+/** Here "derefter" can only mean after so long a stay, and not after some hour of the day. */
+export const THEREAFTER = String.raw`(?<=(?:timer?|min(?:utter)?|timers parkering)[ ,.\n]{1,3})[dh]erefter`;
+
 const KRONER = String.raw`(?:kroner|d?kr\.?|dkk)`;
 const SUM = String.raw`(?:[1-9]\d?\.\d{3}(?:,\d\d?)?|\d{1,4}(?:[.,]\d\d?)?)(?![.,]?\d)`;
 export const MONEY = `(?:${SUM} ?(?:[,.]-(?: ?${KRONER})?|${KRONER})|${KRONER} ?${SUM}(?:[,.]-)?)`;

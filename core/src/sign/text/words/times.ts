@@ -1,6 +1,7 @@
 import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../../model/catalogue.ts";
 import { DAY_MINUTES } from "../../../time/instant.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
+import { FREE } from "./duties.ts";
 import { AND, AT_PHRASE_END, EXCEPT, wordList, wording } from "./wording.ts";
 
 const dayNames = (danish: string, english: string, rest = "") =>
@@ -60,7 +61,9 @@ function readHours([text, ...parts]: RegExpExecArray): WordMeaning {
   // "01.05-15.09" is as likely a season as a time of day.
   const mayBeDates =
     !text.includes(":") && [from[1], to[1]].map(Number).every((month) => month >= 1 && month <= 12);
-  if (!onTheClock || mayBeDates || start === end) return UNKNOWN;
+  // "9-5" may end in the afternoon.
+  const mayBeTwelveHour = end < start && start <= DAY_MINUTES / 2 && /[^\d.:][1-9]$/.test(text);
+  if (!onTheClock || mayBeDates || mayBeTwelveHour || start === end) return UNKNOWN;
   return { kind: "hours", start, end: end === 0 || end === DAY_MINUTES - 1 ? DAY_MINUTES : end };
 }
 
@@ -70,9 +73,16 @@ function readOpenHours([, after, ...clock]: RegExpExecArray): WordMeaning {
   return edge > 0 && edge < DAY_MINUTES ? { kind: "hours", start, end, openEnded: true } : UNKNOWN;
 }
 
+const NUMBERED = String.raw`(?:zone|plads(?:er)?|hus|kælder|beboere|\bp)`;
+const ALL_DAY =
+  "hele (?:døgnet|dagen)|døgnet rundt|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day";
+
 export const TIME_WORDS = [
-  // "Zone 1-3" and "beboere i 12-18" number zones and houses.
-  wording(String.raw`(?<=zone:? ?)[1-5] ?- ?\d(?![.:]?\d)|(?<=\si ?)\d\d? ?- ?\d\d?`, UNKNOWN),
+  // "Zone 1-3", "plads 1-10" and "beboere i 12-18" number zones, bays and houses.
+  wording(
+    String.raw`(?<=${NUMBERED}:? ?)(?:[1-5] ?- ?\d|[1-4] ?- ?\d\d)(?![.:]?\d)|(?<=\s(?:i|på) ?)\d\d? ?- ?\d\d?`,
+    UNKNOWN,
+  ),
   // "0-2 timer" is a part of the stay.
   wording(String.raw`(?:fra |from )?${CLOCK}${TO}${CLOCK}(?! ?(?:timer?|hours?)\b)`, readHours),
   wording(`(?:mellem|between) ${CLOCK}(?: og | and |${TO})${CLOCK}`, readHours),
@@ -80,14 +90,15 @@ export const TIME_WORDS = [
     String.raw`(?:(efter|after)|før|before) ${CLOCK}(?![.,]?\d|\.? ?(?:tim|min|hour))`,
     readOpenHours,
   ),
-  wording(
-    "(?<=(?:betaling|forbudt?|gælder)[ ])24 timer(?! i døgnet)|" +
-      "hele (?:døgnet|dagen)|døgnet rundt|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day",
-    { kind: "hours", start: 0, end: DAY_MINUTES, roundTheClock: true },
-  ),
+  wording(`(?<=(?:betaling|forbudt?|gælder)[ ])24 timer(?! i døgnet)|${ALL_DAY}`, {
+    kind: "hours",
+    start: 0,
+    end: DAY_MINUTES,
+    roundTheClock: true,
+  }),
   wording(
     "(?:al |alle )?(?:øvrige?|andre) tid(?:er|spunkter)?|resten af tiden|uden for (?:dette|disse) tidsrum|" +
-      "(?:at )?(?:all )?other times",
+      `(?:ellers|resten af døgnet)(?=:? ${FREE}${AT_PHRASE_END})|(?:at )?(?:all )?other times`,
     { kind: "other_times" },
   ),
   wording(
@@ -97,6 +108,10 @@ export const TIME_WORDS = [
   wording(`${DAY_LIST} ?(?:er )?(?:undtaget|excepted)${AT_PHRASE_END}`, (match) =>
     // In "hverdage, onsdag undtaget", only the last is left out.
     match[1]!.includes(",") ? null : readDaysOff(match),
+  ),
+  wording(
+    String.raw`(?<=(?:${ALL_DAY}|alle (?:ugens )?dage)[ ,\n-]{1,3})(?:også|in[kc]l\.?|inklusive?|including)(?: på| i| om)? ${DAY_LIST}${AT_PHRASE_END}`,
+    { kind: "days", days: [...RULE_DAYS] },
   ),
   // A night has no hours unless they follow.
   wording(
@@ -109,6 +124,11 @@ export const TIME_WORDS = [
     kind: "days",
     days: daysFromTo(first!, last),
   })),
+  // "man fre" and "man → fre" may be a span that has lost its dash.
+  wording(`(${WEEKDAYS.any})[ .:=*>→-]{0,5}(${WEEKDAYS.any})`, ([, first, last]) =>
+    daysFromTo(first!, last).filter((day) => day <= 7).length > 2 ? UNKNOWN : null,
+  ),
+  wording(String.raw`man(?:dag)?[\s.,/-]{1,4}fre(?:dag)?`, UNKNOWN),
   // "Fri" and "sat" are Danish words too.
   wording(
     String.raw`(?:hver |every )??(?!fri\b|sat\b(?![ .:]{0,3}[\d&/]))(${DAY})`,

@@ -1,10 +1,10 @@
-import { FUELS, VEHICLE_SIZES } from "../../../model/driver.ts";
+import { FUELS, VEHICLE_SIZES, type Fuel } from "../../../model/driver.ts";
 import { reservedBay, type Duty } from "../../duties.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { CHARGING } from "./conditions.ts";
 import { FORBIDDEN, FREE, LOADING, NO_PARKING } from "./duties.ts";
 import { OVER_3500_KG, PERMIT, naming, type Group } from "./groups.ts";
-import { AT_MOST, DURATION, MONEY } from "./quantities.ts";
+import { AT_MOST, DURATION, MONEY, THEREAFTER } from "./quantities.ts";
 import { AT_PHRASE_END, EXCEPT, ONLY, WORD_END, demanded, duty, wording } from "./wording.ts";
 
 const fuelsOf = (groups: Group[]) =>
@@ -18,16 +18,22 @@ function lettingOff(groups: Group[]): Duty | null {
   return allowedSizes.length > 0 ? { exemptFuels: fuelsOf(groups), allowedSizes } : null;
 }
 
+const ALSO_BINDS: Partial<Record<Fuel, Fuel[]>> = {
+  petrol: ["hybrid", "plugin_hybrid"],
+  hybrid: ["plugin_hybrid"],
+};
+
 /** The terms of a rule that binds only these groups. Null if no vehicle profile tells them apart. */
 function bindingOnly(groups: Group[]): Duty | null {
   if (groups.every(({ sizes }) => sizes)) return { allowedSizes: sizesOf(groups) };
   if (!groups.every(({ fuel }) => fuel)) return null;
-  return { exemptFuels: FUELS.filter((fuel) => !fuelsOf(groups).includes(fuel)) };
+  const bound = fuelsOf(groups).flatMap((fuel) => [fuel, ...(ALSO_BINDS[fuel] ?? [])]);
+  return { exemptFuels: FUELS.filter((fuel) => !bound.includes(fuel)) };
 }
 
 function readReservation(groups: Group[], note: string): WordMeaning {
   const [{ holder, customers }] = groups as [Group];
-  if (customers) return { kind: "condition", condition: "customers" };
+  if (customers) return { kind: "condition", condition: "customers", exclusive: true };
   // The guests of "beboere og gæster" park by the residents' leave.
   const alike = (group: Group) => (group.customers ? "permit" : group.holder) === holder;
   if (holder && groups.every(alike)) return duty("ban", reservedBay(holder));
@@ -51,7 +57,8 @@ function readNarrowing(groups: Group[]): WordMeaning {
   const terms = bindingOnly(groups);
   if (!terms) return UNKNOWN;
   // Under a limit or a price, the rest do not say whether other vehicles may park at all.
-  return { kind: "exception", terms, only: terms.allowedSizes?.length ? undefined : "ban" };
+  const only = terms.allowedSizes?.length ? undefined : "ban";
+  return { kind: "exception", terms, only, narrows: true };
 }
 
 function readBanOn(groups: Group[]): WordMeaning | null {
@@ -60,6 +67,7 @@ function readBanOn(groups: Group[]): WordMeaning | null {
 }
 
 const KEPT_FOR = `(?:${ONLY}|(?:er )?(?:forbeholdt|reserveret)|reserved|only)(?: til| for| af)?:?`;
+const TOP_OF_PLATE = String.raw`(?<=^(?:(?:p|(?:p-)?zone|parkering)\s){0,2})`;
 const BAY = "(?:(?:holde|p-|parkerings)?plads(?:er)?|parkering|parking)";
 /** In "P-forbud for busser 2 timer", the buses may be the only ones let in. */
 const LEAVE = `(?:(?:${AT_MOST} )?${DURATION}|${MONEY}|${FREE}|tilladt)${WORD_END}`;
@@ -91,11 +99,19 @@ export const VEHICLE_WORDS = [
     kind: "exception",
     terms: { note },
   })),
+  wording(
+    `(?:(?:${THEREAFTER}|længere (?:tids )?parkering) ${demanded(PERMIT)}|(?:eller|ubegrænset) med ${PERMIT})${AT_PHRASE_END}`,
+    ([note]) => ({ kind: "exception", terms: { note }, only: "limit" }),
+  ),
   naming([`${KEPT_FOR} |${BAY} (?:tilladt )?(?:for|til) `, "(?: only)?"], readReservation),
   naming(["", `(?: parking)? only|[- ]?${BAY}`], readReservation),
   // Alone at the top of a plate, a name does what its symbol would.
-  naming(["^", String.raw`(?=\n|$)`], (groups, note) =>
-    groups.every(({ holder }) => holder) ? readReservation(groups, note) : null,
+  naming(
+    [TOP_OF_PLATE, String.raw`(?=(?: ${CHARGING})?(?:\n|$))(?! ${NO_PARKING})`],
+    (groups, note) =>
+      groups.every(({ holder }) => holder) || sizesOf(groups).includes("car")
+        ? readReservation(groups, note)
+        : null,
   ),
   wording(`${demanded(PERMIT)}|${NO_PARKING} uden ${PERMIT}`, duty("ban", reservedBay("permit"))),
   wording(

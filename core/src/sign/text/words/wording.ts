@@ -90,7 +90,7 @@ export const NAME =
 export const BESIDE = "(?:foran|ud for|langs|ved|på|i)";
 export const ONLY = "(?:er |må )?(?:kun|udelukkende)(?: tilladt| ske| parkering)?";
 
-const DEMANDS = `${ONLY} (?:med|mod)|husk(?: at)?|kræver|krav om|remember(?: to)?|please`;
+const DEMANDS = `${ONLY} (?:med|mod)|only with|husk(?: at)?|kræver|krav om|remember(?: to)?|please`;
 const IS_DEMANDED =
   "(?:er )?(?:påkrævet|påbudt|obligatorisk|nødvendig)|kræves|(?:is )?required|" +
   "skal (?:altid )?(?:anvendes|benyttes|bruges|(?:ind)?stilles|sættes|placeres|ligge|være)|" +
