@@ -50,6 +50,9 @@ reads("to be left out of a concession is not to be let off", [
     "Gælder ikke plug-in hybrid",
   ],
   ["Første time gratis lørdag", "6 ?kr free60", "lørdag"],
+  ["15 kr/t\n2 timer gratis\nFredag", "5 15kr free120", "Fredag"],
+  ["15 kr/t\n1 time gratis\nDecember", "", "1 time gratis", "December"],
+  ["0 kr/t lørdag", "6 0kr", "lørdag"],
   ["Gratis parkering\nMax 2 timer\nSøndag", "78 120m", "Søndag"],
   ["20 kr/time\nWeekend\nMax 50 kr pr dag", "678 20kr cap50", "Weekend"],
 ]);
@@ -86,6 +89,7 @@ reads("times between two duties", [
   ["2 timer\n7-9, 15-18 P-forbud", "12345 07-09 120m; 12345 15-18 ban", "7-9"],
   ["20 kr/time\nWeekend\n10 kr/time", "678 20kr; 10kr", "Weekend"],
   ["Forbeholdt personale\nWeekend\nFri parkering", "678 permit", "Weekend"],
+  ["P-forbud\n18-08\nFri parkering", "12345 18-08 ban", "18-08"],
   ["Max 24 timer\n20 kr/time\n8-18", "12345 08-18 1440m 20kr", "8-18"],
   ["P-forbud på vendepladsen\nP-forbud 7-9", "ban; 12345 07-09 ban", "7-9"],
   ["Parkering forbudt\nNo parking\n7-9", "12345 07-09 ban"],
@@ -152,6 +156,7 @@ reads("spans, sums and years that may mean something else", [
   ["Parkering uden betaling: kontrolafgift 750 kr", "?kr", "uden", "kontrolafgift 750 kr"],
   ["Fri parkering\nKontrolafgift 750 kr", "0kr", "Kontrolafgift 750 kr"],
   ["Gratis parkering →", "0kr", "→"],
+  ["Gratis\nOmrådekode 1234", "0kr", "Områdekode 1234"],
 ]);
 
 reads("everyday words around the terms", [

@@ -52,6 +52,8 @@ const isPlainBan = (rule: RuleContent) => rule.noParking && !rule.reservedFor;
 const anyRule = (rules: RuleContent[]) => rules.length > 0;
 const asksSomething = (rules: RuleContent[]) =>
   rules.some((rule) => rule.pricePerHourDkk !== 0 || rule.conditions?.length);
+const costs = (rules: RuleContent[]) =>
+  rules.some((rule) => statesFee(rule) && (rule.pricePerHourDkk !== 0 || rule.priceSteps?.length));
 const leavesRoom = (rules: RuleContent[]) =>
   !rules.some((rule) => isPlainBan(rule) && holdsAlways(rule));
 
@@ -72,8 +74,8 @@ const FITS: Partial<Record<RiderName, (rules: RuleContent[]) => boolean>> = {
   arrow: (rules) => rules.every((rule) => rule.pricePerHourDkk !== 0),
   private: asksSomething,
   camera: anyRule,
-  pay_code: (rules) => rules.some(statesFee),
-  prices: (rules) => rules.some(statesFee),
+  pay_code: costs,
+  prices: costs,
   reason: (rules) => rules.some(isPlainBan),
   // Beside a limit, a ban "foran porten" holds for only a part of the ground.
   place: (rules) => anyRule(rules) && rules.every(isPlainBan),

@@ -121,6 +121,8 @@ function isForSome({ before, term, after, isFirst }: Passage, hasPrice: boolean)
   );
   const namesPrice = (word: Token) => word.kind === "exception" && word.only === "price";
   if (own.some((word) => excepts(word) && !namesPrice(word))) return true;
+  const beside = [before.findLast((word) => !isBreak(word)), own.find((word) => !isBreak(word))];
+  if (isDiscount(term) && beside.some((word) => word?.kind === "dates")) return true;
   // The lines above all terms head the whole sign.
   const lead = isFirst ? phrasesOf([...before, term]).at(-1)! : before;
   const underName =

@@ -59,6 +59,15 @@ function checkBriefStops(readings: Reading[], markUnread: MarkUnread) {
   });
 }
 
+/** In "P-forbud / 18-08 / fri parkering", the hours may be the free ones. */
+function checkFreeUnderBan(readings: Reading[], markUnread: MarkUnread) {
+  readings.forEach(({ terms, times }, at) => {
+    const below = readings[at + 1];
+    const isFree = below?.times.length === 0 && isWaiver(below) && isDuty(below.duties[0], "price");
+    if (terms.noParking && isFree) markUnread(times);
+  });
+}
+
 /** In "max 24 timer, betaling 8-18", the limit could never run out within the hours. */
 function outlastsItsHours({ terms: { maxMinutes }, times }: Reading): boolean {
   const lengths = times.flatMap((it) =>
@@ -131,13 +140,18 @@ function checkTimes(readings: Reading[], markUnread: MarkUnread) {
   }
 }
 
-const WORKING_HOURS: When = { days: MONDAY_TO_FRIDAY, start: "11:00", end: "14:00" };
+const WORKING_HOURS = MONDAY_TO_FRIDAY.map((day): When => ({
+  days: [day],
+  start: "14:00",
+  end: "15:00",
+}));
 
 /** These tell that parking may be paid for here, and not when. */
 const hintsAtPayment = (word: Token) =>
   isDiscount(word) ||
   word.kind === "stage" ||
   (isDuty(word, "price") && !isCharge(word)) ||
+  (word.kind === "duty" && word.terms.pricePerHourDkk === 0) ||
   (word.kind === "aside" && word.topic === "prices");
 
 /** A board with only a night price, or Saturday's free hour, does not make the working day free. */
@@ -152,14 +166,16 @@ function checkWorkingHours(readings: Reading[], words: Token[], markUnread: Mark
     );
   // With no price, the limit tells when it is free.
   const priced = about("price").length > 0 ? about("price") : about("limit");
-  const covered = priced.some(({ schedule }) => meets(schedule, WORKING_HOURS));
+  const covered = WORKING_HOURS.every((when) =>
+    priced.some(({ schedule }) => meets(schedule, when)),
+  );
   if (hints.length > 0 && !covered && !priced.some(holdsAtOtherTimes))
     markUnread(priced.flatMap(({ times }) => times));
 }
 
 /** Doubts the words behind each reading that no sign would mean. */
 export function checkSense(readings: Reading[], words: Token[], markUnread: MarkUnread) {
-  for (const check of [checkWaivers, checkLoading, checkBriefStops, checkTimes])
+  for (const check of [checkWaivers, checkLoading, checkBriefStops, checkFreeUnderBan, checkTimes])
     check(readings, markUnread);
   checkWorkingHours(readings, words, markUnread);
 }
