@@ -1,7 +1,5 @@
-import type { Gap } from "../model/catalogue.ts";
 import type { SourcedRuleSet, Terms } from "../timeline/terms.ts";
-
-type Doubt = Gap | { reason: "no_rules" | "unconfirmed" };
+import type { Doubt } from "./caveats.ts";
 
 /** Why to check the sign at an unconfirmed place. Its fee is spoken of only while none is due. */
 export function unconfirmedDoubts(ruleSet: SourcedRuleSet, terms: Terms): Doubt[] {
