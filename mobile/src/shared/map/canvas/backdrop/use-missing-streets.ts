@@ -24,8 +24,8 @@ function missingFrom(map: MapRef, style: StyleSpecification, covered: number): M
   const roads = layersOf("roads");
   // Only our own style says which of its layers are streets.
   if (roads.length === 0 || map.getZoom() < STREETS_ZOOM) return null;
-  const { clientWidth, clientHeight } = map.getContainer();
-  const [width, height] = [clientWidth, clientHeight - covered];
+  const { clientWidth: width, clientHeight } = map.getContainer();
+  const height = clientHeight - covered;
   const within = (layers: string[], left = 0, top = 0, right = width, bottom = height) =>
     map.queryRenderedFeatures(
       [
