@@ -1,10 +1,12 @@
 import { createHash } from "node:crypto";
-import { existsSync, globSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { releaseSites } from "@kvarter/api/release-sites";
+import { build as bundle } from "esbuild";
 import { execa } from "execa";
 import { oraPromise } from "ora";
-import { checkout, developmentSites } from "./folders.ts";
+import manifest from "../../package.json" with { type: "json" };
+import { checkout, commandFolder, developmentSites } from "./folders.ts";
 import { addTextReader } from "./text-reader.ts";
 
 /** Keeps Expo's tools off the internet. */
@@ -45,6 +47,31 @@ export const consoleBuild: Build = {
   output: releaseSites.console,
   inputs: ["console/*.{ts,html,json}", "console/src/**"],
   run: () => inWorkspace("console")`vite build`,
+};
+
+/** Node does not run TypeScript from node_modules, so the package holds the command as JavaScript. */
+export const commandBuild: Build = {
+  title: "the command",
+  output: commandFolder,
+  inputs: ["api/src/**", "dev/server/builds.ts"],
+  async run() {
+    rmSync(commandFolder, { recursive: true, force: true });
+    await bundle({
+      absWorkingDir: checkout,
+      entryPoints: ["api/src/cli/main.ts", "api/src/**/*-worker.ts"],
+      entryNames: "[name]",
+      outdir: commandFolder,
+      bundle: true,
+      splitting: true,
+      platform: "node",
+      format: "esm",
+      external: Object.keys(manifest.dependencies),
+      // The bundled CommonJS libraries require Node's own modules.
+      banner: {
+        js: `const require = globalThis.process.getBuiltinModule("module").createRequire(import.meta.url);`,
+      },
+    });
+  },
 };
 
 export const builds = [appBuild("development"), consoleBuild];

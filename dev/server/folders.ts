@@ -4,6 +4,8 @@ import { releaseSites } from "@kvarter/api/release-sites";
 
 export const checkout = path.resolve(import.meta.dirname, "../..");
 
+export const commandFolder = path.join(checkout, "api/dist");
+
 export const openDataFolder = path.resolve(
   checkout,
   process.env.KVARTER_OPEN_DATA || "../shared/data",
