@@ -1,6 +1,5 @@
 import { emailProblem, tidyEmail } from "@kvarter/core";
 import { InvalidArgumentError, type Command } from "commander";
-import { withDependencies } from "./with-dependencies.ts";
 
 function readAddress(typed: string): string {
   if (emailProblem(typed)) throw new InvalidArgumentError("It is not an e-mail address.");
@@ -18,24 +17,14 @@ export function addServerVerbs(program: Command) {
     .command("add")
     .description("let an address sign in to the console")
     .argument("<email>", "the address", readAddress)
-    .action(async (email: string) => {
-      const isNew = await withDependencies(({ staffRecords }) => staffRecords.add(email));
-      console.log(`${email} is ${isNew ? "now" : "already"} staff.`);
-    });
+    .action(async (email) => (await import("./staff.ts")).addStaff(email));
   staff
     .command("remove")
     .description("shut an address out of the console, at once")
     .argument("<email>", "the address", readAddress)
-    .action(async (email: string) => {
-      const wasStaff = await withDependencies(({ staffRecords }) => staffRecords.remove(email));
-      if (!wasStaff) throw new Error(`${email} is not staff.`);
-      console.log(`${email} is no longer staff.`);
-    });
+    .action(async (email) => (await import("./staff.ts")).removeStaff(email));
   staff
     .command("list")
     .description("print the addresses of all staff")
-    .action(async () => {
-      for (const email of await withDependencies(({ staffRecords }) => staffRecords.list()))
-        console.log(email);
-    });
+    .action(async () => (await import("./staff.ts")).printStaff());
 }

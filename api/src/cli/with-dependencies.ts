@@ -1,10 +1,9 @@
-import type { Dependencies } from "../container/container.ts";
+import { pino } from "pino";
+import { openContainer, type Dependencies } from "../container/container.ts";
 import { readSettings } from "../settings.ts";
 
 /** Opens the database for the length of one verb. Standard output is kept for results. */
 export async function withDependencies<Result>(work: (deps: Dependencies) => Promise<Result>) {
-  const { openContainer } = await import("../container/container.ts");
-  const { default: pino } = await import("pino");
   const settings = readSettings(process.env);
   const log = pino({ level: settings.logLevel }, process.stderr);
   const container = await openContainer(settings, { log });

@@ -1,10 +1,12 @@
+import { once } from "es-toolkit/function";
 import { Router } from "express";
-import swagger from "swagger-ui-express";
 import type { Endpoint } from "../routers/endpoint.ts";
 import { MARK_URL } from "./mark.ts";
 import { describeApi } from "./openapi.ts";
 
-export function apiDocsRoutes(endpoints: Endpoint[]) {
+/** Slow to load, and most servers are never asked for it. */
+const swaggerRoutes = once(async () => {
+  const { default: swagger } = await import("swagger-ui-express");
   const page = swagger.setup(undefined, {
     customSiteTitle: "Kvarter API",
     customfavIcon: MARK_URL,
@@ -12,11 +14,12 @@ export function apiDocsRoutes(endpoints: Endpoint[]) {
     // The default layout sends our address to an outside validator.
     swaggerOptions: { url: "/openapi.json", layout: "BaseLayout", tagsSorter: "alpha" },
   });
-  let description: object | undefined;
+  return Router().use(swagger.serve).get("/", page);
+});
+
+export function apiDocsRoutes(endpoints: Endpoint[]) {
+  const description = once(() => describeApi(endpoints));
   return Router()
-    .get("/openapi.json", (_request, response) => {
-      response.json((description ??= describeApi(endpoints)));
-    })
-    .use("/docs", swagger.serve)
-    .get("/docs", page);
+    .get("/openapi.json", (_request, response) => void response.json(description()))
+    .use("/docs", async (...call) => (await swaggerRoutes())(...call));
 }

@@ -85,26 +85,27 @@ export async function layersOf(input: ImportInput): Promise<Feature[][]> {
 
 export async function batchOf(
   input: ImportInput,
-  known: ExistingRecords,
+  readKnown: () => Promise<ExistingRecords>,
 ): Promise<Batch & Partial<ImportScope>> {
   const { source, maxFeatures } = input;
   if (source === "catalogue") return readCatalogueFile(fileOf(input), maxFeatures);
   if (source === "osm") {
     const { largeFile = new Blob([fileOf(input) as Uint8Array<ArrayBuffer>]), download } = input;
-    return readOsm(largeFile, known, { maxFeatures, onProgress: download.onProgress });
+    return readOsm(largeFile, await readKnown(), { maxFeatures, onProgress: download.onProgress });
   }
   if (source === "car-parks") {
     return {
-      ...(await readCarParkSheet(fileOf(input), known, input.sheet, maxFeatures)),
+      ...(await readCarParkSheet(fileOf(input), await readKnown(), input.sheet, maxFeatures)),
       removeMissing: false,
       byStaff: true,
     };
   }
+  const features = (await layersOf(input)).flat();
+  const known = await readKnown();
   const layer =
     source === "geojson"
       ? ownGeojson(mappingOf(input), known)
       : LAYERS[source as keyof typeof LAYERS];
-  const features = (await layersOf(input)).flat();
   const batch = await readLayer(layer, features, known);
   const remarks = { unread: unreadProperties(features) };
   return { ...batch, remarks, replacesStarter: layer.replacesStarter };

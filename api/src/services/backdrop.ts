@@ -1,6 +1,6 @@
 import type { Scheme } from "@kvarter/core/colors";
 import type { Language } from "@kvarter/phrasebook";
-import { memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function";
 import type { Feature } from "geojson";
 import { openMapFile, type MapFile } from "../backdrop/map-file.ts";
 import { placeNames } from "../backdrop/place-names.ts";

@@ -1,6 +1,7 @@
 import { boundsMeet, centreOf, differingFields, metersBetween } from "@kvarter/core";
 import type { ExportedProvenance, RecordRef, RecordType } from "@kvarter/core";
 import { uniqBy } from "es-toolkit/array";
+import { once } from "es-toolkit/function";
 import type { RecordRow, RecordState, Stamp } from "../../db/catalogue-tables.ts";
 import { BATCH_ROWS, type Db } from "../../db/connect.ts";
 import { storedBorders } from "../../municipalities/borders.ts";
@@ -72,6 +73,8 @@ export class ImportPlan {
   private namesakes = new Map<string, string>();
   /** What the source gave before under the same id, but as the other type of place. */
   private readonly predecessors = new Map<string, RecordState>();
+  private readonly priceLists = once(() => priceListJoiner(this.db));
+  private readonly borders = once(() => storedBorders(this.db));
 
   constructor(db: Db, published: Published, scope: ImportScope) {
     this.db = db;
@@ -126,8 +129,8 @@ export class ImportPlan {
   /** Each record of the file, with what it becomes when it meets the stored one. */
   private async *merges(type: RecordType) {
     const { origin, byStaff, versions, provenance } = this.scope;
-    const onItsPriceList = await priceListJoiner(this.db);
-    const { locate } = await storedBorders(this.db);
+    const onItsPriceList = await this.priceLists();
+    const { locate } = await this.borders();
     const areRows = byStaff && type !== "operator";
     for await (const batch of this.withStored<Content>(type, this.published[type])) {
       const ids = batch.map(([{ id }]) => id);

@@ -1,11 +1,10 @@
-import { once } from "node:events";
-import path from "node:path";
-import { Worker } from "node:worker_threads";
+import { addAbortListener, once } from "node:events";
 import { Semaphore } from "es-toolkit/promise";
 import { Refusal } from "../../errors.ts";
 import { tooMuch } from "../../importers/refusals.ts";
 import type { Settings } from "../../settings.ts";
 import type { JOBS } from "./import-jobs.ts";
+import { withWarmThread } from "./warm-threads.ts";
 
 type Jobs = typeof JOBS;
 type ResultOf<Job extends keyof Jobs> = Awaited<ReturnType<Jobs[Job]>>;
@@ -18,32 +17,26 @@ export interface JobRequest {
 
 export type JobOutcome = { result: unknown } | { refusal: ConstructorParameters<typeof Refusal> };
 
-/** The same extension as this file: TypeScript in a checkout, and JavaScript in a release. */
-const WORKER_FILE = path.join(
-  import.meta.dirname,
-  `import-worker${path.extname(import.meta.filename)}`,
-);
-
 /** Each holds a whole file in memory. */
 const MOST_THREADS = 2;
 
-async function inThread(
-  workerData: JobRequest,
-  closing: AbortSignal,
-  cancelled?: AbortSignal,
-): Promise<JobOutcome> {
-  const worker = new Worker(WORKER_FILE, { workerData });
-  const cancel = () => worker.postMessage("cancel");
-  if (cancelled?.aborted) cancel();
-  cancelled?.addEventListener("abort", cancel);
-  try {
-    const [outcome] = await once(worker, "message", { signal: closing });
-    return outcome;
-  } catch (error) {
-    throw (error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY" ? tooMuch() : error;
-  } finally {
-    await worker.terminate();
-  }
+function inThread(request: JobRequest, closing: AbortSignal, cancelled?: AbortSignal) {
+  return withWarmThread(async (thread): Promise<JobOutcome> => {
+    closing.throwIfAborted();
+    thread.postMessage(request);
+    const relay = cancelled && addAbortListener(cancelled, () => thread.postMessage("cancel"));
+    try {
+      const [outcome] = await once(thread, "message", { signal: closing });
+      return outcome;
+    } catch (error) {
+      throw (error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY"
+        ? tooMuch()
+        : error;
+    } finally {
+      // Or a caller who hangs up later would cancel the thread's next job.
+      relay?.[Symbol.dispose]();
+    }
+  });
 }
 
 export interface ImportThreads {

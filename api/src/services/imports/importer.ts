@@ -1,6 +1,7 @@
 import { MAX_LISTED_RECORDS, isUnconfirmed } from "@kvarter/core";
 import type { ImportReport, Listing } from "@kvarter/core";
 import { sortBy, uniqBy } from "es-toolkit/array";
+import type { ExistingRecords } from "../../importers/batch.ts";
 import type { Download } from "../../importers/download.ts";
 import { operatorFinder } from "../../importers/operators.ts";
 import { batchOf, layersOf, originOf, type ImportInput } from "../../importers/read-source.ts";
@@ -73,18 +74,24 @@ const needsALook = (place: Contents["zone" | "carPark"]) =>
     ? place.gaps?.some(({ text }) => text)
     : "incomplete" in place && place.incomplete;
 
+async function existingRecords(reader: CatalogueReader, origin: string): Promise<ExistingRecords> {
+  const operators = await reader.operators();
+  return {
+    origin,
+    operators,
+    operatorNamed: operatorFinder(operators, await reader.operatorNames()),
+    carParks: await reader.carParks(),
+    formerCarParks: reader.formerCarParks,
+    deletedCarParks: reader.deletedCarParks,
+    earlierZones: () => reader.zonesFrom(origin),
+  };
+}
+
 async function importPlaces({ catalogueReader, catalogueWriter }: Needs, order: Order) {
   const terms = termsOf(order);
-  const operators = await catalogueReader.operators();
-  const { skipped, remarks, ...batch } = await batchOf(order, {
-    origin: terms.origin,
-    operators,
-    operatorNamed: operatorFinder(operators, await catalogueReader.operatorNames()),
-    carParks: await catalogueReader.carParks(),
-    formerCarParks: catalogueReader.formerCarParks,
-    deletedCarParks: catalogueReader.deletedCarParks,
-    earlierZones: () => catalogueReader.zonesFrom(terms.origin),
-  });
+  const { skipped, remarks, ...batch } = await batchOf(order, () =>
+    existingRecords(catalogueReader, terms.origin),
+  );
   const outcome = await catalogueWriter.importContents({ ...batch, ...terms });
   const { zone, carPark } = batch.contents;
   const incomplete = [...zone.values().filter(needsALook), ...carPark.values().filter(needsALook)];
