@@ -3,7 +3,7 @@ import { chmodSync, globSync, statSync } from "node:fs";
 import { get } from "node:http";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
-import { emptyDatabase, onBothDatabases, scratchFolder } from "../../test/support/databases.ts";
+import { unusedDatabase, onBothDatabases, scratchFolder } from "../../test/support/databases.ts";
 import { keepToThisMachine } from "../src/http/this-machine.ts";
 import { RATE_LIMITS } from "../src/services/rate-limiter.ts";
 import { openCatalogue } from "./support/catalogue.ts";
@@ -35,7 +35,7 @@ test.each([{ HOST: "0.0.0.0" }, { HOST: "::" }, { HOST: "example.com" }, { HOST:
 );
 
 test("outside production, serve does not start with a proxy in its settings", async () => {
-  const env = { ...(await emptyDatabase()), KVARTER_PROXY_HOPS: "1" };
+  const env = { ...(await unusedDatabase()), KVARTER_PROXY_HOPS: "1" };
   expect(await kvarter(env, ["serve"])).toMatchObject({
     exitCode: 1,
     stderr: expect.stringMatching(NEEDED),
@@ -43,7 +43,7 @@ test("outside production, serve does not start with a proxy in its settings", as
 });
 
 test("outside production, serve answers this machine and refuses what a proxy passes on", async () => {
-  const { url, child, kill } = await serverProcess(await emptyDatabase());
+  const { url, child, kill } = await serverProcess(await unusedDatabase());
   async function ask(headers) {
     const [response] = await once(get(`${url}/zones`, { headers }), "response");
     return { status: response.statusCode, ...(await json(response)) };

@@ -4,10 +4,10 @@ import { request } from "node:http";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { pino } from "pino";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { scratchFolder } from "../../test/support/databases.ts";
 import { endpoints } from "../src/routers/endpoints.ts";
-import { clientOf, openServer, serverForSuite } from "./support/server.ts";
+import { clientOf, serverForSuite, serverForTest } from "./support/server.ts";
 
 function builtSite(name) {
   const root = path.join(scratchFolder(), ".installed", name);
@@ -99,7 +99,7 @@ describe("the sites", () => {
   ])("answer %s with %s, %s", async (address, content, caching) => {
     const { body, headers } = await server.anyone.get(address);
     expect(body).toBe(content);
-    expect(headers.get("Cache-Control")).toContain(caching);
+    expect(headers["cache-control"]).toContain(caching);
   });
 
   test.each(["/nowhere", "/consoles", "/console/assets/gone.js", "/.built-from"])(
@@ -114,11 +114,11 @@ describe("the sites", () => {
 
   test("may reach only this server and the map style's, also over plain http", async () => {
     const { headers } = await server.anyone.get("/");
-    expect(headers.get("Content-Security-Policy").split(";")).toContain(
+    expect(headers["content-security-policy"].split(";")).toContain(
       "connect-src 'self' https://maps.example.com",
     );
-    expect(headers.get("Content-Security-Policy")).not.toContain("upgrade-insecure-requests");
-    expect(headers.has("Strict-Transport-Security")).toBe(false);
+    expect(headers["content-security-policy"]).not.toContain("upgrade-insecure-requests");
+    expect(headers).not.toHaveProperty("strict-transport-security");
   });
 });
 
@@ -127,9 +127,9 @@ test.each([
   ["/map/layers/coast", "gzip", "public, max-age=86400"],
 ])("%s comes with the encoding %s and the caching %s", async (address, encoding, caching) => {
   const { headers } = await clientOf(server.url, null, { "Accept-Encoding": "gzip" }).get(address);
-  expect(headers.get("Content-Encoding")).toBe(encoding);
-  expect(headers.get("Cache-Control")).toBe(caching);
-  expect(headers.get("X-Content-Type-Options")).toBe("nosniff");
+  expect(headers["content-encoding"]).toBe(encoding);
+  expect(headers["cache-control"]).toBe(caching);
+  expect(headers["x-content-type-options"]).toBe("nosniff");
 });
 
 test("OpenAPI describes every endpoint from its schemas", async () => {
@@ -160,8 +160,7 @@ test("OpenAPI gives the fields that core checks, and every staff route's answer"
 test("without its database the server is alive but not ready, and keeps the cause to itself", async () => {
   const lines = [];
   const log = pino({}, { write: (line) => lines.push(JSON.parse(line)) });
-  const { anyone, deps, close } = await openServer("SQLite", { parts: { log } });
-  onTestFinished(close);
+  const { anyone, deps } = await serverForTest("SQLite", { parts: { log } });
   expect((await anyone.get("/ready")).status).toBe(200);
 
   await deps.db.destroy();

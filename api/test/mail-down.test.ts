@@ -4,7 +4,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { startMailCatcher } from "../../dev/server/mail-catcher.ts";
 import { smtpServer } from "../../test/support/smtp-server.ts";
 import { smtpMailer } from "../src/services/mailer.ts";
-import { openServer } from "./support/server.ts";
+import { serverForTest } from "./support/server.ts";
 
 const email = "driver@example.com";
 const NOT_SENT = {
@@ -13,8 +13,7 @@ const NOT_SENT = {
 };
 
 async function callerOf(env) {
-  const server = await openServer("SQLite", { env });
-  onTestFinished(server.close);
+  const server = await serverForTest("SQLite", { env });
   return { ...server, ask: () => server.anyone.post("/auth/code", { email }) };
 }
 
@@ -114,9 +113,14 @@ test("an outage spoils neither the code that arrived nor the address's allowance
 });
 
 test("a mail server that stays silent is given up on, and holds up nothing else", async () => {
-  const { ask, anyone } = await withMailServer(() => {});
+  const connected = Promise.withResolvers();
+  const { ask, anyone } = await withMailServer(connected.resolve);
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+  onTestFinished(() => void vi.useRealTimers());
   const asking = ask();
+  await connected.promise;
   expect((await Promise.race([asking, anyone.get("/zones")])).status).toBe(200);
+  vi.advanceTimersByTime(10_000);
   expect(await asking).toMatchObject(NOT_SENT);
 });
 

@@ -49,8 +49,8 @@ describe("with no operator in the settings", () => {
     expect(status).toBe(200);
     expect(body).toContain(`<h1>${title}</h1>`);
     expect(body).toContain('data-theme=""');
-    expect(headers.get("Vary")).toContain("Accept-Language");
-    expect(headers.get("Set-Cookie")).toBeNull();
+    expect(headers.vary).toContain("Accept-Language");
+    expect(headers).not.toHaveProperty("set-cookie");
   });
 
   test.each(PAGES)("%s says that none is named, and invents none", async (path) => {
@@ -61,7 +61,7 @@ describe("with no operator in the settings", () => {
 
   test("the font comes from this server", async () => {
     const { headers } = await server.anyone.get("/fonts/inter.woff2");
-    expect(headers.get("Content-Type")).toBe("font/woff2");
+    expect(headers["content-type"]).toBe("font/woff2");
   });
 });
 

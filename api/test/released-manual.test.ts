@@ -12,8 +12,8 @@ import { clientOf, openServer } from "./support/server.ts";
 
 let server;
 beforeAll(async () => {
-  const { KVARTER_HOME } = await firstReleaseDatabase("SQLite");
-  server = await openServer("SQLite", { env: { KVARTER_HOME }, parts: { now: FIRST_RELEASE.now } });
+  const database = await firstReleaseDatabase("SQLite");
+  server = await openServer("SQLite", { database, parts: { now: FIRST_RELEASE.now } });
 });
 afterAll(() => server.close());
 

@@ -54,10 +54,14 @@ onBothDatabases("fuzzed requests", (engine) => {
   const server = serverForSuite(engine, { env: { KVARTER_MAP_FILE: mapFileOf() }, parts: { log } });
   const { chance, pick, plausible, spoil } = createFuzzer(SEED);
 
+  /** What is known of the server: a signed-in editor, and its lists. Any write outdates it. */
+  const known = new Map();
+  const recall = (name, find) => known.get(name) ?? known.set(name, find(name)).get(name);
+
   /** Values that name what exists now, so that a request gets past the first refusals. */
   async function hintsFor(client, { path }, round) {
     async function oneOf(list) {
-      const { body } = await client.get(list);
+      const { body } = await recall(list, client.get);
       return pick([body.rows ?? body].flat()) ?? {};
     }
     const zone = await oneOf("/staff/zones");
@@ -106,10 +110,11 @@ onBothDatabases("fuzzed requests", (engine) => {
 
   /** Returns whether the request got through to the end of its controller. */
   async function attempt(endpoint, round, isSpoilt) {
-    const client = await server.staff();
+    const client = await recall("editor", () => server.staff());
     const request = requestFor(endpoint, await hintsFor(client, endpoint, round), isSpoilt);
     const address = addressOf(endpoint, request);
     const { status, body } = await client[endpoint.method](address, request.body);
+    if (endpoint.method !== "get" && status < 300) known.clear();
 
     const sent = `${endpoint.method} ${address} ${endpoint.upload ? request.body : JSON.stringify(request.body)}`;
     expect(faults, sent).toEqual([]);
@@ -135,7 +140,7 @@ onBothDatabases("fuzzed requests", (engine) => {
       for (let round = 1; round <= ROUNDS; round++) {
         for (const endpoint of endpoints) {
           const isReached = !unreached.has(endpoint);
-          // Each of these starts a thread, which takes as long as a whole round of the others.
+          // Each of these opens the database in another thread, which is slow.
           if (isReached && round % 5 && /imports|exports/.test(endpoint.path)) continue;
           if (await attempt(endpoint, round, isReached && chance(0.8))) unreached.delete(endpoint);
         }

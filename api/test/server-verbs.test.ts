@@ -1,10 +1,9 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import getPort from "get-port";
-import { expect, onTestFinished, test, vi } from "vitest";
-import { emptyDatabase, onBothDatabases, scratchFolder } from "../../test/support/databases.ts";
-import { kvarter } from "./support/cli.ts";
-import { clientOf, openServer, serverForSuite } from "./support/server.ts";
+import { expect, test, vi } from "vitest";
+import { unusedDatabase, onBothDatabases, scratchFolder } from "../../test/support/databases.ts";
+import { kvarter, serverProcess } from "./support/cli.ts";
+import { clientOf, serverForSuite, serverForTest } from "./support/server.ts";
 
 const PRODUCTION = {
   NODE_ENV: "production",
@@ -12,16 +11,6 @@ const PRODUCTION = {
   KVARTER_SECRET: "0123456789abcdef0123456789abcdef",
   KVARTER_PROXY_HOPS: "1",
 };
-
-async function serve(env) {
-  const PORT = String(await getPort());
-  const child = kvarter({ ...env, PORT }, ["serve"]);
-  onTestFinished(() => void child.kill("SIGKILL"));
-  const url = `http://127.0.0.1:${PORT}`;
-  const printed = Promise.race([once(child.stdout, "data"), child.then(({ stderr }) => stderr)]);
-  expect(String(await printed)).toContain(`${url}/console`);
-  return { url, child };
-}
 
 onBothDatabases("the server's verbs", (engine) => {
   const server = serverForSuite(engine);
@@ -42,7 +31,7 @@ onBothDatabases("the server's verbs", (engine) => {
   });
 
   test("told to stop, serve finishes the request under way and exits cleanly", async () => {
-    const { url, child } = await serve(server.env);
+    const { url, child } = await serverProcess(server.env);
     const driver = await server.driver();
     const headers = {
       Authorization: `Bearer ${driver.token}`,
@@ -56,12 +45,13 @@ onBothDatabases("the server's verbs", (engine) => {
     await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), 60_000);
     const [response] = await once(underWay.end('{"lat": 55, "lng": 12}'), "response");
     expect(response.resume().statusCode).toBe(201);
-    expect((await child).exitCode).toBe(0);
+    const stdout = expect.stringContaining(`${url}/console`);
+    expect(await child).toMatchObject({ exitCode: 0, stdout });
     expect((await driver.get("/sessions")).body).toHaveLength(1);
   });
 
   test("production takes no local receipt, and logs nothing about the driver", async () => {
-    const { url, child } = await serve({
+    const { url, child } = await serverProcess({
       ...server.env,
       ...PRODUCTION,
       LOG_LEVEL: "trace",
@@ -92,7 +82,7 @@ onBothDatabases("the server's verbs", (engine) => {
 
 test("production without its settings does not start, and names them", async () => {
   const { exitCode, stderr } = await kvarter(
-    { ...(await emptyDatabase()), NODE_ENV: "production" },
+    { ...(await unusedDatabase()), NODE_ENV: "production" },
     ["serve"],
   );
   expect(exitCode).toBe(1);
@@ -101,8 +91,7 @@ test("production without its settings does not start, and names them", async () 
 
 test("a port in use and a site that is not built are each said plainly", async () => {
   const sites = { app: scratchFolder(), console: scratchFolder() };
-  const { url, env, anyone, close } = await openServer("SQLite", { sites });
-  onTestFinished(close);
+  const { url, env, anyone } = await serverForTest("SQLite", { sites });
   expect((await anyone.get("/")).body).toContain("the app is not built");
   const { port } = new URL(url);
   expect((await kvarter({ ...env, PORT: port }, ["serve"])).stderr).toContain(

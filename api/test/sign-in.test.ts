@@ -67,7 +67,7 @@ onBothDatabases("signing in", (engine) => {
     const granted = async () =>
       (await times(11, () => ask())).filter(({ status }) => status === 204);
     expect(await granted()).toHaveLength(10);
-    expect((await ask()).headers.get("Retry-After")).toBe("900");
+    expect((await ask()).headers["retry-after"]).toBe("900");
     for (const count of [10, 10, 0]) {
       letPass(15);
       expect(await granted()).toHaveLength(count);

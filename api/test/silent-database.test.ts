@@ -24,10 +24,10 @@ onPostgres("connections that go silent", (engine) => {
     ["new ones work at once", true],
     ["new ones are silent too, for a time", false],
   ])("fail their requests and are replaced, when %s", async (_, onlyOld) => {
-    const { proxy } = await behindProxy();
+    const { proxy, env } = await behindProxy();
     const db = impatient(proxy.url);
     onTestFinished(() => db.destroy());
-    const { server } = await openCatalogue(engine, { parts: { db } });
+    const { server } = await openCatalogue(engine, { database: env, parts: { db } });
     const statusesOf = async (path) =>
       new Set(await times(MORE_THAN_THE_POOL, async () => (await server.anyone.get(path)).status));
     await times(MORE_THAN_THE_POOL, () => sql`select pg_sleep(0.05)`.execute(db));

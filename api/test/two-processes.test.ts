@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from "vitest";
 import { startMailCatcher } from "../../dev/server/mail-catcher.ts";
-import { emptyDatabase, onPostgres } from "../../test/support/databases.ts";
+import { unusedDatabase, onPostgres } from "../../test/support/databases.ts";
 import { otherThan, times } from "./support/probes.ts";
 import { serverProcess } from "./support/cli.ts";
 import { clientOf } from "./support/server.ts";
@@ -9,7 +9,7 @@ onPostgres("two server processes", (engine) => {
   test("migrate together, and share codes, tries, limits, sessions and tokens", async () => {
     const mail = await startMailCatcher();
     onTestFinished(mail.close);
-    const env = { ...(await emptyDatabase(engine)), SMTP_URL: mail.smtpUrl };
+    const env = { ...(await unusedDatabase(engine)), SMTP_URL: mail.smtpUrl };
     const servers = await times(2, () => serverProcess(env));
     const either = (index, token) => clientOf(servers[index % 2].url, token);
     const email = "driver@example.com";

@@ -65,7 +65,14 @@ test("and on a generated town, where many points fall close together", () => {
       .sort()
       .join();
   const points = Array.from({ length: 30_000 }, randomPoint);
-  expect(
-    points.filter((at) => ids(index.at(at)) !== ids(zones.filter((zone) => contains(zone, at)))),
-  ).toEqual([]);
+  // A ray from north or south of all its corners meets no edge of a zone.
+  const bands = zones.map(({ polygon }) => {
+    const lats = polygon.coordinates.flat(2).map(([, lat]) => lat);
+    return { south: Math.min(...lats), north: Math.max(...lats) };
+  });
+  const byRay = (at) =>
+    zones.filter(
+      (zone, n) => at.lat >= bands[n].south && at.lat <= bands[n].north && contains(zone, at),
+    );
+  expect(points.filter((at) => ids(index.at(at)) !== ids(byRay(at)))).toEqual([]);
 });

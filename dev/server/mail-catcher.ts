@@ -34,6 +34,7 @@ export async function startMailCatcher(onCode?: (address: string, code: string) 
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {

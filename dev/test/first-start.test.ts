@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { PlaceIndex, ZONE_KINDS, answerQuestion, attachRules } from "@kvarter/core";
 import { expect, test } from "vitest";
-import { emptyDatabase, scratchFolder } from "../../test/support/databases.ts";
+import { unusedDatabase, scratchFolder } from "../../test/support/databases.ts";
 import { copenhagenZones, fileOf } from "../../test/support/publisher-files.ts";
 import { startStack } from "../server/stack.ts";
 
@@ -14,7 +14,7 @@ async function catalogueAfterStart(options) {
 const townsOf = (zones) => [...new Set(zones.map((zone) => zone.municipality))].sort();
 
 test("with no data folder, known places get their real terms on approximate outlines", async () => {
-  const catalogue = await catalogueAfterStart({ env: await emptyDatabase() });
+  const catalogue = await catalogueAfterStart({ env: await unusedDatabase() });
   const placeIndex = new PlaceIndex(attachRules(catalogue));
   const termsAt = (lat, lng) => {
     const answer = answerQuestion(placeIndex, {
@@ -38,7 +38,7 @@ test("with no data folder, known places get their real terms on approximate outl
 });
 
 test("a town's real file replaces its sketches, and a second start changes nothing", async () => {
-  const options = { env: await emptyDatabase(), openData: scratchFolder() };
+  const options = { env: await unusedDatabase(), openData: scratchFolder() };
   mkdirSync(path.join(options.openData, "copenhagen"));
   writeFileSync(path.join(options.openData, "copenhagen/zones.geojson"), fileOf(copenhagenZones()));
 
@@ -52,6 +52,6 @@ test("a town's real file replaces its sketches, and a second start changes nothi
 });
 
 test("test logins and examples are never added in production", async () => {
-  const env = { ...(await emptyDatabase()), NODE_ENV: "production" };
+  const env = { ...(await unusedDatabase()), NODE_ENV: "production" };
   await expect(startStack({ env })).rejects.toThrow("does not run with NODE_ENV=production");
 });

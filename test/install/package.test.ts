@@ -12,7 +12,7 @@ import { clientOf } from "../../api/test/support/server.ts";
 import { workbookOf } from "../../api/test/support/workbook.ts";
 import { checkout } from "../../dev/server/folders.ts";
 import { startMailCatcher } from "../../dev/server/mail-catcher.ts";
-import { emptyDatabase, scratchFolder } from "../support/databases.ts";
+import { unusedDatabase, scratchFolder } from "../support/databases.ts";
 import { developmentTracesIn } from "../support/development-traces.ts";
 import { mapFileOf } from "../support/map-file.ts";
 import { INSTALL_PATIENCE_MS, answerFrom } from "./support.ts";
@@ -103,7 +103,7 @@ async function expectWorking(machine, kvarter = "kvarter") {
   onTestFinished(mail.close);
   const PORT = String(await getPort());
   const settings = { PORT, SMTP_URL: mail.smtpUrl, KVARTER_MAP_FILE: mapFileOf() };
-  const run = machine.run({ env: { ...(await emptyDatabase()), ...settings } });
+  const run = machine.run({ env: { ...(await unusedDatabase()), ...settings } });
   const url = `http://127.0.0.1:${PORT}`;
   async function serve() {
     const server = run({ reject: false })`${kvarter} serve`;

@@ -2,14 +2,14 @@ import { execa } from "execa";
 import getPort from "get-port";
 import { expect, onTestFinished, test } from "vitest";
 import { checkout } from "../../dev/server/folders.ts";
-import { emptyDatabase, scratchFolder } from "../support/databases.ts";
+import { unusedDatabase, scratchFolder } from "../support/databases.ts";
 import { INSTALL_PATIENCE_MS, answerFrom } from "./support.ts";
 
 test(
   "`npm run phone` serves a manifest and a bundle that lead to the running server",
   async () => {
     const env = {
-      ...(await emptyDatabase()),
+      ...(await unusedDatabase()),
       HOST: "127.0.0.1",
       KVARTER_OPEN_DATA: scratchFolder(),
       NODE_ENV: "development",

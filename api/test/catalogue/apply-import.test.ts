@@ -1,7 +1,15 @@
 import { expect, test } from "vitest";
 import cases from "../../../core/test/cases/catalogue.json" with { type: "json" };
 import { onBothDatabases } from "../../../test/support/databases.ts";
-import { TOWN, carPark, dayPrice, openCatalogue, square, zone } from "../support/catalogue.ts";
+import {
+  TOWN,
+  carPark,
+  dayPrice,
+  manyZones,
+  openCatalogue,
+  square,
+  zone,
+} from "../support/catalogue.ts";
 
 const idsIn = ({ added, changed, removed, kept }) =>
   Object.fromEntries(
@@ -134,7 +142,7 @@ onBothDatabases("an import", (engine) => {
 
   test("with one fault is refused whole, naming the record", async () => {
     const { publish, whole } = await openCatalogue(engine);
-    const sound = Array.from({ length: 600 }, (_, n) => zone(`z${n}`));
+    const sound = manyZones(600);
     const faults = [
       [zone("last", { operatorId: "nobody" }), 'Zone "last": operatorId names an operator'],
       [zone("last", { polygon: square(56, 10) }), "latitude and longitude swapped"],

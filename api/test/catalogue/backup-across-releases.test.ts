@@ -1,13 +1,15 @@
-import path from "node:path";
 import { sql } from "kysely";
-import { beforeAll, expect, onTestFinished, test } from "vitest";
-import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
+import { beforeAll, expect, test } from "vitest";
+import {
+  connectionTo,
+  onBothDatabases,
+  scratchFile,
+  unusedDatabase,
+} from "../../../test/support/databases.ts";
 import { saveBackup, verifiedHeading } from "../../src/db/backup-file.ts";
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
-import { connect } from "../../src/db/connect.ts";
 import { MIGRATION_NAMES, migrate } from "../../src/db/migrate.ts";
 import { MIGRATIONS } from "../../src/db/migrations/index.ts";
-import { readSettings } from "../../src/settings.ts";
 import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
 import { everyRow } from "../support/probes.ts";
 
@@ -31,11 +33,8 @@ beforeAll(() => {
   return () => delete MIGRATIONS[MIGRATION_NAMES.pop()];
 });
 
-const newFile = () => path.join(scratchFolder(), "kvarter.backup");
-
 async function open(env) {
-  const db = connect(readSettings(await env));
-  onTestFinished(() => db.destroy());
+  const db = connectionTo(await env);
   await migrate(db);
   return db;
 }
@@ -47,11 +46,11 @@ onBothDatabases("after one more migration", (engine) => {
       ...(await everyRow(await open(firstReleaseDatabase(engine)))),
       ...signedOut,
     };
-    const db = await open(emptyDatabase(engine));
-    const again = newFile();
+    const db = await open(unusedDatabase(engine));
+    const again = scratchFile();
 
     for (const file of [FIRST_RELEASE.backup, again]) {
-      await restoreBackup(db, file, newFile());
+      await restoreBackup(db, file, scratchFile());
       const restored = await everyRow(db);
       expect(restored.aPlates).toMatchObject([{ plate: "AB12345" }]);
       expect(restored.vehicles.map(({ wheels }) => wheels).sort()).toEqual([2, 4, 4]);
@@ -68,12 +67,12 @@ onBothDatabases("after one more migration", (engine) => {
 
   test("a backup of a still later release is refused, and changes nothing", async () => {
     const db = await open(firstReleaseDatabase(engine));
-    const [file, before] = [newFile(), await everyRow(db)];
+    const [file, before] = [scratchFile(), await everyRow(db)];
     await writeBackup(db, file);
     const heading = await verifiedHeading(file);
     await saveBackup(file, [{ ...heading, migrations: [...heading.migrations, "901-later"] }]);
 
-    await expect(restoreBackup(db, file, newFile())).rejects.toThrow("made by a newer version");
+    await expect(restoreBackup(db, file, scratchFile())).rejects.toThrow("made by a newer version");
     expect(await everyRow(db)).toEqual(before);
   });
 });

@@ -2,23 +2,21 @@ import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 import {
-  emptyDatabase,
+  connectionTo,
   onBothDatabases,
   onPostgres,
+  scratchFile,
   scratchFolder,
+  unusedDatabase,
 } from "../../../test/support/databases.ts";
 import { verifiedHeading } from "../../src/db/backup-file.ts";
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
-import { connect } from "../../src/db/connect.ts";
 import { MIGRATION_NAMES } from "../../src/db/migrate.ts";
 import { inScratchDatabase, tablesOf } from "../../src/db/scratch-database.ts";
-import { readSettings } from "../../src/settings.ts";
 import { bodyOf, openCatalogue, zone } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
 import { everyRow } from "../support/probes.ts";
-
-const newFile = () => path.join(scratchFolder(), "kvarter.backup");
 
 async function catalogueInUse(engine, name) {
   const setup = await openCatalogue(engine);
@@ -44,7 +42,7 @@ function testRestoring(fromEngine, toEngine) {
       await catalogueInUse(toEngine, "b"),
     ];
     const [saved, replaced] = [await contentsOf(source), await contentsOf(target)];
-    const file = newFile();
+    const file = scratchFile();
 
     expect((await kvarter(source.server.env, ["backup", file])).stderr).toBe("");
     expect((await kvarter(target.server.env, ["restore", file])).stderr).toBe("");
@@ -68,7 +66,7 @@ onBothDatabases("a backup", (engine) => {
 
   test("that was restored by mistake can be undone", async () => {
     const [wrong, setup] = [await openCatalogue(engine), await catalogueInUse(engine, "a")];
-    const [file, before] = [newFile(), await contentsOf(setup)];
+    const [file, before] = [scratchFile(), await contentsOf(setup)];
     await writeBackup(wrong.server.deps.db, file);
 
     const { stdout } = await kvarter(setup.server.env, ["restore", file]);
@@ -86,7 +84,7 @@ onBothDatabases("a backup", (engine) => {
   test("that is damaged changes nothing", async () => {
     const setup = await catalogueInUse(engine, "a");
     const { db } = setup.server.deps;
-    const file = newFile();
+    const file = scratchFile();
     await writeBackup(db, file);
     await setup.edit("zones/a-2", { name: "After the backup" });
     const before = await contentsOf(setup);
@@ -102,26 +100,22 @@ onBothDatabases("a backup", (engine) => {
       "{}",
     ]) {
       writeFileSync(file, damaged);
-      await expect(restoreBackup(db, file, newFile())).rejects.toThrow("not a Kvarter backup");
+      await expect(restoreBackup(db, file, scratchFile())).rejects.toThrow("not a Kvarter backup");
     }
     expect(await contentsOf(setup)).toEqual(before);
   });
 
   test("creates no database, and does not replace a good backup with an empty one", async () => {
-    const file = newFile();
     const good = readFileSync(FIRST_RELEASE.backup);
-    writeFileSync(file, good);
-    const fromCron = { ...(await emptyDatabase(engine)), KVARTER_HOME: "", HOME: scratchFolder() };
+    const file = scratchFile(good);
+    const fromCron = { ...(await unusedDatabase(engine)), KVARTER_HOME: "", HOME: scratchFolder() };
     const refusal = (words) => ({ exitCode: 1, stderr: expect.stringMatching(words) });
 
     expect(await kvarter(fromCron, ["backup", file])).toMatchObject(
       refusal(/(no database at|never used).*KVARTER_HOME/),
     );
     expect(existsSync(path.join(fromCron.HOME, ".kvarter"))).toBe(false);
-    if (fromCron.DATABASE_URL) {
-      await using db = connect(readSettings(fromCron));
-      expect(await everyRow(db)).toEqual({});
-    }
+    if (fromCron.DATABASE_URL) expect(await everyRow(connectionTo(fromCron))).toEqual({});
 
     await kvarter(fromCron, ["staff", "add", "editor@example.com"]);
     expect(await kvarter(fromCron, ["backup", file])).toMatchObject(refusal("database is empty"));
@@ -133,7 +127,7 @@ onBothDatabases("a backup", (engine) => {
   });
 
   test("of an earlier version's database does not migrate it", async () => {
-    const file = newFile();
+    const file = scratchFile();
     await kvarter(await firstReleaseDatabase(engine), ["backup", file]);
     expect(await verifiedHeading(file)).toEqual(await verifiedHeading(FIRST_RELEASE.backup));
   });
@@ -141,12 +135,12 @@ onBothDatabases("a backup", (engine) => {
   test("replaces an earlier backup, but no other file", async () => {
     const { server, publish } = await openCatalogue(engine);
     const { db } = server.deps;
-    const [file, older] = [newFile(), newFile()];
+    const [file, older] = [scratchFile(), scratchFile()];
     await publish([zone("a")]);
     expect(await writeBackup(db, older)).toBe(await writeBackup(db, older));
     await publish([zone("a"), zone("b")]);
     const rows = await writeBackup(db, file);
-    await restoreBackup(db, older, newFile());
+    await restoreBackup(db, older, scratchFile());
     expect(await writeBackup(db, file)).toBeLessThan(rows);
 
     writeFileSync(file, "Something else");

@@ -1,6 +1,14 @@
 import { expect, test } from "vitest";
 import { onBothDatabases } from "../../../test/support/databases.ts";
-import { TOWN, carPark, dayPrice, openCatalogue, square, zone } from "../support/catalogue.ts";
+import {
+  TOWN,
+  carPark,
+  dayPrice,
+  manyZones,
+  openCatalogue,
+  square,
+  zone,
+} from "../support/catalogue.ts";
 
 const pricedIn = (priceYear) => ({ source: { publisher: "Town", priceYear } });
 
@@ -105,7 +113,7 @@ onBothDatabases("staff's lists", (engine) => {
   });
 
   test("a map view gets a bounded number of outlines, the largest first", async () => {
-    const small = Array.from({ length: 1600 }, (_, n) => zone(`z${n}`));
+    const small = manyZones(1600);
     const others = [
       zone("large", { polygon: square(10, 56, 0.5) }),
       zone("far", { polygon: square(12) }),

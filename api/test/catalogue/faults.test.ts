@@ -1,22 +1,19 @@
 import { sql } from "kysely";
-import { expect, onTestFinished, test, vi } from "vitest";
-import { emptyDatabase, onBothDatabases, onPostgres } from "../../../test/support/databases.ts";
+import { expect, test, vi } from "vitest";
+import {
+  connectionTo,
+  emptyDatabase,
+  onBothDatabases,
+  onPostgres,
+  unusedDatabase,
+} from "../../../test/support/databases.ts";
 import { openContainer } from "../../src/container/container.ts";
-import { connect } from "../../src/db/connect.ts";
 import { advanceHead } from "../../src/repositories/catalogue/head.ts";
 import { readSettings } from "../../src/settings.ts";
 import { TOWN, bodyOf, carPark, openCatalogue, syncingPhone, zone } from "../support/catalogue.ts";
 import { kvarter, serverProcess } from "../support/cli.ts";
-import { times } from "../support/probes.ts";
+import { PATIENTLY, times, untilBlockedBy } from "../support/probes.ts";
 import { clientOf } from "../support/server.ts";
-
-const PATIENTLY = { timeout: 60_000 };
-
-function anotherConnection(env) {
-  const db = connect(readSettings(env));
-  onTestFinished(() => db.destroy());
-  return db;
-}
 
 /** Leaves no connection open, so that the server under test is the database's only user. */
 async function editorTokenFor(env) {
@@ -38,7 +35,7 @@ async function addOneSpace(editor) {
 
 onBothDatabases("the catalogue under faults", (engine) => {
   test("processes that start at once on an empty database share one catalogue", async () => {
-    const env = await emptyDatabase(engine);
+    const env = await unusedDatabase(engine);
     const ids = await times(4, async () => {
       const { url } = await serverProcess(env);
       return (await bodyOf(clientOf(url).get("/zones"))).catalogueId;
@@ -97,7 +94,7 @@ onBothDatabases("the catalogue under faults", (engine) => {
     const { server, staff, publish, read } = await openCatalogue(engine);
     await publish([zone("a")]);
     const driver = await server.driver();
-    const longImport = await anotherConnection(server.env).startTransaction().execute();
+    const longImport = await connectionTo(server.env).startTransaction().execute();
     await advanceHead(longImport, Date.now());
 
     const record = vi.spyOn(server.deps.journal, "record");
@@ -129,12 +126,11 @@ onPostgres("a server", (engine) => {
     const token = await editorTokenFor(env);
     const editor = clientOf((await serverProcess(env)).url, token);
     await times(4, () => bodyOf(editor.get("/zones")));
-    const holder = await anotherConnection(env).startTransaction().execute();
+    const holder = await connectionTo(env).startTransaction().execute();
     await advanceHead(holder, Date.now());
 
     const cutOff = editor.post("/staff/operators", TOWN);
-    const waiting = sql`select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
-    await vi.waitUntil(async () => (await waiting.execute(holder)).rows.length > 0, PATIENTLY);
+    await untilBlockedBy(holder);
     await sql`select pg_terminate_backend(pid, 30000) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`.execute(holder);
     await holder.commit().execute();

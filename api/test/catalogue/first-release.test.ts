@@ -1,6 +1,5 @@
-import path from "node:path";
 import { expect, test } from "vitest";
-import { onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
+import { onBothDatabases, scratchFile } from "../../../test/support/databases.ts";
 import { restoreBackup } from "../../src/db/backup.ts";
 import { bodyOf, openCatalogue, syncingPhone } from "../support/catalogue.ts";
 import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts";
@@ -34,7 +33,10 @@ async function expectWhole({ server, read, undo }) {
 
 onBothDatabases("the first release's", (engine) => {
   test("database opens whole, and everyone stays signed in", async () => {
-    const setup = await openCatalogue(engine, { env: await firstReleaseDatabase(engine), parts });
+    const setup = await openCatalogue(engine, {
+      database: await firstReleaseDatabase(engine),
+      parts,
+    });
     await expectWhole(setup);
     for (const token of Object.values(FIRST_RELEASE.tokens)) {
       await bodyOf(clientOf(setup.server.url, token).get("/account"));
@@ -43,8 +45,7 @@ onBothDatabases("the first release's", (engine) => {
 
   test("backup restores whole", async () => {
     const setup = await openCatalogue(engine, { parts });
-    const wayBack = path.join(scratchFolder(), "way.backup");
-    await restoreBackup(setup.server.deps.db, FIRST_RELEASE.backup, wayBack);
-    await expectWhole(await openCatalogue(engine, { env: setup.server.env, parts }));
+    await restoreBackup(setup.server.deps.db, FIRST_RELEASE.backup, scratchFile());
+    await expectWhole(await openCatalogue(engine, { database: setup.server.env, parts }));
   });
 });

@@ -4,6 +4,7 @@ import {
   TOWN,
   bodyOf,
   dayPrice,
+  manyZones,
   openCatalogue,
   square,
   syncingPhone,
@@ -68,7 +69,7 @@ onBothDatabases("the history", (engine) => {
     const { publish, edit, undo, whole } = await openCatalogue(engine);
     const names = async () => (await whole()).zones.map((it) => it.name).sort();
     await publish([zone("kept"), zone("dropped")]);
-    const added = Array.from({ length: 1100 }, (_, n) => zone(`z${n}`));
+    const added = manyZones(1100);
     const second = await publish([zone("kept", { name: "renamed" }), ...added]);
     const later = await edit("zones/z1099", { name: "Edited" });
 

@@ -1,8 +1,8 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { PlaceIndex, bordersNear, ruleContent } from "@kvarter/core";
 import { expect, test } from "vitest";
-import { emptyDatabase, onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
+import { onBothDatabases, scratchFile, unusedDatabase } from "../../../test/support/databases.ts";
 import { generateCatalogue } from "../../../test/support/generated-catalogue.ts";
 import { questionOfArguments } from "../../src/cli/question.ts";
 import { withWholeVehicle } from "../../src/cli/whole-vehicle.ts";
@@ -20,7 +20,7 @@ const cases = linesOf(readFileSync(caseFile("answers.jsonl"), "utf8"));
 
 const lookUp = async (args, options) =>
   kvarter(
-    await emptyDatabase(),
+    await unusedDatabase(),
     ["lookup", "--catalogue", caseFile("catalogue.json"), ...args],
     options,
   );
@@ -33,8 +33,7 @@ onBothDatabases("the command", (engine) => {
     const zones = catalogue.zones.map((it) => ({ ...it, updatedAt: expect.any(String) }));
     expect(JSON.parse(stdout)).toEqual({ ...catalogue, zones, provenance: expect.any(Array) });
 
-    const exported = path.join(scratchFolder(), "saved-with-a-byte-order-mark.json");
-    writeFileSync(exported, `\ufeff${stdout}`);
+    const exported = scratchFile(`\ufeff${stdout}`);
     const input = cases.map(({ question }) => JSON.stringify(question)).join("\n");
     for (const source of [[], ["--catalogue", exported]]) {
       const answers = await kvarter(server.env, ["lookup", "--batch", ...source], { input });

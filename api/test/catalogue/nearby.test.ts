@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../../dev/examples.ts";
-import { emptyDatabase } from "../../../test/support/databases.ts";
+import { unusedDatabase } from "../../../test/support/databases.ts";
 import { openCatalogue } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
 
@@ -41,6 +41,6 @@ test.each([
   [["--stay", "0"], "at least 1 minute"],
   [["--stay", "20161"], "20160"],
 ])("refuses %j", async (stay, cause) => {
-  const { exitCode, stderr } = await kvarter(await emptyDatabase(), [...nearby, ...stay]);
+  const { exitCode, stderr } = await kvarter(await unusedDatabase(), [...nearby, ...stay]);
   expect([exitCode, stderr]).toEqual([1, expect.stringContaining(cause)]);
 });

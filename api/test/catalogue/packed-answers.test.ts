@@ -51,7 +51,7 @@ onBothDatabases("a kept page", (engine) => {
     const { server, publish } = await openCatalogue(engine);
     await publish([..."abcdef"].map((id) => zone(id)));
     const { body, headers } = await server.anyone.get("/zones");
-    expect(headers.get("Content-Encoding")).toBe("gzip");
+    expect(headers["content-encoding"]).toBe("gzip");
     const [plain] = await once(get(`${server.url}/zones`), "response");
     expect(await json(plain)).toEqual(body);
   });

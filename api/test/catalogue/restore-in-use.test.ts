@@ -1,20 +1,19 @@
 import { randomUUID } from "node:crypto";
-import path from "node:path";
-import { sql } from "kysely";
-import { expect, onTestFinished, test, vi } from "vitest";
-import { onBothDatabases, onPostgres, scratchFolder } from "../../../test/support/databases.ts";
+import { expect, test } from "vitest";
+import {
+  connectionTo,
+  onBothDatabases,
+  onPostgres,
+  scratchFile,
+} from "../../../test/support/databases.ts";
 import { batchesOf } from "../../src/db/backup-file.ts";
 import { restoreBackup, writeBackup } from "../../src/db/backup.ts";
-import { connect } from "../../src/db/connect.ts";
-import { readSettings } from "../../src/settings.ts";
-import { bodyOf, openCatalogue, zone } from "../support/catalogue.ts";
+import { bodyOf, manyZones, openCatalogue, zone } from "../support/catalogue.ts";
 import { kvarter } from "../support/cli.ts";
-import { everyRow, times } from "../support/probes.ts";
-
-const newFile = () => path.join(scratchFolder(), "kvarter.backup");
+import { everyRow, times, untilBlockedBy } from "../support/probes.ts";
 
 async function backupOf(server) {
-  const file = newFile();
+  const file = scratchFile();
   await writeBackup(server.deps.db, file);
   return file;
 }
@@ -48,21 +47,24 @@ Accounts that came back: 1
 
   test("leaves every acknowledged write in the database or in the way back", async () => {
     const { server, staff, publish } = await openCatalogue(engine);
-    await publish(Array.from({ length: 1500 }, (_, n) => zone(`z${n}`)));
+    await publish(manyZones(1500));
     const drivers = await times(5, () => server.driver());
     const writers = [
       (id) => staff.post("/staff/zones", zone(id)),
       ...drivers.map((driver) => (id) => driver.post("/sessions", { id, lat: 56, lng: 10 })),
     ];
 
-    const restoring = kvarter(server.env, ["restore", await backupOf(server)]);
+    const file = await backupOf(server);
+    let restoring;
     const acknowledged = [];
     async function untilRefused(write) {
-      while (!restoring.exitCode) {
+      while (!restoring?.exitCode) {
         const id = randomUUID();
         const { status } = await write(id);
         if (status !== 201) return status;
         acknowledged.push(id);
+        if (acknowledged.length > writers.length)
+          restoring ??= kvarter(server.env, ["restore", file]);
       }
     }
     expect(new Set(await Promise.all(writers.map(untilRefused)))).toEqual(new Set([401]));
@@ -80,16 +82,14 @@ onPostgres("a restore", (engine) => {
   test("does not deadlock with a writer that takes the tables in the other order", async () => {
     const { server } = await openCatalogue(engine);
     const file = await backupOf(server);
-    const db = connect(readSettings(server.env));
-    onTestFinished(() => db.destroy());
-    const waitingForMe = sql`select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
-    const wayBack = newFile();
+    const db = connectionTo(server.env);
+    const wayBack = scratchFile();
 
     let restoring;
     await server.deps.db.transaction().execute(async (writer) => {
       await writer.insertInto("staff").values({ email: "late@example.com" }).execute();
       restoring = restoreBackup(db, file, wayBack);
-      await vi.waitUntil(async () => (await waitingForMe.execute(writer)).rows.length > 0, 60_000);
+      await untilBlockedBy(writer);
       await writer.updateTable("users").set({ paidUntil: null }).execute();
     });
     await restoring;

@@ -5,12 +5,11 @@ import {
   bodyOf,
   carPark,
   dayPrice,
+  manyZones,
   openCatalogue,
   syncingPhone,
   zone,
 } from "../support/catalogue.ts";
-
-const manyZones = (count, more) => Array.from({ length: count }, (_, n) => zone(`z${n}`, more));
 
 onBothDatabases("GET /zones", (engine) => {
   test("splits one import over compressed pages, each zone with its rules and operator", async () => {
@@ -22,7 +21,7 @@ onBothDatabases("GET /zones", (engine) => {
     await phone.sync(server.anyone);
 
     expect([...phone.zones.values()].filter((it) => it.rules.length === 1)).toHaveLength(2500);
-    expect((await server.anyone.get("/zones")).headers.get("Content-Encoding")).toMatch(/gzip|br/);
+    expect((await server.anyone.get("/zones")).headers["content-encoding"]).toMatch(/gzip|br/);
     const unchanged = await phone.takePage(server.anyone);
     expect(unchanged).toMatchObject({ zones: [], rules: [], operators: [], more: false });
   });

@@ -12,12 +12,12 @@ import { FIRST_RELEASE, firstReleaseDatabase } from "../support/first-release.ts
 
 /** `synced` is what a phone gets that was up to date before the upgrade. */
 async function upgraded(engine, beforehand) {
-  const env = await firstReleaseDatabase(engine);
-  const db = connect(readSettings(env));
+  const database = await firstReleaseDatabase(engine);
+  const db = connect(readSettings(database));
   const { stamp } = await db.selectFrom("catalogueHead").selectAll().executeTakeFirst();
   await beforehand?.(db);
   await db.destroy();
-  const setup = await openCatalogue(engine, { env, parts: { now: FIRST_RELEASE.now } });
+  const setup = await openCatalogue(engine, { database, parts: { now: FIRST_RELEASE.now } });
   const since = new Date(stamp).toISOString();
   const page = await bodyOf(setup.server.anyone.get(`/zones?format=2&since=${since}`));
   return { ...setup, synced: new Map(attachRules(page).map((zone) => [zone.id, zone])) };

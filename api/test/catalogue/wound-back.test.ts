@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { onBothDatabases, scratchFolder } from "../../../test/support/databases.ts";
 import { findProgram } from "../../../test/support/programs.ts";
 import { sqliteFileIn } from "../../src/db/sqlite-file.ts";
-import { dayPrice, openCatalogue, syncingPhone, zone } from "../support/catalogue.ts";
+import { dayPrice, manyZones, openCatalogue, syncingPhone, zone } from "../support/catalogue.ts";
 
 const postgresTool = (name) => findProgram(name, [name], ["/usr/lib/postgresql/*/bin"]);
 
@@ -79,7 +79,7 @@ onBothDatabases("a database that was wound back", (engine) => {
 
   test("is noticed between two pages of an import that is still there", async () => {
     const { server, staff, publish } = await openCatalogue(engine);
-    await publish(Array.from({ length: 1100 }, (_, n) => zone(`z${n}`)));
+    await publish(manyZones(1100));
     const windBack = await dump(server.env);
     await staff.delete("/staff/zones/z5");
     const phone = syncingPhone();

@@ -264,7 +264,7 @@ onBothDatabases("an export of everything", (engine) => {
   });
 
   test("carries the edits in a database of the first release", async () => {
-    const released = await importer(engine, { env: await firstReleaseDatabase(engine) });
+    const released = await importer(engine, { database: await firstReleaseDatabase(engine) });
     const elsewhere = await importer(engine);
     await elsewhere.run("catalogue", await wholeExport(released));
     await elsewhere.run("copenhagen-zones", copenhagenZones());

@@ -11,18 +11,13 @@ const lots = (tags) =>
 
 const idsOf = (records) => records.map(({ id }) => id).sort();
 
-async function edit({ catalogueSearch, catalogueEditor }, type, id, fields) {
-  const record = await catalogueSearch.record(type, id);
-  await catalogueEditor.edit("editor", { type, ...record }, { ...record, ...fields });
-}
-
 onBothDatabases("a place that changes its type", (engine) => {
   test("from car park to zone is no removal, and staff's work stands", async () => {
-    const { deps, run, stored, ask } = await importer(engine);
+    const { deps, run, stored, ask, edit, remove } = await importer(engine);
     await run("osm", lots({ parking: "rooftop" }));
-    await edit(deps, "carPark", "osm-way-1", { name: "Torvet", pricePerHourDkk: 12 });
-    await edit(deps, "carPark", "osm-way-2", { entryMethod: "camera" });
-    await deps.catalogueEditor.remove("editor", { type: "carPark", id: "osm-way-3" });
+    await edit("carPark", "osm-way-1", { name: "Torvet", pricePerHourDkk: 12 });
+    await edit("carPark", "osm-way-2", { entryMethod: "camera" });
+    await remove("carPark", "osm-way-3");
     const before = await stored();
 
     const report = await run("osm", lots({ fee: "no" }));
@@ -46,10 +41,10 @@ onBothDatabases("a place that changes its type", (engine) => {
   });
 
   test("from zone to car park keeps staff's ban", async () => {
-    const { deps, run, stored } = await importer(engine);
+    const { run, stored, edit } = await importer(engine);
     await run("osm", lots({}));
     const rules = [{ days: [6], start: "06:00", end: "14:00" }];
-    await edit(deps, "zone", "osm-way-1", { kind: "no_parking", rules });
+    await edit("zone", "osm-way-1", { kind: "no_parking", rules });
     expect(effects(await run("osm", lots({ parking: "underground" })))).toEqual({
       changed: 4,
       kept: 1,

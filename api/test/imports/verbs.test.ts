@@ -1,21 +1,15 @@
-import { writeFileSync } from "node:fs";
 import path from "node:path";
+import { execa } from "execa";
 import { expect, test } from "vitest";
-import { emptyDatabase, scratchFolder } from "../../../test/support/databases.ts";
+import { scratchFile, unusedDatabase } from "../../../test/support/databases.ts";
 import { copenhagenZones, fileOf, samplesBySource } from "../../../test/support/publisher-files.ts";
 import { kvarter } from "../support/cli.ts";
 
-function saved(content) {
-  const file = path.join(scratchFolder(), "data");
-  writeFileSync(file, content);
-  return file;
-}
-
 test("import reports what it would do, what it did, and why it skipped", async () => {
-  const env = await emptyDatabase();
+  const env = await unusedDatabase();
   const features = copenhagenZones();
   features[1].geometry = null;
-  const args = ["import", "copenhagen-zones", saved(fileOf(features))];
+  const args = ["import", "copenhagen-zones", scratchFile(fileOf(features))];
   const dryRun = await kvarter(env, [...args, "--dry-run"]);
   expect(dryRun.stdout).toContain("Skipped, no shape: 1\n  feature 2 (Blå zone)");
   expect(dryRun.stdout).toContain("nothing was written");
@@ -25,19 +19,26 @@ test("import reports what it would do, what it did, and why it skipped", async (
   expect((await kvarter(env, args)).stdout).toContain("0 added, 0 changed, 0 removed, 5 unchanged");
 });
 
+test("in a checkout, the command and its thread run from the source", async () => {
+  const main = path.join(import.meta.dirname, "../../src/cli/main.ts");
+  const file = scratchFile(fileOf(samplesBySource().osm));
+  const run = execa({ env: await unusedDatabase() });
+  expect((await run`${process.execPath} ${main} import osm ${file}`).stdout).toContain("2 added");
+});
+
 test("a town's mapping is saved, and a large removal must be allowed", async () => {
-  const env = await emptyDatabase();
+  const env = await unusedDatabase();
   const lots = samplesBySource().vejle;
   const mapping = { municipality: "Odense", nameProperty: "sted", signTextProperty: "limit" };
   await kvarter(env, [
     "import",
     "geojson",
-    saved(fileOf(lots)),
+    scratchFile(fileOf(lots)),
     "--mapping",
     JSON.stringify(mapping),
   ]);
 
-  const fewer = ["import", "geojson", saved(fileOf(lots.slice(1))), "--saved", "Odense"];
+  const fewer = ["import", "geojson", scratchFile(fileOf(lots.slice(1))), "--saved", "Odense"];
   expect(await kvarter(env, fewer)).toMatchObject({
     exitCode: 1,
     stdout: "",
@@ -49,13 +50,13 @@ test("a town's mapping is saved, and a large removal must be allowed", async () 
 });
 
 test.each([
-  ["truncated", () => ["import", "vejle", saved('{"type": "Feat')]],
-  ["not a catalogue", () => ["import", "catalogue", saved(fileOf(copenhagenZones()))]],
-  ["no such file", () => ["import", "vejle", path.join(scratchFolder(), "missing")]],
+  ["truncated", () => ["import", "vejle", scratchFile('{"type": "Feat')]],
+  ["not a catalogue", () => ["import", "catalogue", scratchFile(fileOf(copenhagenZones()))]],
+  ["no such file", () => ["import", "vejle", scratchFile()]],
   ["Allowed choices", () => ["import", "atlantis"]],
   ["at most 500 characters", () => ["sign", "1 time ".repeat(100)]],
 ])("a refusal is one line: %s", async (cause, args) => {
-  const { exitCode, stdout, stderr } = await kvarter(await emptyDatabase(), args());
+  const { exitCode, stdout, stderr } = await kvarter(await unusedDatabase(), args());
   expect([exitCode, stdout]).toEqual([1, ""]);
   expect(stderr.split("\n")).toEqual([expect.stringContaining(cause)]);
 });

@@ -1,6 +1,6 @@
 import { SYNC_FORMAT, ruleContent, rulesOwnedBy } from "@kvarter/core";
-import { expect, onTestFinished } from "vitest";
-import { openServer } from "./server.ts";
+import { expect } from "vitest";
+import { serverForTest } from "./server.ts";
 
 export const TOWN = { id: "town", name: "Example Kommune", kind: "municipal", paymentMethods: [] };
 
@@ -22,6 +22,9 @@ export const zone = (id, more = {}) => ({
   rules: [dayPrice(20)],
   ...more,
 });
+
+export const manyZones = (count, more) =>
+  Array.from({ length: count }, (_, n) => zone(`z${n}`, more));
 
 export const carPark = (id, more = {}) => ({
   id,
@@ -53,8 +56,7 @@ export async function bodyOf(request) {
 
 /** A server of this test's own, with a signed-in editor. */
 export async function openCatalogue(engine, options) {
-  const server = await openServer(engine, options);
-  onTestFinished(server.close);
+  const server = await serverForTest(engine, options);
   const staff = await server.staff();
   const read = (path) => bodyOf(staff.get(`/staff/${path}`));
   return {

@@ -1,10 +1,11 @@
 import path from "node:path";
 import { execa } from "execa";
 import { onTestFinished } from "vitest";
+import { commandFolder } from "../../../dev/server/folders.ts";
 
-const main = path.resolve(import.meta.dirname, "../../src/cli/main.ts");
+const main = path.join(commandFolder, "main.js");
 
-/** Runs the real command on the database in `env`. Resolves with `{exitCode, stdout, stderr}`. */
+/** Runs the built command on the database in `env`. Resolves with `{exitCode, stdout, stderr}`. */
 export function kvarter(env, args, options = {}) {
   return execa(process.execPath, [main, ...args], { env, reject: false, input: "", ...options });
 }

@@ -18,11 +18,9 @@
 import { copyFileSync } from "node:fs";
 import path from "node:path";
 import { Migrator } from "kysely";
-import { emptyDatabase } from "../../../test/support/databases.ts";
+import { databasesLike, unusedDatabase } from "../../../test/support/databases.ts";
 import { batchesOf, verifiedHeading } from "../../src/db/backup-file.ts";
-import { connect } from "../../src/db/connect.ts";
 import { MIGRATIONS } from "../../src/db/migrations/index.ts";
-import { readSettings } from "../../src/settings.ts";
 
 const fixture = (name) => path.join(import.meta.dirname, "../fixtures", name);
 
@@ -38,14 +36,7 @@ export const FIRST_RELEASE = {
   },
 };
 
-/** The environment variables that name a database as the first release left it, not yet migrated. */
-export async function firstReleaseDatabase(engine) {
-  const env = await emptyDatabase(engine);
-  if (engine === "SQLite") {
-    copyFileSync(fixture("release-1.sqlite"), path.join(env.KVARTER_HOME, "kvarter.db"));
-    return env;
-  }
-  const db = connect(readSettings(env));
+const rebuiltFromBackup = databasesLike(async (db) => {
   const { migrations, stamp } = await verifiedHeading(FIRST_RELEASE.backup);
   const provider = { getMigrations: async () => MIGRATIONS };
   await new Migrator({ db, provider }).migrateTo(migrations.at(-1));
@@ -53,6 +44,12 @@ export async function firstReleaseDatabase(engine) {
   for await (const { table, rows } of batchesOf(FIRST_RELEASE.backup)) {
     await db.insertInto(table).values(rows).execute();
   }
-  await db.destroy();
+});
+
+/** The environment variables that name a database as the first release left it, not yet migrated. */
+export async function firstReleaseDatabase(engine) {
+  if (engine !== "SQLite") return rebuiltFromBackup(engine);
+  const env = await unusedDatabase();
+  copyFileSync(fixture("release-1.sqlite"), path.join(env.KVARTER_HOME, "kvarter.db"));
   return env;
 }

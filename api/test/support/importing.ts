@@ -34,9 +34,9 @@ export function effects({ added, changed, removed, kept, unchanged }) {
 }
 
 /** A new database for one test. `run` takes features, text, bytes, or nothing for a download. */
-export async function importer(engine = "SQLite", { env, parts } = {}) {
+export async function importer(engine = "SQLite", { database, env, parts } = {}) {
   const container = await openContainer(
-    readSettings({ ...(await emptyDatabase(engine)), ...env }),
+    readSettings({ ...(database ?? (await emptyDatabase(engine))), ...env }),
     parts,
   );
   onTestFinished(() => container.dispose());

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function";
 import fc from "fast-check";
 import seedrandom from "seedrandom";
 
@@ -10,6 +11,8 @@ const AWKWARD = [
   "0000-01-01T00:00Z", "9999-12-31T23:59-23:59", "+275760-09-13T00:00:00Z",
 ];
 
+const described = memoize((schema) => schema.describe());
+
 /** Makes requests that are right, or wrong in a place or two. One seed gives one run of choices. */
 export function createFuzzer(seed) {
   const random = seedrandom(String(seed));
@@ -19,7 +22,7 @@ export function createFuzzer(seed) {
 
   /** A value for a Joi schema. `hints` lists likely values by field name, and under `any`. */
   function plausible(schema, hints, name) {
-    const { examples, keys, allow = [] } = schema.describe();
+    const { examples, keys, allow = [] } = described(schema);
     const hinted = ([key, value]) => [key, key in hints ? pick(hints[key]) : value];
     if (examples) return Object.fromEntries(Object.entries(pick(examples)).map(hinted));
     if (keys) {

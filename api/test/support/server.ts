@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll } from "vitest";
+import { once } from "node:events";
+import { request } from "node:http";
+import { gunzipSync } from "node:zlib";
+import { afterAll, beforeAll, onTestFinished } from "vitest";
 import { localReceipts } from "../../../dev/server/local-receipts.ts";
 import { setPlan } from "../../../dev/server/logins.ts";
 import { startMailCatcher } from "../../../dev/server/mail-catcher.ts";
@@ -13,30 +16,35 @@ export function withVerbs(send) {
   return Object.fromEntries(verbs.map((verb) => [verb, send.bind(null, verb.toUpperCase())]));
 }
 
+/** `fetch` would take about as long over a request as the server does. */
+async function exchange(address, options, content) {
+  const [response] = await once(request(address, options).end(content), "response");
+  const { statusCode: status, headers } = response;
+  const bytes = Buffer.concat(await response.toArray());
+  if (status === 301) return exchange(new URL(headers.location, address), options);
+  const text = String(headers["content-encoding"] === "gzip" ? gunzipSync(bytes) : bytes);
+  const isJson = text && headers["content-type"]?.includes("json");
+  return { status, body: isJson ? JSON.parse(text) : text || null, headers };
+}
+
 /** `get`, `post` and so on resolve with `{status, body, headers}`. A Buffer is sent as it is. */
-export function clientOf(url, token, headers = {}) {
-  return withVerbs(async (method, path, body) => {
+export function clientOf(url, token, moreHeaders = {}) {
+  return withVerbs((method, path, body) => {
     const isJson = body !== undefined && !Buffer.isBuffer(body);
-    const response = await fetch(url + path, {
-      method,
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(isJson && { "Content-Type": "application/json" }),
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...headers,
-      },
-    });
-    const text = await response.text();
-    const answersJson = text && response.headers.get("Content-Type")?.includes("json");
-    const answer = answersJson ? JSON.parse(text) : text || null;
-    return { status: response.status, body: answer, headers: response.headers };
+    const headers = {
+      "Accept-Encoding": "gzip",
+      ...(isJson && { "Content-Type": "application/json" }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...moreHeaders,
+    };
+    return exchange(url + path, { method, headers }, isJson ? JSON.stringify(body) : body);
   });
 }
 
-/** The real server on a new database, with real SMTP. `parts` replace those of its container. */
-export async function openServer(engine = "SQLite", { env: given, parts, sites } = {}) {
+/** The real server on `database` or a new one, with real SMTP. `parts` replace those of its container. */
+export async function openServer(engine = "SQLite", { database, env: given, parts, sites } = {}) {
   const mail = await startMailCatcher();
-  const env = { ...(await emptyDatabase(engine)), SMTP_URL: mail.smtpUrl, ...given };
+  const env = { ...(database ?? (await emptyDatabase(engine))), SMTP_URL: mail.smtpUrl, ...given };
   const container = await openContainer(readSettings(env), {
     receiptChecker: localReceipts,
     ...parts,
@@ -67,6 +75,12 @@ export async function openServer(engine = "SQLite", { env: given, parts, sites }
       await mail.close();
     },
   };
+}
+
+export async function serverForTest(engine, options) {
+  const server = await openServer(engine, options);
+  onTestFinished(server.close);
+  return server;
 }
 
 /** One server for the enclosing suite. The result is filled in once the tests run. */

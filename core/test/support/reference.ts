@@ -130,7 +130,7 @@ function termsAt(zones, vehicle, holderOf, at) {
 }
 
 function firstUnlawfulMinute(minutes, toQuarter) {
-  const limits = new Set(minutes.flatMap(({ limit }) => limit ?? []));
+  const limits = new Set([...new Set(minutes)].flatMap(({ limit }) => limit ?? []));
   const countedFrom = {};
   return minutes.findIndex((terms, n) => {
     for (const limit of limits) {
@@ -167,8 +167,18 @@ function costOf(minutes, arrival) {
 }
 
 export function answerByTheMinute(zones, vehicle, arrival, stayMinutes, holderOf = []) {
-  const termsAfter = (_, n) => termsAt(zones, vehicle, holderOf, arrival + n * MINUTE);
-  const within = (length) => answerFrom(Array.from({ length }, termsAfter), arrival, stayMinutes);
+  // Terms can change only on the hour, or so many minutes past it as some rule names.
+  const named = zones.flatMap(({ rules }) => rules).flatMap(({ start, end }) => [start, end]);
+  const turns = new Set(["00:00", ...named].map((time) => Number(time.slice(3))));
+  const minutes = [];
+  function within(length) {
+    for (let n = minutes.length; n < length; n++) {
+      const at = arrival + n * MINUTE;
+      const mayChange = n === 0 || turns.has((at / MINUTE) % 60);
+      minutes.push(mayChange ? termsAt(zones, vehicle, holderOf, at) : minutes[n - 1]);
+    }
+    return answerFrom(minutes, arrival, stayMinutes);
+  }
   // Nothing after the first change and the first unlawful minute bears on the answer.
   const early = within(stayMinutes + 1440);
   return early.until && early.moveBy ? early : within(HORIZON_MINUTES);
@@ -179,6 +189,7 @@ function answerFrom(minutes, arrival, stayMinutes) {
   const toQuarter = (n) => n + ((15 - ((arrival / MINUTE + n) % 15)) % 15);
   const [now] = minutes;
   const noticed = ["status", "price", "free", "limit", "disc", "reserved"];
+  const changed = [...new Set(minutes)].find((it) => noticed.some((key) => it[key] !== now[key]));
   const moveBy = firstUnlawfulMinute(minutes, toQuarter);
   const lawful = moveBy < 0 ? minutes : minutes.slice(0, moveBy);
   const firstDisc = lawful.findIndex(({ disc }) => disc);
@@ -189,7 +200,7 @@ function answerFrom(minutes, arrival, stayMinutes) {
     maxMinutes: now.limit,
     discRequired: now.disc,
     reservedFor: now.reserved ?? null,
-    until: instant(minutes.findIndex((terms) => noticed.some((key) => terms[key] !== now[key]))),
+    until: instant(minutes.indexOf(changed)),
     discTime: firstDisc < 0 ? null : instant(toQuarter(firstDisc)),
     moveBy: instant(moveBy),
     expiresAt: moveBy === 0 ? null : (instant(limitEnds) ?? instant(moveBy)),

@@ -1,4 +1,5 @@
 import type { MapSketch } from "@kvarter/api/services/backdrop";
+import { memoize } from "es-toolkit/function";
 import { draw, feature } from "./draw.ts";
 import { AALBORG } from "./places/aalborg.ts";
 import { AARHUS } from "./places/aarhus.ts";
@@ -17,10 +18,12 @@ const motorways = MOTORWAYS.map(({ points }) =>
   ),
 );
 
+const drawn = memoize(draw);
+
 /** The examples' quarter on any map, and model-drawn towns wherever there is no real map of them. */
 export const mapSketch: MapSketch = (basis) => {
-  if (basis === "file") return { features: draw(EXAMPLE_QUARTER), approximate: false };
+  if (basis === "file") return { features: drawn(EXAMPLE_QUARTER), approximate: false };
   const sheets = [EXAMPLE_QUARTER, AARHUS, AALBORG, ODENSE, ROENNE];
   if (basis === "coast") sheets.unshift(COPENHAGEN);
-  return { features: [...motorways, ...sheets.flatMap(draw)], approximate: true };
+  return { features: [...motorways, ...sheets.flatMap(drawn)], approximate: true };
 };
