@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { carParkRuleSet, isPriceKnown } from "../src/index.ts";
 import { carParkTimeline, dayChart, dieselTownAt, cardFactsAt, quoteStay } from "../src/index.ts";
 import { textOfMinute, wallClock, weekChart } from "../src/index.ts";
 import { caseZones, instantOf, timelineOf } from "./support/case-places.ts";
@@ -148,4 +149,14 @@ test("such a car park is never free", () => {
   const gaps = [{ reason: "unread_text", text: "Gratis, lukket på markedsdage" }];
   const timeline = carParkTimeline({ id: "park", rules: [], pricePerHourDkk: 0, gaps });
   expect(timeline.termsAt(Date.parse("2027-01-12T10:00+01:00")).status).toBe("unknown");
+});
+
+test.each([
+  [20, "unread_text", true],
+  [0, "unread_text", false],
+  [0, "residents", true],
+  [null, "residents", false],
+])("a list may give a car park's price of %s with the gap %s: %s", (price, reason, isKnown) => {
+  const carPark = { id: "park", rules: [], pricePerHourDkk: price, gaps: [{ reason }] };
+  expect(isPriceKnown(carParkRuleSet(carPark))).toBe(isKnown);
 });

@@ -1,7 +1,7 @@
 import {
   USUAL_STAY_MINUTES,
   isHere,
-  isSaidToHaveNoFee,
+  isKnownOnlyAsFeeless,
   sizeOf,
   stockNameOf,
   wallClock,
@@ -111,7 +111,7 @@ export function nearbyPhrases(words: Vocabulary) {
         outcome.pastPriceYear === null &&
         source?.unconfirmed &&
         source.publisher.replace(/^© | contributors$/g, "");
-      const notes = isSaidToHaveNoFee(place) ? [say.noFee] : arrivalNotes(outcome, at);
+      const notes = isKnownOnlyAsFeeless(place) ? [say.noFee] : arrivalNotes(outcome, at);
       const oneFigure = terms.priceRule ? { ...terms, maxMinutes: null } : terms;
       return {
         name: placeName(name),

@@ -1,3 +1,4 @@
+import { isSaidToHaveNoFee } from "../place/car-park.ts";
 import { isHere, isOpenOffer, type NearbyPlace } from "./places.ts";
 import { nearestFirst } from "./sites.ts";
 
@@ -53,16 +54,20 @@ export function shortlist(here: NearbyPlace | null, places: NearbyPlace[], lengt
 }
 
 /** All that is known of the place just now is that OpenStreetMap says it has no fee. */
-export const isSaidToHaveNoFee = ({ outcome: { terms }, carPark, zones }: NearbyPlace) =>
-  terms.status === "unknown" &&
-  !terms.priceRule &&
-  terms.maxMinutes === null &&
-  (carPark ?? zones[0]!).gaps?.map(({ reason }) => reason).join() === "no_fee_in_osm";
+export function isKnownOnlyAsFeeless({ outcome: { terms }, carPark, zones }: NearbyPlace) {
+  const place = carPark ?? zones[0]!;
+  return (
+    terms.status === "unknown" &&
+    terms.maxMinutes === null &&
+    place.gaps?.length === 1 &&
+    isSaidToHaveNoFee(place, terms)
+  );
+}
 
 /** The nearest places of which more is known than that they exist, and then the others. */
 export function nearestKnown(places: NearbyPlace[], length: number): NearbyPlace[] {
   const isBlank = (place: NearbyPlace) =>
-    Number(place.outcome.terms.status === "unknown" && !isSaidToHaveNoFee(place));
+    Number(place.outcome.terms.status === "unknown" && !isKnownOnlyAsFeeless(place));
   return [...places]
     .sort((a, b) => isBlank(a) - isBlank(b) || nearestFirst(a, b))
     .slice(0, length)

@@ -1,4 +1,4 @@
-import { carParkRuleSet, type StaffCarPark } from "@kvarter/core";
+import { carParkRuleSet, isPriceKnown, type StaffCarPark } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { BIN_COLUMN, DeleteAction } from "@/components/record/delete-action";
 import { useOperatorName } from "@/components/record/operator-names";
@@ -39,7 +39,7 @@ export function CarParkTable({ rows, onMark }: Props) {
                 {[municipality, operatorName(operatorId)].filter(Boolean).join(" · ")}
               </CellNote>
             </Cell>
-            <Cell>{ruleSet.incomplete ? notKnown : mainDuty(phrases, ruleSet)}</Cell>
+            <Cell>{isPriceKnown(ruleSet) ? mainDuty(phrases, ruleSet) : notKnown}</Cell>
             <Cell className="tabular-nums @max-md:hidden">
               {capacity === null ? notKnown : phrases.number(capacity)}
             </Cell>

@@ -1,4 +1,4 @@
-import { priceYearsAt } from "@kvarter/core";
+import { isSaidToHaveNoFee, priceYearsAt } from "@kvarter/core";
 import type { Instant, Operator, PrivateCarPark, Timeline } from "@kvarter/core";
 import { useTranslation } from "react-i18next";
 import { FactGrid } from "@/components/facts";
@@ -41,7 +41,7 @@ export function CarParkFacts({ carPark, operator, timeline, at }: CarParkFactsPr
     return value ? { icon: ICONS[name], label: t(`carPark.${name}`), value } : [];
   });
   // The notice beneath says that there is no fee, and on whose word.
-  const noFee = carPark.gaps?.some(({ reason }) => reason === "no_fee_in_osm") && !terms.priceRule;
+  const noFee = isSaidToHaveNoFee(carPark, terms);
   const missing = (["price", "hours", "entry", "operator"] as const)
     .filter((name) => !known[name] && !(name === "price" && noFee))
     .map((name) => t(`carPark.missing.${name}`));
