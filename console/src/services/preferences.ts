@@ -1,18 +1,15 @@
+import { LANGUAGES } from "@kvarter/core";
 import { BRAND, TONE_COLORS, type Scheme } from "@kvarter/core/colors";
-import type { Language } from "@kvarter/phrasebook";
-import { create } from "zustand";
-import { persist } from "zustand/middleware";
+import * as v from "valibot";
+import { create, type ExtractState } from "zustand";
+import { createStoredState } from "./stored-state";
 
-export interface Preferences {
-  theme: Scheme | "system";
-  language: Language | "system";
-}
+export const usePreferences = createStoredState("preferences", {
+  theme: v.fallback(v.picklist(["system", "dark", "light"]), "system"),
+  language: v.fallback(v.picklist(["system", ...LANGUAGES]), "system"),
+});
 
-export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: "system", language: "system" }), {
-    name: "kvarter.console.preferences",
-  }),
-);
+export type Preferences = ExtractState<typeof usePreferences>;
 
 /** The theme in use. It changes after the page's colours have, so that the map can read them. */
 export const useScheme = create<Scheme>(() => "dark");
