@@ -1,3 +1,4 @@
+import { URLPattern } from "node:url";
 import { accountRepositories, accountServices } from "@kvarter/api/container/accounts";
 import * as sync from "@kvarter/api/controllers/sync";
 import { migrate } from "@kvarter/api/db/migrate";
@@ -9,7 +10,6 @@ import { asValue, createContainer } from "awilix";
 import Sqlite from "better-sqlite3";
 import Joi from "joi";
 import { Kysely, SqliteDialect } from "kysely";
-import { match } from "path-to-regexp";
 import { localReceipts } from "../../dev/server/local-receipts.ts";
 import { setPlan } from "../../dev/server/logins.ts";
 import { createZoneFeed } from "./zone-feed.ts";
@@ -61,13 +61,14 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
   async function route({ method, path, body, token }) {
     const [pathname, search] = path.split("?");
     for (const endpoint of [zonesEndpoint, squareEndpoint, ...driverEndpoints]) {
-      const found = endpoint.method === method.toLowerCase() && match(endpoint.path)(pathname);
+      if (endpoint.method !== method.toLowerCase()) continue;
+      const found = new URLPattern({ pathname: endpoint.path }).exec({ pathname });
       if (!found) continue;
       const { status, answer } = await runController(deps, endpoint, {
         user: await authorize(deps, endpoint.access, token),
         token,
         callerAddress: () => "stand-in",
-        params: found.params,
+        params: { ...found.pathname.groups },
         query: Object.fromEntries(new URLSearchParams(search)),
         body: overTheWire(body),
       });

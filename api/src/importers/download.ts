@@ -1,6 +1,6 @@
 import { MAX_UPLOAD_FEATURES } from "@kvarter/core";
 import { compact } from "es-toolkit/array";
-import pRetry, { AbortError } from "p-retry";
+import { retry } from "es-toolkit/function";
 import { fileRefusal, refuseTooMany } from "./refusals.ts";
 
 export const DOWNLOAD_POLICY = {
@@ -39,14 +39,15 @@ function pageIn(text: string): Page {
   throw new Error("its answer is not GeoJSON with a count of the features");
 }
 
+class LastingFailure extends Error {}
+
 async function fetchPage(url: URL, timeoutMs: number, cancelled?: AbortSignal): Promise<Page> {
   const signal = AbortSignal.any(compact([AbortSignal.timeout(timeoutMs), cancelled]));
   const response = await fetch(url, { signal });
   const text = await response.text();
   if (response.ok) return pageIn(text.trim());
-  const failure = new Error(`it answered with status ${response.status}`);
   const mayPass = response.status >= 500 || [408, 429].includes(response.status);
-  throw mayPass ? failure : new AbortError(failure);
+  throw new (mayPass ? Error : LastingFailure)(`it answered with status ${response.status}`);
 }
 
 function causeOf({ name, message }: Error): string {
@@ -72,12 +73,13 @@ export async function downloadLayer(layer: string, download: Download) {
       maxFeatures: String(pageSize),
       startIndex: String(startIndex),
     }).toString();
-    return pRetry(() => fetchPage(url, timeoutMs, signal), {
+    return retry(() => fetchPage(url, timeoutMs, signal), {
       signal,
       retries,
-      minTimeout: firstPauseMs,
-      onFailedAttempt({ error, retriesLeft }) {
-        if (retriesLeft > 0) onProgress(`${layer}: ${causeOf(error)}; trying again`);
+      shouldRetry: (error) => !(error instanceof LastingFailure),
+      delay(failedBefore, error) {
+        onProgress(`${layer}: ${causeOf(error as Error)}; trying again`);
+        return firstPauseMs * 2 ** failedBefore;
       },
     }).catch((error: Error) => {
       throw fileRefusal("no_answer", `The publisher did not deliver ${layer}: ${causeOf(error)}.`);

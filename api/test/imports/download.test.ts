@@ -45,6 +45,19 @@ test.each([
   expect(effects(await run("copenhagen-zones"))).toEqual({ added: 6 });
 });
 
+test.each([
+  [503, 3],
+  [404, 1],
+])("a publisher that keeps answering %i is asked %i times", async (status, tries) => {
+  const { run, publisher } = await withPublisher();
+  publisher.tamper = (_, response) => void response.writeHead(status).end();
+  const said = [];
+  const onProgress = (line) => said.push(line);
+  await expect(run("copenhagen-zones", undefined, { onProgress })).rejects.toThrow(`${status}`);
+  expect(publisher.queries).toHaveLength(tries);
+  expect(said).toEqual(Array(tries - 1).fill(expect.stringContaining("503; trying again")));
+});
+
 const answering = (text) => (_, response) => void response.end(text);
 
 test.each([

@@ -1,6 +1,6 @@
 import type { EventEmitter } from "node:events";
 import { createRequire } from "node:module";
-import escape from "escape-html";
+import { escape } from "es-toolkit/string";
 import express from "express";
 
 export interface CaughtMail {
