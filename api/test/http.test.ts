@@ -123,7 +123,7 @@ describe("the sites", () => {
 });
 
 test.each([
-  ["/health", null, "no-store"],
+  ["/health", undefined, "no-store"],
   ["/map/layers/coast", "gzip", "public, max-age=86400"],
 ])("%s comes with the encoding %s and the caching %s", async (address, encoding, caching) => {
   const { headers } = await clientOf(server.url, null, { "Accept-Encoding": "gzip" }).get(address);

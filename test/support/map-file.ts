@@ -1,8 +1,6 @@
 // Writes small PMTiles files, byte by byte as the two formats' specifications say.
-import { writeFileSync } from "node:fs";
-import path from "node:path";
 import { gzipSync } from "node:zlib";
-import { scratchFolder } from "./databases.ts";
+import { scratchFile } from "./databases.ts";
 
 const varint = (n) => (n < 128 ? [n] : [(n % 128) + 128, ...varint(Math.floor(n / 128))]);
 const number = (field, n) => [field * 8, ...varint(n)];
@@ -49,8 +47,4 @@ export function streetMap({ layers = ["earth", "roads"], tileType = 1, streetNam
   return Buffer.concat([header, ...sections]);
 }
 
-export function mapFileOf(content = streetMap()) {
-  const file = path.join(scratchFolder(), "basemap.pmtiles");
-  writeFileSync(file, content);
-  return file;
-}
+export const mapFileOf = (content = streetMap()) => scratchFile(content);

@@ -1,8 +1,6 @@
-import { writeFileSync } from "node:fs";
-import path from "node:path";
 import { movedBy } from "@kvarter/core";
 import { expect, test } from "vitest";
-import { scratchFolder } from "../../../test/support/databases.ts";
+import { scratchFile } from "../../../test/support/databases.ts";
 import { spot } from "../../../test/support/publisher-files.ts";
 import { Refusal } from "../../src/errors.ts";
 import { fileAt } from "../../src/importers/files/on-disk.ts";
@@ -90,8 +88,7 @@ test("a file on disk is read in pieces, with progress", async () => {
     id: n + 2,
     ...at(n % 97, 0),
   }));
-  const file = path.join(scratchFolder(), "denmark.osm.pbf");
-  writeFileSync(file, pbfOf(town().toSpliced(1, 0, ...houses)));
+  const file = scratchFile(pbfOf(town().toSpliced(1, 0, ...houses)));
   const said = [];
   const request = { source: "osm", actor: "test", onProgress: (message) => said.push(message) };
   const report = await deps.importer.run({ ...request, ...(await fileAt(file, "osm")) });

@@ -43,6 +43,7 @@ async function holdUpImports(env) {
   const db = connectionTo(env);
   if (env.DATABASE_URL) {
     const holder = await db.startTransaction().execute();
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(holder);
     await sql`lock table changes in share mode`.execute(holder);
     return () => holder.rollback().execute();
   }
