@@ -23,7 +23,12 @@ export default defineConfig({
       project("unit", ["{core,phrasebook,dev}/test"]),
       // The console's source is written for Vite to load.
       { test: { name: "console", include: ["console/test/*.test.ts"], isolate: false } },
-      project("api", ["api/test", "test/contract"], "test/support/postgres.ts"),
+      project(
+        "api",
+        ["api/test", "test/contract"],
+        "test/support/postgres.ts",
+        "test/support/command.ts",
+      ),
       project(
         "browser",
         ["test/browser"],

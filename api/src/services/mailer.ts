@@ -34,15 +34,16 @@ async function deadline(): Promise<never> {
 
 export function smtpMailer({ settings, log }: { settings: Settings; log: Logger }): Mailer {
   const { smtpUrl, mailFrom, production } = settings;
+  let nodemailer: typeof import("nodemailer") | undefined;
   return {
     async send(mail) {
       if (!smtpUrl) {
         throw new Refusal("unavailable", "This server cannot send mail: SMTP_URL is not set.");
       }
-      const { createTransport } = await import("nodemailer");
+      nodemailer ??= await import("nodemailer");
       // Our own, since closing the transport does not stop a mail that is under way.
       const socket = new Socket();
-      const transport = createTransport({
+      const transport = nodemailer.createTransport({
         url: smtpUrl,
         socket,
         requireTLS: production && !LOOPBACK_HOSTS.includes(new URL(smtpUrl).hostname),

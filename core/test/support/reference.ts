@@ -35,7 +35,8 @@ const hourOnTheWall = remembered((hour) => {
   return { today: dayOf(date), yesterday: dayOf(dayBefore), hour: Number(time.slice(0, 2)) };
 });
 
-const isValid = (rule, date) => !(date < rule.validFrom || date > rule.validUntil);
+const isValid = ({ validFrom, validUntil }, date) =>
+  (!validFrom || date >= validFrom) && (!validUntil || date <= validUntil);
 
 function inSeason({ season }, day) {
   if (!season) return true;
