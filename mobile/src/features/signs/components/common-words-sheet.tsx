@@ -1,4 +1,5 @@
 import { bareSign, plateLines, withoutLine, type PostedSign } from "@kvarter/core";
+import { once } from "es-toolkit/function";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
@@ -12,7 +13,8 @@ import { size, space } from "@/theme/tokens";
 import { updateSign } from "../store";
 import { COMMON_WORDS } from "../wordings";
 
-const OFFERED = plateLines({ ...bareSign("parking"), words: COMMON_WORDS.join("\n") });
+// Not at launch, since the first reading compiles the sign reader's patterns.
+const offered = once(() => plateLines({ ...bareSign("parking"), words: COMMON_WORDS.join("\n") }));
 
 /** The order of ticking does not matter. */
 function withLine(words: string, line: string): string {
@@ -30,7 +32,7 @@ export function CommonWordsSheet({ sign, onClose }: { sign: PostedSign; onClose(
   return (
     <Sheet title={t("text.common")} note={t("text.commonNote")} onClose={onClose}>
       <Column gap="sm">
-        {OFFERED.map((offer) => {
+        {offered().map((offer) => {
           const entered = lines.find(({ text }) => text.toLowerCase() === offer.text.toLowerCase());
           const words = withLine(sign.words, offer.text);
           return (
