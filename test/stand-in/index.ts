@@ -17,9 +17,20 @@ import { createZoneFeed } from "./zone-feed.ts";
 const overTheWire = (value) =>
   value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 
+const kyselyOn = (database) => new Kysely({ dialect: new SqliteDialect({ database }) });
+
+async function migratedBytes() {
+  const database = new Sqlite(":memory:");
+  await migrate(kyselyOn(database));
+  return database.serialize();
+}
+
+/** Copying the tables is far quicker than making them again. */
+let emptyTables;
+
 /** The API's own account services, on a database that lives in memory. */
 function inMemoryServices(mailer) {
-  const db = new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(":memory:") }) });
+  const db = kyselyOn(async () => new Sqlite(await (emptyTables ??= migratedBytes())));
   return createContainer().register({
     ...accountRepositories,
     ...accountServices,
@@ -41,7 +52,6 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
       codes.set(to, text.match(/\d+/)[0]);
     },
   });
-  const tablesMade = migrate(deps.db);
   const zones = createZoneFeed(catalogue, pageSize);
   const zonesEndpoint = {
     method: "get",
@@ -77,8 +87,7 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
     throw new Refusal("not_found", "There is nothing at this address.");
   }
 
-  async function answer(call) {
-    await tablesMade;
+  function answer(call) {
     return route(call).catch((error) => {
       if (!(error instanceof Refusal)) throw error;
       return { status: error.status, body: error.body };
@@ -112,9 +121,9 @@ export function createStandIn({ catalogue = {}, pageSize = 1000 } = {}) {
       for (const table of tables) await deps.db.deleteFrom(table).execute();
     },
     codeFor: (email) => codes.get(email),
-    setPlan: (email, status) => tablesMade.then(() => setPlan(deps, email, status)),
+    setPlan: (email, status) => setPlan(deps, email, status),
     /** Resolves with `{token, user}`, skipping the mailed code. */
-    issueToken: (email) => tablesMade.then(() => deps.accounts.issueToken(email)),
+    issueToken: (email) => deps.accounts.issueToken(email),
   };
   return standIn;
 }
