@@ -54,6 +54,15 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
+    files: ["mobile/test/*.test.*"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "jest", property: "mock", message: "Files share modules: use support/setup.ts." },
+      ],
+    },
+  },
+  {
     // Phones run this code on Hermes, which lacks much that Node and Chromium pass in the tests.
     files: [
       "{core,phrasebook,mobile}/src/**",

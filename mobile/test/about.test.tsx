@@ -6,10 +6,9 @@ import { launchApp, press } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
 
-jest.mock("@/services/server-url", () => ({ serverUrl: "https://kvarter.example" }));
-
-const openURL = jest.spyOn(Linking, "openURL");
-beforeEach(() => void openURL.mockReset().mockResolvedValue(true));
+const { openURL } = Linking;
+beforeEach(() => void openURL.mockResolvedValue(true));
+afterEach(() => void openURL.mockReset());
 
 async function openAbout() {
   await press("Account", "tab");

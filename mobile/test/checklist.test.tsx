@@ -4,6 +4,7 @@ import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
 import {
+  NOWHERE,
   arrive,
   expectShown,
   openFor,
@@ -80,11 +81,7 @@ test.each([
     { spot: EXAMPLE_SPOTS.carPark, carParkId: "example-car-park" },
     ["Pay Example Parking", "30 kr/h", "Entry: Plate camera"],
   ],
-  [
-    "a spot with no data",
-    { spot: { lat: 56, lng: 9 } },
-    ["Check the sign", "No rule data for this spot."],
-  ],
+  ["a spot with no data", { spot: NOWHERE }, ["Check the sign", "No rule data for this spot."]],
   [
     "a private sign inside the town's paid zone",
     signAt(EXAMPLE_SPOTS.paid, "betaling", { kind: "private" }),

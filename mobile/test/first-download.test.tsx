@@ -5,14 +5,21 @@ import { setPosition } from "./support/fake-location";
 import { moveMap, tapMap } from "./support/fake-maps";
 import { disk, wipeDatabases } from "./support/fake-sqlite";
 import { NO_DATA, expectCard, launchAt } from "./support/map-card";
-import { arrive, exampleWith, expectShown, parkFromMap } from "./support/parking";
-import { remindersDue, tuesday, wakeUp } from "./support/parking";
+import {
+  ODENSE,
+  arrive,
+  exampleWith,
+  expectShown,
+  parkFromMap,
+  remindersDue,
+  tuesday,
+  wakeUp,
+} from "./support/parking";
 import { letTimePass, press, unreachableApi } from "./support/phone";
 import { createStandIn } from "./support/stand-in";
 
 const HERE = EXAMPLE_SPOTS.paid;
 const AARHUS = { lat: 56.15, lng: 10.2 };
-const ODENSE = { lat: 55.4, lng: 10.39 };
 const COMING = "More zones are on their way";
 
 function lotAt(spot, name, pricePerHourDkk = 30) {

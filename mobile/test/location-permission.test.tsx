@@ -1,12 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { location } from "./support/fake-location";
+import { BANNER } from "./support/map-card";
 import { launchApp, letTimePass, press } from "./support/phone";
 
-const BANNER = "Turn on location to see rules where you are.";
-
 test.each([BANNER, "Locate me"])("a refusal after “%s” never opens the settings", async (name) => {
-  openSettings.mockClear();
   location.answer = "denied";
   await launchApp();
   await press(name);

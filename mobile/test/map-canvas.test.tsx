@@ -19,10 +19,6 @@ const PLACE = { lat: 55.68, lng: 12.57 };
 const FINGER = movedBy(PLACE, 12, -30);
 
 const onTap = jest.fn();
-beforeEach(() => {
-  jest.useFakeTimers();
-  onTap.mockClear();
-});
 
 const Canvas = (drawing) => (
   <SafeAreaInsetsContext value={SAFE_AREA}>

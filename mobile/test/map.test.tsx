@@ -1,19 +1,17 @@
 import { MOST_SHAPES, bareSign, metersBetween, movedBy } from "@kvarter/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
-import { AppState, Dimensions } from "react-native";
 import { useKeptSigns } from "@/state/kept-signs";
 import { previewTime } from "@/state/viewed-time";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { GENERATED_CENTRE, generateCatalogue } from "../../test/support/generated-catalogue";
 import { location, setPosition } from "./support/fake-location";
 import { mapCentre, moveMap, tapMap, tapMarker, tapShop } from "./support/fake-maps";
-import { NO_DATA, expectCard, launchAt } from "./support/map-card";
-import { letTimePass, press } from "./support/phone";
+import { BANNER, NO_DATA, expectCard, launchAt } from "./support/map-card";
+import { appBecomes, letTimePass, press, setTextSize } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
 
-const BANNER = "Turn on location to see rules where you are.";
 const HAMBURG = { lat: 53.55, lng: 9.99 };
 
 const markersAt = ({ lat, lng }) =>
@@ -21,20 +19,7 @@ const markersAt = ({ lat, lng }) =>
     return coordinate.latitude === lat && coordinate.longitude === lng;
   });
 
-const becomes = (state) =>
-  act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === "change") listener(state);
-    }
-  });
-
-const setTextSize = (fontScale) =>
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  setTextSize(1);
-});
+beforeEach(() => setTextSize(1));
 
 test("acceptance check 1: the card shows the zone under the driver, with operator and price", async () => {
   await launchAt(EXAMPLE_SPOTS.paid);
@@ -202,10 +187,10 @@ describe("the position", () => {
     await launchAt(EXAMPLE_SPOTS.free);
     await tapMap(EXAMPLE_SPOTS.free);
     await expectCard("Free now");
-    await becomes("background");
+    await appBecomes("background");
     location.coords = null;
     jest.setSystemTime(Date.now() + 20 * 60_000);
-    await becomes("active");
+    await appBecomes("active");
     expect(screen.queryByText("Free now")).toBeNull();
     expect(screen.getByText("Finding your position…")).toBeOnTheScreen();
   });

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { tapMap } from "./support/fake-maps";
 import { expectCard, launchAt } from "./support/map-card";
 import { arrive, confirmParking, exampleWith, openFor, parkFromMap } from "./support/parking";
 import { signAt, skipTo, tuesday } from "./support/parking";
-import { letTimePass, press } from "./support/phone";
+import { appBecomes, letTimePass, press } from "./support/phone";
 
 async function chooseThreeHours() {
   await press("Now · Tue 10:00");
@@ -37,8 +36,7 @@ test("a chosen stay leads labels and card until it is cleared", async () => {
   expect(await screen.findAllByLabelText("Zone: 60 kr")).not.toEqual([]);
   expect(screen.getAllByLabelText("Zone: Not allowed")).not.toEqual([]);
 
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener("background")));
+  await appBecomes("background");
   await letTimePass(5 * 60_000);
   expect(screen.getByText("Tue 10:05–13:05")).toBeOnTheScreen();
   await press(/^Example free zone, 0 kr/);

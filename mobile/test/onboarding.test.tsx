@@ -3,6 +3,7 @@ import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { createStandIn } from "./support/stand-in";
 import { edition } from "../editions/release";
 import { location, setPosition } from "./support/fake-location";
+import { BANNER } from "./support/map-card";
 import { launchApp, press } from "./support/phone";
 
 const mapTab = () => screen.findByRole("tab", { name: "Map" });
@@ -11,7 +12,7 @@ async function firstLaunch() {
   await setPosition(EXAMPLE_SPOTS.twoHours);
   Object.assign(location, { permission: "undetermined", answer: "granted" });
   const prompts = [edition.position, edition.reminders].map((source) =>
-    jest.spyOn(source, "requestPermission").mockClear(),
+    jest.spyOn(source, "requestPermission"),
   );
   const api = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
   await launchApp({ api, preferences: { onboarded: false } });
@@ -49,7 +50,7 @@ test("a refused permission stops nothing", async () => {
   await press("Get started");
   await press("Continue");
   await press("Skip");
-  expect(await screen.findByText("Turn on location to see rules where you are.")).toBeOnTheScreen();
+  expect(await screen.findByText(BANNER)).toBeOnTheScreen();
 });
 
 test("the language can be changed before anything else", async () => {

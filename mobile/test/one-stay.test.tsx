@@ -7,6 +7,7 @@ import { notifications } from "./support/fake-notifications";
 import { wipeDatabases } from "./support/fake-sqlite";
 import { expectCard } from "./support/map-card";
 import {
+  NOWHERE,
   arrive,
   confirmParking,
   exampleWith,
@@ -14,6 +15,7 @@ import {
   northOf,
   openFor,
   parkFromMap,
+  parkHereButton,
   putArrivalBack,
   remindersDue,
   signAt,
@@ -27,10 +29,7 @@ import { launchApp, letTimePass, press } from "./support/phone";
 import { signInAs } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
 
-const NOWHERE = { lat: 56, lng: 9 };
 const CHANGED = "The terms of your stay have changed";
-
-const parkHereButton = () => screen.getByRole("button", { name: "Park here" });
 
 test("a tick begins the stay, and neither time nor a look at another spot moves it", async () => {
   await arrive({ plan: "expired" });

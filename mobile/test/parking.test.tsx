@@ -4,11 +4,13 @@ import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { tapMap } from "./support/fake-maps";
 import { notifications } from "./support/fake-notifications";
 import {
+  NOWHERE,
   arrive,
   confirmParking,
   expectShown,
   openFor,
   parkFromMap,
+  parkHereButton,
   putArrivalBack,
   remindersDue,
   remindersShown,
@@ -78,21 +80,21 @@ test("the rules follow the pin: refused in a ban, and only the position where th
   await expectShown("Example car park", "30 kr/h", "No time limit ahead");
   await tapMap(EXAMPLE_SPOTS.noParking);
   await expectShown("Do not park here");
-  expect(screen.getByRole("button", { name: "Park here" })).toBeDisabled();
+  expect(parkHereButton()).toBeDisabled();
 
-  await tapMap({ lat: 56, lng: 9 });
+  await tapMap(NOWHERE);
   await expectShown("No rule data for this spot.");
   expect(screen.queryByText("No charge")).toBeNull();
   await confirmParking();
   await expectShown("No sure deadline", "Arrived 13:05");
   expect(remindersDue()).toEqual([]);
-  expect(await elsewhere("GET", "/sessions")).toMatchObject([{ lat: 56, lng: 9, expiresAt: null }]);
+  expect(await elsewhere("GET", "/sessions")).toMatchObject([{ ...NOWHERE, expiresAt: null }]);
 });
 
 test("a sign sets the limit where there is no zone, by the real clock and not the preview", async () => {
   await arrive();
   await act(async () => previewTime(Date.parse(wednesday("09:00"))));
-  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time 8-18"));
+  await openFor("ParkHere", signAt(NOWHERE, "1 time 8-18"));
   await expectShown("1 hour");
   await confirmParking();
   expect(remindersDue()).toEqual([tuesday("14:00")]);
@@ -101,14 +103,14 @@ test("a sign sets the limit where there is no zone, by the real clock and not th
 test("Park here names the words of a sign that were not understood", async () => {
   await arrive();
   const unread = { incomplete: true, gaps: [{ reason: "unread_text", text: "juli" }] };
-  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time", unread));
+  await openFor("ParkHere", signAt(NOWHERE, "1 time", unread));
   await expectShown("Some words were not understood: “juli”");
 });
 
 test("doubt about a sign goes with it to the session and the reminder", async () => {
   await arrive();
   const unread = { incomplete: true, gaps: [{ reason: "unread_text", text: "juli" }] };
-  await openFor("ParkHere", signAt({ lat: 56, lng: 9 }, "1 time 8-12", unread));
+  await openFor("ParkHere", signAt(NOWHERE, "1 time 8-12", unread));
   await confirmParking();
   await expectShown("No sure deadline", "Wed 09:00 or sooner", /not understood: “juli”/);
   expect(notifications.waiting()[0].content.body).toMatch(/check the sign/);

@@ -1,9 +1,9 @@
-import { act, screen, within } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { screen, within } from "@testing-library/react-native";
 import { palettes } from "@/theme/tokens";
-import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
+import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
+import { launchAt } from "./support/map-card";
 import {
   arrive,
   confirmParking,
@@ -13,9 +13,8 @@ import {
   signAt,
   tuesday,
 } from "./support/parking";
-import { launchApp, letTimePass, press, reconnect } from "./support/phone";
+import { appBecomes, letTimePass, press, reconnect } from "./support/phone";
 import { launchSignedIn } from "./support/signed-in";
-import { createStandIn } from "./support/stand-in";
 
 const { main, quiet } = palettes.dark.text;
 
@@ -24,12 +23,6 @@ async function openExemptZone(options) {
   await launchSignedIn({ preferences: { theme: "dark" }, ...options });
   await press(/Example electric exemption/);
   return (await screen.findAllByRole("listitem")).map((rule) => within(rule));
-}
-
-async function launchAt(spot, api = createStandIn({ catalogue: EXAMPLE_CATALOGUE })) {
-  await setPosition(spot);
-  await launchApp({ api });
-  return api;
 }
 
 async function previewAt(hour) {
@@ -72,8 +65,7 @@ test("a preview ends when the phone is put away", async () => {
   await launchAt(EXAMPLE_SPOTS.paid);
   await previewAt("20");
   expect(screen.queryByText("Paid until 18:00")).toBeNull();
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener("background")));
+  await appBecomes("background");
   expect(screen.getByText("Paid until 18:00")).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { leave, undoLeaving } from "@/state/stay/actions";
 import { useParking } from "@/state/stay/store";
 import { chooseActiveVehicle, updateVehicle } from "@/state/vehicles/actions";
@@ -7,7 +7,7 @@ import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { library, notifications, resetNotifications } from "./support/fake-notifications";
 import { exampleWith, northOf, signAt, tuesday, wakeUp } from "./support/parking";
-import { letTimePass } from "./support/phone";
+import { closeApp, letTimePass, storedAs } from "./support/phone";
 import { isBanned, plainCost, plainTimes } from "./support/plain-stay";
 import { launchSignedIn } from "./support/signed-in";
 import { StayScreens, openScreens, screens } from "./support/stay-screens";
@@ -35,11 +35,10 @@ async function startDay(pick) {
   const options = { at: tuesday("07:00"), vehicles: VEHICLES, clock, root: <StayScreens /> };
   const { api, user, elsewhere, restart } = await launchSignedIn(options);
   const vehicles = await elsewhere("GET", "/vehicles");
-  const account = ["kvarter.account", JSON.stringify({ state: { user }, version: 1 })];
 
   let [now, where, active, zoneLimit] = [7 * 60, pick(PLACES), vehicles[0], 120];
   let phone = { stay: null, ticked: false, left: null };
-  let other = { ...phone, storage: [account], alarms: [] };
+  let other = { ...phone, storage: [storedAs("account", { user })], alarms: [] };
 
   const timesOf = (stay) => plainTimes(stay, zoneLimit);
   const begin = (stay, ticked = false) => (phone = { stay, ticked, left: null });
@@ -133,7 +132,7 @@ async function startDay(pick) {
     goOffline: () => (api.offline = true),
     async takeOtherPhone() {
       await comeOnline();
-      await cleanup();
+      await closeApp();
       const storage = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
       [phone, other] = [other, { ...phone, storage, alarms: notifications.waiting() }];
       resetNotifications();

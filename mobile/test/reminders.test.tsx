@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 import { usePreferences } from "@/services/preferences";
@@ -15,7 +15,7 @@ import {
   tuesday,
   wakeUp,
 } from "./support/parking";
-import { letTimePass, press } from "./support/phone";
+import { closeApp, letTimePass, press } from "./support/phone";
 import { EMAIL } from "./support/signed-in";
 
 test("acceptance check 7: in airplane mode the reminder appears at 15:00, and only once", async () => {
@@ -85,7 +85,7 @@ test("a tapped reminder opens the session, also from a cold start", async () => 
   await act(async () => notifications.tap());
   expect(await screen.findByRole("timer")).toBeOnTheScreen();
 
-  await cleanup();
+  await closeApp();
   notifications.tap();
   await restart();
   expect(await screen.findByRole("timer")).toBeOnTheScreen();

@@ -2,12 +2,21 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { signOut } from "@/state/account/sign-out";
 import { EXAMPLE_SPOTS } from "../../dev/examples";
 import { tapMap } from "./support/fake-maps";
-import { arrive, expectShown, northOf, parkFromMap, remindersDue } from "./support/parking";
-import { skipTo, tuesday, wakeUp, wednesday } from "./support/parking";
+import {
+  ODENSE,
+  arrive,
+  expectShown,
+  northOf,
+  parkFromMap,
+  remindersDue,
+  skipTo,
+  tuesday,
+  wakeUp,
+  wednesday,
+} from "./support/parking";
 import { letTimePass, press } from "./support/phone";
 import { EMAIL, signInAs, storedText, typeInto } from "./support/signed-in";
 
-const ODENSE = { lat: 55.4, lng: 10.39 };
 const REPORT = "The sign says something else";
 
 const card = () => within(screen.getByTestId("place-card"));

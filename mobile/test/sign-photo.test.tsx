@@ -1,21 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { loadReader } from "@/services/photo/load-reader";
 import { aimAt, camera, loaded } from "./support/fake-camera";
-import { arrive, expectShown } from "./support/parking";
+import { ODENSE, arrive, drawnSign, expectShown, parkHereButton } from "./support/parking";
 import { press } from "./support/phone";
 import { typeInto } from "./support/signed-in";
 
-jest.mock("expo-image-picker", () => require("./support/fake-camera").library("picker"));
-jest.mock("expo-image-manipulator", () => require("./support/fake-camera").library("manipulator"));
-jest.mock("expo-mlkit-ocr", () => require("./support/fake-camera").library("recogniser"));
-// Jest cannot run `import()`.
-jest.mock("@/services/photo/load-reader", () => ({
-  loadReader: async () => require("@/services/photo/photo-reader"),
-}));
-
 async function standAt(...aim) {
   aimAt(...aim);
-  await arrive({ spot: { lat: 55.4, lng: 10.39 }, vehicles: [{}] });
+  await arrive({ spot: ODENSE, vehicles: [{}] });
   await press("Read a sign");
 }
 
@@ -24,17 +17,18 @@ async function photograph() {
   await press("Read the sign");
 }
 
-const drawing = () => screen.getByRole("img", { name: /sign as entered|empty pole/ });
-
 function expectNoVerdict() {
   expect(screen.queryByTestId("sign-verdict")).toBeNull();
-  expect(screen.queryByRole("button", { name: "Park here" })).toBeNull();
+  expect(parkHereButton()).toBeNull();
 }
 
-// This one comes first, since a library stays loaded.
+const loadedWithApp = [...loaded];
+
 test("nothing of the photo reader loads until it is asked for, and backing out changes nothing", async () => {
+  const loadedByOtherTests = [...loaded];
   await standAt([]);
-  expect([...loaded]).toEqual([]);
+  expect([loadedWithApp, [...loaded]]).toEqual([[], loadedByOtherTests]);
+  expect(loadReader).not.toHaveBeenCalled();
   camera.asset = null;
   await press("Choose photo");
   await screen.findByText("Take photo");
@@ -46,7 +40,7 @@ test("a photo fills in the sign, which has no verdict until it is corrected and 
   await standAt(["P", "1time", "8 - 18", "（8-14）", { text: "10-16", ink: "red" }]);
   await photograph();
   await press("No symbols");
-  expect(drawing()).toHaveAccessibleName(
+  expect(drawnSign()).toHaveAccessibleName(
     "The sign as entered: Parking, 1 time, 8-18, (8-14), 10-16",
   );
   await expectShown("10-16 is drawn in red. Change");
@@ -128,5 +122,5 @@ test("a reading that comes late does not replace what was typed meanwhile", asyn
   await press("Type it");
   await press("No stopping", "radio");
   await act(async () => finish());
-  expect(drawing()).toHaveAccessibleName("The sign as entered: No stopping");
+  expect(drawnSign()).toHaveAccessibleName("The sign as entered: No stopping");
 });

@@ -7,9 +7,12 @@ import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
 import { setPosition } from "./support/fake-location";
 import { tapMap } from "./support/fake-maps";
 import {
+  ODENSE,
   arrive,
-  confirmParking,
+  drawnSign,
   expectShown,
+  park,
+  parkHereButton,
   remindersDue,
   skipTo,
   tuesday,
@@ -17,8 +20,6 @@ import {
 import { letTimePass, press, unreachableApi } from "./support/phone";
 import { launchSignedIn, typeInto } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
-
-const ODENSE = { lat: 55.4, lng: 10.39 };
 
 async function standAt(face, options) {
   const driver = await arrive({ spot: ODENSE, vehicles: [{}], ...options });
@@ -34,8 +35,6 @@ async function enterTwoHours() {
 }
 
 const verdict = () => within(screen.getByTestId("sign-verdict"));
-const parkHere = () => screen.queryByRole("button", { name: "Park here" });
-const drawing = () => screen.getByRole("img", { name: /sign as entered|empty pole/ });
 
 function expectVerdict(...texts) {
   for (const text of texts) expect(verdict().getAllByText(text)[0]).toBeOnTheScreen();
@@ -57,10 +56,8 @@ test("with nothing downloaded and no server, a sign leads to the checklist and a
   await press("Checklist");
   await expectShown("Set disc to 13:15", "Move by 15:15");
   await press("Done");
-  expect(drawing()).toHaveAccessibleName("The sign as entered: Parking, 2 timer, 8-18");
-  await press("Park here");
-  await screen.findByRole("button", { name: "Edit arrival" });
-  await confirmParking();
+  expect(drawnSign()).toHaveAccessibleName("The sign as entered: Parking, 2 timer, 8-18");
+  await park();
   expect(remindersDue()).toEqual([tuesday("15:00")]);
 });
 
@@ -72,7 +69,7 @@ test("a bare P is free only once the driver has looked for payment", async () =>
   await press(/You saw no sign of payment/);
   await press("Yes");
   expectVerdict("Paid at all hours");
-  expect(drawing()).toHaveAccessibleName(/Parking, Parking zone, Mod betaling/);
+  expect(drawnSign()).toHaveAccessibleName(/Parking, Parking zone, Mod betaling/);
 });
 
 test("the verdict keeps a paid zone's price, and follows the clock rather than a preview", async () => {
@@ -119,7 +116,7 @@ test("a bay for electric cars opens once the driver has added one", async () => 
   expectVerdict("Check the sign", /Choose Only or Except/);
   await press("Only", "radio");
   expectVerdict("No vehicle chosen", "Reserved: electric cars");
-  expect(screen.queryByRole("button", { name: "Park here" })).toBeNull();
+  expect(parkHereButton()).toBeNull();
 
   await press(/Add your vehicle/);
   await typeInto("Name", "Zoe");
@@ -145,16 +142,14 @@ test("hours that may be red are asked about before Park here, and the answer can
   await typeInto("Other words", "1 time\n9-18\n(9-14)\n10-16");
   expectVerdict("Check the sign");
   await expectShown("Is 10-16 printed in red?", "Waits for your answer");
-  expect(parkHere()).toBeNull();
+  expect(parkHereButton()).toBeNull();
 
   await press("Not red");
   expectVerdict("Free now");
   await press(/10-16 is not red/);
   await press("Yes, red");
   expectVerdict("Max 1 hour", "12:15");
-  await press("Park here");
-  await screen.findByRole("button", { name: "Edit arrival" });
-  await confirmParking();
+  await park();
   expect(remindersDue()).toEqual(["2027-01-17T12:00:00+01:00"]);
 });
 
@@ -163,7 +158,7 @@ test("leave to load leaves the ban standing", async () => {
   await typeInto("Other words", "Af- og pålæsning tilladt 7-11");
   expectVerdict("No parking");
   await expectShown(/Loading is allowed, but parking is not/);
-  expect(parkHere()).toBeNull();
+  expect(parkHereButton()).toBeNull();
 });
 
 test("the map's ban holds where the sign is silent, and Park here waits for its end", async () => {
@@ -177,12 +172,10 @@ test("the map's ban holds where the sign is silent, and Park here waits for its 
   await standAt("Parking", { spot: EXAMPLE_SPOTS.free, api: createStandIn({ catalogue }) });
   await typeInto("Other words", "1 time 14-18");
   expectVerdict("No parking until 14:00");
-  expect(parkHere()).toBeNull();
+  expect(parkHereButton()).toBeNull();
 
   await skipTo(tuesday("14:05"));
-  await press("Park here");
-  await screen.findByRole("button", { name: "Edit arrival" });
-  await confirmParking();
+  await park();
   expect(remindersDue()).toEqual([tuesday("15:00")]);
 });
 
@@ -190,12 +183,12 @@ test("a sign is remembered at its own pole, and at no other", async () => {
   await standAt("No stopping");
   await press("Back");
   await press("Read a sign");
-  expect(drawing()).toHaveAccessibleName(/No stopping/);
+  expect(drawnSign()).toHaveAccessibleName(/No stopping/);
   await press("Back");
   await tapMap(EXAMPLE_SPOTS.free);
   await expectShown("Example free zone");
   await press("Read a sign");
-  expect(drawing()).toHaveAccessibleName("An empty pole");
+  expect(drawnSign()).toHaveAccessibleName("An empty pole");
   expect(screen.queryByTestId("sign-verdict")).toBeNull();
 });
 
@@ -218,7 +211,7 @@ test("above the keyboard, the buttons give way to the verdict", async () => {
   await enterTwoHours();
   await keyboard("keyboardDidShow");
   expect(screen.getByText("Max 2 hours · move by 15:15", { hidden: true })).toBeTruthy();
-  expect(screen.queryByRole("button", { name: "Park here" })).toBeNull();
+  expect(parkHereButton()).toBeNull();
   await keyboard("keyboardDidHide");
-  expect(screen.getByRole("button", { name: "Park here" })).toBeOnTheScreen();
+  expect(parkHereButton()).toBeOnTheScreen();
 });

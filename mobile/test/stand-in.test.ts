@@ -5,8 +5,6 @@ import { createStandIn } from "./support/stand-in";
 const email = "driver@example.com";
 const post = (path, body, token) => ({ method: "POST", path, body, token });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-12T09:00:00Z") }));
-
 test("the stand-in's trial follows the fake clock", async () => {
   const api = createStandIn();
   await api.send(post("/auth/code", { email }));

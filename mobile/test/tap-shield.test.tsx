@@ -24,7 +24,6 @@ test.each([
   [300, [true, false, false]],
   [700, [false, false, false]],
 ])("a button that goes %i ms after its tap costs no tap past 0.4 s", async (afterMs, expected) => {
-  jest.useFakeTimers();
   await render(<ClosingButton afterMs={afterMs} />);
   await fireEvent.press(screen.getByLabelText("Close"), { nativeEvent: { pageX: 50, pageY: 50 } });
   const seen = [await isShieldedAfter(350), await isShieldedAfter(100), await isShieldedAfter(300)];

@@ -52,6 +52,7 @@ test("launch reads a neighbourhood, not the country", async () => {
   await launchAt(GENERATED_CENTRE, unreachableApi);
   await expectCard("Generated Kommune");
   const read = [...useCacheState.getState().cells.values()].flatMap((cell) => cell?.zones ?? []);
+  expect(read).not.toEqual([]);
   expect(read.length).toBeLessThan(300);
 });
 

@@ -1,7 +1,7 @@
 import { encode } from "jpeg-js";
 import { paintedPlate } from "../../../test/support/painted-plate";
 
-/** The libraries that the app has loaded. It lasts for the whole test file. */
+/** The libraries that the app has loaded. It lasts for the whole run. */
 export const loaded = new Set();
 
 export const camera = {};

@@ -4,6 +4,7 @@ import { mkdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { DatabaseSync } from "node:sqlite";
+import { attempt } from "es-toolkit/util";
 
 const folder = path.join(tmpdir(), `kvarter-phone-${randomUUID()}`);
 
@@ -22,6 +23,8 @@ export function wipeDatabases() {
 export async function openDatabaseAsync(name) {
   if (disk.locked) throw new Error("The file is in use.");
   const db = new DatabaseSync(databaseFile(name));
+  // No test cuts the power. A damaged file fails at the app's first query, as it does on a phone.
+  attempt(() => db.exec("PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY"));
   return {
     execAsync: async (sql) => db.exec(sql),
     runAsync: async (sql, ...values) => db.prepare(sql).run(...values),

@@ -5,6 +5,7 @@ import { launchApp } from "./phone";
 import { createStandIn } from "./stand-in";
 
 export const NO_DATA = "No rule data for this spot.";
+export const BANNER = "Turn on location to see rules where you are.";
 
 /** Launches with the phone at `position`, or with no position, and returns the API. */
 export async function launchAt(position, api = createStandIn({ catalogue: EXAMPLE_CATALOGUE })) {

@@ -1,13 +1,17 @@
 import { copenhagenIso, movedBy, readSign, rulesOwnedBy } from "@kvarter/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { navigator } from "@/navigation/navigator";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../../dev/examples";
 import { setPosition } from "./fake-location";
 import { notifications, resetNotifications } from "./fake-notifications";
 import { wipeDatabases } from "./fake-sqlite";
-import { letTimePass, press, reconnect } from "./phone";
+import { closeApp, letTimePass, press, reconnect, storedAs } from "./phone";
 import { launchSignedIn } from "./signed-in";
+
+/** Places with no zone. */
+export const ODENSE = { lat: 55.4, lng: 10.39 };
+export const NOWHERE = { lat: 56, lng: 9 };
 
 export const tuesday = (time) => `2027-01-12T${time}:00+01:00`;
 export const wednesday = (time) => `2027-01-13T${time}:00+01:00`;
@@ -30,11 +34,11 @@ export const exampleWith = (zoneId, change) => ({
 
 /** Starts the app on a phone that holds nothing but the driver's sign-in. */
 export async function takeAnotherPhone(user, launch) {
-  await cleanup();
+  await closeApp();
   wipeDatabases();
   resetNotifications();
   await AsyncStorage.clear();
-  await AsyncStorage.setItem("kvarter.account", JSON.stringify({ state: { user }, version: 1 }));
+  await AsyncStorage.setItem(...storedAs("account", { user }));
   await launch();
 }
 
@@ -44,12 +48,20 @@ export async function confirmParking() {
   await letTimePass(100);
 }
 
-export async function parkFromMap() {
-  await press("Map", "tab");
+export async function park() {
   await press("Park here");
   await screen.findByRole("button", { name: "Edit arrival" });
   await confirmParking();
 }
+
+export async function parkFromMap() {
+  await press("Map", "tab");
+  await park();
+}
+
+export const parkHereButton = () => screen.queryByRole("button", { name: "Park here" });
+
+export const drawnSign = () => screen.getByRole("img", { name: /sign as entered|empty pole/ });
 
 /** Opens Checklist or ParkHere for any kind of place. */
 export function openFor(page, place) {

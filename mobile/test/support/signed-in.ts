@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { tokenStore } from "@/services/token-store";
 import { EXAMPLE_CATALOGUE } from "../../../dev/examples";
 import { createStandIn } from "./stand-in";
-import { launchApp, letTimePass, press } from "./phone";
+import { START, launchApp, letTimePass, press, storedAs } from "./phone";
 
 export const EMAIL = "driver@example.com";
 
@@ -12,14 +12,14 @@ export const EMAIL = "driver@example.com";
  * `elsewhere` calls the API from the driver's other phone, and `restart` launches this one again.
  */
 export async function launchSignedIn({
-  at = "2027-01-12T10:00:00+01:00",
+  at = START,
   plan = "active",
   vehicles = [],
   catalogue = EXAMPLE_CATALOGUE,
   api = createStandIn({ catalogue }),
   ...options
 } = {}) {
-  jest.useFakeTimers({ now: new Date(at) - vehicles.length });
+  jest.setSystemTime(new Date(at) - vehicles.length);
   await api.setPlan(EMAIL, "active");
   const other = await api.issueToken(EMAIL);
   const elsewhere = async (method, path, body) =>
@@ -33,7 +33,7 @@ export async function launchSignedIn({
 
   const { token, user } = await api.issueToken(EMAIL);
   await tokenStore.write(token);
-  await AsyncStorage.setItem("kvarter.account", JSON.stringify({ state: { user }, version: 1 }));
+  await AsyncStorage.setItem(...storedAs("account", { user }));
   const restart = (changes) => launchApp({ ...options, api, at: Date.now(), ...changes });
   await restart();
   return { api, user, token, elsewhere, restart };
