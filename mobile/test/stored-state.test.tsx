@@ -11,6 +11,7 @@ import { tokenStore as browserTokenStore } from "@/services/token-store.web";
 import { localBilling } from "../../dev/app/billing/local-billing";
 import { simulatedPosition } from "../../dev/app/control/simulation";
 import { EXAMPLE_CATALOGUE, EXAMPLE_SPOTS } from "../../dev/examples";
+import addedStores from "./fixtures/added-stores-format-1.json";
 import firstFormat from "./fixtures/stored-state-format-1.json";
 import wholePhone from "./fixtures/whole-phone-format-1.json";
 import { setPosition } from "./support/fake-location";
@@ -18,6 +19,8 @@ import { library, notifications } from "./support/fake-notifications";
 import { databaseFile } from "./support/fake-sqlite";
 import { expectCard } from "./support/map-card";
 import {
+  ODENSE,
+  arrive,
   expectShown,
   remindersDue,
   remindersShown,
@@ -29,17 +32,23 @@ import { launchApp, press } from "./support/phone";
 import { EMAIL, signInAs } from "./support/signed-in";
 import { createStandIn } from "./support/stand-in";
 
+const putOnPhone = (values) =>
+  AsyncStorage.multiSet(
+    Object.entries(values).map(([key, value]) => [
+      key,
+      typeof value === "string" ? value : JSON.stringify(value),
+    ]),
+  );
+
 // Phones hold what the fixtures hold, so they are never edited: a new format needs a migration.
 test("what a phone stored in the first format opens whole, and its queue is delivered", async () => {
   const at = tuesday("13:30");
-  jest.useFakeTimers({ now: new Date(at) });
+  jest.setSystemTime(new Date(at));
   const api = createStandIn({ catalogue: EXAMPLE_CATALOGUE });
   await api.setPlan(EMAIL, "active");
   const { token } = await api.issueToken(EMAIL);
   await tokenStore.write(token);
-  await AsyncStorage.multiSet(
-    Object.entries(firstFormat).map(([key, value]) => [key, JSON.stringify(value)]),
-  );
+  await putOnPhone(firstFormat);
   await setPosition(EXAMPLE_SPOTS.twoHours);
   api.offline = true;
   await launchApp({ at, api, preferences: { onboarded: false } });
@@ -73,10 +82,8 @@ const states = () => Object.fromEntries(storedStores.map((one) => [keyOf(one), o
 /** Puts back all that a phone held, with a server that knows its token and is out of reach. */
 async function restoreWholePhone() {
   const at = tuesday("13:30");
-  jest.useFakeTimers({ now: new Date(at) });
-  for (const [key, value] of Object.entries(wholePhone.storage)) {
-    await AsyncStorage.setItem(key, typeof value === "string" ? value : JSON.stringify(value));
-  }
+  jest.setSystemTime(new Date(at));
+  await putOnPhone(wholePhone.storage);
   for (const entry of Object.entries(wholePhone.keychain)) keychain.set(...entry);
   for (const request of wholePhone.notifications) await library.scheduleNotificationAsync(request);
 
@@ -194,6 +201,25 @@ describe("a phone that holds every kind of data in the first format", () => {
   });
 });
 
+describe("the stores that came with 1.1.0", () => {
+  test("keep every field", async () => {
+    await putOnPhone(addedStores);
+    await loadStoredState();
+    for (const [key, { state }] of Object.entries(addedStores)) {
+      expect(states()[key]).toMatchObject(state);
+    }
+  });
+
+  test("give a kept sign the meaning that its driver confirmed: red hours hold on a Sunday", async () => {
+    const { restart } = await arrive({ spot: ODENSE });
+    await putOnPhone(addedStores);
+    await restart({ at: "2027-01-17T11:05:00+01:00" });
+    expect(await screen.findAllByLabelText("Your sign")).toHaveLength(2);
+    await press("Use your sign · Read 12 Jan");
+    await expectCard("Max 1 hour", "12:15");
+  });
+});
+
 describe("damage loses only the part that is damaged", () => {
   let whole;
   const storeWhole = () => Promise.all(storedStores.map((one) => one.setState(whole[keyOf(one)])));
@@ -206,6 +232,7 @@ describe("damage loses only the part that is damaged", () => {
 
   beforeEach(async () => {
     await restoreWholePhone();
+    await putOnPhone(addedStores);
     await loadStoredState();
     whole = states();
     await storeWhole();
@@ -238,6 +265,12 @@ describe("damage loses only the part that is damaged", () => {
     const key = "kvarter.vehicles";
     await damage(key, ({ vehicles }) => (vehicles[0].fuel = "steam"));
     await expectLoaded(key, { vehicles: whole[key].vehicles.slice(1) });
+  });
+
+  test("a kept sign, whose face is never guessed", async () => {
+    const key = "kvarter.kept-signs";
+    await damage(key, ({ kept }) => (kept[0].pole.signs[0].face = "smiling"));
+    await expectLoaded(key, { kept: [addedStores[key].state.kept[1]] });
   });
 
   test("a queued write, and the others keep their order", async () => {
