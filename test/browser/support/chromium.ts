@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { chromium } from "playwright-core";
 import { inject } from "vitest";
 
@@ -18,14 +19,25 @@ const DISABLED_FEATURES = [
   "NetworkTimeServiceQuerying",
   "OptimizationHints",
   "PreconnectToSearch",
-  // The unseen address bar's popups cost each context a renderer and a second of CPU time.
+  // Each costs every context a renderer that no page uses.
+  "SpareRendererForSitePerProcess",
   "WebUIOmniboxAimPopup",
   "WebUIOmniboxFullPopup",
   "WebUIOmniboxPopup",
 ];
 
-export const launchChromium = (...args) =>
-  chromium.launch({
-    executablePath: inject("chromium"),
-    args: [`--disable-features=${DISABLED_FEATURES}`, "--disable-gpu-rasterization", ...args],
-  });
+const ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES}`,
+  // Pages are laid out and shaders compiled, but no test reads the pixels, so none are filled in.
+  "--use-angle=swiftshader",
+  "--disable-gl-drawing-for-tests",
+  "--disable-accelerated-2d-canvas",
+  // A test's page is closed before the optimising compilers have paid for themselves.
+  "--js-flags=--max-opt=1",
+];
+
+export const launchChromium = (...more) =>
+  chromium.launch({ executablePath: inject("chromium"), args: [...ARGUMENTS, ...more] });
+
+/** One for all the suites that a worker runs. Playwright closes it when the worker ends. */
+export const sharedChromium = once(launchChromium);

@@ -1,13 +1,13 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import axe from "axe-core";
 import { afterAll, beforeAll, describe, expect, inject, onTestFinished } from "vitest";
 import { startStack } from "../../../dev/server/stack.ts";
 import { emptyDatabase } from "../../support/databases.ts";
-import { launchChromium } from "./chromium.ts";
+import { sharedChromium } from "./chromium.ts";
 
 const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
 
 /**
- * A suite with Chromium and a real server of its own. The server holds the starter set, or the
+ * A suite in Chromium, with a real server of its own. The server holds the starter set, or the
  * files in `openData` if that is given. `env` is a function that gives further settings.
  * `product.stack` is set once the tests run.
  */
@@ -20,12 +20,9 @@ export function inChromium(title, suite, { openData = null, env, engine } = {}) 
     beforeAll(async () => {
       const settings = { ...(await emptyDatabase(engine)), ...(await env?.()) };
       product.stack = await startStack({ env: settings, openData });
-      product.browser = await launchChromium();
+      product.browser = await sharedChromium();
     });
-    afterAll(async () => {
-      await product.browser?.close();
-      await product.stack?.close();
-    });
+    afterAll(() => product.stack?.close());
     suite(product);
   });
 }
@@ -93,9 +90,10 @@ export async function press(scope, name, role = "button") {
 }
 
 export async function expectAccessible(page) {
-  // Our pages have no frames, so axe need not open a second page to gather its results.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
-  const { violations } = await axe.analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(`${axe.source}; null`);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
+  );
   const serious = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => ({ id, where: nodes.map((node) => node.html) }));
