@@ -8,6 +8,7 @@ import { useZoneAreas } from "@/shared/map/use-zone-areas";
 import { placePin, useFocus } from "@/state/focus";
 import { useStay } from "@/state/stay/store";
 import { useViewedTime } from "@/state/viewed-time";
+import { afterPaint } from "../after-paint";
 import { settleCamera, useCamera } from "../camera-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks, type Corners } from "../hooks/use-map-marks";
@@ -76,7 +77,7 @@ export const ZoneMap = memo(function ZoneMap(props: ZoneMapProps) {
 function useDeferredFocus() {
   const [focus, setFocus] = useState(useFocus.getState);
   useEffect(() => {
-    const catchUp = () => requestAnimationFrame(() => setTimeout(setFocus, 0, useFocus.getState));
+    const catchUp = () => afterPaint(() => setFocus(useFocus.getState()));
     catchUp();
     return useFocus.subscribe(catchUp);
   }, []);

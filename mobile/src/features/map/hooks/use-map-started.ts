@@ -2,6 +2,7 @@ import { cellsAround } from "@kvarter/core";
 import { useEffect, useState } from "react";
 import { useFocus } from "@/state/focus";
 import { useDownloadState } from "@/state/surroundings";
+import { afterPaint } from "../after-paint";
 import { showPoint } from "../camera-store";
 
 const LONGEST_WAIT_MS = 800;
@@ -23,7 +24,8 @@ export function useMapStarted(): boolean {
       if (fix) showPoint(fix);
       setStarted(true);
     }
-    const timer = setTimeout(start, answered ? 0 : LONGEST_WAIT_MS);
+    if (answered) return afterPaint(start);
+    const timer = setTimeout(start, LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [answered, started]);
   return started;
