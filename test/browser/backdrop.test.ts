@@ -76,7 +76,7 @@ inChromium(
 inChromium(
   "a map file whose streets have no names",
   (product) => {
-    test("gets the grid where they only graze the view", async () => {
+    test("gets the grid where they only graze the view, and a note that stays behind on a jump", async () => {
       const betweenStreets = { lat: 55.20082, lng: 10.45349 };
       const page = await product.openPhone({ position: betweenStreets });
       await expectText(page, "No street map here");
@@ -85,6 +85,11 @@ inChromium(
 
       await moveMap(page, { lat: 55.19768, lng: 10.448 }, 14);
       await expectText(page, "No street names here");
+
+      // A map that is never idle, as while tiles keep coming, is not looked at again.
+      await (await findMap(page)).evaluate((map) => void (map.repaint = true));
+      await moveMap(page, TOWN_SPOTS.Aarhus, 14);
+      await expectNoText(page, "No street names here");
     });
   },
   { env: () => ({ KVARTER_MAP_FILE: mapFileOf(streetMap({ streetName: "" })) }) },

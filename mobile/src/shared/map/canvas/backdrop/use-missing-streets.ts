@@ -1,5 +1,6 @@
 import { BACKDROP_RETRY_MS } from "@kvarter/core";
-import { useMap, type MapRef, type StyleSpecification } from "@vis.gl/react-maplibre";
+import { useMap } from "@vis.gl/react-maplibre";
+import type { LngLatBounds, MapRef, StyleSpecification } from "@vis.gl/react-maplibre";
 import { debounce } from "es-toolkit/function";
 import { useEffect, useEffectEvent, useState } from "react";
 
@@ -55,16 +56,23 @@ export function useMissingStreets(style: StyleSpecification, covered: number): M
     // Looking takes some milliseconds in a city, and a tap on the map must not pay them.
     let seen = false;
     let failedAt = -Infinity;
+    let lackingGround: LngLatBounds | null = null;
+    function say(lack: Missing | null) {
+      // A map that has not come is missing everywhere.
+      lackingGround = lack && lack !== "map" ? map.getBounds() : null;
+      setMissing(lack);
+    }
     function look() {
       if (seen) return;
       const lack = lackNow();
       const failing = performance.now() - failedAt < BACKDROP_RETRY_MS + PATIENCE_MS;
       seen = !lack;
-      setMissing(lack === "streets" && failing ? "map" : lack);
+      say(lack === "streets" && failing ? "map" : lack);
     }
     const lookLater = debounce(look, PATIENCE_MS);
     lookLater();
     const listening = [
+      map.on("move", () => lackingGround?.intersects(map.getBounds()) === false && say(null)),
       map.on("moveend", () => (seen = false)),
       map.on("render", lookLater),
       map.on("error", () => (failedAt = performance.now())),
