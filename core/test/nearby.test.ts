@@ -9,6 +9,7 @@ import {
   attachRules,
   cellOfZone,
   cellsNearby,
+  measuredFrom,
   metersBetween,
   movedBy,
   nearbyPlaces,
@@ -51,6 +52,15 @@ describe("the list", () => {
       "P 50 kr 200 m",
       "Town 80 kr 0 m",
     ]);
+  });
+
+  test("can be measured and put in order anew from another spot", () => {
+    const west = rectangle("West", [-900, -300, -500, 300], { pricePerHourDkk: 10 });
+    const { places } = ask([west, town, east({ pricePerHourDkk: 10 })]);
+    const further = movedBy(spot, -200, 0);
+    const moved = measuredFrom(further, places);
+    expect(moved.map(rowOf)).toEqual(["West 20 kr 312 m", "East 20 kr 512 m", "Town 80 kr 0 m"]);
+    expect(moved[2].point).toEqual(further);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { metersBetween } from "../geo/measure.ts";
 import type { PrivateCarPark, RuledZone } from "../model/catalogue.ts";
 import type { VehicleTraits } from "../model/driver.ts";
 import type { LatLng } from "../model/geometry.ts";
@@ -139,6 +140,16 @@ const cheapestFirst = (a: NearbyPlace, b: NearbyPlace) =>
 export function withPlaceHere(here: NearbyPlace | null, places: NearbyPlace[]): NearbyPlace[] {
   const others = places.filter((place) => !isHere(place));
   return here && !here.outcome.overstay ? [here, ...others].sort(cheapestFirst) : others;
+}
+
+/** The same places, from another spot in the same zones. A new search may find nearer ones. */
+export function measuredFrom(spot: LatLng, places: NearbyPlace[]): NearbyPlace[] {
+  return places
+    .map((place) => {
+      const point = isHere(place) ? { lat: spot.lat, lng: spot.lng } : place.point;
+      return { ...place, point, distanceMeters: metersBetween(spot, point) };
+    })
+    .sort(cheapestFirst);
 }
 
 /** Where the whole stay is lawful: cheapest first, then nearest, and last what is not known. */

@@ -9,6 +9,6 @@ const REST_MS = 300;
 export function useReadAhead(view: MapView) {
   const zonesKnown = useDownloadState(() => cellsForTaps(view)) === "complete";
   useEffect(() => {
-    if (zonesKnown) return readWhenIdle(cellsForTaps(view), REST_MS);
+    if (zonesKnown) return readWhenIdle(() => cellsForTaps(view), REST_MS);
   }, [view, zonesKnown]);
 }

@@ -2,6 +2,7 @@ import {
   LONGEST_NEARBY_LIST,
   MINUTE_MS,
   cellsNearby,
+  measuredFrom,
   metersBetween,
   nearbyPlaces,
   sameZones,
@@ -37,6 +38,18 @@ function answers({ question, placeIndex }: Search, asked: NearbyQuestion, meters
   );
 }
 
+/** What the last search has to say to a question, which may have moved on since. */
+function placesFor(question: NearbyQuestion, search: Search, canSearchAgain: boolean) {
+  const { spot, from, vehicle } = question;
+  // As the clock ticks, the last minute's list stands in until this minute's has come.
+  const ticked = from - search.question.from === MINUTE_MS;
+  const asked = ticked ? { ...search.question, spot, vehicle } : question;
+  if (answers(search, asked)) return search.places;
+  // So does the last tap's in the same zone, or the card would lose a line and its buttons jump.
+  const inSameZone = answers(search, asked, Infinity) && search.placeIndex.zonesAt(spot).length > 0;
+  return inSameZone && canSearchAgain ? measuredFrom(spot, search.places) : null;
+}
+
 /**
  * Where the stay is allowed near the spot. Null at first, since the search never holds up the card,
  * and for as long as any of the ground that it covers has yet to be downloaded.
@@ -60,8 +73,8 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
 
   useEffect(() => {
     if (upToDate || !wanted || !whole) return;
-    const names = cellsNearby(question.spot);
-    return readWhenIdle(names, REST_MS, () => {
+    const nameCells = () => cellsNearby(question.spot);
+    return readWhenIdle(nameCells, REST_MS, (names) => {
       const cache = useCacheState.getState();
       if (coverageOf(cache, names).state !== "complete") return;
       const { placeIndex } = combine(contentsOf(cache.cells, names));
@@ -74,11 +87,9 @@ export function useNearby(spot: LatLng, { from, until }: StaySpan, wanted = true
     });
   }, [upToDate, wanted, whole, question, edition, read]);
 
-  // As the clock ticks, the last minute's list stands in until this minute's has come.
-  const ticked = search && from - search.question.from === MINUTE_MS;
-  const asked = ticked ? { ...search.question, spot, vehicle } : question;
-  // So does the last tap's in the same zone, or the card would lose a line and its buttons jump.
-  const meters = whole && search?.placeIndex.zonesAt(spot).length ? Infinity : WANDER_METERS;
-  const places = search && answers(search, asked, meters) ? search.places : null;
+  const places = useMemo(
+    () => search && placesFor(question, search, whole),
+    [question, search, whole],
+  );
   return { question, download, places };
 }
