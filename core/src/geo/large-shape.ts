@@ -1,5 +1,4 @@
 import type { Bounds, OutlinePart } from "../model/geometry.ts";
-import { boundsOfRings } from "./measure.ts";
 import { Shape } from "./shape.ts";
 
 const SIDE = 48;
@@ -20,14 +19,8 @@ export class LargeShape {
     this.columnsPerDegree = (SIDE - 1) / (box[2] - box[0]);
     this.rowsPerDegree = (SIDE - 1) / (box[3] - box[1]);
     for (const ring of part) {
-      for (let i = 1; i < ring.length; i++) {
-        const [west, south, east, north] = boundsOfRings([[ring[i - 1]!, ring[i]!]]);
-        const first = this.squareOf(west, south);
-        const width = this.squareOf(east, south) - first + 1;
-        for (let start = first; start <= this.squareOf(west, north); start += SIDE) {
-          this.squares.fill(ON_EDGE, start, start + width);
-        }
-      }
+      const corners = ring.map((position) => this.squareOf(position[0], position[1]));
+      for (let i = 1; i < corners.length; i++) this.markEdge(corners[i - 1]!, corners[i]!);
     }
   }
 
@@ -39,6 +32,16 @@ export class LargeShape {
     const inside = this.exact.contains(lng, lat);
     if (known === UNTRIED) this.squares[square] = inside ? INSIDE : OUTSIDE;
     return inside;
+  }
+
+  /** Marks the whole block of squares between those of an edge's two ends. */
+  private markEdge(from: number, to: number) {
+    const west = Math.min(from % SIDE, to % SIDE);
+    const east = Math.max(from % SIDE, to % SIDE);
+    const first = Math.min(from, to);
+    for (let row = first - (first % SIDE); row <= Math.max(from, to); row += SIDE) {
+      this.squares.fill(ON_EDGE, row + west, row + east + 1);
+    }
   }
 
   private squareOf(lng: number, lat: number): number {

@@ -9,10 +9,12 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap = "md", align, fill, style, ...rest }: StackProps) {
-  return (
-    <View {...rest} style={[gaps[gap], align && alignments[align], fill && styles.fill, style]} />
-  );
+function stackStyle({ gap = "md", align, fill }: StackProps) {
+  return [gaps[gap], align && alignments[align], fill && styles.fill];
+}
+
+export function Column({ gap, align, fill, style, ...rest }: StackProps) {
+  return <View {...rest} style={[stackStyle({ gap, align, fill }), style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -21,14 +23,9 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
-export function Row({ align = "center", spread, wrap, style, ...rest }: RowProps) {
-  return (
-    <Column
-      {...rest}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
-    />
-  );
+export function Row({ gap, align = "center", fill, spread, wrap, style, ...rest }: RowProps) {
+  const row = [styles.row, wrap && styles.wrap, spread && styles.spread];
+  return <View {...rest} style={[stackStyle({ gap, align, fill }), row, style]} />;
 }
 
 const gaps = StyleSheet.create(mapValues({ none: 0, ...space }, (gap) => ({ gap })));

@@ -39,10 +39,11 @@ export function useCatalogueEdition(): unknown {
   return useCacheState(({ cells }) => cells.get(NATIONAL_CELL));
 }
 
-/** All that the phone knows at and near a spot. */
-export function useSurroundings({ lat, lng, accuracyMeters }: Spot): Surroundings {
+/** All that the phone knows at and near a spot. Without one, nothing is read. */
+export function useSurroundings(spot: Spot | null): Surroundings {
+  const { lat, lng, accuracyMeters } = spot ?? {};
   const names = useMemo(
-    () => cellsAround({ lat, lng, accuracyMeters }),
+    () => (lat === undefined || lng === undefined ? [] : cellsAround({ lat, lng, accuracyMeters })),
     [lat, lng, accuracyMeters],
   );
   const { placeIndex, operators } = useCells(names);

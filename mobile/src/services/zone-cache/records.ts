@@ -2,7 +2,6 @@ import { PlaceIndex, NATIONAL_CELL, attachRules, cellOfCarPark, cellOfZone } fro
 import { readSyncedCarPark, readSyncedZone } from "@kvarter/core";
 import type { Catalogue, Operator, PrivateCarPark, RuledZone, SyncPage } from "@kvarter/core";
 import { AppState } from "react-native";
-import { shallow } from "zustand/shallow";
 import type { StoredRecord, ZoneStorage } from "./zone-storage";
 
 export interface CellContent {
@@ -82,9 +81,12 @@ const MOST_INDEXES_KEPT = 6;
 
 let kept: { contents: CellContent[]; index: ReturnType<typeof indexOf> }[] = [];
 
+const sameCells = (a: CellContent[], b: CellContent[]) =>
+  a.length === b.length && a.every((cell, index) => cell === b[index]);
+
 /** One index of the cells. A tap asks for the same ones several times, and often the next tap too. */
 export function combine(contents: CellContent[]) {
-  const latest = kept.find((each) => shallow(each.contents, contents)) ?? {
+  const latest = kept.find((each) => sameCells(each.contents, contents)) ?? {
     contents,
     index: indexOf(contents),
   };

@@ -37,26 +37,29 @@ export const DayBar = memo(function DayBar({ timeline, at, inset = space.xxl }: 
 });
 
 export function Ticks({ minutes }: { minutes: readonly number[] }) {
-  const styles = useSheet();
-  const phrases = usePhrases();
   return (
-    <View aria-hidden style={styles.ticks}>
+    <View aria-hidden style={useSheet().ticks}>
       {minutes.map((minute, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          weight="mono"
-          ink="quiet"
-          align="center"
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={[styles.tick, { left: share(minute) }]}
-        >
-          {phrases.tick(minute)}
-        </Text>
+        <Tick key={index} minute={minute} />
       ))}
     </View>
   );
 }
+
+const Tick = memo(function Tick({ minute }: { minute: number }) {
+  return (
+    <Text
+      variant="caption"
+      weight="mono"
+      ink="quiet"
+      align="center"
+      maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+      style={[useSheet().tick, { left: share(minute) }]}
+    >
+      {usePhrases().tick(minute)}
+    </Text>
+  );
+});
 
 /** What a paid band's colour leaves unsaid: that it also has a limit, or free minutes. */
 export function underlineOf({ priceRule, maxMinutes, freeMinutes }: Terms): ToneName | null {
@@ -85,31 +88,37 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
     const letters = label?.length ?? (fits(ICON_LETTERS) ? ICON_LETTERS : 0);
     const fromNeedle = Math.abs(band.startMinute + minutes / 2 - (needle ?? Infinity));
     const crossed = letters > 0 && fromNeedle < ((letters + 1) / 2) * minutesPerLetter;
-    return { ...band, minutes, label, letters, crossed, underline: underlineOf(band.terms) };
+    return { ...band, label, letters, crossed, underline: underlineOf(band.terms) };
   });
   return (
     <View accessible role="img" aria-label={phrases.dayChart(chart)} style={styles.track}>
       {bands.map(({ label, underline, ...band }, index) => (
-        <View key={index} style={[styles.slot, { width: share(band.minutes) }]}>
-          <View style={[styles.band, { backgroundColor: bandFill(palette.scheme, band) }]}>
-            {label ? (
-              <Text
-                variant="caption"
-                weight="semibold"
-                numberOfLines={1}
-                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-              >
-                {label}
-              </Text>
-            ) : (
-              band.letters > 0 && <Icon name={statusLook[band.terms.status].icon} size={14} />
-            )}
-            {underline && (
-              <View
-                style={[styles.underline, { backgroundColor: palette.tones[underline].shape }]}
-              />
-            )}
-          </View>
+        <View
+          key={index}
+          style={[
+            styles.band,
+            {
+              left: share(band.startMinute),
+              right: share(DAY_MINUTES - band.endMinute),
+              backgroundColor: bandFill(palette.scheme, band),
+            },
+          ]}
+        >
+          {label ? (
+            <Text
+              variant="caption"
+              weight="semibold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            >
+              {label}
+            </Text>
+          ) : (
+            band.letters > 0 && <Icon name={statusLook[band.terms.status].icon} size={14} />
+          )}
+          {underline && (
+            <View style={[styles.underline, { backgroundColor: palette.tones[underline].shape }]} />
+          )}
         </View>
       ))}
       {needle !== undefined && (
@@ -127,10 +136,11 @@ export function DayTrack({ chart, needle, margins }: DayTrackProps) {
 
 const useSheet = paletteStyles((palette) => ({
   bar: { paddingTop: space.xs },
-  track: { flexDirection: "row", height: 28 },
-  slot: { paddingHorizontal: 1 },
+  track: { height: 28 },
   band: {
-    flex: 1,
+    position: "absolute",
+    height: "100%",
+    marginHorizontal: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.chip,

@@ -8,8 +8,8 @@ import { useSurroundings } from "@/state/surroundings";
 /** The kept signs around a spot, and the rules of the chosen one as if it had just been read there. */
 export function useChosenSign(spot: Spot) {
   const near = keptSignsNear(useKeptSigns().kept, spot);
-  const { placeIndex } = useSurroundings(spot);
   const [chosen, choose] = useState<KeptSign | null>(null);
+  const { placeIndex } = useSurroundings(chosen && spot);
   // Back at the sign another day, the driver is asked again.
   if (chosen && !near.includes(chosen)) choose(null);
   const sign = useMemo(
