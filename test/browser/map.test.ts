@@ -131,15 +131,23 @@ inChromium("the map", (product) => {
     await expect.poll(carShows, PATIENT).toBe(true);
   });
 
-  test("without WebGL, zones are still drawn and tapped", async () => {
+  test("without WebGL, zones are drawn and tapped, and hold still while the card grows", async () => {
     const page = await product.openPhone({
-      position: EXAMPLE_SPOTS.paid,
+      position: EXAMPLE_SPOTS.free,
+      viewport: { width: 600, height: 1100 },
       before: (page) =>
         page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null)),
     });
-    await expectCard(page, "Example paid zone");
+    await expectCard(page, "Example free zone");
     await expectWholeCard(page);
-    await page.getByText("15 min", { exact: true }).click({ force: true });
+    const bay = page.getByRole("button", { name: "Zone: 15 min" });
+    const bayAtFirst = await bay.boundingBox();
+
+    await press(page, "Zone: 20 kr/h");
+    await expectCard(page, "Example paid zone", /Cheaper nearby/);
+    await expectWholeCard(page);
+    expect(await bay.boundingBox()).toEqual(bayAtFirst);
+    await bay.click();
     await expectCard(page, "Example 15-minute bay");
     const map = page.getByRole("region", { name: "Map of parking zones" });
     expect(await map.locator("path").count()).toBeGreaterThan(4);

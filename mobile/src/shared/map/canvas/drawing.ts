@@ -65,6 +65,11 @@ export interface CanvasProps {
   onSettle(camera: Camera): void;
 }
 
+/** The middle of the part that is not covered. */
+export function middleOf({ width, height, top, bottom }: Frame): [x: number, y: number] {
+  return [width / 2, (top + height - bottom) / 2];
+}
+
 export function viewThrough({ width, height, top, bottom }: Frame, camera: Camera) {
   return { ...camera, width, height: height - top - bottom };
 }

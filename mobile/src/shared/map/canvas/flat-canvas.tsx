@@ -1,7 +1,7 @@
 import { toGround, toScreen, type LatLng } from "@kvarter/core";
-import { useEffect, type CSSProperties } from "react";
+import { useEffect, useEffectEvent, useState, type CSSProperties } from "react";
 import { Pressable } from "react-native";
-import { riseOf, viewThrough, type CanvasProps, type Mark } from "./drawing";
+import { middleOf, riseOf, viewThrough, type CanvasProps, type Mark } from "./drawing";
 
 /** A mark that inherited the map's cursor would be styled anew at every press and release. */
 export function markStyle({ zIndex, action }: Mark): CSSProperties {
@@ -24,12 +24,21 @@ export function MarkContent({ mark: { action, view } }: { mark: Mark }) {
 
 /** For a browser that cannot run MapLibre. It has no backdrop, and moves only with the camera. */
 export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: CanvasProps) {
-  useEffect(() => onSettle(camera), [camera, onSettle]);
-  const view = viewThrough(frame, camera);
+  // Only a new camera moves the ground. A card that grew would pull it from under a finger.
+  const [aim, setAim] = useState({ frame, camera });
+  if (aim.camera !== camera) setAim({ frame, camera });
+  const view = viewThrough(aim.frame, aim.camera);
+  const groundAt = (x: number, y: number) => toGround(view, { x, y: y - aim.frame.top });
   const place = (point: LatLng) => {
     const { x, y } = toScreen(view, point);
-    return [x, y + frame.top] as const;
+    return [x, y + aim.frame.top] as const;
   };
+
+  const report = useEffectEvent(() =>
+    onSettle({ ...camera, centre: groundAt(...middleOf(frame)) }),
+  );
+  useEffect(() => report(), [frame, camera]);
+
   return (
     <div style={{ position: "absolute", inset: 0, overflow: "hidden", isolation: "isolate" }}>
       <svg
@@ -37,9 +46,7 @@ export function FlatCanvas({ frame, camera, onTap, onSettle, ...drawing }: Canva
         aria-label={drawing.label}
         width="100%"
         height="100%"
-        onClick={({ nativeEvent: { offsetX, offsetY } }) =>
-          onTap(toGround(view, { x: offsetX, y: offsetY - frame.top }))
-        }
+        onClick={({ nativeEvent: { offsetX, offsetY } }) => onTap(groundAt(offsetX, offsetY))}
       >
         {[...drawing.zones, ...drawing.highlights].map(({ key: _key, rings, ...paint }, index) => {
           const loops = rings.map((ring) => `M${ring.map(([lng, lat]) => place({ lat, lng }))}Z`);

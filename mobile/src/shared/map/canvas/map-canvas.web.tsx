@@ -6,7 +6,8 @@ import { memo, useEffect, useEffectEvent, useState } from "react";
 import { BackdropNotes } from "./backdrop/backdrop-notes";
 import { Clearings } from "./backdrop/clearings";
 import { useBackdrop } from "./backdrop/use-backdrop";
-import { GLIDE_MS, riseOf, viewThrough, type Area, type CanvasProps, type Mark } from "./drawing";
+import { GLIDE_MS, middleOf, riseOf, viewThrough } from "./drawing";
+import type { Area, CanvasProps, Mark } from "./drawing";
 import { FlatCanvas, MarkContent, markStyle } from "./flat-canvas";
 
 /** Put there by metro.config.js. Without it MapLibre silently draws nothing. */
@@ -36,8 +37,7 @@ export function MapCanvas(props: CanvasProps) {
   function report() {
     // A map on a hidden page has no size.
     if (!map || map.isMoving() || !map.getContainer().clientWidth) return;
-    const middle = (frame.top + frame.height - frame.bottom) / 2;
-    const { lat, lng } = map.unproject([frame.width / 2, middle]);
+    const { lat, lng } = map.unproject(middleOf(frame));
     const resting = { centre: { lat, lng }, metersPerPoint: widestScale(lat) / 2 ** map.getZoom() };
     onSettle(resting);
     return resting;
