@@ -12,6 +12,7 @@ const project = (name: string, include: string[], ...globalSetup: string[]) => (
     isolate: false,
     testTimeout: 180_000,
     hookTimeout: 180_000,
+    expect: { poll: { timeout: 45_000 } },
   },
 });
 

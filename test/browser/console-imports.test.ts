@@ -109,7 +109,7 @@ function suite(product) {
     async function pressAndCancel(button) {
       const waiting = publisher.hang();
       await press(page, button);
-      await expect.poll(() => waiting.size, { timeout: 30_000 }).toBe(1);
+      await expect.poll(() => waiting.size).toBe(1);
       await press(page, "Cancel the download");
       await expect.poll(() => waiting.size, { timeout: 10_000 }).toBe(0);
       publisher.tamper = (sent) => sent;

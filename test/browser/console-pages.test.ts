@@ -95,7 +95,7 @@ inConsole("The console's pages", (product) => {
 
     await press(panel(page, "Doubts"), "Remove the reason");
     await press(page, "Save car park");
-    await expect.poll(stored, { timeout: 30_000 }).not.toHaveProperty("gaps");
+    await expect.poll(stored).not.toHaveProperty("gaps");
   });
 
   test("a car park is placed on the map, and its operator cannot be deleted until it is gone", async () => {

@@ -8,7 +8,6 @@ import { openSignedIn } from "./support/sign-in.ts";
 
 const CITY_HALL_SQUARE = { lat: 55.6761, lng: 12.5683 };
 const MALMO = { lat: 55.605, lng: 13.0 };
-const PATIENT = { timeout: 45_000 };
 
 const mapOf = (page) => page.locator(".maplibregl-map");
 
@@ -23,7 +22,7 @@ async function roomUnderCard(page) {
   return Math.round((await page.getByRole("tablist").boundingBox()).y - card.y - card.height);
 }
 
-const expectWholeCard = (page) => expect.poll(() => roomUnderCard(page), PATIENT).toBe(16);
+const expectWholeCard = (page) => expect.poll(() => roomUnderCard(page)).toBe(16);
 
 inChromium("the map", (product) => {
   test("acceptance check 1: the card shows the zone under the driver, and follows them", async () => {
@@ -78,7 +77,7 @@ inChromium("the map", (product) => {
     await expectWholeCard(page);
 
     await press(page, "Show more of the map");
-    await expect.poll(() => roomUnderCard(page), PATIENT).toBeLessThan(-100);
+    await expect.poll(() => roomUnderCard(page)).toBeLessThan(-100);
     await tapMap(page, EXAMPLE_SPOTS.private);
     await expectCard(page, "Example private lot");
     await expectWholeCard(page);
@@ -99,14 +98,14 @@ inChromium("the map", (product) => {
     await tapMap(page, EXAMPLE_SPOTS.paid);
     await expectText(page, /Cheaper nearby/);
     await expectWholeCard(page);
-    await expect.poll(pinShows, PATIENT).toBe(true);
+    await expect.poll(pinShows).toBe(true);
 
     await press(page, "Park here");
     await page.getByRole("heading", { name: "Park here" }).waitFor();
     await press(page, "Park here");
     await press(page, "Map", "tab");
     await expectText(page, "Parked");
-    await expect.poll(pinShows, PATIENT).toBe(true);
+    await expect.poll(pinShows).toBe(true);
   });
 
   test("on a small phone, showing the car and the driver leaves nothing over the car", async () => {
@@ -120,7 +119,7 @@ inChromium("the map", (product) => {
     await expectCard(page, "Rød zone");
     // The map follows the driver a moment after the card does.
     const middle = async () => (await findMap(page)).evaluate((map) => map.getCenter().lat);
-    await expect.poll(middle, PATIENT).toBeCloseTo(latitude, 1);
+    await expect.poll(middle).toBeCloseTo(latitude, 1);
     await press(page, /Show it and me$/);
     const carShows = () =>
       page.getByRole("button", { name: "Your car", exact: true }).evaluate((car) => {
@@ -128,7 +127,7 @@ inChromium("the map", (product) => {
         const onTopAt = (y) => document.elementFromPoint((left + right) / 2, y);
         return [top, bottom].every((y) => onTopAt(y)?.closest(".maplibregl-map"));
       });
-    await expect.poll(carShows, PATIENT).toBe(true);
+    await expect.poll(carShows).toBe(true);
   });
 
   test("without WebGL, zones are drawn and tapped, and hold still while the card grows", async () => {
@@ -168,7 +167,7 @@ onOpenData("on the real files", (openData) =>
         await expectCard(page, "No parking until 12:00");
         await moveMap(page, kerb, 16);
         await expect
-          .poll(() => drawnZones(page, "highlights"), PATIENT)
+          .poll(() => drawnZones(page, "highlights"))
           .toEqual([expect.stringContaining("kerb")]);
       });
     },

@@ -6,7 +6,6 @@ import { openSignedIn } from "./support/sign-in.ts";
 
 const tuesday = (time) => `2027-01-12T${time}:00+01:00`;
 const ARRIVAL = { at: tuesday("13:05"), position: EXAMPLE_SPOTS.twoHours };
-const PATIENTLY = { timeout: 45_000 };
 
 /** Keeps each notification that the page hands to the browser. */
 function watchNotifications() {
@@ -97,7 +96,7 @@ inChromium("parking", (product) => {
     await skipTo(page, "14:58");
     expect(await notified(page)).toEqual([]);
     await skipTo(page, "15:00");
-    await expect.poll(() => notified(page), PATIENTLY).toEqual(["Your time runs out at 15:15"]);
+    await expect.poll(() => notified(page)).toEqual(["Your time runs out at 15:15"]);
 
     await page.evaluate(() => window.notified[0].dispatchEvent(new Event("click")));
     await skipTo(page, "15:16");
@@ -119,10 +118,10 @@ inChromium("parking", (product) => {
     await expectText(page, "3 hours");
     await confirmParking(page, "16:00");
     await expect
-      .poll(onServer, PATIENTLY)
+      .poll(onServer)
       .toEqual(["example-electric-exemption: open", "example-2-hour-zone: ended"]);
     await skipTo(page, "16:01");
-    await expect.poll(() => notified(page), PATIENTLY).toEqual(["Your time runs out at 16:15"]);
+    await expect.poll(() => notified(page)).toEqual(["Your time runs out at 16:15"]);
   });
 
   test("a paid stay counts its cost, reminds on request, and is kept afterwards", async () => {
@@ -135,7 +134,7 @@ inChromium("parking", (product) => {
     await expectAccessible(page);
     await skipTo(page, "13:50");
     await expectText(page, "15 kr");
-    await expect.poll(() => notified(page), PATIENTLY).toEqual(["You have paid until 14:05"]);
+    await expect.poll(() => notified(page)).toEqual(["You have paid until 14:05"]);
 
     await press(page, "I've left");
     await expectText(page, "Parking ended");
@@ -157,6 +156,6 @@ inChromium("parking", (product) => {
 
     await page.unrouteAll();
     await skipTo(page, "13:30");
-    await expect.poll(onServer, PATIENTLY).toEqual(["example-2-hour-zone: open"]);
+    await expect.poll(onServer).toEqual(["example-2-hour-zone: open"]);
   });
 });

@@ -122,7 +122,7 @@ inChromium("what a driver reads about a place", (product) => {
       const tabs = await page.getByRole("tablist").boundingBox();
       const button = card.getByRole("button", { name });
       const bottom = () => button.boundingBox().then(({ y, height }) => y + height);
-      await expect.poll(bottom, { timeout: 20_000 }).toBeLessThanOrEqual(tabs.y);
+      await expect.poll(bottom).toBeLessThanOrEqual(tabs.y);
     }
     await expectTexts(card, "Betaling til 18:00", "20 kr.", /^Prøvegade, 6 m herfra/);
     await expectInView("Parkér her");
