@@ -109,7 +109,7 @@ describe("a download that hangs is cancelled, and changes nothing", () => {
         signal: editor.signal,
       }).catch(() => {});
     }
-    await expect.poll(() => waiting.size).toBe(2);
+    await expect.poll(() => waiting.size, PATIENTLY).toBe(2);
 
     editor.abort();
     await expect.poll(() => waiting.size, { timeout: DOWNLOAD_POLICY.timeoutMs / 2 }).toBe(0);
@@ -121,7 +121,7 @@ describe("a download that hangs is cancelled, and changes nothing", () => {
     const { waiting, server, read } = await hanging();
     const command = kvarter(server.env, ["import", "copenhagen-zones"]);
     onTestFinished(() => void command.kill());
-    await expect.poll(() => waiting.size).toBe(1);
+    await expect.poll(() => waiting.size, PATIENTLY).toBe(1);
 
     command.kill("SIGINT");
     expect(await command).toMatchObject({

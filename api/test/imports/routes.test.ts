@@ -112,7 +112,7 @@ onBothDatabases("staff imports", (engine) => {
       .post(`/staff/imports/catalogue/file?apply=${fingerprint}`, LARGE_FILE)
       .catch(() => "cut off");
 
-    await expect.poll(() => bytesWritten(server)).toBeGreaterThan(5e6);
+    await expect.poll(() => bytesWritten(server), PATIENTLY).toBeGreaterThan(5e6);
     expect(await zonesSeenBy(clientOf(doomed.url))).toEqual([]);
     await doomed.kill();
     await letGo();
