@@ -77,6 +77,14 @@ export async function openCatalogue(engine, options) {
   };
 }
 
+export async function reviewAndApply(staff, address, file) {
+  const { fingerprint } = await bodyOf(staff.post(address, file));
+  const joiner = address.includes("?") ? "&" : "?";
+  return bodyOf(staff.post(`${address}${joiner}apply=${fingerprint}`, file));
+}
+
+export const zonesSeenBy = async (client) => (await bodyOf(client.get("/zones"))).zones;
+
 const LISTS = ["operators", "zones", "privateCarParks"];
 
 /** Keeps a copy of the catalogue as the app does, and checks each page as it arrives. */
