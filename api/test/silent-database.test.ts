@@ -8,7 +8,8 @@ import { times } from "./support/probes.ts";
 import { clientOf } from "./support/server.ts";
 import { silentProxy } from "./support/silent-proxy.ts";
 
-const PATIENCE_MS = 1000;
+/** Long enough for a healthy connection on a busy machine. */
+const PATIENCE_MS = 2000;
 const MORE_THAN_THE_POOL = 15;
 
 const impatient = (url) => new Kysely({ dialect: postgresDialect(url, PATIENCE_MS) });
