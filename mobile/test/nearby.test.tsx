@@ -20,13 +20,14 @@ test("with no stay chosen, one line leads to where two hours are cheaper", async
   expect(screen.queryByText(/Cheaper nearby/)).toBeNull();
 });
 
-test("that line keeps its place through a tap in the same zone, and then has the new distance", async () => {
+test("that line keeps its place through a tap in the same zone, and has the new distance at once", async () => {
   await launchAt(EXAMPLE_SPOTS.paid);
   const saving = (distance) => ({ name: new RegExp(`^Cheaper nearby.* in ${distance} m`) });
   await screen.findByRole("button", saving(200));
   await tapMap({ ...EXAMPLE_SPOTS.paid, lng: EXAMPLE_SPOTS.paid.lng + 0.0008 });
-  expect(screen.getByRole("button", saving("\\d+"))).toBeOnTheScreen();
-  await screen.findByRole("button", saving(150));
+  expect(screen.getByRole("button", saving(150))).toBeOnTheScreen();
+  await letTimePass(1000);
+  expect(screen.getByRole("button", saving(150))).toBeOnTheScreen();
 });
 
 test("a chosen stay leads labels and card until it is cleared", async () => {
