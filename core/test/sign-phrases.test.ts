@@ -48,8 +48,8 @@ reads("words that set no terms", [
   ["Af- og pålæsning 7-11", "12345 07-11 ban noted"],
   ["Af- og pålæsning tilladt", "", "Af- og pålæsning tilladt"],
   ["Kontrolafgift 795 kr.", "", "Kontrolafgift 795 kr."],
-  ["Max 2 timer\nParkering forbudt på græsset", "120m; ban", "på græsset"],
-  ["P-forbud ← 2 timer →", "ban; 120m", "←", "→"],
+  ["Max 2 timer\nParkering forbudt på græsset", "120m; ban", "Max 2 timer", "på græsset"],
+  ["P-forbud ← 2 timer →", "ban; 120m", "← 2 timer →"],
 ]);
 
 reads("text from a photograph", [
@@ -70,7 +70,7 @@ reads("figures that look like something else", [
   ["P-forbud 2.-6. juni kl. 10-22", "10-22 ban 06-02..06-06"],
   ["P-forbud 8-16 juni-august", "12345 08-16 ban 06-01..08-31"],
   ["Betaling 24 timer", "?kr"],
-  ["1 time\n3 timer for kunder", "60m; 180m", "for kunder"],
+  ["1 time\n3 timer for kunder", "60m; 180m", "3 timer for kunder"],
 ]);
 
 reads("a name in the small print hides no terms", [
@@ -80,7 +80,7 @@ reads("a name in the small print hides no terms", [
 ]);
 
 reads("times that are added narrow nothing", [
-  ["P-forbud inkl. weekend", "ban", "inkl. weekend"],
+  ["P-forbud inkl. weekend", "ban"],
   ["P-forbud hele døgnet, inkl. helligdage", "ban"],
   ["P-forbud 8-18, inkl. helligdage", "12345 08-18 ban", "inkl. helligdage"],
   ["Betaling hverdage inkl. lørdag 8-18", "123456 08-18 ?kr"],
@@ -96,17 +96,58 @@ reads("times that may belong to an exception", [
 ]);
 
 reads("figures that may be about something other than the duty", [
-  ["Betaling zone 1-3", "?kr", "1-3"],
+  ["Betaling zone 1-3", "?kr", "zone 1-3"],
   ["Betalingszone 8-18", "12345 08-18 ?kr"],
   ["Kun beboere i 12-18", "permit", "12-18"],
-  ["P-forbud\nTlf. 11 22 33 44\nHverdage 9-15", "ban", "Tlf. 11 22 33 44", "Hverdage 9-15"],
+  ["P-forbud\nTlf. 11 22 33 44\nHverdage 9-15", "ban", "Hverdage 9-15"],
   ["Kun elbiler\nOpladning 4 kr/time", "electric -electric", "Opladning 4 kr/time"],
   [
     "Kun elbiler\n20 kr/t\n1 time gratis ladning",
     "electric -electric; 20kr",
     "1 time gratis ladning",
   ],
-  ["10 min\nAf- og påstigning\n7-16", "10m; 12345 07-16 ban noted", "7-16"],
+  ["10 min\nAf- og påstigning\n7-16", "12345 07-16 10m"],
   ["P-forbud\nFor busser 2 timer", "ban", "For busser 2 timer"],
   ["P-forbud\nFor motorcykler gratis", "ban", "For motorcykler gratis"],
+]);
+
+reads("small print is known by its words, and hides no terms", [
+  ["2 timer\nCentret er uden ansvar for skader på køretøjer", "120m"],
+  ["2 timer\nHvis reglerne ikke overholdes, pålægges en afgift på 750 kr.", "120m"],
+  ["2 timer\nTast din nummerplade ind på skærmen i butikken", "120m +registration"],
+  ["2 timer\nTak fordi du ikke parkerer her", "120m", "Tak fordi du ikke parkerer"],
+  ["2 timer\nAndre regler gælder", "120m", "Andre regler"],
+  ["2 timer\nParkering medfører kontrolafgift", "120m", "medfører kontrolafgift"],
+  ["2 timer\nIngen biler ved snerydning", "120m; ban [car,van]", "ved snerydning"],
+  ["2 timer\nTilladelse fås i receptionen", "120m", "Tilladelse fås i receptionen"],
+  ["2 timer\nEasyPark", "120m", "EasyPark"],
+  ["2 timer\nGælder også elbiler", "120m"],
+  ["2 timer\nLastbiler forbudt\nGælder også varebiler", "120m", "også varebiler"],
+  ["Politiet\n2 timer", "120m", "Politiet"],
+  ["Porten holdes fri\nParkering forbudt", "ban"],
+  ["Gratis parkering\n200 meter", "0kr", "200 meter"],
+]);
+
+reads("words that leave days, figures or prices untold", [
+  ["P-forbud torvedage 6-15", "12345 06-15 ban", "torvedage"],
+  ["P-forbud ved Storegade 2-8", "ban", "ved Storegade 2-8"],
+  ["Reserverede pladser 10-20", "ban noted", "10-20"],
+  ["P-forbud -> 1. maj 2027", "ban", "-> 1. maj 2027"],
+  ["P-forbud juni, juli og september", "ban", "juni, juli og september"],
+  ["P-forbud den 10-12", "ban", "10-12"],
+  ["P-forbud 10-05 - 12-05", "ban", "10-05 - 12-05"],
+  ["P-forbud nat 22-06", "ban", "nat 22-06"],
+  ["Betaling hverdage 8-18\nGratis aften og søndag", "12345 08-18 ?kr", "hverdage 8-18"],
+  ["Dagtakst 8-18 20 kr/t", "12345 08-18 20kr", "Dagtakst"],
+  ["P-afgift efter 2 timer", "", "P-afgift efter 2 timer"],
+  ["10 kr/t\n24 timer: 750 kr", "10kr", "24 timer: 750 kr"],
+]);
+
+reads("freer ways to say a price or a limit", [
+  ["Her må man holde i 2 timer", "120m"],
+  ["Parkering ud over 2 timer er ikke tilladt", "120m"],
+  ["Parkering mellem kl. 7 og 9 er forbudt", "12345 07-09 ban"],
+  ["Første time gratis\nNæste 2 timer 10 kr/t\nDerefter 20 kr/t", "10kr free60 180>20"],
+  ["20 kr. pr. time\nAfregnes pr. påbegyndt kvarter", "20kr per15"],
+  ["Kun for kunder\nMax 1 time\nAl anden parkering forbudt", "60m +customers"],
 ]);

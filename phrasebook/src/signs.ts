@@ -35,6 +35,7 @@ export function signPhrases(words: Vocabulary) {
 
   function stage({ after, until }: Word<"stage">) {
     if (until === null) return after ? say.after(duration(after)) : say.afterThat;
+    if (after === null) return say.next(duration(until));
     return after
       ? say.stayPart(shortDuration(after), shortDuration(until))
       : capitalised(first(until));

@@ -53,8 +53,7 @@ function termsAround(dates, vehicles, rules) {
 }
 
 /** "right", "unread" or "wrong". Rules are right if they give the same terms as the case's. */
-export function outcomeOf({ text, rules = [] }) {
-  const read = readSign(text);
+export function outcomeOf({ text, rules = [] }, read = readSign(text)) {
   if (read.unread.length > 0) return "unread";
   const both = [...rules, ...read.rules];
   const tailored = both.some((rule) => rule.exemptFuels?.length || rule.allowedSizes?.length < 3);

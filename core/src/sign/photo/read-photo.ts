@@ -2,7 +2,7 @@ import { MOST_SIGNS } from "../../schemas/signpost.ts";
 import { PRIVATE_HEADING } from "../pole/plate-lines.ts";
 import { bareSign, type PostedSign, type SignFace } from "../pole/signpost.ts";
 import { question } from "../text/doubts.ts";
-import { cutBefore } from "../text/pairing.ts";
+import { cutBefore } from "../text/phrases.ts";
 import { MAX_SIGN_LENGTH } from "../text/read-sign.ts";
 import { photoLines, type PhotoLine } from "./photo-lines.ts";
 import { areaAround, type PhotoArea, type PhotoText, type Pixels } from "./photo-text.ts";

@@ -1,7 +1,7 @@
 import { RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
 import type { Doubts } from "./doubts.ts";
-import { BREAK, cutBefore } from "./pairing.ts";
-import { isBreak, isOnlyDays, unclear, type Token } from "./token.ts";
+import { BREAK, cutBefore } from "./phrases.ts";
+import { has, isBreak, isOnlyDays, unclear, type Token } from "./token.ts";
 
 const isBracket = ({ kind }: Token) => kind === "open" || kind === "close";
 const isFigures = (token?: Token) =>
@@ -30,6 +30,7 @@ function daysOfFigures(
  * they set off an aside, and around figures that stand alone they could be either.
  */
 export function withoutBrackets(tokens: Token[], doubts: Doubts): Token[] {
+  if (!tokens.some(isBracket)) return tokens;
   const groups = cutBefore(
     tokens,
     (token, previous) => token.kind === "open" || previous.kind === "close",
@@ -46,10 +47,9 @@ export function withoutBrackets(tokens: Token[], doubts: Doubts): Token[] {
       );
     }
     if (isOnlyDays(inside)) return inside;
-    const has = (kind: Token["kind"]) => inside.some((token) => token.kind === kind);
     // "8-18 (8-14 i juli)" may still be Saturday's hours.
-    const mixed = inside.some(isFigures) && !inside.every(isFigures) && !has("days");
-    if (has("unknown") || (mixed && isFigures(wordsOf(groups[at - 1]).at(-1))))
+    const mixed = inside.some(isFigures) && !inside.every(isFigures) && !has(inside, "days");
+    if (has(inside, "unknown") || (mixed && isFigures(wordsOf(groups[at - 1]).at(-1))))
       doubts.markUnread(group);
     if (!inside.every(isFigures)) return [BREAK, ...group.slice(1, -1), BREAK];
     const days = daysOfFigures(groups, at, doubts);

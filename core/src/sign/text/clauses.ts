@@ -1,23 +1,14 @@
 import { VEHICLE_SIZES } from "../../model/driver.ts";
 import type { When } from "../../when/index.ts";
 import type { Duty } from "../duties.ts";
-import { pairUp, phrasesOf } from "./pairing.ts";
-import { dutyPhrases } from "./duty-phrases.ts";
 import type { MarkUnread } from "./doubts.ts";
-import {
-  areLimitAndPrice,
-  excepts,
-  isAboutTime,
-  isDuty,
-  isBreak,
-  isLineBreak,
-  isWaiver,
-  sparesVehicles,
-  unclear,
-} from "./token.ts";
-import type { Token, TokenOf } from "./token.ts";
+import { timesOf, type Claim } from "./owners.ts";
+import { areLimitAndPrice, has, isAboutTime, isBreak, isLineBreak, isWaiver } from "./token.ts";
+import { meansAlways, restates, saysTheSame, shareAKind, sparesVehicles } from "./token.ts";
+import { takesInWeekdays, type Token, type TokenOf } from "./token.ts";
 
 type DutyWord = TokenOf<"duty">;
+type DutyClaim = Claim & { word: DutyWord };
 
 /** Duties that hold together, and the words that say when. */
 export interface Clause {
@@ -45,100 +36,66 @@ const emptyClause = (): Clause => ({
   hasUnreadTimes: false,
 });
 
-/** "betaling" and "20 kr/time" are one duty. */
-function restates(a: DutyWord, b: DutyWord): boolean {
-  return a.aspect === b.aspect && !a.vague !== !b.vague && !isWaiver(a) && !isWaiver(b);
+/** "Betaling" and its price are one duty, if one has no times or only the days for the other's hours. */
+function completes({ duties, times }: Clause, claim: DutyClaim): boolean {
+  const own = timesOf(claim);
+  if (!own.some(isAboutTime) || (times.length === 0 && meansAlways(own.filter(isAboutTime))))
+    return true;
+  // The hours of "betal i kiosken 8-16" may be the kiosk's.
+  if (claim.word.topic || duties.some(({ aspect }) => aspect !== "price")) return false;
+  const isHeading = times.every((it) => isBreak(it) || it.kind === "dates" || takesInWeekdays(it));
+  return times.length === 0 || (isHeading && has(own, "hours") && !shareAKind(times, own));
 }
 
-/** Whether a duty's phrase begins with its times: "lørdag 8-14: 10 kr/time". */
-function followsOwnTimes(tokens: Token[], index: number): boolean {
-  let start = index;
-  while (isAboutTime(tokens[start - 1])) start--;
-  return start < index && (start === 0 || isBreak(tokens[start - 1]));
+const hasTimesInPhrase = ({ lead, trail }: Claim) => [lead.at(-1), trail[0]].some(isAboutTime);
+
+/** A limit and a price share their times if they stand in one phrase, or above the same times. */
+function joins(clause: Clause, above: Claim, claim: DutyClaim, markUnread: MarkUnread): boolean {
+  const { word, lead, trail } = claim;
+  const goesWith = (other: Token) =>
+    [areLimitAndPrice, restates, saysTheSame].some((fits) => fits(other, word));
+  // What the sign itself shows has no place in the text, and stands by itself.
+  if (above.word.to === 0 || !clause.duties.every(goesWith)) return false;
+  if (clause.duties.some((it) => restates(it, word)) && completes(clause, claim)) return true;
+  const isParted =
+    lead.some(isAboutTime) || clause.times.some((it) => it.from > clause.duties[0]!.from);
+  // The times under "gratis" or "betal i kiosken" may be theirs alone.
+  const mayKeepOwn = isWaiver(word) ? lead.length > 0 : word.topic === "how_to_pay";
+  if (isParted || (trail.length > 0 && (mayKeepOwn || clause.times.length > 0))) return false;
+  if (lead.length === 0 || ![above, claim].some(hasTimesInPhrase)) return true;
+  // Times at one end of a line may be for all of it: "max 3 timer, 20 kr/time 8-18".
+  if (!isLineBreak(lead[0])) markUnread([...above.lead, ...trail]);
+  return false;
 }
 
-/** A limit and a price share their hours if they stand in one phrase, or above the same hours. */
-function joins({ duties }: Clause, tokens: Token[], index: number): boolean {
-  const duty = tokens[index] as DutyWord;
-  const firstAt = tokens.lastIndexOf(duties[0]!, index);
-  const hasOwnTimes = isAboutTime(tokens[index + 1]) || followsOwnTimes(tokens, index);
-  const listed =
-    isLineBreak(tokens[index - 1]) ||
-    (isBreak(tokens[index - 1]) && isAboutTime(tokens[index + 2]));
-  const stacked = listed && !hasOwnTimes && !followsOwnTimes(tokens, firstAt);
-  if (!duties.every((other) => areLimitAndPrice(other, duty) || restates(other, duty)))
-    return false;
-  if (!hasOwnTimes && duties.some((other) => restates(other, duty))) return true;
-  return (
-    tokens[index - (stacked ? 2 : 1)] === duties.at(-1) &&
-    !tokens.slice(firstAt, index).some(isAboutTime)
-  );
-}
-
-/** Words beside an exception may restrict it, so neither is relied on: "elbiler undtaget 8-10". */
-function withoutQualifiedExceptions(words: Token[], markUnread: MarkUnread): Token[] {
-  const tokens = [...words];
-  const isTime = (token?: Token) => isAboutTime(token) && token?.kind !== "other_times";
-  function setAside(start: number, end: number) {
-    markUnread(words.slice(start, end));
-    for (let at = start; at < end; at++) if (!isBreak(words[at])) tokens[at] = unclear(words[at]!);
-  }
-  words.forEach((word, index) => {
-    if (word.kind !== "exception") return;
-    // Only under a limit is "8-19 undtaget med licens" the usual way to write the duty's hours.
-    const duty = words.slice(0, index).findLast(({ kind }) => kind === "duty");
-    const usual = isDuty(duty, "limit") && words[index - 1]?.kind === "hours" && !excepts(word);
-    if (followsOwnTimes(words, index) && !usual)
-      setAside(words.slice(0, index).findLastIndex(isBreak) + 1, index + 1);
-
-    const [next = []] = phrasesOf(words.slice(index + 1));
-    const runsOn =
-      isLineBreak(words[index + 1]) || (isBreak(words[index + 1]) && next.every(isTime));
-    let end = index + (runsOn ? 2 : 1);
-    if (words[end]?.kind !== "unknown" && !isTime(words[end])) return;
-    while (isTime(words[end]) || isLineBreak(words[end])) end++;
-    setAside(index, end);
-  });
-  return tokens;
-}
-
-/** In "2 timer, gælder kun varebiler: P-forbud", the exception may be either duty's. */
-function mayHeadNextDuty(tokens: Token[], index: number): boolean {
-  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  const hasOwnLine = isLineBreak(previous) && isLineBreak(next);
-  const followsText = previous?.kind === "break" && previous.to > 0;
-  return followsText && (hasOwnLine ? tokens[index + 2] : next)?.kind === "duty";
-}
-
-export function readClauses(words: Token[], markUnread: MarkUnread): Clause[] {
-  const tokens = withoutQualifiedExceptions(words, markUnread);
-  const byFirstDuty = new Map<Token, Clause>();
-  let clause = emptyClause();
-  tokens.forEach((token, index) => {
-    if (token.kind === "unknown" && token.timeLike) clause.hasUnreadTimes = true;
-    if (token.kind === "exception") {
-      if (mayHeadNextDuty(tokens, index)) markUnread([token]);
-      else clause.exceptions.push(token);
+/** Only a duty can have times. Those of any other word are unread. */
+export function readClauses(claims: Claim[], markUnread: MarkUnread): Clause[] {
+  const allOf = (claim: Claim) => [...timesOf(claim), ...claim.contested].filter(isAboutTime);
+  // It does not matter whose "hele døgnet" is, if the sign has no other times.
+  const narrowsNothing = claims.map(allOf).every((it) => it.length === 0 || meansAlways(it));
+  const clauses = [emptyClause()];
+  let above: Claim | undefined;
+  for (const claim of claims) {
+    const { word } = claim;
+    if (word.kind === "duty") {
+      if (above && !joins(clauses.at(-1)!, above, { ...claim, word }, markUnread))
+        clauses.push(emptyClause());
+      above = claim;
     }
-    if (token.kind !== "duty") return;
-    if (clause.duties.length > 0 && !joins(clause, tokens, index)) clause = emptyClause();
-    clause.duties.push(token);
-    byFirstDuty.set(clause.duties[0]!, clause);
-  });
-  if (clause.duties.length === 0) markUnread(clause.exceptions);
-
-  const outline = tokens.filter(
-    (token) => byFirstDuty.has(token) || isAboutTime(token) || token.kind === "break",
-  );
-  for (const { head, body, bodyFirst } of pairUp(
-    dutyPhrases(outline, markUnread),
-    ({ kind }) => kind === "duty",
-  )) {
-    const nearest = head.at(bodyFirst ? 0 : -1);
-    if (nearest) byFirstDuty.get(nearest)!.times = body;
-    else markUnread(body);
+    const clause = clauses.at(-1)!;
+    const lost = word.kind === "duty" ? claim.contested.filter(isAboutTime) : allOf(claim);
+    if (lost.length > 0 && (!narrowsNothing || word.kind === "unknown")) {
+      markUnread(word.kind === "exception" ? [word, ...lost] : lost);
+      clause.hasUnreadTimes = true;
+    } else if (word.kind === "exception") clause.exceptions.push(word);
+    if (word.kind === "unknown" && word.timeLike) clause.hasUnreadTimes = true;
+    if (word.kind !== "duty") continue;
+    clause.duties.push(word);
+    if (timesOf(claim).some(isAboutTime)) clause.times.push(...timesOf(claim));
   }
-  return [...byFirstDuty.values()];
+  if (above) return clauses;
+  markUnread([...clauses[0]!.exceptions, ...claims.flatMap(allOf)]);
+  return [];
 }
 
 /** Vehicles are let off only a single, plain duty: "kun elbiler, gælder ikke hybrid" admits none. */
@@ -157,7 +114,8 @@ function fits(exception: TokenOf<"exception">, asked: DutyWord[], terms: Duty): 
 /** What a clause asks of our vehicles. An exception that does not fit its duty is doubted. */
 export function termsOf({ duties, exceptions }: Clause, markUnread: MarkUnread): Duty {
   const asked = duties.filter(
-    (duty) => !isWaiver(duty) && !(duty.vague && duties.some((other) => restates(other, duty))),
+    (duty) =>
+      !isWaiver(duty) && !(duty.vague && duties.some((it) => !it.vague && restates(it, duty))),
   );
   const terms: Duty = Object.assign({}, ...asked.map((duty) => duty.terms));
   for (const exception of exceptions) {

@@ -1,4 +1,4 @@
-import { cutBefore } from "./pairing.ts";
+import { cutBefore } from "./phrases.ts";
 import { isBreak, type Token } from "./token.ts";
 
 /** Something that the text leaves open, and that a driver can see on the sign. */

@@ -1,13 +1,12 @@
 import {
   UNKNOWN,
-  areLimitAndPrice,
   excepts,
   isAboutTime,
   isBreak,
   isCharge,
   isDiscount,
   isLineBreak,
-  namesDays,
+  meansAlways,
   reread,
   sparesVehicles,
   statesTerms,
@@ -30,6 +29,8 @@ const bansOthers = (token?: Token) =>
   (token.topic === "camping" ||
     (!permitsParking(token) && !token.terms.note && sparesVehicles(token.terms)));
 
+const isAside = (token?: Token) => token?.kind === "aside";
+
 const areLoneDays = (side: Token[]) =>
   side[0]?.kind === "days" && side.find(({ kind }) => kind !== "days")?.kind !== "hours";
 
@@ -47,19 +48,19 @@ const addsTimes = (before: Token[], after: Token[]) =>
   (before[0]?.kind === "hours" && areLoneDays(after)) ||
   (after[0]?.kind === "hours" && areLoneDays(before));
 
-/** Whether times on one side run on to a duty that would take them from the one on the other. */
-function wouldLoseTimes(timed: Token[], other: Token[]): boolean {
-  const duties = [timed.find((token) => !isAboutTime(token)), other[0]];
-  const isExact = (token?: Token) => statesTerms(token) && !(token?.kind === "duty" && token.vague);
-  return isAboutTime(timed[0]) && duties.every(isExact);
-}
-
 /** Whether dropping a filler could change what the words around it are for. Nearest words first. */
 const MATTERS = {
-  and: addsTimes,
-  // "P-forbud inkl. weekend" is not for the weekend alone, so days can only be added to days.
+  // "P-forbud 7-9 og på vendepladsen" is two bans.
+  and: (before: Token[], after: Token[]) =>
+    addsTimes(before, after) ||
+    [isAboutTime, isAside].every((test) => [before[0], after[0]].some(test)),
+  // "P-forbud inkl. lørdag 8-14" is not for Saturday alone, so days can only be added to days.
   including: (before: Token[], after: Token[]) =>
     nearestWords(before, after).some((word) => word?.kind !== "days"),
+  // "Også søndag" adds nothing to what holds every day.
+  every_day: (before: Token[], after: Token[]) =>
+    after.some(isAboutTime) ||
+    (before.some(isAboutTime) && !before.some((it) => meansAlways([it]))),
   // In "P-forbud, parkering 18-7", the hours are not the ban's. Under a price, "pendlerparkering 30 kr
   // pr. dag" is not its maximum.
   parking(before: Token[], after: Token[]) {
@@ -67,8 +68,8 @@ const MATTERS = {
     if (before.some(isCharge) && isDiscount(words[0])) return true;
     if (nearestWords(...[before, after].filter(([next]) => !isLineBreak(next))).some(bansOthers))
       return true;
-    const beyondTimes = [before, isAboutTime(before[0]) ? after : words].map((side) =>
-      side.find((token) => !isAboutTime(token)),
+    const beyondTimes = [before, [before[0], after[0]].some(isAboutTime) ? after : words].map(
+      (side) => side.find((token) => !isAboutTime(token)),
     );
     return [before[0], words[0]].some(isAboutTime) && !beyondTimes.some(permitsParking);
   },
@@ -82,27 +83,38 @@ const MATTERS = {
   // In "betaling hele året, juli 20 kr/t", the other months are not free.
   all_year: (before: Token[], after: Token[]) =>
     [...before, ...after].some(({ kind }) => kind === "dates"),
-  // The hours are the limit's in "P-forbud - 8-18 2 timer", and the price's alone in
-  // "3 timer - betaling 8-18". "1. juni -" has no end.
-  divider: (before: Token[], after: Token[]) =>
-    wouldLoseTimes(after, before) ||
-    (areLimitAndPrice(before[0], after[0]) && isAboutTime(after[1])) ||
-    (namesDays(before[0]) && (!after[0] || isBreak(after[0]))),
-  // They may be in "P-forbud 8-18: 2 timer" too.
-  colon: wouldLoseTimes,
+  // "7-11: undtaget varelevering" gives the exception's hours.
+  colon: (before: Token[], after: Token[]) =>
+    isAboutTime(before[0]) && after[0]?.kind === "exception",
 };
 
-/** Where these matter, the figures of their phrase are in doubt as well as its times. */
-const CHANGES_TERMS = ["allowed", "divider", "colon"];
+/** The comma of "lørdag, søndag" and the dash of "søndag - gratis" end no phrase. */
+function isIdleBreak(token: Token, at: number, words: Token[]): boolean {
+  if (token.kind !== "break" || token.lineBreak || !isAboutTime(words[at - 1])) return false;
+  const start = words.slice(0, at).findLastIndex((word) => !isAboutTime(word));
+  if (token.dash) return start === -1 || isLineBreak(words[start]);
+  const isOneDay = (it: Token) => it.kind === "days" && it.days.filter((day) => day < 8).length < 2;
+  if (words[at + 1]?.kind !== "days" || !isOneDay(words[at - 1]!)) return false;
+  // After hours, the list must end the line: "8-10 mandag, fredag 12-14" is none.
+  const beyond = words
+    .slice(at)
+    .find((it) => it.kind !== "days" && (!isBreak(it) || isLineBreak(it)));
+  return !beyond || isBreak(beyond) || words.slice(start + 1, at).every(isOneDay);
+}
 
 export function withoutFillers(tokens: Token[]): Token[] {
   const words = tokens.filter(({ kind }) => kind !== "filler");
-  let passed = 0;
-  return tokens.flatMap((token) => {
-    if (token.kind !== "filler") return words[passed++]!;
-    if (!token.sense) return [];
-    const before = words.slice(Math.max(0, passed - REACH), passed).reverse();
-    if (!MATTERS[token.sense](before, words.slice(passed, passed + REACH))) return [];
-    return CHANGES_TERMS.includes(token.sense) ? reread(token, UNKNOWN) : unclear(token);
-  });
+  const kept: Token[] = [];
+  let at = 0;
+  for (const token of tokens) {
+    if (token.kind !== "filler") {
+      if (!isIdleBreak(token, at++, words)) kept.push(token);
+    } else if (token.sense) {
+      const before = words.slice(Math.max(0, at - REACH), at).reverse();
+      if (!MATTERS[token.sense](before, words.slice(at, at + REACH))) continue;
+      // "Tilladt" puts the figures of its phrase in doubt, as well as its times.
+      kept.push(token.sense === "allowed" ? reread(token, UNKNOWN) : unclear(token));
+    }
+  }
+  return kept;
 }

@@ -1,59 +1,60 @@
-import { MONDAY_TO_FRIDAY } from "../../model/catalogue.ts";
+// Days or dates that stand with one duty may be meant for its neighbours too.
+import { holdsAtOtherTimes, type Clause } from "./clauses.ts";
 import type { MarkUnread } from "./doubts.ts";
-import { isAboutTime, isCharge, isOnlyDays, namesDays, type Token } from "./token.ts";
+import { phrasesOf } from "./phrases.ts";
+import {
+  has,
+  isBareHours,
+  isCharge,
+  isWaiver,
+  meansAlways,
+  takesInWeekdays,
+  type Token,
+} from "./token.ts";
 
-/** Straight after one duty's hours, "øvrig tid" can only belong to the next duty. */
-export const opensNextDuty = (token: Token, previous?: Token) =>
-  token.kind === "other_times" && isAboutTime(previous);
+type Kind = "days" | "dates";
 
-const hasDuty = (phrase: Token[]) => phrase.some(({ kind }) => kind === "duty");
+const leadOf = ({ times, duties }: Clause) =>
+  times.filter(({ from, to }) => to > 0 && from < duties[0]!.from);
+const charges = ({ duties }: Clause) => duties.some(isCharge);
+const isPriceRow = (clause: Clause) => charges(clause) && leadOf(clause).length > 0;
 
-/** A row of a table has its times first: "Hverdage 8-18: 20 kr/time". */
-const isRow = (phrase: Token[]) => isAboutTime(phrase[0]) && hasDuty(phrase);
-
-function isHeading(above: Token[] | undefined, line: Token[], below: Token[]): boolean {
-  if (!above) return isOnlyDays(line);
-  if (isRow(above) && hasDuty(below) && isOnlyDays(line)) return true;
-  if (isRow(above) && above.at(-1)!.kind === "duty" && line.every(isAboutTime)) return true;
-  return line.length === 1 && opensNextDuty(line[0]!, above.at(-1));
+function lacks(clause: Clause, kind: Kind): boolean {
+  const { times, duties } = clause;
+  if (has(times, kind)) return false;
+  if (kind === "days") return times.some(isBareHours) && !times.some((it) => "days" in it);
+  return times.length > 0 && !holdsAtOtherTimes(clause) && !duties.every(isWaiver);
 }
 
-/** Joins a line that can only be a heading to the line under it. */
-export function joinHeadings(lines: Token[][]): Token[][] {
-  const phrases: Token[][] = [];
-  for (const line of lines) {
-    const last = phrases.at(-1);
-    if (last && isHeading(phrases.at(-2), last, line)) last.push(...line);
-    else phrases.push(line);
+/** Days above a price list hold for each row. Over other duties, a heading may end with the first. */
+function carryDown(clauses: Clause[], kind: Kind, markUnread: MarkUnread) {
+  let headed: Clause | undefined;
+  for (const clause of clauses) {
+    if (has(clause.times, kind)) headed = clause;
+    if (!headed || !lacks(clause, kind)) continue;
+    if (!has(leadOf(headed), kind) && ![headed, clause].every(charges)) continue;
+    const heading = headed.times.filter((token) => token.kind === kind);
+    const inList = kind === "days" && [headed, clause].every(isPriceRow);
+    if (inList || heading.some(takesInWeekdays)) clause.times.unshift(...heading);
+    else markUnread(clause.times);
   }
-  return phrases;
 }
 
-const takesInWeekdays = (heading: Token[]) =>
-  heading.every(({ kind }) => kind === "days") &&
-  MONDAY_TO_FRIDAY.every((day) =>
-    heading.some((token) => token.kind === "days" && token.days.includes(day)),
-  );
+/** Under several duties with hours, a last line of days may be for all of them or for the last alone. */
+function closingLine(clauses: Clause[], kind: Kind): Token[] {
+  const { times = [] } = clauses.at(-1) ?? {};
+  const line = phrasesOf(times).at(-1) ?? [];
+  const others = clauses.slice(0, -1).some((clause) => lacks(clause, kind));
+  return others &&
+    (has(times, "hours") || meansAlways(line)) &&
+    line.every((it) => it.kind === kind)
+    ? line
+    : [];
+}
 
-/** Days that head one duty also head the duties under it, until others are named. */
-export function carryHeadings(phrases: Token[][], markUnread: MarkUnread): Token[][] {
-  let headed: Token[] = [];
-  return phrases.map((phrase) => {
-    if (phrase.some(namesDays)) {
-      headed = hasDuty(phrase) || isOnlyDays(phrase) ? phrase : [];
-      return phrase;
-    }
-    const hours = phrase.filter((token) => token.kind === "hours");
-    const isBare =
-      hasDuty(phrase) && hours.length > 0 && !hours.some((it) => it.days || it.roundTheClock);
-    const continues = namesDays(headed[0]) || [headed, phrase].every((each) => each.some(isCharge));
-    if (!isBare || !continues) return phrase;
-    const heading = headed.filter(namesDays);
-    // Bare hours are also how a plate says Monday to Friday.
-    if (!takesInWeekdays(heading) && !(isRow(phrase) && isRow(headed))) {
-      markUnread(hours);
-      return phrase;
-    }
-    return phrase.flatMap((token) => (token === hours[0] ? [...heading, token] : token));
-  });
+export function shareHeadings(clauses: Clause[], markUnread: MarkUnread) {
+  for (const kind of ["days", "dates"] as const) {
+    markUnread(closingLine(clauses, kind));
+    carryDown(clauses, kind, markUnread);
+  }
 }

@@ -1,5 +1,6 @@
 import { DAY_MINUTES } from "../../time/instant.ts";
 import type { Duty } from "../duties.ts";
+import { isRider } from "./riders.ts";
 import { UNKNOWN, isBreak, isCharge, isDuty, isWaiver, reread } from "./token.ts";
 import type { Token, TokenOf, WordMeaning } from "./token.ts";
 
@@ -18,9 +19,15 @@ interface Step {
 
 const isPrice = (token?: Token): token is Price =>
   token?.kind === "amount" || isDuty(token, "price");
-const pastBreak = (tokens: Token[], at: number) => (isBreak(tokens[at]) ? at + 1 : at);
+
+/** A tariff goes on past line breaks and remarks. */
+function pastBreak(tokens: Token[], at: number): number {
+  while (tokens[at] && (isBreak(tokens[at]) || isRider(tokens[at]!))) at++;
+  return at;
+}
 
 function step({ after, until }: TokenOf<"stage">, price: Price, end: number): Step {
+  if (price.kind === "amount" && price.kroner === 0) return { after, until, terms: {}, end };
   return price.kind === "amount"
     ? { after, until, terms: { pricePerHourDkk: price.kroner }, bareSum: true, end }
     : { after, until, terms: price.terms, end };
@@ -34,11 +41,9 @@ function stepAt(tokens: Token[], at: number): Step | null {
   if (first?.kind === "stage") {
     const priceAt = pastBreak(tokens, at + 1);
     // "Derefter betaling: 10 kr/time"
-    const restated =
-      isCharge(tokens[priceAt]) &&
-      (tokens[priceAt] as TokenOf<"duty">).vague &&
-      isCharge(tokens[priceAt + 1]);
-    const end = priceAt + (restated ? 2 : 1);
+    const [named, figureAt] = [tokens[priceAt], pastBreak(tokens, priceAt + 1)];
+    const isVague = named?.kind === "duty" && named.vague && isCharge(tokens[figureAt]);
+    const end = (isVague ? figureAt : priceAt) + 1;
     const price = tokens[end - 1];
     return isPrice(price) ? step(first, price, end) : null;
   }
@@ -100,9 +105,14 @@ export function joinPriceSteps(tokens: Token[]): Token[] {
     const discPeriod = discPeriodAt(tokens, at);
     const steps: Step[] = [];
     for (let next = discPeriod ?? stepAt(tokens, at); next;) {
+      // "De næste 2 timer" count from the end of the step before.
+      if (next.after === null && next.until) next.until += steps.at(-1)?.until ?? DAY_MINUTES;
       steps.push(next);
       next = next.until === null ? null : stepAt(tokens, pastBreak(tokens, next.end));
     }
+    // "Betaling efter 2 timer" says that those are free.
+    if (steps[0]?.after && steps[0].terms.priceUnknown)
+      steps.unshift({ after: 0, until: steps[0].after, terms: {}, end: at });
     const end = steps.at(-1)?.end ?? at + 1;
     if (end === at + 1 && !discPeriod) {
       joined.push(

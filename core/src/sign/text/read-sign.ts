@@ -6,13 +6,14 @@ import { rulesOf } from "./clause-rules.ts";
 import { readClauses, type Clause } from "./clauses.ts";
 import { applyDiscounts } from "./discounts.ts";
 import { doubtsAbout, type MarkUnread, type SignAnswers } from "./doubts.ts";
-import { withoutHalfRead } from "./half-read.ts";
+import { shareHeadings } from "./headings.ts";
+import { claimsOf } from "./owners.ts";
+import { LINE_BREAK, mapUnknownPhrases, withSingleBreaks } from "./phrases.ts";
 import { joinPriceSteps } from "./price-steps.ts";
-import { withoutNotices, withoutRepeats } from "./repeats.ts";
-import { isRider, withRiders, withoutLocalRiders } from "./riders.ts";
-import { withoutUnclearScope } from "./scope.ts";
+import { withoutUnclearConcessions, withoutUnclearExceptions } from "./reliefs.ts";
+import { withRiders, withTimedConditions, withoutDescriptions } from "./riders.ts";
 import { isFewDays } from "./seasons.ts";
-import { isBreak, isCharge, isDuty, sparesVehicles, type Token } from "./token.ts";
+import { isBreak, isCharge, isDuty, sparesVehicles, unclear, type Token } from "./token.ts";
 import { tidyText, tokenise } from "./tokenise.ts";
 
 /** In characters. A longer text is not read at all. */
@@ -34,16 +35,35 @@ export interface SignOptions {
   answers?: SignAnswers;
 }
 
+const isStrange = (token: Token) => token.kind === "unknown" && !token.familiar;
+
+/** These have no figure to get wrong, and to drop them would leave the sign freer. */
+const standsAnyway = (token: Token) =>
+  token.kind === "duty" && (token.aspect === "ban" || token.vague);
+
+/** A strange word may change all of its phrase: "mindst 2 timer", "20 kr/time for gæster". */
+function withoutHalfRead(tokens: Token[], markUnread: MarkUnread): Token[] {
+  const left = !tokens.some(isStrange)
+    ? tokens
+    : mapUnknownPhrases(tokens, (phrase) =>
+        phrase.some(isStrange) ? phrase.map((it) => (standsAnyway(it) ? it : unclear(it))) : phrase,
+      );
+  markUnread(left.filter(({ kind }) => kind === "unknown"));
+  return left;
+}
+
+function clausesOf(words: Token[], markUnread: MarkUnread): Clause[] {
+  const tokens = withoutHalfRead(withoutUnclearExceptions(words), markUnread);
+  const clauses = readClauses(claimsOf(withSingleBreaks(withoutDescriptions(tokens))), markUnread);
+  if (clauses.length > 1) shareHeadings(clauses, markUnread);
+  return clauses;
+}
+
 function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Clause[] {
   const aspect = terms.noParking ? "ban" : terms.maxMinutes ? "limit" : "price";
-  const above: Token[] = [
-    { kind: "duty", aspect, terms, from: 0, to: 0 },
-    { kind: "break", lineBreak: false, from: 0, to: 0 },
-  ];
-  const [shown, ...written] = readClauses([...above, ...tokens], markUnread) as [
-    Clause,
-    ...Clause[],
-  ];
+  const above: Token = { kind: "duty", aspect, terms, from: 0, to: 0 };
+  const clauses = clausesOf([above, LINE_BREAK, ...tokens], markUnread);
+  const [shown, written] = [clauses[0]!, clauses.slice(1)];
   // Under a ban, "personbiler" names those that may not park.
   const [first] = tokens;
   const admits = first?.kind === "duty" && first.terms.note && sparesVehicles(first.terms);
@@ -54,9 +74,8 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
   const repeated = written.some(({ duties }) =>
     duties.some((duty) => wording(duty.terms) === wording(terms)),
   );
-  return repeated && shown.times.length === 0 && shown.exceptions.length === 0
-    ? written
-    : [shown, ...written];
+  const saysNoMore = shown.times.length + shown.exceptions.length === 0;
+  return repeated && saysNoMore ? written : clauses;
 }
 
 /** The times before the first phrase that has both days and hours of its own. */
@@ -87,27 +106,22 @@ export function readText(text: string, { duty, answers }: SignOptions = {}) {
   const doubts = doubtsAbout(text, answers);
   const { markUnread } = doubts;
   // Each step may meet words that it cannot place, and so leave more of the text in doubt.
-  const settled = (tokens: Token[]) => {
-    const left = withoutHalfRead(tokens);
-    markUnread(left.filter(({ kind }) => kind === "unknown"));
-    return left;
-  };
+  const settled = (tokens: Token[]) => withoutHalfRead(withSingleBreaks(tokens), markUnread);
   const through = (steps: ((tokens: Token[]) => Token[])[], first: Token[]) =>
     steps.reduce((before, step) => settled(step(before)), first);
   const tooLong: Token[] = [{ kind: "unknown", timeLike: true, from: 0, to: text.length }];
   const found = text.length > MAX_SIGN_LENGTH ? tooLong : tokenise(text);
   const words = settled(withoutBrackets(settled(found), doubts));
-  const scoped = through([withoutLocalRiders, withoutUnclearScope, withoutRepeats], words);
-  const rest = scoped.filter((token) => !isRider(token));
-  const tokens = through([joinPriceSteps, withoutNotices, applyDiscounts], settled(rest));
-  const clauses = duty ? clausesUnder(duty, tokens, markUnread) : readClauses(tokens, markUnread);
+  const scoped = through([withTimedConditions, withoutUnclearConcessions], words);
+  const tokens = through([joinPriceSteps, applyDiscounts], scoped);
+  const clauses = duty ? clausesUnder(duty, tokens, markUnread) : clausesOf(tokens, markUnread);
   const stated = rulesOf(clauses, words, doubts);
 
   const saysFree = tokens.some((token) => isDuty(token, "price") && !isCharge(token));
   const onlyFree = saysFree && stated.length === 0 && !found.some(doubts.isUnread);
   const rules = withRiders(
     onlyFree ? [ruleContent({ pricePerHourDkk: 0 })] : stated,
-    scoped.filter(isRider),
+    scoped,
     doubts,
   );
   const unread = doubts
@@ -120,8 +134,9 @@ export function readText(text: string, { duty, answers }: SignOptions = {}) {
 export const excerpt = (words: string) =>
   words.length > MAX_SIGN_LENGTH ? `${words.slice(0, 40)}…` : words.trim();
 
-/** Compiles the wordings ahead of their first use. A strange word is tried against them all. */
-export const prepareSignReader = () => void readText("x x x");
+/** Compiles the commonest wordings ahead of their first use. */
+export const prepareSignReader = () =>
+  void readText("Parkering forbudt 7-9\nMax 2 timer 9-18\n20 kr/time");
 
 /** Reads the text of a parking sign, in Danish or plain English. */
 export function readSign(text: string, options?: SignOptions): SignReading {

@@ -1,105 +1,87 @@
 import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../model/catalogue.ts";
 import { always, clockTimesOf, windowsOverlap, type When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
-import { cutBefore, pairUp, phrasesOf, type Pair } from "./pairing.ts";
-import { isAboutTime, isBreak, isLineBreak, isOnlyDays, meansAlways } from "./token.ts";
-import type { Token, TokenOf } from "./token.ts";
+import { withSingleBreaks } from "./phrases.ts";
+import { takesInWeekdays, type Token, type TokenOf } from "./token.ts";
 
 type Hours = TokenOf<"hours">;
 
-const hoursIn = (tokens: Token[]) => tokens.filter((token) => token.kind === "hours");
-const wasBracketed = (token: Token) => token.kind === "hours" && token.days !== undefined;
-const on = (days: RuleDay[], hours: Hours): When => ({ days, ...clockTimesOf(hours) });
-
-/** In "weekend, hverdage 7-9", the weekend may be meant in full. */
-function listsWeekendFirst(head: Token[]): boolean {
-  const [first, ...rest] = head.filter((token) => token.kind === "days");
-  const namesWorkdays = rest.some(({ days }) => days.filter((day) => day <= 5).length > 1);
-  return namesWorkdays && first!.days.every((day) => day > 5);
+/** Hours, Saturday's bracketed hours, all Weekdays or more, the weekEnd or a part of it, or other Days. */
+function letterOf(token: Token): string {
+  if (token.kind === "hours") return token.days ? "S" : "H";
+  if (token.kind !== "days") return token.kind === "break" ? "," : "?";
+  return takesInWeekdays(token) ? "W" : token.days.every((day) => day > 5) ? "E" : "D";
 }
 
-/** In "hverdage, lørdag 8-14", the hours may be Saturday's alone. "Man, ons 8-10" is a list. */
-function daysStandApart({ head, body, bodyFirst }: Pair, words: Token[]): boolean {
-  const next = (token: Token) => words[words.indexOf(token) + 1];
-  const last = head.at(-1);
-  if (bodyFirst || !last || next(last)?.kind !== "hours" || meansAlways([last])) return false;
-  const endsItem = (token: Token) =>
-    token.kind === "days" && token.days.length > 1
-      ? isBreak(next(token))
-      : isLineBreak(next(token));
-  return head.some(endsItem) && !meansAlways(hoursIn(body));
-}
+const DAYS = "[DEW]+";
+/** A list of hours stops before those that are followed by days of their own. */
+const HOURS = `H+(?:,H+(?!H|${DAYS}(?:,|$)))*`;
 
-/** In "7-9, lørdag", the hours may be the weekdays' and Saturday meant in full. */
-function weekendStandsApart({ head, bodyFirst }: Pair, words: Token[]): boolean {
-  const onlyWeekend = head.every((token) => token.kind === "days" && Math.min(...token.days) > 5);
-  return bodyFirst && onlyWeekend && words[words.indexOf(head[0]!) - 1]?.kind === "break";
+/** Every way in which days and hours are known to go together. */
+const ROWS = [
+  // "man-fre 7-9, 15-18". In "hverdage, lørdag 8-14", the hours may be Saturday's alone.
+  `${DAYS}(?:(?:,${DAYS})*,)?${HOURS}`,
+  // "8-14 lørdag", "7-9, 15-18 alle dage". In "7-9, lørdag", Saturday may be meant in full.
+  `(?:H(?=E)|H+(?=D)|H[H,]*(?=W)|${HOURS},(?=D))${DAYS}`,
+  // "8-18 (8-14) 10-14"
+  `^(?![H,]*,H+W(?!,?H))${HOURS}|S(?:,?S)*|(?<=S,?)${HOURS}(?=,?(?:S|$))`,
+  // "lørdag og søndag"
+  "^[DEW,]+$",
+].map((row) => new RegExp(`(?:${row}),?`, "y"));
+
+/** Each way to cut the times into rows. */
+function layoutsOf(tokens: Token[], from = 0, shape = tokens.map(letterOf).join("")): Token[][][] {
+  if (from === tokens.length) return [[]];
+  const layouts: Token[][][] = [];
+  for (const row of ROWS) {
+    row.lastIndex = from;
+    const to = row.test(shape) && row.lastIndex;
+    if (to)
+      layouts.push(...layoutsOf(tokens, to, shape).map((it) => [tokens.slice(from, to), ...it]));
+  }
+  return layouts;
 }
 
 /**
  * Text has no colour. Hours may be Sunday's red ones if they come last, and either follow
  * Saturday's or overlap those before them.
  */
-function mayBeRed({ head, body, bodyFirst }: Pair, afterSaturday: boolean): Hours[] {
-  const figures = hoursIn(body).filter(({ roundTheClock }) => !roundTheClock);
-  if (afterSaturday && head.length === 0) return figures;
+function mayBeRed(hours: Hours[], afterSaturday: boolean): Hours[] {
+  const figures = hours.filter(({ roundTheClock, days }) => !roundTheClock && !days);
+  if (afterSaturday) return figures;
   const last = figures.pop();
-  const overlaps = last && figures.some((hours) => windowsOverlap(hours, last));
-  return overlaps && !bodyFirst ? [last] : [];
+  return last && figures.some((each) => windowsOverlap(each, last)) ? [last] : [];
 }
 
-function timesOfPair(pair: Pair, unnamed: RuleDay[], perhapsRed: Hours[], doubts: Doubts): When[] {
-  const { head, body, bodyFirst } = pair;
-  const named = head.flatMap((token) => (token.kind === "days" ? token.days : []));
-  const hours = hoursIn(body);
-  // In "7-9 10-14 søndag" and "15-18 14-18 fredag", the first hours may be the weekdays'.
-  const differs = (each: Hours) => named.every((day) => day > 5) || windowsOverlap(each, hours[0]!);
-  if (hours.length === 0 || (bodyFirst && hours.slice(1).some(differs))) {
-    doubts.markUnread([...head, ...body]);
-    return [];
-  }
-  const red = perhapsRed.length > 0 && doubts.ask("red", perhapsRed);
-  return hours.flatMap((each) => {
-    if (red !== false && perhapsRed.includes(each)) return red ? on([7, 8], each) : [];
-    return on(named.length > 0 ? named : each.roundTheClock ? [...RULE_DAYS] : unnamed, each);
-  });
-}
-
-/** The commas of "man, ons, fre 8-10" do not end a phrase. */
-function joinDayLists(phrases: Token[][]): Token[][] {
-  const lists = cutBefore(
-    phrases,
-    (phrase, previous) => !isOnlyDays(previous) || phrase[0]!.kind !== "days",
-  );
-  return lists.map((list) => list.flat());
+/** In "15-18 14-18 fredag" the days may be for the last hours alone, and in "weekend og hverdage 18-06" the reverse. */
+function mayBeTwoRows(row: Token[], hours: Hours[], apart: Hours[]): boolean {
+  const shape = row.map(letterOf).join("");
+  if (/EW|WE/.test(shape)) return hours.some(({ start, end }) => end < start);
+  return apart.length > 0 && /^H.*[DEW]/.test(shape);
 }
 
 function statedTimes(tokens: Token[], unnamed: RuleDay[], doubts: Doubts): When[] {
-  const words = tokens.filter(isAboutTime);
-  if (words.length === 0) return [always()];
-  if (words.every((token) => token.kind === "days")) {
-    return words.map(({ days }) => ({ ...always(), days }));
+  if (tokens.length === 0) return [always()];
+  const [rows, another] = layoutsOf(tokens);
+  if (!rows || another) {
+    doubts.markUnread(tokens);
+    return [];
   }
-  const groups = cutBefore(
-    tokens,
-    (token, previous) => wasBracketed(token) !== wasBracketed(previous),
-  ).filter((group) => group.some(isAboutTime));
-  return groups.flatMap((group, at) => {
-    if (wasBracketed(group[0]!)) return hoursIn(group).map((hours) => on(hours.days!, hours));
-    if (group.some(({ kind }) => kind === "other_times")) {
-      doubts.markUnread(group);
+  return rows.flatMap((row, at) => {
+    const named = row.flatMap((token) => (token.kind === "days" ? token.days : []));
+    const hours = row.filter((token) => token.kind === "hours");
+    if (hours.length === 0) return { ...always(), days: named };
+    const apart = at === rows.length - 1 ? mayBeRed(hours, at > 0 && named.length === 0) : [];
+    if (mayBeTwoRows(row, hours, apart)) {
+      doubts.markUnread(row);
       return [];
     }
-    const pairs = pairUp(joinDayLists(phrasesOf(group)), ({ kind }) => kind === "days");
-    return pairs.flatMap((pair) => {
-      if (
-        listsWeekendFirst(pair.head) ||
-        weekendStandsApart(pair, group) ||
-        daysStandApart(pair, group)
-      )
-        doubts.markUnread(pair.head);
-      const perhapsRed = at === groups.length - 1 ? mayBeRed(pair, at > 0) : [];
-      return timesOfPair(pair, unnamed, perhapsRed, doubts);
+    const red = apart.length > 0 && doubts.ask("red", apart);
+    return hours.flatMap((each): When | [] => {
+      if (red !== false && apart.includes(each))
+        return red ? { days: [7, 8], ...clockTimesOf(each) } : [];
+      const days = named.length > 0 ? named : each.roundTheClock ? [...RULE_DAYS] : unnamed;
+      return { days: each.days ?? days, ...clockTimesOf(each) };
     });
   });
 }
@@ -111,7 +93,7 @@ export function readWeek(tokens: Token[], doubts: Doubts, dated: boolean): When[
   const unnamed =
     dated || daysOff.includes(6) || daysOff.includes(7) ? [...RULE_DAYS] : MONDAY_TO_FRIDAY;
   const stated = statedTimes(
-    tokens.filter(({ kind }) => kind !== "days_off"),
+    withSingleBreaks(tokens.filter(({ kind }) => kind !== "days_off")),
     unnamed,
     doubts,
   );

@@ -1,12 +1,11 @@
 import { addDays, inLeapYear } from "../../time/date-text.ts";
 import type { When } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
-import { cutBefore, phrasesAndBreaks, phrasesOf } from "./pairing.ts";
+import { cutBefore, phrasesOf } from "./phrases.ts";
 import { readWeek } from "./schedule.ts";
-import { exceptsTimes, isAboutTime, meansAlways, type Token } from "./token.ts";
+import { exceptsTimes, has, isAboutTime, isBreak, meansAlways, type Token } from "./token.ts";
 
 const isDates = (token?: Token) => token?.kind === "dates";
-const has = (tokens: Token[], kind: Token["kind"]) => tokens.some((it) => it.kind === kind);
 const isWeekly = (token: Token) => isAboutTime(token) && !isDates(token);
 
 /** Dates that span less than a week name their days, be they Saturdays or holidays. */
@@ -30,7 +29,7 @@ const namesDate = (token: Token, next?: Token) =>
 function sectionsOf(tokens: Token[]): Token[][] {
   const endsInDates = (phrase: Token[]) => isDates(phrase.at(-1)) && phrase.some(isWeekly);
   const sections = cutBefore(
-    phrasesAndBreaks(tokens),
+    cutBefore(tokens, isBreak),
     (phrase, previous) => phrase.some(isDates) || endsInDates(previous),
   )
     .map((phrases) => phrases.flat())

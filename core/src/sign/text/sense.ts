@@ -1,144 +1,130 @@
 // Nobody puts up a sign that makes no sense, so such a reading has given some words to the wrong duty.
 import { MONDAY_TO_FRIDAY } from "../../model/catalogue.ts";
 import { DAY_MINUTES } from "../../time/instant.ts";
-import { always, holdsAlways, otherTimes, overlaps, type When } from "../../when/index.ts";
+import { always, holdsAlways, otherTimes, overlaps, withoutHours } from "../../when/index.ts";
+import type { When } from "../../when/index.ts";
 import { holdsAtOtherTimes, type Reading } from "./clauses.ts";
 import type { MarkUnread } from "./doubts.ts";
-import {
-  exceptsTimes,
-  isAboutTime,
-  isCharge,
-  isDiscount,
-  isDuty,
-  isWaiver,
-  meansAlways,
-  namesDays,
-} from "./token.ts";
-import type { Aspect, Token } from "./token.ts";
+import { BRIEF_STOP, exceptsTimes, isAboutTime, isBareHours, isCharge } from "./token.ts";
+import { isDiscount, isDuty, isWaiver, meansAlways, namesDays, sparesVehicles } from "./token.ts";
+import { saysTheSame, type Aspect, type Token } from "./token.ts";
+
+type Fault = (reading: Reading, others: Reading[]) => boolean;
 
 const meets = (schedule: When[], when: When) => schedule.some((other) => overlaps(when, other));
+const meet = (a: Reading, b: Reading) => a.schedule.some((when) => meets(b.schedule, when));
+const liesWithin = (a: Reading, b: Reading) => withoutHours(a.schedule, b.schedule).length === 0;
+const asks = ({ duties }: Reading, aspect: Aspect) =>
+  duties.some((duty) => duty.aspect === aspect && !isWaiver(duty));
+
+/** Where both hold, the second changes nothing. */
+function outranks({ terms, duties }: Reading, second: Reading): boolean {
+  const { maxMinutes, pricePerHourDkk, noParking } = second.terms;
+  // What the sign itself shows may yet be narrowed by its symbols.
+  if (duties[0]!.to === 0 || isDuty(second.duties[0], "other")) return false;
+  if (saysTheSame(duties[0]!, second.duties[0])) return true;
+  if (terms.noParking && !terms.reservedFor && !sparesVehicles(terms))
+    return !isDuty(second.duties[0], "ban") || (Boolean(noParking) && !second.duties[0]!.topic);
+  return terms.maxMinutes! < maxMinutes! || terms.pricePerHourDkk! > pricePerHourDkk!;
+}
+
+const agree = (a: Reading, b: Reading) =>
+  saysTheSame(a.duties[0], b.duties[0]) ||
+  [a, b].every(({ terms }) => terms.noParking && !terms.reservedFor);
+
+/** It could never take effect: "1 time, lørdag 3 timer". A translation says the very same. */
+const isVoid: Fault = (reading, others) =>
+  others.some(
+    (other) =>
+      outranks(other, reading) &&
+      meet(reading, other) &&
+      liesWithin(reading, other) &&
+      !(agree(other, reading) && liesWithin(other, reading)),
+  );
 
 /** "Søndag gratis" is understood only beside a payment that leaves Sunday out. */
-function checkWaivers(readings: Reading[], markUnread: MarkUnread) {
-  for (const aspect of ["limit", "price"]) {
-    const about = (waived: boolean) =>
-      readings.filter(({ duties }) =>
-        duties.some((duty) => duty.aspect === aspect && isWaiver(duty) === waived),
-      );
-    const asked = about(false).flatMap(({ schedule }) => schedule);
-    for (const waiver of about(true)) {
-      const contradicted = waiver.schedule.some((when) => meets(asked, when));
-      const onlySometimes =
-        waiver.times.length > 0 && !holdsAtOtherTimes(waiver) && isWaiver(waiver);
-      if (contradicted || (onlySometimes && asked.length === 0))
-        markUnread([...waiver.duties, ...waiver.times]);
-    }
-  }
-}
+const waivesNothing: Fault = (reading, others) =>
+  reading.duties.some((duty) => {
+    if (!isWaiver(duty) || duty.aspect === "other") return false;
+    const asked = others.filter((other) => asks(other, duty.aspect));
+    const onlySometimes = isWaiver(reading) && !reading.schedule.some(holdsAlways);
+    if (asked.length === 0)
+      return onlySometimes && !holdsAtOtherTimes(reading) && !liftsLimit(reading, others);
+    return asked.some((other) => meet(reading, other));
+  });
 
-/** "Af- og pålæsning tilladt" is said only where parking is not. */
-function checkLoading(readings: Reading[], markUnread: MarkUnread) {
-  const banned = readings.flatMap(({ terms, schedule }) =>
-    terms.noParking && (terms.allowedSizes?.includes("car") ?? true) ? schedule : [],
+/** "2 timer 8-18, fri parkering i weekenden" */
+function liftsLimit(reading: Reading, others: Reading[]): boolean {
+  const limits = others.filter((other) => asks(other, "limit"));
+  return (
+    reading.duties[0]!.topic === "unrestricted" &&
+    limits.length > 0 &&
+    !limits.some((it) => meet(reading, it))
   );
-  for (const { duties, times, schedule } of readings) {
-    if (duties[0]!.topic === "loading" && !schedule.every((when) => meets(banned, when)))
-      markUnread([...duties, ...times]);
-  }
 }
 
-/** In minutes. A limit this short may be the time allowed for loading. */
-export const BRIEF_STOP = 30;
+/** The price is known for only some of the hours that it is due in. */
+const hidesPrice: Fault = (reading, others) =>
+  Boolean(reading.terms.priceUnknown) &&
+  others.some((other) => other.terms.pricePerHourDkk !== undefined && meet(reading, other));
 
-/** In "10 min, af- og påstigning 7-16", the hours may be the limit's and no ban meant. */
-function checkBriefStops(readings: Reading[], markUnread: MarkUnread) {
-  readings.forEach(({ duties, times }, at) => {
-    const above = readings[at - 1];
-    const isBrief = above?.times.length === 0 && (above.terms.maxMinutes ?? Infinity) <= BRIEF_STOP;
-    if (isBrief && duties[0]!.topic === "loading_only") markUnread(times);
-  });
-}
-
-/** In "P-forbud / 18-08 / fri parkering", the hours may be the free ones. */
-function checkFreeUnderBan(readings: Reading[], markUnread: MarkUnread) {
-  readings.forEach(({ terms, times }, at) => {
-    const below = readings[at + 1];
-    const isFree = below?.times.length === 0 && isWaiver(below) && isDuty(below.duties[0], "price");
-    if (terms.noParking && isFree) markUnread(times);
-  });
-}
+/** Loading is "allowed" only where parking is not, and beside a brief limit it may be no ban. */
+const misplacesLoading: Fault = ({ duties: [duty], schedule }, others) => {
+  if (duty!.topic === "loading_only")
+    return others.some((it) => it.terms.maxMinutes! <= BRIEF_STOP && it.times.length === 0);
+  const bans = others.filter(
+    ({ terms }) => terms.noParking && (terms.allowedSizes?.includes("car") ?? true),
+  );
+  return (
+    duty!.topic === "loading" &&
+    !schedule.every((when) => bans.some((ban) => meets(ban.schedule, when)))
+  );
+};
 
 /** In "max 24 timer, betaling 8-18", the limit could never run out within the hours. */
-function outlastsItsHours({ terms: { maxMinutes }, times }: Reading): boolean {
-  const lengths = times.flatMap((it) =>
-    it.kind === "hours" ? (it.end - it.start + DAY_MINUTES) % DAY_MINUTES || Infinity : [],
-  );
-  return lengths.length > 0 && (maxMinutes ?? 0) > Math.max(...lengths);
-}
+const outlastsItsHours: Fault = ({ terms: { maxMinutes }, times }) => {
+  const hours = times.filter((token) => token.kind === "hours");
+  const lengths = hours.map((it) => (it.end - it.start + DAY_MINUTES) % DAY_MINUTES || Infinity);
+  return hours.length > 0 && maxMinutes! > Math.max(...lengths);
+};
 
 /** Beside anything but a ban, a year may tell when the board was made. */
-const lapses = ({ terms, schedule }: Reading) =>
+const lapses: Fault = ({ terms, schedule }) =>
   !terms.noParking && schedule.some(({ validFrom }) => validFrom);
 
-/** In "max 3 timer, betaling, undtagen søndag", the limit may hold on Sunday too. */
-const exceptsTwoDuties = ({ duties, times }: Reading) =>
-  duties.some(({ aspect }) => aspect !== duties[0]!.aspect) &&
-  times.filter(isAboutTime).every(exceptsTimes);
+/** Under a limit and a price, "undtagen søndag" or the hours of a first row may be for just one. */
+const mayBeForOneDuty: Fault = (reading, others) =>
+  asks(reading, "limit") &&
+  asks(reading, "price") &&
+  (reading.times.filter(isAboutTime).every(exceptsTimes) ||
+    others.some((other) => asks(other, "limit") !== asks(other, "price")));
 
-/** The same duty is also stated with no times, so one of the two says nothing. */
-const isRedundant = ({ terms, duties }: Reading, readings: Reading[]) =>
-  readings.some(
-    (other) =>
-      other.times.length === 0 &&
-      !other.hasUnreadTimes &&
-      other.duties[0]!.topic === duties[0]!.topic &&
-      JSON.stringify(other.terms) === JSON.stringify(terms),
-  );
-
-const isBareHours = (token: Token) => token.kind === "hours" && !token.days && !token.roundTheClock;
 const SMALL_HOURS: When = { days: MONDAY_TO_FRIDAY, start: "02:00", end: "05:00" };
-
-/**
- * Bare hours are Monday to Friday's on a street plate. A board means every day by them if they fill
- * the clock, or if they are the night beside "alle dage".
- */
-function mayBeDaily({ times, schedule }: Reading, readings: Reading[]): boolean {
-  if (!times.filter(isAboutTime).every(isBareHours)) return false;
-  const all = readings.flatMap((each) => each.times).filter(isAboutTime);
-  if (all.some((token) => meansAlways([token]))) return meets(schedule, SMALL_HOURS);
-  const daily = readings
-    .flatMap((each) => (each.times.length > 0 ? each.schedule : []))
-    .map(({ start, end }) => ({ ...always(), start, end }));
-  return all.every(isBareHours) && otherTimes(daily).length === 0;
-}
-
 const SATURDAY_MORNING: When = { days: [6], start: "10:00", end: "11:00" };
 
-/** In "betaling 8-18, søndag gratis", Saturday is hardly free. */
-const mayTakeInSaturday = ({ times, duties }: Reading, readings: Reading[]) =>
-  times.filter(isAboutTime).every(isBareHours) &&
-  readings.some(
-    (other) =>
-      isWaiver(other) &&
-      other.times.some(namesDays) &&
-      duties.some((it) => isDuty(other.duties[0], it.aspect)),
-  ) &&
-  !readings.some((other) => other.times.length > 0 && meets(other.schedule, SATURDAY_MORNING));
+/** Bare hours are Monday to Friday's on a street plate, but a board may mean more days by them. */
+const mayTakeInWeekend: Fault = (reading, others) => {
+  const timed = [reading, ...others].filter(({ times }) => times.length > 0);
+  const words = timed.flatMap(({ times }) => times.filter(isAboutTime));
+  const stated = timed.flatMap(({ schedule }) => schedule);
+  // "Betaling 8-18, søndag gratis"
+  const freesDays = (other: Reading) =>
+    isWaiver(other) && other.times.some(namesDays) && asks(reading, other.duties[0]!.aspect);
+  if (others.some(freesDays) && !meets(stated, SATURDAY_MORNING)) return true;
+  if (!reading.times.filter(isAboutTime).every(isBareHours)) return false;
+  // "Max 3 timer alle dage, P-forbud 23-06"
+  const saysDaily = words.some((token) => meansAlways([token]));
+  if (saysDaily && meets(reading.schedule, SMALL_HOURS)) return true;
+  // "20 kr/t 8-18, 10 kr/t 18-08"
+  const daily = stated
+    .filter((when) => !holdsAlways(when))
+    .map(({ start, end }) => ({ ...always(), start, end }));
+  const fillsClock = meets(daily, SMALL_HOURS) && otherTimes(daily).length === 0;
+  return fillsClock && (saysDaily || words.every(isBareHours));
+};
 
-function checkTimes(readings: Reading[], markUnread: MarkUnread) {
-  const faults = [
-    outlastsItsHours,
-    lapses,
-    exceptsTwoDuties,
-    isRedundant,
-    mayBeDaily,
-    mayTakeInSaturday,
-  ];
-  for (const reading of readings) {
-    const narrowed = !isWaiver(reading) && !reading.schedule.some(holdsAlways);
-    if (narrowed && faults.some((fault) => fault(reading, readings))) markUnread(reading.times);
-  }
-}
+const FAULTS_OF_TERMS = [isVoid, waivesNothing, hidesPrice, misplacesLoading];
+const FAULTS_OF_TIMES = [outlastsItsHours, lapses, mayBeForOneDuty, mayTakeInWeekend];
 
 const WORKING_HOURS = MONDAY_TO_FRIDAY.map((day): When => ({
   days: [day],
@@ -165,7 +151,7 @@ function checkWorkingHours(readings: Reading[], words: Token[], markUnread: Mark
       duties.some((duty) => duty.aspect === aspect && (times.length > 0 || !isWaiver(duty))),
     );
   // With no price, the limit tells when it is free.
-  const priced = about("price").length > 0 ? about("price") : about("limit");
+  const priced = about(readings.some((it) => asks(it, "price")) ? "price" : "limit");
   const covered = WORKING_HOURS.every((when) =>
     priced.some(({ schedule }) => meets(schedule, when)),
   );
@@ -175,7 +161,13 @@ function checkWorkingHours(readings: Reading[], words: Token[], markUnread: Mark
 
 /** Doubts the words behind each reading that no sign would mean. */
 export function checkSense(readings: Reading[], words: Token[], markUnread: MarkUnread) {
-  for (const check of [checkWaivers, checkLoading, checkBriefStops, checkFreeUnderBan, checkTimes])
-    check(readings, markUnread);
+  for (const reading of readings) {
+    const { duties, times, schedule } = reading;
+    const others = readings.filter((other) => other !== reading);
+    const shows = (fault: Fault) => fault(reading, others);
+    if (FAULTS_OF_TERMS.some(shows)) markUnread([...duties, ...times]);
+    const narrowed = !isWaiver(reading) && !schedule.some(holdsAlways);
+    if (narrowed && FAULTS_OF_TIMES.some(shows)) markUnread(times);
+  }
   checkWorkingHours(readings, words, markUnread);
 }

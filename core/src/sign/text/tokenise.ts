@@ -1,34 +1,20 @@
 import { withoutFillers } from "./fillers.ts";
+import { mapUnknownPhrases } from "./phrases.ts";
 import { UNKNOWN, type Token } from "./token.ts";
 import { ASIDE_WORDS } from "./words/asides.ts";
 import { CONDITION_WORDS } from "./words/conditions.ts";
 import { DATE_WORDS } from "./words/dates.ts";
 import { DUTY_WORDS } from "./words/duties.ts";
+import { FILLER_WORDS, MARKS, SOFT_HYPHEN, STRANGE_WORD } from "./words/glue.ts";
 import { PRICE_WORDS } from "./words/prices.ts";
-import { MONEY } from "./words/quantities.ts";
+import { gistOf } from "./words/small-print.ts";
 import { TIME_WORDS } from "./words/times.ts";
 import { VEHICLE_WORDS } from "./words/vehicles.ts";
-import { mark, wording } from "./words/wording.ts";
+import { shortlist } from "./words/wording.ts";
 
 /** The first that matches wins. Each looks a bounded way ahead, so reading takes linear time. */
-const WORDINGS = [
-  mark(/(?:<-{1,3}>?|-{1,3}>|[←-⇿⟵-⟺➔➜➡⬅-⬍]\ufe0f?)(?: ?[←-⇿])?/y, {
-    kind: "aside",
-    topic: "arrow",
-  }),
-  mark(/(?<= )\/(?= )/y, { kind: "break", lineBreak: false }),
-  mark(/[ "']/y, { kind: "filler" }),
-  mark(/:\n|[:=]/y, { kind: "filler", sense: "colon" }),
-  mark(/[/*-]/y, { kind: "filler", sense: "divider" }),
-  // A surcharge is neither another price nor a maximum.
-  wording(String.raw`\+ ?(?:${MONEY}|gebyr)`, UNKNOWN),
-  mark(/(?:[&+]|(?:og|samt|and)(?![a-zæøåé]))\n?/y, { kind: "filler", sense: "and" }),
-  // ".5 time" is not five hours.
-  mark(/(?<!\S)[.,]\d+/y, UNKNOWN),
-  mark(/\n/y, { kind: "break", lineBreak: true }),
-  mark(/[,;.!|·•]/y, { kind: "break", lineBreak: false }),
-  mark(/\(/y, { kind: "open" }),
-  mark(/\)/y, { kind: "close" }),
+const wordingsAt = shortlist([
+  ...MARKS,
   ...DATE_WORDS,
   ...TIME_WORDS,
   ...CONDITION_WORDS,
@@ -36,45 +22,20 @@ const WORDINGS = [
   ...PRICE_WORDS,
   ...DUTY_WORDS,
   ...ASIDE_WORDS,
-  // A line that ends in a preposition goes on in the next.
-  wording(String.raw`(?:i tidsrummet|på|om|i|on)\n?`, { kind: "filler" }),
-  wording("(?:p-|parkerings)?zone|restriktion|gælder(?: kun)?|gældende|applies|her", {
-    kind: "filler",
-  }),
-  wording("hele året|året rundt|all year", { kind: "filler", sense: "all_year" }),
-  wording(String.raw`in[kc]l\.?|inklusive?|including`, { kind: "filler", sense: "including" }),
-  wording(
-    "(?:park(?:er)?ing )?(?:er |is )?(?:tilladt|allowed|permitted)|(?:må (?:du|der)|(?:du|der) må) (?:holde|parkere)s?|you may park",
-    {
-      kind: "filler",
-      sense: "allowed",
-    },
-  ),
-  wording(
-    "(?:p-|parkerings)(?:plads|hus|kælder)|samkørselsplads|park[eé]r (?:og|&) rejs|" +
-      "(?:offentlig |pendler|langtids)?park(?:er)?ing|p",
-    {
-      kind: "filler",
-      sense: "parking",
-    },
-  ),
-  // A comma between digits ends no phrase, so that no part of a figure is read alone.
-  mark(/(?:\d,(?=\d)|[^ \n,;()])+/y, ([word]) => ({
-    kind: "unknown",
-    timeLike: /\d-\d/.test(word),
-  })),
-];
+  ...FILLER_WORDS,
+  STRANGE_WORD,
+]);
 
 /** Leaves one kind of dash, space and line break. */
 export function tidyText(text: string): string {
   return text
     .normalize("NFC")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
-    .replace(/\s+/g, (gap) => (/[\r\n]/.test(gap) ? "\n" : " "));
+    .replace(/\s{2,}|[^\S \n]/g, (gap) => (/[\r\n]/.test(gap) ? "\n" : " "));
 }
 
 function tokenAt(text: string, from: number): Token {
-  for (const read of WORDINGS) {
+  for (const read of wordingsAt(text, from)) {
     const token = read(text, from);
     if (token) return token;
   }
@@ -87,12 +48,36 @@ function withNoteFrom(text: string, token: Token): Token {
   return { ...token, terms: { ...token.terms, note: text.slice(token.from, token.to) } };
 }
 
+function wordsOf(text: string): Token[] {
+  const hyphens = text.includes("-\n") ? [...text.matchAll(SOFT_HYPHEN)] : [];
+  const joined = hyphens.length > 0 ? text.replace(SOFT_HYPHEN, "") : text;
+  const tokens: Token[] = [];
+  for (let at = 0; at < joined.length; at = tokens.at(-1)!.to) tokens.push(tokenAt(joined, at));
+  for (const { index } of hyphens)
+    for (const token of tokens)
+      for (const edge of ["from", "to"] as const) if (token[edge] > index) token[edge] += 2;
+  return tokens;
+}
+
+/** A phrase that no wording fits may be small print. Before a colon, it can only be a title. */
+function withGist(phrase: Token[], text: string): Token[] {
+  const { from } = phrase.find((token) => text[token.from] !== " ")!;
+  const { to } = phrase.at(-1)!;
+  const whole = gistOf(text.slice(from, to));
+  if (whole) return [{ ...whole, from, to }];
+  const colon = phrase.find((token) => token.kind === "filler" && token.sense === "colon");
+  const title = colon && gistOf(text.slice(from, colon.from));
+  if (title?.kind !== "aside" || !["name", "small_print"].includes(title.topic)) return phrase;
+  return [
+    { ...title, from, to: colon!.from },
+    ...mapUnknownPhrases(phrase.slice(phrase.indexOf(colon!) + 1), (rest) => withGist(rest, text)),
+  ];
+}
+
 /** Takes tidy text. Every character is part of a token, and only fillers are dropped. */
 export function tokenise(text: string): Token[] {
   // Patterns that ignore case take several times as long to compile.
-  const lower = text.replace(/[A-ZÀ-Þ]/g, (letter) => letter.toLowerCase());
-  const tokens: Token[] = [];
-  for (let at = 0; at < text.length; at = tokens.at(-1)!.to)
-    tokens.push(withNoteFrom(text, tokenAt(lower, at)));
-  return withoutFillers(tokens);
+  const lower = text.replace(/[A-ZÀ-Þ]+/g, (letters) => letters.toLowerCase());
+  const words = wordsOf(lower).map((token) => withNoteFrom(text, token));
+  return withoutFillers(mapUnknownPhrases(words, (phrase) => withGist(phrase, lower)));
 }

@@ -1,109 +1,138 @@
 import type { AsideTopic } from "../token.ts";
-import { SHOP } from "./groups.ts";
+import { FORBIDDEN } from "./duties.ts";
+import { NAME_PARTS, NAME_WORD, OPERATORS } from "./names.ts";
 import { PAY_APPS } from "./prices.ts";
-import { MONEY, THEREAFTER } from "./quantities.ts";
-import { AT_PHRASE_END, BESIDE, NAME, mentioned, wording } from "./wording.ts";
+import { AT_MOST, DURATION, MONEY, THEREAFTER, UNITS } from "./quantities.ts";
+import {
+  AT_PHRASE_END,
+  AND,
+  BESIDE,
+  LEADS_TO,
+  NAME,
+  lacking,
+  mentioned,
+  wording,
+} from "./wording.ts";
 
 const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
 
 const DISC =
-  "(?:(?:med|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set) )?(?:din |a |your )?" +
-  "(?:korrekt (?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:parking )?dis[ck])";
+  "(?:(?:med|m[./]|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set|don't forget) )?(?:din |a |your )?" +
+  "(?:synlig,? )?(?:(?:korrekt )?(?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:parking )?dis[ck])";
 const ON_ARRIVAL =
   "(?: (?:korrekt )?(?:ved (?:ankomst|parkering(?:ens (?:start|begyndelse))?)|på ankomsttid(?:en|spunktet)|on arrival))?";
 
 const TERMS =
   "(?:(?:parkerings)?(?:regler|bestemmelser|betingelser)(?:ne)?|vilkår(?:ene)?|ovenstående)";
 const BREACH = `(?:ved )?(?:overtrædelser?|manglende overholdelse)(?: af ${TERMS})?|(?:ved )?ulovlig parkering`;
-const LEADS_TO =
-  "(?:kan |vil )?(?:medfører?|udløser?|koster|pålægges|udstedes|opkræves)(?: der)?(?: en)?";
-const FINE = "kontrol(?:afgift|gebyr)|bøde|(?:control|penalty) (?:fee|charge)|(?:parking )?fine";
-const FINE_SUM = String.raw`(?:(?: på| of|:)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?)?`;
+export const FINE =
+  "kontrol(?:afgift|gebyr)|(?:p-|parkerings)?bøde|(?:control|penalty) (?:fee|charge)|penalty|(?:parking )?fine";
+const FINE_SUM = String.raw`(?:(?: på| of|:)?(?: p\.?t\.?)? ${MONEY}(?: (?:pr\.?|per|/) (?:påbegyndt )?(?:døgn|dag|day))?(?: inkl\.? moms)?)?`;
 
-const alone = (source: string) => String.raw`(?<=^|\n)(?:${source})(?=\n|$)`;
-const OPERATOR =
-  "(?:q-? park|apcoa|euro park|one park|park zone|city parkeringsservice)(?: parking)?(?: a/s)?";
+const alone = (source: string) => String.raw`(?<=^|\n)(?:${source})(?=[\n.!]|$| -)`;
+const OPERATOR = `(?:${OPERATORS})(?: parking)?(?: a/s)?`;
 
-const PAY_CODE = String.raw`(?:(?:område|zone|p-)(?:kode|nr\.?|nummer)|(?:area|zone) code)`;
+const PAY_CODE = String.raw`(?:(?:område|zone|p-|lokations|betalings|takst)-?(?:kode|nr\.?|nummer)|(?:area|zone|location) code|kode)`;
 
-const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|due to)`;
-const WORKS =
-  "(?:gade)?fejning|snerydning|vintertjeneste|renhold(?:else)?|rengøring|vejarbejde|byggeri|" +
-  "(?:asfalt|kloak|grave|lednings|kran)arbejde|(?:træ)?beskæring|(?:affalds|container)?tømning|" +
-  "flytning|torve(?:dage?|handel)|marked(?:sdage?)?|arrangement|street cleaning|road works";
-const SPOTS =
-  "port(?:en)?|(?:ind|ud)kørse?l(?:en)?|garage(?:n|rne)?|indgang(?:en)?|vendeplads(?:en)?|" +
-  "rabat(?:ten)?|fortov(?:et)?|græs(?:set|areal(?:et|er(?:ne)?)?|plænen)?|gården|kørebanen|vejen|området|pladsen|" +
-  "kantsten(?:en)?|cykelsti(?:en)?|container(?:en|ne)|rampen|bygningen|facaden|kajen|stranden|" +
-  "denne side(?: af vejen)?";
-const RESCUE_WAYS =
-  "(?:brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)|nødudgang|fire lane";
-const WAYS = "vendeplads|(?:ind- og ud|ind|ud)kørsel";
+const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|plads til|i forbindelse med|ifm\.?|i anledning af|due to)`;
+export const WORKS =
+  "[a-zæøå]{0,14}(?:fejning|rydning|tømning|beskæring|fældning|renovering|optagning|lægning|rivning|spuling|" +
+  "optagelser?|(?<=[a-zæøå])(?<!med|sam)arbejder?)|vintertjeneste|vinterforbud|saltning|renhold(?:else|ning)?|" +
+  "rengøring|renovation|skralde(?:bil|vogn)(?:en)?|(?:vejen|gaden|pladsen) (?:fejes|rengøres|ryddes)|byggeri|" +
+  "byggeplads|ombygning|arbejdsområde|asfaltering|opstribning|vedligehold(?:else)?|udskiftning|reparation|" +
+  "stillads|kran(?:løft|opstilling)|flytning|søsætning|udeservering|skolepatrulje|" +
+  "street cleaning|road works|snow (?:removal|clearing)|construction";
+export const EVENTS =
+  "[a-zæøå]{0,14}(?:(?<!super)marked(?:sdage?)?|festival)|torve(?:dage?|handel)|grønttorv|juletræssalg|" +
+  "arrangement|koncert|cirkus|karneval|(?:by|gade|havne)fest|optog|(?:motions|cykel)løb|mara(?:th|t)on|" +
+  "royal run|market(?: days?)?|event";
+export const SPOTS =
+  "(?:[a-zæøå]{0,12}(?:port|garage|indgang|udgang|rampe|container|trappe|dør|areal|plæne|sti|skur)|(?:ind- og ud|ind|ud|til|ned)kørse?l|" +
+  "vendeplads|rabat(?:ten|ter)?|fortov|græs(?:set)?|gård(?:splads)?|kørebane|vej|gade|område|plads|torv|kantsten|bygning|facade|mur|hegn|" +
+  "bom(?:men)?|låge|kaj(?:kant)?|mole|bro|slæbested|bedding|strand|klit(?:ter)?|brandhane|busstoppested)(?:e?[nt]|e?r?(?:ne)?)|" +
+  "(?:vejens |gadens )?(?:denne|højre|venstre|(?:nord|syd|øst|vest)lige) side(?: af (?:vejen|gaden))?|(?:det )?skravere(?:t|de) (?:felt|område)|gul (?:kantsten|stribe)|(?:the )?(?:gate|grass|entrance|driveway|pavement)|this side";
+export const RESCUE_WAYS =
+  "(?:brand-? og rednings|brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)(?:en|et|e)?|nødudgang(?:en)?|fire lane";
+const WAYS =
+  "vende(?:plads|areal|zone)|(?:privat )?(?:ind- og ud|ind|ud)kørsel|(?:garage)?port|gågade|bus(?:sluse|bane|lomme)n?|cykelsti|slæbested|busstoppested";
+const HOUSE = String.raw`\d{1,3}[a-z]?`;
 
 /** Words that set no terms of their own. */
 export const ASIDE_WORDS = [
-  aside("disc", `${mentioned(DISC)}${ON_ARRIVAL}|tidsbegræns(?:et|ning)|korttids-?parkering`),
+  // Above a price, it names a tariff and no limit.
+  aside(
+    "prices",
+    `(?:korttids|short[- ](?:stay|term) )park(?:er)?ing(?=[^]{0,60}${MONEY} (?:/|pe?r))`,
+  ),
   aside(
     "disc",
-    `(?:ved )?(?:manglende p-skive|(?:tids)?overskridelse(?: af (?:tiden|tidsbegrænsningen))?)(?=:? (?:${LEADS_TO} )?(?:${FINE}))`,
+    `${mentioned(DISC)}${ON_ARRIVAL}|${lacking(DISC)}|(?:p-)?skivezone|tidsbegræns(?:et|ning(?:en)?)|(?:kun )?korttids-?(?:parkering|p|plads(?:er)?)|short[- ](?:stay|term)|time[- ]limited`,
+  ),
+  aside(
+    "disc",
+    `(?:ved )?(?:tids)?overskridelse(?: af (?:tiden|tidsbegrænsningen))?(?=:? (?:${LEADS_TO} )?(?:${FINE}))`,
   ),
   aside(
     "fine",
-    `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|` +
-      `(?:(?:${THEREAFTER}|(?<=(?:skive|overskridelse|tiden|begrænsningen):? )${LEADS_TO}) )?(?:${FINE}))${FINE_SUM}(?: (?:${BREACH}))?`,
+    `(?:(?:${BREACH}):? (?:${LEADS_TO} )?(?:${FINE}|(?:p-|parkerings)?afgift|gebyr)|(?:(?:p-|parkerings)?afgift|gebyr) (?:${BREACH})|` +
+      `(?:(?:${THEREAFTER}|(?<=(?:skive|overskridelse|tiden|begrænsningen|tilladelse|licens|billet|betaling|registrering):? )${LEADS_TO}) )?(?:${FINE}))${FINE_SUM}(?: (?:${BREACH}))?`,
   ),
   aside(
     "private",
-    "privat (?:(?:parkerings)?(?:område|areal)|grund|ejendom|(?:fælles)?vej|(?:p-|parkerings)plads|parkering(?! forbudt))|" +
-      `private (?:property|land|area|parking|car park)|${alone(`privat|${OPERATOR}`)}`,
+    "privat(?:e|ejet)? (?:(?:p-|parkerings)?(?:område|areal|plads(?:er)?|anlæg|kælder)|grund|gård|ejendom|(?:fælles)?vej|parkering(?! forbudt))|" +
+      `private (?:property|land|area|road|parking|car park)|privat p(?![a-z-])|(?:(?:området|pladsen) er|du parkerer på) privat(?:ejet| grund| område)?(?: og)?|${alone(`privat|${OPERATOR}`)}`,
   ),
   aside(
     "pay_code",
-    String.raw`(?:(?:${PAY_APPS}[ :-]{0,2})?${PAY_CODE}|${PAY_APPS}(?:[ -]?kode)?):? ?\d{3,6}`,
+    String.raw`(?:(?:${PAY_APPS}[ :-]{0,2})?${PAY_CODE}|${PAY_APPS}(?:[ :-]{0,2}(?:kode|zone|område|nr\.?))?):? ?\d{3,6}`,
   ),
   aside(
     "prices",
-    "(?:p-|parkerings|normal)?(?:pris(?:er|liste)?|takst(?:er)?)|(?:det )?koster|costs|prices?|rates?|inkl\\.? moms|" +
-      "minut(?:afregning|takst)|(?:der )?(?:afregnes|betales|afregning) (?:pr\\.?|per) (?:påbegyndt )?minut",
+    "(?:p-|parkerings|normal|standard|time)?(?:pris(?:en|er|liste)?|takst(?:en|er)?)(?: for parkering|[ ]20\\d\\d(?![ ,.]{0,2}(?:kr|-)))?|koster(?: det)?|costs|prices?|rates?|tariffs?|in[kc]l\\.? (?:moms|vat)|" +
+      "fra (?:første|1\\.) minut|minut(?:afregning|takst)|(?:der )?(?:afregnes|betales|afregning) (?:pr\\.?|per) (?:påbegyndt )?minut",
   ),
   aside(
     "prices",
-    "(?:(?:alle )?priser(?:ne)? er in[kc]l\\.? moms|se (?:priser|takster) (?:på|i) (?:automaten|appen)|" +
-      "^(?:rød|grøn|blå|gul|orange) zone|automaten (?:modtager|tager) ikke (?:kontanter|mønter|sedler)|" +
-      `(?:(?:mistet |tabt |døgn|dags|uge)billet|(?:uge|måneds|års)kort):? ?${MONEY}(?=[.]?$))${AT_PHRASE_END}`,
+    "(?:(?:alle )?priser(?:ne)? er (?:in[kc]l\\.? moms|i (?:dkk|danske kroner))|" +
+      "^(?:rød|grøn|blå|gul|orange) zone|" +
+      `(?:(?:mistet |tabt |døgn|dags|uge)billet|(?:uge|måneds|års)(?:kort|abonnement|pris)):? ?${MONEY}(?=[.]?(?:$|\\n[^\\d]*$))|${AT_MOST} ${MONEY} (?:/|pr\\.?|per) (?:uge|måned|week))${AT_PHRASE_END}`,
   ),
   // Without its hours, a night price would be taken to hold always.
   aside(
-    "prices",
-    String.raw`(?:dag|aften|nat)(?:takst|pris)(?=[^\d\n]{0,24}\d\d?(?:[.:]\d\d)? ?-)`,
-  ),
-  aside(
-    "towing",
-    "(?:(?:uvedkommende|ulovligt parkerede) )?(?:køretøjer|biler) (?:kan |vil )?(?:blive )?" +
-      "(?:fjerne[st]|bortbugsere[st]|bugsere[st] (?:væk|bort))(?: (?:for|på) ejer(?:en)?s regning(?: og risiko)?)?|" +
-      "(?:unauthori[sz]ed )?(?:vehicles|cars) (?:will|may) be (?:towed(?: away)?|removed)",
+    "tariff",
+    String.raw`(?:sommer|vinter|dag|aften(?:- og nat)?|nat(?:te)?)(?:takst|pris)(?=[^\d\n]{0,24}\d\d?(?:[./]|(?::\d\d)? ?-))`,
   ),
   aside(
     "whole_site",
     "(?:(?:på|for|i) )?(?:begge (?:vej)?sider(?: af (?:vejen|gaden))?|" +
-      "hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet|huset|kælderen)|vejen|gaden|gården|torvet|strækningen|zonen))",
+      "hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet|huset|kælderen)|vejen|gaden|gården|torvet|strækningen|zonen)|alle (?:pladser|båse))|" +
+      "på (?:(?:denne |dette )(?:p-|parkerings)?(?:plads|område)|(?:p-|parkerings)?(?:pladsen|området))|i (?:zonen|området)|(?:med mindre|hvor ikke|hvis ikke) andet er (?:skiltet|angivet)",
   ),
+  aside("event", `(?:${BECAUSE} )?(?:${EVENTS})`),
   aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
-  wording(
-    `(?:${RESCUE_WAYS}|${WAYS}|${SPOTS})(?: ?[-:,])? (?:skal |bedes )?(?:holde?[st] fri|friholde?[st])|` +
-      `${RESCUE_WAYS}|keep clear`,
-    { kind: "aside", topic: "place", standing: true },
-  ),
+  wording(`(?:${BESIDE} )?(?:${RESCUE_WAYS})|keep clear`, {
+    kind: "aside",
+    topic: "place",
+    standing: true,
+  }),
   aside(
     "place",
-    `(?:(?:også )?${BESIDE} |(?<=gælder )(?:også )?)(?:${SPOTS})|mellem skiltene|${WAYS}`,
+    `(?:(?:også )?(?:${BESIDE}|mellem) (?:hele )?|(?<=gælder )(?:også |hele )?)(?:${SPOTS})(?:(?:${AND})(?:${BESIDE} )?(?:${SPOTS}))?|(?<=(?:forbudt?|tilladt|ingen parkering|gælder) )${BESIDE} ${NAME_WORD}|${WAYS}`,
   ),
   aside(
     "drop_off",
-    "(?:kun )?(?:til )?(?:afsætning|af- og påsætning|aflevering)(?: (?:og|/) afhentning)?(?: af (?:børn|elever|passagerer))?|" +
-      "kys (?:og|&) kør|kiss (?:and|&) (?:ride|fly)|drop-? off(?: only)?",
+    "(?:kun )?(?:til )?(?:afsætning|af- og på(?:sæt|stig)ning|aflevering)(?: (?:og|/) (?:af)?hentning)?(?: af (?:børn|elever|passagerer))?|" +
+      "kys[- ](?:og|&)[- ](?:kør|farvel)|kiss (?:and|&|'?n'?) (?:ride|fly|go|drive)|drop-? off(?: only)?",
   ),
-  aside("bay_count", String.raw`\d{1,3} ?(?:(?:p-)?pladser|plads|båse|spaces|bays)`),
+  aside(
+    "bay_count",
+    String.raw`(?:de |disse )?(?:1?\d|to|tre|fire|fem|seks) ?(?:(?:yderste|forreste|bageste|nærmeste|første|sidste) )?(?:(?:p-|parkerings)?plads(?:er)?|båse?|vogne|spaces|bays)`,
+  ),
+  aside(
+    "stretch",
+    String.raw`mellem (?:skiltene|pilene)|(?:(?:fra skiltet|herfra) )?(?:frem |ind)?til (?:næste )?(?:hjørnet?|sidevej|(?:vej)?kryds(?:et)?|skilt)|(?:ud for|foran) (?:hus)?(?:nr\.?|nummer) ${HOUSE}(?: ?- ?${HOUSE})?|` +
+      String.raw`\d{1,3} ?- ?\d{1,3} ?m(?:eter)?|(?:de næste )?\d{1,3} ?meter|(?<=[←-⇿] ?)\d{1,3} ?m|\d{1,3} ?m(?= ?[←-⇿])`,
+  ),
   aside(
     "camera",
     "(?:automatisk )?nummerplade(?:genkendelse|scanning|aflæsning)|(?:video|kamera|tv)-?overvåg(?:ning|et)|kameraparkering|cctv",
@@ -113,15 +142,16 @@ export const ASIDE_WORDS = [
     "(?:al )?(?:parkering )?(?:sker )?på eget ansvar|(?:park(?:ing)? )?at (?:your )?own risk",
   ),
   aside(
-    "small_print",
-    `(?:velkommen til|welcome to|(?:(?:området|(?:p-)?pladsen|parkeringen) )?` +
-      `(?:kontrolleres|administreres|drives|overvåges) af|(?:operated|managed) by) ${NAME}|` +
-      alone(`${SHOP}|[a-zæøå-]{3,20} kommune`),
+    "name",
+    `(?:velkommen til|welcome to|hotel|restaurant)[ ]${NAME}|${alone("[a-zæøå-]{3,20} kommune")}|` +
+      String.raw`(?:(?:takst|p-|parkerings)?zone[ ](?:\d\d?|[a-z])|p-?(?:\d\d?|${NAME_PARTS}))(?=:|${AT_PHRASE_END})(?![.,:]\d| ${UNITS.any}\b)|` +
+      "(?:offentlig |kommunal )?(?:p-|parkerings)(?:plads(?:er)?|hus|kælder|anlæg|område|dæk)|(?:public )?car park|offentlig parkering|public parking",
   ),
   aside(
     "small_print",
-    `velkommen|welcome|tak(?: for (?:hjælpen|besøget))?|thank you|(?:med )?venlig hilsen ${NAME}|` +
-      "sluk motoren|" +
-      String.raw`www\.[a-z-]{1,30}\.(?:dk|com)|(?:kundeservice:? )?tlf[.:]{0,2} (?:\d\d ?){3}\d\d`,
+    `(?:(?:(?:området|(?:p-)?pladsen|parkeringen) )?(?:kontrolleres|administreres|drives|overvåges) af|` +
+      `(?:operated|managed) by|(?:med )?venlig hilsen) ${NAME}|sluk motoren|\\d{2,4} (?:p-|parkerings)?(?:pladser|spaces)|(?<=\\n)(?:politiet|bestyrelsen|havnefogeden|viceværten|administrationen)$|(?:ret til|med forbehold for) (?:pris)?ændringer(?: forbeholdes)?|(?:iht\\.?|jf\\.?|i henhold til) færdselslovens?(?: § \\d{1,3})?|kære (?:kunder?|gæst(?:er)?|bilist|besøgende)|(?:ingen|uden) (?:billet|bomme?)(?=[^]{0,60}(?:nummerplade|kamera))|(?:døgnåben|åbent? (?:alle dage )?(?:hele døgnet|døgnet rundt|hele året|24/7|24 timer(?: i døgnet)?))t?|open 24(?:/7| hours)|` +
+      String.raw`(?<=^|[\n.,-] ?)(?:(?:gennemkørsel|cykling|rygning|tomgang|boldspil|bilvask|åben ild|grill|henkastning af affald) ${FORBIDDEN}|no smoking|` +
+      `tomgang ${AT_MOST} ${DURATION}|(?:p-skive|(?:p-)?billet) (?:er )?ikke (?:nødvendig|påkrævet)|ingen p-skive(?: nødvendig)?|du behøver ikke (?:at stille )?p-skiven?)`,
   ),
 ];

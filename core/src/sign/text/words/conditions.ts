@@ -1,22 +1,27 @@
 import type { Condition } from "../../../model/catalogue.ts";
-import { UNKNOWN } from "../token.ts";
+import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { FORBIDDEN, FREE, NO_PARKING } from "./duties.ts";
-import { CUSTOMERS } from "./groups.ts";
+import { naming, type Group } from "./groups.ts";
+import { NAME_WORD } from "./names.ts";
 import { AT_MOST, MONEY } from "./quantities.ts";
-import { AT_PHRASE_END, EXCEPT, ONLY, demanded, wording } from "./wording.ts";
+import { AT_PHRASE_END, EXCEPT, ONLY, demanded, lacking, wording } from "./wording.ts";
 
 const condition = (source: string, name: Condition) =>
   wording(source, { kind: "condition", condition: name });
 
 export const CHARGING =
-  "(?:(?:(?:under|ved|til) )?(?:aktiv )?(?:op)?ladning(?: af el-?biler)?|(?:der|som) (?:op)?lader|mens der (?:op)?lades|" +
-  "(?:bilen skal være )?tilsluttet (?:en )?lade(?:stander|station)(?:en)?|(?:while |when )?charging)";
+  "(?:(?:(?:under|ved|til|i forbindelse med) )?(?:aktiv |igangværende )?(?:el-?)?(?:op)?ladning(?: af el-?(?:bil(?:er)?|køretøjer))?|" +
+  "(?:der|som|mens|når|så længe)(?: de[rn]?| du| bilen| køretøjet)?(?: aktivt| er tilsluttet og)? (?:op)?lade[rs]|" +
+  "(?:bilen skal være |(?:der|som) er )?tilsluttet (?:en )?lade(?:stander|station|r)(?:en)?|(?:while |when |whilst |during )?(?:actively )?charging(?: (?:of )?(?:electric (?:vehicles|cars)|evs))?)";
+
+const readCustomers = (groups: Group[]): WordMeaning | null =>
+  groups.every(({ customers }) => customers) ? { kind: "condition", condition: "customers" } : null;
 
 const POWER = "(?:(?:op)?ladning|charging)";
 
 const BAYS =
-  "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|anviste|marked|designated) " +
-  "(?:p-|parkerings)?(?:båse?|pladser|felter|områder|bays?|spaces)|båsene|(?:af|op)mærkning(?:en)?)";
+  "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|(?:op|ind)tegnede|(?:af|op)stribede|opstregede|anviste|dertil indrettede|marked|designated) " +
+  "(?:p-|parkerings)?(?:båse?|pladser|felter|områder|bays?|spaces)|båse(?:ne|n)?|stregerne|(?:af|op)mærkning(?:en)?)";
 const PLATE =
   "(?:(?:af |din |dit |your )?(?:nummerpladen?|bil(?:en)?|køretøj(?:et)?|(?:(?:number|licen[cs]e) )?plate|car))";
 const REGISTRATION = `(?:(?:nummerplade|digital )?registrering(?: ${PLATE})?|registration)`;
@@ -25,24 +30,28 @@ const WHERE =
 
 export const CONDITION_WORDS = [
   condition(
-    `${NO_PARKING} (?:uden for|outside) ${BAYS}|uden for ${BAYS} er parkering ${FORBIDDEN}|` +
+    `${NO_PARKING} (?:uden for|outside(?: of)?) ${BAYS}|uden for ${BAYS} er parkering ${FORBIDDEN}|` +
       `${NO_PARKING},? ${EXCEPT} (?:i|på) ${BAYS}${AT_PHRASE_END}|` +
-      `parkering uden for ${BAYS} (?:${FORBIDDEN}|(?:medfører|udløser)(?: en)?(?= kontrol))`,
+      `(?:parkering|p) uden for ${BAYS} (?:${FORBIDDEN}|(?:medfører|udløser)(?: en)?(?= kontrol))`,
     "marked_bays",
   ),
   condition(
-    `(?:park[eé]r |park )?(?:${ONLY} |skal ske |only )?(?:i|på|inden for|in|within) ${BAYS}(?: only)?|${BAYS} only`,
+    `(?:park[eé]r |park )?(?:${ONLY} |skal (?:ske|foregå|parkeres) |only )?(?:i|på|inden for|in|within) ${BAYS}(?: only)?|${BAYS} only`,
     "marked_bays",
   ),
   condition(
-    `(?:${demanded(REGISTRATION)}|(?:ved|mod|med|efter) ${REGISTRATION}|` +
+    `(?:${demanded(REGISTRATION)}|${lacking(REGISTRATION)}|(?:ved|mod|med|efter) ${REGISTRATION}|` +
       `(?:husk at |please )?(?:registr[eé]re?|register|indtast|enter) ${PLATE}|${PLATE} skal registreres)(?:${WHERE})?|` +
       `${REGISTRATION}(?: sker| skal ske)?${WHERE}`,
     "registration",
   ),
-  condition(`for ${CUSTOMERS}(?: only)?|${CUSTOMERS}(?=:? ?${AT_MOST})`, "customers"),
+  naming(["(?:for|til) ", "(?: only)?"], readCustomers),
+  naming(
+    ["", `(?=:? ?${AT_MOST})|[ ](?:må|kan|may)(?: du)? (?:parkere|holde|park)(?: her)?(?: for)?`],
+    readCustomers,
+  ),
   condition(
-    `(?:${ONLY} )?(?:(?:under|ved|i forbindelse med) indkøb|mens (?:du|man) handler)`,
+    `(?:${ONLY} )?(?:(?:under|ved|i forbindelse med) (?:indkøb|handel|besøg|ærinde)|(?:mens|når) (?:du|man|der) handle[rs]|while shopping)(?: (?:i|hos|på) (?:os|${NAME_WORD}))?`,
     "customers",
   ),
   // What the power costs is not what parking costs.

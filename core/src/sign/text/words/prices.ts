@@ -4,15 +4,17 @@ import { DAY_MINUTES } from "../../../time/instant.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { PERMIT } from "./groups.ts";
 import { AT_MOST, DURATION, MONEY, UNITS, kronerOf, minutesOf } from "./quantities.ts";
-import { AND, AT_PHRASE_END, duty, mentioned, wordList, wording } from "./wording.ts";
+import { AND, AT_PHRASE_END, duty, lacking, mentioned, wordList, wording } from "./wording.ts";
 
-const PER = String.raw`(?:/|pr\.?|per|for hver|hver|each|every)`;
+const PER = String.raw`(?:/|pr\.?|per|(?:for )?(?:hvert?|each|every))`;
 const STARTED = String.raw`(påbegyndte?|påbeg\.?|påb\.?|started|commenced)`;
 const PERIOD = `(${DURATION}|${UNITS.any})`;
 const OR_PART = "( or part(?: thereof)?| eller del (?:heraf|deraf))?";
-const A_DAY = `(?:${PER} (?:kalender)?(?:dag|døgn|day|24 (?:timer|hours))|for (?:24 timer|(?:et|1) døgn)|i døgnet|om dagen|a day)`;
-const PRICE = "(?:pris|takst|betaling|price|rate|charge)";
-const DAY_PRICE = `(?:døgn|dags|daily )(?:${PRICE}|${AT_MOST})`;
+const A_DAY =
+  `(?:${PER} (?:kalender)?(?:dag|døgn|day|24 (?:timer|hours|[th]))|for (?:24 timer|(?:et|1) (?:helt )?døgn|en (?:hel )?dag|hele dagen)|` +
+  "(?:i|om) døgnet|om dagen|a day)";
+const PRICE = "(?:pris(?:en)?|takst(?:en)?|betaling|beløb|price|rate|charge|fee)";
+const DAY_PRICE = `(?:døgn|(?:hel)?dags|daily |day )(?:${AT_MOST}(?: ?${PRICE})?|${PRICE}|loft|cap)`;
 
 const lengthOf = (period: string) => UNITS.valueOf(period) ?? minutesOf(period);
 
@@ -29,9 +31,10 @@ function rate(money: string, period: string, started?: string): WordMeaning {
   return duty("price", { pricePerHourDkk, ...(inBlocks && { billingMinutes: minutes }) });
 }
 
-function readDailyMax([, money]: RegExpExecArray): WordMeaning {
+function readDailyMax([text, money]: RegExpExecArray): WordMeaning {
   const most = kronerOf(money!);
-  return v.is(kroner(1), most) ? { kind: "daily_max", kroner: most } : UNKNOWN;
+  const mayBeFine = most >= LEAST_FINE && !/ma[xk]|højst/.test(text);
+  return v.is(kroner(1), most) && !mayBeFine ? { kind: "daily_max", kroner: most } : UNKNOWN;
 }
 
 const ORDINALS = wordList([
@@ -42,9 +45,10 @@ const ORDINALS = wordList([
   ["femte|fifth", 5],
 ]);
 const NTH = String.raw`(${ORDINALS.any}|[1-9]\d?(?:\.|st|nd|rd|th))`;
-const THE = "(?:(?:for|i) )?(?:den |de |the )?";
-const HOUR = "(?:timer?|hours?)";
-const LATER = "(?:efterfølgende|følgende|næste|øvrige|yderligere|additional|subsequent|following)";
+const THE = "(?:(?:for|i) )?(?:de[nt]? |the )?";
+const HOUR = "(?:(?:påbegyndte? )?timer?|hours?)";
+const LATER =
+  "(?:efterfølgende|følgende|næste|øvrige|yderligere|ekstra|extra|additional|subsequent|following)";
 
 const endOfHour = (nth: string) => 60 * (ORDINALS.valueOf(nth) ?? parseInt(nth));
 const stage = (after: number | null, until: number | null): WordMeaning => ({
@@ -54,7 +58,17 @@ const stage = (after: number | null, until: number | null): WordMeaning => ({
 });
 
 const STAGE_WORDS = [
-  wording(`${THE}(?:første|first) (${DURATION}|kvarter)`, ([, period]) => {
+  wording(`${THE}(\\d\\d?|to|tre) første (timer|minutter)`, ([, count, unit]) =>
+    stage(0, minutesOf(`${count} ${unit}`)),
+  ),
+  wording(
+    `${THE}(?:næste|følgende|next) (${DURATION}|time(?=[^]{0,40}[dh]erefter))`,
+    ([, period]) => {
+      const minutes = lengthOf(period!);
+      return minutes ? stage(null, minutes) : UNKNOWN;
+    },
+  ),
+  wording(`${THE}(?:første|first) (${DURATION}|kvarter)(?: parkering)?`, ([, period]) => {
     const minutes = lengthOf(period!);
     return minutes ? stage(0, minutes) : UNKNOWN;
   }),
@@ -72,50 +86,81 @@ const STAGE_WORDS = [
   wording(String.raw`(\d) ?- ?(\d\d?) ?${HOUR}`, ([, after, until]) =>
     stage(Number(after) * 60, Number(until) * 60),
   ),
-  wording(`(?:efter|after|ud over) (${DURATION})`, ([, period]) => {
+  wording(String.raw`(\d\d?) ?- ?(\d{2,3}) ?min(?:utter|utes|\.)?`, ([, after, until]) =>
+    stage(Number(after), Number(until)),
+  ),
+  wording(`(?:efter|after|(?:ud )?over) (${DURATION})`, ([, period]) => {
     const minutes = minutesOf(period!);
     return minutes ? stage(minutes, null) : UNKNOWN;
   }),
   wording(
-    `[dh]erefter(?! kontrol)|then|thereafter|after that|(?:${PER} )?${THE}${LATER} ${HOUR}|efterfølgende`,
+    `(?:[dh]erefter|hvorefter)(?! kontrol)(?: (?:koster (?:det|parkering(?:en)?)|betale[rs](?: du| der)?(?= ${MONEY})))?|then|thereafter|after that|afterwards|(?:ekstra|yderligere) (?:parkerings)?tid|(?:ved )?længere (?:ophold|(?:tids )?parkering)|(?:ud over dette|[dh]erudover)|(?:ønsker|vil) du (?:at )?(?:holde|parkere) længere|(?:${PER} )?${THE}${LATER} ${HOUR}|efterfølgende`,
     stage(null, null),
   ),
 ];
 
-export const PAY_APPS = "(?:easy park|parkman|parkpark|oparko|apcoa flow)";
-const MEANS =
-  "(?:the )?(?:(?:p-|parkerings|billet|betalings)?(?:automat(?:en)?|app(?:en)?|kort)|dankort|mønter|" +
-  `mobil(?:en| pay)?|sms|online|${PAY_APPS}|(?:pay |ticket )?machine|card|phone|` +
-  "udkørse?l(?:en)?|ankomst|afgang|exit|arrival|leaving)";
+export const PAY_APPS = "(?:easy park|parkman|parkpark|parkone|parkster|oparko|apcoa flow)";
+export const MEANS =
+  "(?:the )?(?:(?:p-|parkerings|billet|betalings|kredit)?-?(?:automat(?:en|er(?:ne)?)?|app(?:'?en|s)?|kort)|dankort|visa|mastercard|" +
+  `mønt(?:er)?|sedler|kontant(?:er)?|mobile? pay|(?:mobil|app|kort)-?(?:betaling|parkering)|mobil(?:en|telefon)?|(?<=(?:eller|og|,) )ok|sms|online|${PAY_APPS}|(?:pay |ticket )?(?:machine|meter)|(?:credit )?cards?|coins|phone)`;
+const WAY = `(?:${MEANS}|udkørse?l(?:en)?|ankomst|afgang|exit|arrival|leaving)`;
 const BY = "(?:i|med|via|ved|før|inden|på|at|by|with|in|on|before)";
-const HOW = `(?: ${BY} ${MEANS}(?:(?:${AND}|, )(?:${BY} )?${MEANS}){0,4}){0,2}`;
-const IN_TIME = `(?: (?:senest|inden(?: for)?|within) ${DURATION}(?: (?:efter|after|of) ${MEANS})?)?`;
+const HOW = `(?: ${BY} ${WAY}(?:(?:${AND}|, )(?:${BY} )?${WAY}){0,4}){1,2}`;
 const TICKET = "(?:(?:gyldig|valid) )?(?:p[- ]?|parkerings|parking )?(?:billet|ticket)";
 const PAYMENT =
-  "(?:mod )?(?:p-)?betaling(?:s(?:zone|parkering|pligt|område))?(?: sker| skal ske)?|(?:betale?|der skal betales)(?: for parkering(?:en)?)?|" +
-  "betalt parkering|parking fee|(?:p-|parkerings)?gebyr|(?:mod )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtig|pligt|zone))?|" +
-  `(?:træk |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
+  "(?:mod |(?:der )?opkræves )?(?:p-)?betaling(?:s(?:zone|parkering|pligt(?:ig)?|område|plads|tid(?:er|srum)?|periode))?(?: sker| skal ske)?|(?:du betaler|betale?|(?:der |du )?skal (?:der |du )?betales?)(?: for parkering(?:en)?)?|" +
+  `betalt parkering|parking (?:fee|charge)s?|(?:fees|charges) apply|(?:p-|parkerings)?gebyr|(?:mod |der opkræves )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtigt?|pligt|belagt|zone))?(?: opkræves|en (?:udgør|er)(?= ${MONEY} ${PER}))?|` +
+  `(?:træk |tag |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
+
+const PAYMENT_DUE: WordMeaning = { ...duty("price", { priceUnknown: true }), vague: true };
+export const HOW_TO_PAY: WordMeaning = { ...PAYMENT_DUE, topic: "how_to_pay" };
 
 export const PRICE_WORDS = [
-  wording(`(?:${AT_MOST} (?:${PRICE}:? )?)?(${MONEY}) ${A_DAY}`, readDailyMax),
-  wording(`(?:${AT_MOST} )?(?:(?:${PRICE} )?${A_DAY}|${DAY_PRICE}):? (${MONEY})`, readDailyMax),
+  wording(
+    `(?:(?:du betaler )?(?:${AT_MOST} (?:${PRICE}:? )?|${DAY_PRICE}:? ))?(${MONEY}) ${A_DAY}`,
+    readDailyMax,
+  ),
+  wording(
+    `(?:${AT_MOST} )?(?:(?:${PRICE} )?${A_DAY}|${DAY_PRICE}|(?:24 timer|(?:1|et) døgn|hele dagen)(?=:? ?${MONEY}${AT_PHRASE_END}(?!\\.? ?${PER})))(?: er| på)?:? (?:${AT_MOST} )?(${MONEY})`,
+    readDailyMax,
+  ),
+  wording(
+    `(${MONEY}) ${PER} time[.,]? (?:der )?(?:afregnes|betales|afregning) ${PER} ${STARTED} ${PERIOD}`,
+    ([, money, , period]) => {
+      const [hourly, block] = [rate(money!, "time"), lengthOf(period!)];
+      if (hourly.kind !== "duty" || !block || block > 60) return UNKNOWN;
+      return block > 1 ? duty("price", { ...hourly.terms, billingMinutes: block }) : hourly;
+    },
+  ),
   wording(
     `(${MONEY}) ${PER} (?:${STARTED} )?${PERIOD}${OR_PART}`,
     ([, money, started, period, part]) => rate(money!, period!, started ?? part),
   ),
-  wording(`${PER} (?:${STARTED} )?${PERIOD}:? (${MONEY})`, ([, started, period, money]) =>
-    rate(money!, period!, started),
+  wording(
+    `(?:${PRICE} )?${PER} (?:${STARTED} )?${PERIOD}(?: er| koster)?:? (${MONEY})`,
+    ([, started, period, money]) => rate(money!, period!, started),
   ),
-  wording(`(${MONEY}) (?:i timen|an hour)|(?:time|hourly )${PRICE}:? (${MONEY})`, ([, a, b]) =>
-    rate((a ?? b)!, "time"),
+  wording(
+    `(${MONEY}) (?:(?:i |om |/ )?timen|an hour)|(?:time|hourly )${PRICE}(?: er)?:? (${MONEY})(?: ${PER} time)?`,
+    ([, a, b]) => rate((a ?? b)!, "time"),
   ),
-  wording(`(?<=${LATER} ${HOUR}:? )${MONEY}`, ([money]) => rate(money, "time")),
+  wording(`minut${PRICE}:? (${MONEY})`, ([, money]) => rate(money!, "minut")),
+  wording(String.raw`(\d\d) øre ${PER} minut`, ([, ore]) => rate(`0,${ore}`, "minut")),
+  wording(
+    `(?<=${LATER} ${HOUR}:? )${MONEY}|(?<=[dh]erefter:? )${MONEY} ${PER} ${LATER} time`,
+    ([money]) => rate(money, "time"),
+  ),
   wording(MONEY, ([money]) => ({ kind: "amount", kroner: kronerOf(money) })),
   ...STAGE_WORDS,
   // The "afgift" that follows a limit may be the fine.
-  wording(`(?<=[dh]erefter:? )(?:p[- ]?|parkerings)?(?:afgift|gebyr)${AT_PHRASE_END}`, UNKNOWN),
-  wording(`${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}${HOW}${IN_TIME}`, {
-    ...duty("price", { priceUnknown: true }),
-    vague: true,
-  }),
+  wording(
+    `(?:p[- ]?|parkerings)?(?:afgift|gebyr)(?:(?<=(?:efter|længere|over|ekstra|yderligere)[^\\n,.]{0,30})${AT_PHRASE_END}|(?= (?:efter|ud over)))`,
+    UNKNOWN,
+  ),
+  wording(String.raw`(?<=^|\n)(?:p-|parkerings|billet|betalings)automat`, HOW_TO_PAY),
+  wording(lacking(`(?:gyldig )?betaling|${TICKET}`), PAYMENT_DUE),
+  wording(
+    `${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}(?! ved overtræd)(${HOW})?`,
+    ([, how]) => (how ? HOW_TO_PAY : PAYMENT_DUE),
+  ),
 ];

@@ -3,8 +3,14 @@ import { HORIZON_DAYS } from "../../../timeline/timeline.ts";
 import { wholeMatch, wordList } from "./wording.ts";
 
 const SPELT = wordList([
-  ["halvanden", 1.5],
+  ["halvanden|[eé]n og en halv", 1.5],
+  ["to og en halv", 2.5],
+  ["fireogtyve", 24],
+  ["femogfyrre", 45],
+  ["halvfems|ninety", 90],
+  ["tres|sixty", 60],
   ["(?:en )?halve?|half(?: an)?", 0.5],
+  ["(?:en )?kvart", 0.25],
   ["[eé][nt]|one", 1],
   ["to|two", 2],
   ["tre|three", 3],
@@ -12,7 +18,11 @@ const SPELT = wordList([
   ["femten|fifteen", 15],
   ["fem|five", 5],
   ["seks|six", 6],
+  ["syv|seven", 7],
   ["otte|eight", 8],
+  ["ni|nine", 9],
+  ["fjorten", 14],
+  ["fyrre|forty", 40],
   ["ti|ten", 10],
   ["tolv|twelve", 12],
   ["tyve|twenty", 20],
@@ -24,15 +34,16 @@ const FRACTIONS = wordList([
   ["¾|3/4", 0.75],
 ]);
 export const UNITS = wordList([
-  [String.raw`time(?:rs?|s)?|hours?|stunden?|hrs?\.?|tim\.|t\.?|h`, 60],
+  [String.raw`time(?:rs?|s)?|hours?|stunden?|std\.?|hrs?\.?|tim\.|t\.?|h`, 60],
   [String.raw`minut(?:ters?|es?)?|mii?ns?\.?`, 1],
-  ["kvarter(?:er|s)?", 15],
+  ["kvarter(?:ers?|s)?", 15],
+  ["uger?s?|weeks?", 7 * DAY_MINUTES],
   ["døgns?|dage?s?|days?", DAY_MINUTES],
 ]);
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d\d?)?`;
 const DURATION_PARTS =
-  String.raw`(?:(?:(\d) ?)?(${FRACTIONS.any})|(${NUMBER})|(${SPELT.any}))[\s-]?(${UNITS.any})` +
+  String.raw`(?:(?:(\d) ?)?(${FRACTIONS.any})|(${NUMBER})|(${SPELT.any}))(?:[ ]sammenhængende)?[\s-]?(${UNITS.any})` +
   String.raw`(?: ?(?:og |and )?(\d\d?) ?min(?:utter|utes|\.)?)?`;
 const durationParts = wholeMatch(DURATION_PARTS);
 
@@ -66,10 +77,11 @@ export const THEREAFTER = String.raw`(?<=(?:timer?|min(?:utter)?|timers parkerin
 
 const KRONER = String.raw`(?:kroner|d?kr\.?|dkk)`;
 const SUM = String.raw`(?:[1-9]\d?\.\d{3}(?:,\d\d?)?|\d{1,4}(?:[.,]\d\d?)?)(?![.,]?\d)`;
-export const MONEY = `(?:${SUM} ?(?:[,.]-(?: ?${KRONER})?|${KRONER})|${KRONER} ?${SUM}(?:[,.]-)?)`;
+export const MONEY = `(?:${SUM}(?:\\n(?=${KRONER} ?[a-z/])| ?)(?:[,.]-(?!\\d\\.)(?: ?${KRONER})?|${KRONER})|${KRONER} ?${SUM}(?:[,.]-)?)`;
 
 /** Of `MONEY`. A full stop before three digits sets off the thousands. */
 export const kronerOf = (text: string) =>
   decimal(/\d+(?:[.,]\d+)?/.exec(text.replace(/(\d)\.(?=\d{3})/, "$1"))![0]);
 
-export const AT_MOST = "(?:dog )?(?:ma(?:x|ks)(?:imalt?|imum)?|højst|op til|indtil|up to)[.:]{0,2}";
+export const AT_MOST =
+  "(?:dog )?(?:ma(?:x|ks)(?:imal[te]?|imum)?|højst|højeste?|længste?|op til|indtil|ikke over|må ikke overstige|ikke (?:mere|længere) end|(?:tids)?begrænset til|limited to|up to)[.:]{0,2}";

@@ -1,11 +1,12 @@
 import type { Duty } from "../../duties.ts";
-import type { Aspect, Token, WordMeaning } from "../token.ts";
+import { reread, type Aspect, type Token, type WordMeaning } from "../token.ts";
+import { openingAt, openingTest } from "./openings.ts";
 
 /** What keyboards and text recognition make of the Danish letters. */
 const STAND_INS: Record<string, string> = {
-  æ: "(?:æ|ae|[äae])",
-  ø: "(?:ø|oe|[öo0])",
-  å: "(?:å|aa|[aäáà])",
+  æ: "(?:ae|[æäae])",
+  ø: "(?:oe|[øöo0])",
+  å: "(?:aa|[åaäáà])",
   " ": String.raw`\s?`,
 };
 
@@ -36,34 +37,54 @@ export function wordList<Value>(entries: readonly (readonly [source: string, val
   };
 }
 
-type Matcher = (text: string, from: number) => RegExpExecArray | null;
+/** Something that is tried at a given place in a text, and the pattern that its matches begin with. */
+type Seeker<Found> = ((text: string, from: number) => Found | null) & { source: string };
+export type Matcher = Seeker<RegExpExecArray>;
 
 /** Takes a sticky pattern. */
-function matcherOf(pattern: () => RegExp): Matcher {
-  return (text, from) => {
-    pattern().lastIndex = from;
-    return pattern().exec(text);
+function matcherOf(pattern: () => RegExp, source: string): Matcher {
+  const matchAt = (text: string, from: number) => {
+    const sticky = pattern();
+    sticky.lastIndex = from;
+    return sticky.exec(text);
   };
+  return Object.assign(matchAt, { source });
 }
 
 /** Matches `loosely`, at a given place in a text. */
-export const matcher = (source: string) => matcherOf(lazyPattern(source, "y"));
+export const matcher = (source: string) => matcherOf(lazyPattern(source, "y"), source);
+
+/** Narrows a list to those that may match at a place in a text, in their order. */
+export function shortlist<Item extends { source: string }>(items: Item[]) {
+  const byOpening = new Map<string, Item[]>();
+  let tests: ReturnType<typeof openingTest>[] | undefined;
+  return (text: string, from: number): Item[] => {
+    const opening = openingAt(text, from);
+    tests ??= items.map(({ source }) => openingTest(loosely(`(?:${source})`)));
+    if (!byOpening.has(opening))
+      byOpening.set(
+        opening,
+        items.filter((_, at) => tests![at]!(opening)),
+      );
+    return byOpening.get(opening)!;
+  };
+}
 
 export const WORD_END = "(?![a-zæøåé])";
 
 /** The token that begins at a place in a lower-case text, if it is said this way. */
-export type Wording = (text: string, from: number) => Token | null;
+export type Wording = Seeker<Token>;
 
 /** Null leaves the words to a later wording. */
 type Reader = WordMeaning | ((match: RegExpExecArray) => WordMeaning | null);
 
 function wordingOf(matchAt: Matcher, read: Reader): Wording {
-  return (text, from) => {
+  const tokenAt = (text: string, from: number) => {
     const match = matchAt(text, from);
-    if (!match) return null;
-    const meaning = typeof read === "function" ? read(match) : read;
-    return meaning && { ...meaning, from, to: from + match[0].length };
+    const meaning = match && (typeof read === "function" ? read(match) : read);
+    return meaning && reread({ from, to: from + match[0].length }, meaning);
   };
+  return Object.assign(tokenAt, { source: matchAt.source });
 }
 
 /** One way to say something. It must end where a word ends. */
@@ -73,7 +94,7 @@ export const wording = (source: string, read: Reader) =>
 /** Punctuation and the like, by a sticky pattern that is taken as it is. */
 export const mark = (pattern: RegExp, read: Reader) =>
   wordingOf(
-    matcherOf(() => pattern),
+    matcherOf(() => pattern, pattern.source),
     read,
   );
 
@@ -81,22 +102,35 @@ export const duty = (aspect: Aspect, terms: Duty) => ({ kind: "duty", aspect, te
 
 export const AND = String.raw`-?\s(?:og|eller|samt|and|or)\s|-? ?[/&] ?`;
 export const EXCEPT =
-  "(?:dog )?(?:undtage[nt]|gælder (?:dog )?ikke|med undtagelse af|bortset fra|except|does not apply)";
-export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!)\n]|$))`;
+  "(?:dog )?(?:undtage[nt]|(?:(?:tids)?begrænsningen |forbuddet )?gælder (?:dog )?(?:ikke|ej)|ikke gældende|undt\\.|med undtagelse af|bortset fra|except|excluding|does not apply)";
+/** Straight after a limit, "ikke søndag" may mean no parking then. */
+export const NOT_ON = String.raw`(?:${EXCEPT}|(?<!(?:timer?|min(?:utter)?|parkering)[ ,.\n-]{1,3}(?:men |dog )?)(?:dog )?ikke)`;
+export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!?)\n]|[-/] |$))`;
 /** Of a firm or a place. It is one word that ends its phrase, and none that might set terms. */
 export const NAME =
-  "(?![a-zæøå-]{0,20}(?:parkering|betal|afgift|licens|zone|privat))" +
+  "(?![a-zæøå-]{0,20}(?:parkering|betal|afgift|licens|zone|privat|lukke|beboer|personale|kunde|gæst))" +
   `[a-zæøå-]{2,30}(?:[ ](?:kommune|parking|parkering|(?:stor)?cent(?:er|re?t|eret)|a/s|aps))?${AT_PHRASE_END}`;
-export const BESIDE = "(?:foran|ud for|langs|ved|på|i)";
-export const ONLY = "(?:er |må )?(?:kun|udelukkende)(?: tilladt| ske| parkering)?";
+export const BESIDE =
+  "(?:foran|ud for|over for|langs(?: med)?|bag|omkring|ved|på|i|in front of|on|in)";
+export const PARK = "(?:holde|parkere)s?";
+export const ONLY =
+  "(?:er |må |is )?(?:kun|udelukkende|alene)(?: tilladt(?: at parkere)?| ske| finde sted| parkering| parkeres?| benyttes| anvendes)?";
 
-const DEMANDS = `${ONLY} (?:med|mod)|only with|husk(?: at)?|kræver|krav om|remember(?: to)?|please`;
+const DEMANDS = `${ONLY} (?:med|mod)|only with|only (?:allowed|permitted) with|husk(?: at)?|kræver|(?:der )?kræves|forudsætter|requires|krav om|remember(?: to)?|please`;
 const IS_DEMANDED =
-  "(?:er )?(?:påkrævet|påbudt|obligatorisk|nødvendig)|kræves|(?:is )?required|" +
+  "(?:er )?(?:påkrævet|påbudt|obligatorisk|nødvendig)|kræves|(?:is )?(?:required|mandatory|compulsory)|" +
   "skal (?:altid )?(?:anvendes|benyttes|bruges|(?:ind)?stilles|sættes|placeres|ligge|være)|" +
-  "must be (?:used|set|displayed)";
+  "must be (?:used|set|(?:clearly )?(?:displayed|visible))";
 export const IN_VIEW =
-  "(?: placeret| anbragt)?(?: (?:tydeligt |let )?synligt?)?(?: (?:i|bag) forruden)?";
+  "(?: placeret| anbragt)?(?: (?:tydeligt |let )?synligt?)?(?: (?:i|bag) (?:(?:bilens )?forruden?|bilen))?";
+
+export const LEADS_TO =
+  "(?:kan |vil )?(?:medfører?|udløser?|koster|giver?|pålægges|udstedes|opkræves)(?: der)?(?: en)?";
+
+/** "Parkering uden billet medfører kontrolafgift" demands a ticket. */
+export const lacking = (thing: string) =>
+  `(?:ved )?(?:(?:parkering|køretøjer|biler) uden|manglende) (?:${thing})` +
+  `(?: (?:er )?(?:forbudt|ikke tilladt)|(?=:? (?:${LEADS_TO} )?(?:kontrol|bøde)))`;
 
 /** A thing with or without the words that demand it: "husk P-skive", "billet påkrævet". */
 export const mentioned = (thing: string) =>
