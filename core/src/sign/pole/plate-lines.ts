@@ -151,7 +151,9 @@ export function plateLines(sign: PostedSign): PlateLine[] {
 
   const at = placeForHours(lines, forbids(face));
   const daysNamed = daysAwaitHours(lines.slice(0, at));
-  const timed = HOUR_PRINTS.map((print) => hoursLine(hours[print], print, daysNamed));
+  const timed = HOUR_PRINTS.filter((print) => hours[print]).map((print) =>
+    hoursLine(hours[print], print, daysNamed),
+  );
   lines.splice(at, 0, ...timed.filter(({ text }) => text));
   return lines;
 }

@@ -1,30 +1,15 @@
 import type { RuleContent } from "../../model/catalogue.ts";
 import { ruleContent } from "../../model/rules.ts";
-import {
-  always,
-  isOccasionalNight,
-  joinDays,
-  joinHours,
-  otherTimes,
-  withoutHours,
-  type When,
-} from "../../when/index.ts";
+import { always, isOccasionalNight, joinDays, joinHours } from "../../when/index.ts";
+import { otherTimes, withoutHours, type When } from "../../when/index.ts";
 import { holdsAtOtherTimes, termsOf, type Clause, type Reading } from "./clauses.ts";
 import type { Duty } from "../duties.ts";
 import type { Doubts, MarkUnread } from "./doubts.ts";
 import { selects } from "./riders.ts";
 import { readSchedule } from "./seasons.ts";
 import { checkSense } from "./sense.ts";
-import {
-  isCharge,
-  isDuty,
-  isWaiver,
-  namesDays,
-  reread,
-  sparesVehicles,
-  takesInWeekdays,
-  type Token,
-} from "./token.ts";
+import { isCharge, isDuty, isWaiver, namesDays, reread } from "./token.ts";
+import { sparesVehicles, takesInWeekdays, type Token } from "./token.ts";
 
 /** Hours for lorries or for loading are no hours in which we may park. */
 const isNotOurs = (reading: Reading) =>
@@ -100,13 +85,8 @@ function isNotice(reading: Reading, readings: Reading[], words: Token[]): boolea
       (other.times.length > 0 || reading.times.length === 0) &&
       (reading.terms.noParking ? other.terms.reservedFor : other.duties.some(isCharge)),
   );
-  return (
-    exact.length > 0 &&
-    withoutHours(
-      reading.schedule,
-      exact.flatMap((it) => it.schedule),
-    ).length === 0
-  );
+  const covers = exact.flatMap(({ schedule }) => schedule);
+  return covers.length > 0 && withoutHours(reading.schedule, covers).length === 0;
 }
 
 /** With no times of its own, "betal i automaten" only reminds of a payment that is stated elsewhere. */
@@ -142,5 +122,5 @@ export function rulesOf(clauses: Clause[], words: Token[], doubts: Doubts): Rule
   const rules = readings
     .filter((reading) => !isWaiver(reading))
     .flatMap(({ terms, schedule }) => schedule.map((when) => ruleContent({ ...terms, ...when })));
-  return joinDays(rules);
+  return rules.length > 1 ? joinDays(rules) : rules;
 }

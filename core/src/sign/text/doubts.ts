@@ -25,13 +25,13 @@ export function question(
 
 /** Gathers what could not be settled while a text is read. */
 export function doubtsAbout(text: string, answers?: SignAnswers) {
-  const doubted = new Uint8Array(text.length);
+  const doubted = Array<boolean>(text.length).fill(false);
   const questions = new Map<string, SignQuestion>();
   const textOf = (run: readonly Token[]) => text.slice(run[0]!.from, run.at(-1)!.to).trim();
-  const isUnread = (token: Token) => doubted[token.from] === 1;
+  const isUnread = (token: Token) => doubted[token.from]!;
 
   function markUnread(tokens: readonly Token[]) {
-    for (const token of tokens) if (!isBreak(token)) doubted.fill(1, token.from, token.to);
+    for (const token of tokens) if (!isBreak(token)) doubted.fill(true, token.from, token.to);
   }
 
   return {

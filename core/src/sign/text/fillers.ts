@@ -1,18 +1,6 @@
-import {
-  UNKNOWN,
-  excepts,
-  isAboutTime,
-  isBreak,
-  isCharge,
-  isDiscount,
-  isLineBreak,
-  meansAlways,
-  reread,
-  sparesVehicles,
-  statesTerms,
-  unclear,
-} from "./token.ts";
-import type { Token } from "./token.ts";
+import { UNKNOWN, excepts, isAboutTime, isBreak, isCharge, isDiscount } from "./token.ts";
+import { isLineBreak, meansAlways, reread, sparesVehicles, statesTerms } from "./token.ts";
+import { unclear, type Token } from "./token.ts";
 
 /** How many words to either side can bear on a filler. */
 const REACH = 12;

@@ -83,6 +83,15 @@ function mayLead(times: Token[], above: Claim, lead: Token[], [word, ...below]: 
   return sharesLine || isHeading || timesComeFirst || needsTimes;
 }
 
+/** A name may have opening hours but no season, and "Betalingsparkering" above a price has no days. */
+function isTitle(claim: Claim, below: Token[], next?: Token): boolean {
+  const { word } = claim;
+  if (word.kind === "aside")
+    return below.every((it) => isBreak(it) || it.kind === "dates" || meansAlways([it]));
+  const isNotice = word.kind === "duty" && Boolean(word.vague) && restates(word, next);
+  return isNotice && !timesOf(claim).some(isAboutTime) && !has(below, "hours");
+}
+
 /** Gives each word its times. The first claim has no word, and holds the times that found none. */
 export function claimsOf(tokens: Token[]): Claim[] {
   const passages = cutBefore([BREAK, BREAK, ...withImpliedBreaks(tokens)], isOwner);
@@ -97,13 +106,8 @@ export function claimsOf(tokens: Token[]): Claim[] {
 
     const continues = previous && restates(previous.word, word!) && !lead.some(isAboutTime);
     const above = continues ? timesOf(previous) : lead;
-    // A name may have opening hours, but no season. A notice has no days.
-    const isTitle =
-      word!.kind === "aside"
-        ? at < firstDuty &&
-          loose.flat().every((it) => isBreak(it) || it.kind === "dates" || meansAlways([it]))
-        : at === 0 || (isNoticeOf(claim, next) && !has(loose.flat(), "hours"));
-    const takes = (times: Token[]) => !isTitle && canFollow(times, claim, above);
+    const passesOn = at === 0 || (at <= firstDuty && isTitle(claim, loose.flat(), next?.[0]));
+    const takes = (times: Token[]) => !passesOn && canFollow(times, claim, above);
     let last: Token[] | undefined;
     while (loose[0] && takes(loose[0])) claim.trail.push(...(last = loose.shift()!));
 
@@ -115,10 +119,3 @@ export function claimsOf(tokens: Token[]): Claim[] {
   });
   return claims;
 }
-
-/** The first line of "Betalingsparkering / Alle dage / 8-18: 20 kr/time". */
-const isNoticeOf = (claim: Claim, next?: Token[]) =>
-  claim.word.kind === "duty" &&
-  claim.word.vague &&
-  restates(claim.word, next?.[0]) &&
-  !timesOf(claim).some(isAboutTime);

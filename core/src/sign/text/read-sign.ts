@@ -43,13 +43,13 @@ const standsAnyway = (token: Token) =>
 
 /** A strange word may change all of its phrase: "mindst 2 timer", "20 kr/time for gæster". */
 function withoutHalfRead(tokens: Token[], markUnread: MarkUnread): Token[] {
-  const left = !tokens.some(isStrange)
-    ? tokens
-    : mapUnknownPhrases(tokens, (phrase) =>
-        phrase.some(isStrange) ? phrase.map((it) => (standsAnyway(it) ? it : unclear(it))) : phrase,
-      );
-  markUnread(left.filter(({ kind }) => kind === "unknown"));
-  return left;
+  return mapUnknownPhrases(tokens, (phrase) => {
+    const left = phrase.some(isStrange)
+      ? phrase.map((it) => (standsAnyway(it) ? it : unclear(it)))
+      : phrase;
+    markUnread(left.filter(({ kind }) => kind === "unknown"));
+    return left;
+  });
 }
 
 function clausesOf(words: Token[], markUnread: MarkUnread): Clause[] {
@@ -64,7 +64,7 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
   const above: Token = { kind: "duty", aspect, terms, from: 0, to: 0 };
   const clauses = clausesOf([above, LINE_BREAK, ...tokens], markUnread);
   const [shown, written] = [clauses[0]!, clauses.slice(1)];
-  // Under a ban, "personbiler" names those that may not park.
+  // Under a ban, "kun personbiler" may name those that may not park.
   const [first] = tokens;
   const admits = first?.kind === "duty" && first.terms.note && sparesVehicles(first.terms);
   if (admits && terms.noParking && !terms.reservedFor && !sparesVehicles(terms))

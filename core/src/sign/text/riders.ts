@@ -5,18 +5,8 @@ import { statesFee } from "../../timeline/terms.ts";
 import { holdsAlways, overlaps } from "../../when/index.ts";
 import type { Doubts } from "./doubts.ts";
 import { phraseAt, surroundingsOf } from "./phrases.ts";
-import {
-  BRIEF_STOP,
-  has,
-  isAboutTime,
-  isDuty,
-  isForOthers,
-  isTerm,
-  namesDays,
-  reread,
-  sparesVehicles,
-  takesInWeekdays,
-} from "./token.ts";
+import { BRIEF_STOP, has, isAboutTime, isDuty, isForOthers, isTerm } from "./token.ts";
+import { namesDays, reread, sparesVehicles, takesInWeekdays } from "./token.ts";
 import type { AsideTopic, Aspect, Token, TokenOf } from "./token.ts";
 
 type Rider = TokenOf<"condition" | "aside">;

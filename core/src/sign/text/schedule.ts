@@ -99,7 +99,7 @@ export function readWeek(tokens: Token[], doubts: Doubts, dated: boolean): When[
   );
   const left = stated.map((when) => ({
     ...when,
-    days: when.days.filter((day) => !daysOff.includes(day)),
+    days: RULE_DAYS.filter((day) => when.days.includes(day) && !daysOff.includes(day)),
   }));
   if (left.every(({ days }) => days.length > 0)) return left;
   doubts.markUnread(exceptions);

@@ -5,7 +5,7 @@ import { ASIDE_WORDS } from "./words/asides.ts";
 import { CONDITION_WORDS } from "./words/conditions.ts";
 import { DATE_WORDS } from "./words/dates.ts";
 import { DUTY_WORDS } from "./words/duties.ts";
-import { FILLER_WORDS, MARKS, SOFT_HYPHEN, STRANGE_WORD } from "./words/glue.ts";
+import { FILLER_WORDS, MARKS, SOFT_HYPHEN, STRANGE_WORD, folded } from "./words/glue.ts";
 import { PRICE_WORDS } from "./words/prices.ts";
 import { gistOf } from "./words/small-print.ts";
 import { TIME_WORDS } from "./words/times.ts";
@@ -52,7 +52,13 @@ function wordsOf(text: string): Token[] {
   const hyphens = text.includes("-\n") ? [...text.matchAll(SOFT_HYPHEN)] : [];
   const joined = hyphens.length > 0 ? text.replace(SOFT_HYPHEN, "") : text;
   const tokens: Token[] = [];
-  for (let at = 0; at < joined.length; at = tokens.at(-1)!.to) tokens.push(tokenAt(joined, at));
+  for (let at = 0; at < joined.length;) {
+    if (joined[at] === " ") at++;
+    else {
+      tokens.push(tokenAt(joined, at));
+      at = tokens.at(-1)!.to;
+    }
+  }
   for (const { index } of hyphens)
     for (const token of tokens)
       for (const edge of ["from", "to"] as const) if (token[edge] > index) token[edge] += 2;
@@ -61,7 +67,7 @@ function wordsOf(text: string): Token[] {
 
 /** A phrase that no wording fits may be small print. Before a colon, it can only be a title. */
 function withGist(phrase: Token[], text: string): Token[] {
-  const { from } = phrase.find((token) => text[token.from] !== " ")!;
+  const { from } = phrase[0]!;
   const { to } = phrase.at(-1)!;
   const whole = gistOf(text.slice(from, to));
   if (whole) return [{ ...whole, from, to }];
@@ -74,10 +80,9 @@ function withGist(phrase: Token[], text: string): Token[] {
   ];
 }
 
-/** Takes tidy text. Every character is part of a token, and only fillers are dropped. */
+/** Takes tidy text. Only spaces and fillers are dropped. */
 export function tokenise(text: string): Token[] {
-  // Patterns that ignore case take several times as long to compile.
-  const lower = text.replace(/[A-ZÀ-Þ]+/g, (letters) => letters.toLowerCase());
+  const lower = folded(text);
   const words = wordsOf(lower).map((token) => withNoteFrom(text, token));
   return withoutFillers(mapUnknownPhrases(words, (phrase) => withGist(phrase, lower)));
 }

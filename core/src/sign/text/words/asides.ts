@@ -131,7 +131,7 @@ export const ASIDE_WORDS = [
   aside(
     "stretch",
     String.raw`mellem (?:skiltene|pilene)|(?:(?:fra skiltet|herfra) )?(?:frem |ind)?til (?:næste )?(?:hjørnet?|sidevej|(?:vej)?kryds(?:et)?|skilt)|(?:ud for|foran) (?:hus)?(?:nr\.?|nummer) ${HOUSE}(?: ?- ?${HOUSE})?|` +
-      String.raw`\d{1,3} ?- ?\d{1,3} ?m(?:eter)?|(?:de næste )?\d{1,3} ?meter|(?<=[←-⇿] ?)\d{1,3} ?m|\d{1,3} ?m(?= ?[←-⇿])`,
+      String.raw`\d{1,3} ?- ?\d{1,3} ?m(?:eter)?|(?:de næste )?\d{1,3} ?meter|(?<=» ?)\d{1,3} ?m|\d{1,3} ?m(?= ?»)`,
   ),
   aside(
     "camera",

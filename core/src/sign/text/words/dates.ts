@@ -75,7 +75,7 @@ function readDates(match: RegExpExecArray): WordMeaning | null {
     match.input.slice(match.index + match[0].length),
   ];
   const isOpen =
-    !match[1] && !match[2] && (/(?:[>→-]|gældende) ?$/.test(before) || /^ ?(?:->|→)/.test(after));
+    !match[1] && !match[2] && (/(?:[>»-]|gældende) ?$/.test(before) || /^ ?(?:->|»)/.test(after));
   return dates && (isOpen ? UNCLEAR_TIMES : { kind: "dates", dates });
 }
 

@@ -11,6 +11,28 @@ const filler = (sense?: (WordMeaning & { kind: "filler" })["sense"]): WordMeanin
   sense,
 });
 
+const SYMBOLS = Object.entries({
+  "»": /[←-⇿⟵-⟺➔➜➡⬅-⬍◀▶◄►]/,
+  "·": /•/,
+  '"': /[“”„«»]/,
+  "'": /[‘’]/,
+  "¤": /♿/,
+  " ": /\ufe0f/,
+});
+const standIn = (symbol: string) => SYMBOLS.find(([, symbols]) => symbols.test(symbol))?.[0] ?? "¿";
+
+/**
+ * The text as wordings see it, letter for letter: in lower case and Latin-1, with "»" for any arrow.
+ * Patterns take several times as long to compile if they ignore case or meet other characters.
+ */
+export function folded(text: string): string {
+  const lower = text
+    .replaceAll("🅿", "p ")
+    .replace(/[«»¤\u0100-\uffff]/g, standIn)
+    .toLowerCase();
+  return String.fromCharCode(...lower.split("").map((letter) => letter.charCodeAt(0)));
+}
+
 /** At the end of a line it joins "tids-begrænset", but not "mandag-fredag" or "søn- og helligdage". */
 export const SOFT_HYPHEN = new RegExp(
   loosely(
@@ -20,13 +42,13 @@ export const SOFT_HYPHEN = new RegExp(
 );
 
 export const MARKS = [
-  mark(/[ "'“”*]|(?<=^|\n)[-•](?= )/y, filler()),
+  mark(/["'*]|(?<=^|\n)[-·](?= )/y, filler()),
   // ".5 time" is not five hours.
   mark(/(?<!\S)[.,]\d+/y, UNKNOWN),
   mark(/[\n;.!?]/y, { kind: "break", lineBreak: true }),
-  mark(/[,|·•]|(?<= )\/(?= )/y, { kind: "break", lineBreak: false }),
+  mark(/[,|·]|(?<= )\/(?= )/y, { kind: "break", lineBreak: false }),
   mark(/(?<= )-(?= )/y, { kind: "break", lineBreak: false, dash: true }),
-  mark(/(?:<-{1,3}>?|-{1,3}>|[←-⇿⟵-⟺➔➜➡⬅-⬍◀▶◄►]\ufe0f?)(?: ?[←-⇿])?/y, {
+  mark(/(?:<-{1,3}>?|-{1,3}>|»)(?: {0,2}»)?/y, {
     kind: "aside",
     topic: "arrow",
   }),
@@ -56,7 +78,7 @@ export const FILLER_WORDS = [
   ),
   wording(
     "samkørselsplads|pendlerplads|park(?:[eé]r)? (?:og|&|and) (?:rejs|ride)|" +
-      `(?:pendler|langtids|long[- ](?:term|stay) |for (?=parkering(?::| [\\d(]|${AT_PHRASE_END})))?(?:park(?:er)?ing(?:en)?|p)|park[eé]r|🅿\ufe0f?`,
+      `(?:pendler|langtids|long[- ](?:term|stay) |for (?=parkering(?::| [\\d(]|${AT_PHRASE_END})))?(?:park(?:er)?ing(?:en)?|p)|park[eé]r`,
     filler("parking"),
   ),
   // A line that ends in a preposition goes on in the next.

@@ -179,9 +179,9 @@ export function naming(
 ): Wording {
   const [leadAt, tailAt] = [matcher(before), matcher(`(?:${after})${WORD_END}`)];
   const tokenAt = (text: string, from: number) => {
-    const lead = leadAt(text, from);
-    if (!lead) return null;
-    for (const list of rememberedListsAt(text, from + lead[0].length)) {
+    const lead = before ? leadAt(text, from)?.[0] : "";
+    if (lead === undefined) return null;
+    for (const list of rememberedListsAt(text, from + lead.length)) {
       const tail = tailAt(text, list.to);
       const to = list.to + (tail?.[0].length ?? 0);
       const meaning = tail && read(list.groups, text.slice(from, to));

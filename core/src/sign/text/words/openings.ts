@@ -1,15 +1,14 @@
 // Most wordings cannot match at most words. Their first two letters show it, without compiling them.
 
 const ANY = "*";
-const PARTS = /\((?:\?<?[=!:])?|\[[^\]]*\]|\\u....|\\.|\{[\d,]+\}|[^]/g;
+const PARTS = /\((?:\?<?[=!:])?|\[[^\]]*\]|\\.|\{[\d,]+\}|[^]/g;
 
 /** One digit stands for all, and a space for a line break too. */
 const plain = (letter: string) =>
-  letter >= "0" && letter <= "9" ? "0" : letter === "\n" ? " " : letter > "ÿ" ? "ÿ" : letter;
+  letter >= "0" && letter <= "9" ? "0" : letter === "\n" ? " " : letter;
 
 function lettersOf(part: string): string[] {
-  if (part.startsWith("\\"))
-    return [{ d: "0", s: " ", n: " ", u: "ÿ", S: ANY }[part[1]!] ?? part[1]!];
+  if (part.startsWith("\\")) return [{ d: "0", s: " ", n: " ", S: ANY }[part[1]!] ?? part[1]!];
   if (!part.startsWith("[")) return [part === "." ? ANY : plain(part)];
   const listed = part.slice(1, -1);
   return /^\^|\\|.-./.test(listed) ? [ANY] : [...listed].map(plain);

@@ -175,7 +175,7 @@ export const TIME_WORDS = [
   })),
   // "man fre" and "man → fre" may be a span that has lost its dash.
   wording(
-    `(${WEEKDAYS.any})[ .:=*>→-]{0,5}(?!(?<=dage?:? )fri)(${WEEKDAYS.any})`,
+    `(${WEEKDAYS.any})[ .:=*>»-]{0,5}(?!(?<=dage?:? )fri)(${WEEKDAYS.any})`,
     ([, first, last]) =>
       daysFromTo(first!, last).filter((day) => day <= 7).length > 2 ? UNKNOWN : null,
   ),

@@ -192,7 +192,8 @@ export const VEHICLE_WORDS = [
     `(?:(?:for )?alle(?: køretøjer| biler)?|også kortvarigt?|(?:uden|ingen) undtagelser?|no exceptions)${AT_PHRASE_END}(?!\\s(?:dage|uge|hver))`,
     NO_EXCEPTION,
   ),
-  wording("♿\ufe0f?", duty("ban", reservedBay("disabled"))),
+  // The wheelchair symbol, once folded.
+  wording("¤", duty("ban", reservedBay("disabled"))),
   // Alone at the top of a plate, the name of a kind of bay reserves it. "Personbiler" may only say whom the terms bind.
   naming(
     [TOP_OF_PLATE, String.raw`(?=(?: ${CHARGING})?(?:\n|$))(?! ${NO_PARKING})`],
