@@ -96,11 +96,12 @@ reads("times that may belong to an exception", [
 ]);
 
 reads("figures that may be about something other than the duty", [
-  ["Betaling zone 1-3", "?kr", "zone 1-3"],
+  ["Betaling zone 1-3", "?kr", "1-3"],
   ["Betalingszone 8-18", "12345 08-18 ?kr"],
   ["Kun beboere i 12-18", "permit", "12-18"],
   ["P-forbud\nTlf. 11 22 33 44\nHverdage 9-15", "ban", "Hverdage 9-15"],
   ["Kun elbiler\nOpladning 4 kr/time", "electric -electric", "Opladning 4 kr/time"],
+  ["Ladestander 5 kr/t", "", "Ladestander 5 kr/t"],
   [
     "Kun elbiler\n20 kr/t\n1 time gratis ladning",
     "electric -electric; 20kr",
@@ -115,7 +116,7 @@ reads("small print is known by its words, and hides no terms", [
   ["2 timer\nCentret er uden ansvar for skader på køretøjer", "120m"],
   ["2 timer\nHvis reglerne ikke overholdes, pålægges en afgift på 750 kr.", "120m"],
   ["2 timer\nTast din nummerplade ind på skærmen i butikken", "120m +registration"],
-  ["2 timer\nTak fordi du ikke parkerer her", "120m", "Tak fordi du ikke parkerer"],
+  ["2 timer\nTak fordi du ikke parkerer her", "120m", "fordi du ikke parkerer"],
   ["2 timer\nAndre regler gælder", "120m", "Andre regler"],
   ["2 timer\nParkering medfører kontrolafgift", "120m", "medfører kontrolafgift"],
   ["2 timer\nIngen biler ved snerydning", "120m; ban [car,van]", "ved snerydning"],
@@ -123,6 +124,9 @@ reads("small print is known by its words, and hides no terms", [
   ["2 timer\nEasyPark", "120m", "EasyPark"],
   ["2 timer\nGælder også elbiler", "120m"],
   ["2 timer\nLastbiler forbudt\nGælder også varebiler", "120m", "også varebiler"],
+  ["Restaurant reserveret\n2 timer", "ban noted; 120m", "Restaurant", "2 timer"],
+  ["Handicapplads\nParkeringskort påkrævet", "disabled"],
+  ["2 timer\nGælder ikke handicappede\nP-kort påkrævet", "120m noted; permit"],
   ["Politiet\n2 timer", "120m", "Politiet"],
   ["Porten holdes fri\nParkering forbudt", "ban"],
   ["Gratis parkering\n200 meter", "0kr", "200 meter"],
@@ -136,6 +140,7 @@ reads("words that leave days, figures or prices untold", [
   ["P-forbud juni, juli og september", "ban", "juni, juli og september"],
   ["P-forbud den 10-12", "ban", "10-12"],
   ["P-forbud 10-05 - 12-05", "ban", "10-05 - 12-05"],
+  ["P-forbud i perioden 1-15", "ban", "1-15"],
   ["P-forbud nat 22-06", "ban", "nat 22-06"],
   ["Betaling hverdage 8-18\nGratis aften og søndag", "12345 08-18 ?kr", "hverdage 8-18"],
   ["Dagtakst 8-18 20 kr/t", "12345 08-18 20kr", "Dagtakst"],
@@ -144,6 +149,10 @@ reads("words that leave days, figures or prices untold", [
 ]);
 
 reads("freer ways to say a price or a limit", [
+  ["2 timer\nUd over 2 timer kræves P-tilladelse", "120m noted"],
+  ["4 timer\nUd over 2 timer kræves P-tilladelse", "permit", "4 timer", "Ud over 2 timer"],
+  ["2 gratis timer, derefter 12 kr./time", "12kr free120"],
+  ["Max 4 timer 01.06-31.08", "240m 06-01..08-31"],
   ["Her må man holde i 2 timer", "120m"],
   ["Parkering ud over 2 timer er ikke tilladt", "120m"],
   ["Parkering mellem kl. 7 og 9 er forbudt", "12345 07-09 ban"],

@@ -17,10 +17,10 @@ import {
 const aside = (topic: AsideTopic, source: string) => wording(source, { kind: "aside", topic });
 
 const DISC =
-  "(?:(?:med|m[./]|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set|don't forget) )?(?:din |a |your )?" +
-  "(?:synlig,? )?(?:(?:korrekt )?(?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:parking )?dis[ck])";
+  "(?:(?:(?:med|mod|ved) (?:brug|anvendelse) af|med|m[./]|brug|benyt|anvend|(?:ind)?stil(?:le)?|sæt(?:te)?|display|with|use|set|don't forget) )?(?:din |a |your )?" +
+  "(?:synlig,? )?(?:(?:korrekt )?(?:ind)?stillet )?(?:(?:p-? |parkerings)skiven?|(?:p-|parkerings)ur(?:et)?|(?:parking )?dis[ck])";
 const ON_ARRIVAL =
-  "(?: (?:korrekt )?(?:ved (?:ankomst|parkering(?:ens (?:start|begyndelse))?)|på ankomsttid(?:en|spunktet)|on arrival))?";
+  "(?: (?:korrekt )?(?:ved (?:ankomst|parkering(?:ens (?:start|(?:på)?begyndelse))?)|på ankomsttid(?:en|spunktet)|on arrival))?";
 
 const TERMS =
   "(?:(?:parkerings)?(?:regler|bestemmelser|betingelser)(?:ne)?|vilkår(?:ene)?|ovenstående)";
@@ -36,25 +36,25 @@ const PAY_CODE = String.raw`(?:(?:område|zone|p-|lokations|betalings|takst)-?(?
 
 const BECAUSE = String.raw`(?:pga\.?|på grund af|grundet|af hensyn til|plads til|i forbindelse med|ifm\.?|i anledning af|due to)`;
 export const WORKS =
-  "[a-zæøå]{0,14}(?:fejning|rydning|tømning|beskæring|fældning|renovering|optagning|lægning|rivning|spuling|" +
+  "[a-zæøå]{0,14}(?:fejning|rydning|tømning|(?<=[a-zæøå])afhentning|indsamling|beskæring|fældning|renovering|optagning|lægning|rivning|spuling|" +
   "optagelser?|(?<=[a-zæøå])(?<!med|sam)arbejder?)|vintertjeneste|vinterforbud|saltning|renhold(?:else|ning)?|" +
   "rengøring|renovation|skralde(?:bil|vogn)(?:en)?|(?:vejen|gaden|pladsen) (?:fejes|rengøres|ryddes)|byggeri|" +
   "byggeplads|ombygning|arbejdsområde|asfaltering|opstribning|vedligehold(?:else)?|udskiftning|reparation|" +
-  "stillads|kran(?:løft|opstilling)|flytning|søsætning|udeservering|skolepatrulje|" +
+  "stillads|kran(?:løft|opstilling)|flytning|flytte(?:bil|vogn)|myldretid|skolebørn|trafiksikkerhed(?:en)?|søsætning|udeservering|skolepatrulje|" +
   "street cleaning|road works|snow (?:removal|clearing)|construction";
 export const EVENTS =
   "[a-zæøå]{0,14}(?:(?<!super)marked(?:sdage?)?|festival)|torve(?:dage?|handel)|grønttorv|juletræssalg|" +
   "arrangement|koncert|cirkus|karneval|(?:by|gade|havne)fest|optog|(?:motions|cykel)løb|mara(?:th|t)on|" +
   "royal run|market(?: days?)?|event";
 export const SPOTS =
-  "(?:[a-zæøå]{0,12}(?:port|garage|indgang|udgang|rampe|container|trappe|dør|areal|plæne|sti|skur)|(?:ind- og ud|ind|ud|til|ned)kørse?l|" +
-  "vendeplads|rabat(?:ten|ter)?|fortov|græs(?:set)?|gård(?:splads)?|kørebane|vej|gade|område|plads|torv|kantsten|bygning|facade|mur|hegn|" +
+  "(?:[a-zæøå]{0,12}(?:port|garage|indgang|udgang|rampe|container|trappe|dør|areal|plæne|sti|skur)|(?:ind- og ud|ind|ud|til|ned|gennem)kørse?l|" +
+  "vendeplads|rabat(?:ten|ter)?|fortov|græs(?:set)?|gård(?:splads)?|kørebane|vej|gade|område|plads|torv|kantsten|bygning|facade|hæk(?:ken)?|vej(?:side|kant)|ejendom(?:men)?|grund|sving|mur|hegn|" +
   "bom(?:men)?|låge|kaj(?:kant)?|mole|bro|slæbested|bedding|strand|klit(?:ter)?|brandhane|busstoppested)(?:e?[nt]|e?r?(?:ne)?)|" +
   "(?:vejens |gadens )?(?:denne|højre|venstre|(?:nord|syd|øst|vest)lige) side(?: af (?:vejen|gaden))?|(?:det )?skravere(?:t|de) (?:felt|område)|gul (?:kantsten|stribe)|(?:the )?(?:gate|grass|entrance|driveway|pavement)|this side";
 export const RESCUE_WAYS =
   "(?:brand-? og rednings|brand|rednings|brandrednings|ambulance|adgangs|flugt)(?:vej|areal|kørsel)(?:en|et|e)?|nødudgang(?:en)?|fire lane";
 const WAYS =
-  "vende(?:plads|areal|zone)|(?:privat )?(?:ind- og ud|ind|ud)kørsel|(?:garage)?port|gågade|bus(?:sluse|bane|lomme)n?|cykelsti|slæbested|busstoppested";
+  "vende(?:plads|areal|zone)|(?:privat |garage|port)?(?:ind- og ud|ind|ud)kørsel|(?:garage)?port|gågade|bus(?:sluse|bane|lomme)n?|cykelsti|slæbested|busstoppested";
 const HOUSE = String.raw`\d{1,3}[a-z]?`;
 
 /** Words that set no terms of their own. */
@@ -66,7 +66,7 @@ export const ASIDE_WORDS = [
   ),
   aside(
     "disc",
-    `${mentioned(DISC)}${ON_ARRIVAL}|${lacking(DISC)}|(?:p-)?skivezone|tidsbegræns(?:et|ning(?:en)?)|(?:kun )?korttids-?(?:parkering|p|plads(?:er)?)|short[- ](?:stay|term)|time[- ]limited`,
+    `${mentioned(DISC)}${ON_ARRIVAL}|${lacking(DISC)}|(?:p-)?skivezone|(?:zone med )?tidsbegrænse(?:t|de)(?: område| (?:p-)?pladser)?|(?:tids|p-|parkerings|(?<=s ))begrænsning(?:en)?|(?:kun )?korttids-?(?:parkering|p|plads(?:er)?)|short[- ](?:stay|term)|time[- ]limited`,
   ),
   aside(
     "disc",
@@ -106,7 +106,7 @@ export const ASIDE_WORDS = [
     "whole_site",
     "(?:(?:på|for|i) )?(?:begge (?:vej)?sider(?: af (?:vejen|gaden))?|" +
       "hele (?:(?:p-|parkerings)?(?:pladsen|området|arealet|huset|kælderen)|vejen|gaden|gården|torvet|strækningen|zonen)|alle (?:pladser|båse))|" +
-      "på (?:(?:denne |dette )(?:p-|parkerings)?(?:plads|område)|(?:p-|parkerings)?(?:pladsen|området))|i (?:zonen|området)|(?:med mindre|hvor ikke|hvis ikke) andet er (?:skiltet|angivet)",
+      "på (?:(?:denne |dette )(?:p-|parkerings)?(?:plads|område)|(?:p-|parkerings)?(?:pladsen|området))|i (?:zonen|området)|ved ladestander(?:en|ne)|(?:med mindre|hvor ikke|hvis ikke) andet er (?:skiltet|angivet)",
   ),
   aside("event", `(?:${BECAUSE} )?(?:${EVENTS})`),
   aside("reason", `(?:${BECAUSE} )?(?:${WORKS})|${BECAUSE}[ ][a-zæøå]{1,30}${AT_PHRASE_END}`),
@@ -122,11 +122,11 @@ export const ASIDE_WORDS = [
   aside(
     "drop_off",
     "(?:kun )?(?:til )?(?:afsætning|af- og på(?:sæt|stig)ning|aflevering)(?: (?:og|/) (?:af)?hentning)?(?: af (?:børn|elever|passagerer))?|" +
-      "kys[- ](?:og|&)[- ](?:kør|farvel)|kiss (?:and|&|'?n'?) (?:ride|fly|go|drive)|drop-? off(?: only)?",
+      "kys[- ](?:og|&)[- ](?:kør|farvel)|kiss (?:and|&|'?n'?) (?:ride|fly|go|drive)|drop-? off(?: only)?|click (?:&|and) collect|take-? away",
   ),
   aside(
     "bay_count",
-    String.raw`(?:de |disse )?(?:1?\d|to|tre|fire|fem|seks) ?(?:(?:yderste|forreste|bageste|nærmeste|første|sidste) )?(?:(?:p-|parkerings)?plads(?:er)?|båse?|vogne|spaces|bays)`,
+    String.raw`(?:de |disse )?(?:1?\d|to|tre|fire|fem|seks) ?(?:(?:yderste|forreste|bageste|nærmeste|første|sidste) )?(?:(?:p-|parkerings)?plads(?:er)?|båse?|vogne|spaces|bays)|(?<=^|\n)\d(?=[ ][a-zæøå-]{2,12}pladser)`,
   ),
   aside(
     "stretch",
@@ -143,8 +143,8 @@ export const ASIDE_WORDS = [
   ),
   aside(
     "name",
-    `(?:velkommen til|welcome to|hotel|restaurant)[ ]${NAME}|${alone("[a-zæøå-]{3,20} kommune")}|` +
-      String.raw`(?:(?:takst|p-|parkerings)?zone[ ](?:\d\d?|[a-z])|p-?(?:\d\d?|${NAME_PARTS}))(?=:|${AT_PHRASE_END})(?![.,:]\d| ${UNITS.any}\b)|` +
+    `(?:velkommen til|welcome to|hotel|restaurant|caf[eé]|børnehaven|børnehuset|vuggestuen|pleje(?:hjem(?:met)?|cent(?:er|ret)))[ ]${NAME}|^ved ${NAME_WORD}(?=\\n(?!.*forbud))|${alone("[a-zæøå-]{3,20} kommune")}|` +
+      String.raw`(?:(?:(?:takst|p-|parkerings)?(?:zone|område)|(?:p-|parkerings)(?:plads|hus)|etage|niveau|dæk|afsnit)[ ](?:-?\d\d?|[a-z])|p-?(?:\d\d?|${NAME_PARTS}))(?=:|${AT_PHRASE_END})(?![.,:]\d| ${UNITS.any}\b)|` +
       "(?:offentlig |kommunal )?(?:p-|parkerings)(?:plads(?:er)?|hus|kælder|anlæg|område|dæk)|(?:public )?car park|offentlig parkering|public parking",
   ),
   aside(

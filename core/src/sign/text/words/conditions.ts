@@ -17,7 +17,7 @@ export const CHARGING =
 const readCustomers = (groups: Group[]): WordMeaning | null =>
   groups.every(({ customers }) => customers) ? { kind: "condition", condition: "customers" } : null;
 
-const POWER = "(?:(?:op)?ladning|charging)";
+const POWER = "(?:(?:op)?ladning|lade(?:stander|station)|charging)";
 
 const BAYS =
   "(?:(?:de |the )?(?:(?:af|op)mærke(?:de|t)|markere(?:de|t)|(?:op|ind)tegnede|(?:af|op)stribede|opstregede|anviste|dertil indrettede|marked|designated) " +

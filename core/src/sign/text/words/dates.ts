@@ -112,7 +112,7 @@ export const DATE_WORDS = [
     readMonths,
   ),
   wording(
-    String.raw`(?:i )?(?:perioden|sæsonen):? (\d\d?)\.(\d\d?)${TO}(\d\d?)\.(\d\d?)(?![\d.])`,
+    String.raw`(?:(?:i )?(?:perioden|sæsonen):? |(?=(?:\d\d?\.\d\d? ?- ?)?(?:2[5-9]|3[01])\.))(\d\d?)\.(\d\d?)${TO}(\d\d?)\.(\d\d?)(?![\d.])`,
     ([, ...parts]) => {
       const [first, last] = [0, 2].map((at) => ({ day: parts[at], month: Number(parts[at + 1]) }));
       const dates = datesBetween(first!, last!);

@@ -19,8 +19,8 @@ export const FREE = `(?:gratis(?: ?parkering)?|${UNRESTRICTED}|(?:afgifts|betali
 export const FORBIDDEN =
   "(?:(?:er |is )?(?:(?:strengt |strictly )?(?:forbudt|prohibited|forbidden)|(?:ikke|ej) tilladt|ikke muligt?|frabedes|not (?:allowed|permitted)))";
 export const NO_PARKING =
-  `(?:(?:p[- ]?|parkerings )forbud(?:t|s?-?zone)?|ingen parkering|no (?:parking|waiting)|do not park|parken verboten|` +
-  `(?:al(?: form for)? )?(?:park(?:er)?ing(?: og henstilling)?|henstilling(?: af køretøjer)?) (?:her )?${FORBIDDEN}|forbud mod parkering|` +
+  `(?:(?:p[- ]?|parkerings )forbud(?:t|s?-?zone)?|ingen p(?:arkering|(?![ -]?[a-zæøå]))|no (?:parking|waiting)|do not park|parken verboten|` +
+  `(?:(?:al|enhver)(?: form for)? )?(?:park(?:er)?ing(?: og henstilling)?|henstilling(?: af køretøjer)?) (?:her |(?:er )?midlertidigt )?${FORBIDDEN}|forbud mod parkering|` +
   `(?:(?:her|der|du|man) må|her må (?:du|der|man)) ikke ${PARK}|(?:forbudt|ikke tilladt) at parkere|park[eé]r (?:venligst )?ikke)`;
 const STOPPING = "(?:standsning|stop|stopping)";
 const OR = "(?:og|eller|/|&|or|and)";
@@ -59,6 +59,11 @@ export const DUTY_WORDS = [
     `(?:(?:for at |og )?få )?(?:(?:${AT_MOST}|under) )?(${DURATION}) ?(?:parkering )?(?:er )?${FREE}`,
     readFreePeriod,
   ),
+  wording(`(${DURATION}) frit?${AT_PHRASE_END}(?=[^]{0,4}[dh]erefter)`, readFreePeriod),
+  wording(String.raw`(\d|to|tre) gratis (timer?)`, ([, count, unit]) => {
+    const minutes = minutesOf(`${count} ${unit}`);
+    return minutes ? { kind: "free_period", minutes } : UNKNOWN;
+  }),
   // The genitive shows that the phrase goes on in the next line.
   wording(`(${DURATION})(?<=timers|times|minutters) ${FREE}`, readFreePeriod),
   wording(
@@ -67,12 +72,12 @@ export const DUTY_WORDS = [
   ),
   wording(
     `(?:${ONLY} )?(?:i )?(?:${STAY} )?(?:${AT_MOST} )?(?:${STAY} |park(?:er)?ing:? |${PARK} (?:her )?)?(?:i )?(${DURATION})` +
-      `(?:[ ](?:${AT_MOST}|limit|${STAY})${AT_PHRASE_END})?`,
+      `(?:[ ](?:${AT_MOST}|limit|only|${STAY})${AT_PHRASE_END})?`,
     readLimit,
   ),
   wording(NO_LIMIT, duty("limit", {})),
   wording(
-    `${UNRESTRICTED}|(?<=(?:dage?|weekend|tid):? )frit?${AT_PHRASE_END}|(?:ingen|no) restri[kc]tion(?:er|s)`,
+    `${UNRESTRICTED}|(?<=(?:dage?|weekend|tid|(?:første|1\\.) time):? )frit?${AT_PHRASE_END}|(?:ingen|no) restri[kc]tion(?:er|s)`,
     { ...duty("price", {}), topic: "unrestricted" },
   ),
   wording(

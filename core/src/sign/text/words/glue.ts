@@ -68,7 +68,7 @@ const ONE = "(?:du|der|man)";
 const MAY = "(?:må|kan)";
 
 export const FILLER_WORDS = [
-  wording("hele året|året rundt|all year(?: round)?", filler("all_year")),
+  wording("hele året|året rundt|alle måneder|all year(?: round)?", filler("all_year")),
   wording(String.raw`in[kc]l\.?|inklusive?|including`, filler("including")),
   wording(
     `(?:park(?:er)?ing |kun )?(?:er |is )?(?:tilladte?|allowed|permitted)(?: at ${PARK})?|` +
@@ -83,13 +83,13 @@ export const FILLER_WORDS = [
   ),
   // A line that ends in a preposition goes on in the next.
   wording(
-    String.raw`(?:(?:i |inden for )?(?:tidsrum(?:met|mene)?|tiden|perioden?)|på|om|i|on|both|både)\n?`,
+    String.raw`(?:(?:i |inden for )?(?:tidsrum(?:met|mene)?|tiden|perioden?|månederne)|på|om|i|on|both|både)\n?`,
     filler(),
   ),
   wording(
-    "(?:p-|parkerings)?(?:zone|restriktion(?:en|er)?)|(?:(?:forbuddet|(?:tids)?begrænsningen|reglerne|bestemmelserne|vilkårene|ordningen) (?:gælder|håndhæves)|gælder)(?: kun)?|" +
-      "gældende|appl(?:ies|y)|here?|de[nrt]?|the|er|is|are|bemærk|obs|nb|at parkere|offentlig|kommunal|(?<=\n)(?:øvrige|andre) (?:køretøjer|biler)(?<=(?:busser|lastbiler).{0,20}\\d[^]{0,50})(?=:? ?(?:ma[xk]|\\d))|men|venligst|please|strictly|nyd|vi tilbyder|uafbrudt|i træk|fra ankomst(?:tidspunktet|en)?|(?:altid|fast)(?=[ ](?:\\d|pris|takst))|i alt|ad gangen|" +
-      String.raw`(?:pr\.?|per) (?:bil|køretøj|besøg|parkering)|(?<=(?:betaling|forbudt?) )kun|kun(?= ${MONEY})|(?<=^|\n)\d[.)](?=[ ](?:ma[xk]|p-|park|kun|husk|betal|kontrol|overtr))`,
+    "zone med(?= p)|(?:p-|parkerings)?(?:zone|restriktion(?:en|er)?)|(?:(?:forbuddet|(?:tids)?begrænsningen|reglerne|bestemmelserne|vilkårene|ordningen) (?:gælder|håndhæves)|gælder)(?: kun)?|" +
+      "gældende|appl(?:ies|y)|here?|de[nrt]?|the|er|is|are|bemærk|obs|nb|at parkere|vigtigt|tak(?<=[a-z] tak)|offentlig|kommunal|(?<=\n)(?:øvrige|andre) (?:køretøjer|biler)(?<=(?:busser|lastbiler).{0,20}\\d[^]{0,50})(?=:? ?(?:ma[xk]|\\d))|men|venligst|please|strictly|nyd|vi tilbyder|uafbrudt|i træk|fra ankomst(?:tidspunktet|en)?|(?:altid|fast)(?=[ ](?:\\d|pris|takst))|i alt|ad gangen|" +
+      String.raw`(?:pr\.?|per) (?:bil|køretøj|besøg|gang|parkering)|(?<=(?:betaling|forbudt?) )kun|kun(?= ${MONEY})|(?<=^|\n)\d[.)](?=[ ](?:ma[xk]|p-|park|kun|husk|betal|kontrol|overtr))`,
     filler(),
   ),
 ];

@@ -54,7 +54,7 @@ const NAMES: [string, Group][] = [
     { holder: "permit" },
   ],
   [
-    `el(?:ektriske?|ectric|-?drevne|-?drevet)?${CARS}|evs?|el${CUT_SHORT}`,
+    `el(?:ektriske?|ectric|-?drevne|-?drevet)?${CARS}|evs?|el${CUT_SHORT}|(?<=kun )el(?=\\n|$)`,
     { fuel: "electric", holder: "electric" },
   ],
   [`(?:plug-?in[- ]?|lade)hybrid(?:${CARS}|er)?`, { fuel: "plugin_hybrid" }],
@@ -120,7 +120,7 @@ interface List {
 
 const NAMED = `(?:(?:${NAME_PARTS}) )?${NAME_WORD}(?:[ ](?:${NAME_WORD}|(?:${NAME_PARTS})${WORD_END})){0,4}`;
 /** "Butikkens kunder", "Lidl kundeparkering" */
-const ownerAt = matcher(`(?:vores|our|[a-zæøå]{3,20}(?:ens|ets|nes)|${NAMED}(?=[ -]))-? `);
+const ownerAt = matcher(`(?:vores|deres|our|[a-zæøå]{3,20}(?:ens|ets|nes)|${NAMED}(?=[ -]))-? `);
 /** "Kunder i Netto", "beboere i Storegade 12" */
 const belongingAt = matcher(
   `[ ](?:i|hos|til|på|ved|af|of|at) (?:the )?(?:${NAMED}|nr\\.?(?= ?\\d))(?: ?(?<=(?:nr\\.?|vej|gade) ?)\\d{1,3}[a-z]?(?:-\\d{1,3})?${AT_PHRASE_END})?`,

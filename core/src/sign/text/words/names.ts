@@ -8,7 +8,7 @@ const SHOPS =
 
 export const WEB_ADDRESS = String.raw`[a-z0-9@.-]{2,40}\.(?:dk|com|eu|net)(?:/[a-z-]{1,20})?`;
 
-export const CHARGING_FIRMS = String.raw`clever|e\.on|spirii|ionity|norlys`;
+export const CHARGING_FIRMS = String.raw`clever|e\.on|tesla|spirii|ionity|norlys`;
 
 export const OPERATORS =
   "q-? park|apcoa|euro park|one park|park zone|city parkeringsservice|parkeringskompagniet|jeudan";
@@ -16,7 +16,7 @@ export const OPERATORS =
 /** Open to all, so that "havneparkering" keeps nobody out. */
 const PUBLIC_PLACES =
   "havn|marina|strand|skov|park|torv|station|banegård|terminal|færge|sygehus|hospital|rådhus|stadion|" +
-  "arena|center|centrum|city|by|slot|kælder|terræn|gade";
+  "arena|center|centrum|city|by|slot|kælder|terræn|gade|(?:s-)?tog|metro|letbane";
 
 const PLACES =
   `${PUBLIC_PLACES}|centret|have|klinik(?:ken)?|apotek|skole|gymnasi(?:um|et)|universitet|campus|bibliotek|` +
@@ -48,5 +48,5 @@ export const NAME_WORD =
 
 /** These are parts of names, and no names by themselves. */
 export const NAME_PARTS =
-  String.raw`nord|syd|øst|vest|(?:nord|sønd|øst|vest|nør|ind|yd)re|store|lille|gamle|gammel|nye?|sankt|skt\.?|` +
+  String.raw`nord|syd|øst|vest|(?:nord|sønd|øst|vest|nør|ind|yd)re|store|lille|gamle|gammel|nye?|kongens|dronningens|ø|sankt|skt\.?|` +
   "north|south|east|west|central|a/s|aps|a/b|e/f|g/f";

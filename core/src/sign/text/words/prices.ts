@@ -11,10 +11,10 @@ const STARTED = String.raw`(påbegyndte?|påbeg\.?|påb\.?|started|commenced)`;
 const PERIOD = `(${DURATION}|${UNITS.any})`;
 const OR_PART = "( or part(?: thereof)?| eller del (?:heraf|deraf))?";
 const A_DAY =
-  `(?:${PER} (?:kalender)?(?:dag|døgn|day|24 (?:timer|hours|[th]))|for (?:24 timer|(?:et|1) (?:helt )?døgn|en (?:hel )?dag|hele dagen)|` +
+  `(?:${PER} (?:kalender|(?<=ma[xk].{4,30})påbegyndt )?(?:dag|døgn|day|24 (?:timer|hours|[th]))|for (?:24 timer|(?:et|1) (?:helt )?døgn|en (?:hel )?dag|hele dagen)|` +
   "(?:i|om) døgnet|om dagen|a day)";
 const PRICE = "(?:pris(?:en)?|takst(?:en)?|betaling|beløb|price|rate|charge|fee)";
-const DAY_PRICE = `(?:døgn|(?:hel)?dags|daily |day )(?:${AT_MOST}(?: ?${PRICE})?|${PRICE}|loft|cap)`;
+const DAY_PRICE = `(?:døgn|(?:hel)?dags|daily |day )(?:${AT_MOST}(?: ?${PRICE})?|${PRICE}|loft|cap)|prisloft(?= ${MONEY} ${A_DAY})`;
 
 const lengthOf = (period: string) => UNITS.valueOf(period) ?? minutesOf(period);
 
@@ -108,7 +108,7 @@ const BY = "(?:i|med|via|ved|før|inden|på|at|by|with|in|on|before)";
 const HOW = `(?: ${BY} ${WAY}(?:(?:${AND}|, )(?:${BY} )?${WAY}){0,4}){1,2}`;
 const TICKET = "(?:(?:gyldig|valid) )?(?:p[- ]?|parkerings|parking )?(?:billet|ticket)";
 const PAYMENT =
-  "(?:mod |(?:der )?opkræves )?(?:p-)?betaling(?:s(?:zone|parkering|pligt(?:ig)?|område|plads|tid(?:er|srum)?|periode))?(?: sker| skal ske)?|(?:du betaler|betale?|(?:der |du )?skal (?:der |du )?betales?)(?: for parkering(?:en)?)?|" +
+  "(?:mod |(?:kun )?digital |(?:der )?opkræves )?(?:p-)?betaling(?:s(?:zone|parkering|pligt(?:igt?(?: område)?)?|område|plads|tid(?:er|srum)?|periode))?(?: sker| skal ske)?|(?:du betaler|betales(?= for)|betale?|(?:der |du )?skal (?:der |du )?betales?)(?: for parkering(?:en)?)?|" +
   `betalt parkering|parking (?:fee|charge)s?|(?:fees|charges) apply|(?:p-|parkerings)?gebyr|(?:mod |der opkræves )?(?:p[- ]?|parkerings)?afgift(?:s(?:parkering|pligtigt?|pligt|belagt|zone))?(?: opkræves|en (?:udgør|er)(?= ${MONEY} ${PER}))?|` +
   `(?:træk |tag |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
 
@@ -141,7 +141,7 @@ export const PRICE_WORDS = [
     ([, started, period, money]) => rate(money!, period!, started),
   ),
   wording(
-    `(${MONEY}) (?:(?:i |om |/ )?timen|an hour)|(?:time|hourly )${PRICE}(?: er)?:? (${MONEY})(?: ${PER} time)?`,
+    `(${MONEY}) (?:(?:i |om |/ )?timen|an hour)|(?:(?:time|hourly )${PRICE}|${PRICE} i timen)(?: er)?:? (${MONEY})(?: ${PER} time)?`,
     ([, a, b]) => rate((a ?? b)!, "time"),
   ),
   wording(`minut${PRICE}:? (${MONEY})`, ([, money]) => rate(money!, "minut")),
@@ -149,6 +149,10 @@ export const PRICE_WORDS = [
   wording(
     `(?<=${LATER} ${HOUR}:? )${MONEY}|(?<=[dh]erefter:? )${MONEY} ${PER} ${LATER} time`,
     ([money]) => rate(money, "time"),
+  ),
+  wording(
+    `(?<=(?:dage?|tid|weekend):? )0 kr\\.?${AT_PHRASE_END}(?!\\.? ?${PER})`,
+    duty("price", {}),
   ),
   wording(MONEY, ([money]) => ({ kind: "amount", kroner: kronerOf(money) })),
   ...STAGE_WORDS,

@@ -84,4 +84,4 @@ export const kronerOf = (text: string) =>
   decimal(/\d+(?:[.,]\d+)?/.exec(text.replace(/(\d)\.(?=\d{3})/, "$1"))![0]);
 
 export const AT_MOST =
-  "(?:dog )?(?:ma(?:x|ks)(?:imal[te]?|imum)?|højst|højeste?|længste?|op til|indtil|ikke over|må ikke overstige|ikke (?:mere|længere) end|(?:tids)?begrænset til|limited to|up to)[.:]{0,2}";
+  "(?:dog )?(?:ma(?:x|ks)(?:imal[te]?|imum)?|højst|højeste?|længste?|op til|indtil|ikke over|må ikke overstige|(?:ikke|aldrig) (?:mere|længere) end|(?:tids)?begrænset til|limited to|up to)[.:]{0,2}";

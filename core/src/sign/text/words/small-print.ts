@@ -188,7 +188,7 @@ const TOPICS: Topic[] = [
   {
     meaning: { kind: "aside", topic: "place", standing: true },
     keys: `${RESCUE_WAYS}|${forms(`friholde?|friholdt|blok[eé]r|spær(?:re)?|opmarch${COMPOUND}|(?:ind|ud|gennem)kørse?l|passage|udrykning(?:skøretøj)?|access|emergency|driveway|block`)}|(?<=hold.{0,30})frit?`,
-    words: `${SPOTS}|${DAY_AND_NIGHT}|frit?|ind|ud|hensyn|do|${forms("hold|benytte|bruge|adgang|brandbil|brandvæsen|ambulance|redningskøretøj|renovation|skraldebil|keep|clear|exit|gate")}`,
+    words: `${SPOTS}|${DAY_AND_NIGHT}|frit?|må|hensyn|do|${forms("hold|benytte|bruge|adgang|brandbil|brandvæsen|ambulance|redningskøretøj|renovation|skraldebil|keep|clear|exit|gate")}`,
     denies: true,
     names: true,
   },

@@ -26,7 +26,7 @@ export const WEEKDAYS = wordList<RuleDay>([
 ]);
 const DAY_SETS = wordList<RuleDay[]>([
   [
-    "alle (?:ugens (?:7 |syv )?|uge)?dage(?: i ugen)?|(?:7|syv) dage om ugen|7 days a week|hver[ ]dag|dagligt?|hele ugen|ugen rundt|every day|all days|daily(?! (?:max|rate|price|charge))",
+    "alle (?:ugens (?:7 |syv )?|uge)?dage(?: i ugen)?|alle årets dage|365 dage om året|(?:7|syv) dage om ugen|7 days a week|hver[ ]dag|dagligt?|hele ugen|ugen rundt|every day|all days|daily(?! (?:max|rate|price|charge))",
     [...RULE_DAYS],
   ],
   [
@@ -88,7 +88,7 @@ const NUMBERED = String.raw`(?:zone|plads(?:er)?|hus|kælder|beboere|\bp)`;
 const ADDRESSED = String.raw`(?:vej|gade|all[eé]|stræde|boulevard|port|garage|(?:ind|op)gang|(?<!\d ?)\b(?:plads(?:er)?|båse?))`;
 const DAILY = "(?:alle (?:ugens )?dage|every day|daily)";
 const ALL_DAY =
-  "hele (?:døgnet|dagen)|døgnet rundt|dag og nat|til enhver tid|på alle tid(?:spunkt)?er(?: af døgnet)?|(?<=gælder )altid|(?:alle )?døgnets 24 timer|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day";
+  "hele (?:døgnet|dagen)|døgnet rundt|dag og nat|til enhver tid|(?:på |til )?alle tid(?:spunkt)?er(?: af døgnet)?|(?<=gælder )altid|(?:alle )?døgnets (?:24 )?timer|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day";
 
 const OTHER_TIMES =
   "(?:al |alle |den )?(?:øvrige?|andre|anden) (?:tid(?:er|spunkter|srum)?|dage|måneder)|resten af (?:tiden|ugen|året)|" +
@@ -101,7 +101,7 @@ const HOURS_FOLLOW = String.raw`[,:]? \(?(?:alle dage )?(?:fra |mellem )?${O_CLO
 export const TIME_WORDS = [
   // "Zone 1-3", "plads 1-10" and "beboere i 12-18" number zones, bays and houses.
   wording(
-    String.raw`(?<=${NUMBERED}:? ?)(?:[1-5] ?- ?\d|[1-4] ?- ?\d\d)(?![.:]?\d)|(?<=\s(?:i|på|den) ?)\d\d? ?- ?\d\d?|` +
+    String.raw`(?<=${NUMBERED}:? ?)(?:[1-5] ?- ?\d|[1-4] ?- ?\d\d)(?![.:]?\d)|(?<=\s(?:i|på|den|perioden|månederne) ?)\d\d? ?- ?\d\d?|` +
       String.raw`(?<=${ADDRESSED} ?)[1-9]\d? ?- ?\d\d?(?![.:]?\d)`,
     UNKNOWN,
   ),

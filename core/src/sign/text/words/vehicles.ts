@@ -14,6 +14,7 @@ import {
   demanded,
   duty,
   lacking,
+  mentioned,
   wording,
 } from "./wording.ts";
 
@@ -152,7 +153,7 @@ export const VEHICLE_WORDS = [
     }),
   ),
   wording(
-    `(?:(?:${THEREAFTER}|længere (?:tids )?parkering) ${demanded(PERMIT)}|eller med ${PERMIT}|(?<=(?:timer?|min\\.?) )uden ${PERMIT})${AT_PHRASE_END}|` +
+    `(?:(?:${THEREAFTER}|længere (?:tids )?parkering|(?:parkering )?ud over (\\d[ ]timer?)(?<=\\b\\1[^]{5,40}\\1)) ${demanded(PERMIT)}|eller med ${PERMIT}|(?<=(?:timer?|min\\.?) )uden ${PERMIT})${AT_PHRASE_END}|` +
       `^(?:for )?(?:køretøjer |biler |parkering )?uden ${PERMIT}(?=:? (?:${AT_MOST} )?${DURATION})`,
     ([note]) => ({ kind: "exception", terms: { note }, only: "limit" }),
   ),
@@ -178,6 +179,11 @@ export const VEHICLE_WORDS = [
     ],
     readOthers,
   ),
+  // Under a disabled bay, the card is the blue one.
+  wording(
+    `(?:${mentioned("(?:med )?(?:gyldigt )?(?:handicap|parkerings|p-)?kort")})(?<=(?:(?:handicap|invalide)-?p[la]|(?:kun|forbeholdt|reserveret).{0,12}(?:handicap|invalide|bevægelses))[^]{8,80})${AT_PHRASE_END}`,
+    { kind: "aside", topic: "permit" },
+  ),
   naming(["(?:dog )?ikke (?:for |til )?", AT_PHRASE_END], readOthers),
   naming(["", ` henvises til ${NAME_WORD}`], readOthers),
   naming(["(?:også|also|in[kc]l\\.?|including)(?: for| to)? ", AT_PHRASE_END], () => NO_EXCEPTION),
@@ -196,15 +202,15 @@ export const VEHICLE_WORDS = [
   wording("¤", duty("ban", reservedBay("disabled"))),
   // Alone at the top of a plate, the name of a kind of bay reserves it. "Personbiler" may only say whom the terms bind.
   naming(
-    [TOP_OF_PLATE, String.raw`(?=(?: ${CHARGING})?(?:\n|$))(?! ${NO_PARKING})`],
+    [TOP_OF_PLATE, String.raw`(?=(?: ${CHARGING})?(?:\n|$))(?! (?:${NO_PARKING}|.*forbud))`],
     (groups, note) => (groups.every(({ holder }) => holder) ? readReservation(groups, note) : null),
   ),
   wording(
-    `${demanded(PERMIT)}|${lacking(PERMIT)}|${ONLY} efter ${PERMIT}|${THE_BAY}er udlejet|udlejede (?:p-)?pladser|${NO_PARKING} (?:uden|without) ${PERMIT}`,
+    `${demanded(PERMIT)}|${lacking(PERMIT)}|${ONLY} efter ${PERMIT}|${THE_BAY}er udlejet|udlejede (?:p-)?pladser|${NO_PARKING} (?:for (?:køretøjer|biler) )?(?:uden|without) ${PERMIT}`,
     duty("ban", reservedBay("permit")),
   ),
   wording(
-    `(?:(?:${CHARGING_FIRMS}|offentlig) )?(?:el-?|lyn|hurtig)?(?:lade|opladnings)(?:plads(?:er)?|standere?|station(?:er)?|punkt|zone)(?: (?:til|for) el-?biler)?|(?:lyn|hurtig)ladere?|` +
+    `(?:(?:${CHARGING_FIRMS}|offentlig) )?(?:el-?|lyn|hurtig)?(?:lade|opladnings)(?:plads(?:er)?|standere?|station(?:er)?|punkt|zone)(?: (?:til|for) el-?biler)?|(?:lyn|hurtig)ladere?|(?:tesla )?supercharger|` +
       `(?<=charging )(?:only|station|point|bay)|${KEPT_FOR}(?= ${CHARGING})`,
     duty("ban", reservedBay("electric")),
   ),

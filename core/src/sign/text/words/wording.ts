@@ -102,13 +102,13 @@ export const duty = (aspect: Aspect, terms: Duty) => ({ kind: "duty", aspect, te
 
 export const AND = String.raw`-?\s(?:og|eller|samt|and|or)\s|-? ?[/&] ?`;
 export const EXCEPT =
-  "(?:dog )?(?:undtage[nt]|(?:(?:tids)?begrænsningen |forbuddet )?gælder (?:dog )?(?:ikke|ej)|ikke gældende|undt\\.|med undtagelse af|bortset fra|except|excluding|does not apply)";
+  "(?:dog )?(?:undtage[nt]|(?:(?:tids)?begrænsningen |forbuddet )?gælder (?:dog )?(?:ikke|ej)|ikke gældende|undt\\.|med undtagelse af|bortset fra|(?:ekskl|excl)(?:\\.|usive?)|except|excluding|does not apply)";
 /** Straight after a limit, "ikke søndag" may mean no parking then. */
 export const NOT_ON = String.raw`(?:${EXCEPT}|(?<!(?:timer?|min(?:utter)?|parkering)[ ,.\n-]{1,3}(?:men |dog )?)(?:dog )?ikke)`;
-export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!?)\n]|[-/] |$))`;
+export const AT_PHRASE_END = String.raw`(?= ?(?:[,.;!?)\n]|$)|[ ][-/][ ])`;
 /** Of a firm or a place. It is one word that ends its phrase, and none that might set terms. */
 export const NAME =
-  "(?![a-zæøå-]{0,20}(?:parkering|betal|afgift|licens|zone|privat|lukke|beboer|personale|kunde|gæst))" +
+  "(?![a-zæøå-]{0,20}(?:parkering|betal|afgift|licens|zone|privat|lukke|beboer|personale|kun|gæst|only|reserv|forbe|medlem|lejer|ansat))" +
   `[a-zæøå-]{2,30}(?:[ ](?:kommune|parking|parkering|(?:stor)?cent(?:er|re?t|eret)|a/s|aps))?${AT_PHRASE_END}`;
 export const BESIDE =
   "(?:foran|ud for|over for|langs(?: med)?|bag|omkring|ved|på|i|in front of|on|in)";
