@@ -29,8 +29,8 @@ test("each line of a sign is explained in English", () => {
       "Mon–Fri · 08:00–18:00 · Sat · 08:00–14:00",
       "1 Aug – 30 Jun every year",
       "Customers only",
-      "No parking · Only for heavy vehicles or trailers",
-      "No parking · Only for heavy vehicles or trailers",
+      "No parking · Only for other vehicles, such as lorries or trailers",
+      "No parking · Only for other vehicles, such as lorries or trailers",
       "The fine for breaking the terms, not a price",
     ]
   `);
@@ -46,8 +46,8 @@ test("and in Danish", () => {
       "Man.–fre. · 08:00–18:00 · Lør. · 08:00–14:00",
       "1. aug. – 30. jun. hvert år",
       "Kun for kunder",
-      "Parkering forbudt · Gælder kun tunge køretøjer eller påhæng",
-      "Parkering forbudt · Gælder kun tunge køretøjer eller påhæng",
+      "Parkering forbudt · Gælder kun andre køretøjer, fx lastbiler eller påhæng",
+      "Parkering forbudt · Gælder kun andre køretøjer, fx lastbiler eller påhæng",
       "Afgiften for at bryde vilkårene, ikke en pris",
     ]
   `);
@@ -55,4 +55,31 @@ test("and in Danish", () => {
 
 test("bare hours are the weekdays', also above a line that names other days", () => {
   expect(explained("2 timer\n8-18\n(8-14)\nsøndag 10-16", "en")[1]).toBe("Mon–Fri · 08:00–18:00");
+});
+
+test("names, small print and a broken word are explained too", () => {
+  const board =
+    "Skagen Havn\nFørste time gratis\nNæste 2 timer 10 kr/t\nDerefter 20 kr/t\nVi modtager ikke kontanter\nFri-\nhøjde 2,1 m";
+  expect(explained(board, "en")).toMatchInlineSnapshot(`
+    [
+      "The name of the place, or of whoever runs it",
+      "First hour · No charge",
+      "After that, for 2 hours · 10 kr/h",
+      "After that · 20 kr/h",
+      "About ways to pay",
+      "The greatest height, length or weight allowed",
+      "The greatest height, length or weight allowed",
+    ]
+  `);
+  expect(explained(board, "da")).toMatchInlineSnapshot(`
+    [
+      "Navnet på stedet eller på den, der driver det",
+      "Første time · Ingen betaling",
+      "Derefter i 2 timer · 10 kr./t",
+      "Derefter · 20 kr./t",
+      "Om måder at betale på",
+      "Største tilladte højde, længde eller vægt",
+      "Største tilladte højde, længde eller vægt",
+    ]
+  `);
 });

@@ -49,20 +49,10 @@ function withNoteFrom(text: string, token: Token): Token {
 }
 
 function wordsOf(text: string): Token[] {
-  const hyphens = text.includes("-\n") ? [...text.matchAll(SOFT_HYPHEN)] : [];
-  const joined = hyphens.length > 0 ? text.replace(SOFT_HYPHEN, "") : text;
   const tokens: Token[] = [];
-  for (let at = 0; at < joined.length;) {
-    if (joined[at] === " ") at++;
-    else {
-      tokens.push(tokenAt(joined, at));
-      at = tokens.at(-1)!.to;
-    }
-  }
-  for (const { index } of hyphens)
-    for (const token of tokens)
-      for (const edge of ["from", "to"] as const) if (token[edge] > index) token[edge] += 2;
-  return tokens;
+  for (let at = 0; at < text.length; at = Math.max(at + 1, tokens.at(-1)?.to ?? 0))
+    if (text[at] !== " ") tokens.push(tokenAt(text, at));
+  return mapUnknownPhrases(tokens, (phrase) => withGist(phrase, text));
 }
 
 /** A phrase that no wording fits may be small print. Before a colon, it can only be a title. */
@@ -83,6 +73,10 @@ function withGist(phrase: Token[], text: string): Token[] {
 /** Takes tidy text. Only spaces and fillers are dropped. */
 export function tokenise(text: string): Token[] {
   const lower = folded(text);
-  const words = wordsOf(lower).map((token) => withNoteFrom(text, token));
-  return withoutFillers(mapUnknownPhrases(words, (phrase) => withGist(phrase, lower)));
+  const words = wordsOf(lower.replace(SOFT_HYPHEN, ""));
+  // Each word gets back its place in the text that has the hyphens.
+  for (const { index } of lower.includes("-\n") ? lower.matchAll(SOFT_HYPHEN) : [])
+    for (const word of words)
+      for (const edge of ["from", "to"] as const) if (word[edge] > index) word[edge] += 2;
+  return withoutFillers(words.map((word) => withNoteFrom(text, word)));
 }
