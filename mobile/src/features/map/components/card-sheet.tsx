@@ -5,7 +5,7 @@ import BottomSheet, {
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, Pressable, View, useWindowDimensions } from "react-native";
+import { Platform, Pressable, View, useWindowDimensions, type ViewStyle } from "react-native";
 import { useFocus } from "@/state/focus";
 import { corner, space } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
@@ -14,6 +14,8 @@ import { HANDLE_HEIGHT, type SheetLayout } from "../hooks/use-sheet-layout";
 const QUICK = { duration: 140 };
 /** A drag with a mouse ends in a click, which would open whatever on the card it began on. */
 const DRAGS_BY_CARD = Platform.OS !== "web" || matchMedia("(pointer: coarse)").matches;
+/** Lets a browser lay out a new card without going through the page around it. */
+const CONTAINED = Platform.select({ web: { contain: "size layout" } as ViewStyle });
 
 export function CardSheet({ layout, children }: { layout: SheetLayout; children: ReactNode }) {
   const styles = useSheet();
@@ -71,6 +73,7 @@ export function CardSheet({ layout, children }: { layout: SheetLayout; children:
       onChange={(index) => fold(index === 0)}
       handleComponent={Handle}
       backgroundComponent={null}
+      containerStyle={CONTAINED}
       style={styles.sheet}
     >
       <BottomSheetScrollView ref={scroller}>
