@@ -1,11 +1,12 @@
 import type { LatLng, Spot } from "@kvarter/core";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNow } from "@/hooks/use-now";
-import { useSize } from "@/hooks/use-size";
+import { useSize, type Size } from "@/hooks/use-size";
 import { corner } from "@/theme/tokens";
 import { paletteStyles } from "@/theme/use-palette";
+import { afterPaint } from "./after-paint";
 import { viewThrough } from "./canvas/drawing";
 import { MapCanvas } from "./canvas/map-canvas";
 import { cameraForBoth, carMark } from "./car-mark";
@@ -24,13 +25,23 @@ interface MiniMapProps {
   onMove?(spot: LatLng): void;
 }
 
-/** The streets around a spot. */
-export function MiniMap({ spot, parked, position = null, onMove }: MiniMapProps) {
+/** The streets around a spot. Starting a map keeps JavaScript busy, so its page is painted first. */
+export function MiniMap(props: MiniMapProps) {
   const styles = useSheet();
-  const { t } = useTranslation("map");
   const [{ width }, measure] = useSize();
+  const height = props.position ? HEIGHT.twoMarks : HEIGHT.oneMark;
+  const [started, setStarted] = useState(false);
+  useEffect(() => afterPaint(() => setStarted(true)), []);
+  return (
+    <View onLayout={measure} style={[styles.frame, { height }, !props.onMove && styles.picture]}>
+      {started && <Streets {...props} width={width} height={height} />}
+    </View>
+  );
+}
+
+function Streets({ spot, parked, position = null, onMove, width, height }: MiniMapProps & Size) {
+  const { t } = useTranslation("map");
   const { lat, lng } = spot;
-  const height = position ? HEIGHT.twoMarks : HEIGHT.oneMark;
   const frame = useMemo(() => ({ width, height, top: 0, bottom: 0 }), [width, height]);
   const camera = useMemo(
     () => cameraForBoth({ lat, lng }, position ?? { lat, lng }, frame),
@@ -40,19 +51,17 @@ export function MiniMap({ spot, parked, position = null, onMove }: MiniMapProps)
   const view = useMemo(() => viewThrough(frame, settled), [frame, settled]);
   const { zones, highlights } = useZoneAreas(view, spot, { at: useNow(), faint: true });
   return (
-    <View onLayout={measure} style={[styles.frame, { height }, !onMove && styles.picture]}>
-      <MapCanvas
-        still
-        label={t("miniMap")}
-        frame={frame}
-        camera={camera}
-        zones={zones}
-        highlights={highlights}
-        marks={parked ? [carMark(spot), ...spotMarks(null, position)] : spotMarks(spot)}
-        onTap={(point) => onMove?.(point)}
-        onSettle={setSettled}
-      />
-    </View>
+    <MapCanvas
+      still
+      label={t("miniMap")}
+      frame={frame}
+      camera={camera}
+      zones={zones}
+      highlights={highlights}
+      marks={parked ? [carMark(spot), ...spotMarks(null, position)] : spotMarks(spot)}
+      onTap={(point) => onMove?.(point)}
+      onSettle={setSettled}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { tallerView } from "@kvarter/core";
 import { memo, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { afterPaint } from "@/shared/map/after-paint";
 import { viewThrough, type Frame } from "@/shared/map/canvas/drawing";
 import { MapCanvas } from "@/shared/map/canvas/map-canvas";
 import { spotMarks } from "@/shared/map/map-marks";
@@ -8,7 +9,6 @@ import { useZoneAreas } from "@/shared/map/use-zone-areas";
 import { placePin, useFocus } from "@/state/focus";
 import { useStay } from "@/state/stay/store";
 import { useViewedTime } from "@/state/viewed-time";
-import { afterPaint } from "../after-paint";
 import { settleCamera, useCamera } from "../camera-store";
 import { useKeepInView } from "../hooks/use-keep-in-view";
 import { useMapMarks, type Corners } from "../hooks/use-map-marks";

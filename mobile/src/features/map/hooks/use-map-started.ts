@@ -1,8 +1,8 @@
 import { cellsAround } from "@kvarter/core";
 import { useEffect, useState } from "react";
+import { afterPaint } from "@/shared/map/after-paint";
 import { useFocus } from "@/state/focus";
 import { useDownloadState } from "@/state/surroundings";
-import { afterPaint } from "../after-paint";
 import { showPoint } from "../camera-store";
 
 const LONGEST_WAIT_MS = 800;
