@@ -4,6 +4,7 @@ import type { Bounds } from "../model/geometry.ts";
 export class BoxGrid<Item extends { box: Bounds }> {
   private readonly items: readonly Item[];
   private readonly squaresPerDegree: number;
+  /** The box of each item filed, so that a whole bucket lies together in memory. */
   private readonly sides: Float64Array;
   private readonly lastBucket: number;
   private readonly bucketStarts: Uint32Array;
@@ -12,12 +13,10 @@ export class BoxGrid<Item extends { box: Bounds }> {
   constructor(items: readonly Item[], squaresPerDegree: number) {
     this.items = items;
     this.squaresPerDegree = squaresPerDegree;
-    this.sides = new Float64Array(4 * items.length);
     const squareOf = (degrees: number) => Math.floor(degrees * squaresPerDegree);
     const hashes: number[] = [];
     const owners: number[] = [];
     items.forEach(({ box }, index) => {
-      this.sides.set(box, 4 * index);
       for (let column = squareOf(box[0]); column <= squareOf(box[2]); column++) {
         for (let row = squareOf(box[1]); row <= squareOf(box[3]); row++) {
           hashes.push(hashOf(column, row));
@@ -32,7 +31,12 @@ export class BoxGrid<Item extends { box: Bounds }> {
     for (const hash of hashes) starts[hash & last]!++;
     for (let bucket = 1; bucket < starts.length; bucket++) starts[bucket]! += starts[bucket - 1]!;
     this.filed = new Uint32Array(hashes.length);
-    hashes.forEach((hash, index) => (this.filed[--starts[hash & last]!] = owners[index]!));
+    this.sides = new Float64Array(4 * hashes.length);
+    owners.forEach((owner, index) => {
+      const slot = --starts[hashes[index]! & last]!;
+      this.filed[slot] = owner;
+      this.sides.set(items[owner]!.box, 4 * slot);
+    });
   }
 
   /** Calls `visit` for each item whose box holds the point. One may come twice. */
@@ -46,10 +50,11 @@ export class BoxGrid<Item extends { box: Bounds }> {
     const hash = hashOf(Math.floor(lng * squaresPerDegree), Math.floor(lat * squaresPerDegree));
     const bucket = hash & this.lastBucket;
     for (let i = bucketStarts[bucket]!, end = bucketStarts[bucket + 1]!; i < end; i++) {
-      const at = 4 * filed[i]!;
-      if (lng < sides[at]! || lat < sides[at + 1]! || lng > sides[at + 2]! || lat > sides[at + 3]!)
-        continue;
-      visit(this.items[filed[i]!]!, lng, lat, found);
+      const at = 4 * i;
+      // One branch for all four sides, since a processor cannot guess any of them.
+      const across = +(lng >= sides[at]!) & +(lng <= sides[at + 2]!);
+      const along = +(lat >= sides[at + 1]!) & +(lat <= sides[at + 3]!);
+      if (across & along) visit(this.items[filed[i]!]!, lng, lat, found);
     }
   }
 }

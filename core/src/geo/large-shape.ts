@@ -1,7 +1,7 @@
 import type { Bounds, OutlinePart } from "../model/geometry.ts";
 import { Shape } from "./shape.ts";
 
-const SIDE = 48;
+const SIDE = 80;
 const [UNTRIED, OUTSIDE, INSIDE, ON_EDGE] = [0, 1, 2, 3];
 
 /** A shape under a grid. One ray settles the whole of any square that no edge passes through. */
