@@ -22,7 +22,8 @@ export function signPhrases(words: Vocabulary) {
     return [duty, ...details, ...(terms.allowedSizes?.length === 0 ? [say.othersOnly] : [])];
   }
 
-  function duty({ terms, aspect, topic }: Word<"duty">) {
+  function duty({ terms, aspect, topic, withinMinutes }: Word<"duty">) {
+    if (withinMinutes) return say.payWithin(duration(withinMinutes));
     if (topic) return say.topics[topic];
     if (Object.keys(terms).length === 0) return aspect === "price" ? say.noCharge : say.noLimit;
     return terms.priceUnknown ? say.payment : asRule(terms);

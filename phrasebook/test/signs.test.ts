@@ -83,3 +83,12 @@ test("names, small print and a broken word are explained too", () => {
     ]
   `);
 });
+
+test("a deadline to pay, a ticket and the way to face are each named", () => {
+  const board = "20 kr/time\nBetal inden 48 timer\nHusk billet\nBak ind i båsen";
+  expect(explained(board, "en").slice(1)).toEqual([
+    "Pay within 48 hours",
+    "You must get a ticket",
+    "Says which way the car must face",
+  ]);
+});

@@ -59,7 +59,7 @@ function ownersOf(tokens: Token[], at: number, prices: Charge[]): Charge[] {
   // Under "kun elbiler", it may be theirs alone.
   if (hasOwnTimes(tokens, at) || isDuty(above, "ban") || isDuty(above, "other")) return [];
   // In "betaling hverdage, 1 time gratis / lørdag 10 kr/t", the only figure is another row's.
-  if (prices.length === 1)
+  if (prices.length <= 1)
     return isCharge(above) && above !== prices[0] && later.some(isAboutTime) ? [] : prices;
 
   const row = prices.filter((price) => price === above);
@@ -82,10 +82,14 @@ export function applyDiscounts(words: Token[]): Token[] {
   const charges = tokens.filter((token): token is Charge => isCharge(token) && !discountOf(token));
   if (charges.length === 0) return withoutPrice(tokens);
   const figures = charges.filter(({ vague }) => !vague);
+  // With no figure, only a heading shows that time can be bought. A ticket may be free, and the
+  // "afgift" under a free period may be the fine.
+  const { from } = tokens.find(discountOf)!;
+  const prices = figures.length > 0 ? figures : charges.filter((it) => !it.topic && it.from < from);
   // A price that has been given a free period must not be taken for one.
   return words.map(discountOf).map((discount, at) => {
     if (!discount) return tokens[at]!;
-    const owners = ownersOf(tokens, at, figures.length > 0 ? figures : charges);
+    const owners = ownersOf(tokens, at, prices);
     const isClear = owners.length > 0 && owners.every((owner) => takes(owner, discount));
     if (isClear) for (const owner of owners) owner.terms = { ...owner.terms, ...discount };
     return reread(tokens[at]!, isClear ? { kind: "aside", topic: "prices" } : UNKNOWN);

@@ -69,13 +69,15 @@ function clausesUnder(terms: Duty, tokens: Token[], markUnread: MarkUnread): Cla
   const admits = first?.kind === "duty" && first.terms.note && sparesVehicles(first.terms);
   if (admits && terms.noParking && !terms.reservedFor && !sparesVehicles(terms))
     markUnread([first]);
+  if (shown.times.length + shown.exceptions.length > 0) return clauses;
   // "Parkering forbudt for lastbiler" repeats a ban, and says whom it is for.
   const wording = (duty: Duty) => JSON.stringify({ ...ruleContent(duty), allowedSizes: null });
-  const repeated = written.some(({ duties }) =>
-    duties.some((duty) => wording(duty.terms) === wording(terms)),
-  );
-  const saysNoMore = shown.times.length + shown.exceptions.length === 0;
-  return repeated && saysNoMore ? written : clauses;
+  const alike = written
+    .flatMap(({ duties }) => duties)
+    .filter((duty) => wording(duty.terms) === wording(terms));
+  if (alike.some(({ mayBeAnother }) => !mayBeAnother)) return written;
+  markUnread(alike);
+  return clauses;
 }
 
 /** The times before the first phrase that has both days and hours of its own. */

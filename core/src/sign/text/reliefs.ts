@@ -38,9 +38,8 @@ function isForSome(tokens: Token[], at: number): boolean {
   );
   const isNamed = isHeaded || isByMeans || before.at(-1)?.kind === "unknown";
   const [line = []] = cutBefore([tokens[at]!, ...own], isLineBreak);
-  return (
-    hasPrice && (isNamed || line.some(selectsBelow) || own.some(selects) || tokens.some(isFootnote))
-  );
+  const isNarrowed = line.some(selectsBelow) || own.some(selects) || has(own, "unknown");
+  return hasPrice && (isNamed || isNarrowed || tokens.some(isFootnote));
 }
 
 export const withoutUnclearConcessions = (tokens: Token[]) =>

@@ -67,7 +67,7 @@ const ROLES: Record<AsideTopic | Condition, Role> = {
     needs: (_, words) =>
       words.filter((word) => isDuty(word, "price") && !("vague" in word)).length > 1,
   },
-  paying: { asksNothing: true, needs: costs },
+  paying: { asksNothing: true, selects: "around", needs: costs },
   app: { asksNothing: true, selects: "around", needs: costs },
   pay_code: { describes: ["price"], asksNothing: true, needs: costs },
   reason: { ...GROUND, describes: ["ban"], standsIn: true, needs: some(isPlainBan) },
@@ -93,6 +93,7 @@ const ROLES: Record<AsideTopic | Condition, Role> = {
   fine: { needs: asksSomething },
   towing: { needs: asksSomething },
   private: { needs: asksSomething },
+  facing: { needs: anyRule },
   camera: { needs: anyRule },
   vehicle_size: { needs: anyRule },
   // Under "lastbiler forbudt", "gælder også varebiler" does set terms.

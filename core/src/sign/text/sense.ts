@@ -5,11 +5,11 @@ import { always, holdsAlways, otherTimes, overlaps, withoutHours } from "../../w
 import type { When } from "../../when/index.ts";
 import { holdsAtOtherTimes, type Reading } from "./clauses.ts";
 import type { MarkUnread } from "./doubts.ts";
-import { BRIEF_STOP, exceptsTimes, isAboutTime, isBareHours, isCharge } from "./token.ts";
+import { BRIEF_STOP, exceptsTimes, isAboutTime, isBareHours, isBreak, isCharge } from "./token.ts";
 import { isDiscount, isDuty, isWaiver, meansAlways, namesDays, sparesVehicles } from "./token.ts";
-import { saysTheSame, type Aspect, type Token } from "./token.ts";
+import { saysTheSame, type AsideTopic, type Aspect, type Token } from "./token.ts";
 
-type Fault = (reading: Reading, others: Reading[]) => boolean;
+type Fault = (reading: Reading, others: Reading[], words: Token[]) => boolean;
 
 const meets = (schedule: When[], when: When) => schedule.some((other) => overlaps(when, other));
 const meet = (a: Reading, b: Reading) => a.schedule.some((when) => meets(b.schedule, when));
@@ -68,6 +68,13 @@ const hidesPrice: Fault = (reading, others) =>
   Boolean(reading.terms.priceUnknown) &&
   others.some((other) => other.terms.pricePerHourDkk !== undefined && meet(reading, other));
 
+/** Under a fine, "betales inden 14 dage" asks nothing for parking. */
+const paysTheFine: Fault = ({ terms, duties }, _, words) => {
+  const start = duties.find(isCharge)?.from ?? 0;
+  const above = words.findLast((word) => !isBreak(word) && word.from < start);
+  return Boolean(terms.priceUnknown) && above?.kind === "aside" && above.topic === "fine";
+};
+
 /** Loading is "allowed" only where parking is not, and beside a brief limit it may be no ban. */
 const misplacesLoading: Fault = ({ duties: [duty], schedule }, others) => {
   if (duty!.topic === "loading_only")
@@ -102,8 +109,14 @@ const mayBeForOneDuty: Fault = (reading, others) =>
 const SMALL_HOURS: When = { days: MONDAY_TO_FRIDAY, start: "02:00", end: "05:00" };
 const SATURDAY_MORNING: When = { days: [6], start: "10:00", end: "11:00" };
 
+const BOARD_TOPICS: AsideTopic[] = ["name", "private", "fine", "camera", "towing", "trespass"];
+const isOfABoard = (word: Token) =>
+  word.kind === "aside"
+    ? BOARD_TOPICS.includes(word.topic)
+    : word.kind === "condition" && word.condition === "customers";
+
 /** Bare hours are Monday to Friday's on a street plate, but a board may mean more days by them. */
-const mayTakeInWeekend: Fault = (reading, others) => {
+const mayTakeInWeekend: Fault = (reading, others, all) => {
   const timed = [reading, ...others].filter(({ times }) => times.length > 0);
   const words = timed.flatMap(({ times }) => times.filter(isAboutTime));
   const stated = timed.flatMap(({ schedule }) => schedule);
@@ -114,7 +127,10 @@ const mayTakeInWeekend: Fault = (reading, others) => {
   if (!reading.times.filter(isAboutTime).every(isBareHours)) return false;
   // "Max 3 timer alle dage, P-forbud 23-06"
   const saysDaily = words.some((token) => meansAlways([token]));
-  if (saysDaily && meets(reading.schedule, SMALL_HOURS)) return true;
+  const isNight = meets(reading.schedule, SMALL_HOURS);
+  if (saysDaily && isNight) return true;
+  // "P-hus, 20 kr/t 6-24" and "kundeparkering, P-forbud 22-06"
+  if (all.some(isOfABoard) && (isNight || asks(reading, "price"))) return true;
   // "20 kr/t 8-18, 10 kr/t 18-08"
   const daily = stated
     .filter((when) => !holdsAlways(when))
@@ -123,7 +139,7 @@ const mayTakeInWeekend: Fault = (reading, others) => {
   return fillsClock && (saysDaily || words.every(isBareHours));
 };
 
-const FAULTS_OF_TERMS = [isVoid, waivesNothing, hidesPrice, misplacesLoading];
+const FAULTS_OF_TERMS = [isVoid, waivesNothing, hidesPrice, paysTheFine, misplacesLoading];
 const FAULTS_OF_TIMES = [outlastsItsHours, lapses, mayBeForOneDuty, mayTakeInWeekend];
 
 const WORKING_HOURS = MONDAY_TO_FRIDAY.map((day): When => ({
@@ -164,7 +180,7 @@ export function checkSense(readings: Reading[], words: Token[], markUnread: Mark
   for (const reading of readings) {
     const { duties, times, schedule } = reading;
     const others = readings.filter((other) => other !== reading);
-    const shows = (fault: Fault) => fault(reading, others);
+    const shows = (fault: Fault) => fault(reading, others, words);
     if (FAULTS_OF_TERMS.some(shows)) markUnread([...duties, ...times]);
     const narrowed = !isWaiver(reading) && !schedule.some(holdsAlways);
     if (narrowed && FAULTS_OF_TIMES.some(shows)) markUnread(times);

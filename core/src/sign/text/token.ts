@@ -36,13 +36,14 @@ export type AsideTopic =
   | "other_vehicles"
   | "no_exception"
   | "vehicle_size"
+  | "facing"
   | "camera"
   | "own_risk"
   | "small_print";
 
 /** What a duty's words say that its terms do not. */
 export type DutyTopic =
-  "no_stopping" | "loading" | "loading_only" | "camping" | "how_to_pay" | "unrestricted";
+  "no_stopping" | "loading" | "loading_only" | "camping" | "how_to_pay" | "ticket" | "unrestricted";
 
 type FillerSense = "and" | "including" | "parking" | "allowed" | "every_day" | "all_year" | "colon";
 
@@ -54,9 +55,22 @@ interface Hours extends RuleWindow {
   openEnded?: boolean;
 }
 
+interface DutyMeaning {
+  kind: "duty";
+  aspect: Aspect;
+  /** Empty terms waive the aspect: "gratis". */
+  terms: Duty;
+  /** It lacks its figure: "betaling". */
+  vague?: boolean;
+  topic?: DutyTopic;
+  /** Under a ban, it may be a second one: "cykler forbudt". */
+  mayBeAnother?: boolean;
+  /** How soon it must be paid. */
+  withinMinutes?: number | null;
+}
+
 export type WordMeaning =
-  /** Empty terms waive the aspect ("gratis"). A vague duty lacks its figure ("betaling"). */
-  | { kind: "duty"; aspect: Aspect; terms: Duty; vague?: boolean; topic?: DutyTopic }
+  | DutyMeaning
   /**
    * Lets some vehicles off a duty, or `narrows` it by naming those that it binds. Some wordings are
    * clear under only one kind of duty. "Undtaget …" `refersBack`, so no times can head it.

@@ -1,6 +1,6 @@
 import { withoutFillers } from "./fillers.ts";
 import { mapUnknownPhrases } from "./phrases.ts";
-import { UNKNOWN, type Token } from "./token.ts";
+import { UNKNOWN, isAboutTime, type Token } from "./token.ts";
 import { ASIDE_WORDS } from "./words/asides.ts";
 import { CONDITION_WORDS } from "./words/conditions.ts";
 import { DATE_WORDS } from "./words/dates.ts";
@@ -60,9 +60,11 @@ function withGist(phrase: Token[], text: string): Token[] {
   const { from } = phrase[0]!;
   const { to } = phrase.at(-1)!;
   const whole = gistOf(text.slice(from, to));
-  if (whole) return [{ ...whole, from, to }];
+  // Its times may be meant for the terms above it, so they are not passed over with the rest.
+  if (whole.length > 0)
+    return [...whole.map((meaning) => ({ ...meaning, from, to })), ...phrase.filter(isAboutTime)];
   const colon = phrase.find((token) => token.kind === "filler" && token.sense === "colon");
-  const title = colon && gistOf(text.slice(from, colon.from));
+  const title = colon && gistOf(text.slice(from, colon.from))[0];
   if (title?.kind !== "aside" || !["name", "small_print"].includes(title.topic)) return phrase;
   return [
     { ...title, from, to: colon!.from },

@@ -39,12 +39,12 @@ const TOWNS =
 /** A compound with one of these may set terms: "betalingsgade", "personalehuset", "brandvej". */
 const SETS_TERMS =
   "(?![a-zæøå]{0,20}(?:betal|easy|parkpark|afgift|licens|zone|privat|forb[eu]|reserv|personale|beboer|kunde|gæst|" +
-  "brand|redning|ambulance|handicap|flugt|adgang)|(?:gå|lege|sive|cykel|bus|tax[ai]|(?:el|lyn)?lade|service|vare)-?(?:gade|vej|station|park))";
+  "brand|redning|ambulance|handicap|flugt|adgang|varemod)|(?:gå|lege|sive|cykel|bus|tax[ai]|(?:el|lyn)?lade|service|vare)-?(?:gade|vej|station|park))";
 
 /** One word of a name. */
 export const NAME_WORD =
   `(?:${SETS_TERMS}(?:(?:p-)?[a-zæøåé]{0,20}(?:(?:${PUBLIC_PLACES})[es]?-?(?:parkering|plads|område)|${PLACES})(?:e?[nt]|e?r?ne)?|` +
-  `[a-zæøå]{2,14}(?:${TOWN_ENDINGS})|${SHOPS}|${OPERATORS}|${CHARGING_FIRMS}|${TOWNS})(?:'?s)?${WORD_END})`;
+  `[a-zæøå]{2,14}(?:${TOWN_ENDINGS})|${SHOPS}|${OPERATORS}|${TOWNS})(?:'?s)?${WORD_END})`;
 
 /** These are parts of names, and no names by themselves. */
 export const NAME_PARTS =

@@ -113,6 +113,7 @@ const PAYMENT =
   `(?:træk |tag |køb |løs |med |buy a )?${TICKET}|paid parking|payment|pay(?: (?:and|&) display)?`;
 
 const PAYMENT_DUE: WordMeaning = { ...duty("price", { priceUnknown: true }), vague: true };
+const TICKET_DUE: WordMeaning = { ...PAYMENT_DUE, topic: "ticket" };
 export const HOW_TO_PAY: WordMeaning = { ...PAYMENT_DUE, topic: "how_to_pay" };
 
 export const PRICE_WORDS = [
@@ -165,6 +166,6 @@ export const PRICE_WORDS = [
   wording(lacking(`(?:gyldig )?betaling|${TICKET}`), PAYMENT_DUE),
   wording(
     `${mentioned(`(?:${PAYMENT})(?: eller ${PERMIT})?`)}(?! ved overtræd)(${HOW})?`,
-    ([, how]) => (how ? HOW_TO_PAY : PAYMENT_DUE),
+    ([words, how]) => (how ? HOW_TO_PAY : /billet|ticket/.test(words) ? TICKET_DUE : PAYMENT_DUE),
   ),
 ];

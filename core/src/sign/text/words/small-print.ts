@@ -6,7 +6,7 @@ import { EVENTS, FINE, RESCUE_WAYS, SPOTS, WORKS } from "./asides.ts";
 import { KG_3500 } from "./groups.ts";
 import { NAME_PARTS, NAME_WORD, WEB_ADDRESS } from "./names.ts";
 import { HOW_TO_PAY, MEANS, PAY_APPS } from "./prices.ts";
-import { AT_MOST, DURATION, MONEY } from "./quantities.ts";
+import { AT_MOST, DURATION, MONEY, minutesOf } from "./quantities.ts";
 import { WORD_END, matcher, shortlist, wholeMatch, type Matcher } from "./wording.ts";
 
 const wordAt = (source: string) => matcher(`(?:${source})${WORD_END}[\\s:/&"'*+-]*`);
@@ -25,7 +25,7 @@ const plainAt = wordAt(
     forms(
       "(?:parkerings)?(?:plads|område|areal|anlæg(?:get)?)|bil|køretøj|sted|area|site|premises|car(?: park)?|vehicle",
     ) +
-    "|parkerede|parked|kunne|ham|dem|sin|sit|egen|eget|hele|ind|ud|op|frem|tilbage|igen|meget|hver(?! dag)|evt\\.?|m\\.?[mv]\\.?|" +
+    "|parkerede|parked|kunne|ham|dem|sin|sit|hele|ind|ud|op|frem|tilbage|igen|meget|hver(?! dag)|evt\\.?|m\\.?[mv]\\.?|" +
     forms(
       "fører?|bilist|komme|give?|gøre?|tage?|fore(?:komme|tage|gå)|sørge?|bemærke?|opmærksom|muligt?|eventuel(?:le)?|nærmeste|henhold|ifølge|færdsel(?:slov)?",
     ),
@@ -35,7 +35,10 @@ const parkingAt = wordAt(forms("park(?:[eé]r)?"));
 /** Plain words that do set terms when they stand together. */
 const termsAt = wordAt(
   "kun (?:for |til )?(?:bil|køretøj)(?:er)?|(?:cars|vehicles) only|^ved (?:betaling|køb)|^ikke|ingen (?:bil|køretøj|betaling)(?:er)?|skal (?:ryddes|tømmes)|låses|" +
-    "^park(?:ering(?: her)? (?:medfører|udløser|koster|vil)|erede)",
+    "^park(?:ering(?: her)? (?:medfører|udløser|koster|vil)|erede)|(?:ren|frit?|ryddet) for (?:bil|køretøj)er|holdes ryddet|" +
+    "(?:egen|din|sin|your|own) (?:p-)?(?:bås|plads|bay|space)|registrerede|tilmeldte|registered (?:cars|vehicles)|" +
+    // These go on from the line above, and say on what terms it holds.
+    "^(?:med(?! venlig)|mod|with)|efter aftale",
 );
 
 interface Topic {
@@ -44,7 +47,7 @@ interface Topic {
   words: string;
   /** It may name a place or a firm. */
   names?: boolean;
-  /** It may say "ikke", as long as it does not speak of parking too. */
+  /** It may say "ikke" beside a key word, as long as it does not speak of parking too. */
   denies?: boolean;
 }
 
@@ -106,7 +109,7 @@ const TOPICS: Topic[] = [
   {
     meaning: aside("fine"),
     keys: `${forms(FINE)}|(?:overtrædelse|violation|manglende|overskridelse)(?=.{0,60}(?:afgift|gebyr|kr|fee|charge|politi))|pålægges(?=.{0,20}afgift)|overtræde(?:lser?|s)|overskrides|overholdes(?<=ikke overholdes|^overholdes)`,
-    words: `${BREACH}|${FINING}|${forms("(?:parkerings)?afgift|gebyr|fee|(?:tids)?overskride(?:lse)?|tidsbegrænsning|(?:parkerings)?tid|(?<=manglende )(?:betaling|billet|registrering)|hæfte|ejer|sende|politianmelde|skive|indstille")}|eller`,
+    words: `${BREACH}|${FINING}|${forms("(?:parkerings)?afgift|gebyr|fee|(?:tids)?overskride(?:lse)?|tidsbegrænsning|(?:parkerings)?tid|(?<=manglende )betaling|hæfte|ejer|sende|politianmelde|skive|indstille")}|eller`,
     denies: true,
   },
   {
@@ -166,7 +169,7 @@ const TOPICS: Topic[] = [
   {
     meaning: aside("own_risk"),
     keys: forms(
-      `${COMPOUND}ansvar(?:lig)?|hæfte|risiko|tyveri|værdi(?:genstand|er)|lås|liab(?:le|ility)|responsib(?:le|ility)|risk|valuable|lock`,
+      `${COMPOUND}ansvar(?:lig)?|hæfte|risiko|tyveri|værdi(?:genstand|er)|lås(?!t)|liab(?:le|ility)|responsib(?:le|ility)|risk|valuable|lock`,
     ),
     words: `eller|or|do|eget|egen|own|${forms("påtage|fralægge|fraskrive|tage?|skade|hærværk|indbrud|oversvømmelse|højvande|nedfald|tab|bortkomst|indhold|ejendele|genstand|efterlad(?:t)?|tøm(?:me)?|synlig|ejer|udlejer|eventuel(?:le)?|accept|take|theft|damage|loss|leave|owner'?|management")}`,
     denies: true,
@@ -200,6 +203,11 @@ const TOPICS: Topic[] = [
   },
   { meaning: aside("event"), keys: forms(EVENTS), words: "anledning|forbindelse", names: true },
   {
+    meaning: aside("facing"),
+    keys: forms("skråparker|bak(?:ke)?|front|udstødning"),
+    words: `mod|${forms("mur|bås|bygning|facade")}`,
+  },
+  {
     // House rules.
     meaning: aside("small_print"),
     keys: forms(
@@ -213,12 +221,12 @@ const TOPICS: Topic[] = [
     keys:
       `${TERMS}|${PHONE}|${WEB_ADDRESS}|\\d\\d? ?km(?:/[th])?|` +
       forms(
-        `tak|velkommen|hilsen|mvh|glæde|pas på|ensrette|skråparker|bak(?:ke)?|front|udstødning|persondata(?:politik)?|privatlivspolitik|abonnement(?= kan)|gensyn|god (?:dag|tur|fornøjelse)|hensyn|forsigtig|langsom|skridt(?:gang|hastighed)|spørgsmål|kundeservice|klage|(?:parkerings)?info(?:rmation)?|færdselslov|privatretlig|(?:parkerings)?(?:kontrol(?:ler)?|vagt)|patrulje(?:r)?|håndhæve|administrer|drive|thank|welcome|question|enforce(?:ment)?`,
+        `tak|velkommen|hilsen|mvh|glæde|pas på|ensrette|persondata(?:politik)?|privatlivspolitik|abonnement(?= kan)|gensyn|god (?:dag|tur|fornøjelse)|hensyn|forsigtig|langsom|skridt(?:gang|hastighed)|spørgsmål|kundeservice|klage|(?:parkerings)?info(?:rmation)?|færdselslov|privatretlig|(?:parkerings)?(?:kontrol(?:ler)?|vagt)|patrulje(?:r)?|håndhæve|administrer|drive|thank|welcome|question|enforce(?:ment)?`,
       ),
     words:
       `${DAY_AND_NIGHT}|${AT_MOST}(?= (?:hastighed|\\d+ ?km))|fordi|forhånd|igen|mere|yderligere(?= info)|eller|efter|henhold|iht\\.?|jf\\.?|tlf\\.?|cvr(?:[- ]nr\\.?)?|tel\\.?|a/s|` +
       forms(
-        "accept(?:er)?|følgende|gælde|indgå|aftale|almindelig|generel(?:le)?|fuld|se|læs|find|ring|skriv|rette|telefon|mail|hjemmeside|venlig|besøg|hjælp|forståelse|handle|vis|tage?|kør|indkøb|køb|mod|mur|bås|dagligt?|(?<=hensyn til )beboer|nabo|fodgænger|gående|legende|børn|henvendelse|kontakt|contact|hastighed|foretage|udføre|føre|jævnlig|løbende|regelmæssig|apply|agree|following|see|visit|call|slowly|carefully",
+        "accept(?:er)?|følgende|gælde|indgå|aftale|almindelig|generel(?:le)?|fuld|se|læs|find|ring|skriv|rette|telefon|mail|hjemmeside|venlig|besøg|hjælp|forståelse|handle|vis|tage?|kør|indkøb|køb|mod|dagligt?|(?<=hensyn til )beboer|nabo|fodgænger|gående|legende|børn|henvendelse|kontakt|contact|hastighed|foretage|udføre|føre|jævnlig|løbende|regelmæssig|apply|agree|following|see|visit|call|slowly|carefully",
       ),
     names: true,
   },
@@ -254,8 +262,11 @@ const READERS = TOPICS.map(({ meaning, keys, words, names, denies }) => {
   function fits(text: string): boolean {
     if (!mentions(text, 0)) return false;
     const met = kindsIn(text, kindsAt);
-    const mayDeny = denies && !met.includes(parkingAt);
-    return met.includes(keyAt) && !met.includes(termsAt) && (mayDeny || !met.includes(denialAt));
+    const mayDeny = (at: number) =>
+      denies && !met.includes(parkingAt) && [met[at - 1], met[at + 1]].includes(keyAt);
+    const setsTerms = (kind: Matcher, at: number) =>
+      kind === termsAt || (kind === denialAt && !mayDeny(at));
+    return met.includes(keyAt) && !met.some(setsTerms);
   }
   return { meaning, fits };
 });
@@ -272,8 +283,20 @@ const goesOn = wholeMatch(
   "[^]*[ ](?:inden|senest|efter|før|uden|under|for|til|med|ved|på|kun|within|after)[ ]?",
 );
 
-/** What a whole phrase in lower case is about. */
-export function gistOf(text: string): WordMeaning | undefined {
-  if (goesOn(text)) return undefined;
-  return isName(text) ? aside("name") : READERS.find(({ fits }) => fits(text))?.meaning;
+const speaksOfPaying = matcher(String.raw`[^]*?(?:betal|\bpay|\bkøb(?:es?)?\b|${PAY_APPS})`);
+const deadlineIn = matcher(`[^]*?(?:inden(?: for)?|senest|within|op til) (${DURATION})${WORD_END}`);
+
+/** What a whole phrase in lower case is about. Nothing if it is no small print. */
+export function gistOf(text: string): WordMeaning[] {
+  if (goesOn(text)) return [];
+  if (isName(text)) return [aside("name")];
+  const meaning = READERS.find(({ fits }) => fits(text))?.meaning;
+  if (!meaning) return [];
+  if (meaning.kind === "duty") {
+    const deadline = deadlineIn(text, 0)?.[1];
+    return [{ ...meaning, withinMinutes: deadline ? minutesOf(deadline) : null }];
+  }
+  // Whatever else it is about, it then makes sense only beside a price.
+  const isAboutPaying = meaning.kind === "aside" && ["app", "paying"].includes(meaning.topic);
+  return !isAboutPaying && speaksOfPaying(text, 0) ? [meaning, aside("paying")] : [meaning];
 }

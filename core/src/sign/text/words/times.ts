@@ -2,8 +2,9 @@ import { MONDAY_TO_FRIDAY, RULE_DAYS, type RuleDay } from "../../../model/catalo
 import { DAY_MINUTES } from "../../../time/instant.ts";
 import { UNKNOWN, type WordMeaning } from "../token.ts";
 import { FREE } from "./duties.ts";
+import { NAME_WORD } from "./names.ts";
 import { MONEY } from "./quantities.ts";
-import { AND, AT_PHRASE_END, NOT_ON, wordList, wording } from "./wording.ts";
+import { AND, AT_PHRASE_END, NOT_ON, wholeMatch, wordList, wording } from "./wording.ts";
 
 const dayNames = (danish: string, english: string, rest = "") =>
   String.raw`${danish}(?:dag(?:ene|en|e)?|d?\.)?|${english}(?:${rest}days?|\.)?`;
@@ -85,7 +86,10 @@ function readOpenHours([, after, ...clock]: RegExpExecArray): WordMeaning {
 }
 
 const NUMBERED = String.raw`(?:zone|plads(?:er)?|hus|kælder|beboere|\bp)`;
-const ADDRESSED = String.raw`(?:vej|gade|all[eé]|stræde|boulevard|port|garage|(?:ind|op)gang|(?<!\d ?)\b(?:plads(?:er)?|båse?))`;
+const ADDRESSED = String.raw`(?:port|garage|(?:ind|op)gang|(?<!\d ?)\b(?:plads(?:er)?|båse?))`;
+const isName = wholeMatch(NAME_WORD);
+const wordBefore = (text: string, at: number) =>
+  /([a-zæøåé']*) ?$/.exec(text.slice(Math.max(0, at - 40), at))![1]!;
 const DAILY = "(?:alle (?:ugens )?dage|every day|daily)";
 const ALL_DAY =
   "hele (?:døgnet|dagen)|døgnet rundt|dag og nat|til enhver tid|(?:på |til )?alle tid(?:spunkt)?er(?: af døgnet)?|(?<=gælder )altid|(?:alle )?døgnets (?:24 )?timer|24 timer i døgnet|24/7|24 hours a day|at (?:any time|all times)|all day";
@@ -99,11 +103,14 @@ const SPARE_TIMES = `${SPARE_TIME}(?:(?:${AND}|, )${SPARE_TIME}){0,4}`;
 const HOURS_FOLLOW = String.raw`[,:]? \(?(?:alle dage )?(?:fra |mellem )?${O_CLOCK}\d\d?(?:[.:]\d\d)?(?:${TO}| og )`;
 
 export const TIME_WORDS = [
-  // "Zone 1-3", "plads 1-10" and "beboere i 12-18" number zones, bays and houses.
+  // "Zone 1-3", "plads 1-10", "beboere i 12-18" and "Torvet 2-6" number zones, bays and houses.
   wording(
     String.raw`(?<=${NUMBERED}:? ?)(?:[1-5] ?- ?\d|[1-4] ?- ?\d\d)(?![.:]?\d)|(?<=\s(?:i|på|den|perioden|månederne) ?)\d\d? ?- ?\d\d?|` +
       String.raw`(?<=${ADDRESSED} ?)[1-9]\d? ?- ?\d\d?(?![.:]?\d)`,
     UNKNOWN,
+  ),
+  wording(String.raw`[1-9]\d? ?- ?\d\d?(?![.:]?\d)`, ({ input, index }) =>
+    isName(wordBefore(input, index)) ? { kind: "unknown", timeLike: true } : null,
   ),
   // "0-2 timer" is a part of the stay.
   wording(

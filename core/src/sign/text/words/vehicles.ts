@@ -84,9 +84,14 @@ function readNarrowing(groups: Group[]): WordMeaning {
   return { kind: "exception", terms, only, narrows: true };
 }
 
-function readBanOn(groups: Group[]): WordMeaning | null {
+function readBanOn(groups: Group[]) {
   const terms = bindingOnly(groups);
   return terms && duty("ban", { noParking: true, ...terms });
+}
+
+function readOwnBanOn(groups: Group[]): WordMeaning | null {
+  const ban = readBanOn(groups);
+  return ban && { ...ban, mayBeAnother: true };
 }
 
 const THE_BAY =
@@ -109,19 +114,17 @@ export const VEHICLE_WORDS = [
     ],
     readReservation,
   ),
-  naming(
-    [`(?:${NO_PARKING}|${FORBIDDEN}|ingen adgang) (?:for|med|af) `, `(?!:? ?${LEAVE})`],
-    readBanOn,
-  ),
-  naming(["(?:parkering|henstilling) (?:af|med|for) ", ` ${FORBIDDEN}`], readBanOn),
+  naming([`${NO_PARKING} (?:for|med|af) `, `(?!:? ?${LEAVE})`], readBanOn),
+  naming([`(?:${FORBIDDEN}|ingen adgang) (?:for|med|af) `, `(?!:? ?${LEAVE})`], readOwnBanOn),
+  naming(["(?:parkering|henstilling) (?:af|med|for) ", ` ${FORBIDDEN}`], readOwnBanOn),
   naming(
     [
       "",
       `(?::\\s?|[ ])${NO_PARKING}|(?:-?parkering)?:? (?:${FORBIDDEN}|ingen adgang|må ikke (?:parkeres?|holde|henstilles|stilles)(?: på (?:pladsen|området))?)`,
     ],
-    readBanOn,
+    readOwnBanOn,
   ),
-  naming(["(?:ingen|no) ", `(?:-? ?${BAY})?`], readBanOn),
+  naming(["(?:ingen|no) ", `(?:-? ?${BAY})?`], readOwnBanOn),
   naming(["gælder (?:kun )?(?:for )?"], readNarrowing),
   wording(`(?:gælder (?:kun )?)?${OVER_3500_KG}`, readNarrowing([{ sizes: [] }])),
   naming([`${FREE} ?(?:for |(?=med [a-zæøå -]{0,20}(?:kort|licens|tilladelse)))`], readFreeFor),
