@@ -56,6 +56,13 @@ test("a photo fills in the sign, which has no verdict until it is corrected and 
   expectNoVerdict();
 });
 
+test("beside its photo, a long board is drawn to the last line", async () => {
+  await standAt(["P", "2 timer"]);
+  await photograph();
+  await typeInto("Other words", `${"Kun for kunder\n".repeat(12)}8-18`);
+  expect(JSON.stringify(drawnSign().toJSON().children)).toContain("8-18");
+});
+
 test("a disc and symbols are asked for", async () => {
   await standAt(["7-18"]);
   await photograph();

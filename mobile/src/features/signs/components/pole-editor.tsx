@@ -37,7 +37,7 @@ export function PoleEditor({ text, photo }: { text: string; photo: ReactNode }) 
         aria-label={text ? t("pole.drawn", { text }) : t("pole.empty")}
         style={[styles.sky, Boolean(photo) && styles.half, places > 1 && styles.tall]}
       >
-        <Pole signs={signs} vacant={!sign} />
+        <Pole signs={signs} vacant={!sign} whole={Boolean(photo)} />
       </View>
       <Column fill gap="sm" style={[styles.picker, Boolean(photo) && styles.ownRow]}>
         {places > 1 && <SignSwitch places={places} current={current} />}

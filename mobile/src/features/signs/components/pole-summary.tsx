@@ -39,7 +39,7 @@ export function PoleSummary({ pole, spot, children }: PoleSummaryProps) {
     <Card flush>
       <Row gap="none" align="stretch">
         <View accessible role="img" aria-label={t("pole.drawn", { text })} style={styles.sky}>
-          <Pole signs={pole.signs} vacant={false} />
+          <Pole signs={pole.signs} />
         </View>
         <Column fill gap="sm" style={styles.meaning}>
           <Text variant="overline" ink="quiet">

@@ -23,8 +23,8 @@ function typeSize(text: string): number {
   return Math.min(LARGEST_TYPE, TEXT_WIDTH / widths.reduce((sum, width) => sum + width));
 }
 
-/** The rows of a plate, and the height that they take together. */
-export function layOutPlate(sign: PostedSign) {
+/** The rows of a plate, and the height that they take together. Unless `whole`, a long one is cut. */
+export function layOutPlate(sign: PostedSign, whole: boolean) {
   const lines = plateLines(sign).map(({ text, red }) => ({ text, red }));
   if (sign.face === "private") lines.unshift({ text: PRIVATE_HEADING, red: false });
   if (sign.scope && sign.symbols.length > 0)
@@ -35,7 +35,7 @@ export function layOutPlate(sign: PostedSign) {
     const fontSize = Math.min(...parts.map(typeSize));
     return parts.map((part) => ({ text: part, fontSize, red }));
   });
-  if (texts.length > MOST_TEXT_ROWS) {
+  if (!whole && texts.length > MOST_TEXT_ROWS) {
     texts.splice(MOST_TEXT_ROWS - 1, Infinity, { text: "…", fontSize: LARGEST_TYPE, red: false });
   }
 

@@ -1,7 +1,7 @@
 import type { PostedSign } from "@kvarter/core";
 import type { PhotographedSign } from "@kvarter/core/photo";
 import { useId } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Defs, G, LinearGradient, Rect, Stop, Text } from "react-native-svg";
 import { roadside } from "@/theme/tokens";
 import { usePalette } from "@/theme/use-palette";
@@ -11,6 +11,7 @@ import { PLATE_WIDTH, layOutPlate, type PlateRow } from "./plate-layout";
 
 const WIDTH = PLATE_WIDTH + 20;
 const LEAST_HEIGHT = 190;
+const LEAST_READABLE_SCALE = 0.8;
 const BARE_POLE = 16;
 const GAP = 4;
 const PADDING = 10;
@@ -49,8 +50,8 @@ function Row({ row, dark }: { row: PlateRow; dark: boolean }) {
 }
 
 /** A zone has its face, its terms and the word "Zone" on one board. Others have a plate beneath. */
-function layOutSign(sign: PostedSign) {
-  const { rows, height } = layOutPlate(sign);
+function layOutSign(sign: PostedSign, whole: boolean) {
+  const { rows, height } = layOutPlate(sign, whole);
   if (sign.face === "zone") {
     const rowsTop = PADDING + FACE_SIDE * ZONE.faceScale + GAP;
     return { rows, rowsTop, boardTop: 0, height: rowsTop + height + ZONE.wordHeight + PADDING };
@@ -112,39 +113,50 @@ function Vacancy({ top }: { top: number }) {
   );
 }
 
-/** Fills its parent. `vacant` leaves room at the bottom for the sign that is being picked. */
-export function Pole({ signs, vacant }: { signs: PhotographedSign[]; vacant: boolean }) {
+interface PoleProps {
+  signs: PhotographedSign[];
+  /** Leaves room at the bottom for the sign that is being picked. */
+  vacant?: boolean;
+  /** Draws every line, and makes its parent tall enough for them to be read. */
+  whole?: boolean;
+}
+
+/** Fills its parent. */
+export function Pole({ signs, vacant, whole = false }: PoleProps) {
   const sheen = useId();
   const mounted: Mounted[] = [];
   let top = BARE_POLE;
   for (const sign of signs) {
-    const layout = layOutSign(sign);
+    const layout = layOutSign(sign, whole);
     mounted.push({ ...layout, face: sign.face, faceUnread: sign.faceUnread, top });
     top += layout.height + 2 * GAP;
   }
   const height = Math.max(LEAST_HEIGHT, top + (vacant ? FACE_SIDE : 0) + PADDING);
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox={`${-WIDTH / 2} 0 ${WIDTH} ${height}`}
-      preserveAspectRatio="xMidYMin meet"
-      style={StyleSheet.absoluteFill}
-    >
-      <Defs>
-        <LinearGradient id={sheen}>
-          <Stop offset="0" stopColor={roadside.white} stopOpacity={0} />
-          <Stop offset="0.35" stopColor={roadside.white} stopOpacity={0.6} />
-          <Stop offset="1" stopColor={roadside.white} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect {...POLE} fill={roadside.pole} />
-      <Rect {...POLE} fill={`url(#${sheen})`} />
-      {mounted.map((sign, at) => (
-        <MountedSign key={at} {...sign} />
-      ))}
-      {vacant && <Vacancy top={top} />}
-    </Svg>
+    <>
+      {whole && <View style={{ height: height * LEAST_READABLE_SCALE }} />}
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`${-WIDTH / 2} 0 ${WIDTH} ${height}`}
+        preserveAspectRatio="xMidYMin meet"
+        style={StyleSheet.absoluteFill}
+      >
+        <Defs>
+          <LinearGradient id={sheen}>
+            <Stop offset="0" stopColor={roadside.white} stopOpacity={0} />
+            <Stop offset="0.35" stopColor={roadside.white} stopOpacity={0.6} />
+            <Stop offset="1" stopColor={roadside.white} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect {...POLE} fill={roadside.pole} />
+        <Rect {...POLE} fill={`url(#${sheen})`} />
+        {mounted.map((sign, at) => (
+          <MountedSign key={at} {...sign} />
+        ))}
+        {vacant && <Vacancy top={top} />}
+      </Svg>
+    </>
   );
 }
