@@ -41,7 +41,7 @@ reads("dates and days off", [
 
 reads("words that set no terms", [
   ["Gratis parkering for kunder", "0kr +customers"],
-  ["Max 2 timer\nKun for kunder 8-18", "120m; 12345 08-18 +customers"],
+  ["Max 2 timer\nKun for kunder hverdage 8-18", "120m; 12345 08-18 +customers"],
   ["2 timer 8-18\nLastbiler over 3500 kg forbudt 18-7", "12345 08-18 120m"],
   ["P-forbud, gælder lastbiler", ""],
   ["2 timer, gælder lastbiler", "120m", "gælder lastbiler"],

@@ -124,7 +124,7 @@ verdicts("what must not read freer, or stricter, than it is", [
   [P("2 timer 8-18", { limit: "2 timer" }), "Tue 10:00", "time_limited 120m"],
   [P("2 timer 8-18", { limit: "2 timer" }), "Tue 19:00", "free"],
   [P("P-forbud 7-9\nmax 2 t. 9-18", { limit: "2 timer" }), "Tue 19:00", "free"],
-  [P("Privat område\n2 timer 8-18"), "Tue 19:00", "unknown unspecified"],
+  [P("Privat område\n2 timer hverdage 8-18"), "Tue 19:00", "unknown unspecified"],
   [P("Parkering\nforbudt", DAY), "Tue 10:00", "no_parking"],
   [privateP("Kun i afmærkede båse"), "Tue 10:00", "unknown unspecified"],
   [ban("Standsning forbudt 7-9"), "Tue 10:00", "no_parking"],

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { bareSign, readSignpost } from "../src/index.ts";
 import { reading, reads } from "./support/sign-readings.ts";
 
 reads("small print that sets no terms", [
@@ -11,8 +12,13 @@ reads("small print that sets no terms", [
 ]);
 
 reads("the times in small print may be meant for the terms", [
-  ["2 timer 8-18\nParkeringsreglerne gælder dagligt", "12345 08-18 120m", "dagligt"],
-  ["Kun beboere 8-16\nParkeringsreglerne gælder hele døgnet", "12345 08-16 permit", "hele døgnet"],
+  ["2 timer 8-18\nParkeringsreglerne gælder dagligt", "12345 08-18 120m", "8-18", "dagligt"],
+  [
+    "Kun beboere 8-16\nParkeringsreglerne gælder hele døgnet",
+    "12345 08-16 permit",
+    "8-16",
+    "hele døgnet",
+  ],
 ]);
 
 reads("small print that denies, or keeps the terms for a few", [
@@ -30,6 +36,11 @@ reads("small print that denies, or keeps the terms for a few", [
   ],
   ["20 kr/time\n2 timer gratis\nHusk kvittering", "20kr", "2 timer gratis"],
   ["Tesla parkering\nMax 1 time", "60m", "Tesla"],
+  ["Delebilstation\n2 timer", "120m", "Delebilstation"],
+  ["Hotellets parkering\nGratis", "", "Hotellets"],
+  ["Kun aflevering af varer\n30 min", "30m", "Kun aflevering af varer"],
+  ["2 timer\nPladsen skal være ryddet ved snefald", "120m", "Pladsen skal være ryddet ved snefald"],
+  ["Kræver registrering hos boligforeningen", "", "Kræver registrering hos boligforeningen"],
   ["Varemodtagelse\n15 min", "15m", "Varemodtagelse"],
 ]);
 
@@ -60,9 +71,10 @@ reads("a ticket or a fine does not turn a limit into a tariff", [
   ],
 ]);
 
-reads("figures after a name may number houses", [
+reads("figures after a name may number houses or bays", [
   ["Kun for beboere på Strandvejen 2-10", "permit", "2-10"],
   ["Parkering forbudt ved Torvet 2-6", "ban", "ved Torvet 2-6"],
+  ["Reserveret 1-12", "ban noted", "1-12"],
   ["Parkering forbudt på torvet kl. 6-15", "12345 06-15 ban"],
 ]);
 
@@ -73,8 +85,24 @@ reads("a board's bare hours may take in the weekend", [
     "mellem 22 og 06",
   ],
   ["P-hus\n20 kr/time 6-24", "12345 06-24 20kr", "6-24"],
+  ["Netto\n2 timer 7-22", "12345 07-22 120m", "7-22"],
+  ["Kun med P-tilladelse 8-20\nKontrolafgift 795 kr", "12345 08-20 permit", "8-20"],
+  ["20 kr/time 6-24\nBetal ved udkørsel", "12345 06-24 20kr", "6-24"],
+  ["Parkering forbudt kl. 23-06", "12345 23-06 ban", "kl. 23-06"],
+  ["Parkering forbudt 23-06", "12345 23-06 ban"],
+  ["Netto\n2 timer 7-22 (7-20)", "12345 07-22 120m; 6 07-20 120m"],
   ["P-hus\n20 kr/time hverdage 6-24", "12345 06-24 20kr"],
 ]);
+
+test("so may those under a private sign, unless they were entered as black", () => {
+  const unreadOn = (face, more) =>
+    readSignpost({ signs: [{ ...bareSign(face), ...more }] }, []).plates[0].unread;
+  const words = "Max 2 timer\nParkering forbudt 22-06";
+  expect(unreadOn("private", { words })).toEqual(["22-06"]);
+  expect(unreadOn("parking", { words })).toEqual([]);
+  const hours = { black: "8-18", bracketed: "", red: "" };
+  expect(unreadOn("private", { limit: "2 timer", hours })).toEqual([]);
+});
 
 test.each([
   ["Parkering forbudt for lastbiler", ""],

@@ -104,7 +104,11 @@ export function readPlate(sign: PostedSign): PlateReading {
   const placing = whoseHours(sign, entered, symbolEffect);
   const hoursCount = !placing || placing.answer;
   const { text, spans } = runningText(entered.filter((line) => hoursCount || !isHours(line)));
-  const read = readText(text, { duty: shownDuty(sign, symbolEffect), answers: sign.answers });
+  const read = readText(text, {
+    duty: shownDuty(sign, symbolEffect),
+    isPrivate: sign.face === "private",
+    answers: sign.answers,
+  });
   const saidRed = entered
     .filter((line) => line.red && !isHours(line))
     .map(({ text }) => question("red", text, sign.answers));

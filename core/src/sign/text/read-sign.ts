@@ -32,8 +32,12 @@ export interface SignOptions {
    * text begins with; with none it holds always, unless the text names the same duty.
    */
   duty?: Duty;
+  /** The sign shows that this is private land. */
+  isPrivate?: boolean;
   answers?: SignAnswers;
 }
+
+const PRIVATE_LAND: Token = { kind: "aside", topic: "private", from: 0, to: 0 };
 
 const isStrange = (token: Token) => token.kind === "unknown" && !token.familiar;
 
@@ -104,7 +108,7 @@ function withWeekdays(words: Token[], clauses: Clause[]): Token[] {
 }
 
 /** Reads tidy text, and tells what each word came to. */
-export function readText(text: string, { duty, answers }: SignOptions = {}) {
+export function readText(text: string, { duty, isPrivate, answers }: SignOptions = {}) {
   const doubts = doubtsAbout(text, answers);
   const { markUnread } = doubts;
   // Each step may meet words that it cannot place, and so leave more of the text in doubt.
@@ -117,7 +121,7 @@ export function readText(text: string, { duty, answers }: SignOptions = {}) {
   const scoped = through([withTimedConditions, withoutUnclearConcessions], words);
   const tokens = through([joinPriceSteps, applyDiscounts], scoped);
   const clauses = duty ? clausesUnder(duty, tokens, markUnread) : clausesOf(tokens, markUnread);
-  const stated = rulesOf(clauses, words, doubts);
+  const stated = rulesOf(clauses, isPrivate ? [PRIVATE_LAND, ...words] : words, doubts);
 
   const saysFree = tokens.some((token) => isDuty(token, "price") && !isCharge(token));
   const onlyFree = saysFree && stated.length === 0 && !found.some(doubts.isUnread);

@@ -5,9 +5,10 @@ import { always, holdsAlways, otherTimes, overlaps, withoutHours } from "../../w
 import type { When } from "../../when/index.ts";
 import { holdsAtOtherTimes, type Reading } from "./clauses.ts";
 import type { MarkUnread } from "./doubts.ts";
+import { isRider, roleOf } from "./riders.ts";
 import { BRIEF_STOP, exceptsTimes, isAboutTime, isBareHours, isBreak, isCharge } from "./token.ts";
 import { isDiscount, isDuty, isWaiver, meansAlways, namesDays, sparesVehicles } from "./token.ts";
-import { saysTheSame, type AsideTopic, type Aspect, type Token } from "./token.ts";
+import { saysTheSame, type Aspect, type Token } from "./token.ts";
 
 type Fault = (reading: Reading, others: Reading[], words: Token[]) => boolean;
 
@@ -109,11 +110,9 @@ const mayBeForOneDuty: Fault = (reading, others) =>
 const SMALL_HOURS: When = { days: MONDAY_TO_FRIDAY, start: "02:00", end: "05:00" };
 const SATURDAY_MORNING: When = { days: [6], start: "10:00", end: "11:00" };
 
-const BOARD_TOPICS: AsideTopic[] = ["name", "private", "fine", "camera", "towing", "trespass"];
+/** A street plate has only duties, and words that tell more about them. */
 const isOfABoard = (word: Token) =>
-  word.kind === "aside"
-    ? BOARD_TOPICS.includes(word.topic)
-    : word.kind === "condition" && word.condition === "customers";
+  isRider(word) ? !roleOf(word).describes : word.kind === "duty" && word.topic === "how_to_pay";
 
 /** Bare hours are Monday to Friday's on a street plate, but a board may mean more days by them. */
 const mayTakeInWeekend: Fault = (reading, others, all) => {
@@ -125,12 +124,12 @@ const mayTakeInWeekend: Fault = (reading, others, all) => {
     isWaiver(other) && other.times.some(namesDays) && asks(reading, other.duties[0]!.aspect);
   if (others.some(freesDays) && !meets(stated, SATURDAY_MORNING)) return true;
   if (!reading.times.filter(isAboutTime).every(isBareHours)) return false;
-  // "Max 3 timer alle dage, P-forbud 23-06"
+  // "P-hus, 20 kr/t 6-24"
+  if (all.some(isOfABoard)) return true;
+  // "Max 3 timer alle dage, P-forbud 23-06" and "P-forbud mellem 23 og 06"
   const saysDaily = words.some((token) => meansAlways([token]));
-  const isNight = meets(reading.schedule, SMALL_HOURS);
-  if (saysDaily && isNight) return true;
-  // "P-hus, 20 kr/t 6-24" and "kundeparkering, P-forbud 22-06"
-  if (all.some(isOfABoard) && (isNight || asks(reading, "price"))) return true;
+  const inWords = reading.times.some((token) => token.kind === "hours" && token.inWords);
+  if ((saysDaily || inWords) && meets(reading.schedule, SMALL_HOURS)) return true;
   // "20 kr/t 8-18, 10 kr/t 18-08"
   const daily = stated
     .filter((when) => !holdsAlways(when))

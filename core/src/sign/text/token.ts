@@ -51,6 +51,8 @@ interface Hours extends RuleWindow {
   /** Set once brackets, or the lack of them, have told the days. */
   days?: RuleDay[];
   roundTheClock?: boolean;
+  /** "Mellem 22 og 6" is not how a street plate puts it. */
+  inWords?: boolean;
   /** "Efter kl. 18" does not say until when. */
   openEnded?: boolean;
 }

@@ -39,7 +39,7 @@ const TOWNS =
 /** A compound with one of these may set terms: "betalingsgade", "personalehuset", "brandvej". */
 const SETS_TERMS =
   "(?![a-zæøå]{0,20}(?:betal|easy|parkpark|afgift|licens|zone|privat|forb[eu]|reserv|personale|beboer|kunde|gæst|" +
-  "brand|redning|ambulance|handicap|flugt|adgang|varemod)|(?:gå|lege|sive|cykel|bus|tax[ai]|(?:el|lyn)?lade|service|vare)-?(?:gade|vej|station|park))";
+  "brand|redning|ambulance|handicap|flugt|adgang|varemod|lader|(?:el|dele|last|vare)bil)|(?:gå|lege|sive|cykel|bus|tax[ai]|(?:el|lyn)?lade|service|vare)-?(?:gade|vej|station|park))";
 
 /** One word of a name. */
 export const NAME_WORD =

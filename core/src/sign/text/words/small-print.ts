@@ -35,8 +35,8 @@ const parkingAt = wordAt(forms("park(?:[eé]r)?"));
 /** Plain words that do set terms when they stand together. */
 const termsAt = wordAt(
   "kun (?:for |til )?(?:bil|køretøj)(?:er)?|(?:cars|vehicles) only|^ved (?:betaling|køb)|^ikke|ingen (?:bil|køretøj|betaling)(?:er)?|skal (?:ryddes|tømmes)|låses|" +
-    "^park(?:ering(?: her)? (?:medfører|udløser|koster|vil)|erede)|(?:ren|frit?|ryddet) for (?:bil|køretøj)er|holdes ryddet|" +
-    "(?:egen|din|sin|your|own) (?:p-)?(?:bås|plads|bay|space)|registrerede|tilmeldte|registered (?:cars|vehicles)|" +
+    "^park(?:ering(?: her)? (?:medfører|udløser|koster|vil)|erede)|(?:ren|frit?|ryddet) for (?:bil|køretøj)er|(?:holdes|være) ryddet|" +
+    "(?:egen|din|sin|your|own) (?:p-)?(?:bås|plads|bay|space)|registrerede|tilmeldte|registered (?:cars|vehicles)|(?<=(?:registr|tilmeld).{0,40})hos|" +
     // These go on from the line above, and say on what terms it holds.
     "^(?:med(?! venlig)|mod|with)|efter aftale",
 );
@@ -169,7 +169,7 @@ const TOPICS: Topic[] = [
   {
     meaning: aside("own_risk"),
     keys: forms(
-      `${COMPOUND}ansvar(?:lig)?|hæfte|risiko|tyveri|værdi(?:genstand|er)|lås(?!t)|liab(?:le|ility)|responsib(?:le|ility)|risk|valuable|lock`,
+      `${COMPOUND}ansvar(?:lig)?|hæfte|risiko|tyveri|værdi(?:genstand|er)|lås(?!t)|liab(?:le|ility)|responsib(?:le|ility)|risk|valuable|lock(?!ed)`,
     ),
     words: `eller|or|do|eget|egen|own|${forms("påtage|fralægge|fraskrive|tage?|skade|hærværk|indbrud|oversvømmelse|højvande|nedfald|tab|bortkomst|indhold|ejendele|genstand|efterlad(?:t)?|tøm(?:me)?|synlig|ejer|udlejer|eventuel(?:le)?|accept|take|theft|damage|loss|leave|owner'?|management")}`,
     denies: true,
@@ -185,7 +185,7 @@ const TOPICS: Topic[] = [
     keys: forms(
       "afsætning(?:splads|szone)?|aflevering|(?:af)?hentning|opsamling|hente|bringe|drop|pick",
     ),
-    words: `kun|only|off|up|zone|${forms("børn|elev|passager|patient|rejsende|vare|pakke|kort|hurtig")}`,
+    words: `off|up|zone|${forms("børn|elev|passager|patient|rejsende|vare|pakke|kort|hurtig")}`,
     names: true,
   },
   {
@@ -276,14 +276,18 @@ const besideNameAt = wordAt(
     String.raw`(?:niveau|etage|dæk|plan|level|afsnit|indgang) -?[a-z\d]|p(?:-zone)?|(?<![\d-])p?\d{1,3}(?!\d| ?- ?\d)`,
 );
 
-const isName = (text: string) => kindsIn(text, () => [nameAt, besideNameAt]).includes(nameAt);
+/** "Hotellets parkering" is not for everyone. */
+const namesAnOwner = matcher("[^]*?(?:ens|ets|nes) (?:p-|parkering|plads)");
+
+const isName = (text: string) =>
+  !namesAnOwner(text, 0) && kindsIn(text, () => [nameAt, besideNameAt]).includes(nameAt);
 
 /** The rest of "betal inden / 48 timer" is in the next line. */
 const goesOn = wholeMatch(
   "[^]*[ ](?:inden|senest|efter|før|uden|under|for|til|med|ved|på|kun|within|after)[ ]?",
 );
 
-const speaksOfPaying = matcher(String.raw`[^]*?(?:betal|\bpay|\bkøb(?:es?)?\b|${PAY_APPS})`);
+const speaksOfPaying = matcher(String.raw`[^]*?(?:betal|billet|\bpay|\bkøb(?:es?)?\b|${PAY_APPS})`);
 const deadlineIn = matcher(`[^]*?(?:inden(?: for)?|senest|within|op til) (${DURATION})${WORD_END}`);
 
 /** What a whole phrase in lower case is about. Nothing if it is no small print. */

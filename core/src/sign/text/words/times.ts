@@ -76,7 +76,8 @@ function readHours([text, ...parts]: RegExpExecArray): WordMeaning {
   // "9-5" may end in the afternoon.
   const mayBeTwelveHour = end < start && start <= DAY_MINUTES / 2 && /[^\d.:][1-9]$/.test(text);
   if (!onTheClock || mayBeDates || mayBeTwelveHour || start === end) return UNKNOWN;
-  return { kind: "hours", start, end: end === 0 || end === DAY_MINUTES - 1 ? DAY_MINUTES : end };
+  const atMidnight = end === 0 || end === DAY_MINUTES - 1;
+  return { kind: "hours", start, end: atMidnight ? DAY_MINUTES : end, inWords: /[a-z]/.test(text) };
 }
 
 function readOpenHours([, after, ...clock]: RegExpExecArray): WordMeaning {
@@ -85,7 +86,7 @@ function readOpenHours([, after, ...clock]: RegExpExecArray): WordMeaning {
   return edge > 0 && edge < DAY_MINUTES ? { kind: "hours", start, end, openEnded: true } : UNKNOWN;
 }
 
-const NUMBERED = String.raw`(?:zone|plads(?:er)?|hus|kælder|beboere|\bp)`;
+const NUMBERED = String.raw`(?:zone|plads(?:er)?|hus|kælder|beboere|reservere(?:t|de)|\bp)`;
 const ADDRESSED = String.raw`(?:port|garage|(?:ind|op)gang|(?<!\d ?)\b(?:plads(?:er)?|båse?))`;
 const isName = wholeMatch(NAME_WORD);
 const wordBefore = (text: string, at: number) =>
