@@ -2,6 +2,7 @@ import axe from "axe-core";
 import { afterAll, beforeAll, describe, expect, inject, onTestFinished } from "vitest";
 import { startStack } from "../../../dev/server/stack.ts";
 import { emptyDatabase } from "../../support/databases.ts";
+import { mapFileOf } from "../../support/map-file.ts";
 import { sharedChromium } from "./chromium.ts";
 
 const TUESDAY_10 = "2027-01-12T10:00:00+01:00";
@@ -18,7 +19,12 @@ export function inChromium(title, suite, { openData = null, env, engine } = {}) 
       openPage: (options) => openPage(product, options),
     };
     beforeAll(async () => {
-      const settings = { ...(await emptyDatabase(engine)), ...(await env?.()) };
+      const settings = {
+        ...(await emptyDatabase(engine)),
+        // Without a map file, each page would spend a second on the sketch of five towns.
+        KVARTER_MAP_FILE: openData ? "" : mapFileOf(),
+        ...(await env?.()),
+      };
       product.stack = await startStack({ env: settings, openData });
       product.browser = await sharedChromium();
     });
