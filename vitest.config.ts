@@ -10,6 +10,8 @@ const project = (name: string, include: string[], ...globalSetup: string[]) => (
     // back whatever it changes in a module, and `vi.mock` is not available.
     experimental: { viteModuleRunner: false, nodeLoader: false },
     isolate: false,
+    // Little here runs long enough to repay the top compiler.
+    execArgv: ["--max-opt=2"],
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 45_000 } },
