@@ -15,6 +15,17 @@ test("an answer is made once, however many ask at a time", async () => {
   expect(make).toHaveBeenCalledOnce();
 });
 
+test("callers share a reading of the edition, but never one that began before they came", async () => {
+  const readings = [];
+  const answerTo = packedAnswers(() => new Promise((resolve) => readings.push(resolve)));
+  const ask = () => void answerTo([], async () => 1);
+  ask();
+  ask();
+  await expect.poll(() => readings).toHaveLength(1);
+  ask();
+  await expect.poll(() => readings).toHaveLength(2);
+});
+
 test("a failure is not kept", async () => {
   const answerTo = packedAnswers(async () => "first");
   await expect(answerTo([], () => Promise.reject(new Error("Down")))).rejects.toThrow("Down");

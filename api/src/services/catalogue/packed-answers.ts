@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from "node:timers/promises";
 import { promisify } from "node:util";
 import { constants, gzip } from "node:zlib";
 
@@ -22,6 +23,14 @@ export function packedAnswers(readEdition: () => Promise<string>, mostBytes = MO
   const kept = new Map<string, Packed>();
   const underWay = new Map<string, Promise<Packed>>();
   let bytes = 0;
+  let nextReading: Promise<string> | null = null;
+
+  /** Requests that come together share one reading, which begins only after the last of them came. */
+  const sharedEdition = () =>
+    (nextReading ??= endOfTurn().then(() => {
+      nextReading = null;
+      return readEdition();
+    }));
 
   function keep(key: string, packed: Packed): Packed {
     if (!kept.delete(key)) bytes += weightOf(packed);
@@ -35,7 +44,7 @@ export function packedAnswers(readEdition: () => Promise<string>, mostBytes = MO
   }
 
   return async function answerTo(question: unknown[], make: () => Promise<unknown>) {
-    const edition = await readEdition();
+    const edition = await sharedEdition();
     const key = JSON.stringify([edition, question]);
     const known = kept.get(key);
     if (known) return keep(key, known);
