@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 const project = (name: string, include: string[], ...globalSetup: string[]) => ({
@@ -20,7 +21,8 @@ const project = (name: string, include: string[], ...globalSetup: string[]) => (
 
 export default defineConfig({
   test: {
-    maxWorkers: "100%",
+    // The one more keeps the cores busy while a test waits.
+    maxWorkers: availableParallelism() + 1,
     globalSetup: ["test/support/scratch.ts"],
     projects: [
       project("unit", ["{core,phrasebook,dev}/test"]),
