@@ -98,6 +98,7 @@ const ROLES: Record<AsideTopic | Condition, Role> = {
   vehicle_size: { needs: anyRule },
   // Under "lastbiler forbudt", "gælder også varebiler" does set terms.
   no_exception: { needs: (rules, words) => asksSomething(rules) && !words.some(singlesOut) },
+  otherwise_allowed: { describes: [], needs: anyRule },
   own_risk: {},
   small_print: { needs: anyRule },
   charging: {

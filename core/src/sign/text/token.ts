@@ -35,6 +35,7 @@ export type AsideTopic =
   | "name"
   | "other_vehicles"
   | "no_exception"
+  | "otherwise_allowed"
   | "vehicle_size"
   | "facing"
   | "camera"

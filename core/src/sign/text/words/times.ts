@@ -143,7 +143,7 @@ export const TIME_WORDS = [
   ),
   wording(`(?:${OTHER_TIMES}):? (?:er )?(?:parkering )?tilladt\\.?$`, {
     kind: "aside",
-    topic: "small_print",
+    topic: "otherwise_allowed",
   }),
   wording(OTHER_TIMES, { kind: "other_times" }),
   wording(`${NOT_ON}(?: på| i| om| on)? ${DAY_LIST}${AT_PHRASE_END}`, readDaysOff),
