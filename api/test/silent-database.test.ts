@@ -35,7 +35,9 @@ onPostgres("connections that go silent", (engine) => {
 
     proxy.silence();
     if (onlyOld) proxy.passNewConnections();
-    expect(await statusesOf("/zones")).toContain(500);
+    // Requests for zones share a query, so it takes the others to overflow the pool.
+    const [zones] = await Promise.all(["/zones", "/ready"].map(statusesOf));
+    expect(zones).toContain(500);
 
     proxy.passNewConnections();
     await vi.waitFor(async () => expect([...(await statusesOf("/ready"))]).toEqual([200]), 60_000);

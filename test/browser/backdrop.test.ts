@@ -72,7 +72,7 @@ inChromium("the street map from a map file", (product) => {
 inChromium(
   "a map file whose streets have no names",
   (product) => {
-    test("gets the grid where they only graze the view, and a note that stays behind on a jump", async () => {
+    test("gets the grid where they only graze the view, and a note that goes on a jump", async () => {
       const betweenStreets = { lat: 55.20082, lng: 10.45349 };
       const page = await product.openPhone({ position: betweenStreets });
       await expectText(page, "No street map here");

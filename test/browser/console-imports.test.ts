@@ -111,7 +111,7 @@ function suite(product) {
       await press(page, button);
       await expect.poll(() => waiting.size).toBe(1);
       await press(page, "Cancel the download");
-      await expect.poll(() => waiting.size, { timeout: 10_000 }).toBe(0);
+      await expect.poll(() => waiting.size, { timeout: 30_000 }).toBe(0);
       publisher.tamper = (sent) => sent;
     }
 

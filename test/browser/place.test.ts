@@ -16,6 +16,7 @@ import { openSignedIn } from "./support/sign-in.ts";
 const ODENSE = { lat: 55.396, lng: 10.388 };
 
 const ruleWith = (page, hasText) => page.getByRole("listitem").filter({ hasText });
+const bottomOf = (locator) => locator.boundingBox().then(({ y, height }) => y + height);
 const colourOf = (locator) => locator.evaluate((node) => globalThis.getComputedStyle(node).color);
 
 inChromium("what a driver reads about a place", (product) => {
@@ -121,8 +122,7 @@ inChromium("what a driver reads about a place", (product) => {
     async function expectInView(name) {
       const tabs = await page.getByRole("tablist").boundingBox();
       const button = card.getByRole("button", { name });
-      const bottom = () => button.boundingBox().then(({ y, height }) => y + height);
-      await expect.poll(bottom).toBeLessThanOrEqual(tabs.y);
+      await expect.poll(() => bottomOf(button)).toBeLessThanOrEqual(tabs.y);
     }
     await expectTexts(card, "Betaling til 18:00", "20 kr.", /^Prøvegade, 6 m herfra/);
     await expectInView("Parkér her");
@@ -131,6 +131,14 @@ inChromium("what a driver reads about a place", (product) => {
     await expectInView("Parkér her");
     await tapMap(page, ODENSE);
     await expectInView("Læs skiltet her");
+    await expectAccessible(page);
+  });
+
+  test("on the smallest phone, the time picker's button stands above the home bar", async () => {
+    const page = await product.openPhone(SMALL_PHONE);
+    await press(page, /^Now · /);
+    const button = page.getByRole("button", { name: "Show this time" });
+    await expect.poll(() => bottomOf(button)).toBeLessThanOrEqual(568 - 34);
     await expectAccessible(page);
   });
 

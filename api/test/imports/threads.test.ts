@@ -25,9 +25,9 @@ test("a thread serves one database after another, until it has grown large", asy
   const [filled, empty] = [await importer(), await importer()];
   await filled.run("copenhagen-zones", copenhagenZones());
   expect(await zonesOf(filled)).toHaveLength(6);
-  const thread = await nextThread();
   expect(await zonesOf(empty)).toEqual([]);
 
+  const thread = await nextThread();
   const heap = { total_heap_size: 500e6, external_memory: 0 };
   vi.spyOn(thread, "getHeapStatistics").mockResolvedValue(heap);
   const ended = vi.fn();
