@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { test } from "vitest";
 import { onOpenData } from "../support/open-data.ts";
 import { cardOn, expectTexts } from "./support/place.ts";
 import { expectAccessible, inChromium, press } from "./support/product.ts";
