@@ -76,8 +76,10 @@ describe("with no limit there is no reminder, until the driver asks for one", ()
     const { restart } = await parkAndPay();
     expect(screen.getByRole("radio", { name: "Off" })).toBeChecked();
     expect(remindersDue()).toEqual([]);
+    expect(screen.queryByText("15 min before")).toBeNull();
     await choose("Paid to 11:05");
     expect(remindersDue()).toEqual([tuesday("10:50")]);
+    await expectShown("15 min before");
 
     await restart({ at: tuesday("11:10") });
     expect(notifications.shown()).toEqual([

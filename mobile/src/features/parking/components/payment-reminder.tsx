@@ -35,6 +35,7 @@ export function PaymentReminder({ session, timeline, now }: PaymentReminderProps
   const ahead = (stored: string | null) =>
     stored && Date.parse(stored) > now ? timeOf(stored) : null;
   const asked = { until: ahead(session.paidUntil), start: ahead(session.paymentStartsAt) };
+  const off = !asked.until && !asked.start;
   const start = asked.start ?? (timeline ? nextPaymentStart(timeline, times, now) : null);
   const until =
     asked.until ?? (start ? null : likelyPaidUntil(timeline, times, session.leadMinutes, now));
@@ -62,17 +63,14 @@ export function PaymentReminder({ session, timeline, now }: PaymentReminderProps
             {title}
           </Text>
         </Row>
-        <Text variant="small" ink="quiet">
-          {t("remindMe.lead", { lead: shortDuration(session.leadMinutes) })}
-        </Text>
+        {!off && (
+          <Text variant="small" ink="quiet">
+            {t("remindMe.lead", { lead: shortDuration(session.leadMinutes) })}
+          </Text>
+        )}
       </Row>
       <Row role="radiogroup" aria-label={title} gap="sm" wrap>
-        <Pill
-          role="radio"
-          label={t("remindMe.off")}
-          chosen={!asked.until && !asked.start}
-          onPress={() => ask(null)}
-        />
+        <Pill role="radio" label={t("remindMe.off")} chosen={off} onPress={() => ask(null)} />
         {start !== null && (
           <Pill
             role="radio"
