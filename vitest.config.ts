@@ -1,4 +1,3 @@
-import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 const project = (name: string, include: string[], ...globalSetup: string[]) => ({
@@ -21,8 +20,7 @@ const project = (name: string, include: string[], ...globalSetup: string[]) => (
 
 export default defineConfig({
   test: {
-    // The one more keeps the cores busy while a test waits.
-    maxWorkers: availableParallelism() + 1,
+    maxWorkers: "100%",
     globalSetup: ["test/support/scratch.ts"],
     projects: [
       project("unit", ["{core,phrasebook,dev}/test"]),
