@@ -8,6 +8,7 @@ import { driverEndpoints } from "@kvarter/api/routers/driver";
 import { readSettings } from "@kvarter/api/settings";
 import { asValue, createContainer } from "awilix";
 import Sqlite from "better-sqlite3";
+import { once } from "es-toolkit/function";
 import Joi from "joi";
 import { Kysely, SqliteDialect } from "kysely";
 import { localReceipts } from "../../dev/server/local-receipts.ts";
@@ -19,18 +20,16 @@ const overTheWire = (value) =>
 
 const kyselyOn = (database) => new Kysely({ dialect: new SqliteDialect({ database }) });
 
-async function migratedBytes() {
+/** Copying the tables is far quicker than making them again. */
+const emptyTables = once(async () => {
   const database = new Sqlite(":memory:");
   await migrate(kyselyOn(database));
   return database.serialize();
-}
-
-/** Copying the tables is far quicker than making them again. */
-let emptyTables;
+});
 
 /** The API's own account services, on a database that lives in memory. */
 function inMemoryServices(mailer) {
-  const db = kyselyOn(async () => new Sqlite(await (emptyTables ??= migratedBytes())));
+  const db = kyselyOn(async () => new Sqlite(await emptyTables()));
   return createContainer().register({
     ...accountRepositories,
     ...accountServices,

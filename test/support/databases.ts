@@ -4,6 +4,7 @@ import path from "node:path";
 import { connect } from "@kvarter/api/db/connect";
 import { migrate } from "@kvarter/api/db/migrate";
 import { readSettings } from "@kvarter/api/settings";
+import { once } from "es-toolkit/function";
 import pg from "pg";
 import { describe, inject, onTestFinished } from "vitest";
 
@@ -19,17 +20,17 @@ export function scratchFile(content) {
   return file;
 }
 
-let administrator;
+const administrator = once(async () => {
+  const pool = new pg.Pool({ connectionString: inject("postgresUrl"), allowExitOnIdle: true });
+  // From version 15, PostgreSQL copies block by block unless it is told not to, which is slower.
+  const { rows } = await pool.query("show server_version_num");
+  return { pool, strategy: rows[0].server_version_num >= 150_000 ? "strategy file_copy" : "" };
+});
 
 async function postgresCopyOf(original = "template1") {
   const name = `kvarter_${randomUUID().replaceAll("-", "")}`;
-  administrator ??= new pg.Pool({ connectionString: inject("postgresUrl"), allowExitOnIdle: true });
-  // From version 15, PostgreSQL copies block by block unless it is told not to, which is slower.
-  const { rows } = await administrator.query("show server_version_num");
-  const strategy = rows[0].server_version_num >= 150_000 ? "strategy file_copy" : "";
-  await administrator.query(
-    `create database ${name} template ${path.basename(original)} ${strategy}`,
-  );
+  const { pool, strategy } = await administrator();
+  await pool.query(`create database ${name} template ${path.basename(original)} ${strategy}`);
   return `${inject("postgresUrl")}/${name}`;
 }
 
