@@ -110,6 +110,9 @@ inChromium("the map", (product) => {
 
   test("on a small phone, showing the car and the driver leaves nothing over the car", async () => {
     const { page } = await openSignedIn(product, { ...SMALL_PHONE, position: EXAMPLE_SPOTS.paid });
+    // This line comes after the card, and moves its buttons.
+    await expectText(page, /Cheaper nearby/);
+    await expectWholeCard(page);
     await press(page, "Park here");
     await page.getByRole("heading", { name: "Park here" }).waitFor();
     await press(page, "Park here");

@@ -127,6 +127,7 @@ inChromium("parking", (product) => {
   test("a paid stay counts its cost, reminds on request, and is kept afterwards", async () => {
     const permissions = ["notifications", "clipboard-read", "clipboard-write"];
     const { page } = await arrive({ position: EXAMPLE_SPOTS.paid, permissions });
+    await expectText(page, /Cheaper nearby/);
     await openParkHere(page);
     await confirmParking(page, "0 kr");
     await press(page, "Paid to 14:05", "radio");
